@@ -1,0 +1,53 @@
+import type { ExpoConfig } from 'expo/config';
+
+const APP_ID = 'app.hometidying.organizer';
+const PAPER = { light: '#FAF7F2', dark: '#171513' };
+const ACCENT = '#2F5D50';
+
+const config: ExpoConfig = {
+  name: 'Home Tidying Organizer',
+  slug: 'home-tidying-organizer',
+  version: '0.1.0',
+  scheme: 'hometidying',
+  icon: './assets/icon.png',
+  userInterfaceStyle: 'automatic',
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: ACCENT,
+    },
+    // A restored backup would hold an account's notes without the session that guards them.
+    allowBackup: false,
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
+  },
+  web: { output: 'single' },
+  plugins: [
+    ['expo-router', { sitemap: false }],
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash.png',
+        imageWidth: 96,
+        backgroundColor: PAPER.light,
+        dark: { backgroundColor: PAPER.dark },
+      },
+    ],
+    'expo-localization',
+    'expo-sqlite',
+    '@react-native-community/datetimepicker',
+  ],
+};
+
+export default config;

@@ -1,0 +1,17 @@
+import { extractor as sourceExtractor } from '@lingui/cli/api';
+import { defineConfig } from '@lingui/conf';
+import { formatter } from '@lingui/format-po';
+
+export default defineConfig({
+  sourceLocale: 'en',
+  locales: ['en'],
+  catalogs: [
+    {
+      path: '<rootDir>/src/locales/{locale}',
+      include: ['<rootDir>/src'],
+      exclude: ['**/*.test.*', '**/*.d.ts', '**/testing/**'],
+    },
+  ],
+  extractors: [sourceExtractor],
+  format: formatter({ lineNumbers: false }),
+});

@@ -1,0 +1,6 @@
+/** Has the browser keep the app's files, so that it opens without a connection. */
+export function installOfflineShell(): void {
+  // Browsers offer service workers only on HTTPS and localhost.
+  if (__DEV__ || !('serviceWorker' in navigator)) return;
+  navigator.serviceWorker.register('/sw.js').catch(console.warn);
+}

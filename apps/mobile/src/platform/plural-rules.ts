@@ -1,0 +1,3 @@
+// Hermes has no Intl.PluralRules, which Lingui needs.
+import '@formatjs/intl-pluralrules/polyfill-force.js';
+import '@formatjs/intl-pluralrules/locale-data/en.js';
