@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import type { DatePickerProps } from './date-picker';
+
+export function DatePicker(props: DatePickerProps): ReactElement {
+  const { label, value, onChange, invalid, scheme, accentColor, fieldStyle } = props;
+  return (
+    <input
+      type="date"
+      aria-label={label}
+      aria-invalid={invalid}
+      value={value}
+      max="9999-12-31"
+      onChange={(event) => onChange(event.target.value)}
+      style={{
+        ...fieldStyle,
+        width: '100%',
+        boxSizing: 'border-box',
+        borderStyle: 'solid',
+        fontFamily: 'system-ui, sans-serif',
+        colorScheme: scheme,
+        outlineColor: accentColor,
+      }}
+    />
+  );
+}

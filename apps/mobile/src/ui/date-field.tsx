@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { DatePicker } from '@/platform/date-picker';
+import { formatDay } from './day-format';
+import { Field, useInputStyle } from './field';
+import type { FieldWords } from './field';
+import { useColors, useScheme } from './theme';
+
+interface DateFieldProps extends FieldWords {
+  /** `YYYY-MM-DD`, or an empty string while what is typed in a browser is no real day. */
+  value: string;
+  onChange: (day: string) => void;
+}
+
+export function DateField({ value, onChange, ...words }: DateFieldProps): ReactElement {
+  const invalid = words.error !== undefined;
+  return (
+    <Field {...words}>
+      <DatePicker
+        label={words.label}
+        value={value}
+        onChange={onChange}
+        spoken={value && formatDay(value, 'full')}
+        invalid={invalid}
+        scheme={useScheme()}
+        accentColor={useColors().accent}
+        fieldStyle={useInputStyle(invalid)}
+      />
+    </Field>
+  );
+}

@@ -1,0 +1,33 @@
+import { t } from '@lingui/core/macro';
+import { getLocales } from 'expo-localization';
+
+const DAY_MS = 86_400_000;
+
+// A day is no instant: reading and writing it in UTC keeps it the same day in every zone.
+const formatter = (options: Intl.DateTimeFormatOptions) =>
+  new Intl.DateTimeFormat(getLocales()[0].languageTag, { ...options, timeZone: 'UTC' });
+
+const formats = {
+  weekday: formatter({ weekday: 'long' }),
+  date: formatter({ day: 'numeric', month: 'long' }),
+  full: formatter({ day: 'numeric', month: 'long', year: 'numeric' }),
+};
+
+/** "Monday", "15 March" or "15 March 2027", in the device's locale. */
+export function formatDay(day: string, format: keyof typeof formats): string {
+  return formats[format].format(new Date(day));
+}
+
+/** "15 March", with the year only when it is not this one. */
+export function calendarDay(day: string, today: string): string {
+  return formatDay(day, day.slice(0, 4) === today.slice(0, 4) ? 'date' : 'full');
+}
+
+/** A day as one says it inside a sentence: "tomorrow", "Thursday", "15 March". */
+export function spokenDay(day: string, today: string): string {
+  const ahead = (Date.parse(day) - Date.parse(today)) / DAY_MS;
+  if (ahead === -1) return t`yesterday`;
+  if (ahead === 0) return t`today`;
+  if (ahead === 1) return t`tomorrow`;
+  return ahead > 1 && ahead < 7 ? formatDay(day, 'weekday') : calendarDay(day, today);
+}

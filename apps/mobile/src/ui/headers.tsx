@@ -1,0 +1,84 @@
+import { useLingui } from '@lingui/react/macro';
+import { router } from 'expo-router';
+import type { Href } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from './button';
+import { Column } from './stack';
+import { Text } from './text';
+import { size, space } from './theme';
+
+interface HeaderProps {
+  title: string;
+  above?: string;
+  below?: ReactNode;
+  trailing?: ReactNode;
+}
+
+/** A screen's large title. */
+export function Header({ title, above, below, trailing }: HeaderProps): ReactElement {
+  return (
+    <View style={styles.header}>
+      <View style={styles.words}>
+        {above !== undefined && (
+          <Text variant="small" color="soft">
+            {above}
+          </Text>
+        )}
+        <Text variant="title" level={1}>
+          {title}
+        </Text>
+        {typeof below === 'string' ? <Text color="soft">{below}</Text> : below}
+      </View>
+      {trailing}
+    </View>
+  );
+}
+
+/** Goes back, or to `parent` when the screen was opened by a link and nothing lies behind it. */
+export function goBack(parent: Href): void {
+  if (router.canGoBack()) router.back();
+  else router.replace(parent);
+}
+
+interface TopBarProps {
+  onBack?: () => void;
+  trailing?: ReactNode;
+  children?: ReactNode;
+}
+
+export function TopBar({ onBack, trailing, children }: TopBarProps): ReactElement {
+  const { t } = useLingui();
+  return (
+    <Column style={styles.bar}>
+      <View style={styles.side}>
+        {onBack && <IconButton label={t`Back`} icon="chevron-left" onPress={onBack} />}
+      </View>
+      <View style={styles.middle}>{children}</View>
+      <View style={styles.side}>{trailing}</View>
+    </Column>
+  );
+}
+
+export function SectionTitle({ children }: { children: string }): ReactElement {
+  return (
+    <Text variant="label" color="soft" level={2} style={styles.sectionTitle}>
+      {children}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  words: { flex: 1 },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: space.sm,
+    paddingTop: space.md,
+    paddingBottom: space.xs,
+  },
+  side: { minWidth: size.touch, minHeight: size.touch },
+  middle: { flex: 1, alignItems: 'center' },
+  sectionTitle: { flexShrink: 1 },
+});

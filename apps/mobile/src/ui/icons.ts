@@ -1,0 +1,80 @@
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import Bell from 'lucide-react-native/icons/bell';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Calendar from 'lucide-react-native/icons/calendar';
+import Check from 'lucide-react-native/icons/check';
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleSlash from 'lucide-react-native/icons/circle-slash';
+import CircleUser from 'lucide-react-native/icons/circle-user';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import FileText from 'lucide-react-native/icons/file-text';
+import FolderInput from 'lucide-react-native/icons/folder-input';
+import GripVertical from 'lucide-react-native/icons/grip-vertical';
+import Heart from 'lucide-react-native/icons/heart';
+import House from 'lucide-react-native/icons/house';
+import Info from 'lucide-react-native/icons/info';
+import Lamp from 'lucide-react-native/icons/lamp';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Lock from 'lucide-react-native/icons/lock';
+import LogOut from 'lucide-react-native/icons/log-out';
+import Mail from 'lucide-react-native/icons/mail';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import SearchX from 'lucide-react-native/icons/search-x';
+import Settings from 'lucide-react-native/icons/settings';
+import Shirt from 'lucide-react-native/icons/shirt';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import Trash from 'lucide-react-native/icons/trash';
+import X from 'lucide-react-native/icons/x';
+
+// One import each: the package's index would bring every Lucide icon into the bundle.
+export const icons = {
+  'arrow-down': ArrowDown,
+  'arrow-right': ArrowRight,
+  'arrow-up': ArrowUp,
+  'arrow-up-down': ArrowUpDown,
+  bell: Bell,
+  'book-open': BookOpen,
+  calendar: Calendar,
+  check: Check,
+  'check-check': CheckCheck,
+  'chevron-left': ChevronLeft,
+  'chevron-right': ChevronRight,
+  'circle-alert': CircleAlert,
+  'circle-slash': CircleSlash,
+  'circle-user': CircleUser,
+  'cloud-off': CloudOff,
+  ellipsis: Ellipsis,
+  'file-text': FileText,
+  'folder-input': FolderInput,
+  'grip-vertical': GripVertical,
+  heart: Heart,
+  house: House,
+  info: Info,
+  lamp: Lamp,
+  'list-checks': ListChecks,
+  lock: Lock,
+  'log-out': LogOut,
+  mail: Mail,
+  pencil: Pencil,
+  plus: Plus,
+  'refresh-cw': RefreshCw,
+  'rotate-ccw': RotateCcw,
+  'search-x': SearchX,
+  settings: Settings,
+  shirt: Shirt,
+  sparkles: Sparkles,
+  trash: Trash,
+  x: X,
+};
+
+export type IconName = keyof typeof icons;

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { RowGroup } from './card';
+import type { IconName } from './icons';
+import { Row } from './row';
+import { Sheet } from './sheet';
+
+export interface MenuAction {
+  label: string;
+  icon: IconName;
+  onPress: () => void;
+  destructive?: boolean;
+}
+
+interface MenuProps {
+  title: string;
+  /** `false` stands for an action that does not apply just now. */
+  actions: readonly (MenuAction | false)[];
+  onClose: () => void;
+}
+
+/** A sheet of actions. It closes before the chosen one runs, so that one may open another sheet. */
+export function Menu({ title, actions, onClose }: MenuProps): ReactElement {
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <RowGroup>
+        {actions.map(
+          (action, position) =>
+            action && (
+              <Row
+                key={position}
+                label={action.label}
+                icon={action.icon}
+                color={action.destructive ? 'danger' : 'ink'}
+                onPress={() => {
+                  onClose();
+                  action.onPress();
+                }}
+              />
+            ),
+        )}
+      </RowGroup>
+    </Sheet>
+  );
+}

@@ -1,0 +1,48 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon } from './icon';
+import type { IconName } from './icons';
+import { Inline } from './stack';
+import { Text } from './text';
+import { radius, space, themedStyles } from './theme';
+
+interface NoticeProps {
+  title: string;
+  body?: string;
+  icon?: IconName;
+  /** `danger` is for what just failed, and is announced. */
+  tone?: 'soft' | 'late' | 'danger';
+  /** Buttons that offer the way forward. */
+  children?: ReactNode;
+}
+
+export function Notice({ title, body, icon, tone = 'soft', children }: NoticeProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View role={tone === 'danger' ? 'alert' : undefined} style={styles.notice}>
+      <View style={styles.top}>
+        <Icon name={icon ?? (tone === 'soft' ? 'info' : 'circle-alert')} color={tone} />
+        <Text variant="strong" style={styles.title}>
+          {title}
+        </Text>
+      </View>
+      {body !== undefined && (
+        <Text variant="small" color="soft">
+          {body}
+        </Text>
+      )}
+      {children && <Inline gap="sm">{children}</Inline>}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  notice: {
+    gap: space.sm,
+    padding: space.lg,
+    borderRadius: radius.card,
+    backgroundColor: colors.sunken,
+  },
+  top: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  title: { flex: 1 },
+}));

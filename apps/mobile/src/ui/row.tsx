@@ -1,0 +1,104 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from './icon';
+import type { IconName } from './icons';
+import { Switch } from './switch';
+import { Text } from './text';
+import { size, space } from './theme';
+import type { ColorName } from './theme';
+import { Touchable } from './touchable';
+
+interface RowContentProps {
+  label: string;
+  icon?: IconName;
+  /** A second, smaller line. */
+  detail?: string;
+  /** The current setting, at the end of the row. */
+  value?: string;
+  color?: ColorName;
+  valueColor?: ColorName;
+  trailing?: ReactNode;
+}
+
+export function Row({
+  onPress,
+  ...content
+}: RowContentProps & { onPress?: () => void }): ReactElement {
+  return onPress ? (
+    <Touchable onPress={onPress} style={styles.row}>
+      <RowContent {...content} />
+    </Touchable>
+  ) : (
+    <View style={styles.row}>
+      <RowContent {...content} />
+    </View>
+  );
+}
+
+interface SwitchRowProps extends Pick<RowContentProps, 'label' | 'icon' | 'detail'> {
+  on: boolean;
+  onChange: (on: boolean) => void;
+  disabled?: boolean;
+}
+
+/** The whole row is the switch, so that it is one stop with one name. */
+export function SwitchRow({ on, onChange, disabled, ...content }: SwitchRowProps): ReactElement {
+  return (
+    <Touchable
+      role="switch"
+      aria-label={content.label}
+      accessibilityHint={content.detail}
+      aria-checked={on}
+      disabled={disabled}
+      onPress={() => onChange(!on)}
+      style={styles.row}
+    >
+      <RowContent {...content} trailing={<Switch on={on} disabled={disabled} />} />
+    </Touchable>
+  );
+}
+
+function RowContent(props: RowContentProps) {
+  const { label, icon, detail, value, color, valueColor = 'soft', trailing } = props;
+  return (
+    <>
+      {icon && <Icon name={icon} color={color} />}
+      <View style={styles.words}>
+        <View style={styles.shrinks}>
+          <Text color={color}>{label}</Text>
+          {detail !== undefined && (
+            <Text variant="small" color="soft">
+              {detail}
+            </Text>
+          )}
+        </View>
+        {value !== undefined && (
+          <Text color={valueColor} style={styles.shrinks}>
+            {value}
+          </Text>
+        )}
+      </View>
+      {trailing}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: size.row,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+  },
+  words: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.md,
+  },
+  shrinks: { flexShrink: 1 },
+});

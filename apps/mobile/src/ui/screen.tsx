@@ -1,0 +1,68 @@
+import { useLingui } from '@lingui/react/macro';
+import { useIsFocused } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { KeyboardFooter, KeyboardScroll } from '@/platform/keyboard';
+import { PageTitle } from '@/platform/page-title';
+import { Column } from './stack';
+import { size, space, themedStyles } from './theme';
+
+interface ScreenProps {
+  /** Names the browser tab and the history entry. */
+  title: string;
+  /** Stays above the content; usually a `TopBar`. */
+  topBar?: ReactNode;
+  /** Stays below the content and above the keyboard; for the screen's main action. */
+  footer?: ReactNode;
+  /** Centres short content in the window. */
+  centered?: boolean;
+  /** Turn off for content that brings its own list, and its own `Column`. */
+  scrolls?: boolean;
+  children: ReactNode;
+}
+
+export function Screen(props: ScreenProps): ReactElement {
+  const { title, topBar, footer, centered, scrolls = true, children } = props;
+  const { t } = useLingui();
+  const styles = useStyles();
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const safeArea = {
+    paddingTop: top,
+    paddingBottom: bottom,
+    paddingLeft: left,
+    paddingRight: right,
+  };
+  return (
+    <View role={useIsFocused() ? 'main' : undefined} style={[styles.screen, safeArea]}>
+      <PageTitle title={t`${title} · Home Tidying Organizer`} />
+      {topBar}
+      {scrolls ? (
+        <KeyboardScroll
+          clearance={size.toastOffset + space.xl}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.scroll, centered && styles.centered]}
+        >
+          <Column style={[styles.content, !topBar && styles.headroom]}>{children}</Column>
+        </KeyboardScroll>
+      ) : (
+        children
+      )}
+      {footer && (
+        <KeyboardFooter style={styles.footer}>
+          <Column style={styles.actions}>{footer}</Column>
+        </KeyboardFooter>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.paper },
+  scroll: { flexGrow: 1 },
+  centered: { justifyContent: 'center' },
+  content: { gap: space.lg, paddingBottom: space.xxl },
+  headroom: { paddingTop: space.xl },
+  footer: { backgroundColor: colors.paper },
+  actions: { gap: space.sm, paddingTop: space.md, paddingBottom: space.margin },
+}));

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, StyleSheet } from 'react-native';
+import type { TextProps as NativeTextProps } from 'react-native';
+import { maxTextScale, typography, useColors } from './theme';
+import type { ColorName } from './theme';
+
+export interface TextProps extends NativeTextProps {
+  variant?: keyof typeof typography;
+  color?: ColorName;
+  centered?: boolean;
+  /** Makes the text a heading of this level for screen readers. */
+  level?: 1 | 2 | 3;
+}
+
+const variants = StyleSheet.create(typography);
+const styles = StyleSheet.create({ centered: { textAlign: 'center' } });
+
+export function Text(props: TextProps): ReactElement {
+  const { variant = 'body', color = 'ink', centered, level, style, ...rest } = props;
+  const colors = useColors();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={maxTextScale}
+      style={[variants[variant], { color: colors[color] }, centered && styles.centered, style]}
+      {...(level && { role: 'heading', 'aria-level': level })}
+      {...rest}
+    />
+  );
+}
