@@ -1,0 +1,110 @@
+import { execFile, spawn } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { globSync, realpathSync } from 'node:fs';
+import { chown, mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { createServer } from 'node:net';
+import { tmpdir } from 'node:os';
+import { dirname, join } from 'node:path';
+import type { Readable } from 'node:stream';
+import { promisify } from 'node:util';
+import { findProgram, foldersOnPath } from './find-program.ts';
+import { cacheDir } from './project-paths.ts';
+
+export interface ThrowAwayPostgres {
+  /** Connects as the superuser. */
+  url: string;
+  /** Stops the server and deletes its data. */
+  stop: () => Promise<void>;
+}
+
+export const cachedPostgresDir = join(cacheDir, 'postgres');
+
+const host = '127.0.0.1';
+const nobody = { uid: 65534, gid: 65534 };
+
+/** The folder that holds `initdb` and `postgres`. Debian keeps it off PATH. */
+export function findPostgres(): string | undefined {
+  const initdb = findProgram(
+    ['initdb'],
+    [...foldersOnPath(), ...globSync('/usr/lib/postgresql/*/bin'), join(cachedPostgresDir, 'bin')],
+  );
+  return initdb && dirname(realpathSync(initdb));
+}
+
+/** Starts an empty Postgres on a free loopback port. Unless `durable`, it never waits for the disk. */
+export async function startPostgres({ durable }: { durable: boolean }): Promise<ThrowAwayPostgres> {
+  const binaries = findPostgres();
+  if (!binaries) throw new Error('Postgres was not found. Install it and put `initdb` on PATH.');
+
+  const folder = await mkdtemp(join(tmpdir(), 'tidy-postgres-'));
+  const removeFolder = (): Promise<void> => rm(folder, { recursive: true, force: true });
+  try {
+    // Postgres refuses to run as root.
+    const account = process.getuid?.() === 0 ? nobody : undefined;
+    if (account) await chown(folder, account.uid, account.gid);
+    const options = { ...account, cwd: folder };
+
+    const password = randomUUID();
+    await writeFile(join(folder, 'password'), password);
+    await promisify(execFile)(join(binaries, 'initdb'), initdbArguments, options);
+
+    const port = await freePort();
+    const server = spawn(join(binaries, 'postgres'), serverArguments(port, durable), {
+      ...options,
+      stdio: ['ignore', 'ignore', 'pipe'],
+    });
+    const exited = once(server, 'exit');
+    await untilReady(server.stderr);
+
+    return {
+      url: `postgres://postgres:${password}@${host}:${port}/postgres`,
+      async stop() {
+        server.kill('SIGINT');
+        await exited;
+        await removeFolder();
+      },
+    };
+  } catch (error) {
+    await removeFolder();
+    throw error;
+  }
+}
+
+const initdbArguments = [
+  '--pgdata=data',
+  '--username=postgres',
+  '--auth=password',
+  '--pwfile=password',
+  '--encoding=UTF8',
+  '--no-locale',
+  '--no-sync',
+];
+
+function serverArguments(port: number, durable: boolean): string[] {
+  const settings = [`listen_addresses=${host}`, `port=${port}`, 'unix_socket_directories='];
+  if (!durable) settings.push('fsync=off', 'synchronous_commit=off', 'full_page_writes=off');
+  return ['-D', 'data', ...settings.map((setting) => `--${setting}`)];
+}
+
+async function freePort(): Promise<number> {
+  const probe = createServer().listen(0, host);
+  await once(probe, 'listening');
+  const address = probe.address();
+  await once(probe.close(), 'close');
+  if (address === null || typeof address === 'string') throw new Error('No port is free.');
+  return address.port;
+}
+
+function untilReady(log: Readable): Promise<void> {
+  return new Promise((resolve, reject) => {
+    let text = '';
+    log.on('data', function watch(chunk) {
+      text += String(chunk);
+      if (!text.includes('ready to accept connections')) return;
+      log.off('data', watch).resume();
+      resolve();
+    });
+    log.on('end', () => reject(new Error(`Postgres did not start:\n${text}`)));
+  });
+}
