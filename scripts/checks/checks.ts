@@ -1,0 +1,51 @@
+import { projectRoot } from '../project-paths.ts';
+import { run, workspaceScript } from '../run-program.ts';
+import { buildWhatIsStale } from '../setup/builds.ts';
+import { provideChromium } from '../setup/chromium.ts';
+import { contentHash } from '../setup/content-hash.ts';
+import { providePostgres } from '../setup/postgres-binaries.ts';
+import type { Check } from './run-checks.ts';
+
+const checks: readonly Check[] = [
+  { name: 'format', run: () => run(['prettier', '--check', '.']) },
+  { name: 'lint', run: () => run(['oxlint']) },
+  { name: 'types', run: () => run(['tsc', '--build', '--force', '.', 'apps/mobile']) },
+  { name: 'imports', run: () => run(['depcruise', 'apps', 'packages', 'scripts', 'bench', 'e2e']) },
+  { name: 'unused', run: () => run(['knip']) },
+  { name: 'catalog', run: checkCatalog },
+  { name: 'unit', run: runUnitAndApiTests },
+  { name: 'screens', run: () => run(workspaceScript('@tidy/mobile', 'test')) },
+  { name: 'web', run: buildWhatIsStale },
+  { name: 'browser', run: runBrowserTests },
+  { name: 'phone', run: () => run(workspaceScript('@tidy/mobile', 'build:native')) },
+];
+
+/** The named checks in their usual order, or all of them when none is named. */
+export function selectChecks(names: readonly string[]): readonly Check[] {
+  const known = checks.map(({ name }) => name);
+  const unknown = names.find((name) => !known.includes(name));
+  if (unknown !== undefined) {
+    throw new Error(`There is no step "${unknown}". The steps are: ${known.join(', ')}.`);
+  }
+  return names.length === 0 ? checks : checks.filter(({ name }) => names.includes(name));
+}
+
+async function checkCatalog(): Promise<void> {
+  const catalogs = ['apps/mobile/src/locales/*.po'];
+  const before = contentHash(projectRoot, catalogs);
+  await run(workspaceScript('@tidy/mobile', 'i18n'));
+  if (contentHash(projectRoot, catalogs) !== before) {
+    throw new Error('The message catalog was out of date. It has been updated: commit it.');
+  }
+}
+
+async function runUnitAndApiTests(): Promise<void> {
+  if (process.env.CI) await providePostgres();
+  await run(['vitest', 'run']);
+}
+
+async function runBrowserTests(): Promise<void> {
+  await provideChromium();
+  await buildWhatIsStale();
+  await run(['playwright', 'test', '--config', 'e2e']);
+}
