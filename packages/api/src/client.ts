@@ -1,0 +1,83 @@
+import { ofetch, type FetchResponse } from 'ofetch';
+import { ApiError, isErrorCode, UnreachableError } from './errors.ts';
+import {
+  splitRouteName,
+  type RouteName,
+  type RouteReply,
+  type RouteRequest,
+} from './route-types.ts';
+import type * as Schemas from './routes/index.ts';
+
+export interface ClientOptions {
+  readonly baseUrl: string;
+  /** The session's token, read anew for each request. */
+  readonly token?: () => string | null;
+}
+
+export type Api = <Name extends RouteName>(
+  name: Name,
+  ...request: keyof RouteRequest<Name> extends never ? [] : [RouteRequest<Name>]
+) => Promise<RouteReply<Name>>;
+
+interface AnyRequest {
+  readonly params?: Readonly<Record<string, string>>;
+  readonly query?: Readonly<Record<string, unknown>>;
+  readonly body?: Readonly<Record<string, unknown>>;
+}
+
+/** Above the server's own 8 s, so that its 503 arrives first. */
+const TIMEOUT_MS = 12_000;
+const RETRY_DELAY_MS = 300;
+
+function send(
+  { baseUrl, token }: ClientOptions,
+  name: RouteName,
+  { params = {}, query, body }: AnyRequest,
+): Promise<FetchResponse<unknown>> {
+  const { method, path } = splitRouteName(name);
+  const bearer = token?.();
+  return ofetch.raw<unknown>(
+    path.replace(/:(\w+)/g, (_, param: string) => encodeURIComponent(params[param] ?? '')),
+    {
+      baseURL: baseUrl,
+      method,
+      query,
+      body,
+      headers: bearer ? { authorization: `Bearer ${bearer}` } : {},
+      // ofetch repeats a read once when it got no answer, and never a write.
+      ignoreResponseError: true,
+      retryDelay: RETRY_DELAY_MS,
+      timeout: TIMEOUT_MS,
+    },
+  );
+}
+
+function isReply<Name extends RouteName>(
+  { routes }: typeof Schemas,
+  name: Name,
+  data: unknown,
+): data is RouteReply<Name> {
+  const { reply }: Schemas.Route = routes[name];
+  return reply ? reply.allows(data) : data === undefined;
+}
+
+/** Calls resolve with a checked reply, or throw an `ApiError` or an `UnreachableError`. */
+export function createClient(options: ClientOptions): Api {
+  return async (name, ...[request]) => {
+    // The schemas load beside the first request, so they never hold up the first screen.
+    const [response, schemas] = await Promise.all([
+      send(options, name, request ?? {}),
+      import('./routes/index.ts'),
+    ]).catch((cause: unknown) => {
+      throw new UnreachableError(`${name} got no answer.`, { cause });
+    });
+
+    const { ok, status, _data: data } = response;
+    if (ok && isReply(schemas, name, data)) return data;
+    if (!ok && schemas.errorReply.allows(data)) {
+      const { code, message, field } = data.error;
+      throw new ApiError(isErrorCode(code) ? code : 'internal', message, field);
+    }
+    throw new UnreachableError(`${name} got a reply (${status}) that is not from this API.`);
+  };
+}

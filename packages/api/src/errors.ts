@@ -1,0 +1,67 @@
+/** Every error code of the API, with its HTTP status. */
+export const errorStatuses = {
+  invalid_json: 400,
+  invalid_input: 400,
+  wrong_code: 400,
+  code_expired: 400,
+  link_expired: 400,
+  unauthenticated: 401,
+  account_deleted: 401,
+  forbidden: 403,
+  not_found: 404,
+  method_not_allowed: 405,
+  not_onboarded: 409,
+  clock_ahead: 409,
+  stale_cursor: 409,
+  too_large: 413,
+  unsupported_type: 415,
+  too_many_tries: 429,
+  codes_paused: 429,
+  rate_limited: 429,
+  internal: 500,
+  unavailable: 503,
+} as const;
+
+export type ErrorCode = keyof typeof errorStatuses;
+
+/** A refusal by our own server. The server throws it, and the client throws it again. */
+export class ApiError extends Error {
+  override readonly name = 'ApiError';
+  readonly code: ErrorCode;
+  readonly field: string | undefined;
+
+  constructor(code: ErrorCode, message: string, field?: string) {
+    super(message);
+    this.code = code;
+    this.field = field;
+  }
+
+  get status(): number {
+    return errorStatuses[this.code];
+  }
+
+  get body(): { error: { code: ErrorCode; message: string; field?: string | undefined } } {
+    return { error: { code: this.code, message: this.message, field: this.field } };
+  }
+}
+
+/**
+ * Our server gave no answer: no connection, a timeout, or a reply from something in between,
+ * such as a hotel's sign-in page. It says nothing about the request or the session.
+ */
+export class UnreachableError extends Error {
+  override readonly name = 'UnreachableError';
+}
+
+export function isErrorCode(code: string): code is ErrorCode {
+  return Object.hasOwn(errorStatuses, code);
+}
+
+export function hasErrorCode(error: unknown, ...codes: ErrorCode[]): error is ApiError {
+  return error instanceof ApiError && codes.includes(error.code);
+}
+
+/** Whether the same request may well succeed a little later. */
+export function isOutage(error: unknown): boolean {
+  return error instanceof UnreachableError || hasErrorCode(error, 'unavailable', 'internal');
+}

@@ -1,0 +1,64 @@
+import { type } from 'arktype';
+import { textRules } from '@tidy/domain';
+import { day, text, timeZone } from '@tidy/domain/schemas';
+import type { RouteTable } from './route.ts';
+
+/** The signed-in user. Name, start date and journey are null until onboarding. */
+export const user = type({
+  id: 'string',
+  email: 'string',
+  displayName: 'string | null',
+  bio: 'string | null',
+  idealLifeGoal: 'string | null',
+  goalsPrivate: 'boolean',
+  startDate: 'string | null',
+  journeyId: 'string | null',
+  timeZone: 'string',
+  reminderHour: 'number.integer',
+  notifyPrefs: { reminders: 'boolean', social: 'boolean', news: 'boolean' },
+  role: "'user' | 'editor'",
+  rulesAccepted: 'boolean',
+  createdAt: 'string',
+});
+
+const displayName = text(textRules.displayName);
+const idealLifeGoal = text(textRules.idealLifeGoal);
+
+export const accountRoutes = {
+  'POST /api/onboarding': {
+    summary: 'Name the user and begin their journey. Repeating it changes nothing',
+    access: 'member',
+    body: type({
+      '+': 'reject',
+      displayName,
+      timeZone,
+      'startDate?': day,
+      'idealLifeGoal?': idealLifeGoal,
+      'goalsPrivate?': 'boolean',
+    }),
+    reply: type({ journeyId: 'string' }),
+  },
+  'GET /api/me': { summary: 'Get the signed-in user', access: 'member', reply: user },
+  'PATCH /api/me': {
+    summary: 'Change the signed-in user',
+    access: 'member',
+    body: type({
+      '+': 'reject',
+      'displayName?': displayName,
+      'bio?': text(textRules.bio).or('null'),
+      'idealLifeGoal?': idealLifeGoal.or('null'),
+      'goalsPrivate?': 'boolean',
+      'startDate?': day,
+      'timeZone?': timeZone,
+      'reminderHour?': '0 <= number.integer <= 23',
+      'notifyPrefs?': {
+        '+': 'reject',
+        'reminders?': 'boolean',
+        'social?': 'boolean',
+        'news?': 'boolean',
+      },
+      'rulesAccepted?': 'true',
+    }),
+    reply: user,
+  },
+} satisfies RouteTable;

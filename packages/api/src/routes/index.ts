@@ -1,0 +1,14 @@
+import { accountRoutes } from './account.ts';
+import { journeyRoutes } from './journeys.ts';
+import { serviceRoutes } from './service.ts';
+import { signInRoutes } from './sign-in.ts';
+
+export { errorReply, type Route } from './route.ts';
+
+/** Every route. The server's guards, the client's types and the OpenAPI text all derive from it. */
+export const routes = {
+  ...serviceRoutes,
+  ...signInRoutes,
+  ...accountRoutes,
+  ...journeyRoutes,
+};

@@ -1,0 +1,19 @@
+import { journeyView } from '@tidy/domain/schemas';
+import { syncReply, syncRequest } from '@tidy/sync/protocol';
+import { idParams, type RouteTable } from './route.ts';
+
+export const journeyRoutes = {
+  'GET /api/journeys/:id': {
+    summary: 'Get a journey with all derived values filled in',
+    access: 'member',
+    params: idParams,
+    reply: journeyView,
+  },
+  'POST /api/journeys/:id/sync': {
+    summary: "Send a device's changes and get what changed since its cursor",
+    access: 'member',
+    params: idParams,
+    body: syncRequest,
+    reply: syncReply,
+  },
+} satisfies RouteTable;

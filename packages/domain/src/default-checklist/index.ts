@@ -1,0 +1,2 @@
+export { defaultChecklist } from './checklist.ts';
+export { startingRecords } from './starting-records.ts';

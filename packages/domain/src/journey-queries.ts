@@ -1,0 +1,62 @@
+import type { CategoryKind } from './categories.ts';
+import { daysBetween, type Day } from './days.ts';
+import type { Category, Item, Journey, SubCategory } from './journey.ts';
+
+export interface PlacedItem {
+  readonly item: Item;
+  readonly subCategory: SubCategory;
+  readonly category: Category;
+}
+
+export function findCategory(journey: Journey, kind: CategoryKind): Category | undefined {
+  return journey.categories.find((category) => category.kind === kind);
+}
+
+export function findItem(journey: Journey, id: string): PlacedItem | undefined {
+  for (const category of journey.categories) {
+    for (const subCategory of category.subCategories) {
+      const item = subCategory.items.find((candidate) => candidate.id === id);
+      if (item) return { item, subCategory, category };
+    }
+  }
+  return undefined;
+}
+
+export function itemsOf(category: Category): Item[] {
+  return category.subCategories.flatMap(({ items }) => items);
+}
+
+/** What the user can work on now, in list order. Nothing in a locked category counts. */
+function openItems(journey: Journey): Item[] {
+  return journey.categories
+    .filter(({ status }) => status === 'active')
+    .flatMap((category) => itemsOf(category).filter(({ done }) => !done));
+}
+
+/** The open item with the earliest date; among equals, the first in the list. */
+export function nextDueItem(journey: Journey): PlacedItem | undefined {
+  let next: Item | undefined;
+  for (const item of openItems(journey)) if (!next || item.dueDate < next.dueDate) next = item;
+  return next && findItem(journey, next.id);
+}
+
+export function overdueItems(journey: Journey, today: Day): Item[] {
+  return openItems(journey).filter(({ dueDate }) => dueDate < today);
+}
+
+export function isFinished(journey: Journey): boolean {
+  return journey.overallPercent === 100;
+}
+
+/** 1 on the start date; 0 or less before it. */
+export function dayOfJourney(journey: Journey, today: Day): number {
+  return daysBetween(journey.startDate, today) + 1;
+}
+
+/** The categories that are completed in `after` and were not in `before`. */
+export function newlyCompleted(before: Journey, after: Journey): Category[] {
+  return after.categories.filter(
+    ({ kind, status }) =>
+      status === 'completed' && findCategory(before, kind)?.status !== 'completed',
+  );
+}

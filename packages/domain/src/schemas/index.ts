@@ -1,0 +1,5 @@
+// A separate entry, because arktype is too large to load before the app's first screen.
+export { journeyView } from './journey.ts';
+export { firstProblem, type InputProblem } from './problem.ts';
+export { recordFields, settableFields } from './records.ts';
+export { categoryKind, day, email, id, instant, text, timeZone } from './values.ts';

@@ -1,0 +1,56 @@
+import { type } from 'arktype';
+import { categoryKind } from './values.ts';
+
+export const itemView = type({
+  id: 'string',
+  subCategoryId: 'string',
+  title: 'string',
+  templateKey: 'string | null',
+  isCustom: 'boolean',
+  /** The stored title was written by a person, so no translation replaces it. */
+  renamed: 'boolean',
+  notes: 'string',
+  done: 'boolean',
+  doneAt: 'string | null',
+  noneOwned: 'boolean',
+  dueDate: 'string',
+  dueDateEdited: 'boolean',
+  reminderOn: 'boolean',
+  order: 'string',
+  updatedAt: 'string | null',
+});
+
+export const subCategoryView = type({
+  id: 'string',
+  categoryId: 'string',
+  name: 'string',
+  templateKey: 'string | null',
+  isCustom: 'boolean',
+  renamed: 'boolean',
+  order: 'string',
+  items: itemView.array(),
+});
+
+export const categoryView = type({
+  id: 'string',
+  kind: categoryKind,
+  order: 'number.integer',
+  status: "'locked' | 'active' | 'completed'",
+  percent: 'number.integer',
+  doneCount: 'number.integer',
+  itemCount: 'number.integer',
+  dueDate: 'string',
+  dueDateEdited: 'boolean',
+  /** When it was last completed. It stays while the category is open again. */
+  completedAt: 'string | null',
+  subCategories: subCategoryView.array(),
+});
+
+/** A journey as people see it, with every derived value filled in. */
+export const journeyView = type({
+  id: 'string',
+  startDate: 'string',
+  completedCount: 'number.integer',
+  overallPercent: 'number.integer',
+  categories: categoryView.array(),
+});

@@ -1,0 +1,45 @@
+import { countGraphemes } from 'unicode-segmenter/grapheme';
+
+/** Lengths count characters as people see them: one emoji is one. */
+export interface TextRule {
+  readonly min: number;
+  readonly max: number;
+  readonly multiline?: boolean;
+}
+
+export const textRules = {
+  displayName: { min: 2, max: 40 },
+  idealLifeGoal: { min: 0, max: 300, multiline: true },
+  bio: { min: 0, max: 300, multiline: true },
+  itemTitle: { min: 1, max: 80 },
+  subCategoryName: { min: 1, max: 80 },
+  notes: { min: 0, max: 1000, multiline: true },
+} as const satisfies Record<string, TextRule>;
+
+export type TextProblem = 'blank' | 'too_short' | 'too_long' | 'unreadable';
+
+/** The longest emoji take 15 UTF-16 units. Without a cap, one character could fill a disk. */
+const UNITS_PER_CHARACTER = 16;
+const INVISIBLE = /^[\s\u200B-\u200F\u2060\u2800\u3164]*$/;
+const UNPAIRED_SURROGATE = /[\uD800-\uDFFF]/u;
+
+export function countCharacters(text: string): number {
+  return countGraphemes(text);
+}
+
+/** Text as it is stored. Multiline text is saved while it is typed, so it stays as it is. */
+export function cleanText(rule: TextRule, text: string): string {
+  return rule.multiline ? text : text.replace(/[\t\n\r\u2028\u2029]+/g, ' ').trim();
+}
+
+/** The one check that forms and the server share. Null means that the text is fine. */
+export function textProblem(rule: TextRule, typed: string): TextProblem | null {
+  if (typed.length > rule.max * UNITS_PER_CHARACTER) return 'too_long';
+  if (typed.includes('\0') || UNPAIRED_SURROGATE.test(typed)) return 'unreadable';
+  const text = cleanText(rule, typed);
+  if (rule.min > 0 && INVISIBLE.test(text)) return 'blank';
+  if (rule.min <= 1 && text.length <= rule.max) return null;
+  const length = countCharacters(text);
+  if (length < rule.min) return 'too_short';
+  return length > rule.max ? 'too_long' : null;
+}

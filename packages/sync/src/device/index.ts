@@ -1,0 +1,3 @@
+export { openReplica, type Replica, type ReplicaOptions, type Snapshot } from './replica.ts';
+export type { ReplicaStorage, Setback, Write } from './state.ts';
+export type { Send } from './syncing.ts';

@@ -1,0 +1,69 @@
+import { creationRules, fieldOf, parentIdOf, type JourneyRecord } from '@tidy/domain';
+import type { Change } from '../merge.ts';
+import {
+  progressOf,
+  progressWrite,
+  queueOf,
+  queueWrite,
+  type ReplicaState,
+  type Write,
+} from './state.ts';
+
+function changeOf(record: JourneyRecord, fields: readonly string[], at: number): Change {
+  const set = Object.fromEntries(fields.map((field) => [field, fieldOf(record, field)]));
+  return { type: record.type, id: record.id, at, set };
+}
+
+/** A record that a device made, created again no later than any of its fields was set. */
+function creationOf(record: JourneyRecord): Change[] {
+  const rule = creationRules[record.type];
+  const fields = rule ? [rule.parent.field, ...rule.required] : [];
+  if (fields.length === 0 || !fields.every((field) => field in record.stamps)) return [];
+  return [changeOf(record, fields, Math.min(...Object.values(record.stamps)))];
+}
+
+/** One change for each stamp of a record, with the fields that carry it. */
+function historyOf(record: JourneyRecord): Change[] {
+  const stamps = Object.entries(record.stamps);
+  return [...new Set(Object.values(record.stamps))].map((at) =>
+    changeOf(
+      record,
+      stamps.flatMap(([field, stamp]) => (stamp === at ? [field] : [])),
+      at,
+    ),
+  );
+}
+
+/**
+ * For a server that was restored from a backup: queues all that the device holds, with the
+ * original stamps and ahead of what is already waiting, and pulls from the start.
+ */
+export function offerEverything(state: ReplicaState, newId: () => string): Write[] {
+  const depthOf = (record: JourneyRecord | undefined): number =>
+    record ? 1 + depthOf(state.records.get(parentIdOf(record) ?? '')) : 0;
+  const records = [...state.records.values()].sort((a, b) => depthOf(a) - depthOf(b));
+  // Deletions come last, because a child that arrives after one would bring its parent back.
+  const history = records.flatMap(historyOf);
+  const deletes = ({ set }: Change): boolean => 'deleted' in set && set.deleted === true;
+  const changes = [
+    ...records.flatMap(creationOf),
+    ...history.filter((change) => !deletes(change)),
+    ...history.filter(deletes),
+  ];
+
+  const first = (queueOf(state)[0]?.position ?? 0) - changes.length;
+  const { clockOffset } = progressOf(state);
+  return [
+    progressWrite(state, { cursor: null }),
+    ...changes.map((change, nth) =>
+      queueWrite({
+        key: newId(),
+        position: first + nth,
+        change,
+        madeAt: change.at - clockOffset,
+        seen: -1,
+        implied: true,
+      }),
+    ),
+  ];
+}

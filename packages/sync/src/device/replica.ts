@@ -1,0 +1,74 @@
+import type { Edit, Journey } from '@tidy/domain';
+import { queueEdits, type Surroundings } from './editing.ts';
+import { project } from './projection.ts';
+import { progressOf, type ReplicaState, type ReplicaStorage, type Setback } from './state.ts';
+import { openStore } from './store.ts';
+import { syncFully, type Send } from './syncing.ts';
+
+export interface ReplicaOptions extends Surroundings {
+  readonly storage: ReplicaStorage;
+  readonly send: Send;
+}
+
+export interface Snapshot {
+  /** Null until the first pull has finished. */
+  readonly journey: Journey | null;
+  /** How many things the user has changed that the server has not confirmed. */
+  readonly waiting: number;
+  readonly setbacks: readonly Setback[];
+}
+
+/** One journey as a device holds it. */
+export interface Replica {
+  /** The same object until something changes, and so is each of its parts. */
+  readonly snapshot: () => Snapshot;
+  readonly subscribe: (listener: () => void) => () => void;
+  /** Shows at once. Resolves once it is on the disk, with the edits that would undo it. */
+  readonly edit: (edits: readonly Edit[]) => Promise<Edit[]>;
+  /** Resolves when device and server agree. Calls made meanwhile share the same run. */
+  readonly sync: () => Promise<void>;
+  /** Takes in what another tab has stored. */
+  readonly refresh: () => Promise<void>;
+  readonly dismissSetback: (id: string) => Promise<void>;
+}
+
+function countWaiting({ queue }: ReplicaState): number {
+  const changed = new Set<string>();
+  for (const { change, implied } of queue.values()) if (!implied) changed.add(change.id);
+  return Math.max(changed.size, Math.min(queue.size, 1));
+}
+
+export async function openReplica({ storage, send, ...device }: ReplicaOptions): Promise<Replica> {
+  const listeners = new Set<() => void>();
+  const store = await openStore(storage, () => listeners.forEach((listener) => listener()));
+  let last: { state: ReplicaState; snapshot: Snapshot } | undefined;
+  let running: Promise<void> | undefined;
+
+  function snapshot(): Snapshot {
+    const state = store.state();
+    if (last?.state === state) return last.snapshot;
+    const journey = progressOf(state).loaded ? project(state).journey : null;
+    const setbacks =
+      last?.state.setbacks === state.setbacks
+        ? last.snapshot.setbacks
+        : [...state.setbacks.values()];
+    last = { state, snapshot: { journey, waiting: countWaiting(state), setbacks } };
+    return last.snapshot;
+  }
+
+  return {
+    snapshot,
+    subscribe: (listener) => {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    edit: (edits) => store.transact((transaction) => queueEdits(transaction, edits, device)),
+    sync: () =>
+      (running ??= syncFully(store, send, device).finally(() => {
+        running = undefined;
+      })),
+    refresh: store.reload,
+    dismissSetback: (key) =>
+      store.transact((transaction) => transaction.write([{ table: 'setbacks', key, value: null }])),
+  };
+}

@@ -1,0 +1,27 @@
+import { CLOCK_TOLERANCE_MS } from '../limits.ts';
+import { progressOf, queueOf, queueWrite, type ReplicaState, type Write } from './state.ts';
+
+/**
+ * Gives the changes that are stamped ahead of the server the time at which they were really made,
+ * still in order and above what they overwrote. The others may have arrived already, and would
+ * win a second time with a new stamp.
+ */
+export function restamp(state: ReplicaState, serverNow: number): Write[] {
+  const { clockOffset } = progressOf(state);
+  const isAhead = (stamp: number): boolean => stamp > serverNow + CLOCK_TOLERANCE_MS;
+  const latest = new Map<string, number>();
+  const writes: Write[] = [];
+  for (const queued of queueOf(state)) {
+    const { change, madeAt } = queued;
+    const fields = Object.keys(change.set).map((field) => `${change.id} ${field}`);
+    let { at } = change;
+    if (isAhead(at)) {
+      const earlier = fields.map((field) => latest.get(field) ?? -1);
+      const seen = Math.max(isAhead(queued.seen) ? -1 : queued.seen, ...earlier);
+      at = Math.max(Math.min(madeAt + clockOffset, serverNow), seen + 1);
+      writes.push(queueWrite({ ...queued, seen, change: { ...change, at } }));
+    }
+    for (const field of fields) latest.set(field, at);
+  }
+  return writes;
+}

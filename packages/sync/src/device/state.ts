@@ -1,0 +1,108 @@
+import type { JourneyRecord, RecordType } from '@tidy/domain';
+import type { Change } from '../merge.ts';
+
+export interface Progress {
+  readonly cursor: string | null;
+  /** The server's clock minus the device's. */
+  readonly clockOffset: number;
+  /** Whether a pull has ever reached the last page. */
+  readonly loaded: boolean;
+  /** The record types that the app knew when it pulled up to the cursor. */
+  readonly types: string;
+}
+
+export interface QueuedChange {
+  readonly key: string;
+  readonly position: number;
+  readonly change: Change;
+  /** The device's own, uncorrected time, and the stamp it had to beat. Restamping needs both. */
+  readonly madeAt: number;
+  readonly seen: number;
+  /** It follows from another change, so the user does not think of it as one of theirs. */
+  readonly implied: boolean;
+}
+
+/** The note that this device last wrote on an item, kept until another is knowingly written. */
+export interface OwnNote {
+  readonly editId: string;
+  readonly text: string;
+}
+
+/** Something the user did that did not hold, with their text intact. */
+export interface Setback {
+  readonly id: string;
+  readonly type: RecordType;
+  readonly recordId: string;
+  /** `note_overwritten`, or the server's `RefusalCode`. */
+  readonly reason: string;
+  /** The server's words, for a reason that this build does not know. */
+  readonly message: string | null;
+  readonly text: string | null;
+}
+
+interface Values {
+  progress: Progress;
+  /** As the server last sent them. */
+  records: JourneyRecord;
+  queue: QueuedChange;
+  ownNotes: OwnNote;
+  setbacks: Setback;
+}
+
+type Table = keyof Values;
+
+/** A null value deletes the row. */
+export type Write<Of extends Table = Table> = {
+  [T in Of]: { readonly table: T; readonly key: string; readonly value: Values[T] | null };
+}[Of];
+
+export type ReplicaState = { readonly [T in Table]: ReadonlyMap<string, Values[T]> };
+
+/** What a platform provides: rows of plain JSON under (table, key), and a count of commits. */
+export interface ReplicaStorage {
+  load(): Promise<{ revision: number; rows: Write[] }>;
+  /**
+   * Stores all the writes durably in one transaction and adds one to the revision, which starts
+   * at 0. Gives false and stores nothing if the revision is not `expected`: another tab wrote.
+   */
+  commit(expected: number, writes: readonly Write[]): Promise<boolean>;
+}
+
+export const emptyState: ReplicaState = {
+  progress: new Map(),
+  records: new Map(),
+  queue: new Map(),
+  ownNotes: new Map(),
+  setbacks: new Map(),
+};
+
+/** Tables that no write touches keep their identity. */
+export function applyWrites(state: ReplicaState, writes: readonly Write[]): ReplicaState {
+  const copies: { [T in Table]?: Map<string, Values[T]> } = {};
+  const apply = <T extends Table>({ table, key, value }: Write<T>): void => {
+    const own: { [K in T]?: Map<string, Values[K]> } = copies;
+    const rows = (own[table] ??= new Map<string, Values[T]>(state[table]));
+    if (value === null) rows.delete(key);
+    else rows.set(key, value);
+  };
+  writes.forEach(apply);
+  return { ...state, ...copies };
+}
+
+const PROGRESS_KEY = 'journey';
+
+export function progressOf({ progress }: ReplicaState): Progress {
+  return progress.get(PROGRESS_KEY) ?? { cursor: null, clockOffset: 0, loaded: false, types: '' };
+}
+
+export function progressWrite(state: ReplicaState, changed: Partial<Progress>): Write {
+  return { table: 'progress', key: PROGRESS_KEY, value: { ...progressOf(state), ...changed } };
+}
+
+export function queueWrite(queued: QueuedChange): Write {
+  return { table: 'queue', key: queued.key, value: queued };
+}
+
+export function queueOf({ queue }: ReplicaState): QueuedChange[] {
+  return [...queue.values()].sort((a, b) => a.position - b.position);
+}

@@ -1,0 +1,13 @@
+export const MAX_CHANGES_PER_REQUEST = 500;
+export const MAX_RECORDS_PER_REPLY = 500;
+
+/** UTF-16 units of JSON. At three bytes each, a request stays under the server's 1 MB. */
+export const MAX_REQUEST_LENGTH = 300_000;
+
+/** How far a stamp may lie ahead of the server's clock. */
+export const CLOCK_TOLERANCE_MS = 5000;
+
+/** Deleted and erased ones included, so that adding and deleting cannot grow a journey for ever. */
+export const MAX_RECORDS = 50_000;
+
+export const DAYS_UNTIL_ERASED = 30;

@@ -1,0 +1,75 @@
+import { CLOCK_TOLERANCE_MS, MAX_RECORDS_PER_REPLY } from '../limits.ts';
+import type { Refusal, SyncReply, SyncRequest, TurnBackCode } from '../protocol.ts';
+import { admit } from './admission.ts';
+import { cursorAt, versionAt, type Position } from './cursor.ts';
+import { Draft } from './draft.ts';
+import { foldEntries, type Ledger, type LedgerEntry } from './ledger.ts';
+
+export interface TurnedBack {
+  readonly turnedBack: TurnBackCode;
+  readonly message: string;
+}
+
+export interface Answered {
+  readonly reply: SyncReply;
+  /** To be stored, under the journey's lock, before the reply is sent. */
+  readonly entries: readonly LedgerEntry[];
+  /** The ledger once they are. */
+  readonly ledger: Ledger;
+}
+
+/** The reply for a device with nothing to send or fetch, which needs no ledger. Otherwise null. */
+export function answerIfIdle(request: SyncRequest, head: Position, now: number): SyncReply | null {
+  const cursor = cursorAt(head);
+  if (request.changes.length > 0 || request.fromStart || request.cursor !== cursor) return null;
+  return { cursor, now, more: false, records: [], erased: [], refused: [] };
+}
+
+function pageAfter(ledger: Ledger, version: number): LedgerEntry[] {
+  const page: LedgerEntry[] = [];
+  for (const entry of ledger.entries.values()) {
+    if (entry.version > version && page.push(entry) === MAX_RECORDS_PER_REPLY) break;
+  }
+  return page;
+}
+
+/** The server's whole side of one sync request. */
+export function answerSync(
+  before: Ledger,
+  request: SyncRequest,
+  { now, epoch }: { now: number; epoch: string },
+): Answered | TurnedBack {
+  const seen = versionAt(request.cursor, { epoch, version: before.version });
+  if (seen === null) {
+    const message =
+      'The cursor is not from this history of the journey. Send all that you hold, from a null cursor.';
+    return { turnedBack: 'stale_cursor', message };
+  }
+  // Rewriting such a stamp would let a repeated request win twice.
+  if (request.changes.some(({ at }) => at > now + CLOCK_TOLERANCE_MS)) {
+    const message = `A change is stamped ahead of the server's clock, which reads ${now}.`;
+    return { turnedBack: 'clock_ahead', message };
+  }
+
+  const draft = new Draft(before);
+  const refused = request.changes.flatMap((change, index): Refusal[] => {
+    const objection = admit(draft, change);
+    return objection ? [{ index, type: change.type, id: change.id, ...objection }] : [];
+  });
+  const entries = draft.finish();
+  const ledger = foldEntries(before, entries);
+
+  const page = pageAfter(ledger, request.fromStart ? 0 : seen);
+  const version = page.at(-1)?.version ?? ledger.version;
+  const named = request.changes.flatMap(({ id }) => ledger.entries.get(id) ?? []);
+  const sent = [...new Set([...page, ...named])];
+  const reply: SyncReply = {
+    cursor: cursorAt({ epoch, version }),
+    now,
+    more: version < ledger.version,
+    records: sent.flatMap(({ record }) => record ?? []),
+    erased: sent.flatMap(({ id, record }) => (record ? [] : [id])),
+    refused,
+  };
+  return { reply, entries, ledger };
+}

@@ -1,0 +1,18 @@
+import { isDeleted, parentIdOf, type JourneyRecord } from '@tidy/domain';
+import { recordsOf, type Ledger, type LedgerEntry } from './ledger.ts';
+
+/**
+ * The entries that erase those of the `expired` records which are still deleted, and all beneath
+ * them. The ids stay, so that a device which was away learns of it and cannot bring them back.
+ */
+export function eraseExpired(ledger: Ledger, expired: ReadonlySet<string>): LedgerEntry[] {
+  const isDue = (record: JourneyRecord | null | undefined): boolean => {
+    if (!record) return false;
+    if (expired.has(record.id) && isDeleted(record)) return true;
+    const parentId = parentIdOf(record);
+    return parentId !== null && isDue(ledger.entries.get(parentId)?.record);
+  };
+  return recordsOf(ledger)
+    .filter(isDue)
+    .map(({ id }, nth) => ({ id, version: ledger.version + nth + 1, record: null }));
+}

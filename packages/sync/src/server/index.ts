@@ -1,0 +1,5 @@
+export { DAYS_UNTIL_ERASED } from '../limits.ts';
+export { answerIfIdle, answerSync, type Answered, type TurnedBack } from './answer.ts';
+export { editLedger } from './draft.ts';
+export { eraseExpired } from './erasure.ts';
+export * from './ledger.ts';

@@ -1,0 +1,49 @@
+import { buildJourney, type Journey, type JourneyRecord } from '@tidy/domain';
+
+export interface LedgerEntry {
+  readonly id: string;
+  /** The journey's counter at this record's last write. No two entries share one. */
+  readonly version: number;
+  /** Null once erased. */
+  readonly record: JourneyRecord | null;
+}
+
+/** All that the server holds of one journey. Never changed in place, so it is safe to cache. */
+export interface Ledger {
+  readonly version: number;
+  /** By id, in order of version. */
+  readonly entries: ReadonlyMap<string, LedgerEntry>;
+}
+
+export const emptyLedger: Ledger = { version: 0, entries: new Map() };
+
+/** Brings a ledger up to date with later entries, given in order of version. */
+export function foldEntries(ledger: Ledger, later: readonly LedgerEntry[]): Ledger {
+  const last = later.at(-1);
+  if (!last) return ledger;
+  const entries = new Map(ledger.entries);
+  for (const entry of later) {
+    entries.delete(entry.id);
+    entries.set(entry.id, entry);
+  }
+  return { version: last.version, entries };
+}
+
+/** Numbers records as the next writes of a ledger. */
+export function entriesFor(ledger: Ledger, records: readonly JourneyRecord[]): LedgerEntry[] {
+  return records.map((record, nth) => ({
+    id: record.id,
+    version: ledger.version + nth + 1,
+    record,
+  }));
+}
+
+export function recordsOf(ledger: Ledger): JourneyRecord[] {
+  const records: JourneyRecord[] = [];
+  for (const { record } of ledger.entries.values()) if (record) records.push(record);
+  return records;
+}
+
+export function journeyOf(ledger: Ledger): Journey | null {
+  return buildJourney(recordsOf(ledger));
+}

@@ -1,0 +1,3 @@
+export { countingIds } from './ids.ts';
+export { memoryServer, type MemoryServer } from './memory-server.ts';
+export { memoryStorage } from './memory-storage.ts';
