@@ -1,0 +1,34 @@
+import type { RequestListener } from 'node:http';
+import cors from '@koa/cors';
+import Koa from 'koa';
+import type { Context } from './context.ts';
+import type { Features } from './features/index.ts';
+import { apiRouter } from './http/api-router.ts';
+import { errorReplies, noSuchRoute } from './http/errors.ts';
+import { requestLog } from './http/request-log.ts';
+import { securityHeaders } from './http/security-headers.ts';
+import { webApp } from './http/web-app.ts';
+
+export function createApp(
+  { settings, publicUrl, log, clock }: Context,
+  { handlers, authenticate }: Features,
+): RequestListener {
+  const { trustedProxies, devOrigin, webDir } = settings;
+  const router = apiRouter(handlers, authenticate, clock);
+  const app = new Koa({ proxy: trustedProxies > 0, maxIpsCount: trustedProxies });
+
+  // What gets past `errorReplies` is a client that hung up.
+  app.on('error', (err: unknown) => log.debug({ err }, 'A connection failed'));
+  app.use(requestLog(log));
+  app.use(errorReplies(log));
+  app.use(securityHeaders(publicUrl));
+  if (devOrigin) {
+    app.use(cors({ origin: (ctx) => (ctx.get('Origin') === devOrigin ? devOrigin : '') }));
+  }
+  app.use(router.routes());
+  app.use(webApp(webDir));
+  app.use(noSuchRoute(router));
+
+  const handle = app.callback();
+  return (request, response) => void handle(request, response);
+}

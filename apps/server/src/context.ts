@@ -1,0 +1,17 @@
+import type { Database } from './db/database.ts';
+import type { Log } from './log.ts';
+import type { Mailer } from './services/mailer.ts';
+import type { Settings } from './settings.ts';
+
+/** All that features need from outside. `main.ts` fills it for real, and tests fill their own. */
+export interface Context {
+  settings: Settings;
+  /** The origin at which people reach this server. */
+  publicUrl: string;
+  db: Database;
+  mailer: Mailer;
+  log: Log;
+  /** Epoch milliseconds. */
+  clock: () => number;
+  signInCodeKey: Buffer;
+}

@@ -1,0 +1,34 @@
+import pg, { type PoolConfig } from 'pg';
+import { DataSource, MigrationExecutor, type EntitySchema } from 'typeorm';
+import { StartupError } from '../startup-error.ts';
+import { migrations } from './migrations/index.ts';
+
+export interface DatabaseOptions {
+  entities: EntitySchema[];
+  /** How long a request waits for the database, in milliseconds. */
+  timeout: number;
+}
+
+export function connect(entities: EntitySchema[], pool: PoolConfig): Promise<DataSource> {
+  return new DataSource({
+    type: 'postgres',
+    driver: pg,
+    entities,
+    migrations,
+    installExtensions: false,
+    extra: pool,
+  }).initialize();
+}
+
+/** Applies all pending migrations or none. Servers that start together take turns. */
+export async function migrate(source: DataSource): Promise<void> {
+  await source.transaction(async (manager) => {
+    await manager.query(`SELECT pg_advisory_xact_lock(hashtext('migrations'))`);
+    const executor = new MigrationExecutor(source, manager.queryRunner);
+    const applied = await executor.getExecutedMigrations();
+    if (applied.length > migrations.length) {
+      throw new StartupError('The database belongs to a newer release. Upgrade this server.');
+    }
+    await executor.executePendingMigrations();
+  });
+}

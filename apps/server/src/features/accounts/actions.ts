@@ -1,0 +1,68 @@
+import { randomUUID } from 'node:crypto';
+import { ApiError, type RouteInput } from '@tidy/api';
+import { dayInZone, setStartDate } from '@tidy/domain';
+import { editLedger } from '@tidy/sync/server';
+import type { Sql } from '../../db/database.ts';
+import { createJourney, type Ledgers } from '../journeys/index.ts';
+import { Users } from './entities.ts';
+import { getAccount, lockAccount, type Account } from './queries.ts';
+
+const DEFAULT_REMINDER_HOUR = 9;
+
+export async function findOrCreateAccount(sql: Sql, email: string, now: number): Promise<Account> {
+  await sql.manager
+    .createQueryBuilder()
+    .insert()
+    .into(Users)
+    .values({
+      id: randomUUID(),
+      email,
+      goalsPrivate: false,
+      timeZone: 'UTC',
+      reminderHour: DEFAULT_REMINDER_HOUR,
+      notifyPrefs: { reminders: true, social: true, news: true },
+      rulesAccepted: false,
+      createdAt: new Date(now),
+    })
+    .orIgnore()
+    .execute();
+  return getAccount(sql, { email });
+}
+
+/** Returns the journey's id. Once there is a journey, nothing changes. */
+export async function onboard(
+  tx: Sql,
+  userId: string,
+  { startDate, ...profile }: RouteInput<'POST /api/onboarding'>['body'],
+  now: number,
+): Promise<string> {
+  const { journey } = await lockAccount(tx, userId);
+  if (journey) return journey.id;
+  await tx.manager.update(Users, { id: userId }, profile);
+  return createJourney(tx, userId, startDate ?? dayInZone(new Date(now), profile.timeZone), now);
+}
+
+export async function updateAccount(
+  tx: Sql,
+  ledgers: Ledgers,
+  userId: string,
+  { startDate, ...changes }: RouteInput<'PATCH /api/me'>['body'],
+  now: number,
+): Promise<Account> {
+  const { journey, notifyPrefs } = await lockAccount(tx, userId);
+  if (startDate !== undefined) {
+    if (!journey) {
+      throw new ApiError('not_onboarded', 'There is no start date before onboarding.', 'startDate');
+    }
+    const edits = setStartDate(journey, startDate);
+    await ledgers.writeLocked(tx, journey.id, now, (ledger) => ({
+      entries: editLedger(ledger, edits, now),
+    }));
+  }
+  await tx.manager.update(
+    Users,
+    { id: userId },
+    { ...changes, notifyPrefs: { ...notifyPrefs, ...changes.notifyPrefs } },
+  );
+  return getAccount(tx, { id: userId });
+}

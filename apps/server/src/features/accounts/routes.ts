@@ -1,0 +1,29 @@
+import type { Context } from '../../context.ts';
+import type { Handlers } from '../../http/handlers.ts';
+import type { Ledgers } from '../journeys/index.ts';
+import { onboard, updateAccount } from './actions.ts';
+import { presentAccount } from './presenter.ts';
+import { getAccount } from './queries.ts';
+
+export function accountRoutes(
+  { db, settings }: Context,
+  ledgers: Ledgers,
+): Handlers<'POST /api/onboarding' | 'GET /api/me' | 'PATCH /api/me'> {
+  return {
+    async 'POST /api/onboarding'({ caller, body, now }) {
+      const journeyId = await db.transaction((tx) => onboard(tx, caller.userId, body, now));
+      return { journeyId };
+    },
+
+    async 'GET /api/me'({ caller }) {
+      return presentAccount(await getAccount(db, { id: caller.userId }), settings);
+    },
+
+    async 'PATCH /api/me'({ caller, body, now }) {
+      const account = await db.transaction((tx) =>
+        updateAccount(tx, ledgers, caller.userId, body, now),
+      );
+      return presentAccount(account, settings);
+    },
+  };
+}

@@ -1,0 +1,42 @@
+import { randomUUID } from 'node:crypto';
+import { ApiError } from '@tidy/api';
+import type { Day } from '@tidy/domain';
+import { startingRecords } from '@tidy/domain/default-checklist';
+import type { SyncReply, SyncRequest } from '@tidy/sync/protocol';
+import { answerIfIdle, answerSync, emptyLedger, entriesFor } from '@tidy/sync/server';
+import type { Sql } from '../../db/database.ts';
+import { Journeys } from './entities.ts';
+import type { Ledgers } from './ledgers.ts';
+import type { Membership } from './policy.ts';
+import { appendEntries } from './queries.ts';
+
+/** Returns the id of a new journey that holds the default checklist. */
+export async function createJourney(
+  tx: Sql,
+  ownerId: string,
+  startDate: Day,
+  now: number,
+): Promise<string> {
+  const id = randomUUID();
+  const journey = { id, ownerId, version: emptyLedger.version, createdAt: new Date(now) };
+  await tx.manager.insert(Journeys, journey);
+  const entries = entriesFor(emptyLedger, startingRecords(id, startDate, randomUUID));
+  await appendEntries(tx, journey, entries, now);
+  return id;
+}
+
+export async function syncJourney(
+  ledgers: Ledgers,
+  { journey }: Membership,
+  request: SyncRequest,
+  now: number,
+): Promise<SyncReply> {
+  const idle = answerIfIdle(request, journey, now);
+  if (idle) return idle;
+  const { reply } = await ledgers.write(journey, now, (ledger, { epoch }) => {
+    const answer = answerSync(ledger, request, { now, epoch });
+    if ('turnedBack' in answer) throw new ApiError(answer.turnedBack, answer.message);
+    return answer;
+  });
+  return reply;
+}

@@ -1,0 +1,85 @@
+import { emptyLedger, foldEntries, type Ledger, type LedgerEntry } from '@tidy/sync/server';
+import { LRUCache } from 'lru-cache';
+import type { Database, Sql } from '../../db/database.ts';
+import { noSuchJourney } from './policy.ts';
+import { appendEntries, entriesAfter, lockHead, type Head } from './queries.ts';
+
+/** Roughly bytes. Notes and titles count on top, so long ones cannot swell the cache unseen. */
+const CACHE_SIZE = 48 * 1024 * 1024;
+const ENTRY_SIZE = 800;
+
+interface Decision {
+  readonly entries: readonly LedgerEntry[];
+}
+
+type Decide<Result> = (ledger: Ledger, head: Head) => Result;
+
+/**
+ * Loads and stores journeys' ledgers. A cached ledger is only a head start: it is always brought
+ * up to a head that was just read from the database, so any number of servers stay right.
+ */
+export class Ledgers {
+  readonly #db: Database;
+  readonly #cache = new LRUCache<string, Ledger>({ maxSize: CACHE_SIZE, sizeCalculation: sizeOf });
+
+  constructor(db: Database) {
+    this.#db = db;
+  }
+
+  async read(head: Head): Promise<Ledger> {
+    const ledger = await this.#load(this.#db, head);
+    this.#cache.set(keyOf(head), ledger);
+    return ledger;
+  }
+
+  /** Costs one statement. If another write gets in first, `decide` runs again under the lock. */
+  async write<Result extends Decision & { ledger: Ledger }>(
+    head: Head,
+    now: number,
+    decide: Decide<Result>,
+  ): Promise<Result> {
+    const ledger = await this.read(head);
+    const result = decide(ledger, head);
+    const base = { id: head.id, version: ledger.version };
+    if (!(await appendEntries(this.#db, base, result.entries, now))) {
+      return this.#db.transaction((tx) => this.writeLocked(tx, head.id, now, decide));
+    }
+    this.#cache.set(keyOf(head), result.ledger);
+    return result;
+  }
+
+  /** Caches nothing, because the transaction may still be rolled back. */
+  async writeLocked<Result extends Decision>(
+    tx: Sql,
+    journeyId: string,
+    now: number,
+    decide: Decide<Result | Promise<Result>>,
+  ): Promise<Result> {
+    const [head] = await lockHead(tx, journeyId);
+    if (!head) throw noSuchJourney();
+    const result = await decide(await this.#load(tx, head), head);
+    await appendEntries(tx, head, result.entries, now);
+    return result;
+  }
+
+  async #load(sql: Sql, head: Head): Promise<Ledger> {
+    const cached = this.#cache.get(keyOf(head));
+    const known = cached && cached.version <= head.version ? cached : emptyLedger;
+    if (known.version === head.version) return known;
+    return foldEntries(known, await entriesAfter(sql, head.id, known.version));
+  }
+}
+
+function keyOf({ epoch, id }: Head): string {
+  return `${epoch} ${id}`;
+}
+
+function sizeOf({ entries }: Ledger): number {
+  let size = ENTRY_SIZE;
+  for (const { record } of entries.values()) {
+    size += ENTRY_SIZE;
+    if (record?.type === 'item')
+      size += 2 * (record.fields.notes.length + record.fields.title.length);
+  }
+  return size;
+}

@@ -1,0 +1,26 @@
+import { EntitySchema } from 'typeorm';
+
+export interface SessionRow {
+  id: string;
+  tokenHash: string;
+  userId: string;
+  createdAt: Date;
+  expiresAt: Date;
+}
+
+export const Sessions = new EntitySchema<SessionRow>({
+  name: 'sessions',
+  columns: {
+    id: { type: 'uuid', primary: true },
+    tokenHash: { name: 'token_hash', type: 'text' },
+    userId: {
+      name: 'user_id',
+      type: 'uuid',
+      foreignKey: { name: 'sessions_user', target: 'users', onDelete: 'CASCADE' },
+    },
+    createdAt: { name: 'created_at', type: 'timestamptz' },
+    expiresAt: { name: 'expires_at', type: 'timestamptz' },
+  },
+  uniques: [{ name: 'sessions_token', columns: ['tokenHash'] }],
+  indices: [{ name: 'sessions_by_user', columns: ['userId'] }],
+});

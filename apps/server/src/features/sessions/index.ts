@@ -1,0 +1,3 @@
+export { Sessions } from './entities.ts';
+export { sessionRoutes } from './routes.ts';
+export { purgeSessions, resumeSession, startSession } from './sessions.ts';

@@ -1,0 +1,31 @@
+import { EntitySchema } from 'typeorm';
+
+/** One sign-in mail. The row outlives its link, because the limits count recent rows. */
+export interface SignInRow {
+  id: string;
+  email: string;
+  linkHash: string;
+  codeHash: string;
+  /** How often this mail's code was compared with a wrong one. */
+  tries: number;
+  /** One wrong code costs every open mail a try, but is counted here on only one of them. */
+  wrongCodes: number;
+  used: boolean;
+  createdAt: Date;
+}
+
+export const SignIns = new EntitySchema<SignInRow>({
+  name: 'sign_ins',
+  columns: {
+    id: { type: 'uuid', primary: true },
+    email: { type: 'text' },
+    linkHash: { name: 'link_hash', type: 'text' },
+    codeHash: { name: 'code_hash', type: 'text' },
+    tries: { type: 'smallint' },
+    wrongCodes: { name: 'wrong_codes', type: 'smallint' },
+    used: { type: 'boolean' },
+    createdAt: { name: 'created_at', type: 'timestamptz' },
+  },
+  uniques: [{ name: 'sign_ins_link', columns: ['linkHash'] }],
+  indices: [{ name: 'sign_ins_by_email', columns: ['email', 'createdAt'] }],
+});

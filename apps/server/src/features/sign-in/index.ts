@@ -1,0 +1,3 @@
+export { SignIns } from './entities.ts';
+export { purgeSignIns } from './queries.ts';
+export { signInRoutes } from './routes.ts';

@@ -1,0 +1,21 @@
+import { LessThanOrEqual, MoreThan } from 'typeorm';
+import { statement, type Sql } from '../../db/database.ts';
+import { SignIns, type SignInRow } from './entities.ts';
+import { REMEMBERED_FOR } from './rules.ts';
+
+const lockAddress = statement<[email: string]>(
+  `SELECT pg_advisory_xact_lock(hashtext('sign-in'), hashtext($1))`,
+);
+
+/** The mails of an address, newest first. The lock makes parallel requests count one by one. */
+export async function lockMails(tx: Sql, email: string, now: number): Promise<SignInRow[]> {
+  await lockAddress(tx, email);
+  return tx.manager.find(SignIns, {
+    where: { email, createdAt: MoreThan(new Date(now - REMEMBERED_FOR)) },
+    order: { createdAt: 'DESC' },
+  });
+}
+
+export async function purgeSignIns(sql: Sql, now: number): Promise<void> {
+  await sql.manager.delete(SignIns, { createdAt: LessThanOrEqual(new Date(now - REMEMBERED_FOR)) });
+}

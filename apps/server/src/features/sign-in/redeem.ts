@@ -1,0 +1,79 @@
+import { ApiError } from '@tidy/api';
+import { In } from 'typeorm';
+import type { Context } from '../../context.ts';
+import type { Sql } from '../../db/database.ts';
+import { hashToken } from '../../secrets.ts';
+import { findOrCreateAccount, type Account } from '../accounts/index.ts';
+import { startSession } from '../sessions/index.ts';
+import { hashCode } from './code.ts';
+import { SignIns, type SignInRow } from './entities.ts';
+import { lockMails } from './queries.ts';
+import { isLive, judgeCode } from './rules.ts';
+
+export interface SignedIn {
+  token: string;
+  account: Account;
+}
+
+const CODE_REFUSALS = {
+  wrong: ['wrong_code', 'That code is not right. Check the mail and try again.'],
+  expired: ['code_expired', 'That code has expired or was already used. Ask for a new one.'],
+  outOfTries: [
+    'too_many_tries',
+    'Too many wrong codes. Open the link in the mail, or ask for a new one.',
+  ],
+  paused: ['codes_paused', 'Too many wrong codes today. Open the link in the mail instead.'],
+} as const;
+
+const linkExpired = (): ApiError =>
+  new ApiError('link_expired', 'That link has expired or was already used. Ask for a new one.');
+
+export async function findMailByLink(sql: Sql, linkToken: string, now: number): Promise<SignInRow> {
+  const mail = await sql.manager.findOneBy(SignIns, { linkHash: hashToken(linkToken) });
+  if (!mail || !isLive(mail, now)) throw linkExpired();
+  return mail;
+}
+
+export function redeemLink({ db }: Context, linkToken: string, now: number): Promise<SignedIn> {
+  return db.transaction(async (tx) => {
+    const signedIn = await spend(tx, await findMailByLink(tx, linkToken, now), now);
+    if (!signedIn) throw linkExpired();
+    return signedIn;
+  });
+}
+
+export async function redeemCode(
+  { db, signInCodeKey }: Context,
+  { email, code }: { email: string; code: string },
+  now: number,
+): Promise<SignedIn> {
+  const codeHash = hashCode(signInCodeKey, email, code);
+
+  // The refusal is thrown only after the commit, or the count of tries would be rolled back.
+  const outcome = await db.transaction(async (tx) => {
+    const verdict = judgeCode(await lockMails(tx, email, now), codeHash, now);
+    if (verdict.kind === 'right') return (await spend(tx, verdict.mail, now)) ?? 'expired';
+    if (verdict.kind === 'wrong') {
+      await tx.manager.increment(
+        SignIns,
+        { id: In(verdict.tried.map(({ id }) => id)) },
+        'tries',
+        1,
+      );
+      await tx.manager.increment(SignIns, { id: verdict.countedOn.id }, 'wrongCodes', 1);
+    }
+    return verdict.kind;
+  });
+  if (typeof outcome !== 'string') return outcome;
+
+  const [errorCode, message] = CODE_REFUSALS[outcome];
+  throw new ApiError(errorCode, message, 'code');
+}
+
+/** Null when another request spent the mail first. */
+async function spend(tx: Sql, { id, email }: SignInRow, now: number): Promise<SignedIn | null> {
+  const { affected } = await tx.manager.update(SignIns, { id, used: false }, { used: true });
+  if (affected !== 1) return null;
+  const account = await findOrCreateAccount(tx, email, now);
+  return { account, token: await startSession(tx, account.id, now) };
+}

@@ -1,0 +1,48 @@
+import type { Context } from '../../context.ts';
+import { HOUR } from '../../durations.ts';
+import type { Handlers } from '../../http/handlers.ts';
+import { rateLimit } from '../../http/rate-limit.ts';
+import { presentAccount } from '../accounts/index.ts';
+import { findMailByLink, redeemCode, redeemLink } from './redeem.ts';
+import { sendSignInMail } from './send-mail.ts';
+
+const ATTEMPTS_PER_MAIL = 2;
+
+export function signInRoutes(
+  context: Context,
+): Handlers<'POST /api/sign-in' | 'POST /api/sign-in/link' | 'POST /api/sessions'> {
+  const { db, settings } = context;
+  const limitMails = rateLimit(db, {
+    name: 'sign-in-mails',
+    count: settings.signInLimitPerIp,
+    per: HOUR,
+    cause: 'Too many sign-in mails were asked for from this network.',
+  });
+  const limitAttempts = rateLimit(db, {
+    name: 'sign-in-attempts',
+    count: settings.signInLimitPerIp * ATTEMPTS_PER_MAIL,
+    per: HOUR,
+    cause: 'Too many codes and links were tried from this network.',
+  });
+
+  return {
+    async 'POST /api/sign-in'({ body, ip, now }) {
+      await limitMails(ip);
+      await sendSignInMail(context, body.email, now);
+    },
+
+    async 'POST /api/sign-in/link'({ body, ip, now }) {
+      await limitAttempts(ip);
+      const { email } = await findMailByLink(db, body.linkToken, now);
+      return { email };
+    },
+
+    async 'POST /api/sessions'({ body, ip, now }) {
+      await limitAttempts(ip);
+      const { token, account } = await ('linkToken' in body
+        ? redeemLink(context, body.linkToken, now)
+        : redeemCode(context, body, now));
+      return { token, user: presentAccount(account, settings) };
+    },
+  };
+}

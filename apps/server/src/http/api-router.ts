@@ -1,0 +1,66 @@
+import Router, { type RouterContext } from '@koa/router';
+import { ApiError, splitRouteName } from '@tidy/api';
+import { routes, type Route } from '@tidy/api/routes';
+import { firstProblem } from '@tidy/domain/schemas';
+import { type, type Type } from 'arktype';
+import type { Arrival, Authenticate, Caller, Handlers } from './handlers.ts';
+import { readJsonBody } from './json-body.ts';
+
+/** `Handlers` ties each handler to its route's schemas. Past those schemas, all look alike. */
+interface Mountable {
+  handle(request: Arrival): Promise<unknown>;
+}
+
+/** Mounts every route of the table, so that none can go without its guard and its schemas. */
+export function apiRouter(
+  handlers: Handlers,
+  authenticate: Authenticate,
+  clock: () => number,
+): Router {
+  const router = new Router({ sensitive: true });
+  const table: Record<string, Route> = routes;
+  const byName: Record<string, Mountable['handle']> = handlers;
+
+  for (const [name, route] of Object.entries(table)) {
+    const handle = byName[name];
+    if (!handle) throw new Error(`${name} has no handler.`);
+    const { method, path } = splitRouteName(name);
+
+    router.register(path, [method], async (ctx) => {
+      ctx.state.route = name;
+      ctx.set('Cache-Control', 'no-store');
+      const request = {
+        caller: route.access === 'public' ? undefined : await guard(ctx, authenticate, clock()),
+        params: route.params && checked(route.params, ctx.params, 'The path'),
+        query: route.query && checked(route.query, { ...ctx.query }, 'The query'),
+        body: route.body && checked(route.body, await readJsonBody(ctx), 'The request body'),
+        ip: ctx.ip,
+        now: clock(),
+      };
+      const reply = await handle(request);
+      if (route.reply) ctx.body = reply;
+      else ctx.status = 204;
+    });
+  }
+  return router;
+}
+
+async function guard(ctx: RouterContext, authenticate: Authenticate, now: number): Promise<Caller> {
+  const token = /^Bearer (\S+)$/i.exec(ctx.get('Authorization'))?.[1];
+  const caller = token && (await authenticate(token, now));
+  if (caller) return caller;
+  ctx.set('WWW-Authenticate', 'Bearer');
+  throw new ApiError(
+    'unauthenticated',
+    token
+      ? 'This session is unknown or has ended. Sign in again.'
+      : 'Sign in, and send the token as "Authorization: Bearer <token>".',
+  );
+}
+
+function checked(schema: Type, input: unknown, subject: string): unknown {
+  const result = schema(input);
+  if (!(result instanceof type.errors)) return result;
+  const { message, field } = firstProblem(result, subject);
+  throw new ApiError('invalid_input', message, field);
+}

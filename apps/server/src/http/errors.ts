@@ -1,0 +1,41 @@
+import type Router from '@koa/router';
+import { ApiError } from '@tidy/api';
+import type { Middleware } from 'koa';
+import { isOutage } from '../db/outage.ts';
+import type { Log } from '../log.ts';
+import { RateLimited } from './rate-limit.ts';
+
+/** Gives every failure the API's one error shape. What went wrong inside goes only to the log. */
+export function errorReplies(log: Log): Middleware {
+  return async (ctx, next) => {
+    try {
+      await next();
+    } catch (error) {
+      if (!(error instanceof ApiError)) {
+        log.error({ err: error, route: ctx.state.route }, 'A request failed');
+      }
+      const refusal = toApiError(error);
+      if (refusal instanceof RateLimited) ctx.set('Retry-After', String(refusal.waitSeconds));
+      ctx.set('Cache-Control', 'no-store');
+      ctx.status = refusal.status;
+      ctx.body = refusal.body;
+    }
+  };
+}
+
+function toApiError(error: unknown): ApiError {
+  if (error instanceof ApiError) return error;
+  return isOutage(error)
+    ? new ApiError('unavailable', 'The database did not answer in time. Try again shortly.')
+    : new ApiError('internal', 'Something went wrong on the server. Try again shortly.');
+}
+
+/** Answers what neither the API nor the web app took. */
+export function noSuchRoute(router: Router): Middleware {
+  return (ctx) => {
+    const allowed = router.match(ctx.path, ctx.method).path.flatMap(({ methods }) => methods);
+    if (allowed.length === 0) throw new ApiError('not_found', 'There is nothing at this address.');
+    ctx.set('Allow', allowed.join(', '));
+    throw new ApiError('method_not_allowed', `This address takes ${allowed.join(', ')}.`);
+  };
+}

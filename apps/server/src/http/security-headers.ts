@@ -1,0 +1,32 @@
+import { promisify } from 'node:util';
+import helmet from 'helmet';
+import type { Middleware } from 'koa';
+
+export function securityHeaders(publicUrl: string): Middleware {
+  const secure = publicUrl.startsWith('https:');
+  const setHeaders = promisify(
+    helmet({
+      contentSecurityPolicy: {
+        useDefaults: false,
+        directives: {
+          defaultSrc: ["'self'"],
+          scriptSrc: ["'self'"],
+          // react-native-web writes its styles into the page.
+          styleSrc: ["'self'", "'unsafe-inline'"],
+          imgSrc: ["'self'", 'data:', 'blob:'],
+          objectSrc: ["'none'"],
+          baseUri: ["'none'"],
+          formAction: ["'self'"],
+          frameAncestors: ["'none'"],
+          upgradeInsecureRequests: secure ? [] : null,
+        },
+      },
+      strictTransportSecurity: secure && { includeSubDomains: false },
+      xFrameOptions: { action: 'deny' },
+    }),
+  );
+  return async (ctx, next) => {
+    await setHeaders(ctx.req, ctx.res);
+    await next();
+  };
+}
