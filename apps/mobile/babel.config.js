@@ -1,4 +1,4 @@
-module.exports = {
-  presets: ['babel-preset-expo'],
-  plugins: ['@lingui/babel-plugin-lingui-macro'],
+module.exports = (api) => {
+  api.cache.forever();
+  return { presets: ['babel-preset-expo'], plugins: ['@lingui/babel-plugin-lingui-macro'] };
 };

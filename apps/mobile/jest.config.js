@@ -26,10 +26,13 @@ const ESM_PACKAGES = [
   'until-async',
 ];
 
+// The presets set these, but Jest takes them only at the top level.
+const ROOT_OPTIONS = new Set(['maxWorkers', 'passWithNoTests', 'watchPlugins']);
+
 function project(platform) {
-  const { watchPlugins: _, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  const preset = require(`jest-expo/${platform}/jest-preset`);
   return {
-    ...preset,
+    ...Object.fromEntries(Object.entries(preset).filter(([name]) => !ROOT_OPTIONS.has(name))),
     roots: ['<rootDir>/src'],
     resolver: 'react-native-reanimated/jest/resolver',
     transform: {

@@ -1,6 +1,7 @@
 import { extractor as sourceExtractor } from '@lingui/cli/api';
 import { defineConfig } from '@lingui/conf';
 import { formatter } from '@lingui/format-po';
+import { CHECKLIST_ENTRY, checklistExtractor } from './scripts/checklist-extractor.mts';
 
 export default defineConfig({
   sourceLocale: 'en',
@@ -8,10 +9,10 @@ export default defineConfig({
   catalogs: [
     {
       path: '<rootDir>/src/locales/{locale}',
-      include: ['<rootDir>/src'],
+      include: ['<rootDir>/src', `<rootDir>/${CHECKLIST_ENTRY}`],
       exclude: ['**/*.test.*', '**/*.d.ts', '**/testing/**'],
     },
   ],
-  extractors: [sourceExtractor],
+  extractors: [checklistExtractor, sourceExtractor],
   format: formatter({ lineNumbers: false }),
 });

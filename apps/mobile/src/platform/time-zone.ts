@@ -1,6 +1,8 @@
+import { isTimeZone } from '@tidy/domain';
 import { getCalendars } from 'expo-localization';
 
 /** The device's IANA time zone, as it is now. */
 export function deviceTimeZone(): string {
-  return getCalendars()[0].timeZone ?? 'UTC';
+  const { timeZone } = getCalendars()[0];
+  return timeZone !== null && isTimeZone(timeZone) ? timeZone : 'UTC';
 }

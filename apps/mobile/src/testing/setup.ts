@@ -1,1 +1,16 @@
 import '@/i18n';
+import 'react-native-gesture-handler/jestSetup';
+
+jest.mock('expo-sqlite', () => require('./native/sqlite'));
+jest.mock('expo-sqlite/kv-store', () => require('./native/stores').keyValueStore);
+jest.mock('expo-secure-store', () => require('./native/stores').secureStore);
+jest.mock('expo-localization', () => require('./native/surroundings').localization);
+jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('@react-native-community/netinfo', () => require('./native/surroundings').netInfo);
+jest.mock('react-native/Libraries/AppState/AppState', () => ({
+  __esModule: true,
+  default: require('./native/surroundings').appState,
+}));
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);

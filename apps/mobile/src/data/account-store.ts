@@ -1,0 +1,24 @@
+import { deviceStore } from '@/platform/device-store';
+import type { TextStore } from '@/platform/text-store';
+
+/** Stands for the account while nobody is signed in. */
+export const GUEST = 'guest';
+
+/** One account's own corner of the device's store, which `clear` empties. */
+export function accountStore(userId: string): TextStore & { clear(): void } {
+  const prefix = `account.${userId}.`;
+  const keys = (): string[] =>
+    deviceStore
+      .keys()
+      .filter((key) => key.startsWith(prefix))
+      .map((key) => key.slice(prefix.length));
+  const remove = (key: string): void => deviceStore.remove(prefix + key);
+
+  return {
+    get: (key) => deviceStore.get(prefix + key),
+    set: (key, text) => deviceStore.set(prefix + key, text),
+    remove,
+    keys,
+    clear: () => keys().forEach(remove),
+  };
+}

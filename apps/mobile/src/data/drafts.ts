@@ -1,0 +1,29 @@
+import { useState } from 'react';
+import { accountStore, GUEST } from './account-store';
+import { useSession } from './session';
+
+type Draft = [text: string, setText: (text: string) => void, discard: () => void];
+
+/**
+ * Like `useState` for typed text, but the text survives leaving the screen and restarts. Until
+ * something is typed, and again after `discard`, it is `initial`.
+ */
+export function useDraft(name: string, initial = ''): Draft {
+  const store = accountStore(useSession()?.user.id ?? GUEST);
+  const key = `draft.${name}`;
+  const [draft, setDraft] = useState(() => ({ key, text: store.get(key) }));
+  if (draft.key !== key) setDraft({ key, text: store.get(key) });
+
+  function keep(text: string | null): void {
+    setDraft({ key, text });
+    try {
+      if (text === null || text === initial) store.remove(key);
+      else store.set(key, text);
+    } catch (error) {
+      // A full disk must not stop the typing; saving the text will report it.
+      console.warn(error);
+    }
+  }
+
+  return [draft.text ?? initial, keep, () => keep(null)];
+}

@@ -1,0 +1,99 @@
+import { ApiError, isOutage, type Api } from '@tidy/api';
+import { openReplica, type Replica, type Snapshot } from '@tidy/sync/device';
+import { createStore, type StoreApi } from 'zustand';
+import { onConnectivityChange } from '@/platform/connectivity';
+import { afterFirstScreen } from '@/platform/first-screen';
+import { newId } from '@/platform/ids';
+import { onReplicaChangedElsewhere, openReplicaStorage } from '@/platform/replica-storage';
+import { isVisible, onVisibilityChange } from '@/platform/visibility';
+import { createSyncSchedule, type SyncSchedule } from './sync-schedule';
+
+/** Why the last attempt failed: no answer, an answer that was a refusal, or the device's storage. */
+export type Trouble = 'offline' | 'refused' | 'unreadable';
+
+export interface ConnectionState extends Snapshot {
+  /** Null until the device's storage has been read. */
+  readonly replica: Replica | null;
+  readonly trouble: Trouble | null;
+}
+
+/** One account's replica, and what keeps it in step with the server. */
+export interface Connection {
+  readonly state: StoreApi<ConnectionState>;
+  /** Nothing is read or sent before this. Gives the function that stops it. */
+  readonly start: () => () => void;
+  readonly retry: () => void;
+}
+
+export const UNOPENED: ConnectionState = {
+  replica: null,
+  journey: null,
+  waiting: 0,
+  setbacks: [],
+  trouble: null,
+};
+
+function troubleOf(error: unknown): Trouble {
+  if (isOutage(error)) return 'offline';
+  return error instanceof ApiError ? 'refused' : 'unreadable';
+}
+
+export function createConnection(api: Api, userId: string, journeyId: string): Connection {
+  const state = createStore(() => UNOPENED);
+  let schedule: SyncSchedule | undefined;
+
+  async function open(): Promise<Replica> {
+    const opened = await openReplica({
+      storage: await openReplicaStorage(userId),
+      send: (body) => api('POST /api/journeys/:id/sync', { params: { id: journeyId }, body }),
+      now: Date.now,
+      newId,
+    });
+    const replica: Replica = {
+      ...opened,
+      edit: (edits) => opened.edit(edits).finally(() => schedule?.soon()),
+    };
+    opened.subscribe(() => state.setState(opened.snapshot()));
+    state.setState({ ...opened.snapshot(), replica });
+    return replica;
+  }
+
+  async function attempt(work: () => Promise<unknown>): Promise<boolean> {
+    const trouble = await work().then(() => null, troubleOf);
+    state.setState({ trouble });
+    return trouble === null;
+  }
+
+  const sync = (): Promise<boolean> =>
+    attempt(async () => (state.getState().replica ?? (await open())).sync());
+
+  function start(): () => void {
+    const own = createSyncSchedule({ sync, isVisible, random: Math.random });
+    schedule = own;
+    const stops = [own.stop];
+    void attempt(open).then(() => {
+      if (schedule !== own) return;
+      stops.push(
+        onConnectivityChange(own.now),
+        // Leaving counts too: it may be the last chance to send for a long while.
+        onVisibilityChange(own.now),
+        onReplicaChangedElsewhere(
+          () => void state.getState().replica?.refresh().catch(console.warn),
+        ),
+      );
+      if (state.getState().journey) stops.push(afterFirstScreen(own.now));
+      else own.now();
+    });
+    return () => {
+      schedule = undefined;
+      stops.forEach((stop) => stop());
+    };
+  }
+
+  function retry(): void {
+    state.setState({ trouble: null });
+    schedule?.now();
+  }
+
+  return { state, start, retry };
+}

@@ -1,0 +1,3 @@
+export type { Trouble } from './connection';
+export { useEditJourney, useJourney, useJourneyArrival, useSetbacks, useSyncStatus } from './hooks';
+export { JourneyProvider } from './provider';

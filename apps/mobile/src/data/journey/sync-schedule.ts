@@ -1,0 +1,70 @@
+export const AFTER_EDIT_MS = 400;
+export const POLL_MS = 30_000;
+export const FIRST_RETRY_MS = 2_000;
+export const LAST_RETRY_MS = 60_000;
+
+interface Needs {
+  /** Makes one attempt and says whether it worked. */
+  readonly sync: () => Promise<boolean>;
+  readonly isVisible: () => boolean;
+  readonly random: () => number;
+}
+
+export interface SyncSchedule {
+  /** Something was edited: sync shortly, so that a burst of edits travels together. */
+  readonly soon: () => void;
+  /** Circumstances changed: sync at once, whatever failed before. */
+  readonly now: () => void;
+  readonly stop: () => void;
+}
+
+/** Decides when to sync. One attempt runs at a time. */
+export function createSyncSchedule({ sync, isVisible, random }: Needs): SyncSchedule {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let running = false;
+  let stopped = false;
+  let failures = 0;
+  let asked: 'soon' | 'now' | null = null;
+
+  function runIn(delay: number): void {
+    clearTimeout(timer);
+    if (!stopped && !running) timer = setTimeout(() => void run(), delay);
+  }
+
+  async function run(): Promise<void> {
+    asked = null;
+    running = true;
+    failures = (await sync()) ? 0 : failures + 1;
+    running = false;
+    planNext();
+  }
+
+  function planNext(): void {
+    if (asked === 'now') runIn(0);
+    else if (failures > 0) runIn(retryDelay());
+    else if (asked === 'soon') runIn(AFTER_EDIT_MS);
+    else if (isVisible()) runIn(POLL_MS);
+  }
+
+  // Spread at random, so that devices do not all return together after an outage.
+  function retryDelay(): number {
+    return Math.min(FIRST_RETRY_MS * 2 ** (failures - 1), LAST_RETRY_MS) * (1 - random() / 2);
+  }
+
+  return {
+    soon() {
+      if (asked) return;
+      asked = 'soon';
+      if (failures === 0) runIn(AFTER_EDIT_MS);
+    },
+    now() {
+      asked = 'now';
+      failures = 0;
+      runIn(0);
+    },
+    stop() {
+      stopped = true;
+      clearTimeout(timer);
+    },
+  };
+}

@@ -1,0 +1,68 @@
+import type { User } from '@tidy/api';
+import { create } from 'zustand';
+import { secretStore } from '@/platform/device-store';
+import { accountStore } from '../account-store';
+import { storedJson } from '../stored-json';
+
+export interface Session {
+  readonly token: string;
+  readonly user: User;
+}
+
+interface SessionState {
+  readonly session: Session | null;
+  /** Whose session the server just ended, so that sign-in can say so. */
+  readonly expiredEmail: string | null;
+}
+
+// The user is kept apart from the token, because keychain entries have to stay small.
+const credentials = storedJson<{ token: string; userId: string }>(secretStore, 'session');
+const cachedUser = (userId: string) => storedJson<User>(accountStore(userId), 'user');
+
+function readSession(): Session | null {
+  const stored = credentials.read();
+  const user = stored && cachedUser(stored.userId).read();
+  return user && { token: stored.token, user };
+}
+
+const useSessionState = create<SessionState>(() => ({
+  session: readSession(),
+  expiredEmail: null,
+}));
+
+export function currentSession(): Session | null {
+  return useSessionState.getState().session;
+}
+
+export function saveSession(session: Session): void {
+  cachedUser(session.user.id).write(session.user);
+  credentials.write({ token: session.token, userId: session.user.id });
+  useSessionState.setState({ session, expiredEmail: null });
+}
+
+export function forgetSession(expiredEmail: string | null = null): void {
+  credentials.write(null);
+  useSessionState.setState({ session: null, expiredEmail });
+}
+
+/** Takes up the session that is on the device now, which another tab may have changed. */
+export function reloadSession(): void {
+  const session = readSession();
+  if (JSON.stringify(session) === JSON.stringify(currentSession())) return;
+  useSessionState.setState({ session, expiredEmail: null });
+}
+
+export function useSession(): Session | null {
+  return useSessionState((state) => state.session);
+}
+
+export function useExpiredEmail(): string | null {
+  return useSessionState((state) => state.expiredEmail);
+}
+
+/** For screens behind the sign-in guard. */
+export function useUser(): User {
+  const session = useSession();
+  if (!session) throw new Error('useUser needs a signed-in user.');
+  return session.user;
+}

@@ -1,0 +1,37 @@
+import { ApiError, UnreachableError } from '@tidy/api';
+import { useEffect } from 'react';
+import { onConnectivityChange } from '@/platform/connectivity';
+import { onStoreChangedElsewhere } from '@/platform/device-store';
+import { afterFirstScreen } from '@/platform/first-screen';
+import { isVisible, onVisibilityChange } from '@/platform/visibility';
+import { currentSession, reloadSession, useSession } from './session-state';
+import { endAbandonedSessions } from './sign-out';
+import { refreshUser, reportTimeZone } from './user';
+
+function ignoreServerTrouble(error: unknown): void {
+  if (!(error instanceof ApiError || error instanceof UnreachableError)) console.error(error);
+}
+
+/** Each of these is tried again at the next chance, so a failure needs no telling. */
+function catchUp(): void {
+  if (!isVisible()) return;
+  void endAbandonedSessions();
+  const session = currentSession();
+  if (!session) return;
+  reportTimeZone(session).catch(ignoreServerTrouble);
+  refreshUser(session).catch(ignoreServerTrouble);
+}
+
+/** Keeps the session in step with other tabs and with the server. Goes once, at the root. */
+export function useSessionUpkeep(): void {
+  const token = useSession()?.token;
+  useEffect(() => {
+    const stops = [
+      onStoreChangedElsewhere(reloadSession),
+      afterFirstScreen(catchUp),
+      onVisibilityChange(catchUp),
+      onConnectivityChange(catchUp),
+    ];
+    return () => stops.forEach((stop) => stop());
+  }, [token]);
+}

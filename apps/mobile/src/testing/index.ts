@@ -1,0 +1,4 @@
+export { accountOf, addMember, backend, sendMail } from './backend';
+export { mockApi, refuse } from './mock-api';
+export { leaveAndReturn, pass, setDiskFull, setOnline, setTimeZone } from './phone';
+export { renderApp } from './render-app';

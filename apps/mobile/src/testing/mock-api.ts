@@ -1,0 +1,61 @@
+import { ApiError, splitRouteName, type ErrorCode, type RouteName } from '@tidy/api';
+import { routes } from '@tidy/api/routes';
+import { http, HttpResponse } from 'msw';
+import { setupServer } from 'msw/node';
+import { serverUrl } from '@/platform/server-url';
+import { accountOf, backend, findMail, onboard, openSession, sendMail } from './backend';
+import { surroundings } from './native/surroundings';
+
+/** Answers a route as the real server would: the session first, then the route's own schema. */
+function handle(name: RouteName, answer) {
+  const { method, path } = splitRouteName(name);
+  return http[method.toLowerCase()](serverUrl + path, async ({ request, params }) => {
+    if (!surroundings.online) return HttpResponse.error();
+    const token = request.headers.get('authorization')?.replace('Bearer ', '');
+    const account = backend.sessions.get(token);
+    try {
+      if (routes[name].access === 'member' && !account) {
+        throw new ApiError('unauthenticated', 'Sign in first.');
+      }
+      const sent = routes[name].body && (await request.json());
+      if (sent && !routes[name].body.allows(sent))
+        throw new ApiError('invalid_input', 'Bad input.');
+      const reply = await answer({ body: sent, params, account, token });
+      return reply ? HttpResponse.json(reply) : new HttpResponse(null, { status: 204 });
+    } catch (error) {
+      if (!error.code) throw error;
+      const { body, status } = new ApiError(error.code, error.message, error.field);
+      return HttpResponse.json(body, { status });
+    }
+  });
+}
+
+export const mockApi = setupServer(
+  handle('POST /api/sign-in', ({ body }) => void sendMail(body.email)),
+  handle('POST /api/sign-in/link', ({ body }) => ({ email: findMail(body).email })),
+  handle('POST /api/sessions', ({ body }) => {
+    const mail = findMail(body);
+    mail.spent = true;
+    return openSession(accountOf(mail.email));
+  }),
+  handle('DELETE /api/sessions/current', ({ token }) => void backend.sessions.delete(token)),
+  handle('GET /api/me', ({ account }) => account.user),
+  handle('PATCH /api/me', ({ account, body }) => (account.user = { ...account.user, ...body })),
+  handle('POST /api/onboarding', ({ account, body }) => {
+    onboard(account, body);
+    return { journeyId: account.user.journeyId };
+  }),
+  handle('POST /api/journeys/:id/sync', ({ account, params, body }) => {
+    if (params.id !== account.user.journeyId) throw new ApiError('not_found', 'No such journey.');
+    return account.server.sync(body);
+  }),
+);
+
+/** Makes a route refuse until the test ends or calls `mockApi.resetHandlers()`. */
+export function refuse(name: RouteName, code: ErrorCode): void {
+  mockApi.use(
+    handle(name, () => {
+      throw new ApiError(code, `Refused with ${code}.`);
+    }),
+  );
+}
