@@ -1,4 +1,5 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { localDay, localNoon } from '@tidy/domain';
 import type { ReactElement } from 'react';
 import { Platform, Pressable, Text } from 'react-native';
 
@@ -28,8 +29,7 @@ export function DatePicker(props: DatePickerProps): ReactElement {
   const { label, value, onChange, spoken, scheme, accentColor, fieldStyle } = props;
   const picker = {
     mode: 'date' as const,
-    // Noon exists on every local day, whatever the clocks do.
-    value: new Date(`${value}T12:00:00`),
+    value: localNoon(value),
     onValueChange: (_event: unknown, date: Date) => onChange(localDay(date)),
   };
 
@@ -55,9 +55,4 @@ export function DatePicker(props: DatePickerProps): ReactElement {
       <Text style={fieldStyle}>{spoken}</Text>
     </Pressable>
   );
-}
-
-function localDay(date: Date): string {
-  const sameDayInUtc = Date.UTC(date.getFullYear(), date.getMonth(), date.getDate());
-  return new Date(sameDayInUtc).toISOString().slice(0, 10);
 }

@@ -1,3 +1,4 @@
+import { EARLIEST_DAY, LATEST_DAY } from '@tidy/domain';
 import type { ReactElement } from 'react';
 import type { DatePickerProps } from './date-picker';
 
@@ -9,7 +10,8 @@ export function DatePicker(props: DatePickerProps): ReactElement {
       aria-label={label}
       aria-invalid={invalid}
       value={value}
-      max="9999-12-31"
+      min={EARLIEST_DAY}
+      max={LATEST_DAY}
       onChange={(event) => onChange(event.target.value)}
       style={{
         ...fieldStyle,

@@ -1,4 +1,4 @@
-import { Children, Fragment, isValidElement } from 'react';
+import { Fragment, isValidElement } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import type { ViewProps } from 'react-native';
@@ -12,16 +12,19 @@ export function Card({ style, ...props }: ViewProps): ReactElement {
 /** A card of `Row`s, with a line between each two. */
 export function RowGroup({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
+  const rows: unknown[] = [children].flat(2);
+  const first = rows.findIndex(isValidElement);
   return (
     <View style={styles.card}>
-      {Children.toArray(children)
-        .filter(isValidElement)
-        .map((row, index) => (
-          <Fragment key={row.key}>
-            {index > 0 && <Divider />}
-            {row}
-          </Fragment>
-        ))}
+      {rows.map(
+        (row, index) =>
+          isValidElement(row) && (
+            <Fragment key={row.key ?? index}>
+              {index > first && <Divider />}
+              {row}
+            </Fragment>
+          ),
+      )}
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import { isDay } from '@tidy/domain';
 import type { ReactElement } from 'react';
 import { DatePicker } from '@/platform/date-picker';
 import { formatDay } from './day-format';
@@ -19,7 +20,7 @@ export function DateField({ value, onChange, ...words }: DateFieldProps): ReactE
         label={words.label}
         value={value}
         onChange={onChange}
-        spoken={value && formatDay(value, 'full')}
+        spoken={isDay(value) ? formatDay(value, 'full') : ''}
         invalid={invalid}
         scheme={useScheme()}
         accentColor={useColors().accent}

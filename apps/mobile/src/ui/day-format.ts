@@ -1,7 +1,6 @@
 import { t } from '@lingui/core/macro';
+import { daysBetween } from '@tidy/domain';
 import { getLocales } from 'expo-localization';
-
-const DAY_MS = 86_400_000;
 
 // A day is no instant: reading and writing it in UTC keeps it the same day in every zone.
 const formatter = (options: Intl.DateTimeFormatOptions) =>
@@ -25,7 +24,7 @@ export function calendarDay(day: string, today: string): string {
 
 /** A day as one says it inside a sentence: "tomorrow", "Thursday", "15 March". */
 export function spokenDay(day: string, today: string): string {
-  const ahead = (Date.parse(day) - Date.parse(today)) / DAY_MS;
+  const ahead = daysBetween(today, day);
   if (ahead === -1) return t`yesterday`;
   if (ahead === 0) return t`today`;
   if (ahead === 1) return t`tomorrow`;

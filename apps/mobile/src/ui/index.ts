@@ -10,6 +10,7 @@ export { EmptyState } from './empty-state';
 export { goBack, Header, SectionTitle, TopBar } from './headers';
 export { Icon } from './icon';
 export type { IconName } from './icons';
+export { characterCount, dayError, textError } from './input-errors';
 export { Menu } from './menu';
 export { Notice } from './notice';
 export { Ring, type RingProps } from './ring';

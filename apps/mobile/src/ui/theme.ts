@@ -69,7 +69,7 @@ export const size = {
   avatar: { small: 36, medium: 44, large: 80 },
   /** Toasts float this far above the bottom edge, clear of the tab bar and of a screen's footer. */
   toastOffset: 88,
-  rail: 220,
+  rail: 104,
   listPane: 372,
   dialog: 440,
   column: 680,

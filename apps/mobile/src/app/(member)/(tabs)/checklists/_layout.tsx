@@ -1,0 +1,3 @@
+export { ChecklistsLayout as default } from '@/features/checklists';
+
+export const unstable_settings = { anchor: 'index' };

@@ -1,0 +1,102 @@
+import { useLingui } from '@lingui/react/macro';
+import type { Category, CategoryKind, Journey } from '@tidy/domain';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useToday } from '@/data/today';
+import {
+  categoryName,
+  CategoryRing,
+  categoryStatusLabel,
+  overallLabel,
+  percentText,
+  progressLabel,
+} from '@/features/journey';
+import {
+  Header,
+  Icon,
+  radius,
+  space,
+  Stack,
+  stroke,
+  Text,
+  themedStyles,
+  Touchable,
+  useColors,
+  useHasLargeText,
+} from '@/ui';
+
+interface CategoryListProps {
+  journey: Journey;
+  /** The kind that is open beside the list. Without one, the active categories stand out. */
+  selected?: string;
+  onOpen: (kind: CategoryKind) => void;
+}
+
+export function CategoryList({ journey, selected, onOpen }: CategoryListProps): ReactElement {
+  const { t } = useLingui();
+  return (
+    <>
+      <Header above={overallLabel(journey)} title={t`Checklists`} />
+      <Stack>
+        {journey.categories.map((category) => (
+          <CategoryCard
+            key={category.kind}
+            category={category}
+            outlined={selected ? category.kind === selected : category.status === 'active'}
+            onPress={() => onOpen(category.kind)}
+          />
+        ))}
+      </Stack>
+    </>
+  );
+}
+
+interface CategoryCardProps {
+  category: Category;
+  outlined: boolean;
+  onPress: () => void;
+}
+
+function CategoryCard({ category, outlined, onPress }: CategoryCardProps) {
+  const { kind, status, percent, dueDate } = category;
+  const styles = useStyles();
+  const colors = useColors();
+  const today = useToday();
+  const stacked = useHasLargeText();
+  const statusLabel = categoryStatusLabel(category, today);
+  return (
+    <Touchable
+      aria-label={`${progressLabel(category)}. ${statusLabel}`}
+      onPress={onPress}
+      style={[styles.card, outlined && { borderColor: colors[kind] }]}
+    >
+      <View aria-hidden>
+        <CategoryRing category={category} size="small" />
+      </View>
+      <View style={[styles.words, stacked && styles.stacked]}>
+        <Text variant="heading">{categoryName(kind)}</Text>
+        <Text variant="small" color={status === 'active' && dueDate < today ? 'late' : 'soft'}>
+          {statusLabel}
+        </Text>
+      </View>
+      <Text variant="strong">{percentText(percent)}</Text>
+      <Icon name={status === 'locked' ? 'lock' : 'chevron-right'} color="soft" />
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.lg,
+    borderWidth: stroke.hairline,
+    borderRadius: radius.card,
+    borderColor: colors.line,
+    backgroundColor: colors.card,
+  },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 0 },
+  stacked: { flexBasis: '100%' },
+}));

@@ -1,0 +1,110 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import {
+  addSubCategory,
+  markAllDone,
+  MAX_SUB_CATEGORIES,
+  setCategoryDueDate,
+  textRules,
+} from '@tidy/domain';
+import type { Category, Journey } from '@tidy/domain';
+import type { ReactElement } from 'react';
+import {
+  categoryName,
+  DueDateSheet,
+  NameSheet,
+  subCategoryName,
+  useChange,
+} from '@/features/journey';
+import { newId } from '@/platform/ids';
+import { Menu } from '@/ui';
+import { openReorder } from './reorder-screen';
+
+export type CategorySheet = 'menu' | 'dueDate' | 'addSubCategory' | 'reorder';
+
+interface CategorySheetsProps {
+  journey: Journey;
+  category: Category;
+  sheet: CategorySheet;
+  onSheet: (sheet: CategorySheet | undefined) => void;
+}
+
+export function CategorySheets(props: CategorySheetsProps): ReactElement {
+  const { journey, category, sheet, onSheet } = props;
+  const { t } = useLingui();
+  const change = useChange();
+  const title = categoryName(category.kind);
+  const close = () => onSheet(undefined);
+
+  if (sheet === 'dueDate') {
+    return (
+      <DueDateSheet
+        title={title}
+        subject={category}
+        hint={t`Its items follow this date, unless you gave them their own.`}
+        toEdits={(day) => setCategoryDueDate(category, day)}
+        onClose={close}
+      />
+    );
+  }
+
+  if (sheet === 'addSubCategory') {
+    const count = journey.categories.flatMap(({ subCategories }) => subCategories).length;
+    const full = t`A journey holds up to ${MAX_SUB_CATEGORIES} sub-categories. Delete one to make room.`;
+    return (
+      <NameSheet
+        title={t`Add a sub-category`}
+        label={t`Name`}
+        submitLabel={t`Add`}
+        rule={textRules.subCategoryName}
+        draftName={`new-sub-category.${category.id}`}
+        refusal={count >= MAX_SUB_CATEGORIES ? full : undefined}
+        toEdits={(text) => addSubCategory(category, newId(), text)}
+        confirmation={(name) => t`${name} added`}
+        onClose={close}
+      />
+    );
+  }
+
+  const sortable = category.subCategories.filter(({ items }) => items.length > 1);
+  if (sheet === 'reorder') {
+    return (
+      <Menu
+        title={t`Reorder the items in`}
+        onClose={close}
+        actions={sortable.map((subCategory) => ({
+          label: subCategoryName(subCategory),
+          icon: 'arrow-up-down',
+          onPress: () => openReorder(subCategory),
+        }))}
+      />
+    );
+  }
+
+  const [firstSortable] = sortable;
+  const left = category.itemCount - category.doneCount;
+  return (
+    <Menu
+      title={title}
+      onClose={close}
+      actions={[
+        { label: t`Change due date`, icon: 'calendar', onPress: () => onSheet('dueDate') },
+        firstSortable !== undefined && {
+          label: t`Reorder items`,
+          icon: 'arrow-up-down',
+          onPress: () => (sortable.length > 1 ? onSheet('reorder') : openReorder(firstSortable)),
+        },
+        { label: t`Add a sub-category`, icon: 'plus', onPress: () => onSheet('addSubCategory') },
+        left > 0 && {
+          label: t`Mark all done`,
+          icon: 'check-check',
+          onPress: () =>
+            void change(
+              markAllDone(category, new Date()),
+              t`${plural(left, { one: '# item', other: '# items' })} done`,
+            ),
+        },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,72 @@
+import { t } from '@lingui/core/macro';
+import type { CategoryKind, Day, Item } from '@tidy/domain';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { dueLabel, isLate, itemTitle, openItem } from '@/features/journey';
+import { Checkbox, Column, Icon, IconButton, size, space, Text, Touchable } from '@/ui';
+import { CardSlice } from './card-slice';
+import type { CardEnds } from './checklist-rows';
+
+interface ItemRowProps extends CardEnds {
+  item: Item;
+  kind: CategoryKind;
+  locked: boolean;
+  today: Day;
+  onSetDone: (item: Item, done: boolean) => void;
+  onMenu: (item: Item) => void;
+}
+
+export const ItemRow = memo(function ItemRow(props: ItemRowProps) {
+  const { item, kind, locked, today, first, last, onSetDone, onMenu } = props;
+  const title = itemTitle(item);
+  const detail = item.done ? doneDetail(item) : dueLabel(item.dueDate, today);
+  return (
+    <Column>
+      <CardSlice first={first} last={last}>
+        <Checkbox
+          label={title}
+          color={kind}
+          checked={item.done}
+          disabled={locked}
+          onChange={(done) => onSetDone(item, done)}
+        />
+        <Touchable onPress={() => openItem(item)} style={styles.body}>
+          <View style={styles.words}>
+            <Text color={item.done ? 'soft' : 'ink'}>{title}</Text>
+            <Text variant="small" color={isLate(item, locked, today) ? 'late' : 'soft'}>
+              {item.notes.trim() === '' ? detail : t`${detail} · has notes`}
+            </Text>
+          </View>
+          {locked && <Icon name="chevron-right" color="soft" />}
+        </Touchable>
+        {!locked && (
+          <IconButton
+            label={t`Options for ${title}`}
+            icon="ellipsis"
+            color="soft"
+            onPress={() => onMenu(item)}
+          />
+        )}
+        <View style={locked ? styles.wideEnd : styles.end} />
+      </CardSlice>
+    </Column>
+  );
+});
+
+// A done row keeps its second line, so that ticking never moves the rows under the thumb.
+function doneDetail({ noneOwned }: Item): string {
+  return noneOwned ? t`I don't have any` : t`Done`;
+}
+
+const styles = StyleSheet.create({
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: size.row,
+    paddingVertical: space.sm,
+  },
+  words: { flex: 1 },
+  end: { width: space.xs },
+  wideEnd: { width: space.lg },
+});

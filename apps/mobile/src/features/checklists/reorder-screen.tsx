@@ -1,0 +1,154 @@
+import { useLingui } from '@lingui/react/macro';
+import { FlashList } from '@shopify/flash-list';
+import { moveItem, type Item, type SubCategory } from '@tidy/domain';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useEffect, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useJourney } from '@/data/journey';
+import {
+  itemTitle,
+  NoLongerAvailable,
+  subCategoryName,
+  SyncPill,
+  useChange,
+} from '@/features/journey';
+import type * as SortableModule from '@/platform/sortable';
+import {
+  Button,
+  Column,
+  goBack,
+  Header,
+  Icon,
+  IconButton,
+  radius,
+  Screen,
+  size,
+  space,
+  stroke,
+  Text,
+  themedStyles,
+  TopBar,
+} from '@/ui';
+
+/** Dragging draws every row at once, which a longer list cannot afford. */
+const MAX_DRAGGABLE_ROWS = 100;
+
+export function openReorder({ id }: SubCategory): void {
+  router.navigate(`/reorder/${id}`);
+}
+
+/** Undefined until the drag libraries have loaded. The buttons work without them. */
+function useSortable() {
+  const [sortable, setSortable] = useState<typeof SortableModule>();
+  useEffect(() => {
+    import('@/platform/sortable').then(setSortable, console.warn);
+  }, []);
+  return sortable;
+}
+
+export function ReorderScreen(): ReactElement {
+  const { t } = useLingui();
+  const styles = useStyles();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const change = useChange();
+  const sortable = useSortable();
+  const category = useJourney().categories.find(({ subCategories }) =>
+    subCategories.some((each) => each.id === id),
+  );
+  const subCategory = category?.subCategories.find((each) => each.id === id);
+  if (!category || !subCategory || category.status === 'locked') return <NoLongerAvailable />;
+
+  const { items } = subCategory;
+  const drag = items.length <= MAX_DRAGGABLE_ROWS ? sortable : undefined;
+  const leave = () => goBack(`/checklists/${category.kind}`);
+  const move = (item: Item, index: number) => void change(moveItem(item, subCategory, index));
+
+  const renderRow = (item: Item, index: number) => {
+    const title = itemTitle(item);
+    return (
+      <View style={styles.row}>
+        <View style={styles.grip}>
+          {drag && (
+            <drag.DragHandle>
+              <View testID="drag-handle" style={styles.grip}>
+                <Icon name="grip-vertical" color="soft" />
+              </View>
+            </drag.DragHandle>
+          )}
+        </View>
+        <Text style={styles.title}>{title}</Text>
+        <IconButton
+          label={t`Move ${title} up`}
+          icon="arrow-up"
+          color="soft"
+          disabled={index === 0}
+          onPress={() => move(item, index - 1)}
+        />
+        <IconButton
+          label={t`Move ${title} down`}
+          icon="arrow-down"
+          color="soft"
+          disabled={index === items.length - 1}
+          onPress={() => move(item, index + 1)}
+        />
+      </View>
+    );
+  };
+
+  return (
+    <Screen
+      title={t`Reorder items`}
+      scrolls={false}
+      topBar={
+        <TopBar onBack={leave}>
+          <SyncPill />
+        </TopBar>
+      }
+      footer={<Button label={t`Done`} onPress={leave} />}
+    >
+      <Column style={styles.header}>
+        <Header above={subCategoryName(subCategory)} title={t`Reorder items`} />
+      </Column>
+      {drag ? (
+        <drag.SortableList
+          rows={items}
+          renderRow={renderRow}
+          onMove={move}
+          contentStyle={styles.list}
+        />
+      ) : (
+        <Column style={styles.fill}>
+          <FlashList
+            data={items}
+            keyExtractor={(item) => item.id}
+            renderItem={({ item, index }) => renderRow(item, index)}
+            maintainVisibleContentPosition={{ disabled: true }}
+          />
+        </Column>
+      )}
+    </Screen>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  header: { paddingBottom: space.lg },
+  fill: { flex: 1 },
+  list: {
+    width: '100%',
+    maxWidth: size.column,
+    alignSelf: 'center',
+    paddingHorizontal: space.margin,
+  },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginBottom: space.sm,
+    paddingEnd: space.xs,
+    borderWidth: stroke.hairline,
+    borderRadius: radius.control,
+    borderColor: colors.line,
+    backgroundColor: colors.card,
+  },
+  grip: { width: size.touch, height: size.row, alignItems: 'center', justifyContent: 'center' },
+  title: { flex: 1, paddingVertical: space.sm },
+}));

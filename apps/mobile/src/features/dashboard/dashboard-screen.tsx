@@ -1,0 +1,42 @@
+import { t } from '@lingui/core/macro';
+import { dayOfJourney, isFinished, type Day, type Journey } from '@tidy/domain';
+import type { ReactElement } from 'react';
+import { useJourney } from '@/data/journey';
+import { useUser } from '@/data/session';
+import { useToday } from '@/data/today';
+import { OverdueNotice, Setbacks, SyncPill } from '@/features/journey';
+import { Header, Screen, spokenDay } from '@/ui';
+import { DailyQuote } from './daily-quote';
+import { NextStep } from './next-step';
+import { ProgressCard } from './progress-card';
+
+export function DashboardScreen(): ReactElement {
+  const journey = useJourney();
+  const today = useToday();
+  const { displayName } = useUser();
+  return (
+    <Screen title={t`Home`}>
+      <Header above={whereYouAre(journey, today)} title={greeting(displayName, new Date())} />
+      <SyncPill />
+      <Setbacks />
+      <ProgressCard journey={journey} />
+      <NextStep journey={journey} today={today} />
+      <DailyQuote today={today} />
+      <OverdueNotice journey={journey} />
+    </Screen>
+  );
+}
+
+function whereYouAre(journey: Journey, today: Day): string {
+  if (isFinished(journey)) return t`Journey complete`;
+  const number = dayOfJourney(journey, today);
+  if (number >= 1) return t`Day ${number} of your journey`;
+  const day = spokenDay(journey.startDate, today);
+  return t`Your journey starts ${day}`;
+}
+
+function greeting(name: string, now: Date): string {
+  const hour = now.getHours();
+  if (hour >= 5 && hour < 12) return t`Good morning, ${name}`;
+  return hour >= 12 && hour < 18 ? t`Good afternoon, ${name}` : t`Good evening, ${name}`;
+}

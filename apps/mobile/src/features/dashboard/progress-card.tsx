@@ -1,0 +1,76 @@
+import { useLingui } from '@lingui/react/macro';
+import type { Journey } from '@tidy/domain';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import {
+  categoryName,
+  CategoryRing,
+  openCategory,
+  overallLabel,
+  percentText,
+  progressLabel,
+} from '@/features/journey';
+import { Card, Inline, radius, size, space, Stack, Text, themedStyles, Touchable } from '@/ui';
+
+export function ProgressCard({ journey }: { journey: Journey }): ReactElement {
+  const { t } = useLingui();
+  const styles = useStyles();
+  const percent = journey.overallPercent;
+  return (
+    <Card style={styles.card}>
+      <View style={styles.rings}>
+        {journey.categories.map((category) => (
+          <Touchable
+            key={category.kind}
+            aria-label={progressLabel(category)}
+            onPress={() => openCategory(category.kind)}
+            style={styles.category}
+          >
+            <View aria-hidden style={styles.ring}>
+              <CategoryRing category={category} />
+            </View>
+            <Text variant="strong">{percentText(category.percent)}</Text>
+            <Text variant="caption" color="soft">
+              {categoryName(category.kind)}
+            </Text>
+          </Touchable>
+        ))}
+      </View>
+      <Stack gap="sm" style={styles.overall}>
+        <View
+          accessible
+          role="progressbar"
+          aria-label={t`Overall progress`}
+          aria-valuemin={0}
+          aria-valuemax={100}
+          aria-valuenow={percent}
+          style={styles.track}
+        >
+          <View style={[styles.fill, { width: `${percent}%` }]} />
+        </View>
+        <Inline gap="xs" style={styles.legend}>
+          <Text variant="small" color="soft">
+            {overallLabel(journey)}
+          </Text>
+          <Text variant="label">{t`${percent}% overall`}</Text>
+        </Inline>
+      </Stack>
+    </Card>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  card: { paddingHorizontal: space.sm, paddingTop: space.md },
+  rings: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+  category: {
+    flexGrow: 1,
+    alignItems: 'center',
+    minWidth: size.ring.medium + space.sm,
+    paddingVertical: space.xs,
+  },
+  ring: { marginBottom: space.sm },
+  overall: { paddingHorizontal: space.sm },
+  track: { height: space.xs, borderRadius: radius.round, backgroundColor: colors.line },
+  fill: { height: '100%', borderRadius: radius.round, backgroundColor: colors.accent },
+  legend: { justifyContent: 'space-between' },
+}));

@@ -1,0 +1,2 @@
+export { ItemScreen } from './item-screen';
+export { ItemSheets, type ItemSheet } from './item-sheets';

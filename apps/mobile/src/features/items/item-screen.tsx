@@ -1,0 +1,146 @@
+import { useLingui } from '@lingui/react/macro';
+import {
+  findItem,
+  localDay,
+  markNoneOwned,
+  setReminder,
+  type Item,
+  type PlacedItem,
+} from '@tidy/domain';
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useJourney } from '@/data/journey';
+import { useToday } from '@/data/today';
+import {
+  categoryName,
+  dueLabel,
+  isLate,
+  itemTip,
+  itemTitle,
+  LockedNotice,
+  NoLongerAvailable,
+  Setbacks,
+  subCategoryName,
+  SyncPill,
+  useChange,
+  useSetDone,
+} from '@/features/journey';
+import {
+  Button,
+  calendarDay,
+  goBack,
+  Header,
+  Icon,
+  IconButton,
+  Inline,
+  Row,
+  RowGroup,
+  Screen,
+  spokenDay,
+  SwitchRow,
+  Text,
+  TopBar,
+} from '@/ui';
+import { ItemSheets, type ItemSheet } from './item-sheets';
+import { NotesField } from './notes-field';
+
+export function ItemScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const placed = findItem(useJourney(), id);
+  return placed ? <ItemDetail key={id} placed={placed} /> : <NoLongerAvailable />;
+}
+
+function ItemDetail({ placed }: { placed: PlacedItem }) {
+  const { item, subCategory, category } = placed;
+  const { t } = useLingui();
+  const today = useToday();
+  const change = useChange();
+  const [sheet, setSheet] = useState<ItemSheet>();
+  const title = itemTitle(item);
+  const tip = itemTip(item);
+  const locked = category.status === 'locked';
+  const late = isLate(item, locked, today);
+  const place = [categoryName(category.kind)];
+  if (category.subCategories.length > 1) place.push(subCategoryName(subCategory));
+  const leave = () => goBack(`/checklists/${category.kind}`);
+
+  const menuButton = (
+    <IconButton label={t`Options for ${title}`} icon="ellipsis" onPress={() => setSheet('menu')} />
+  );
+  return (
+    <Screen
+      title={title}
+      topBar={
+        <TopBar onBack={leave} trailing={!locked && menuButton}>
+          <SyncPill>
+            <Text variant="small" color="soft" centered numberOfLines={2}>
+              {place.join(' · ')}
+            </Text>
+          </SyncPill>
+        </TopBar>
+      }
+      footer={!locked && <DoneButton item={item} />}
+    >
+      <Header title={title} />
+      {item.done && <DoneLine {...placed} />}
+      {tip !== undefined && <Text color="soft">{tip}</Text>}
+      {locked && <LockedNotice />}
+      <Setbacks about={item.id} />
+      <RowGroup>
+        <Row
+          icon="calendar"
+          label={t`Due date`}
+          detail={late ? t`Choose a day that suits you better` : undefined}
+          value={late ? dueLabel(item.dueDate, today) : calendarDay(item.dueDate, today)}
+          valueColor={late ? 'late' : 'soft'}
+          onPress={locked ? undefined : () => setSheet('dueDate')}
+        />
+        <SwitchRow
+          icon="bell"
+          label={t`Remind me`}
+          on={item.reminderOn}
+          disabled={locked}
+          onChange={(on) => void change(setReminder(item, on))}
+        />
+      </RowGroup>
+      {(!locked || item.notes !== '') && <NotesField item={item} readOnly={locked} />}
+      {!locked && !item.done && (
+        <Button
+          variant="quiet"
+          icon="circle-slash"
+          label={t`I don't have any`}
+          onPress={() => void change(markNoneOwned(item, new Date()), t`${title} done`)}
+        />
+      )}
+      {sheet && <ItemSheets placed={placed} sheet={sheet} onSheet={setSheet} onDelete={leave} />}
+    </Screen>
+  );
+}
+
+function DoneLine({ item, category }: PlacedItem) {
+  const { t } = useLingui();
+  const today = useToday();
+  const day = item.doneAt && spokenDay(localDay(new Date(item.doneAt)), today);
+  const done = day ? t`Done ${day}` : t`Done`;
+  return (
+    <Inline gap="sm">
+      <Icon name="check" color={category.kind} bold />
+      <Text variant="strong" color={category.kind}>
+        {item.noneOwned ? t`${done} · I don't have any` : done}
+      </Text>
+    </Inline>
+  );
+}
+
+function DoneButton({ item }: { item: Item }) {
+  const { t } = useLingui();
+  const setDone = useSetDone();
+  return (
+    <Button
+      variant={item.done ? 'secondary' : 'primary'}
+      icon={item.done ? 'rotate-ccw' : 'check'}
+      label={item.done ? t`Mark not done` : t`Mark done`}
+      onPress={() => setDone(item, !item.done)}
+    />
+  );
+}

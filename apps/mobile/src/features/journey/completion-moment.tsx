@@ -1,0 +1,108 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import { isFinished, type Category } from '@tidy/domain';
+
+import type { ReactElement } from 'react';
+import { Modal, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useToday } from '@/data/today';
+import { Appear, Button, Card, Column, Inline, size, space, Stack, Text, themedStyles } from '@/ui';
+import { categoryLooks, categoryName } from './categories';
+import { CategoryBadge, CategoryRing } from './category-ring';
+import { closeCompletion, useCompletion, type Completion } from './completion';
+import { openCategory, openTab } from './journey-links';
+import { duePhrase, overallLabel } from './status-labels';
+
+/** Fills the screen when the user's own edit completes a category. */
+export function CompletionMoment(): ReactElement | undefined {
+  const completion = useCompletion();
+  return completion && <Moment {...completion} />;
+}
+
+function Moment({ category, journey, undo }: Completion) {
+  const { t } = useLingui();
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  const name = categoryName(category.kind);
+  const finished = isFinished(journey);
+  const next = journey.categories.find(({ status }) => status === 'active');
+  const nextName = next && categoryName(next.kind);
+  const title = finished ? t`Your home is in order` : t`${name} complete`;
+  const closeAnd = (act: () => void) => () => {
+    closeCompletion();
+    act();
+  };
+
+  return (
+    <Modal
+      aria-label={title}
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={closeCompletion}
+    >
+      <View style={[styles.moment, { paddingTop: top, paddingBottom: bottom }]}>
+        <ScrollView contentContainerStyle={styles.scroll}>
+          <Column style={styles.column}>
+            <Appear pace="calm" style={styles.earned}>
+              <CategoryBadge kind={category.kind} size="hero" />
+              <Stack gap="sm">
+                <Text variant="title" level={1} centered>
+                  {title}
+                </Text>
+                <Text color="soft" centered>
+                  {finished
+                    ? t`${name} was the last category. What is around you now is what you chose.`
+                    : t`${plural(category.itemCount, { one: '# item', other: '# items' })} done, and the badge is on your profile.`}
+                </Text>
+              </Stack>
+              <Stack gap="sm" centered>
+                <Inline gap="sm" centered>
+                  {journey.categories.map((each) => (
+                    <CategoryRing key={each.kind} category={each} size="small" />
+                  ))}
+                </Inline>
+                <Text variant="small" color="soft" centered>
+                  {overallLabel(journey)}
+                </Text>
+              </Stack>
+            </Appear>
+            {next && <ComesNext category={next} />}
+            <Stack gap="sm">
+              {next ? (
+                <Button
+                  label={t`Go on to ${nextName}`}
+                  onPress={closeAnd(() => openCategory(next.kind))}
+                />
+              ) : (
+                <Button label={t`See your badges`} onPress={closeAnd(() => openTab('/profile'))} />
+              )}
+              <Button variant="secondary" label={t`Not now`} onPress={closeCompletion} />
+              <Button variant="quiet" label={t`Undo`} onPress={closeAnd(undo)} />
+            </Stack>
+          </Column>
+        </ScrollView>
+      </View>
+    </Modal>
+  );
+}
+
+function ComesNext({ category: { kind, dueDate } }: { category: Category }) {
+  const { t } = useLingui();
+  const due = duePhrase(dueDate, useToday());
+  return (
+    <Card>
+      <Stack gap="xs">
+        <Text variant="label" color={kind}>{t`What comes next · ${due}`}</Text>
+        <Text variant="heading">{categoryName(kind)}</Text>
+        <Text color="soft">{t(categoryLooks[kind].outlook)}</Text>
+      </Stack>
+    </Card>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  moment: { flex: 1, backgroundColor: colors.paper },
+  scroll: { flexGrow: 1, justifyContent: 'center' },
+  column: { maxWidth: size.dialog, gap: space.xl, paddingVertical: space.xl },
+  earned: { alignItems: 'center', gap: space.xl },
+}));

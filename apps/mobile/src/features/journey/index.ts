@@ -1,0 +1,15 @@
+export { categoryLooks, categoryName, percentText, progressLabel } from './categories';
+export { CategoryBadge, CategoryRing } from './category-ring';
+export { itemTip, itemTitle, subCategoryName } from './checklist-text';
+export { CompletionMoment } from './completion-moment';
+export { DueDateSheet } from './due-date-sheet';
+export { openCategory, openItem, openTab } from './journey-links';
+export { LockedNotice } from './locked-notice';
+export { NameSheet } from './name-sheet';
+export { NoLongerAvailable } from './no-longer-available';
+export { OverdueNotice } from './overdue-notice';
+export { Setbacks } from './setbacks';
+export { categoryStatusLabel, dueLabel, duePhrase, isLate, overallLabel } from './status-labels';
+export { SyncPill } from './sync-pill';
+export { notSavedMessage, useChange } from './use-change';
+export { useSetDone } from './use-set-done';

@@ -1,0 +1,16 @@
+import type { CategoryKind, Item } from '@tidy/domain';
+import { router, type Href } from 'expo-router';
+
+/** Leaves whatever lies on top first, so that screens never pile up behind a tab. */
+export function openTab(href: Href): void {
+  if (router.canDismiss()) router.dismissAll();
+  router.navigate(href, { withAnchor: true });
+}
+
+export function openCategory(kind: CategoryKind): void {
+  openTab(`/checklists/${kind}`);
+}
+
+export function openItem({ id }: Pick<Item, 'id'>): void {
+  router.navigate(`/items/${id}`);
+}

@@ -1,0 +1,20 @@
+import { useLingui } from '@lingui/react/macro';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Button, EmptyState, Screen } from '@/ui';
+
+/** For a link to a part of the checklists that is gone, or never was. */
+export function NoLongerAvailable(): ReactElement {
+  const { t } = useLingui();
+  return (
+    <Screen title={t`No longer available`} centered>
+      <EmptyState
+        icon="search-x"
+        title={t`No longer available`}
+        body={t`It may have been deleted, here or on another device.`}
+      >
+        <Button label={t`Go to your checklists`} onPress={() => router.dismissTo('/checklists')} />
+      </EmptyState>
+    </Screen>
+  );
+}

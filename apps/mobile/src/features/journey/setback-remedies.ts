@@ -1,0 +1,71 @@
+import { t } from '@lingui/core/macro';
+import {
+  addItem,
+  addSubCategory,
+  findItem,
+  textProblem,
+  textRules,
+  writeNotes,
+} from '@tidy/domain';
+import type { Edit, Journey } from '@tidy/domain';
+import type { Setback } from '@tidy/sync/device';
+import { categoryName } from './categories';
+import { itemTitle } from './checklist-text';
+
+export interface Remedy {
+  label: string;
+  toEdits: (newId: string) => Edit[];
+}
+
+export function explainSetback({ reason, recordId, message }: Setback, journey: Journey): string {
+  const placed = findItem(journey, recordId);
+  switch (reason) {
+    case 'note_overwritten': {
+      const title = placed && itemTitle(placed.item);
+      return title
+        ? t`Another device changed the note on ${title}`
+        : t`Another device changed a note of yours`;
+    }
+    case 'journey_full':
+      return t`Not saved: your checklists are full`;
+    case 'not_found':
+    case 'erased':
+      return t`Not saved: what you changed is no longer available`;
+    default:
+      return message ? t`Not saved: ${message}` : t`A change could not be saved`;
+  }
+}
+
+/** The ways to get the user's text back into their checklists. Each one keeps all of it. */
+export function remediesFor({ text, type, recordId, reason }: Setback, journey: Journey): Remedy[] {
+  if (text === null || textProblem(textRules.notes, text)) return [];
+
+  const item = findItem(journey, recordId)?.item;
+  if (item) {
+    const both = `${item.notes}\n\n${text}`.trim();
+    const overwritten = reason === 'note_overwritten';
+    const remedies: Remedy[] = [];
+    if (!textProblem(textRules.notes, both)) {
+      const label = overwritten ? t`Keep both` : t`Add to its notes`;
+      remedies.push({ label, toEdits: () => writeNotes(item, both) });
+    }
+    if (overwritten) remedies.push({ label: t`Use mine`, toEdits: () => writeNotes(item, text) });
+    return remedies;
+  }
+
+  const category =
+    journey.categories.find(({ status }) => status === 'active') ?? journey.categories[0];
+  const subCategory = category?.subCategories[0];
+  if (!category || !subCategory) return [];
+  const name = categoryName(category.kind);
+  const label = t`Add to ${name}`;
+  if (type === 'subCategory')
+    return [{ label, toEdits: (id) => addSubCategory(category, id, text) }];
+
+  const fitsTitle = !text.includes('\n') && !textProblem(textRules.itemTitle, text);
+  const toEdits = (id: string) =>
+    fitsTitle
+      ? addItem(subCategory, id, text)
+      : [...addItem(subCategory, id, t`Recovered note`), ...writeNotes({ id }, text)];
+  return [{ label, toEdits }];
+}

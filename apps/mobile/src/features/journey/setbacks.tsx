@@ -1,0 +1,68 @@
+import { useLingui } from '@lingui/react/macro';
+import type { Setback } from '@tidy/sync/device';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useJourney, useSetbacks } from '@/data/journey';
+import { newId } from '@/platform/ids';
+import { Button, Card, ConfirmDialog, Notice, showToast, Text } from '@/ui';
+import { explainSetback, remediesFor, type Remedy } from './setback-remedies';
+import { notSavedMessage, useChange } from './use-change';
+
+/** What the user did that did not hold, all of it or only that `about` one record. */
+export function Setbacks({ about }: { about?: string }): ReactElement[] {
+  return useSetbacks()
+    .setbacks.filter(({ recordId }) => about === undefined || recordId === about)
+    .map((setback) => <SetbackNotice key={setback.id} setback={setback} />);
+}
+
+function SetbackNotice({ setback }: { setback: Setback }) {
+  const { t } = useLingui();
+  const journey = useJourney();
+  const change = useChange();
+  const { dismiss } = useSetbacks();
+  const [asking, setAsking] = useState(false);
+  const { id, text } = setback;
+  const letGo = () => void dismiss(id).catch(() => showToast(notSavedMessage()));
+
+  async function apply({ toEdits }: Remedy) {
+    if (!(await change(toEdits(newId())))) return;
+    letGo();
+    showToast(t`Your text is back`);
+  }
+
+  if (text === null) {
+    return (
+      <Notice tone="late" title={explainSetback(setback, journey)}>
+        <Button variant="secondary" label={t`Dismiss`} onPress={letGo} />
+      </Notice>
+    );
+  }
+  return (
+    <Notice tone="late" title={explainSetback(setback, journey)} body={t`Here is what you wrote.`}>
+      <Card style={styles.text}>
+        <Text selectable>{text}</Text>
+      </Card>
+      {remediesFor(setback, journey).map((remedy) => (
+        <Button
+          key={remedy.label}
+          variant="secondary"
+          label={remedy.label}
+          onPress={() => void apply(remedy)}
+        />
+      ))}
+      <Button variant="quiet" label={t`Discard`} onPress={() => setAsking(true)} />
+      {asking && (
+        <ConfirmDialog
+          destructive
+          title={t`Discard what you wrote?`}
+          body={t`This is the only copy of it.`}
+          confirmLabel={t`Discard it`}
+          onConfirm={letGo}
+          onCancel={() => setAsking(false)}
+        />
+      )}
+    </Notice>
+  );
+}
+
+const styles = StyleSheet.create({ text: { width: '100%' } });

@@ -1,0 +1,2 @@
+export { MemberFrame } from './member-frame';
+export { MemberTabs } from './member-tabs';

@@ -1,0 +1,35 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CompletionMoment } from '@/features/journey';
+import { size, space, stroke, themedStyles, useIsWide } from '@/ui';
+import { Destinations } from './destinations';
+
+/** What surrounds every member screen: the side rail of wide windows, and the completion moment. */
+export function MemberFrame({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  return (
+    <View style={styles.frame}>
+      {useIsWide() && (
+        <View role="navigation" style={[styles.rail, { paddingTop: top + space.lg }]}>
+          <Destinations vertical />
+        </View>
+      )}
+      <View style={styles.screens}>{children}</View>
+      <CompletionMoment />
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  frame: { flex: 1, flexDirection: 'row' },
+  rail: {
+    minWidth: size.rail,
+    paddingHorizontal: space.sm,
+    borderEndWidth: stroke.hairline,
+    borderColor: colors.line,
+    backgroundColor: colors.card,
+  },
+  screens: { flex: 1 },
+}));

@@ -1,0 +1,44 @@
+import { Tabs } from 'expo-router/js-tabs';
+import { useMemo } from 'react';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { stroke, themedStyles, useIsWide } from '@/ui';
+import { Destinations } from './destinations';
+
+export function MemberTabs(): ReactElement {
+  const styles = useStyles();
+  const wide = useIsWide();
+  const insets = useSafeAreaInsets();
+  // The bar keeps clear of the home indicator, so the screens above it need not.
+  const aboveBar = useMemo(() => (wide ? insets : { ...insets, bottom: 0 }), [wide, insets]);
+  return (
+    <View style={styles.tabs}>
+      <SafeAreaInsetsContext value={aboveBar}>
+        <Tabs
+          // Tabs out of view render at idle priority, so they never delay a tick.
+          activityEnabled
+          tabBar={() => null}
+          screenOptions={{ headerShown: false, sceneStyle: styles.tabs }}
+        >
+          <Tabs.Screen name="index" />
+          <Tabs.Screen name="checklists" options={{ popToTopOnBlur: true }} />
+        </Tabs>
+      </SafeAreaInsetsContext>
+      {!wide && (
+        <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+          <Destinations />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  tabs: { flex: 1, backgroundColor: colors.paper },
+  bar: {
+    borderTopWidth: stroke.hairline,
+    borderColor: colors.line,
+    backgroundColor: colors.card,
+  },
+}));
