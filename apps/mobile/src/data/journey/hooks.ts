@@ -55,3 +55,8 @@ function arrivalOf({ journey, trouble, replica }: ConnectionState): Arrival {
 export function useJourneyArrival(): { state: Arrival; retry: () => void } {
   return { state: useSelected(arrivalOf), retry: useConnection().retry };
 }
+
+/** Reads the journey on demand, for handlers that must not re-render with every change. */
+export function useReadJourney(): () => Pick<ConnectionState, 'journey'> {
+  return useReplica().snapshot;
+}

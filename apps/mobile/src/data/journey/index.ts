@@ -1,3 +1,10 @@
 export type { Trouble } from './connection';
-export { useEditJourney, useJourney, useJourneyArrival, useSetbacks, useSyncStatus } from './hooks';
+export {
+  useEditJourney,
+  useJourney,
+  useJourneyArrival,
+  useReadJourney,
+  useSetbacks,
+  useSyncStatus,
+} from './hooks';
 export { JourneyProvider } from './provider';

@@ -1,6 +1,6 @@
 export { sessionApi } from './clients';
 export { useExpiredEmail, useSession, useUser, type Session } from './session-state';
-export { codeAddress, linkAddress, requestSignInMail, signIn } from './sign-in';
+export { codeAddress, linkAddress, requestSignInMail, signIn, stopAwaitingCode } from './sign-in';
 export { signOut } from './sign-out';
 export { useSessionUpkeep } from './upkeep';
 export { beginJourney } from './user';

@@ -1,19 +1,29 @@
 import type { RouteRequest } from '@tidy/api';
+import { SIGN_IN_MINUTES } from '@tidy/domain';
 import { accountStore, GUEST } from '../account-store';
+import { storedJson } from '../stored-json';
 import { publicApi } from './clients';
 import { currentSession, saveSession } from './session-state';
 import { abandonSession, endAbandonedSessions } from './sign-out';
 import { forgetReportedTimeZone } from './user';
 import { wipeAccount } from './wipe-account';
 
-/** Where the last code went. It is stored, as the app may be closed while its user reads mail. */
-export function codeAddress(): string | null {
-  return accountStore(GUEST).get('code-address');
-}
+// Stored, because a phone may close the app while its user reads the mail.
+const lastMail = storedJson<{ email: string; sentAt: number }>(accountStore(GUEST), 'mail');
 
 export async function requestSignInMail(email: string): Promise<void> {
   await publicApi('POST /api/sign-in', { body: { email } });
-  accountStore(GUEST).set('code-address', email);
+  lastMail.write({ email, sentAt: Date.now() });
+}
+
+/** The address that was sent a code which may still work. */
+export function codeAddress(): string | null {
+  const mail = lastMail.read();
+  return mail && Date.now() - mail.sentAt < SIGN_IN_MINUTES * 60_000 ? mail.email : null;
+}
+
+export function stopAwaitingCode(): void {
+  lastMail.write(null);
 }
 
 /** Whose link this is. Asking does not spend it. */

@@ -30,9 +30,11 @@ export async function refreshUser(session: Session): Promise<void> {
   if (JSON.stringify(user) !== JSON.stringify(session.user)) saveSession({ ...session, user });
 }
 
-export type OnboardingAnswers = Omit<RouteRequest<'POST /api/onboarding'>['body'], 'timeZone'>;
+type OnboardingAnswers = Omit<RouteRequest<'POST /api/onboarding'>['body'], 'timeZone'>;
 
-export async function beginJourney({ token }: Session, answers: OnboardingAnswers): Promise<void> {
+export async function beginJourney(answers: OnboardingAnswers): Promise<void> {
+  const token = currentSession()?.token;
+  if (!token) return;
   const api = sessionApi(token);
   await api('POST /api/onboarding', { body: { ...answers, timeZone: deviceTimeZone() } });
   const user = await api('GET /api/me');

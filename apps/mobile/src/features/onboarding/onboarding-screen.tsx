@@ -1,0 +1,136 @@
+import { useLingui } from '@lingui/react/macro';
+import { cleanText, textRules } from '@tidy/domain';
+import { useRef, useState, type ReactElement } from 'react';
+import type { TextInputInstance } from 'react-native';
+import { useDraft } from '@/data/drafts';
+import { failureMessage } from '@/data/failure-message';
+import { useRequest } from '@/data/request';
+import { beginJourney, useUser } from '@/data/session';
+import { useToday } from '@/data/today';
+import { SignOutButton } from '@/features/sign-in';
+import {
+  Button,
+  characterCount,
+  DateField,
+  dayError,
+  Header,
+  Notice,
+  RowGroup,
+  Screen,
+  Stack,
+  SwitchRow,
+  Text,
+  textError,
+  TextField,
+} from '@/ui';
+import { DueDatePreview } from './due-date-preview';
+
+export function OnboardingScreen(): ReactElement {
+  const { t } = useLingui();
+  const { email } = useUser();
+  const today = useToday();
+  const request = useRequest();
+  const nameField = useRef<TextInputInstance>(null);
+  const goalField = useRef<TextInputInstance>(null);
+  const [name, setName] = useDraft('onboarding.name');
+  const [goal, setGoal] = useDraft('onboarding.goal');
+  // A goal that outlives a restart must not come back without its privacy.
+  const [audience, setAudience] = useDraft('onboarding.audience', 'members');
+  const [startDate, setStartDate] = useDraft('onboarding.start', today);
+  const [tried, setTried] = useState(false);
+
+  const goalsPrivate = audience === 'private';
+  const nameError = textError(textRules.displayName, name);
+  const goalError = textError(textRules.idealLifeGoal, goal);
+  const dateError = dayError(startDate);
+
+  function begin(): void {
+    setTried(true);
+    if (nameError) nameField.current?.focus();
+    else if (goalError) goalField.current?.focus();
+    else if (!dateError) {
+      const displayName = cleanText(textRules.displayName, name);
+      const idealLifeGoal = goal.trim();
+      request.run(() =>
+        beginJourney({
+          displayName,
+          startDate,
+          goalsPrivate,
+          ...(idealLifeGoal && { idealLifeGoal }),
+        }),
+      );
+    }
+  }
+
+  return (
+    <Screen
+      title={t`Plan your journey`}
+      footer={
+        <>
+          {request.error !== undefined && (
+            <Notice tone="danger" title={failureMessage(request.error)} />
+          )}
+          <Button label={t`Start my journey`} busy={request.busy} onPress={begin} />
+        </>
+      }
+    >
+      <Stack gap="xl">
+        <Header
+          title={t`Plan your journey`}
+          below={t`Three questions, and your checklists are ready.`}
+        />
+        <TextField
+          ref={nameField}
+          label={t`Your name`}
+          hint={t`What other members will call you.`}
+          error={tried ? nameError : undefined}
+          count={characterCount(textRules.displayName, name)}
+          value={name}
+          onChangeText={setName}
+          onSubmitEditing={() => goalField.current?.focus()}
+          autoComplete="given-name"
+          autoCapitalize="words"
+          enterKeyHint="next"
+          submitBehavior="submit"
+        />
+        <Stack>
+          <TextField
+            ref={goalField}
+            label={t`Your ideal life (optional)`}
+            placeholder={t`Slow breakfasts at a clear table, and friends who can drop by`}
+            hint={
+              goalsPrivate
+                ? t`Only you can see this.`
+                : t`Visible to other members on your profile.`
+            }
+            error={goalError}
+            count={characterCount(textRules.idealLifeGoal, goal)}
+            value={goal}
+            onChangeText={setGoal}
+            multiline
+          />
+          <RowGroup>
+            <SwitchRow
+              icon="lock"
+              label={t`Keep my goal private`}
+              on={goalsPrivate}
+              onChange={(on) => setAudience(on ? 'private' : 'members')}
+            />
+          </RowGroup>
+        </Stack>
+        <DateField
+          label={t`Start date`}
+          hint={t`Already begun? Pick a day in the past.`}
+          error={dateError}
+          value={startDate}
+          onChange={setStartDate}
+        />
+        {!dateError && <DueDatePreview startDate={startDate} today={today} />}
+        <Stack gap="xs" centered>
+          <Text variant="small" color="soft" centered>{t`Signed in as ${email}`}</Text>
+          <SignOutButton variant="quiet" />
+        </Stack>
+      </Stack>
+    </Screen>
+  );
+}

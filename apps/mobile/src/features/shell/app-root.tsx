@@ -1,0 +1,50 @@
+import { I18nProvider } from '@lingui/react';
+import { DefaultTheme, Slot, SplashScreen, ThemeProvider, type Theme } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactElement } from 'react';
+import { JourneyProvider } from '@/data/journey';
+import { useSessionUpkeep } from '@/data/session';
+import { i18n } from '@/i18n';
+import { afterFirstScreen } from '@/platform/first-screen';
+import { useCanDrawText } from '@/platform/fonts';
+import { installOfflineShell } from '@/platform/offline-shell';
+import { palettes, UiRoot, useScheme } from '@/ui';
+
+void SplashScreen.preventAutoHideAsync();
+
+/** What the navigator paints behind screens while they move. */
+function navigationTheme(scheme: keyof typeof palettes): Theme {
+  const { paper, card, ink, line, accent } = palettes[scheme];
+  const colors = { background: paper, card, text: ink, border: line, primary: accent };
+  return {
+    ...DefaultTheme,
+    dark: scheme === 'dark',
+    colors: { ...DefaultTheme.colors, ...colors },
+  };
+}
+
+const THEMES = { light: navigationTheme('light'), dark: navigationTheme('dark') };
+
+export function AppRoot(): ReactElement | null {
+  const theme = THEMES[useScheme()];
+  const canDrawText = useCanDrawText();
+  useSessionUpkeep();
+  useEffect(() => afterFirstScreen(installOfflineShell), []);
+  useEffect(() => {
+    if (canDrawText) SplashScreen.hide();
+  }, [canDrawText]);
+
+  if (!canDrawText) return null;
+  return (
+    <I18nProvider i18n={i18n}>
+      <ThemeProvider value={theme}>
+        <UiRoot>
+          <StatusBar />
+          <JourneyProvider>
+            <Slot />
+          </JourneyProvider>
+        </UiRoot>
+      </ThemeProvider>
+    </I18nProvider>
+  );
+}

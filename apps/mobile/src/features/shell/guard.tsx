@@ -1,0 +1,46 @@
+import { Redirect, usePathname } from 'expo-router';
+import { Fragment, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { codeAddress, useSession, type Session } from '@/data/session';
+import { forgetTarget, rememberedTarget, rememberTarget } from './link-target';
+
+/** A newcomer has signed in, but has not begun a journey. */
+type Visitor = 'guest' | 'newcomer' | 'member';
+
+function visitorOf(session: Session | null): Visitor {
+  if (!session) return 'guest';
+  return session.user.journeyId === null ? 'newcomer' : 'member';
+}
+
+function placeOf(visitor: Visitor): string {
+  if (visitor === 'guest') return codeAddress() === null ? '/sign-in' : '/sign-in/code';
+  return visitor === 'newcomer' ? '/onboarding' : rememberedTarget(Date.now());
+}
+
+function SendOn({ visitor }: { visitor: Visitor }): ReactElement {
+  const [place] = useState(() => placeOf(visitor));
+  return <Redirect href={place} />;
+}
+
+/** Shows its screens to one kind of visitor, and sends the others where they belong. */
+export function Guard({
+  admits,
+  children,
+}: {
+  admits: Visitor;
+  children: ReactNode;
+}): ReactElement {
+  const session = useSession();
+  const visitor = visitorOf(session);
+  const [arrival] = useState({ visitor, path: usePathname() });
+
+  // Only the arrival counts: the screen that someone signs out from is nobody's target.
+  useEffect(() => {
+    if (admits !== 'member') return;
+    if (arrival.visitor === 'member') forgetTarget();
+    else rememberTarget(arrival.path, Date.now());
+  }, [admits, arrival]);
+
+  if (visitor !== admits) return <SendOn key={visitor} visitor={visitor} />;
+  // When another tab switches accounts, no screen's state carries over.
+  return <Fragment key={session?.user.id}>{children}</Fragment>;
+}

@@ -1,0 +1,66 @@
+import { useLingui } from '@lingui/react/macro';
+import type { ReactElement, ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { useJourneyArrival, type Trouble } from '@/data/journey';
+import { SignOutButton } from '@/features/sign-in';
+import { Button, EmptyState, Screen, Stack, Text, useColors } from '@/ui';
+
+/** Holds its screens back until the journey is on this device. */
+export function JourneyGate({ children }: { children: ReactNode }): ReactNode {
+  const { state, retry } = useJourneyArrival();
+
+  if (state === 'ready') return children;
+  // Reading the device's own store takes a blink, and a spinner would only flicker.
+  if (state === 'reading') return null;
+  return state === 'fetching' ? <Fetching /> : <Obstacle state={state} retry={retry} />;
+}
+
+function Fetching(): ReactElement {
+  const { t } = useLingui();
+  const title = t`Fetching your checklists`;
+  return (
+    <Screen title={title} centered>
+      <Stack centered>
+        <ActivityIndicator aria-hidden size="large" color={useColors().accent} />
+        <Text color="soft" level={1} centered>
+          {title}
+        </Text>
+      </Stack>
+    </Screen>
+  );
+}
+
+interface ObstacleProps {
+  state: Trouble;
+  retry: () => void;
+}
+
+function Obstacle({ state, retry }: ObstacleProps): ReactElement {
+  const { t } = useLingui();
+  const { title, body } = {
+    offline: {
+      title: t`You're offline`,
+      body: t`This device needs a connection once, to fetch your checklists. After that they work anywhere.`,
+    },
+    refused: {
+      title: t`Your checklists did not arrive`,
+      body: t`They are safe on the server. Try again shortly.`,
+    },
+    unreadable: {
+      title: t`This device’s storage cannot be opened`,
+      body: t`Check that it has some free space and that it lets this app store data.`,
+    },
+  }[state];
+  return (
+    <Screen title={title} centered>
+      <EmptyState
+        icon={state === 'offline' ? 'cloud-off' : 'circle-alert'}
+        title={title}
+        body={body}
+      >
+        <Button label={t`Try again`} icon="refresh-cw" onPress={retry} />
+        <SignOutButton variant="quiet" />
+      </EmptyState>
+    </Screen>
+  );
+}

@@ -1,0 +1,22 @@
+import { storedJson } from '@/data/stored-json';
+import { deviceStore } from '@/platform/device-store';
+
+const KEPT_MS = 60 * 60 * 1000;
+
+// On the device, not in the address: the link in the sign-in mail opens another tab.
+const target = storedJson<{ path: string; at: number }>(deviceStore, 'link-target');
+
+export function rememberTarget(path: string, now: number): void {
+  // Merely opening the app again, to enter the code, does not replace a link's target.
+  if (path !== '/') target.write({ path, at: now });
+}
+
+/** Where someone was going when sign-in came between, or else Home. */
+export function rememberedTarget(now: number): string {
+  const stored = target.read();
+  return stored && now - stored.at < KEPT_MS ? stored.path : '/';
+}
+
+export function forgetTarget(): void {
+  target.write(null);
+}

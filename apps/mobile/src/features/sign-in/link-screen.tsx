@@ -1,0 +1,101 @@
+import { useLingui } from '@lingui/react/macro';
+import { hasErrorCode } from '@tidy/api';
+import { router } from 'expo-router';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { failureMessage } from '@/data/failure-message';
+import { useRequest } from '@/data/request';
+import { linkAddress, signIn, useSession } from '@/data/session';
+import { Button, EmptyState, Header, Notice, Stack, Text, useColors } from '@/ui';
+import { EntryScreen } from './entry-screen';
+import { useUnsyncedWarning } from './unsynced-warning';
+
+/** The guard there sends each visitor on: to the form, to onboarding or to a link's target. */
+const moveOn = (): void => router.replace('/sign-in');
+
+/** Opening a link spends nothing, because mail scanners open links too. */
+export function LinkScreen({ linkToken }: { linkToken: string }): ReactElement {
+  const { t } = useLingui();
+  const colors = useColors();
+  const signedIn = useSession() !== null;
+  const [email, setEmail] = useState<string>();
+  const lookup = useRequest();
+  const lookUp = (): void => lookup.run(async () => setEmail(await linkAddress(linkToken)));
+  const onOpen = useEffectEvent(lookUp);
+  useEffect(() => onOpen(), []);
+
+  let content = (
+    <Stack centered>
+      <ActivityIndicator aria-hidden size="large" color={colors.accent} />
+      <Text color="soft" level={1}>{t`Checking your link`}</Text>
+    </Stack>
+  );
+  if (email !== undefined) content = <Question email={email} linkToken={linkToken} />;
+  else if (hasErrorCode(lookup.error, 'link_expired', 'invalid_input')) {
+    content = (
+      <EmptyState
+        icon="mail"
+        title={t`This link no longer works`}
+        body={t`It has expired, was already used, or was not copied in full.`}
+      >
+        <Button label={signedIn ? t`Go to Home` : t`Get a new link`} onPress={moveOn} />
+      </EmptyState>
+    );
+  } else if (lookup.error !== undefined) {
+    content = (
+      <EmptyState
+        icon="cloud-off"
+        title={t`Your link could not be checked`}
+        body={failureMessage(lookup.error)}
+      >
+        <Button label={t`Try again`} onPress={lookUp} />
+        <Button label={t`Not now`} variant="quiet" onPress={moveOn} />
+      </EmptyState>
+    );
+  }
+  return <EntryScreen title={t`Sign in`}>{content}</EntryScreen>;
+}
+
+function Question({ email, linkToken }: { email: string; linkToken: string }): ReactElement {
+  const { t } = useLingui();
+  const current = useSession()?.user.email;
+  const warning = useUnsyncedWarning();
+  const request = useRequest();
+  const switching = current !== undefined && current !== email;
+
+  function accept(): void {
+    request.run(async () => {
+      await signIn({ linkToken });
+      moveOn();
+    });
+  }
+
+  return (
+    <>
+      <Stack>
+        <Header title={t`Sign in as ${email}?`} />
+        <Text color="soft">
+          {switching
+            ? t`This signs ${current} out of this device.`
+            : t`Go ahead only if this is your address.`}
+        </Text>
+      </Stack>
+      {switching && warning !== null && <Notice tone="late" title={warning} />}
+      {request.error !== undefined && (
+        <Notice tone="danger" title={failureMessage(request.error)} />
+      )}
+      <Stack gap="sm">
+        <Button
+          label={switching ? t`Switch account` : t`Sign in`}
+          busy={request.busy}
+          onPress={accept}
+        />
+        <Button
+          label={switching ? t`Stay signed in` : t`Cancel`}
+          variant="secondary"
+          onPress={moveOn}
+        />
+      </Stack>
+    </>
+  );
+}

@@ -1,0 +1,132 @@
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { addMember, backend, refuse, renderApp, sendMail, setOnline } from '@/testing';
+import { keychain, preferences } from '@/testing/native/stores';
+import { readCode } from './read-code';
+
+const press = async (name) => userEvent.press(await screen.findByRole('button', { name }));
+const fill = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+
+async function askForCode(email = 'ada@example.com') {
+  await fill('E-mail address', email);
+  await press('Send me a code');
+  await screen.findByText('Check your e-mail');
+  return backend.mails.at(-1);
+}
+
+describe('by code', () => {
+  test('a new address leads to onboarding, and its token is kept only in the keychain', async () => {
+    await renderApp('/');
+    const mail = await askForCode('  New@Example.com ');
+    expect(mail.email).toBe('new@example.com');
+    await fill('Six-digit code', mail.code);
+
+    expect(await screen.findByText('Plan your journey')).toBeOnTheScreen();
+    const [token] = backend.sessions.keys();
+    expect([...keychain.values()].join()).toContain(token);
+    expect([...preferences.values()].join()).not.toContain(token);
+  });
+
+  test('a member reaches the Dashboard, though the app was closed while they read the mail', async () => {
+    addMember();
+    await renderApp('/');
+    const { code } = await askForCode();
+    await renderApp('/');
+    await fill('Six-digit code', code);
+    expect(await screen.findByText('Good morning, Ada')).toBeOnTheScreen();
+  });
+
+  test('a malformed address is explained beside its field, and no mail is sent', async () => {
+    await renderApp('/sign-in');
+    await fill('E-mail address', 'ada@example');
+    await press('Send me a code');
+    expect(screen.getByRole('alert')).toHaveTextContent('Enter an address like name@example.com.');
+    expect(backend.mails).toEqual([]);
+  });
+
+  test('without a server it says to try again shortly, and the address survives a restart', async () => {
+    await renderApp('/sign-in');
+    await setOnline(false);
+    await fill('E-mail address', 'ada@example.com');
+    await press('Send me a code');
+    expect(await screen.findByText(/Try again shortly/)).toBeOnTheScreen();
+
+    await renderApp('/sign-in');
+    expect(await screen.findByLabelText('E-mail address')).toHaveDisplayValue('ada@example.com');
+  });
+
+  test.each([
+    ['wrong_code', /not the code we sent/],
+    ['code_expired', /has expired/],
+    ['too_many_tries', /too many tries/],
+    ['codes_paused', /Use the link/],
+  ])('the refusal %s names its cause', async (code, message) => {
+    await renderApp('/sign-in');
+    await askForCode();
+    refuse('POST /api/sessions', code);
+    await fill('Six-digit code', '000000');
+    expect(await screen.findByRole('alert')).toHaveTextContent(message);
+  });
+
+  test('Resend mails the same address, and Change address goes back to it', async () => {
+    await renderApp('/sign-in');
+    await askForCode();
+    await press('Resend');
+    await screen.findByText('A new code is on its way');
+    expect(backend.mails.map(({ email }) => email)).toEqual(['ada@example.com', 'ada@example.com']);
+
+    await press('Change address');
+    expect(await screen.findByLabelText('E-mail address')).toHaveDisplayValue('ada@example.com');
+  });
+
+  test.each([
+    ['123 456', '123456'],
+    ['Valid for 10 minutes: 654321', '654321'],
+    ['１２３４５６', '123456'],
+    ['12a', '12'],
+  ])('the pasted text %j is read as %s', (pasted, code) => {
+    expect(readCode(pasted)).toBe(code);
+  });
+});
+
+describe('by link', () => {
+  const openLink = ({ linkToken }, options) =>
+    renderApp(`/sign-in/link#token=${linkToken}`, options);
+
+  test('opening it spends nothing until its owner says yes', async () => {
+    const mail = sendMail(addMember().user.email);
+    await openLink(mail);
+    await screen.findByText('Sign in as ada@example.com?');
+    expect(mail.spent).toBe(false);
+
+    await press('Sign in');
+    expect(await screen.findByText('Good morning, Ada')).toBeOnTheScreen();
+  });
+
+  test('it switches a signed-in account only when told to', async () => {
+    const mail = sendMail(addMember({ email: 'bo@example.com', displayName: 'Bo' }).user.email);
+    await openLink(mail, { as: addMember() });
+    await screen.findByText('This signs ada@example.com out of this device.');
+    await press('Stay signed in');
+    await screen.findByText('Good morning, Ada');
+
+    await openLink(mail);
+    await press('Switch account');
+    expect(await screen.findByText('Good morning, Bo')).toBeOnTheScreen();
+    expect([...preferences.values()].join()).not.toContain('ada@example.com');
+  });
+
+  test.each(['expired', ''])('the dead token %j offers a new link', async (linkToken) => {
+    await openLink({ linkToken });
+    await press('Get a new link');
+    expect(await screen.findByLabelText('E-mail address')).toBeOnTheScreen();
+  });
+
+  test('offline, it can be tried again', async () => {
+    await setOnline(false);
+    await openLink(sendMail('ada@example.com'));
+    await screen.findByText(/Try again shortly/);
+    await setOnline(true);
+    await press('Try again');
+    expect(await screen.findByText('Sign in as ada@example.com?')).toBeOnTheScreen();
+  });
+});

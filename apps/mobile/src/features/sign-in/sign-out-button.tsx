@@ -1,0 +1,37 @@
+import { useLingui } from '@lingui/react/macro';
+import { useState, type ReactElement } from 'react';
+import { signOut } from '@/data/session';
+import { Button, ConfirmDialog, showToast } from '@/ui';
+import { useUnsyncedWarning } from './unsynced-warning';
+
+/** Asks first only when there is work that exists nowhere else. */
+export function SignOutButton({ variant }: { variant: 'secondary' | 'quiet' }): ReactElement {
+  const { t } = useLingui();
+  const warning = useUnsyncedWarning();
+  const [asking, setAsking] = useState(false);
+
+  function leave(): void {
+    signOut().catch(() => showToast(t`Some of your data could not be removed from this device.`));
+  }
+
+  return (
+    <>
+      <Button
+        label={t`Sign out`}
+        variant={variant}
+        onPress={warning === null ? leave : () => setAsking(true)}
+      />
+      {asking && (
+        <ConfirmDialog
+          title={t`Sign out now?`}
+          body={warning ?? t`All your changes have just reached the server.`}
+          confirmLabel={warning === null ? t`Sign out` : t`Sign out anyway`}
+          cancelLabel={t`Stay signed in`}
+          destructive={warning !== null}
+          onConfirm={leave}
+          onCancel={() => setAsking(false)}
+        />
+      )}
+    </>
+  );
+}
