@@ -25,7 +25,9 @@ const setParsers: { [T in RecordType]: (set: unknown) => EditOf<T>['set'] | ArkE
 
 function parseEdit<T extends RecordType>(kind: T, sent: SentChange): Edit<T> | ArkErrors {
   const set = setParsers[kind](sent.set);
-  return set instanceof type.errors ? set : { type: kind, id: sent.id, set };
+  if (set instanceof type.errors) return set;
+  const edit: Edit<T> = { type: kind, id: sent.id, set };
+  return edit;
 }
 
 function parse(sent: SentChange): Change | Objection {

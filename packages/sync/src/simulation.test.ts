@@ -1,0 +1,131 @@
+import * as domain from '@tidy/domain';
+import * as fc from 'fast-check';
+import { expect, it } from 'vitest';
+import {
+  categoryOf,
+  clothes,
+  HOUR,
+  household,
+  MINUTE,
+  wardrobe,
+  YEAR,
+} from './testing/household.ts';
+
+const clockError = fc.constantFrom(0, 3000, -3000, 20 * MINUTE, -HOUR, YEAR, -YEAR);
+
+const EDITS = ['note', 'note', 'rename', 'rename', 'tick', 'add', 'move', 'markAll'];
+const NETWORK = ['sync', 'sync', 'loseRequest', 'loseReply', 'repeat', 'delay', 'deliverLate'];
+
+const step = fc.record({
+  device: fc.nat(2),
+  target: fc.nat(3),
+  pause: fc.constantFrom(1, 40, 2000, 3 * MINUTE),
+  clockError,
+  act: fc.constantFrom(...EDITS, ...NETWORK, 'restart', 'setClock'),
+});
+
+const lost = () => Promise.reject(Object.assign(new Error('Lost on the way'), { code: 'lost' }));
+const tolerate = (code) => (error) => (error.code === code ? null : Promise.reject(error));
+
+/** Plays the steps, and notes each text that was typed and each that was knowingly typed over. */
+async function play(clocks, steps) {
+  const { time, server, addDevice } = household();
+  const devices = [];
+  for (const error of clocks) devices.push(await addDevice(error));
+  const log = { typed: [], typedOver: new Set(), added: [], ticked: new Set() };
+  const late = [];
+
+  const syncThrough = async (device, send) => {
+    device.link.send = send;
+    await device.sync().catch(tolerate('lost'));
+    device.link.send = device.direct;
+  };
+  const type = (device, item, field, build) => {
+    const text = `<${log.typed.length}>`;
+    log.typed.push({ id: item.id, field, text });
+    log.typedOver.add(item[field]);
+    return device.edit(build(item, text));
+  };
+  const tick = (device, items) => {
+    for (const { id } of items) log.ticked.add(id);
+    return device.edit(items.flatMap((item) => domain.tickItem(item, new Date(time.now))));
+  };
+  const acts = {
+    note: (device, item) => type(device, item, 'notes', domain.writeNotes),
+    rename: (device, item) => type(device, item, 'title', domain.renameItem),
+    tick: (device, item) => tick(device, [item]),
+    markAll: (device) => tick(device, clothes(device.journey())),
+    add: (device) => {
+      log.added.push(device.newId());
+      return device.edit(domain.addItem(wardrobe(device.journey()), log.added.at(-1), 'New'));
+    },
+    move: (device, item) => device.edit(domain.moveItem(item, wardrobe(device.journey()), 99)),
+    sync: (device) => device.sync(),
+    loseRequest: (device) => syncThrough(device, lost),
+    loseReply: (device) => syncThrough(device, (request) => device.direct(request).then(lost)),
+    repeat: (device) =>
+      syncThrough(device, (request) => {
+        late.push(request);
+        return device.direct(request);
+      }),
+    delay: (device) => syncThrough(device, (request) => (late.push(request), lost())),
+    deliverLate: async (device) => {
+      for (const request of late.splice(0).reverse()) {
+        await device.direct(request).catch(tolerate('clock_ahead'));
+      }
+    },
+    restart: (device) => device.restart(),
+    setClock: (device, _, error) => (device.link.clockError = error),
+  };
+
+  for (const { device: nth, target, pause, act, clockError: error } of steps) {
+    time.now += pause;
+    const device = devices[nth];
+    // The first and last few rows, so that devices often meet on one item.
+    await acts[act](device, clothes(device.journey()).at(target - 2), error);
+  }
+  time.now += 1;
+  for (const device of [...devices, ...devices]) await device.sync();
+  return { server, devices, log };
+}
+
+it('three devices with wrong clocks and a bad network converge and lose nothing', async () => {
+  const scenario = [
+    fc.tuple(clockError, clockError, clockError),
+    fc.array(step, { minLength: 10, maxLength: 60, size: 'max' }),
+  ];
+  await fc.assert(
+    fc.property(...scenario, async (clocks, steps) => {
+      const { server, devices, log } = await play(clocks, steps);
+      const journey = server.journey();
+      for (const device of devices) {
+        expect(device.replica().snapshot()).toMatchObject({ waiting: 0, journey });
+      }
+
+      const items = new Map(clothes(journey).map((item) => [item.id, item]));
+      expect(items.size).toBe(10 + log.added.length);
+      expect(
+        new Set(
+          clothes(journey)
+            .filter(({ done }) => done)
+            .map(({ id }) => id),
+        ),
+      ).toEqual(log.ticked);
+
+      const offeredBack = devices.flatMap((device) => device.replica().snapshot().setbacks);
+      expect(offeredBack.filter(({ reason }) => reason !== 'note_overwritten')).toEqual([]);
+      for (const { id, field, text } of log.typed) {
+        const final = items.get(id)[field];
+        const rivals = log.typed.filter((each) => each.id === id && each.field === field);
+        expect(rivals.map((each) => each.text)).toContain(final);
+        expect(log.typedOver).not.toContain(final);
+        const noteWasLost = field === 'notes' && text !== final && !log.typedOver.has(text);
+        expect(noteWasLost && !offeredBack.some((each) => each.text === text)).toBe(false);
+      }
+
+      const finished = categoryOf(journey, 'clothing').status === 'completed';
+      expect(finished && categoryOf(journey, 'books').status === 'locked').toBe(false);
+    }),
+    { seed: 20270301, numRuns: Number(process.env.SIMULATION_RUNS ?? 100) },
+  );
+}, 600_000);
