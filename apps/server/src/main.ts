@@ -1,26 +1,18 @@
 import { createApp } from './app.ts';
 import type { Context } from './context.ts';
 import { loadKey, prepareDataFolder } from './data-folder.ts';
-import { DATABASE_TIMEOUT, type Database } from './db/database.ts';
+import { DATABASE_TIMEOUT } from './db/database.ts';
 import { startJobQueue } from './db/job-queue.ts';
-import { openPostgres } from './db/postgres.ts';
+import { openDatabase } from './db/open.ts';
 import { createFeatures, entities } from './features/index.ts';
 import { listen } from './http/listen.ts';
-import { createLog, type Log } from './log.ts';
+import { createLog } from './log.ts';
 import { createConsoleMailer } from './services/console-mailer.ts';
-import { readSettings, type Settings } from './settings.ts';
+import { readSettings } from './settings.ts';
 import { StartupError } from './startup-error.ts';
 
 function print(line: string): void {
   process.stdout.write(`${line}\n`);
-}
-
-async function openDatabase({ databaseUrl, dataDir }: Settings, log: Log): Promise<Database> {
-  const options = { entities, timeout: DATABASE_TIMEOUT };
-  if (databaseUrl) return openPostgres(databaseUrl, options);
-  // Loaded only when used, so that a server on Postgres does not carry it.
-  const { openEmbedded } = await import('./db/embedded/index.ts');
-  return openEmbedded(dataDir, options, log);
 }
 
 /** The listeners stay, because npm passes on a Ctrl+C that the terminal has already delivered. */
@@ -43,7 +35,7 @@ async function run(): Promise<void> {
     clock: Date.now,
     mailer: createConsoleMailer(print),
     signInCodeKey: await loadKey(settings.dataDir, 'sign-in-code'),
-    db: await openDatabase(settings, log),
+    db: await openDatabase(settings, { entities, timeout: DATABASE_TIMEOUT }, log),
   };
   const features = createFeatures(context);
   const jobQueue = await startJobQueue(context.db, features.jobs, log);

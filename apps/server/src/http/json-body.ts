@@ -19,5 +19,9 @@ export async function readJsonBody(ctx: Context): Promise<unknown> {
     throw new ApiError('unsupported_type', 'Send the request body as application/json.');
   }
   await parse(ctx, async () => {});
-  return ctx.request.body;
+  const body: unknown = ctx.request.body;
+  if (Array.isArray(body)) {
+    throw new ApiError('invalid_json', 'The request body must be a JSON object, not a list.');
+  }
+  return body;
 }

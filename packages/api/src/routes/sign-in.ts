@@ -12,6 +12,20 @@ const code = type.string.narrow(
     context.reject({ message: `must be ${CODE_LENGTH} digits` }),
 );
 
+type Proof = { email: string; code: string; linkToken?: never } | { linkToken: string };
+
+// Not a union of two objects, whose error could not say which field is wrong.
+const proof = type({
+  '+': 'reject',
+  'email?': email,
+  'code?': code,
+  'linkToken?': linkToken,
+}).narrow(
+  (body, context): body is Proof =>
+    Object.keys(body).length === ('linkToken' in body ? 1 : 2) ||
+    context.reject({ message: 'must hold either email and code, or linkToken' }),
+);
+
 export const signInRoutes = {
   'POST /api/sign-in': {
     summary: 'Mail a sign-in link and code. Known and unknown addresses get the same reply',
@@ -27,7 +41,7 @@ export const signInRoutes = {
   'POST /api/sessions': {
     summary: 'Trade a code or a link for a session',
     access: 'public',
-    body: type({ '+': 'reject', email, code }).or({ '+': 'reject', linkToken }),
+    body: proof,
     reply: type({ token: 'string', user }),
   },
   'DELETE /api/sessions/current': { summary: 'End this session', access: 'member' },

@@ -39,9 +39,9 @@ export function signInRoutes(
 
     async 'POST /api/sessions'({ body, ip, now }) {
       await limitAttempts(ip);
-      const { token, account } = await ('linkToken' in body
-        ? redeemLink(context, body.linkToken, now)
-        : redeemCode(context, body, now));
+      const { token, account } = await (body.linkToken === undefined
+        ? redeemCode(context, body, now)
+        : redeemLink(context, body.linkToken, now));
       return { token, user: presentAccount(account, settings) };
     },
   };

@@ -1,0 +1,175 @@
+import { beforeEach, describe, expect, it } from 'vitest';
+import { DAY, HOUR, MINUTE } from '../../durations.ts';
+import { askForMail, newAddress, signIn } from '../../testing/people.ts';
+import { startTestServer } from '../../testing/test-server.ts';
+
+const server = await startTestServer();
+const requestMail = (email: string) => server.call('POST /api/sign-in', { body: { email } });
+const redeem = (body: object) => server.call('POST /api/sessions', { body });
+const outcomeOf = async (body: object) => (await redeem(body)).body.error?.code ?? 'signed in';
+
+/** Tries a code that no mail to this address holds. */
+function guess(email: string) {
+  const mailed = server.mails.filter(({ to }) => to === email).map(({ code }) => code);
+  return outcomeOf({ email, code: ['000000', '000001'].find((code) => !mailed.includes(code)) });
+}
+
+const atOnce = <T>(count: number, act: () => PromiseLike<T>) =>
+  Promise.all(Array.from({ length: count }, act));
+
+describe('a sign-in mail', () => {
+  it('signs one account in, however its address is typed', async () => {
+    const first = await signIn(server, 'robin@example.com');
+    await requestMail('  Robin@Example.COM ').expect(204);
+    const reply = await redeem({ email: 'ROBIN@example.com ', code: server.mails.at(-1)?.code });
+    expect(reply.body.user).toMatchObject({ id: first.userId, displayName: null, journeyId: null });
+  });
+
+  it('works once, by code or by link, even when both arrive together', async () => {
+    const { email, code, linkToken } = await askForMail(server);
+    const outcomes = await atOnce(5, () =>
+      Promise.all([{ email, code }, { linkToken }].map(outcomeOf)),
+    );
+    expect(outcomes.flat().filter((outcome) => outcome === 'signed in')).toHaveLength(1);
+    expect(await outcomeOf({ email, code })).toBe('code_expired');
+    expect(await outcomeOf({ linkToken })).toBe('link_expired');
+  });
+
+  it('can be looked at for 10 minutes without being spent', async () => {
+    const { email, code, linkToken } = await askForMail(server);
+    const look = () => server.call('POST /api/sign-in/link', { body: { linkToken } });
+    await look().expect(200, { email });
+    server.advance(10 * MINUTE - 1);
+    await look().expect(200, { email });
+    server.advance(1);
+    await look().expect(400);
+    expect(await outcomeOf({ email, code })).toBe('code_expired');
+    expect(await outcomeOf({ linkToken })).toBe('link_expired');
+  });
+
+  it('does not cancel earlier ones', async () => {
+    const { email, linkToken } = await askForMail(server);
+    const { code } = await askForMail(server, email);
+    await askForMail(server, email);
+    expect(await outcomeOf({ linkToken })).toBe('signed in');
+    expect(await outcomeOf({ email, code })).toBe('signed in');
+  });
+
+  it('is stored without its secrets, and forgotten once no rule counts it', async () => {
+    const { email, code, linkToken } = await askForMail(server);
+    const stored = () => server.rows('SELECT * FROM sign_ins WHERE email = $1', email);
+    server.advance(DAY);
+    await server.runJob('purge-expired');
+    expect(await stored()).toHaveLength(1);
+    expect(JSON.stringify(await stored())).not.toMatch(new RegExp(`"${code}"|${linkToken}`));
+    server.advance(10 * MINUTE);
+    await server.runJob('purge-expired');
+    expect(await stored()).toEqual([]);
+  });
+});
+
+describe('a code', () => {
+  it('still works on the fifth try', async () => {
+    const { email, code } = await askForMail(server);
+    expect(await atOnce(4, () => guess(email))).toEqual(Array(4).fill('wrong_code'));
+    expect(await outcomeOf({ email, code })).toBe('signed in');
+  });
+
+  it('allows five tries in all when thirty come at once, and leaves the link working', async () => {
+    const { email, code, linkToken } = await askForMail(server);
+    const outcomes = await atOnce(30, () => guess(email));
+    expect(outcomes.filter((outcome) => outcome === 'wrong_code')).toHaveLength(5);
+    expect(await outcomeOf({ email, code })).toBe('too_many_tries');
+    expect(await outcomeOf({ linkToken })).toBe('signed in');
+  });
+
+  it('stops for a day after 20 wrong ones, while links go on', async () => {
+    const email = newAddress();
+    for (let round = 0; round < 4; round += 1) {
+      await askForMail(server, email);
+      expect(await atOnce(5, () => guess(email))).toEqual(Array(5).fill('wrong_code'));
+    }
+    server.advance(23 * HOUR);
+    const { code, linkToken } = await askForMail(server, email);
+    expect(await outcomeOf({ email, code })).toBe('codes_paused');
+    expect(await outcomeOf({ linkToken })).toBe('signed in');
+
+    server.advance(2 * HOUR);
+    expect(await outcomeOf({ email, code: (await askForMail(server, email)).code })).toBe(
+      'signed in',
+    );
+  });
+
+  it('does not open another address', async () => {
+    const { code } = await askForMail(server);
+    expect(await outcomeOf({ email: newAddress(), code })).toBe('code_expired');
+  });
+
+  it.each([
+    [{ email: 'a@b.co', code: '12' }, 'code must be 6 digits.'],
+    [{ email: 'nobody', code: '123456' }, 'email must be an e-mail address.'],
+    [{ email: 'a@b.co' }, 'The request body must hold either email and code, or linkToken.'],
+  ])('sent as %j is refused with the cause', async (body, message) => {
+    expect((await redeem(body).expect(400)).body.error.message).toBe(message);
+  });
+});
+
+describe('the limit per address', () => {
+  it('is five mails an hour, and one more whenever no link works', async () => {
+    const email = newAddress();
+    const replies = await atOnce(8, () => requestMail(email));
+    expect(replies.filter(({ status }) => status === 204)).toHaveLength(5);
+    const refused = await requestMail(email).expect(429).expect('Retry-After', '600');
+    expect(refused.body.error.message).toMatch(/link still works\. Try again in 10 minutes\.$/);
+
+    server.advance(10 * MINUTE);
+    await requestMail(email).expect(204);
+    await requestMail(email).expect(429);
+    server.advance(50 * MINUTE);
+    await requestMail(email).expect(204);
+    await requestMail(email).expect(204);
+  });
+});
+
+describe('the limit per IP', () => {
+  beforeEach(() => server.rows('DELETE FROM rate_limits'));
+
+  async function statusesFrom(env: Record<string, string>, forwardedFor: string[]) {
+    const { call } = await server.another({ SIGN_IN_LIMIT_PER_IP: '2', ...env });
+    const statuses = [];
+    for (const header of forwardedFor) {
+      const request = call('POST /api/sign-in', { body: { email: newAddress() } });
+      statuses.push((await request.set('X-Forwarded-For', header)).status);
+    }
+    return statuses;
+  }
+
+  it('ignores X-Forwarded-For by default, and holds across servers', async () => {
+    expect(await statusesFrom({}, ['192.0.2.1', '192.0.2.2', '192.0.2.3'])).toEqual([
+      204, 204, 429,
+    ]);
+    expect(await statusesFrom({}, ['192.0.2.4'])).toEqual([429]);
+  });
+
+  it('believes only what a trusted proxy added', async () => {
+    const headers = ['192.0.2.1', '192.0.2.1', '192.0.2.9, 192.0.2.1', '192.0.2.2'];
+    expect(await statusesFrom({ TRUST_PROXY: '1' }, headers)).toEqual([204, 204, 429, 204]);
+  });
+
+  it('covers codes and links too', async () => {
+    const { call } = await server.another({ SIGN_IN_LIMIT_PER_IP: '1' });
+    const body = { linkToken: 'unknown' };
+    await call('POST /api/sign-in/link', { body }).expect(400);
+    await call('POST /api/sessions', { body }).expect(400);
+    await call('POST /api/sessions', { body }).expect(429);
+  });
+
+  it('has its rows purged once they expire', async () => {
+    await server.rows(
+      `INSERT INTO rate_limits VALUES ('old', 1, 0), ('new', 1, $1)`,
+      server.clock() + 1,
+    );
+    await server.runJob('purge-expired');
+    expect(await server.rows('SELECT key FROM rate_limits')).toEqual([{ key: 'new' }]);
+  });
+});

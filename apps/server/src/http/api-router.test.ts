@@ -1,0 +1,92 @@
+import type { RouteName } from '@tidy/api';
+import { routes, type Route } from '@tidy/api/routes';
+import { describe, expect, it } from 'vitest';
+import { itemChange, newTidier, signIn } from '../testing/people.ts';
+import { startTestServer, type Call } from '../testing/test-server.ts';
+
+const server = await startTestServer();
+const owner = await newTidier(server, 'Owner of secrets');
+await owner.sync([itemChange(server, owner.item.id, { notes: 'A private note' })]).expect(200);
+
+const table: [string, Route][] = Object.entries(routes);
+const guarded = table.filter(([, route]) => route.access !== 'public');
+
+/** A valid request for each guarded route, which names the owner's things wherever it can. */
+const aimedAtOwner: Partial<Record<RouteName, Call>> = {
+  'DELETE /api/sessions/current': {},
+  'POST /api/onboarding': { body: { displayName: 'Stranger', timeZone: 'UTC' } },
+  'GET /api/me': {},
+  'PATCH /api/me': { body: { startDate: '2030-01-01' } },
+  'GET /api/journeys/:id': { params: { id: owner.journeyId } },
+  'POST /api/journeys/:id/sync': {
+    params: { id: owner.journeyId },
+    body: { cursor: null, changes: [itemChange(server, owner.item.id, { done: true })] },
+  },
+};
+
+async function ownersData() {
+  const me = await server.call('GET /api/me', { token: owner.token }).expect(200);
+  return [me.body, await owner.view()];
+}
+
+it('opens only the status and sign-in routes to the public', () => {
+  expect(table.filter(([, route]) => route.access === 'public').map(([name]) => name)).toEqual([
+    'GET /health',
+    'GET /config',
+    'POST /api/sign-in',
+    'POST /api/sign-in/link',
+    'POST /api/sessions',
+  ]);
+});
+
+describe.each(guarded)('%s', (name, route) => {
+  const request = aimedAtOwner[name as RouteName];
+
+  it('refuses a missing, an unknown and an ended session', async () => {
+    const ended = await signIn(server);
+    await server.call('DELETE /api/sessions/current', ended).expect(204);
+    for (const token of [undefined, 'unknown', ended.token]) {
+      const reply = await server.call(name, { ...request, token }).expect(401);
+      expect(reply.body.error.code).toBe('unauthenticated');
+    }
+  });
+
+  it("neither shows nor changes another user's data", async () => {
+    expect(request, 'Add this route to aimedAtOwner').toBeDefined();
+    const before = await ownersData();
+    const { token } = await newTidier(server);
+    const reply = await server.call(name, { ...request, token });
+
+    const ownStatus = route.reply ? 200 : 204;
+    expect(reply.status).toBe(route.params ? 404 : ownStatus);
+    for (const secret of [owner.email, owner.journeyId, 'Owner of secrets', 'A private note']) {
+      expect(reply.text).not.toContain(secret);
+    }
+    expect(await ownersData()).toEqual(before);
+  });
+});
+
+it.each(guarded)('%s answers the owner as the route table says', async (name, route) => {
+  const { token } = await signIn(server, owner.email);
+  const reply = await server.call(name, { ...aimedAtOwner[name as RouteName], token });
+  expect(reply.status).toBe(route.reply ? 200 : 204);
+  expect(route.reply?.allows(reply.body) ?? reply.text === '').toBe(true);
+});
+
+const publicBodies: Record<string, object> = {
+  'POST /api/sign-in': { email: owner.email },
+  'POST /api/sign-in/link': { linkToken: 'a' },
+  'POST /api/sessions': { linkToken: 'a' },
+};
+
+it.each(table.filter(([, route]) => route.body))('%s refuses an unknown key', async (name) => {
+  const request = aimedAtOwner[name as RouteName] ?? { body: publicBodies[name] };
+  const body = { ...request.body, role: 'editor' };
+  const reply = await server.call(name, { ...request, body, token: owner.token }).expect(400);
+  expect(reply.body.error).toMatchObject({ code: 'invalid_input', field: 'role' });
+});
+
+it("accepts the tests' own stand-in token", async () => {
+  const reply = await server.call('GET /api/me', { token: `test-${owner.userId}` }).expect(200);
+  expect(reply.body.email).toBe(owner.email);
+});

@@ -1,0 +1,103 @@
+import { randomBytes, randomUUID } from 'node:crypto';
+import { splitRouteName } from '@tidy/api';
+import supertest from 'supertest';
+import { afterAll, onTestFinished } from 'vitest';
+import { createApp } from '../app.ts';
+import type { Context } from '../context.ts';
+import { DATABASE_TIMEOUT } from '../db/database.ts';
+import { openDatabase } from '../db/open.ts';
+import { createFeatures, entities } from '../features/index.ts';
+import { listen } from '../http/listen.ts';
+import { createLog } from '../log.ts';
+import type { SignInMail } from '../services/mailer.ts';
+import { readSettings } from '../settings.ts';
+import { createStorage } from './storage.ts';
+
+export const START = Date.parse('2027-03-01T09:00:00Z');
+
+export interface Call {
+  token?: string;
+  params?: Record<string, string>;
+  body?: object;
+}
+
+/** Calls a server's routes by their names in the route table. */
+export function callerOf(url: string) {
+  return (name: string, { token, params = {}, body }: Call = {}) => {
+    const { method, path } = splitRouteName(name);
+    const filled = path.replace(/:(\w+)/g, (_, param) => params[param] ?? randomUUID());
+    const request = supertest(url)[method.toLowerCase() as 'get'](filled);
+    return (token ? request.auth(token, { type: 'bearer' }) : request).send(body);
+  };
+}
+
+async function serve(base: Context, env: Record<string, string>) {
+  const context = {
+    ...base,
+    settings: readSettings(env),
+    publicUrl: env.PUBLIC_URL ?? base.publicUrl,
+  };
+  const features = createFeatures(context);
+  const listener = await listen('127.0.0.1', 0);
+  listener.serve(
+    createApp(context, {
+      ...features,
+      // The stand-in token exists only here. No setting turns it on in the shipped server.
+      authenticate: async (token, now) =>
+        /^test-[\da-f-]{36}$/.test(token)
+          ? { userId: token.slice('test-'.length), sessionId: randomUUID() }
+          : features.authenticate(token, now),
+    }),
+  );
+  const url = listener.url.replace('localhost', '127.0.0.1');
+  return {
+    call: callerOf(url),
+    http: supertest(url),
+    runJob: (name: string) => features.jobs.find((job) => job.name === name)?.run(),
+    close: () => listener.close(),
+  };
+}
+
+/** The real app on a new database, for one test file, with a clock that moves only when told. */
+export async function startTestServer({ env = {}, timeout = DATABASE_TIMEOUT } = {}) {
+  const storage = await createStorage();
+  const settings = readSettings(storage.env);
+  const mails: SignInMail[] = [];
+  const logLines: string[] = [];
+  const log = createLog('debug', { write: (line) => void logLines.push(line) });
+  let now = START;
+
+  const context: Context = {
+    settings,
+    publicUrl: 'http://tidy.test',
+    db: await openDatabase(settings, { entities, timeout }, log),
+    mailer: { sendSignIn: async (mail) => void mails.push(mail) },
+    log,
+    clock: () => now,
+    signInCodeKey: randomBytes(32),
+  };
+  const server = await serve(context, env);
+  afterAll(async () => {
+    await server.close();
+    await context.db.close();
+    await storage.remove();
+  });
+
+  return {
+    ...server,
+    ...context,
+    mails,
+    logLines,
+    advance: (milliseconds: number) => void (now += milliseconds),
+    rows: async (text: string, ...values: unknown[]) =>
+      (await context.db.query({ text, values })).rows,
+    /** Another server on the same database, for the running test. */
+    async another(otherEnv: Record<string, string> = {}) {
+      const other = await serve(context, otherEnv);
+      onTestFinished(other.close);
+      return other;
+    },
+  };
+}
+
+export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
