@@ -55,7 +55,9 @@ export default {
   forbidden: Object.entries(rules).map(([name, rule]) => ({ name, severity: 'error', ...rule })),
   options: {
     doNotFollow: { path: 'node_modules' },
-    exclude: { path: '^apps/[^/]+/(dist|android|ios|\\.expo)/' },
+    exclude: {
+      path: ['^(\\.cache|\\.git|data|test-results)/', '^apps/[^/]+/(dist|android|ios|\\.expo)/'],
+    },
     tsPreCompilationDeps: true,
     tsConfig: { fileName: join(process.cwd(), 'apps/mobile/tsconfig.json') },
     enhancedResolveOptions: {

@@ -10,7 +10,7 @@ const checks: readonly Check[] = [
   { name: 'format', run: () => run(['prettier', '--check', '.']) },
   { name: 'lint', run: () => run(['oxlint']) },
   { name: 'types', run: () => run(['tsc', '--build', '--force', '.', 'apps/mobile']) },
-  { name: 'imports', run: () => run(['depcruise', 'apps', 'packages', 'scripts', 'bench', 'e2e']) },
+  { name: 'imports', run: () => run(['depcruise', '.']) },
   { name: 'unused', run: () => run(['knip']) },
   { name: 'catalog', run: checkCatalog },
   { name: 'unit', run: runUnitAndApiTests },

@@ -24,7 +24,7 @@ const soundProject = {
 function brokenRules(files: Record<string, string>) {
   const { stdout } = spawnSync(
     join(projectRoot, 'node_modules/.bin/depcruise'),
-    ['--config', join(projectRoot, '.dependency-cruiser.js'), '-T', 'json', 'apps', 'packages'],
+    ['--config', join(projectRoot, '.dependency-cruiser.js'), '-T', 'json', '.'],
     { cwd: temporaryTree({ ...soundProject, ...files }).root, encoding: 'utf8' },
   );
   const { violations } = JSON.parse(stdout).summary;
