@@ -33,7 +33,8 @@ const config: ExpoConfig = {
   },
   web: { output: 'single' },
   plugins: [
-    ['expo-router', { sitemap: false }],
+    // Routes share nearly all their code, so a chunk for each would only add round trips.
+    ['expo-router', { sitemap: false, asyncRoutes: false }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     [
       'expo-splash-screen',

@@ -1,7 +1,21 @@
 const SETTLE_MS = 500;
 
-/** Runs background work once the screen being drawn has had the device to itself. */
+let markDrawn = (): void => {};
+const drawn = new Promise<void>((resolve) => (markDrawn = resolve));
+
+export function markFirstScreenDrawn(): void {
+  markDrawn();
+}
+
+/** Holds background work back until the first screen has had the device and network to itself. */
 export function afterFirstScreen(task: () => void): () => void {
-  const timer = setTimeout(task, SETTLE_MS);
-  return () => clearTimeout(timer);
+  let cancelled = false;
+  void drawn.then(() =>
+    setTimeout(() => {
+      if (!cancelled) task();
+    }, SETTLE_MS),
+  );
+  return () => {
+    cancelled = true;
+  };
 }

@@ -10,6 +10,8 @@ configure({ asyncUtilTimeout: 10_000 });
 
 beforeAll(() => mockApi.listen({ onUnhandledFrame: 'error' }));
 beforeEach(() => {
+  // Storage and syncing update the screen in their own time, as they do on a phone.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   jest.useFakeTimers({ now: new Date('2027-03-01T09:00:00') });
   resetBackend();
   resetPhone();

@@ -2,7 +2,7 @@ import type { Edit, Journey } from '@tidy/domain';
 import type { Replica, Setback } from '@tidy/sync/device';
 import { useStore } from 'zustand';
 import type { ConnectionState, Trouble } from './connection';
-import { useConnection } from './provider';
+import { NO_JOURNEY, useConnection } from './provider';
 
 function useSelected<Value>(select: (state: ConnectionState) => Value): Value {
   return useStore(useConnection().state, select);
@@ -44,7 +44,7 @@ export function useSetbacks(): {
   };
 }
 
-export type Arrival = 'reading' | 'fetching' | 'ready' | Trouble;
+type Arrival = 'none' | 'reading' | 'fetching' | 'ready' | Trouble;
 
 function arrivalOf({ journey, trouble, replica }: ConnectionState): Arrival {
   if (journey) return 'ready';
@@ -53,7 +53,9 @@ function arrivalOf({ journey, trouble, replica }: ConnectionState): Arrival {
 
 /** How far the journey is on its way to this device. */
 export function useJourneyArrival(): { state: Arrival; retry: () => void } {
-  return { state: useSelected(arrivalOf), retry: useConnection().retry };
+  const connection = useConnection();
+  const arrival = useSelected(arrivalOf);
+  return { state: connection === NO_JOURNEY ? 'none' : arrival, retry: connection.retry };
 }
 
 /** Reads the journey on demand, for handlers that must not re-render with every change. */

@@ -3,7 +3,8 @@ import { createStore } from 'zustand';
 import { sessionApi, useSession } from '../session';
 import { createConnection, UNOPENED, type Connection } from './connection';
 
-const NO_JOURNEY: Connection = {
+/** For a guest, and before onboarding. */
+export const NO_JOURNEY: Connection = {
   state: createStore(() => UNOPENED),
   start: () => () => {},
   retry: () => {},

@@ -2,10 +2,10 @@ import { I18nProvider } from '@lingui/react';
 import { DefaultTheme, Slot, SplashScreen, ThemeProvider, type Theme } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
-import { JourneyProvider } from '@/data/journey';
+import { JourneyProvider, useJourneyArrival } from '@/data/journey';
 import { useSessionUpkeep } from '@/data/session';
 import { i18n } from '@/i18n';
-import { afterFirstScreen } from '@/platform/first-screen';
+import { afterFirstScreen, markFirstScreenDrawn } from '@/platform/first-screen';
 import { useCanDrawText } from '@/platform/fonts';
 import { installOfflineShell } from '@/platform/offline-shell';
 import { palettes, UiRoot, useScheme } from '@/ui';
@@ -25,14 +25,22 @@ function navigationTheme(scheme: keyof typeof palettes): Theme {
 
 const THEMES = { light: navigationTheme('light'), dark: navigationTheme('dark') };
 
+/** The splash screen stays until the journey has been read, so nothing blank shows in between. */
+function Screens(): ReactElement {
+  const drawn = useJourneyArrival().state !== 'reading';
+  useEffect(() => {
+    if (!drawn) return;
+    SplashScreen.hide();
+    markFirstScreenDrawn();
+  }, [drawn]);
+  return <Slot />;
+}
+
 export function AppRoot(): ReactElement | null {
   const theme = THEMES[useScheme()];
   const canDrawText = useCanDrawText();
   useSessionUpkeep();
   useEffect(() => afterFirstScreen(installOfflineShell), []);
-  useEffect(() => {
-    if (canDrawText) SplashScreen.hide();
-  }, [canDrawText]);
 
   if (!canDrawText) return null;
   return (
@@ -41,7 +49,7 @@ export function AppRoot(): ReactElement | null {
         <UiRoot>
           <StatusBar />
           <JourneyProvider>
-            <Slot />
+            <Screens />
           </JourneyProvider>
         </UiRoot>
       </ThemeProvider>

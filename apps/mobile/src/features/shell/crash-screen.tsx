@@ -1,6 +1,6 @@
 import { msg } from '@lingui/core/macro';
-import type { ErrorBoundaryProps } from 'expo-router';
-import type { ReactElement } from 'react';
+import { SplashScreen, type ErrorBoundaryProps } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { i18n } from '@/i18n';
 import { Button, Column, EmptyState, themedStyles } from '@/ui';
@@ -8,6 +8,7 @@ import { Button, Column, EmptyState, themedStyles } from '@/ui';
 /** Stands in for the whole app, so it relies on none of its providers. */
 export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
   const styles = useStyles();
+  useEffect(() => SplashScreen.hide(), []);
   return (
     <ScrollView role="main" style={styles.page} contentContainerStyle={styles.content}>
       <Column>

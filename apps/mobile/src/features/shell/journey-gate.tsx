@@ -11,7 +11,7 @@ export function JourneyGate({ children }: { children: ReactNode }): ReactNode {
 
   if (state === 'ready') return children;
   // Reading the device's own store takes a blink, and a spinner would only flicker.
-  if (state === 'reading') return null;
+  if (state === 'reading' || state === 'none') return null;
   return state === 'fetching' ? <Fetching /> : <Obstacle state={state} retry={retry} />;
 }
 
