@@ -3,7 +3,7 @@ import type { Log } from './log.ts';
 import type { Mailer } from './services/mailer.ts';
 import type { Settings } from './settings.ts';
 
-/** All that features need from outside. `main.ts` fills it for real, and tests fill their own. */
+/** All that features need from outside. `run-server.ts` fills it for real, and tests fill their own. */
 export interface Context {
   settings: Settings;
   /** The origin at which people reach this server. */

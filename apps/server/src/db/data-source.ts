@@ -9,7 +9,10 @@ export interface DatabaseOptions {
   timeout: number;
 }
 
-export function connect(entities: EntitySchema[], pool: PoolConfig): Promise<DataSource> {
+/** `connection` takes the place of the driver's socket. */
+type PoolOptions = PoolConfig & { connection?: object };
+
+export function connect(entities: EntitySchema[], pool: PoolOptions): Promise<DataSource> {
   return new DataSource({
     type: 'postgres',
     driver: pg,

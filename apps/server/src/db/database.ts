@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import pg, { type PoolClient, type QueryConfig, type QueryResult, type QueryResultRow } from 'pg';
+import pg, { type QueryConfig, type QueryResult, type QueryResultRow } from 'pg';
 import type { DataSource, EntityManager } from 'typeorm';
 import { SECOND } from '../durations.ts';
 import { isConnectionFault } from './outage.ts';
@@ -75,7 +75,8 @@ async function inTransaction<Result>(
   work: (tx: Sql) => Promise<Result>,
 ): Promise<Result> {
   const runner = source.createQueryRunner();
-  const client: PoolClient = await runner.connect();
+  const client: unknown = await runner.connect();
+  if (!(client instanceof pg.Client)) throw new Error('The connection is not one to Postgres.');
   try {
     await runner.startTransaction();
     const result = await work({ manager: runner.manager, query: (config) => client.query(config) });
@@ -90,7 +91,7 @@ async function inTransaction<Result>(
 }
 
 /** Makes sure that a connection never returns to the pool in the middle of a transaction. */
-async function recover(client: PoolClient, error: unknown): Promise<void> {
+async function recover(client: pg.Client, error: unknown): Promise<void> {
   const discard = (): void => void client.end();
   if (isConnectionFault(error)) discard();
   else await client.query('ROLLBACK').catch(discard);

@@ -1,4 +1,4 @@
-import type { Middleware } from 'koa';
+import type { Context, Middleware } from 'koa';
 import sirv from 'sirv';
 
 const API_PATH = /^\/api(\/|$)/;
@@ -20,13 +20,17 @@ export function webApp(folder: string): Middleware {
     },
   });
 
-  return async (ctx, next) => {
-    if (!['GET', 'HEAD'].includes(ctx.method) || API_PATH.test(ctx.path)) return next();
+  function sendFile({ req, res }: Context): boolean {
     // No file here needs ranges, and sirv throws on a backwards one after sending its headers.
-    delete ctx.req.headers.range;
-    let missing = false;
-    serve(ctx.req, ctx.res, () => void (missing = true));
-    if (missing) return next();
-    ctx.respond = false;
+    delete req.headers.range;
+    let found = true;
+    serve(req, res, () => void (found = false));
+    return found;
+  }
+
+  return async (ctx, next) => {
+    const forApp = ['GET', 'HEAD'].includes(ctx.method) && !API_PATH.test(ctx.path);
+    if (forApp && sendFile(ctx)) ctx.respond = false;
+    else await next();
   };
 }

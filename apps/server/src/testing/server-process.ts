@@ -17,7 +17,9 @@ export function spawnServer(env: Record<string, string>) {
     child.kill(signal);
     return ended;
   };
-  onTestFinished(async () => void (await stop('SIGKILL')));
+  onTestFinished(async () => {
+    await stop('SIGKILL');
+  });
 
   const printed = (pattern: RegExp) =>
     vi.waitFor(
