@@ -57,3 +57,21 @@ export function household() {
 
   return { time, server, addDevice };
 }
+
+export const noon = new Date('2027-03-01T12:00:00Z');
+export const titles = (device) => clothes(device.journey()).map(({ title }) => title);
+export const lostTexts = (device) =>
+  device
+    .replica()
+    .snapshot()
+    .setbacks.map(({ text }) => text);
+
+export async function twoDevices() {
+  const home = household();
+  const phone = await home.addDevice();
+  const tablet = await home.addDevice();
+  const syncBoth = async () => {
+    for (const device of [phone, tablet, phone]) await device.sync();
+  };
+  return { ...home, phone, tablet, syncBoth, items: clothes(phone.journey()) };
+}
