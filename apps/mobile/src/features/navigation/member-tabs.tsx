@@ -22,7 +22,8 @@ export function MemberTabs(): ReactElement {
           screenOptions={{ headerShown: false, sceneStyle: styles.tabs }}
         >
           <Tabs.Screen name="index" />
-          <Tabs.Screen name="checklists" options={{ popToTopOnBlur: true }} />
+          <Tabs.Screen name="checklists" />
+          <Tabs.Screen name="profile" />
         </Tabs>
       </SafeAreaInsetsContext>
       {!wide && (

@@ -1,10 +1,7 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
-import { addMember, backend, refuse, renderApp, sendMail, setOnline } from '@/testing';
+import { screen } from '@testing-library/react-native';
+import { addMember, backend, fill, press, refuse, renderApp, sendMail, setOnline } from '@/testing';
 import { keychain, preferences } from '@/testing/native/stores';
 import { readCode } from './read-code';
-
-const press = async (name) => userEvent.press(await screen.findByRole('button', { name }));
-const fill = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 
 async function askForCode(email = 'ada@example.com') {
   await fill('E-mail address', email);

@@ -1,0 +1,71 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import {
+  addMember,
+  backend,
+  pass,
+  pickDay,
+  press,
+  renderApp,
+  setOnline,
+  signInByLink,
+} from '@/testing';
+import { keychain, preferences } from '@/testing/native/stores';
+
+async function moveStartOffline() {
+  const ada = addMember();
+  await renderApp('/settings', { as: ada });
+  await screen.findByText('All sent');
+  await setOnline(false);
+  await press(/Start date/);
+  await pickDay('Start date', '2027-04-01');
+  await press('Save');
+  await screen.findByText('1 waiting');
+  return ada;
+}
+
+test('a start date changed offline survives a restart and is sent on reconnecting', async () => {
+  const ada = await moveStartOffline();
+  await renderApp('/settings');
+  expect(await screen.findByText('1 April 2027')).toBeOnTheScreen();
+  expect(ada.server.journey().startDate).toBe('2027-03-01');
+
+  await setOnline(true);
+  await screen.findByText('All sent');
+  expect(ada.server.journey().categories[2].dueDate).toBe('2027-04-22');
+});
+
+test('with everything sent, signing out asks nothing and ends the session', async () => {
+  await renderApp('/settings', { as: addMember() });
+  await screen.findByText('All sent');
+  await press('Sign out');
+  expect(await screen.findByLabelText('E-mail address')).toHaveDisplayValue('');
+  await waitFor(() => expect(backend.sessions.size).toBe(0));
+});
+
+test('signing out warns of unsent work, and staying keeps it', async () => {
+  await moveStartOffline();
+  await press('Sign out');
+  await screen.findByText('1 change has not reached the server yet, and would be lost.');
+  await press('Stay signed in');
+  expect(screen.getByText('1 waiting')).toBeOnTheScreen();
+});
+
+test('signing out offline wipes the device at once and ends the session later', async () => {
+  const ada = await moveStartOffline();
+  const [token] = backend.sessions.keys();
+  await press('Sign out');
+  await press('Sign out anyway');
+  await screen.findByLabelText('E-mail address');
+  expect([...preferences.keys()].join()).not.toContain(ada.user.id);
+
+  await renderApp('/');
+  await pass(5000);
+  expect(backend.sessions.has(token)).toBe(true);
+  await setOnline(true);
+  await waitFor(() => expect([...keychain.values()].join()).not.toContain(token));
+  expect(backend.sessions.has(token)).toBe(false);
+
+  await signInByLink(ada.user.email);
+  expect(await screen.findByText('Day 1 of your journey')).toBeOnTheScreen();
+  expect(ada.server.journey().startDate).toBe('2027-03-01');
+});

@@ -1,0 +1,31 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { localNoon } from '@tidy/domain';
+import { Platform } from 'react-native';
+import { sendMail } from './backend';
+import { renderApp } from './render-app';
+
+export async function press(name: string | RegExp, role = 'button'): Promise<void> {
+  await userEvent.press(await screen.findByRole(role, { name }));
+}
+
+export async function fill(label: string, text: string): Promise<void> {
+  await fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+/** Picks a day in iOS's inline picker, or in the dialog that Android opens. */
+export async function pickDay(label: string, day: string): Promise<void> {
+  const field = await screen.findByLabelText(label);
+  if (Platform.OS === 'ios') return fireEvent(field, 'valueChange', {}, localNoon(day));
+  const open = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation(() => {});
+  await userEvent.press(field);
+  await act(() => open.mock.lastCall[0].onValueChange({}, localNoon(day)));
+  open.mockRestore();
+}
+
+/** Opens the link of a fresh sign-in mail, which starts the app anew, and accepts it. */
+export async function signInByLink(email: string): Promise<void> {
+  await renderApp(`/sign-in/link#token=${sendMail(email).linkToken}`);
+  await screen.findByText(`Sign in as ${email}?`);
+  await press('Sign in');
+}
