@@ -49,7 +49,7 @@ export function DatePicker(props: DatePickerProps): ReactElement {
     <Pressable
       role="button"
       aria-label={label}
-      aria-valuetext={spoken}
+      accessibilityValue={{ text: spoken }}
       onPress={() => DateTimePickerAndroid.open(picker)}
     >
       <Text style={fieldStyle}>{spoken}</Text>

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import type { ReactElement } from 'react';
-import { AccessibilityInfo, Animated, Easing, Platform } from 'react-native';
+import { AccessibilityInfo, Animated, Platform } from 'react-native';
 import type { ViewProps } from 'react-native';
 import { duration, space } from './theme';
 
@@ -15,7 +15,6 @@ export function Appear({ pace = 'quick', style, ...props }: AppearProps): ReactE
     const settle = Animated.timing(translateY, {
       toValue: 0,
       duration: duration[pace],
-      easing: Easing.out(Easing.cubic),
       useNativeDriver: Platform.OS !== 'web',
     });
     void AccessibilityInfo.isReduceMotionEnabled().then((still) =>

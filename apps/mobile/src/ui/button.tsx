@@ -52,6 +52,7 @@ interface IconButtonProps {
   label: string;
   icon: IconName;
   onPress: () => void;
+  /** `soft` is for a row's minor actions, and is drawn smaller too. */
   color?: ColorName;
   disabled?: boolean;
 }
@@ -64,7 +65,7 @@ export function IconButton({ label, icon, color, ...props }: IconButtonProps): R
       style={[styles.iconButton, props.disabled && styles.disabled]}
       {...props}
     >
-      <Icon name={icon} color={color} size="large" />
+      <Icon name={icon} color={color} size={color === 'soft' ? 'medium' : 'large'} />
     </Touchable>
   );
 }

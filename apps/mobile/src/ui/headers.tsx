@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from './button';
 import { Column } from './stack';
 import { Text } from './text';
-import { size, space } from './theme';
+import { size, space, useHasLargeText } from './theme';
 
 interface HeaderProps {
   title: string;
@@ -17,9 +17,10 @@ interface HeaderProps {
 
 /** A screen's large title. */
 export function Header({ title, above, below, trailing }: HeaderProps): ReactElement {
+  const stacked = useHasLargeText();
   return (
-    <View style={styles.header}>
-      <View style={styles.words}>
+    <View style={stacked ? styles.stacked : styles.header}>
+      <View style={!stacked && styles.words}>
         {above !== undefined && (
           <Text variant="small" color="soft">
             {above}
@@ -70,6 +71,7 @@ export function SectionTitle({ children }: { children: string }): ReactElement {
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  stacked: { gap: space.sm },
   words: { flex: 1 },
   bar: {
     flexDirection: 'row',

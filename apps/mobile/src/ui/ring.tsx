@@ -8,13 +8,15 @@ export interface RingProps {
   percent: number;
   color?: ColorName;
   size?: keyof typeof sizes.ring;
-  /** Leave out where the control around the ring already says what it shows. */
+  /** Without one, the ring is decorative. */
   label?: string;
+  /** The label then helps to name the control, and the ring is no stop of its own. */
+  inControl?: boolean;
   children?: ReactNode;
 }
 
 export function Ring(props: RingProps): ReactElement {
-  const { percent, color = 'accent', size = 'medium', label, children } = props;
+  const { percent, color = 'accent', size = 'medium', label, inControl, children } = props;
   const colors = useColors();
   const width = sizes.ring[size];
   const middle = width / 2;
@@ -24,7 +26,7 @@ export function Ring(props: RingProps): ReactElement {
     <View
       style={[styles.ring, { width, height: width }]}
       {...(label
-        ? { accessible: true, role: 'img', 'aria-label': label }
+        ? { accessible: !inControl, role: 'img', 'aria-label': label }
         : { 'aria-hidden': true })}
     >
       <View style={styles.fromTop}>

@@ -6,7 +6,7 @@ import { KeyboardRoom } from '@/platform/keyboard';
 import { Appear } from './appear';
 import { IconButton } from './button';
 import { Text } from './text';
-import { radius, size, space, themedStyles, useIsWide } from './theme';
+import { radius, size, space, stroke, themedStyles, useIsWide } from './theme';
 
 interface SheetProps {
   title: string;
@@ -74,7 +74,12 @@ const useStyles = themedStyles((colors) => ({
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.paper,
   },
-  dialog: { maxWidth: size.dialog, borderRadius: radius.sheet },
+  dialog: {
+    maxWidth: size.dialog,
+    borderRadius: radius.sheet,
+    borderWidth: stroke.hairline,
+    borderColor: colors.line,
+  },
   top: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet } from 'react-native';
 import type { TextProps as NativeTextProps } from 'react-native';
-import { maxTextScale, typography, useColors } from './theme';
+import { maxTextScale, maxTitleScale, typography, useColors } from './theme';
 import type { ColorName } from './theme';
 
 export interface TextProps extends NativeTextProps {
@@ -20,7 +20,7 @@ export function Text(props: TextProps): ReactElement {
   const colors = useColors();
   return (
     <NativeText
-      maxFontSizeMultiplier={maxTextScale}
+      maxFontSizeMultiplier={variant === 'title' ? maxTitleScale : maxTextScale}
       style={[variants[variant], { color: colors[color] }, centered && styles.centered, style]}
       {...(level && { role: 'heading', 'aria-level': level })}
       {...rest}

@@ -77,14 +77,16 @@ export const size = {
 };
 
 export const maxTextScale = 2;
+/** Titles start large, and past this a single word no longer fits a small phone. */
+export const maxTitleScale = 1.6;
 
-const sized = (fontSize: number, lineHeight: number) => ({
-  fontSize: fontSize * Math.min(textScale, maxTextScale),
-  lineHeight: lineHeight * Math.min(textScale, maxTextScale),
+const sized = (fontSize: number, lineHeight: number, maxScale = maxTextScale) => ({
+  fontSize: fontSize * Math.min(textScale, maxScale),
+  lineHeight: lineHeight * Math.min(textScale, maxScale),
 });
 
 export const typography = {
-  title: { ...sized(31, 38), fontFamily: 'Newsreader_500Medium' },
+  title: { ...sized(31, 38, maxTitleScale), fontFamily: 'Newsreader_500Medium' },
   heading: { ...sized(21, 27), fontFamily: 'Newsreader_500Medium' },
   quote: { ...sized(21, 27), fontFamily: 'Newsreader_500Medium_Italic' },
   body: sized(15, 21),

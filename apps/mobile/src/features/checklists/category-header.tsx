@@ -1,7 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
-import type { Category, Journey } from '@tidy/domain';
+import type { Category } from '@tidy/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useJourney } from '@/data/journey';
 import { useToday } from '@/data/today';
 import {
   categoryName,
@@ -14,14 +15,10 @@ import {
 } from '@/features/journey';
 import { Column, Header, space, Text } from '@/ui';
 
-interface CategoryHeaderProps {
-  journey: Journey;
-  category: Category;
-}
-
-export function CategoryHeader({ journey, category }: CategoryHeaderProps): ReactElement {
+export function CategoryHeader({ category }: { category: Category }): ReactElement {
   const { kind, status, doneCount, itemCount, dueDate, subCategories } = category;
   const { t } = useLingui();
+  const journey = useJourney();
   const today = useToday();
   const standing =
     status === 'completed' ? categoryStatusLabel(category, today) : duePhrase(dueDate, today);

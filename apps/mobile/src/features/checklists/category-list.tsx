@@ -9,7 +9,6 @@ import {
   categoryStatusLabel,
   overallLabel,
   percentText,
-  progressLabel,
 } from '@/features/journey';
 import {
   Header,
@@ -63,23 +62,21 @@ function CategoryCard({ category, outlined, onPress }: CategoryCardProps) {
   const colors = useColors();
   const today = useToday();
   const stacked = useHasLargeText();
-  const statusLabel = categoryStatusLabel(category, today);
   return (
-    <Touchable
-      aria-label={`${progressLabel(category)}. ${statusLabel}`}
-      onPress={onPress}
-      style={[styles.card, outlined && { borderColor: colors[kind] }]}
-    >
-      <View aria-hidden>
-        <CategoryRing category={category} size="small" />
-      </View>
+    // The ring says the name and the percentage, so screen readers skip them as text.
+    <Touchable onPress={onPress} style={[styles.card, outlined && { borderColor: colors[kind] }]}>
+      <CategoryRing category={category} size="small" inControl />
       <View style={[styles.words, stacked && styles.stacked]}>
-        <Text variant="heading">{categoryName(kind)}</Text>
+        <Text variant="heading" aria-hidden>
+          {categoryName(kind)}
+        </Text>
         <Text variant="small" color={status === 'active' && dueDate < today ? 'late' : 'soft'}>
-          {statusLabel}
+          {categoryStatusLabel(category, today)}
         </Text>
       </View>
-      <Text variant="strong">{percentText(percent)}</Text>
+      <Text variant="strong" aria-hidden>
+        {percentText(percent)}
+      </Text>
       <Icon name={status === 'locked' ? 'lock' : 'chevron-right'} color="soft" />
     </Touchable>
   );

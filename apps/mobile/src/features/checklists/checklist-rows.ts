@@ -1,4 +1,4 @@
-import type { Category, Item, SubCategory } from '@tidy/domain';
+import type { Category, SubCategory } from '@tidy/domain';
 
 /** The list is flat, so each row knows whether it draws the top or the bottom of its card. */
 export interface CardEnds {
@@ -6,22 +6,52 @@ export interface CardEnds {
   last: boolean;
 }
 
+/** Where an item stands in its category. */
+export interface Position {
+  section: number;
+  index: number;
+}
+
 export type ChecklistRow =
-  | { type: 'heading'; key: string; subCategory: SubCategory }
-  | ({ type: 'item'; key: string; item: Item } & CardEnds)
-  | { type: 'add'; key: string; subCategory: SubCategory };
+  | { type: 'heading' | 'add'; key: string; subCategory: SubCategory }
+  | ({ type: 'item'; key: string } & Position & CardEnds);
 
 export function checklistRows({ subCategories, status }: Category): ChecklistRow[] {
   const locked = status === 'locked';
   const rows: ChecklistRow[] = [];
-  for (const subCategory of subCategories) {
+  subCategories.forEach((subCategory, section) => {
     const { id, items, isCustom } = subCategory;
     if (subCategories.length > 1 || isCustom) rows.push({ type: 'heading', key: id, subCategory });
     items.forEach((item, index) => {
       const last = locked && index === items.length - 1;
-      rows.push({ type: 'item', key: item.id, item, first: index === 0, last });
+      rows.push({ type: 'item', key: item.id, section, index, first: index === 0, last });
     });
     if (!locked) rows.push({ type: 'add', key: `add.${id}`, subCategory });
-  }
+  });
   return rows;
+}
+
+function sameList<T>(a: readonly T[], b: readonly T[], same: (a: T, b: T) => boolean): boolean {
+  return (
+    a.length === b.length &&
+    a.every((each, index) => {
+      const other = b[index];
+      return other !== undefined && same(each, other);
+    })
+  );
+}
+
+/** Whether two states of a category have the same rows, whatever changed inside their items. */
+export function sameRows(a: Category, b: Category): boolean {
+  return (
+    (a.status === 'locked') === (b.status === 'locked') &&
+    sameList(
+      a.subCategories,
+      b.subCategories,
+      (one, other) =>
+        one.id === other.id &&
+        one.name === other.name &&
+        sameList(one.items, other.items, (item, twin) => item.id === twin.id),
+    )
+  );
 }

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useJourney } from '@/data/journey';
 import { size, space, stroke, themedStyles, useIsWide } from '@/ui';
 import { CategoryList } from './category-list';
+import { currentKind } from './current-category';
 
 /** On a phone the list leads to a category. In a wide window it stands beside the open one. */
 export function ChecklistsLayout(): ReactElement {
@@ -15,7 +16,11 @@ export function ChecklistsLayout(): ReactElement {
     <View style={styles.panes}>
       {wide && <ListPane />}
       <View style={styles.detail}>
-        <Stack screenOptions={{ headerShown: false, animation: wide ? 'none' : 'default' }} />
+        <Stack
+          // The list behind an open category must not redraw with every tick.
+          activityEnabled={1}
+          screenOptions={{ headerShown: false, animation: wide ? 'none' : 'default' }}
+        />
       </View>
     </View>
   );
@@ -32,7 +37,7 @@ function ListPane() {
       <ScrollView contentContainerStyle={styles.listContent}>
         <CategoryList
           journey={journey}
-          selected={kind}
+          selected={kind ?? currentKind(journey)}
           onOpen={(chosen) =>
             kind ? router.setParams({ kind: chosen }) : router.navigate(`/checklists/${chosen}`)
           }

@@ -1,20 +1,19 @@
 import { useLingui } from '@lingui/react/macro';
-import { Redirect } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useJourney } from '@/data/journey';
 import { openCategory, OverdueNotice, Setbacks, SyncPill } from '@/features/journey';
 import { Screen, useIsWide } from '@/ui';
 import { CategoryList } from './category-list';
+import { CategoryChecklist } from './category-screen';
+import { currentKind } from './current-category';
 
 export function ChecklistsScreen(): ReactElement {
   const { t } = useLingui();
   const journey = useJourney();
+  const kind = currentKind(journey);
 
-  // The list is already in the pane beside this one, so go to where the work is.
-  if (useIsWide()) {
-    const current = journey.categories.find(({ status }) => status === 'active');
-    return <Redirect href={`/checklists/${current?.kind ?? 'clothing'}`} />;
-  }
+  // The list is already in the pane beside this one.
+  if (useIsWide()) return <CategoryChecklist key={kind} kind={kind} />;
   return (
     <Screen title={t`Checklists`}>
       <CategoryList journey={journey} onOpen={openCategory} />

@@ -1,23 +1,25 @@
 import { t } from '@lingui/core/macro';
-import type { CategoryKind, Day, Item } from '@tidy/domain';
+import type { CategoryKind, Item } from '@tidy/domain';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { dueLabel, isLate, itemTitle, openItem } from '@/features/journey';
+import { useToday } from '@/data/today';
+import { dueLabel, isLate, itemTitle, openItem, useSetDone } from '@/features/journey';
 import { Checkbox, Column, Icon, IconButton, size, space, Text, Touchable } from '@/ui';
 import { CardSlice } from './card-slice';
 import type { CardEnds } from './checklist-rows';
+import type { OpenSheet } from './checklist-sheets';
 
 interface ItemRowProps extends CardEnds {
   item: Item;
   kind: CategoryKind;
   locked: boolean;
-  today: Day;
-  onSetDone: (item: Item, done: boolean) => void;
-  onMenu: (item: Item) => void;
+  onOpen: (sheet: OpenSheet) => void;
 }
 
 export const ItemRow = memo(function ItemRow(props: ItemRowProps) {
-  const { item, kind, locked, today, first, last, onSetDone, onMenu } = props;
+  const { item, kind, locked, first, last, onOpen } = props;
+  const today = useToday();
+  const setDone = useSetDone();
   const title = itemTitle(item);
   const detail = item.done ? doneDetail(item) : dueLabel(item.dueDate, today);
   return (
@@ -28,7 +30,7 @@ export const ItemRow = memo(function ItemRow(props: ItemRowProps) {
           color={kind}
           checked={item.done}
           disabled={locked}
-          onChange={(done) => onSetDone(item, done)}
+          onChange={(done) => setDone(item, done)}
         />
         <Touchable onPress={() => openItem(item)} style={styles.body}>
           <View style={styles.words}>
@@ -44,7 +46,7 @@ export const ItemRow = memo(function ItemRow(props: ItemRowProps) {
             label={t`Options for ${title}`}
             icon="ellipsis"
             color="soft"
-            onPress={() => onMenu(item)}
+            onPress={() => onOpen({ of: 'item', id: item.id, sheet: 'menu' })}
           />
         )}
         <View style={locked ? styles.wideEnd : styles.end} />

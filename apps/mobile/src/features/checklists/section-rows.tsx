@@ -1,19 +1,10 @@
 import { useLingui } from '@lingui/react/macro';
-import { memo } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column, Icon, IconButton, SectionTitle, size, space, Text, Touchable } from '@/ui';
 import { CardSlice } from './card-slice';
 
-// These take ids and names, not sub-categories, which are new objects after every tick.
-interface SectionRowProps {
-  id: string;
-  name: string;
-}
-
-export const HeadingRow = memo(function HeadingRow(
-  props: SectionRowProps & { onMenu?: (id: string) => void },
-) {
-  const { id, name, onMenu } = props;
+export function HeadingRow({ name, onMenu }: { name: string; onMenu?: () => void }): ReactElement {
   const { t } = useLingui();
   return (
     <Column style={styles.heading}>
@@ -23,33 +14,32 @@ export const HeadingRow = memo(function HeadingRow(
           label={t`Options for sub-category ${name}`}
           icon="ellipsis"
           color="soft"
-          onPress={() => onMenu(id)}
+          onPress={onMenu}
         />
       )}
     </Column>
   );
-});
+}
 
-export const AddRow = memo(function AddRow(
-  props: SectionRowProps & { first: boolean; onAdd: (id: string) => void },
-) {
-  const { id, name, first, onAdd } = props;
+interface AddRowProps {
+  name: string;
+  first: boolean;
+  onAdd: () => void;
+}
+
+export function AddRow({ name, first, onAdd }: AddRowProps): ReactElement {
   const { t } = useLingui();
   return (
     <Column>
       <CardSlice first={first} last>
-        <Touchable
-          aria-label={t`Add an item to ${name}`}
-          onPress={() => onAdd(id)}
-          style={styles.add}
-        >
+        <Touchable aria-label={t`Add an item to ${name}`} onPress={onAdd} style={styles.add}>
           <Icon name="plus" color="accent" />
           <Text variant="strong" color="accent" style={styles.words}>{t`Add an item`}</Text>
         </Touchable>
       </CardSlice>
     </Column>
   );
-});
+}
 
 const styles = StyleSheet.create({
   heading: {

@@ -1,10 +1,11 @@
 import { t } from '@lingui/core/macro';
 import { dayOfJourney, isFinished, type Day, type Journey } from '@tidy/domain';
-import type { ReactElement } from 'react';
+import { useSyncExternalStore, type ReactElement } from 'react';
 import { useJourney } from '@/data/journey';
 import { useUser } from '@/data/session';
 import { useToday } from '@/data/today';
 import { OverdueNotice, Setbacks, SyncPill } from '@/features/journey';
+import { onVisibilityChange } from '@/platform/visibility';
 import { Header, Screen, spokenDay } from '@/ui';
 import { DailyQuote } from './daily-quote';
 import { NextStep } from './next-step';
@@ -13,10 +14,11 @@ import { ProgressCard } from './progress-card';
 export function DashboardScreen(): ReactElement {
   const journey = useJourney();
   const today = useToday();
+  const hour = useSyncExternalStore(onVisibilityChange, () => new Date().getHours());
   const { displayName } = useUser();
   return (
     <Screen title={t`Home`}>
-      <Header above={whereYouAre(journey, today)} title={greeting(displayName, new Date())} />
+      <Header above={whereYouAre(journey, today)} title={greeting(displayName ?? '', hour)} />
       <SyncPill />
       <Setbacks />
       <ProgressCard journey={journey} />
@@ -35,8 +37,7 @@ function whereYouAre(journey: Journey, today: Day): string {
   return t`Your journey starts ${day}`;
 }
 
-function greeting(name: string, now: Date): string {
-  const hour = now.getHours();
+function greeting(name: string, hour: number): string {
   if (hour >= 5 && hour < 12) return t`Good morning, ${name}`;
   return hour >= 12 && hour < 18 ? t`Good afternoon, ${name}` : t`Good evening, ${name}`;
 }

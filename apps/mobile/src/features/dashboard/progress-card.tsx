@@ -26,13 +26,13 @@ export function ProgressCard({ journey }: { journey: Journey }): ReactElement {
             onPress={() => openCategory(category.kind)}
             style={styles.category}
           >
-            <View aria-hidden style={styles.ring}>
-              <CategoryRing category={category} />
+            <CategoryRing category={category} inControl />
+            <View style={styles.words}>
+              <Text variant="caption" color="soft">
+                {categoryName(category.kind)}
+              </Text>
+              <Text variant="strong">{percentText(category.percent)}</Text>
             </View>
-            <Text variant="strong">{percentText(category.percent)}</Text>
-            <Text variant="caption" color="soft">
-              {categoryName(category.kind)}
-            </Text>
           </Touchable>
         ))}
       </View>
@@ -60,15 +60,16 @@ export function ProgressCard({ journey }: { journey: Journey }): ReactElement {
 }
 
 const useStyles = themedStyles((colors) => ({
-  card: { paddingHorizontal: space.sm, paddingTop: space.md },
-  rings: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+  card: { paddingHorizontal: space.sm },
+  rings: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', rowGap: space.sm },
   category: {
     flexGrow: 1,
     alignItems: 'center',
     minWidth: size.ring.medium + space.sm,
-    paddingVertical: space.xs,
+    padding: space.xs / 2,
   },
-  ring: { marginBottom: space.sm },
+  // Read in the label's order, but drawn with the percentage first.
+  words: { flexDirection: 'column-reverse', alignItems: 'center', marginTop: space.sm },
   overall: { paddingHorizontal: space.sm },
   track: { height: space.xs, borderRadius: radius.round, backgroundColor: colors.line },
   fill: { height: '100%', borderRadius: radius.round, backgroundColor: colors.accent },

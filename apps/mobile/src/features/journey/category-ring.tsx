@@ -4,14 +4,14 @@ import type { ReactElement } from 'react';
 import { Icon, Ring, type RingProps } from '@/ui';
 import { categoryLooks, categoryName, progressLabel } from './categories';
 
-interface CategoryRingProps extends Pick<RingProps, 'size'> {
+interface CategoryRingProps extends Pick<RingProps, 'size' | 'inControl'> {
   category: Pick<Category, 'kind' | 'percent' | 'status'>;
 }
 
-export function CategoryRing({ category, size }: CategoryRingProps): ReactElement {
+export function CategoryRing({ category, ...ring }: CategoryRingProps): ReactElement {
   const { kind, percent, status } = category;
   return (
-    <Ring percent={percent} color={kind} size={size} label={progressLabel(category)}>
+    <Ring percent={percent} color={kind} label={progressLabel(category)} {...ring}>
       <Icon name={categoryLooks[kind].icon} color={status === 'locked' ? 'soft' : kind} />
     </Ring>
   );

@@ -2,10 +2,11 @@ import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { isFinished, type Category } from '@tidy/domain';
 
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useToday } from '@/data/today';
+import { dismissToast } from '@/platform/toasts';
 import { Appear, Button, Card, Column, Inline, size, space, Stack, Text, themedStyles } from '@/ui';
 import { categoryLooks, categoryName } from './categories';
 import { CategoryBadge, CategoryRing } from './category-ring';
@@ -16,6 +17,14 @@ import { duePhrase, overallLabel } from './status-labels';
 /** Fills the screen when the user's own edit completes a category. */
 export function CompletionMoment(): ReactElement | undefined {
   const completion = useCompletion();
+  // Neither this nor an Undo may outlive the account whose edit it answers.
+  useEffect(
+    () => () => {
+      closeCompletion();
+      dismissToast();
+    },
+    [],
+  );
   return completion && <Moment {...completion} />;
 }
 

@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Button, EmptyState, Screen } from '@/ui';
+import { openTab } from './journey-links';
 
 /** For a link to a part of the checklists that is gone, or never was. */
 export function NoLongerAvailable(): ReactElement {
@@ -13,7 +13,7 @@ export function NoLongerAvailable(): ReactElement {
         title={t`No longer available`}
         body={t`It may have been deleted, here or on another device.`}
       >
-        <Button label={t`Go to your checklists`} onPress={() => router.dismissTo('/checklists')} />
+        <Button label={t`Go to your checklists`} onPress={() => openTab('/checklists')} />
       </EmptyState>
     </Screen>
   );

@@ -1,8 +1,9 @@
 import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
-import { router, usePathname, useSegments } from 'expo-router';
+import { usePathname } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { openTab } from '@/features/journey';
 import { Icon, size, space, Text, Touchable } from '@/ui';
 
 /** `sections` are the first path segments of the screens that belong to a destination. */
@@ -20,7 +21,6 @@ const destinations = [
 export function Destinations({ vertical }: { vertical?: boolean }): ReactElement {
   const { t } = useLingui();
   const [, section = ''] = usePathname().split('/');
-  const inTabs = useSegments().some((segment) => segment === '(tabs)');
   return (
     <View
       role="tablist"
@@ -35,8 +35,7 @@ export function Destinations({ vertical }: { vertical?: boolean }): ReactElement
             key={href}
             role="tab"
             aria-selected={selected}
-            // From above the tabs, or within the same one, going back avoids piling screens up.
-            onPress={() => (inTabs && !selected ? router.navigate(href) : router.dismissTo(href))}
+            onPress={() => openTab(href)}
             style={[styles.destination, !vertical && styles.share]}
           >
             <Icon name={icon} color={color} size="large" />

@@ -1,0 +1,88 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { itemsOf, markAllDone, setItemDueDate } from '@tidy/domain';
+import { addMember, renderApp } from '@/testing';
+import { bundledQuotes } from './bundled-quotes';
+
+const user = userEvent.setup();
+const press = async (name) => user.press(await screen.findByRole('button', { name }));
+const clothingOf = ({ server }) => server.journey().categories[0];
+
+test('it greets the member with their progress and the day’s quote', async () => {
+  const ada = addMember({ startDate: '2027-02-27' });
+  ada.server.edit(markAllDone(clothingOf(ada), new Date()).slice(0, 3));
+  await renderApp('/', { as: ada });
+
+  expect(await screen.findByRole('heading', { name: 'Good morning, Ada' })).toBeOnTheScreen();
+  expect(screen.getByText('Day 3 of your journey')).toBeOnTheScreen();
+  expect(screen.getByText('Next up · Clothing · due Saturday')).toBeOnTheScreen();
+  expect(screen.getByText(bundledQuotes[59].message)).toBeOnTheScreen();
+  await press('Clothing, 30% done');
+  expect(await screen.findByText(/^3 of 10/)).toBeOnTheScreen();
+});
+
+test('the item due soonest is next, and marking it done brings on the first of the rest', async () => {
+  const ada = addMember();
+  const items = itemsOf(clothingOf(ada));
+  ada.server.edit(setItemDueDate(items[4], '2027-03-02'));
+  await renderApp('/', { as: ada });
+
+  expect(await screen.findByRole('heading', { name: items[4].title })).toBeOnTheScreen();
+  await press('Mark done');
+  expect(await screen.findByRole('heading', { name: items[0].title })).toBeOnTheScreen();
+});
+
+test('late items come with a way forward, which leaves locked categories alone', async () => {
+  const ada = addMember({ startDate: '2027-01-01' });
+  const [first, second] = itemsOf(clothingOf(ada));
+  ada.server.edit([
+    ...setItemDueDate(first, '2027-02-01'),
+    ...setItemDueDate(second, '2027-04-01'),
+  ]);
+  await renderApp('/', { as: ada });
+
+  expect(await screen.findByText('9 items slipped past their date')).toBeOnTheScreen();
+  await press('Move to 8 March');
+  await waitFor(() =>
+    expect(itemsOf(clothingOf(ada)).slice(0, 3)).toMatchObject([
+      { dueDate: '2027-03-08', dueDateEdited: true },
+      { dueDate: '2027-04-01', dueDateEdited: true },
+      { dueDate: '2027-03-08', dueDateEdited: false },
+    ]),
+  );
+  expect(ada.server.journey().categories[1].dueDate).toBe('2027-01-15');
+  expect(screen.queryByText(/slipped past/)).toBeNull();
+});
+
+test('the very last item finishes the journey', async () => {
+  const ada = addMember();
+  const { categories } = ada.server.journey();
+  ada.server.edit(categories.flatMap((each) => markAllDone(each, new Date())).slice(0, -1));
+  await renderApp('/', { as: ada });
+
+  expect(await screen.findByText('80% overall')).toBeOnTheScreen();
+  await press('Mark done');
+  expect(await screen.findByText(/^Sentimental was the last category/)).toBeOnTheScreen();
+  await press('Not now');
+  expect(screen.getByText('100% overall')).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Your home is in order' })).toBeOnTheScreen();
+});
+
+test('the Checklists tab lists the categories in order, with status and date', async () => {
+  const ada = addMember();
+  ada.server.edit(markAllDone(clothingOf(ada), new Date()));
+  await renderApp('/', { as: ada });
+  await user.press(await screen.findByRole('tab', { name: 'Checklists' }));
+
+  const names = [
+    'Clothing, 100% done.*Completed today',
+    'Books, 0% done.*Active · due 15 March',
+    'Papers, 0% done.*Locked · due 22 March',
+    'Komono, 0% done.*Locked · due 29 March',
+    'Sentimental, 0% done.*Locked · due 5 April',
+  ];
+  const cards = await screen.findAllByRole('button', { name: /% done \w/ });
+  expect(cards).toEqual(
+    names.map((name) => screen.getByRole('button', { name: new RegExp(name) })),
+  );
+  expect(screen.getByRole('tab', { name: 'Checklists' })).toBeSelected();
+});

@@ -1,0 +1,14 @@
+import { spokenDay } from './day-format';
+
+test.each([
+  ['2027-02-27', '27 February'],
+  ['2027-02-28', 'yesterday'],
+  ['2027-03-01', 'today'],
+  ['2027-03-02', 'tomorrow'],
+  ['2027-03-04', 'Thursday'],
+  ['2027-03-07', 'Sunday'],
+  ['2027-03-08', '8 March'],
+  ['2028-01-05', '5 January 2028'],
+])('on Monday 1 March 2027, %s is said as "%s"', (day, words) => {
+  expect(spokenDay(day, '2027-03-01')).toBe(words);
+});
