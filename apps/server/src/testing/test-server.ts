@@ -13,7 +13,7 @@ import type { SignInMail } from '../services/mailer.ts';
 import { readSettings } from '../settings.ts';
 import { createStorage } from './storage.ts';
 
-export const START = Date.parse('2027-03-01T09:00:00Z');
+const START = Date.parse('2027-03-01T09:00:00Z');
 
 export interface Call {
   token?: string;
