@@ -24,7 +24,9 @@ const item = type({
   title: text(textRules.itemTitle),
   notes: text(textRules.notes),
   /** The edits that `notes` was written on top of, so that a device can tell when it lost. */
-  noteLineage: type('string <= 64').array().atMostLength(16),
+  noteLineage: type(/^[\w-]{1,64}$/)
+    .array()
+    .atMostLength(16),
   done: 'boolean',
   doneAt: instant.or('null'),
   /** Done by "I don't have any". */

@@ -36,6 +36,7 @@ describe('a bad change', () => {
     [{ dueDate: '2027-02-30' }, 'dueDate must be a real date'],
     [{ doneAt: 'yesterday' }, 'doneAt must be a real ISO 8601 time'],
     [{ order: 'a00' }, 'order must be a fractional index'],
+    [{ noteLineage: ['\0'] }, 'noteLineage.0 must'],
     [{ done: 'yes' }, 'done must be'],
     [{ templateKey: 'x' }, 'templateKey'],
     [JSON.parse('{"__proto__": {"done": true}}'), '__proto__'],
