@@ -6,6 +6,10 @@ const config = getDefaultConfig(__dirname);
 config.transformer.babelTransformerPath = require.resolve('@lingui/metro-transformer/expo');
 config.resolver.sourceExts.push('po');
 
+// A release has the address written into its code, so a new address must not reuse cached code.
+const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL ?? '';
+config.cacheVersion += serverUrl;
+
 /** Metro keeps all that a package's index names, so the web takes these through files of ours. */
 const WEB_STAND_INS = [
   [/^arktype$/, 'arktype.web.ts'],
@@ -23,9 +27,16 @@ function resolveForWeb(context, name) {
     : context.resolveRequest(context, name, 'web');
 }
 
+function resolveForPhone(context, name, platform) {
+  if (name === '@/platform/server-url' && !/^https?:\/\/\S+$/.test(serverUrl)) {
+    throw new Error(
+      "A phone build needs its server's address. Set EXPO_PUBLIC_SERVER_URL, such as https://tidy.example.com.",
+    );
+  }
+  return context.resolveRequest(context, name, platform);
+}
+
 config.resolver.resolveRequest = (context, name, platform) =>
-  platform === 'web'
-    ? resolveForWeb(context, name)
-    : context.resolveRequest(context, name, platform);
+  platform === 'web' ? resolveForWeb(context, name) : resolveForPhone(context, name, platform);
 
 module.exports = config;

@@ -1,3 +1,4 @@
+import { parseOwnJson } from '@/platform/own-json';
 import type { SecretStore } from '@/platform/text-store';
 
 export interface StoredJson<Value> {
@@ -11,8 +12,7 @@ export function storedJson<Value>(store: SecretStore, key: string): StoredJson<V
     read() {
       const text = store.get(key) ?? 'null';
       try {
-        const value: Value | null = JSON.parse(text);
-        return value;
+        return parseOwnJson<Value | null>(text);
       } catch {
         return null;
       }

@@ -4,15 +4,23 @@ import { afterFirstScreen } from './first-screen';
 
 // Takes the place of FlashList, which the Dashboard does not need, and fetches it just after.
 
+const RETRY_MS = 1000;
+
 let library: typeof Library | undefined;
 let loading: Promise<typeof Library> | undefined;
 
 function load(): Promise<typeof Library> {
-  loading ??= import('@shopify/flash-list').then((loaded) => (library = loaded));
+  if (loading) return loading;
+  loading = import('@shopify/flash-list');
+  loading.then(
+    (loaded) => (library = loaded),
+    // Forgotten only after React has seen the failure, or it would try again without pause.
+    () => setTimeout(() => (loading = undefined), RETRY_MS),
+  );
   return loading;
 }
 
-afterFirstScreen(() => void load().catch(() => (loading = undefined)));
+afterFirstScreen(() => void load());
 
 function LoadedList<Row>(props: Library.FlashListProps<Row>): ReactElement {
   const { FlashList: List } = library ?? use(load());

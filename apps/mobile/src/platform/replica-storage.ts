@@ -1,5 +1,6 @@
 import type { ReplicaStorage, Write } from '@tidy/sync/device';
 import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import { parseOwnJson } from './own-json';
 
 const SCHEMA = `
   PRAGMA journal_mode = WAL;
@@ -65,7 +66,7 @@ export async function openReplicaStorage(account: string): Promise<ReplicaStorag
           'SELECT json FROM replica_rows WHERE account = ?',
           account,
         );
-        return { revision, rows: rows.map(({ json }): Write => JSON.parse(json)) };
+        return { revision, rows: rows.map(({ json }) => parseOwnJson<Write>(json)) };
       }),
     commit: (expected, writes) =>
       inTurn(async (db) => {

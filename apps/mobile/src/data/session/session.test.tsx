@@ -16,7 +16,7 @@ import {
 } from '@/testing';
 import { preferences } from '@/testing/native/stores';
 
-const clothing = (percent) => screen.findByLabelText(`Clothing, ${percent}% done`);
+const clothing = (percent) => screen.findByRole('button', { name: `Clothing, ${percent}% done` });
 const doneOnServer = ({ server }) => server.journey().categories[0].doneCount;
 
 async function tickOffline() {

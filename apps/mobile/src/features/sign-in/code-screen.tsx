@@ -19,6 +19,7 @@ import {
   TextField,
 } from '@/ui';
 import { EntryScreen } from './entry-screen';
+import { MailMark } from './mail-mark';
 import { readCode } from './read-code';
 
 export function CodeScreen(): ReactElement {
@@ -64,6 +65,7 @@ function CodeForm({ email }: { email: string }): ReactElement {
   return (
     <EntryScreen title={t`Check your e-mail`}>
       <Stack>
+        <MailMark />
         <Header title={t`Check your e-mail`} />
         <Text color="soft">{t`We sent a code and a link to ${email}. Either one signs you in.`}</Text>
       </Stack>

@@ -6,8 +6,9 @@ import { ActivityIndicator } from 'react-native';
 import { failureMessage } from '@/data/failure-message';
 import { useRequest } from '@/data/request';
 import { linkAddress, signIn, useSession } from '@/data/session';
-import { Button, EmptyState, Header, Notice, Stack, Text, useColors } from '@/ui';
+import { Button, EmptyState, Notice, Stack, Text, useColors } from '@/ui';
 import { EntryScreen } from './entry-screen';
+import { MailMark } from './mail-mark';
 import { useUnsyncedWarning } from './unsynced-warning';
 
 /** The guard there sends each visitor on: to the form, to onboarding or to a link's target. */
@@ -73,7 +74,8 @@ function Question({ email, linkToken }: { email: string; linkToken: string }): R
   return (
     <>
       <Stack>
-        <Header title={t`Sign in as ${email}?`} />
+        <MailMark />
+        <Text variant="heading" level={1}>{t`Sign in as ${email}?`}</Text>
         <Text color="soft">
           {switching
             ? t`This signs ${current} out of this device.`

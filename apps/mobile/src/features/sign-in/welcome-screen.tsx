@@ -37,7 +37,7 @@ export function WelcomeScreen(): ReactElement {
       <Stack>
         <Header above={t`Home Tidying Organizer`} title={t`A home that holds only what you love`} />
         <Text color="soft">
-          {t`Go through everything you own in five steps: clothing, books, papers, komono and sentimental things. We keep the list and the dates. It is free, and it works offline.`}
+          {t`Go through all you own in five steps, from clothing to keepsakes. We keep the list and the dates. It is free, and it works offline.`}
         </Text>
       </Stack>
       {expiredEmail !== null && (
@@ -49,7 +49,7 @@ export function WelcomeScreen(): ReactElement {
       <Stack gap="lg">
         <TextField
           label={t`E-mail address`}
-          hint={t`New or returning, we send you a code. There is no password.`}
+          hint={t`New or returning, you need no password.`}
           error={malformed ? t`Enter an address like name@example.com.` : undefined}
           value={email}
           onChangeText={(text) => {

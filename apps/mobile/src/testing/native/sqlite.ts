@@ -37,6 +37,6 @@ export function emptyDatabases(): void {
   full = false;
   for (const db of files.values()) {
     const tables = db.prepare(`SELECT name FROM sqlite_schema WHERE type = 'table'`).all();
-    for (const { name } of tables) db.exec(`DELETE FROM ${name}`);
+    for (const { name } of tables) db.exec(`DELETE FROM ${String(name)}`);
   }
 }
