@@ -73,6 +73,10 @@ export function moveItem(item: Item, target: SubCategory, index: number): Edit[]
   );
 }
 
+export function deletePhoto({ id }: Identified): Edit[] {
+  return [{ type: 'photo', id, set: { deleted: true } }];
+}
+
 export function addSubCategory(category: Category, id: string, name: string): Edit[] {
   return ofSubCategory(
     { id },

@@ -3,6 +3,7 @@ export * from './days.ts';
 export * from './edits.ts';
 export * from './journey.ts';
 export * from './journey-queries.ts';
+export * from './photos.ts';
 export * from './quotes.ts';
 export * from './records.ts';
 export * from './sign-in.ts';

@@ -2,12 +2,19 @@ import { CATEGORY_KINDS, categoryNumber, percentDone, suggestedDueDate } from '.
 import type { Day } from './days.ts';
 import { compareOrder } from './order.ts';
 import type { JourneyRecord, RecordOf } from './records.ts';
-import type { categoryView, itemView, journeyView, subCategoryView } from './schemas/journey.ts';
+import type {
+  categoryView,
+  itemView,
+  journeyView,
+  photoView,
+  subCategoryView,
+} from './schemas/journey.ts';
 
 export type Journey = typeof journeyView.infer;
 export type Category = typeof categoryView.infer;
 export type SubCategory = typeof subCategoryView.infer;
 export type Item = typeof itemView.infer;
+export type Photo = typeof photoView.infer;
 export type CategoryStatus = Category['status'];
 
 /** The records that are not deleted, with the children listed under their parents' ids. */
@@ -16,6 +23,7 @@ interface Tree {
   readonly categories: RecordOf<'category'>[];
   readonly subCategories: Map<string, RecordOf<'subCategory'>[]>;
   readonly items: Map<string, RecordOf<'item'>[]>;
+  readonly photos: Map<string, RecordOf<'photo'>[]>;
 }
 
 function append<T>(lists: Map<string, T[]>, key: string, value: T): void {
@@ -25,12 +33,18 @@ function append<T>(lists: Map<string, T[]>, key: string, value: T): void {
 }
 
 function growTree(records: Iterable<JourneyRecord>): Tree {
-  const tree: Tree = { categories: [], subCategories: new Map(), items: new Map() };
+  const tree: Tree = {
+    categories: [],
+    subCategories: new Map(),
+    items: new Map(),
+    photos: new Map(),
+  };
   for (const record of records) {
     if (record.type === 'plan') tree.plan = record;
     else if (record.type === 'category') tree.categories.push(record);
     else if (record.fields.deleted) continue;
     else if (record.type === 'item') append(tree.items, record.fields.subCategoryId, record);
+    else if (record.type === 'photo') append(tree.photos, record.fields.itemId, record);
     else append(tree.subCategories, record.fields.categoryId, record);
   }
   return tree;
@@ -39,14 +53,26 @@ function growTree(records: Iterable<JourneyRecord>): Tree {
 const isoTime = (epochMs: number | undefined): string | null =>
   epochMs === undefined ? null : new Date(epochMs).toISOString();
 
+function viewPhotos(records: readonly RecordOf<'photo'>[]): Photo[] {
+  return records
+    .map(({ id, fields: { deleted: _, ...fields } }) => ({ id, ...fields }))
+    .sort((a, b) => Date.parse(a.takenAt) - Date.parse(b.takenAt) || (a.id < b.id ? -1 : 1));
+}
+
+// A photo's entry never changes, so its id stands for all of it.
+const showsPhotos = ({ photos }: Item, records: readonly RecordOf<'photo'>[]): boolean =>
+  photos.length === records.length &&
+  records.every(({ id }) => photos.some((photo) => photo.id === id));
+
 // An unchanged record keeps its view, so a tick redraws one row and not thousands.
 const itemViews = new WeakMap<RecordOf<'item'>, Item>();
 
-function viewItem(record: RecordOf<'item'>, categoryDue: Day): Item {
+function viewItem(record: RecordOf<'item'>, tree: Tree, categoryDue: Day): Item {
   const { id, fields, stamps } = record;
   const dueDate = fields.dueDate ?? fields.plannedDate ?? categoryDue;
   const known = itemViews.get(record);
-  if (known?.dueDate === dueDate) return known;
+  const photos = tree.photos.get(id) ?? [];
+  if (known?.dueDate === dueDate && showsPhotos(known, photos)) return known;
 
   const times = Object.values(stamps);
   const item: Item = {
@@ -65,6 +91,7 @@ function viewItem(record: RecordOf<'item'>, categoryDue: Day): Item {
     reminderOn: fields.reminderOn,
     order: fields.order,
     updatedAt: times.length > 0 ? isoTime(Math.max(...times)) : null,
+    photos: viewPhotos(photos),
   };
   itemViews.set(record, item);
   return item;
@@ -80,7 +107,7 @@ function viewSubCategory(record: RecordOf<'subCategory'>, tree: Tree, due: Day):
     isCustom: fields.templateKey === null,
     renamed: 'name' in stamps,
     order: fields.order,
-    items: (tree.items.get(id) ?? []).map((item) => viewItem(item, due)).sort(compareOrder),
+    items: (tree.items.get(id) ?? []).map((item) => viewItem(item, tree, due)).sort(compareOrder),
   };
 }
 

@@ -1,4 +1,5 @@
 import { orderByTime } from './order.ts';
+import { MAX_PHOTOS_PER_PHASE } from './photos.ts';
 import type { recordFields, settableFields } from './schemas/records.ts';
 
 export type RecordType = keyof typeof recordFields;
@@ -25,66 +26,73 @@ export type JourneyRecord = { [T in RecordType]: RecordOf<T> }[RecordType];
 /** New values for some fields of one record. An edit to an id that is not there yet creates it. */
 export type Edit<Of extends RecordType = RecordType> = { [T in Of]: EditOf<T> }[Of];
 
-/** What sync needs to know about a type of record that devices create. */
+/** What sync needs to know about a type of record that is added to a journey, and deleted. */
 export interface CreationRule<T extends RecordType = RecordType> {
   readonly parent: { readonly type: RecordType; readonly field: string };
-  /** What a new record needs beside its parent. */
-  readonly required: readonly string[];
-  /** How many of them a journey holds, not counting deleted ones. */
-  readonly limit: number;
-  readonly blank: (id: string, createdAt: number) => Extract<JourneyRecord, { type: T }>;
+  /** How many may stand at once in a journey, or among those that agree on the fields `per`. */
+  readonly limit: { readonly count: number; readonly per: readonly string[] };
+  /** Null for a type that only the server creates. */
+  readonly byDevice: {
+    /** What a new record needs beside its parent. */
+    readonly required: readonly string[];
+    readonly blank: (id: string, createdAt: number) => Extract<JourneyRecord, { type: T }>;
+  } | null;
 }
 
 export const MAX_ITEMS = 5000;
 export const MAX_SUB_CATEGORIES = 500;
 
+export function blankSubCategory(id: string, createdAt: number): RecordOf<'subCategory'> {
+  const order = orderByTime(createdAt);
+  const fields = { categoryId: '', name: '', templateKey: null, order, deleted: false };
+  return { type: 'subCategory', id, stamps: {}, fields };
+}
+
+export function blankItem(id: string, createdAt: number): RecordOf<'item'> {
+  const fields = {
+    subCategoryId: '',
+    title: '',
+    notes: '',
+    noteLineage: [],
+    done: false,
+    doneAt: null,
+    noneOwned: false,
+    reminderOn: true,
+    dueDate: null,
+    plannedDate: null,
+    templateKey: null,
+    order: orderByTime(createdAt),
+    deleted: false,
+  };
+  return { type: 'item', id, stamps: {}, fields };
+}
+
 /** Null for the types that exist from the start of a journey and are never deleted. */
-export const creationRules = {
+export const creationRules: { readonly [T in RecordType]: CreationRule<T> | null } = {
   plan: null,
   category: null,
   subCategory: {
     parent: { type: 'category', field: 'categoryId' },
-    required: ['name'],
-    limit: MAX_SUB_CATEGORIES,
-    blank: (id, createdAt): RecordOf<'subCategory'> => ({
-      type: 'subCategory',
-      id,
-      stamps: {},
-      fields: {
-        categoryId: '',
-        name: '',
-        templateKey: null,
-        order: orderByTime(createdAt),
-        deleted: false,
-      },
-    }),
+    limit: { count: MAX_SUB_CATEGORIES, per: [] },
+    byDevice: { required: ['name'], blank: blankSubCategory },
   },
   item: {
     parent: { type: 'subCategory', field: 'subCategoryId' },
-    required: ['title'],
-    limit: MAX_ITEMS,
-    blank: (id, createdAt): RecordOf<'item'> => ({
-      type: 'item',
-      id,
-      stamps: {},
-      fields: {
-        subCategoryId: '',
-        title: '',
-        notes: '',
-        noteLineage: [],
-        done: false,
-        doneAt: null,
-        noneOwned: false,
-        reminderOn: true,
-        dueDate: null,
-        plannedDate: null,
-        templateKey: null,
-        order: orderByTime(createdAt),
-        deleted: false,
-      },
-    }),
+    limit: { count: MAX_ITEMS, per: [] },
+    byDevice: { required: ['title'], blank: blankItem },
   },
-} satisfies { [T in RecordType]: CreationRule<T> | null };
+  photo: {
+    parent: { type: 'item', field: 'itemId' },
+    limit: { count: MAX_PHOTOS_PER_PHASE, per: ['itemId', 'phase'] },
+    byDevice: null,
+  },
+};
+
+/** The fields with which a device creates a record of this type. Null when it cannot. */
+export function creationFields(type: RecordType): string[] | null {
+  const rule = creationRules[type];
+  return rule?.byDevice ? [rule.parent.field, ...rule.byDevice.required] : null;
+}
 
 export function isRecordType(type: string): type is RecordType {
   return Object.hasOwn(creationRules, type);

@@ -1,4 +1,5 @@
 import {
+  creationFields,
   creationRules,
   fieldOf,
   isDeleted,
@@ -36,17 +37,15 @@ export function stampSeen(record: JourneyRecord | undefined, set: object): numbe
   return Math.max(-1, ...Object.keys(set).map((field) => record?.stamps[field] ?? -1));
 }
 
-/** The fields that an edit lacks to create its record. */
-export function missingToCreate({ type, set }: Edit): string[] {
-  const rule = creationRules[type];
-  return rule ? [rule.parent.field, ...rule.required].filter((field) => !(field in set)) : [];
-}
-
 /**
  * A child that arrives brings its ancestors back. Those that are not deleted are stamped too, so
  * that an earlier deletion which is still on its way cannot hide the child either.
  */
-function revivedAncestors(find: FindRecord, child: JourneyRecord, at: number): JourneyRecord[] {
+export function revivedAncestors(
+  find: FindRecord,
+  child: JourneyRecord,
+  at: number,
+): JourneyRecord[] {
   const parentId = parentIdOf(child);
   const parent = parentId === null ? undefined : find(parentId);
   if (!parent || !creationRules[parent.type]) return [];
@@ -56,11 +55,15 @@ function revivedAncestors(find: FindRecord, child: JourneyRecord, at: number): J
   return [...revivedAncestors(find, parent, at), ...(revived === parent ? [] : [revived])];
 }
 
+function blankFor({ type, id, at, set }: Change): JourneyRecord | undefined {
+  const creates = creationFields(type)?.every((field) => field in set);
+  return creates ? creationRules[type]?.byDevice?.blank(id, at) : undefined;
+}
+
 /** The one merge of device and server: the records that a change alters, parents first. */
 export function applyChange(find: FindRecord, change: Change): JourneyRecord[] {
   const existing = find(change.id);
-  if (!existing && missingToCreate(change).length > 0) return [];
-  const start = existing ?? creationRules[change.type]?.blank(change.id, change.at);
+  const start = existing ?? blankFor(change);
   if (!start) return [];
 
   const merged = mergeFields(start, change.set, change.at);

@@ -57,7 +57,7 @@ export type SyncRequest = typeof syncRequest.infer;
 export type SyncReply = typeof syncReply.infer;
 export type Refusal = typeof refusal.infer;
 
-export type RefusalCode = 'invalid_input' | 'not_found' | 'erased' | 'journey_full';
+export type RefusalCode = 'invalid_input' | 'not_found' | 'erased' | 'journey_full' | 'no_room';
 
 /** Why a whole request was turned back, with none of its changes applied. */
 export type TurnBackCode = 'clock_ahead' | 'stale_cursor';

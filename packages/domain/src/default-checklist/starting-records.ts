@@ -1,7 +1,7 @@
 import { CATEGORY_KINDS, type CategoryKind } from '../categories.ts';
 import type { Day } from '../days.ts';
 import { withOrderKeys } from '../order.ts';
-import { creationRules, type JourneyRecord } from '../records.ts';
+import { blankItem, blankSubCategory, type JourneyRecord } from '../records.ts';
 import { defaultChecklist } from './checklist.ts';
 import type { SubCategoryTemplate } from './template.ts';
 
@@ -15,11 +15,11 @@ function subCategoryRecords(
   newId: () => string,
 ): JourneyRecord[] {
   const subCategoryId = newId();
-  const blank = creationRules.subCategory.blank(subCategoryId, 0);
+  const blank = blankSubCategory(subCategoryId, 0);
   return [
     filled(blank, { categoryId, name, order, templateKey: key }),
     ...withOrderKeys(items).map((item) =>
-      filled(creationRules.item.blank(newId(), 0), {
+      filled(blankItem(newId(), 0), {
         subCategoryId,
         title: item.title,
         order: item.order,

@@ -2,4 +2,4 @@
 export { journeyView } from './journey.ts';
 export { firstProblem, type InputProblem } from './problem.ts';
 export { recordFields, settableFields } from './records.ts';
-export { categoryKind, day, email, id, instant, text, timeZone } from './values.ts';
+export { categoryKind, day, email, id, instant, photoPhase, text, timeZone } from './values.ts';

@@ -1,5 +1,8 @@
 import { type } from 'arktype';
+import { recordFields } from './records.ts';
 import { categoryKind } from './values.ts';
+
+export const photoView = recordFields.photo.omit('deleted').merge({ id: 'string' });
 
 export const itemView = type({
   id: 'string',
@@ -18,6 +21,8 @@ export const itemView = type({
   reminderOn: 'boolean',
   order: 'string',
   updatedAt: 'string | null',
+  /** Oldest first. */
+  photos: photoView.array(),
 });
 
 export const subCategoryView = type({

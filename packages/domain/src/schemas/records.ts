@@ -1,6 +1,6 @@
 import { type } from 'arktype';
 import { textRules } from '../text.ts';
-import { categoryKind, day, id, instant, orderKey, text } from './values.ts';
+import { categoryKind, day, id, instant, orderKey, photoPhase, text } from './values.ts';
 
 /** The date that the user set, and the one that a re-plan gave. With neither, it is derived. */
 const dueDates = { dueDate: day.or('null'), plannedDate: day.or('null') } as const;
@@ -36,8 +36,20 @@ const item = type({
   ...listed,
 });
 
+/** The server adds one when it has stored the file, so an entry never lacks its picture. */
+const photo = type({
+  itemId: id,
+  phase: photoPhase,
+  width: 'number.integer',
+  height: 'number.integer',
+  takenAt: instant,
+  /** A ThumbHash in base64, to show while the picture loads. */
+  placeholder: 'string',
+  deleted: 'boolean',
+});
+
 /** The fields of each type of record in a journey. */
-export const recordFields = { plan, category, subCategory, item };
+export const recordFields = { plan, category, subCategory, item, photo };
 
 /** What a change may set. `unlocked` only ever turns on, so no merge can undo it. */
 export const settableFields = {
@@ -45,4 +57,5 @@ export const settableFields = {
   category: category.omit('kind').merge({ unlocked: 'true' }).partial().onUndeclaredKey('reject'),
   subCategory: subCategory.omit('templateKey').partial().onUndeclaredKey('reject'),
   item: item.omit('templateKey').partial().onUndeclaredKey('reject'),
+  photo: photo.pick('deleted').partial().onUndeclaredKey('reject'),
 };

@@ -2,6 +2,7 @@ import { type, type Out, type Type } from 'arktype';
 import { CATEGORY_KINDS } from '../categories.ts';
 import { EARLIEST_DAY, isDay, LATEST_DAY } from '../days.ts';
 import { isOrderKey } from '../order.ts';
+import { PHOTO_PHASES } from '../photos.ts';
 import { cleanEmail, isEmail } from '../sign-in.ts';
 import { cleanText, textProblem, type TextProblem, type TextRule } from '../text.ts';
 import { isTimeZone } from '../time-zones.ts';
@@ -32,6 +33,8 @@ export const orderKey = stringThat(isOrderKey, 'must be a fractional index, such
 export const email = stringThat(isEmail, 'must be an e-mail address').pipe(cleanEmail);
 
 export const categoryKind = type.enumerated(...CATEGORY_KINDS);
+
+export const photoPhase = type.enumerated(...PHOTO_PHASES);
 
 function describe(problem: TextProblem, { min, max }: TextRule): string {
   const messages: Record<TextProblem, string> = {

@@ -1,4 +1,10 @@
-import { creationRules, fieldOf, parentIdOf, type JourneyRecord } from '@tidy/domain';
+import {
+  creationFields,
+  creationRules,
+  fieldOf,
+  parentIdOf,
+  type JourneyRecord,
+} from '@tidy/domain';
 import type { Change } from '../merge.ts';
 import {
   progressOf,
@@ -14,11 +20,14 @@ function changeOf(record: JourneyRecord, fields: readonly string[], at: number):
   return { type: record.type, id: record.id, at, set };
 }
 
-/** A record that a device made, created again no later than any of its fields was set. */
+/**
+ * A record that a device made is created again, no later than any of its fields was set. One that
+ * only the server can make is just named, so that the reply tells whether it is still there.
+ */
 function creationOf(record: JourneyRecord): Change[] {
-  const rule = creationRules[record.type];
-  const fields = rule ? [rule.parent.field, ...rule.required] : [];
-  if (fields.length === 0 || !fields.every((field) => field in record.stamps)) return [];
+  const fields = creationFields(record.type);
+  if (!fields) return creationRules[record.type] ? [changeOf(record, [], 0)] : [];
+  if (!fields.every((field) => field in record.stamps)) return [];
   return [changeOf(record, fields, Math.min(...Object.values(record.stamps)))];
 }
 

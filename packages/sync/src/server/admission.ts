@@ -1,18 +1,21 @@
 import { type, type ArkErrors } from 'arktype';
 import {
+  creationFields,
   creationRules,
   isDeleted,
   isRecordType,
-  type CreationRule,
+  parentIdOf,
+  type JourneyRecord,
   type Edit,
   type EditOf,
   type RecordType,
 } from '@tidy/domain';
 import { firstProblem, id, settableFields, type InputProblem } from '@tidy/domain/schemas';
 import { MAX_RECORDS } from '../limits.ts';
-import { applyChange, missingToCreate, type Change } from '../merge.ts';
+import { applyChange, type Change } from '../merge.ts';
 import type { RefusalCode, SentChange } from '../protocol.ts';
-import type { Draft } from './draft.ts';
+import { Draft } from './draft.ts';
+import type { Ledger, LedgerEntry } from './ledger.ts';
 
 export interface Objection extends InputProblem {
   readonly code: RefusalCode;
@@ -50,46 +53,65 @@ function absence(draft: Draft, recordId: string, what: string, field: string): O
     : { code: 'not_found', message: `This journey has no ${what} with that id.`, field };
 }
 
-function targetObjection(draft: Draft, change: Change): Objection | null {
-  const existing = draft.find(change.id);
-  if (existing?.type === change.type) return null;
-  const gone = absence(draft, change.id, change.type, 'id');
-  if (existing || gone.code === 'erased' || !creationRules[change.type]) return gone;
-  const missing = missingToCreate(change);
-  if (missing.length === 0) return null;
-  return { ...gone, message: `${gone.message} A new one needs ${missing.join(' and ')}.` };
-}
-
-function parentObjection(draft: Draft, change: Change, { parent }: CreationRule): Objection | null {
-  const set: Readonly<Record<string, unknown>> = change.set;
-  const parentId = set[parent.field];
-  if (typeof parentId !== 'string' || draft.find(parentId)?.type === parent.type) return null;
+function parentObjection(draft: Draft, record: JourneyRecord): Objection | null {
+  const parent = creationRules[record.type]?.parent;
+  const parentId = parentIdOf(record);
+  if (!parent || parentId === null || draft.find(parentId)?.type === parent.type) return null;
   return absence(draft, parentId, parent.type, parent.field);
 }
 
 /** Undo and a new record pass the same check. */
-function roomObjection(draft: Draft, change: Change, { limit }: CreationRule): Objection | null {
-  const before = draft.find(change.id);
+function roomObjection(draft: Draft, record: JourneyRecord): Objection | null {
+  const before = draft.find(record.id);
   if (!before && draft.size >= MAX_RECORDS) {
     return { code: 'journey_full', message: `A journey holds up to ${MAX_RECORDS} records.` };
   }
-  if (before && !isDeleted(before)) return null;
-  const after = applyChange(draft.find, change).at(-1);
-  if (!after || isDeleted(after) || draft.liveCount(change.type) < limit) return null;
-  return {
-    code: 'journey_full',
-    message: `A journey holds up to ${limit} records of the type ${change.type}.`,
-  };
+  const limit = creationRules[record.type]?.limit;
+  const arrives = !isDeleted(record) && (!before || isDeleted(before));
+  if (!limit || !arrives || draft.countLike(record) < limit.count) return null;
+  const most = `up to ${limit.count} records of the type ${record.type}`;
+  return limit.per.length === 0
+    ? { code: 'journey_full', message: `A journey holds ${most}.` }
+    : { code: 'no_room', message: `There can be ${most} for each ${limit.per.join(' and ')}.` };
 }
 
-/** Applies a device's change to the draft, or says why not. A locked category is never a reason. */
+/** Why a record cannot stand in the journey as it is given. A locked category is no reason. */
+function objectionTo(draft: Draft, record: JourneyRecord): Objection | null {
+  return parentObjection(draft, record) ?? roomObjection(draft, record);
+}
+
+function noTarget(draft: Draft, { type: kind, id: recordId }: Change): Objection {
+  const objection = absence(draft, recordId, kind, 'id');
+  const needed = objection.code === 'not_found' && creationFields(kind)?.join(' and ');
+  return needed
+    ? { ...objection, message: `${objection.message} A new one needs ${needed}.` }
+    : objection;
+}
+
+/** Applies a device's change to the draft, or says why not. */
 export function admit(draft: Draft, sent: SentChange): Objection | null {
   const change = parse(sent);
   if ('code' in change) return change;
-  const rule = creationRules[change.type];
-  const objection =
-    targetObjection(draft, change) ??
-    (rule && (parentObjection(draft, change, rule) ?? roomObjection(draft, change, rule)));
+  const after = applyChange(draft.find, change).at(-1) ?? draft.find(change.id);
+  if (after?.type !== change.type || draft.isErased(change.id)) return noTarget(draft, change);
+  const objection = objectionTo(draft, after);
   if (!objection) draft.apply(change);
   return objection;
+}
+
+/** The entries that add a record of the server's making. None if it is there already. */
+export function addRecord(
+  ledger: Ledger,
+  record: JourneyRecord,
+  now: number,
+): LedgerEntry[] | Objection {
+  const draft = new Draft(ledger);
+  const existing = draft.find(record.id);
+  if (existing)
+    return existing.type === record.type ? [] : invalid({ message: 'id is in use.', field: 'id' });
+  if (draft.isErased(record.id)) return absence(draft, record.id, record.type, 'id');
+  const objection = objectionTo(draft, record);
+  if (objection) return objection;
+  draft.add(record, now);
+  return draft.finish();
 }

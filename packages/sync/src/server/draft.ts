@@ -1,19 +1,32 @@
 import {
   buildJourney,
+  creationRules,
+  fieldOf,
   followUpEdits,
   isDeleted,
   type Edit,
   type JourneyRecord,
-  type RecordType,
 } from '@tidy/domain';
-import { applyChange, stampSeen, type Change } from '../merge.ts';
+import { applyChange, revivedAncestors, stampSeen, type Change } from '../merge.ts';
 import { entriesFor, journeyOf, recordsOf, type Ledger, type LedgerEntry } from './ledger.ts';
+
+/** Records with the same key count against the same limit. */
+function limitKey(record: JourneyRecord): string {
+  const per = creationRules[record.type]?.limit.per ?? [];
+  return [record.type, ...per.map((field) => String(fieldOf(record, field)))].join();
+}
+
+function tally(counts: Map<string, number>, record: JourneyRecord | undefined, by: 1 | -1): void {
+  if (!record || isDeleted(record)) return;
+  const key = limitKey(record);
+  counts.set(key, (counts.get(key) ?? 0) + by);
+}
 
 /** The writes of one request, gathered on top of a ledger that stays as it is. */
 export class Draft {
   readonly #ledger: Ledger;
   readonly #written = new Map<string, JourneyRecord>();
-  readonly #liveCounts = new Map<RecordType, number>();
+  #standing: Map<string, number> | undefined;
   #created = 0;
   #latest = 0;
 
@@ -37,25 +50,34 @@ export class Draft {
     return [...unwritten, ...this.#written.values()];
   }
 
-  /** How many records of a type are not deleted. Counted on first use, then kept up. */
-  liveCount(type: RecordType): number {
-    const count =
-      this.#liveCounts.get(type) ??
-      this.records().filter((record) => record.type === type && !isDeleted(record)).length;
-    this.#liveCounts.set(type, count);
-    return count;
+  /** How many records count against the same limit as this one. Counted on first use only. */
+  countLike(record: JourneyRecord): number {
+    if (!this.#standing) {
+      this.#standing = new Map();
+      for (const each of this.records()) tally(this.#standing, each, 1);
+    }
+    return this.#standing.get(limitKey(record)) ?? 0;
+  }
+
+  #write(records: readonly JourneyRecord[], at: number): void {
+    for (const record of records) {
+      const before = this.find(record.id);
+      if (this.#standing) {
+        tally(this.#standing, before, -1);
+        tally(this.#standing, record, 1);
+      }
+      if (!before) this.#created += 1;
+      this.#written.set(record.id, record);
+      this.#latest = Math.max(this.#latest, at);
+    }
   }
 
   apply(change: Change): void {
-    for (const record of applyChange(this.find, change)) {
-      const before = this.find(record.id);
-      const count = this.#liveCounts.get(record.type);
-      const gain = Number(!isDeleted(record)) - Number(before !== undefined && !isDeleted(before));
-      if (count !== undefined) this.#liveCounts.set(record.type, count + gain);
-      if (!before) this.#created += 1;
-      this.#written.set(record.id, record);
-      this.#latest = Math.max(this.#latest, change.at);
-    }
+    this.#write(applyChange(this.find, change), change.at);
+  }
+
+  add(record: JourneyRecord, now: number): void {
+    this.#write([...revivedAncestors(this.find, record, now), record], now);
   }
 
   /** An edit of the server's own, which wins over all that it has seen. */

@@ -1,7 +1,8 @@
-import type { Edit, Journey, JourneyRecord } from '@tidy/domain';
+import type { Edit, Journey, JourneyRecord, PhotoPhase } from '@tidy/domain';
 import { startingRecords } from '@tidy/domain/default-checklist';
 import { syncReply, syncRequest, type SyncReply, type SyncRequest } from '../protocol.ts';
 import {
+  addRecord,
   answerSync,
   editLedger,
   emptyLedger,
@@ -52,6 +53,23 @@ export function memoryServer(options: Options = {}) {
     /** As if another device had made these edits just now. */
     edit(edits: readonly Edit[]): void {
       ledger = foldEntries(ledger, editLedger(ledger, edits, now()));
+    },
+    /** As an upload does. Gives the objection, if there is one. */
+    addPhoto(id: string, itemId: string, phase: PhotoPhase = 'before') {
+      const takenAt = new Date(now()).toISOString();
+      const fields = {
+        itemId,
+        phase,
+        takenAt,
+        width: 4,
+        height: 3,
+        placeholder: '',
+        deleted: false,
+      };
+      const entries = addRecord(ledger, { type: 'photo', id, fields, stamps: {} }, now());
+      if ('code' in entries) return entries;
+      ledger = foldEntries(ledger, entries);
+      return null;
     },
     erase(...ids: string[]): void {
       ledger = foldEntries(ledger, eraseExpired(ledger, new Set(ids)));
