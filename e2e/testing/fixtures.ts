@@ -1,0 +1,61 @@
+import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
+import { signIn } from '../../scripts/harness/browser.ts';
+import { createMember, type Member } from '../../scripts/harness/member.ts';
+import { startServer, type RunningServer } from '../../scripts/harness/running-server.ts';
+
+interface Fixtures {
+  /** Ada, who started her journey today. */
+  member: Member;
+  /** Her phone, on the Dashboard. */
+  phone: Page;
+  /** Another browser with storage of its own, signed in as the given member. */
+  openDevice: (member: Member, options?: BrowserContextOptions) => Promise<Page>;
+  /** Any uncaught error or breach of the content security policy fails the test. */
+  pageFaults: string[];
+}
+
+function watchForFaults(page: Page, faults: string[]) {
+  page.on('pageerror', (error) => faults.push(error.message));
+  page.on('console', (message) => {
+    if (message.text().includes('Content Security Policy')) faults.push(message.text());
+  });
+}
+
+export const test = base.extend<Fixtures, { server: RunningServer }>({
+  server: [
+    async ({ browserName: _ }, provide) => {
+      const server = await startServer();
+      await provide(server);
+      await server.stop();
+    },
+    { scope: 'worker' },
+  ],
+  baseURL: ({ server }, provide) => provide(server.url),
+  pageFaults: [
+    async ({ page }, provide) => {
+      const faults: string[] = [];
+      watchForFaults(page, faults);
+      await provide(faults);
+      expect(faults).toEqual([]);
+    },
+    { auto: true },
+  ],
+  member: async ({ server }, provide) => provide(await createMember(server)),
+  phone: async ({ page, server, member }, provide) => {
+    await signIn(page, server, member.email);
+    await provide(page);
+  },
+  openDevice: async ({ browser, server, pageFaults }, provide) => {
+    const pages: Page[] = [];
+    await provide(async ({ email }, options) => {
+      const page = await (await browser.newContext(options)).newPage();
+      pages.push(page);
+      watchForFaults(page, pageFaults);
+      await signIn(page, server, email);
+      return page;
+    });
+    for (const page of pages) await page.context().close();
+  },
+});
+
+export { expect };
