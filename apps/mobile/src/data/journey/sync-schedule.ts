@@ -1,7 +1,7 @@
 export const AFTER_EDIT_MS = 400;
 export const POLL_MS = 30_000;
-export const FIRST_RETRY_MS = 2_000;
-export const LAST_RETRY_MS = 60_000;
+const FIRST_RETRY_MS = 2_000;
+const LAST_RETRY_MS = 60_000;
 
 interface Needs {
   /** Makes one attempt and says whether it worked. */
