@@ -23,7 +23,6 @@ import Info from 'lucide-react-native/icons/info';
 import Lamp from 'lucide-react-native/icons/lamp';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Lock from 'lucide-react-native/icons/lock';
-import LogOut from 'lucide-react-native/icons/log-out';
 import Mail from 'lucide-react-native/icons/mail';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
@@ -32,7 +31,6 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Settings from 'lucide-react-native/icons/settings';
 import Shirt from 'lucide-react-native/icons/shirt';
-import Sparkles from 'lucide-react-native/icons/sparkles';
 import Trash from 'lucide-react-native/icons/trash';
 import X from 'lucide-react-native/icons/x';
 
@@ -63,7 +61,6 @@ export const icons = {
   lamp: Lamp,
   'list-checks': ListChecks,
   lock: Lock,
-  'log-out': LogOut,
   mail: Mail,
   pencil: Pencil,
   plus: Plus,
@@ -72,7 +69,6 @@ export const icons = {
   'search-x': SearchX,
   settings: Settings,
   shirt: Shirt,
-  sparkles: Sparkles,
   trash: Trash,
   x: X,
 };

@@ -31,7 +31,11 @@ export function Notice({ title, body, icon, tone = 'soft', children }: NoticePro
           {body}
         </Text>
       )}
-      {children && <Inline gap="sm">{children}</Inline>}
+      {children && (
+        <Inline gap="sm" style={styles.actions}>
+          {children}
+        </Inline>
+      )}
     </View>
   );
 }
@@ -45,4 +49,5 @@ const useStyles = themedStyles((colors) => ({
   },
   top: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   title: { flex: 1 },
+  actions: { marginTop: space.xs },
 }));

@@ -26,6 +26,7 @@ export function Screen(props: ScreenProps): ReactElement {
   const { title, topBar, footer, centered, scrolls = true, children } = props;
   const { t } = useLingui();
   const styles = useStyles();
+  const focused = useIsFocused();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const safeArea = {
     paddingTop: top,
@@ -34,7 +35,7 @@ export function Screen(props: ScreenProps): ReactElement {
     paddingRight: right,
   };
   return (
-    <View role={useIsFocused() ? 'main' : undefined} style={[styles.screen, safeArea]}>
+    <View role="main" aria-hidden={!focused} style={[styles.screen, safeArea]}>
       <PageTitle title={t`${title} · Home Tidying Organizer`} />
       {topBar}
       {scrolls ? (

@@ -70,6 +70,8 @@ const useStyles = themedStyles((colors) => ({
     width: '100%',
     maxWidth: size.column,
     maxHeight: '92%',
+    borderTopWidth: stroke.hairline,
+    borderColor: colors.line,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.paper,
@@ -78,7 +80,6 @@ const useStyles = themedStyles((colors) => ({
     maxWidth: size.dialog,
     borderRadius: radius.sheet,
     borderWidth: stroke.hairline,
-    borderColor: colors.line,
   },
   top: {
     flexDirection: 'row',

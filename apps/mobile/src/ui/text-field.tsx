@@ -15,18 +15,20 @@ interface TextFieldProps extends FieldWords, TextInputProps {
 
 export function TextField(props: TextFieldProps): ReactElement {
   const { label, hint, error, count, style, ...input } = props;
-  const { t } = useLingui();
+  const { t, i18n } = useLingui();
   const colors = useColors();
   const messageId = useId();
   const invalid = error !== undefined;
   const described = { 'aria-invalid': invalid, 'aria-describedby': (error ?? hint) && messageId };
-  const countText = ({ used, limit }: { used: number; limit: number }) => t`${used} of ${limit}`;
+  const [used, limit] = count
+    ? [count.used, count.limit].map((n) => n.toLocaleString(i18n.locales))
+    : [];
   return (
     <Field
       label={label}
       hint={hint}
       error={error}
-      count={count && countText(count)}
+      count={count && t`${used} of ${limit}`}
       messageId={messageId}
     >
       <TextInput

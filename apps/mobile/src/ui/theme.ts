@@ -73,6 +73,8 @@ export const size = {
   listPane: 372,
   dialog: 440,
   column: 680,
+  smallPhone: 360,
+  roomyPhone: 390,
   wideWindow: 900,
 };
 

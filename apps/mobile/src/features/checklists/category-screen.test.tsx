@@ -1,13 +1,12 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { addItem, findCategory, itemsOf, markAllDone } from '@tidy/domain';
+import { addItem, deleteItem, findCategory, itemsOf, markAllDone } from '@tidy/domain';
 import * as Haptics from 'expo-haptics';
 import { AccessibilityInfo } from 'react-native';
-import { addMember, leaveAndReturn, renderApp, setDiskFull, setOnline } from '@/testing';
+import { addMember, leaveAndReturn, press, renderApp, setDiskFull, setOnline } from '@/testing';
 
 jest.mock('expo-haptics');
 
 const user = userEvent.setup();
-const press = async (name) => user.press(await screen.findByRole('button', { name }));
 const checkbox = (name) => screen.findByRole('checkbox', { name });
 const SCARVES = '00000000-0000-4000-8000-00000000aaaa';
 
@@ -209,4 +208,22 @@ test('a category completed on another device does not interrupt this one', async
   await leaveAndReturn();
   expect(await screen.findByText('10 of 10 · Completed today')).toBeOnTheScreen();
   expect(screen.queryByRole('heading', { name: 'Clothing complete' })).toBeNull();
+});
+
+test('a new title for an item that is gone for good is refused, and comes back as a new item', async () => {
+  const { ada, stored } = await openClothing(withScarves);
+  await setOnline(false);
+  await press('Options for Scarves');
+  await press('Rename');
+  await user.paste(screen.getByLabelText('Title'), 'Silk scarves');
+  await press('Save');
+  await checkbox('Silk scarves');
+  ada.server.edit(deleteItem({ id: SCARVES }));
+  ada.server.erase(SCARVES);
+  await setOnline(true);
+
+  await screen.findByText('Not saved: what you changed is no longer available');
+  await press('Add to Clothing');
+  await waitFor(() => expect(itemsOf(stored()).at(-1).title).toBe('Silk scarves'));
+  expect(screen.queryByText(/^Not saved/)).toBeNull();
 });

@@ -3,6 +3,7 @@ import type { Category } from '@tidy/domain';
 import { createContext, memo, use, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { subCategoryName } from '@/features/journey';
+import { ListCell } from '@/platform/list-cell';
 import { size } from '@/ui';
 import { CategoryHeader } from './category-header';
 import { checklistRows, sameRows } from './checklist-rows';
@@ -54,6 +55,7 @@ const Rows = memo(
         getItemType={(row) => row.type}
         // Otherwise the list scrolls after a row that is moved.
         maintainVisibleContentPosition={{ disabled: true }}
+        CellRendererComponent={ListCell}
         ListHeaderComponent={LiveHeader}
         contentContainerStyle={styles.list}
       />

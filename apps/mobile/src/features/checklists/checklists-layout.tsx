@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import { router, Stack, useGlobalSearchParams } from 'expo-router';
+import { router, Stack, useGlobalSearchParams, useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -31,9 +31,15 @@ function ListPane() {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const journey = useJourney();
+  const focused = useIsFocused();
   const { kind } = useGlobalSearchParams<{ kind?: string }>();
   return (
-    <View role="navigation" aria-label={t`Categories`} style={[styles.list, { paddingTop: top }]}>
+    <View
+      aria-hidden={!focused}
+      role="navigation"
+      aria-label={t`Categories`}
+      style={[styles.list, { paddingTop: top }]}
+    >
       <ScrollView contentContainerStyle={styles.listContent}>
         <CategoryList
           journey={journey}

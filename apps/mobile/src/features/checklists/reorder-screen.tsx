@@ -12,6 +12,7 @@ import {
   SyncPill,
   useChange,
 } from '@/features/journey';
+import { ListCell } from '@/platform/list-cell';
 import type * as SortableModule from '@/platform/sortable';
 import {
   Button,
@@ -61,7 +62,11 @@ export function ReorderScreen(): ReactElement {
   const { items } = subCategory;
   const drag = items.length <= MAX_DRAGGABLE_ROWS ? sortable : undefined;
   const leave = () => goBack(`/checklists/${category.kind}`);
-  const move = (item: Item, index: number) => void change(moveItem(item, subCategory, index));
+  const move = (item: Item, index: number) => {
+    const title = itemTitle(item);
+    const place = index + 1;
+    void change(moveItem(item, subCategory, index), t`${title} is now number ${place}`);
+  };
 
   const renderRow = (item: Item, index: number) => {
     const title = itemTitle(item);
@@ -120,6 +125,7 @@ export function ReorderScreen(): ReactElement {
         <Column style={styles.fill}>
           <FlashList
             data={items}
+            CellRendererComponent={ListCell}
             keyExtractor={(item) => item.id}
             renderItem={({ item, index }) => renderRow(item, index)}
             maintainVisibleContentPosition={{ disabled: true }}
@@ -138,6 +144,7 @@ const useStyles = themedStyles((colors) => ({
     maxWidth: size.column,
     alignSelf: 'center',
     paddingHorizontal: space.margin,
+    paddingBottom: size.toastOffset,
   },
   row: {
     flexDirection: 'row',

@@ -1,10 +1,8 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { itemsOf, markAllDone, setItemDueDate } from '@tidy/domain';
-import { addMember, renderApp } from '@/testing';
+import { addMember, press, renderApp } from '@/testing';
 import { bundledQuotes } from './bundled-quotes';
 
-const user = userEvent.setup();
-const press = async (name) => user.press(await screen.findByRole('button', { name }));
 const clothingOf = ({ server }) => server.journey().categories[0];
 
 test('it greets the member with their progress and the day’s quote', async () => {
@@ -71,7 +69,7 @@ test('the Checklists tab lists the categories in order, with status and date', a
   const ada = addMember();
   ada.server.edit(markAllDone(clothingOf(ada), new Date()));
   await renderApp('/', { as: ada });
-  await user.press(await screen.findByRole('tab', { name: 'Checklists' }));
+  await press('Checklists', 'tab');
 
   const names = [
     'Clothing, 100% done.*Completed today',

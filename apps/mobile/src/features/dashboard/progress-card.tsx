@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import type { Journey } from '@tidy/domain';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import {
   categoryName,
   CategoryRing,
@@ -10,11 +10,25 @@ import {
   percentText,
   progressLabel,
 } from '@/features/journey';
-import { Card, Inline, radius, size, space, Stack, Text, themedStyles, Touchable } from '@/ui';
+import {
+  Card,
+  Inline,
+  radius,
+  size,
+  space,
+  Stack,
+  Text,
+  themedStyles,
+  Touchable,
+  useHasLargeText,
+} from '@/ui';
 
 export function ProgressCard({ journey }: { journey: Journey }): ReactElement {
   const { t } = useLingui();
   const styles = useStyles();
+  const { width } = useWindowDimensions();
+  const twoRows = useHasLargeText() || width < size.smallPhone;
+  const ringSize = width < size.roomyPhone ? 'small' : 'medium';
   const percent = journey.overallPercent;
   return (
     <Card style={styles.card}>
@@ -24,9 +38,9 @@ export function ProgressCard({ journey }: { journey: Journey }): ReactElement {
             key={category.kind}
             aria-label={progressLabel(category)}
             onPress={() => openCategory(category.kind)}
-            style={styles.category}
+            style={[styles.category, twoRows && styles.third]}
           >
-            <CategoryRing category={category} inControl />
+            <CategoryRing category={category} size={ringSize} inControl />
             <View style={styles.words}>
               <Text variant="caption" color="soft">
                 {categoryName(category.kind)}
@@ -65,11 +79,11 @@ const useStyles = themedStyles((colors) => ({
   category: {
     flexGrow: 1,
     alignItems: 'center',
-    minWidth: size.ring.medium + space.sm,
     padding: space.xs / 2,
   },
   // Read in the label's order, but drawn with the percentage first.
   words: { flexDirection: 'column-reverse', alignItems: 'center', marginTop: space.sm },
+  third: { minWidth: '30%' },
   overall: { paddingHorizontal: space.sm },
   track: { height: space.xs, borderRadius: radius.round, backgroundColor: colors.line },
   fill: { height: '100%', borderRadius: radius.round, backgroundColor: colors.accent },

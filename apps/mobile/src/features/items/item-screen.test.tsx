@@ -1,11 +1,8 @@
-import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { findItem, itemsOf, writeNotes } from '@tidy/domain';
-import { Platform } from 'react-native';
-import { addMember, pass, renderApp, setDiskFull, setOnline } from '@/testing';
+import { addMember, pass, pickDay, press, renderApp, setDiskFull, setOnline } from '@/testing';
 
 const user = userEvent.setup();
-const press = async (name) => user.press(await screen.findByRole('button', { name }));
 const notes = () => screen.findByLabelText('Notes');
 
 async function openItem(categoryIndex = 0) {
@@ -15,15 +12,6 @@ async function openItem(categoryIndex = 0) {
   await renderApp(path, { as: ada });
   await screen.findByRole('heading', { name: item.title });
   return { ada, item, path, stored: () => findItem(ada.server.journey(), item.id).item };
-}
-
-async function pickDate(date) {
-  if (Platform.OS === 'ios') {
-    return fireEvent(screen.getByLabelText('Due date'), 'valueChange', {}, date);
-  }
-  const open = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation(() => {});
-  await user.press(screen.getByLabelText('Due date'));
-  await act(() => open.mock.lastCall[0].onValueChange({}, date));
 }
 
 test('the reminder and done are saved', async () => {
@@ -37,7 +25,7 @@ test('the reminder and done are saved', async () => {
 test('the day chosen in the phone’s own picker becomes the due date', async () => {
   const { stored } = await openItem();
   await press(/^Due date/);
-  await pickDate(new Date('2027-03-20T23:30:00'));
+  await pickDay('Due date', '2027-03-20');
   await press('Save');
   expect(await screen.findByText('20 March')).toBeOnTheScreen();
   await waitFor(() => expect(stored().dueDate).toBe('2027-03-20'));

@@ -13,7 +13,6 @@ import { useJourney } from '@/data/journey';
 import { useToday } from '@/data/today';
 import {
   categoryName,
-  dueLabel,
   isLate,
   itemTip,
   itemTitle,
@@ -90,8 +89,8 @@ function ItemDetail({ placed }: { placed: PlacedItem }) {
         <Row
           icon="calendar"
           label={t`Due date`}
-          detail={late ? t`Choose a day that suits you better` : undefined}
-          value={late ? dueLabel(item.dueDate, today) : calendarDay(item.dueDate, today)}
+          detail={late ? t`Past its date. Pick a new day.` : undefined}
+          value={calendarDay(item.dueDate, today)}
           valueColor={late ? 'late' : 'soft'}
           onPress={locked ? undefined : () => setSheet('dueDate')}
         />

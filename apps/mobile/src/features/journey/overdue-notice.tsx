@@ -44,7 +44,7 @@ export function OverdueNotice({ journey, only }: OverdueNoticeProps): ReactEleme
         one: '# item slipped past its date',
         other: '# items slipped past their date',
       })}`}
-      body={t`That happens. Carry on as you are, or take a week from today.`}
+      body={t`That happens. Carry on, or give yourself another week.`}
     >
       <Button
         variant="secondary"

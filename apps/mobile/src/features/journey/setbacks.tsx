@@ -25,9 +25,7 @@ function SetbackNotice({ setback }: { setback: Setback }) {
   const letGo = () => void dismiss(id).catch(() => showToast(notSavedMessage()));
 
   async function apply({ toEdits }: Remedy) {
-    if (!(await change(toEdits(newId())))) return;
-    letGo();
-    showToast(t`Your text is back`);
+    if (await change(toEdits(newId()), t`Your text is back`)) letGo();
   }
 
   if (text === null) {
