@@ -1,15 +1,14 @@
 import type * as Library from '@shopify/flash-list';
 import { Suspense, use, type ReactElement } from 'react';
-import { afterFirstScreen } from './first-screen';
 
-// Takes the place of FlashList, which the Dashboard does not need, and fetches it just after.
+// Takes the place of FlashList, which the Dashboard does not need, and fetches it later.
 
 const RETRY_MS = 1000;
 
 let library: typeof Library | undefined;
 let loading: Promise<typeof Library> | undefined;
 
-function load(): Promise<typeof Library> {
+export function loadFlashList(): Promise<typeof Library> {
   if (loading) return loading;
   loading = import('@shopify/flash-list');
   loading.then(
@@ -20,10 +19,8 @@ function load(): Promise<typeof Library> {
   return loading;
 }
 
-afterFirstScreen(() => void load());
-
 function LoadedList<Row>(props: Library.FlashListProps<Row>): ReactElement {
-  const { FlashList: List } = library ?? use(load());
+  const { FlashList: List } = library ?? use(loadFlashList());
   return <List {...props} />;
 }
 
