@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useDeferredValue, useEffect, useState } from 'react';
 import type { CSSProperties, ReactElement } from 'react';
 import { create } from 'zustand';
 import type { ToastRequest, ToastRootProps } from './toasts';
@@ -26,7 +26,8 @@ export function ToastRoot({ offset, children }: ToastRootProps): ReactElement {
 }
 
 function CurrentToast() {
-  const { toast } = useToast();
+  // What the user changed is drawn first, and the toast about it after.
+  const toast = useDeferredValue(useToast().toast);
   return toast && <TimedToast toast={toast} />;
 }
 

@@ -2,7 +2,6 @@ import { useLingui } from '@lingui/react/macro';
 import type { Category } from '@tidy/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useJourney } from '@/data/journey';
 import { useToday } from '@/data/today';
 import {
   categoryName,
@@ -18,7 +17,6 @@ import { Column, Header, space, Text } from '@/ui';
 export function CategoryHeader({ category }: { category: Category }): ReactElement {
   const { kind, status, doneCount, itemCount, dueDate, subCategories } = category;
   const { t } = useLingui();
-  const journey = useJourney();
   const today = useToday();
   const standing =
     status === 'completed' ? categoryStatusLabel(category, today) : duePhrase(dueDate, today);
@@ -33,7 +31,7 @@ export function CategoryHeader({ category }: { category: Category }): ReactEleme
       />
       {status === 'locked' && <LockedNotice />}
       <Setbacks />
-      <OverdueNotice journey={journey} only={category} />
+      <OverdueNotice only={kind} />
     </Column>
   );
 }

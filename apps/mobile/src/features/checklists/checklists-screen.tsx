@@ -19,7 +19,7 @@ export function ChecklistsScreen(): ReactElement {
       <CategoryList journey={journey} onOpen={openCategory} />
       <SyncPill />
       <Setbacks />
-      <OverdueNotice journey={journey} />
+      <OverdueNotice />
     </Screen>
   );
 }

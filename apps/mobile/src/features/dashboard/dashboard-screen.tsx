@@ -24,7 +24,7 @@ export function DashboardScreen(): ReactElement {
       <ProgressCard journey={journey} />
       <NextStep journey={journey} today={today} />
       <DailyQuote today={today} />
-      <OverdueNotice journey={journey} />
+      <OverdueNotice />
     </Screen>
   );
 }

@@ -1,8 +1,9 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { addDays, overdueItems, setCategoryDueDate, setItemDueDate } from '@tidy/domain';
-import type { Category, Day, Edit, Journey } from '@tidy/domain';
-import type { ReactElement } from 'react';
+import type { Category, CategoryKind, Day, Edit, Journey } from '@tidy/domain';
+import { memo, useDeferredValue, type ReactElement } from 'react';
+import { useJourney } from '@/data/journey';
 import { useToday } from '@/data/today';
 import { Button, Notice, spokenDay } from '@/ui';
 import { useChange } from './use-change';
@@ -10,16 +11,21 @@ import { useChange } from './use-change';
 const DAYS_OF_GRACE = 7;
 
 interface OverdueNoticeProps {
-  journey: Journey;
   /** Narrows the notice to one category. */
-  only?: Category;
+  only?: CategoryKind;
 }
 
-export function OverdueNotice({ journey, only }: OverdueNoticeProps): ReactElement | null {
+export function OverdueNotice({ only }: OverdueNoticeProps): ReactElement {
+  // Counting reads every item, so it waits until a tick has been drawn.
+  return <LateItems journey={useDeferredValue(useJourney())} only={only} />;
+}
+
+const LateItems = memo(function LateItems(props: OverdueNoticeProps & { journey: Journey }) {
+  const { journey, only } = props;
   const { t } = useLingui();
   const today = useToday();
   const change = useChange();
-  const categories = only ? [only] : journey.categories;
+  const categories = journey.categories.filter(({ kind }) => !only || kind === only);
   const count = overdueItems({ ...journey, categories }, today).length;
   if (count === 0) return null;
 
@@ -58,4 +64,4 @@ export function OverdueNotice({ journey, only }: OverdueNoticeProps): ReactEleme
       />
     </Notice>
   );
-}
+});
