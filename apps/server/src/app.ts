@@ -9,12 +9,10 @@ import { requestLog } from './http/request-log.ts';
 import { securityHeaders } from './http/security-headers.ts';
 import { webApp } from './http/web-app.ts';
 
-export function createApp(
-  { settings, publicUrl, log, clock }: Context,
-  { handlers, authenticate }: Features,
-): RequestListener {
+export function createApp(context: Context, { handlers, authenticate }: Features): RequestListener {
+  const { settings, publicUrl, log } = context;
   const { trustedProxies, devOrigin, webDir } = settings;
-  const router = apiRouter(handlers, authenticate, clock);
+  const router = apiRouter(context, handlers, authenticate);
   const app = new Koa({ proxy: trustedProxies > 0, maxIpsCount: trustedProxies });
 
   // What gets past `errorReplies` is a client that hung up.

@@ -1,6 +1,8 @@
 import type { Database } from './db/database.ts';
 import type { Log } from './log.ts';
 import type { Mailer } from './services/mailer.ts';
+import type { MediaStore } from './services/media-store.ts';
+import type { ScratchFolder } from './services/scratch-folder.ts';
 import type { Settings } from './settings.ts';
 
 /** All that features need from outside. `run-server.ts` fills it for real, and tests fill their own. */
@@ -10,8 +12,11 @@ export interface Context {
   publicUrl: string;
   db: Database;
   mailer: Mailer;
+  media: MediaStore;
+  scratch: ScratchFolder;
   log: Log;
   /** Epoch milliseconds. */
   clock: () => number;
   signInCodeKey: Buffer;
+  urlSigningKey: Buffer;
 }

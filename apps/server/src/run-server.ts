@@ -8,6 +8,7 @@ import { createFeatures, entities } from './features/index.ts';
 import { listen } from './http/listen.ts';
 import { createLog } from './log.ts';
 import { createConsoleMailer } from './services/console-mailer.ts';
+import { openDiskMedia } from './services/disk-media-store.ts';
 import { readSettings } from './settings.ts';
 
 function print(line: string): void {
@@ -35,6 +36,8 @@ export async function runServer(): Promise<void> {
     clock: Date.now,
     mailer: createConsoleMailer(print),
     signInCodeKey: await loadKey(settings.dataDir, 'sign-in-code'),
+    urlSigningKey: await loadKey(settings.dataDir, 'url-signing'),
+    ...(await openDiskMedia(settings.dataDir)),
     db: await openDatabase(settings, { entities, timeout: DATABASE_TIMEOUT }, log),
   };
   const features = createFeatures(context);

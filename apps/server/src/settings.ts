@@ -56,6 +56,8 @@ const parseEnvironment = type({
   EDITOR_EMAILS: addressList.default(''),
   TRUST_PROXY: wholeNumber(0, 10).default('0'),
   SIGN_IN_LIMIT_PER_IP: wholeNumber(1, 1_000_000_000).default('1000'),
+  PHOTO_QUOTA_MB: wholeNumber(1, 1_000_000_000).default('5000'),
+  DISK_RESERVE_MB: wholeNumber(0, 1_000_000_000).default('200'),
   LOG_LEVEL: "'debug' | 'info' | 'warn' | 'error' | 'silent' = 'info'",
 });
 
@@ -70,6 +72,8 @@ export interface Settings {
   editorEmails: string[];
   trustedProxies: number;
   signInLimitPerIp: number;
+  photoQuotaBytes: number;
+  diskReserveBytes: number;
   logLevel: string;
 }
 
@@ -92,6 +96,8 @@ export function readSettings(environment: Record<string, string | undefined>): S
     editorEmails: env.EDITOR_EMAILS,
     trustedProxies: env.TRUST_PROXY,
     signInLimitPerIp: env.SIGN_IN_LIMIT_PER_IP,
+    photoQuotaBytes: env.PHOTO_QUOTA_MB * 1e6,
+    diskReserveBytes: env.DISK_RESERVE_MB * 1e6,
     logLevel: env.LOG_LEVEL,
   };
 }

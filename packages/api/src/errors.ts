@@ -5,14 +5,20 @@ export const errorStatuses = {
   wrong_code: 400,
   code_expired: 400,
   link_expired: 400,
+  bad_image: 400,
   unauthenticated: 401,
   account_deleted: 401,
   forbidden: 403,
+  bad_signature: 403,
   not_found: 404,
   method_not_allowed: 405,
   not_onboarded: 409,
   clock_ahead: 409,
   stale_cursor: 409,
+  no_room: 409,
+  journey_full: 409,
+  quota_exceeded: 409,
+  erased: 410,
   too_large: 413,
   unsupported_type: 415,
   too_many_tries: 429,
@@ -20,6 +26,7 @@ export const errorStatuses = {
   rate_limited: 429,
   internal: 500,
   unavailable: 503,
+  storage_full: 507,
 } as const;
 
 export type ErrorCode = keyof typeof errorStatuses;

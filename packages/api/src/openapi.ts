@@ -1,4 +1,4 @@
-import type { Type } from 'arktype';
+import { type, type Type } from 'arktype';
 import { splitRouteName } from './route-types.ts';
 import { errorReply, routes, type Route } from './routes/index.ts';
 
@@ -7,6 +7,8 @@ const jsonSchema = (schema: Type): object =>
   schema.toJsonSchema({ dialect: null, fallback: ({ base }) => base });
 
 const json = (schema: Type): object => ({ 'application/json': { schema: jsonSchema(schema) } });
+
+const signedQuery = type({ key: 'string', expires: 'string', signature: 'string' });
 
 function parameters(place: 'path' | 'query', schema: Type | undefined): object[] {
   const described: { properties?: object; required?: string[] } = schema
@@ -20,16 +22,24 @@ function parameters(place: 'path' | 'query', schema: Type | undefined): object[]
   }));
 }
 
-function operation({ summary, access, params, query, body, reply }: Route): object {
+function success({ reply, image }: Route): object {
+  if (image === 'out') return { 200: { description: 'Done', content: { 'image/jpeg': {} } } };
+  return reply
+    ? { 200: { description: 'Done', content: json(reply) } }
+    : { 204: { description: 'Done' } };
+}
+
+function operation(route: Route): object {
+  const { summary, access, params, body, image } = route;
+  const query = access === 'signed' ? signedQuery : route.query;
   return {
     summary,
-    security: access === 'public' ? [] : [{ session: [] }],
+    security: access === 'member' ? [{ session: [] }] : [],
     parameters: [...parameters('path', params), ...parameters('query', query)],
     ...(body && { requestBody: { required: true, content: json(body.in) } }),
+    ...(image === 'in' && { requestBody: { required: true, content: { '*/*': {} } } }),
     responses: {
-      ...(reply
-        ? { 200: { description: 'Done', content: json(reply) } }
-        : { 204: { description: 'Done' } }),
+      ...success(route),
       default: { description: 'Refused', content: json(errorReply) },
     },
   };

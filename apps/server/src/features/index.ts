@@ -12,6 +12,7 @@ import {
   Ledgers,
   SyncEpoch,
 } from './journeys/index.ts';
+import { cleanUpPhotos, photoRoutes, Photos } from './photos/index.ts';
 import { purgeSessions, resumeSession, sessionRoutes, Sessions } from './sessions/index.ts';
 import { purgeSignIns, signInRoutes, SignIns } from './sign-in/index.ts';
 import { statusRoutes } from './status/index.ts';
@@ -24,6 +25,7 @@ export const entities: EntitySchema[] = [
   Journeys,
   JourneyRecords,
   SyncEpoch,
+  Photos,
 ];
 
 export interface Features {
@@ -42,6 +44,7 @@ export function createFeatures(context: Context): Features {
       ...sessionRoutes(context),
       ...accountRoutes(context, ledgers),
       ...journeyRoutes(context, ledgers),
+      ...photoRoutes(context, ledgers),
     },
     authenticate: (token, now) => resumeSession(db, token, now),
     jobs: [
@@ -60,6 +63,7 @@ export function createFeatures(context: Context): Features {
         cron: '37 * * * *',
         run: () => eraseLongDeleted(db, ledgers, clock()),
       },
+      { name: 'clean-up-photos', cron: '47 * * * *', run: () => cleanUpPhotos(context) },
     ],
   };
 }

@@ -3,8 +3,12 @@ import { ApiError, splitRouteName } from '@tidy/api';
 import { routes, type Route } from '@tidy/api/routes';
 import { firstProblem } from '@tidy/domain/schemas';
 import { type, type Type } from 'arktype';
+import type { Context } from '../context.ts';
+import type { StoredFile } from '../services/media-store.ts';
 import type { Arrival, Authenticate, Caller, Handlers } from './handlers.ts';
+import { readImageBody, sendImage } from './image-body.ts';
 import { readJsonBody } from './json-body.ts';
+import { verifyUrl } from './signed-urls.ts';
 
 /** `Handlers` ties each handler to its route's schemas. Past those schemas, all look alike. */
 interface Mountable {
@@ -13,9 +17,9 @@ interface Mountable {
 
 /** Mounts every route of the table, so that none can go without its guard and its schemas. */
 export function apiRouter(
+  { settings, clock, urlSigningKey }: Context,
   handlers: Handlers,
   authenticate: Authenticate,
-  clock: () => number,
 ): Router {
   const router = new Router({ sensitive: true });
   const table: Record<string, Route> = routes;
@@ -29,20 +33,29 @@ export function apiRouter(
     router.register(path, [method], async (ctx) => {
       ctx.state.route = name;
       ctx.set('Cache-Control', 'no-store');
+      const grant = route.access === 'signed' && verifyUrl(urlSigningKey, name, ctx.query, clock());
       const request = {
-        caller: route.access === 'public' ? undefined : await guard(ctx, authenticate, clock()),
+        grant,
+        caller: route.access === 'member' && (await guard(ctx, authenticate, clock())),
         params: route.params && checked(route.params, ctx.params, 'The path'),
         query: route.query && checked(route.query, { ...ctx.query }, 'The query'),
         body: route.body && checked(route.body, await readJsonBody(ctx), 'The request body'),
+        image: route.image === 'in' && readImageBody(ctx),
         ip: ctx.ip,
+        origin: settings.publicUrl ?? `${ctx.protocol}://${ctx.host}`,
         now: clock(),
       };
       const reply = await handle(request);
       if (route.reply) ctx.body = reply;
+      else if (grant && isFile(reply)) sendImage(ctx, reply, grant);
       else ctx.status = 204;
     });
   }
   return router;
+}
+
+function isFile(reply: unknown): reply is StoredFile {
+  return reply instanceof Object && 'stream' in reply;
 }
 
 async function guard(ctx: RouterContext, authenticate: Authenticate, now: number): Promise<Caller> {

@@ -1,4 +1,5 @@
 import type { RouteInput, RouteName, RouteOf, RouteReply } from '@tidy/api';
+import type { StoredFile } from '../services/media-store.ts';
 
 export interface Caller {
   userId: string;
@@ -8,16 +9,34 @@ export interface Caller {
 /** Finds who a bearer token belongs to. */
 export type Authenticate = (token: string, now: number) => Promise<Caller | null>;
 
+/** What a signed URL allows. */
+export interface Grant {
+  key: string;
+  secondsLeft: number;
+}
+
+interface Credentials {
+  public: unknown;
+  member: { caller: Caller };
+  signed: { grant: Grant };
+}
+
 export interface Arrival {
   ip: string;
+  /** Where this caller reaches the server. Fit only for URLs that go back to the same caller. */
+  origin: string;
   now: number;
 }
 
-/** A request that has passed its route's session guard and schemas. */
+/** A request that has passed its route's guard and schemas. */
 type CheckedRequest<Name extends RouteName> = Arrival &
   RouteInput<Name> &
-  (RouteOf<Name>['access'] extends 'public' ? unknown : { caller: Caller });
+  Credentials[RouteOf<Name>['access']] &
+  (RouteOf<Name> extends { image: 'in' } ? { image: AsyncIterable<Buffer> } : unknown);
+
+type Reply<Name extends RouteName> =
+  RouteOf<Name> extends { image: 'out' } ? StoredFile : RouteReply<Name>;
 
 export type Handlers<Names extends RouteName = RouteName> = {
-  [Name in Names]: (request: CheckedRequest<Name>) => Promise<RouteReply<Name>>;
+  [Name in Names]: (request: CheckedRequest<Name>) => Promise<Reply<Name>>;
 };

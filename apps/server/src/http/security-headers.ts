@@ -10,7 +10,10 @@ export function securityHeaders(publicUrl: string): Middleware {
         useDefaults: false,
         directives: {
           defaultSrc: ["'self'"],
-          scriptSrc: ["'self'"],
+          // The decoder for HEIC photos is WebAssembly, and runs in a worker.
+          scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+          workerSrc: ["'self'", 'blob:'],
+          connectSrc: ["'self'", 'data:', 'blob:'],
           // react-native-web writes its styles into the page.
           styleSrc: ["'self'", "'unsafe-inline'"],
           imgSrc: ["'self'", 'data:', 'blob:'],

@@ -9,6 +9,7 @@ import { openDatabase } from '../db/open.ts';
 import { createFeatures, entities } from '../features/index.ts';
 import { listen } from '../http/listen.ts';
 import { createLog } from '../log.ts';
+import { openDiskMedia } from '../services/disk-media-store.ts';
 import type { SignInMail } from '../services/mailer.ts';
 import { readSettings } from '../settings.ts';
 import { createStorage } from './storage.ts';
@@ -51,6 +52,7 @@ async function serve(base: Context, env: Record<string, string>) {
   );
   const url = listener.url.replace('localhost', '127.0.0.1');
   return {
+    url,
     call: callerOf(url),
     http: supertest(url),
     runJob: (name: string) => features.jobs.find((job) => job.name === name)?.run(),
@@ -75,6 +77,8 @@ export async function startTestServer({ env = {}, timeout = DATABASE_TIMEOUT } =
     log,
     clock: () => now,
     signInCodeKey: randomBytes(32),
+    urlSigningKey: randomBytes(32),
+    ...(await openDiskMedia(settings.dataDir)),
   };
   const server = await serve(context, env);
   afterAll(async () => {

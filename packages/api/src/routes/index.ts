@@ -1,5 +1,6 @@
 import { accountRoutes } from './account.ts';
 import { journeyRoutes } from './journeys.ts';
+import { photoRoutes } from './photos.ts';
 import { serviceRoutes } from './service.ts';
 import { signInRoutes } from './sign-in.ts';
 
@@ -11,4 +12,5 @@ export const routes = {
   ...signInRoutes,
   ...accountRoutes,
   ...journeyRoutes,
+  ...photoRoutes,
 };

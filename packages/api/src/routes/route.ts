@@ -3,12 +3,15 @@ import { id } from '@tidy/domain/schemas';
 
 export interface Route {
   readonly summary: string;
-  readonly access: 'public' | 'member';
+  /** A `signed` route is reached by a URL that another route gave, and needs no session. */
+  readonly access: 'public' | 'member' | 'signed';
   readonly params?: Type;
   readonly query?: Type;
   readonly body?: Type;
-  /** Without one, the route answers 204. */
+  /** Without one, and without an image to give, the route answers 204. */
   readonly reply?: Type;
+  /** The request's body (`in`) or the reply (`out`) is an image's bytes, not JSON. */
+  readonly image?: 'in' | 'out';
 }
 
 /** Routes by `METHOD /path`. */

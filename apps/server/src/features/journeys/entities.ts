@@ -46,6 +46,7 @@ export const JourneyRecords = new EntitySchema<
   indices: [
     { name: 'journey_records_by_version', columns: ['journeyId', 'version'] },
     { name: 'journey_records_deleted', columns: ['writtenAt'], where: IS_DELETED },
+    { name: 'journey_records_erased', columns: ['id'], where: 'record IS NULL' },
   ],
 });
 

@@ -4,22 +4,36 @@ import { HEAD_COLUMNS, type Head } from './queries.ts';
 
 export interface Membership {
   role: 'owner';
+  ownerId: string;
   journey: Head;
 }
 
-const ownedHead = statement<[journeyId: string, userId: string], Head>(
-  `SELECT ${HEAD_COLUMNS} FROM journeys WHERE id = $1 AND owner_id = $2`,
+const ownedHeads = statement<[userId: string], Head>(
+  `SELECT ${HEAD_COLUMNS} FROM journeys WHERE owner_id = $1`,
 );
 
 /** The one way to a journey's data. To everyone but its members, a journey does not exist. */
+export async function membershipsOf(sql: Sql, userId: string): Promise<Membership[]> {
+  const heads = await ownedHeads(sql, userId);
+  return heads.map((journey) => ({ role: 'owner', ownerId: userId, journey }));
+}
+
+export async function findMembership(
+  sql: Sql,
+  userId: string,
+  journeyId: string,
+): Promise<Membership | undefined> {
+  return (await membershipsOf(sql, userId)).find(({ journey }) => journey.id === journeyId);
+}
+
 export async function requireMembership(
   sql: Sql,
   userId: string,
   journeyId: string,
 ): Promise<Membership> {
-  const [journey] = await ownedHead(sql, journeyId, userId);
-  if (!journey) throw noSuchJourney();
-  return { role: 'owner', journey };
+  const membership = await findMembership(sql, userId, journeyId);
+  if (!membership) throw noSuchJourney();
+  return membership;
 }
 
 export function noSuchJourney(): ApiError {

@@ -1,0 +1,48 @@
+import { ApiError } from '@tidy/api';
+import type { Context } from '../../context.ts';
+import type { Sql } from '../../db/database.ts';
+import { errorCode } from '../../startup-error.ts';
+import { bytesOwned } from './queries.ts';
+
+const MAX_UPLOADS_AT_ONCE = 256;
+export const MAX_UPLOADS_AT_ONCE_PER_OWNER = 64;
+
+export async function requireQuota(
+  sql: Sql,
+  quotaBytes: number,
+  ownerId: string,
+  moreBytes: number,
+): Promise<void> {
+  const [owned] = await bytesOwned(sql, ownerId);
+  if ((owned?.bytes ?? 0) + moreBytes <= quotaBytes) return;
+  throw new ApiError('quota_exceeded', `An account holds up to ${quotaBytes / 1e6} MB of photos.`);
+}
+
+/** Stops photos short of a full disk, which would take the embedded database down with it. */
+export async function withDiskSpace(
+  { scratch, settings, log }: Context,
+  write: () => Promise<void>,
+): Promise<void> {
+  function refuse(): never {
+    log.error('A photo was refused because the disk is full');
+    throw new ApiError('storage_full', "The server's disk is full. Try again later.");
+  }
+  if ((await scratch.freeBytes()) < settings.diskReserveBytes) refuse();
+  await write().catch((error: unknown) => {
+    if (['ENOSPC', 'EDQUOT'].includes(errorCode(error) ?? '')) refuse();
+    throw error;
+  });
+}
+
+/** Bounds the uploads that are arriving or waiting for a decoder. No one owner can take them all. */
+export function uploadGate(): (ownerId: string, upload: () => Promise<void>) => Promise<void> {
+  const running: string[] = [];
+  return async (ownerId, upload) => {
+    const own = running.filter((id) => id === ownerId).length;
+    if (running.length >= MAX_UPLOADS_AT_ONCE || own >= MAX_UPLOADS_AT_ONCE_PER_OWNER) {
+      throw new ApiError('unavailable', 'Too many photos are arriving at once. Try again shortly.');
+    }
+    running.push(ownerId);
+    await upload().finally(() => running.splice(running.indexOf(ownerId), 1));
+  };
+}

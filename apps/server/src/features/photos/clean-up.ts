@@ -1,0 +1,32 @@
+import type { Context } from '../../context.ts';
+import { statement } from '../../db/database.ts';
+import { DAY, HOUR } from '../../durations.ts';
+import { removeFiles } from './photo-files.ts';
+
+const IS_ABANDONED = `state = 'awaited' AND requested_at <= $1`;
+
+// Devices choose records' ids, so an erased one with the same id in another journey says nothing.
+const IS_ERASED = `EXISTS (
+  SELECT FROM journey_records entry
+  WHERE entry.id = photos.id AND entry.record IS NULL
+    AND entry.journey_id::text = photos.target ->> 'journeyId')`;
+
+const unwanted = statement<[cutoff: Date], { id: string }>(`
+  SELECT id FROM photos WHERE ${IS_ABANDONED} UNION SELECT id FROM photos WHERE ${IS_ERASED}`);
+
+const deleteIfUnwanted = statement<[cutoff: Date, id: string], { key: string }>(`
+  DELETE FROM photos WHERE id = $2 AND (${IS_ABANDONED} OR ${IS_ERASED}) RETURNING key`);
+
+/** Clears uploads that were never finished, the files of erased photos, and a crash's leftovers. */
+export async function cleanUpPhotos({ db, media, scratch, clock }: Context): Promise<void> {
+  const now = clock();
+  await scratch.clear(now - HOUR);
+  const cutoff = new Date(now - DAY);
+  for (const { id } of await unwanted(db, cutoff)) {
+    // The row stays locked until its files are gone, and stays for the next run if they are not.
+    await db.transaction(async (tx) => {
+      const [photo] = await deleteIfUnwanted(tx, cutoff, id);
+      if (photo) await removeFiles(media, photo.key);
+    });
+  }
+}

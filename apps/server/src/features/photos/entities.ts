@@ -1,0 +1,53 @@
+import type { PhotoPhase, Size } from '@tidy/domain';
+import { EntitySchema } from 'typeorm';
+
+/** Where a photo of each purpose belongs. */
+export interface Targets {
+  item: { journeyId: string; itemId: string; phase: PhotoPhase; takenAt: string };
+}
+
+export type Purpose = keyof Targets;
+
+export interface ImageFacts extends Size {
+  /** Of the photo and its thumbnail together. */
+  bytes: number;
+  /** A ThumbHash in base64. */
+  placeholder: string;
+}
+
+/** The row is made first, so that every file in the store has one. Its facts are 0 until stored. */
+export interface Photo<Of extends Purpose = Purpose> extends ImageFacts {
+  id: string;
+  ownerId: string;
+  purpose: Of;
+  target: Targets[Of];
+  key: string;
+  state: 'awaited' | 'stored';
+  requestedAt: Date;
+}
+
+export const Photos = new EntitySchema<Photo>({
+  name: 'photos',
+  columns: {
+    id: { type: 'uuid', primary: true },
+    ownerId: {
+      name: 'owner_id',
+      type: 'uuid',
+      foreignKey: { name: 'photos_owner', target: 'users', onDelete: 'CASCADE' },
+    },
+    purpose: { type: 'text' },
+    target: { type: 'jsonb' },
+    key: { type: 'text' },
+    state: { type: 'text' },
+    width: { type: 'smallint' },
+    height: { type: 'smallint' },
+    bytes: { type: 'integer' },
+    placeholder: { type: 'text' },
+    requestedAt: { name: 'requested_at', type: 'timestamptz' },
+  },
+  uniques: [{ name: 'photos_key', columns: ['key'] }],
+  indices: [
+    { name: 'photos_by_owner', columns: ['ownerId'] },
+    { name: 'photos_awaited', columns: ['requestedAt'], where: `state = 'awaited'` },
+  ],
+});

@@ -1,0 +1,3 @@
+export { cleanUpPhotos } from './clean-up.ts';
+export { Photos } from './entities.ts';
+export { photoRoutes } from './routes.ts';

@@ -1,0 +1,66 @@
+import { ApiError } from '@tidy/api';
+import type { Context } from '../../context.ts';
+import { HOUR } from '../../durations.ts';
+import type { Handlers } from '../../http/handlers.ts';
+import { rateLimit } from '../../http/rate-limit.ts';
+import { signUrl } from '../../http/signed-urls.ts';
+import type { Ledgers } from '../journeys/index.ts';
+import type { Photo } from './entities.ts';
+import { itemPhotos } from './item-photos.ts';
+import { photoKeyOf } from './photo-files.ts';
+import { presentPhoto } from './presenter.ts';
+import type { Purposes } from './purposes.ts';
+import { photoById, photoByKey } from './queries.ts';
+import { createUploads } from './uploads.ts';
+
+const UPLOADS_PER_USER = {
+  name: 'uploads',
+  count: 5000,
+  per: HOUR,
+  cause: 'You have started too many uploads.',
+};
+
+export function photoRoutes(
+  context: Context,
+  ledgers: Ledgers,
+): Handlers<'POST /api/uploads' | 'GET /api/photos/:id' | 'PUT /api/media' | 'GET /api/media'> {
+  const { db, media, log, urlSigningKey } = context;
+  const purposes: Purposes = { item: itemPhotos(db, ledgers) };
+  const uploads = createUploads(context, purposes);
+  const countUpload = rateLimit(db, UPLOADS_PER_USER);
+
+  async function isVisible(photo: Photo, userId: string): Promise<boolean> {
+    return photo.state === 'stored' && purposes[photo.purpose].isVisible(photo, userId);
+  }
+
+  return {
+    async 'POST /api/uploads'(request) {
+      const { caller, body, now } = request;
+      await countUpload(caller.userId);
+      const key = await uploads.announce(caller.userId, body, now);
+      return { url: signUrl(urlSigningKey, 'PUT /api/media', key, request) };
+    },
+
+    'PUT /api/media': ({ grant, image }) => uploads.receive(grant.key, image),
+
+    async 'GET /api/photos/:id'(request) {
+      const [photo] = await photoById(db, request.params.id);
+      if (!photo || !(await isVisible(photo, request.caller.userId))) throw noSuchPhoto();
+      return presentPhoto(urlSigningKey, photo, request);
+    },
+
+    async 'GET /api/media'({ grant }) {
+      // A URL names no viewer. It stops working as soon as even the owner would not see the photo.
+      const [photo] = await photoByKey(db, photoKeyOf(grant.key));
+      if (!photo || !(await isVisible(photo, photo.ownerId))) throw noSuchPhoto();
+      const file = await media.open(grant.key);
+      if (file) return file;
+      log.error({ photoId: photo.id }, "A photo's file is missing from the media store");
+      throw noSuchPhoto();
+    },
+  };
+}
+
+function noSuchPhoto(): ApiError {
+  return new ApiError('not_found', 'There is no such photo.');
+}

@@ -1,0 +1,83 @@
+import { writeFile } from 'node:fs/promises';
+import { ApiError } from '@tidy/api';
+import type { Context } from '../../context.ts';
+import { isConnectionFault } from '../../db/outage.ts';
+import { requireQuota, uploadGate, withDiskSpace } from './capacity.ts';
+import { cleanImage, type CleanImage } from './clean-image.ts';
+import { Photos, type Photo } from './entities.ts';
+import { removeFiles, writeFiles } from './photo-files.ts';
+import type { Placement, Purposes, UploadRequest } from './purposes.ts';
+import { claimId, lockPhoto, photoByKey } from './queries.ts';
+
+export interface Uploads {
+  /** Returns the key that the photo's bytes are to be sent for. */
+  announce(userId: string, request: UploadRequest, now: number): Promise<string>;
+  receive(key: string, content: AsyncIterable<Buffer>): Promise<void>;
+}
+
+export function createUploads(context: Context, purposes: Purposes): Uploads {
+  const { db, media, scratch, settings, clock } = context;
+  const admit = uploadGate();
+
+  async function refuseEarly(placement: Placement, now: number): Promise<void> {
+    await purposes[placement.purpose].requireRoom(placement, now);
+    await requireQuota(db, settings.photoQuotaBytes, placement.ownerId, 1);
+  }
+
+  /** Of two uploads of one photo the first is kept, and the second touches nothing. */
+  function store(key: string, image: CleanImage): Promise<void> {
+    return db.transaction(async (tx) => {
+      const photo = announced(await lockPhoto(tx, key));
+      if (photo.state === 'stored') return;
+      try {
+        await writeFiles(media, key, image);
+        await purposes[photo.purpose].attach(tx, { ...photo, ...image.facts }, clock());
+        await requireQuota(tx, settings.photoQuotaBytes, photo.ownerId, image.facts.bytes);
+        await tx.manager.update(Photos, photo.id, { ...image.facts, state: 'stored' });
+      } catch (error) {
+        // The lock goes with the connection, and the files may then be another attempt's.
+        if (!isConnectionFault(error)) await removeFiles(media, key);
+        throw error;
+      }
+    });
+  }
+
+  return {
+    async announce(userId, request, now) {
+      const placement = await purposes[request.purpose].place(userId, request, now);
+      const { id, ownerId, purpose, target, key } = placement;
+      const [known] = await photoByKey(db, key);
+      if (known?.state === 'stored') await purposes[purpose].requireRoom(known, now);
+      else await refuseEarly(placement, now);
+
+      const at = new Date(now);
+      const claimed = await claimId(db, id, ownerId, purpose, JSON.stringify(target), key, at);
+      if (claimed.length === 0) throw noSuchUpload();
+      return key;
+    },
+
+    async receive(key, content) {
+      const photo = announced(await photoByKey(db, key));
+      if (photo.state === 'stored') return;
+      await refuseEarly(photo, clock());
+      await admit(photo.ownerId, () =>
+        withDiskSpace(context, async () => {
+          const image = await scratch.withFile(async (path) => {
+            await writeFile(path, content);
+            return cleanImage(path);
+          });
+          await store(key, image);
+        }),
+      );
+    },
+  };
+}
+
+function noSuchUpload(): ApiError {
+  return new ApiError('not_found', 'You have no upload with that id for this place.', 'id');
+}
+
+function announced([photo]: Photo[]): Photo {
+  if (!photo) throw noSuchUpload();
+  return photo;
+}

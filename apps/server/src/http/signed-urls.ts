@@ -1,0 +1,51 @@
+import { createHmac, timingSafeEqual } from 'node:crypto';
+import type { ParsedUrlQuery } from 'node:querystring';
+import { ApiError, splitRouteName, type RouteName } from '@tidy/api';
+import { MINUTE, SECOND } from '../durations.ts';
+import type { Arrival, Grant } from './handlers.ts';
+
+/** A URL lasts one to two of these. Within one it stays the same, so that browsers can cache it. */
+const PERIOD = 10 * MINUTE;
+
+function signatureOf(secret: Buffer, route: string, key: string, expires: string): string {
+  return createHmac('sha256', secret)
+    .update(JSON.stringify([route, key, expires]))
+    .digest('base64url');
+}
+
+/** A URL that lets whoever holds it use one route on one key for a short while. */
+export function signUrl(
+  secret: Buffer,
+  route: RouteName,
+  key: string,
+  { origin, now }: Pick<Arrival, 'origin' | 'now'>,
+): string {
+  const expires = String(((Math.floor(now / PERIOD) + 2) * PERIOD) / SECOND);
+  const signature = signatureOf(secret, route, key, expires);
+  return `${origin}${splitRouteName(route).path}?key=${key}&expires=${expires}&signature=${signature}`;
+}
+
+export function verifyUrl(
+  secret: Buffer,
+  route: string,
+  { key, expires, signature }: ParsedUrlQuery,
+  now: number,
+): Grant {
+  if (
+    typeof key !== 'string' ||
+    typeof expires !== 'string' ||
+    typeof signature !== 'string' ||
+    !isSame(Buffer.from(signature), Buffer.from(signatureOf(secret, route, key, expires)))
+  ) {
+    throw new ApiError('bad_signature', 'This server did not sign that URL for this request.');
+  }
+  const secondsLeft = Math.floor(Number(expires) - now / SECOND);
+  if (secondsLeft < 0) {
+    throw new ApiError('bad_signature', 'That URL has expired. Ask for a new one.');
+  }
+  return { key, secondsLeft };
+}
+
+function isSame(given: Buffer, expected: Buffer): boolean {
+  return given.length === expected.length && timingSafeEqual(given, expected);
+}

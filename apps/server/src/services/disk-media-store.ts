@@ -1,0 +1,46 @@
+import { mkdir, open, rename, rm, writeFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import { checkedKey, type MediaStore } from './media-store.ts';
+import { unlessMissing } from './missing-file.ts';
+import { openScratchFolder, type ScratchFolder } from './scratch-folder.ts';
+
+export async function openDiskMedia(
+  dataDir: string,
+): Promise<{ media: MediaStore; scratch: ScratchFolder }> {
+  const root = join(dataDir, 'media');
+  // Inside the store, because a rename is only atomic within one volume.
+  const scratch = await openScratchFolder(join(root, '.scratch'));
+  const pathOf = (key: string): string => join(root, checkedKey(key));
+
+  const media: MediaStore = {
+    async put(key, content) {
+      const path = pathOf(key);
+      await scratch.withFile(async (draft) => {
+        await writeFile(draft, content, { flush: true });
+        await mkdir(dirname(path), { recursive: true });
+        await rename(draft, path);
+      });
+      await Promise.all(foldersAbove(key).map((folder) => syncFolder(join(root, folder))));
+    },
+
+    async open(key) {
+      const file = await unlessMissing(open(pathOf(key)));
+      return file && { bytes: (await file.stat()).size, stream: file.createReadStream() };
+    },
+
+    async remove(key) {
+      await rm(pathOf(key), { force: true });
+    },
+  };
+  return { media, scratch };
+}
+
+function foldersAbove(key: string): string[] {
+  return key.split('/').map((_, depth, parts) => join(...parts.slice(0, depth)));
+}
+
+/** A new name outlasts a power cut only once the folder that lists it is synced. */
+async function syncFolder(path: string): Promise<void> {
+  const folder = await open(path);
+  await folder.sync().finally(() => folder.close());
+}

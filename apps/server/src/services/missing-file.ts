@@ -1,0 +1,9 @@
+import { errorCode } from '../startup-error.ts';
+
+/** Null when the file is not there. Any other failure is thrown. */
+export function unlessMissing<Result>(attempt: Promise<Result>): Promise<Result | null> {
+  return attempt.catch((error: unknown) => {
+    if (errorCode(error) === 'ENOENT') return null;
+    throw error;
+  });
+}

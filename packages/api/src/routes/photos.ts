@@ -1,0 +1,39 @@
+import { type } from 'arktype';
+import { id, instant, photoPhase } from '@tidy/domain/schemas';
+import { idParams, type RouteTable } from './route.ts';
+
+const itemUpload = type({
+  '+': 'reject',
+  id,
+  purpose: "'item'",
+  itemId: id,
+  phase: photoPhase,
+  'takenAt?': instant,
+  'journeyId?': id,
+});
+
+export const photoRoutes = {
+  'POST /api/uploads': {
+    summary: "Get a URL to PUT a photo's bytes to. Safe to repeat, also after the upload",
+    access: 'member',
+    body: itemUpload,
+    reply: type({ url: 'string' }),
+  },
+  'GET /api/photos/:id': {
+    summary: "Get a photo's size, and URLs that show it for 10 to 20 minutes",
+    access: 'member',
+    params: idParams,
+    reply: type({
+      url: 'string',
+      thumbnailUrl: 'string',
+      width: 'number.integer',
+      height: 'number.integer',
+    }),
+  },
+  'PUT /api/media': {
+    summary: 'Store a JPEG, PNG or WebP image. Repeating it changes nothing',
+    access: 'signed',
+    image: 'in',
+  },
+  'GET /api/media': { summary: 'Get a photo or its thumbnail', access: 'signed', image: 'out' },
+} satisfies RouteTable;
