@@ -1,3 +1,4 @@
 export * from './client.ts';
 export * from './errors.ts';
 export * from './route-types.ts';
+export * from './image-transfer.ts';

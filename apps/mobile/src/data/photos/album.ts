@@ -1,0 +1,45 @@
+import { fetchImage, type Api } from '@tidy/api';
+import type { FileStore } from '@/platform/file-store';
+
+export type PhotoVariant = 'thumbnail' | 'full';
+
+export const fileName = (id: string, variant: PhotoVariant): string => `${id}.${variant}.jpg`;
+
+/** The photos that this device has seen, kept by id. */
+export interface Album {
+  /** The URI if it was found before, so that a photo shown once is there in the first frame. */
+  readonly known: (id: string, variant: PhotoVariant) => string | undefined;
+  /** Fetches the file when the device lacks it, and rejects when that fails. */
+  readonly find: (id: string, variant: PhotoVariant) => Promise<string>;
+}
+
+export function openAlbum(api: Api, files: FileStore): Album {
+  const found = new Map<string, string>();
+  const searches = new Map<string, Promise<string>>();
+
+  async function search(id: string, variant: PhotoVariant): Promise<string> {
+    const name = fileName(id, variant);
+    let uri = await files.uri(name);
+    if (uri === null) {
+      const { url, thumbnailUrl } = await api('GET /api/photos/:id', { params: { id } });
+      const remote = variant === 'full' ? url : thumbnailUrl;
+      const kept = files.write(name, await fetchImage(remote)).then(() => files.uri(name));
+      // A full device can still show the photo while it is online.
+      uri = await kept.catch(() => null);
+      if (uri === null) return remote;
+    }
+    found.set(name, uri);
+    return uri;
+  }
+
+  return {
+    known: (id, variant) => found.get(fileName(id, variant)),
+    find(id, variant) {
+      const name = fileName(id, variant);
+      const running =
+        searches.get(name) ?? search(id, variant).finally(() => searches.delete(name));
+      searches.set(name, running);
+      return running;
+    },
+  };
+}

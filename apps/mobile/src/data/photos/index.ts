@@ -1,0 +1,11 @@
+export { fileName, type PhotoVariant } from './album';
+export type { DevicePhotos } from './device-photos';
+export {
+  useDevicePhotos,
+  useItemPhotos,
+  usePhotoUri,
+  useQueuedPhotos,
+  useUnsentPhotoCount,
+} from './hooks';
+export { itemPhotos, nextAttemptAt, type ItemPhoto } from './item-photos';
+export type { QueuedPhoto } from './queue';

@@ -1,0 +1,51 @@
+import { deleteDB, openDB, type DBSchema, type IDBPDatabase } from 'idb';
+import type { Bytes, FileStore } from './file-store';
+
+// Bytes and not blobs, which Safari's private windows refuse to store.
+interface Schema extends DBSchema {
+  files: { key: string; value: Bytes };
+}
+
+const databaseName = (account: string): string => `photos.${account}`;
+
+export function openPhotoFiles(account: string): FileStore {
+  const uris = new Map<string, string>();
+  let database: Promise<IDBPDatabase<Schema>> | undefined;
+
+  const connect = (): Promise<IDBPDatabase<Schema>> =>
+    (database ??= openDB<Schema>(databaseName(account), 1, {
+      upgrade: (db) => db.createObjectStore('files'),
+      // The account is being erased. Staying closed keeps a late download from bringing it back.
+      blocking() {
+        uris.forEach((uri) => URL.revokeObjectURL(uri));
+        void database?.then((db) => db.close());
+      },
+      terminated: () => (database = undefined),
+    }));
+
+  const read = async (name: string): Promise<Bytes | null> =>
+    (await (await connect()).get('files', name)) ?? null;
+
+  return {
+    read,
+    async write(name, bytes) {
+      const transaction = (await connect()).transaction('files', 'readwrite', {
+        durability: 'strict',
+      });
+      await Promise.all([transaction.store.put(bytes, name), transaction.done]);
+    },
+    async uri(name) {
+      const bytes = uris.has(name) ? null : await read(name);
+      if (bytes && !uris.has(name)) {
+        uris.set(name, URL.createObjectURL(new Blob([bytes], { type: 'image/jpeg' })));
+      }
+      return uris.get(name) ?? null;
+    },
+    remove: async (name) => (await connect()).delete('files', name),
+    names: async () => (await connect()).getAllKeys('files'),
+  };
+}
+
+export function erasePhotoFiles(account: string): Promise<void> {
+  return deleteDB(databaseName(account));
+}
