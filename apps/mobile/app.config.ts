@@ -32,8 +32,10 @@ const config: ExpoConfig = {
     ],
   },
   web: { output: 'single' },
+  // Otherwise whatever two lazy screens share joins the first load.
+  experiments: { chunking: { mode: 'granular' } },
   plugins: [
-    // Routes share nearly all their code, so a chunk for each would only add round trips.
+    // lazyScreen splits by feature instead, which spares the first screen a round trip.
     ['expo-router', { sitemap: false, asyncRoutes: false }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     [

@@ -13,7 +13,6 @@ config.cacheVersion += serverUrl;
 /** Metro keeps all that a package's index names, so the web takes these through files of ours. */
 const WEB_STAND_INS = [
   [/^arktype$/, 'arktype.web.ts'],
-  [/^@shopify\/flash-list$/, 'flash-list.web.tsx'],
   [/^react-native-svg$/, 'svg.web.ts'],
   [/\/vendor\/react-native\/(Flat|Section|Virtualized)List$/, 'left-out-list.web.ts'],
 ].map(([pattern, file]) => ({ pattern, filePath: path.join(__dirname, 'src/platform', file) }));

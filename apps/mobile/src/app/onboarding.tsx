@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { OnboardingScreen } from '@/features/onboarding';
-import { Guard } from '@/features/shell';
+import { Guard, lazyScreen } from '@/features/shell';
+
+const OnboardingScreen = lazyScreen(() => import('@/features/onboarding'), 'OnboardingScreen');
 
 export default function OnboardingRoute(): ReactElement {
   return (

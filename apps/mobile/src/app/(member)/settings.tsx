@@ -1,1 +1,3 @@
-export { SettingsScreen as default } from '@/features/settings';
+import { lazyScreen } from '@/features/shell';
+
+export default lazyScreen(() => import('@/features/settings'), 'SettingsScreen');

@@ -1,1 +1,3 @@
-export { ProfileScreen as default } from '@/features/profile';
+import { lazyScreen } from '@/features/shell';
+
+export default lazyScreen(() => import('@/features/profile'), 'ProfileScreen');

@@ -1,1 +1,3 @@
-export { ItemScreen as default } from '@/features/items';
+import { lazyScreen } from '@/features/shell';
+
+export default lazyScreen(() => import('@/features/items'), 'ItemScreen');

@@ -1,3 +1,5 @@
-export { ChecklistsLayout as default } from '@/features/checklists';
+import { lazyScreen } from '@/features/shell';
+
+export default lazyScreen(() => import('@/features/checklists'), 'ChecklistsLayout');
 
 export const unstable_settings = { anchor: 'index' };

@@ -1,1 +1,3 @@
-export { ChecklistsScreen as default } from '@/features/checklists';
+import { lazyScreen } from '@/features/shell';
+
+export default lazyScreen(() => import('@/features/checklists'), 'ChecklistsScreen');

@@ -1,0 +1,44 @@
+import { useLingui } from '@lingui/react/macro';
+import { useEffect, useState, type ComponentType, type ReactElement } from 'react';
+import { screenCode, type LoadCode } from '@/platform/screen-code';
+import { Button, EmptyState, Screen } from '@/ui';
+
+/** A screen that the web leaves out of its first load, and fetches right after the first screen. */
+export function lazyScreen<Name extends string>(
+  load: LoadCode<Record<NoInfer<Name>, ComponentType>>,
+  name: Name,
+): ComponentType {
+  const code = screenCode(load);
+
+  return function LazyScreen() {
+    const [module, setModule] = useState(code.arrived);
+    const [failed, setFailed] = useState(false);
+    useEffect(() => {
+      if (module || failed) return;
+      code.fetch().then(
+        () => setModule(code.arrived),
+        () => setFailed(true),
+      );
+    }, [module, failed]);
+
+    if (!module) return failed ? <NotFetched retry={() => setFailed(false)} /> : null;
+    const Loaded: ComponentType = module[name];
+    return <Loaded />;
+  };
+}
+
+function NotFetched({ retry }: { retry: () => void }): ReactElement {
+  const { t } = useLingui();
+  const title = t`This screen did not arrive`;
+  return (
+    <Screen title={title} centered>
+      <EmptyState
+        icon="cloud-off"
+        title={title}
+        body={t`It needs a connection once. After that it opens anywhere.`}
+      >
+        <Button label={t`Try again`} icon="refresh-cw" onPress={retry} />
+      </EmptyState>
+    </Screen>
+  );
+}
