@@ -1,6 +1,6 @@
 import { CATEGORY_KINDS, categoryNumber, percentDone, suggestedDueDate } from './categories.ts';
 import type { Day } from './days.ts';
-import { compareOrder } from './order.ts';
+import { compareOrder, sortRows } from './order.ts';
 import type { JourneyRecord, RecordOf } from './records.ts';
 import type {
   categoryView,
@@ -107,7 +107,10 @@ function viewSubCategory(record: RecordOf<'subCategory'>, tree: Tree, due: Day):
     isCustom: fields.templateKey === null,
     renamed: 'name' in stamps,
     order: fields.order,
-    items: (tree.items.get(id) ?? []).map((item) => viewItem(item, tree, due)).sort(compareOrder),
+    items: sortRows(
+      record,
+      (tree.items.get(id) ?? []).map((item) => viewItem(item, tree, due)),
+    ),
   };
 }
 
