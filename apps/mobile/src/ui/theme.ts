@@ -1,4 +1,5 @@
-import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+import { Appearance, StyleSheet, useWindowDimensions } from 'react-native';
+import { create } from 'zustand';
 import type { TextStyle, ViewStyle } from 'react-native';
 import { textScale } from '@/platform/text-scale';
 
@@ -100,8 +101,16 @@ export const typography = {
   caption: sized(12, 16),
 } satisfies Record<string, TextStyle>;
 
-export function useScheme(): keyof typeof palettes {
-  return useColorScheme() === 'dark' ? 'dark' : 'light';
+type Scheme = keyof typeof palettes;
+
+const systemScheme = (): Scheme => (Appearance.getColorScheme() === 'dark' ? 'dark' : 'light');
+
+// On the web, `useColorScheme` listens anew at every render and can miss a switch in between.
+const useSchemeStore = create(systemScheme);
+Appearance.addChangeListener(() => useSchemeStore.setState(systemScheme()));
+
+export function useScheme(): Scheme {
+  return useSchemeStore();
 }
 
 export function useColors(): Colors {
