@@ -1,4 +1,4 @@
-import { itemsOf } from '@tidy/domain';
+import { itemsOf, markAllDone } from '@tidy/domain';
 import { newAddress } from '../scripts/harness/member.ts';
 import { expectAccessible, LOOKS } from './testing/accessibility.ts';
 import { expect, test } from './testing/fixtures.ts';
@@ -70,4 +70,23 @@ test('a checklist row tells its name, role and state, and is ticked from the key
   await expect(checkbox(phone, title)).toBeChecked();
   await expect(checkbox(phone, title)).toBeFocused();
   await expect(text(phone, '1 of 10')).toBeVisible();
+});
+
+test('Tab reaches every item of a long list, in order', async ({ member, openDevice }) => {
+  for (const kind of ['clothing', 'books', 'papers'] as const) {
+    await member.edit(markAllDone(await member.category(kind), new Date()));
+  }
+  const titles = itemsOf(await member.category('komono')).map(({ title }) => title);
+  const phone = await openDevice(member);
+  await phone.goto('/checklists/komono');
+  await checkbox(phone, titles[0]).focus();
+  const reached = [];
+  for (let presses = 0; reached.length < titles.length && presses < 400; presses += 1) {
+    const name = await phone.evaluate(() =>
+      document.activeElement?.closest('[role=checkbox]')?.getAttribute('aria-label'),
+    );
+    if (name) reached.push(name);
+    await phone.keyboard.press('Tab', { delay: 20 });
+  }
+  expect(reached).toEqual(titles);
 });

@@ -4,6 +4,7 @@ import { expect, test } from './testing/fixtures.ts';
 import {
   addItem,
   button,
+  categoryCard,
   checkbox,
   choose,
   field,
@@ -12,8 +13,6 @@ import {
   signInWithCode,
   text,
 } from './testing/screens.ts';
-
-const categoryCard = (page, name) => page.getByRole('button', { name: new RegExp(`^${name}`) });
 
 test('check 1, new account: five categories, clothing active, papers due 22 March', async ({
   page,

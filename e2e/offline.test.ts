@@ -2,7 +2,15 @@ import { itemsOf, writeNotes } from '@tidy/domain';
 import { untilInstalled } from '../scripts/harness/browser.ts';
 import { createMember } from '../scripts/harness/member.ts';
 import { expect, test } from './testing/fixtures.ts';
-import { addItem, button, checkbox, field, openTab, text } from './testing/screens.ts';
+import {
+  addItem,
+  button,
+  categoryCard,
+  checkbox,
+  field,
+  openTab,
+  text,
+} from './testing/screens.ts';
 
 test.use({ viewport: { width: 390, height: 1400 } });
 
@@ -83,6 +91,6 @@ test('a journey begun in Los Angeles has the same dates in Auckland', async ({
   for (const timezoneId of ['America/Los_Angeles', 'Pacific/Auckland']) {
     const device = await openDevice(member, { timezoneId });
     await openTab(device, 'Checklists');
-    await expect(button(device, /^Papers/)).toContainText('due 22 March');
+    await expect(categoryCard(device, 'Papers')).toContainText('due 22 March');
   }
 });

@@ -16,6 +16,9 @@ export const heading = (page: Page, name: string | RegExp) => page.getByRole('he
 export const checkbox = (page: Page, name: string) =>
   page.getByRole('checkbox', { name, exact: true });
 
+export const categoryCard = (page: Page, name: string) =>
+  button(page, new RegExp(`^${name}.*(Active|Locked|Completed)`));
+
 export const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
 
 export async function choose(page: Page, optionsFor: string, choice: string) {
