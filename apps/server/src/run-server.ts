@@ -40,6 +40,8 @@ export async function runServer(): Promise<void> {
     ...(await openDiskMedia(settings.dataDir)),
     db: await openDatabase(settings, { entities, timeout: DATABASE_TIMEOUT }, log),
   };
+  // With Postgres, an unfinished file may be another server's, so it is left to the clean-up job.
+  if (context.db.kind === 'embedded') await context.scratch.clear(context.clock());
   const features = createFeatures(context);
   const jobQueue = await startJobQueue(context.db, features.jobs, log);
   const stopped = stopSignal();

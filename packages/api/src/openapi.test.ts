@@ -8,6 +8,14 @@ it('describes every route', () => {
   expect(Object.values(paths).flatMap(Object.keys)).toHaveLength(Object.keys(routes).length);
 });
 
+it('describes the routes that carry bytes and take a signature', () => {
+  const parameters = ['expires', 'key', 'signature'].map((name) => ({ name, in: 'query' }));
+  expect(paths['/api/media']).toMatchObject({
+    put: { security: [], parameters, requestBody: { content: { '*/*': {} } } },
+    get: { security: [], parameters, responses: { 200: { content: { 'image/jpeg': {} } } } },
+  });
+});
+
 it("gives a route's parameters, body and guard", () => {
   expect(paths['/api/journeys/{id}/sync'].post).toMatchObject({
     security: [{ session: [] }],

@@ -1,15 +1,19 @@
+import { randomUUID } from 'node:crypto';
 import type { RouteName } from '@tidy/api';
 import { routes, type Route } from '@tidy/api/routes';
 import { describe, expect, it } from 'vitest';
+import { photosOf } from '../features/photos/testing/uploading.ts';
 import { itemChange, newTidier, signIn } from '../testing/people.ts';
 import { startTestServer, type Call } from '../testing/test-server.ts';
 
 const server = await startTestServer();
 const owner = await newTidier(server, 'Owner of secrets');
 await owner.sync([itemChange(server, owner.item.id, { notes: 'A private note' })]).expect(200);
+const photo = await photosOf(server, owner).add();
 
 const table: [string, Route][] = Object.entries(routes);
-const guarded = table.filter(([, route]) => route.access !== 'public');
+const guarded = table.filter(([, route]) => route.access === 'member');
+const signed = table.filter(([, route]) => route.access === 'signed');
 
 /** A valid request for each guarded route, which names the owner's things wherever it can. */
 const aimedAtOwner: Partial<Record<RouteName, Call>> = {
@@ -22,6 +26,10 @@ const aimedAtOwner: Partial<Record<RouteName, Call>> = {
     params: { id: owner.journeyId },
     body: { cursor: null, changes: [itemChange(server, owner.item.id, { done: true })] },
   },
+  'POST /api/uploads': {
+    body: { id: randomUUID(), purpose: 'item', itemId: owner.item.id, phase: 'after' },
+  },
+  'GET /api/photos/:id': { params: { id: photo.id } },
 };
 
 async function ownersData() {
@@ -58,12 +66,21 @@ describe.each(guarded)('%s', (name, route) => {
     const reply = await server.call(name, { ...request, token });
 
     const ownStatus = route.reply ? 200 : 204;
-    expect(reply.status).toBe(route.params ? 404 : ownStatus);
+    const namesOwnersThing = route.params ?? JSON.stringify(request).includes(owner.item.id);
+    expect(reply.status).toBe(namesOwnersThing ? 404 : ownStatus);
     for (const secret of [owner.email, owner.journeyId, 'Owner of secrets', 'A private note']) {
       expect(reply.text).not.toContain(secret);
     }
     expect(await ownersData()).toEqual(before);
   });
+});
+
+it.each(signed)("%s takes no session, not even the owner's, for a signature", async (name) => {
+  const { signature, ...unsigned } = Object.fromEntries(new URL(photo.url).searchParams);
+  for (const query of [{}, unsigned, { ...unsigned, signature: signature?.toLowerCase() }]) {
+    const reply = await server.call(name, { token: owner.token }).query(query).expect(403);
+    expect(reply.body.error.code).toBe('bad_signature');
+  }
 });
 
 it.each(guarded)('%s answers the owner as the route table says', async (name, route) => {

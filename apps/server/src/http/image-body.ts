@@ -1,8 +1,12 @@
 import { ApiError } from '@tidy/api';
 import { MAX_IMAGE_BYTES } from '@tidy/domain';
 import type { Context } from 'koa';
+import { MINUTE } from '../durations.ts';
 import type { StoredFile } from '../services/media-store.ts';
 import type { Grant } from './handlers.ts';
+
+/** A sender that has gone silent gives up its place among the uploads. */
+const STALL_TIMEOUT = MINUTE;
 
 function tooLarge(): ApiError {
   return new ApiError('too_large', `The image is larger than ${MAX_IMAGE_BYTES / 1e6} MB.`);
@@ -16,6 +20,8 @@ export function readImageBody(ctx: Context): AsyncIterable<Buffer> {
 
 async function* chunksOf({ req }: Context): AsyncIterable<Buffer> {
   const chunks: AsyncIterable<Buffer> = req.iterator({ destroyOnReturn: false });
+  const { socket } = req;
+  socket.setTimeout(STALL_TIMEOUT);
   let bytes = 0;
   try {
     for await (const chunk of chunks) {
@@ -26,6 +32,7 @@ async function* chunksOf({ req }: Context): AsyncIterable<Buffer> {
   } catch {
     throw new ApiError('bad_image', 'The upload was cut off before its end.');
   } finally {
+    socket.setTimeout(0);
     // A browser whose upload is hung up on reports a lost connection, and never reads the refusal.
     req.resume();
   }
