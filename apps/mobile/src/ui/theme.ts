@@ -105,7 +105,7 @@ type Scheme = keyof typeof palettes;
 
 const systemScheme = (): Scheme => (Appearance.getColorScheme() === 'dark' ? 'dark' : 'light');
 
-// On the web, `useColorScheme` listens anew at every render and can miss a switch in between.
+// On the web, `useColorScheme` reads the media query at every render, which can swallow a switch.
 const useSchemeStore = create(systemScheme);
 Appearance.addChangeListener(() => useSchemeStore.setState(systemScheme()));
 
