@@ -139,12 +139,17 @@ it.each<[string, Sharp | string]>([
   });
 });
 
-it('refuses more than 100 megapixels from the header alone', async () => {
-  await expect(clean(await pngClaiming(10_001, 10_000))).rejects.toMatchObject({
+it.each([
+  ['has over 100 megapixels', 10_000, 10_000, false],
+  ['has a side of over 30000 pixels', 30_000, 10, false],
+  ['is progressive or interlaced, and has over 32 megapixels', 8000, 4000, true],
+])('sees from the header that an image %s', async (cause, width, height, progressive) => {
+  await expect(clean(await pngClaiming(width + 1, height, progressive))).rejects.toMatchObject({
     code: 'too_large',
-    message: 'The image has over 100 megapixels.',
+    message: `The image ${cause}.`,
   });
-  await expect(clean(await pngClaiming(10_000, 10_000))).rejects.toMatchObject({
+  // At the limit it is decoded, which finds that the pixels are missing.
+  await expect(clean(await pngClaiming(width, height, progressive))).rejects.toMatchObject({
     code: 'bad_image',
   });
 });

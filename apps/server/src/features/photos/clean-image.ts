@@ -8,7 +8,7 @@ import {
   type Size,
 } from '@tidy/domain';
 import pLimit from 'p-limit';
-import type { Sharp } from 'sharp';
+import type { Metadata, Sharp } from 'sharp';
 import { rgbaToThumbHash } from 'thumbhash';
 import type { ImageFacts } from './entities.ts';
 import { requireAcceptedFormat } from './image-format.ts';
@@ -21,6 +21,11 @@ export interface CleanImage {
 
 const PLACEHOLDER_LONGEST_SIDE = 48;
 const LARGE_PIXELS = 16_000_000;
+
+// Decoding holds a few hundred rows in memory, and the whole of a progressive image. Within the
+// limit on pixels alone, a small file of either shape could take a gigabyte.
+const MAX_SIDE = 30_000;
+const MAX_PROGRESSIVE_PIXELS = 32_000_000;
 
 // Node has four threads for such work, and reading and writing files needs some of them.
 const decoders = pLimit(2);
@@ -36,14 +41,12 @@ export async function cleanImage(path: string): Promise<CleanImage> {
   };
 
   const source = sharp(path, { autoOrient: true, limitInputPixels: false });
-  const { autoOrient: upright } = await source.metadata().catch(refuse);
-  const pixels = upright.width * upright.height;
-  if (pixels > MAX_IMAGE_PIXELS) {
-    throw new ApiError('too_large', `The image has over ${MAX_IMAGE_PIXELS / 1e6} megapixels.`);
-  }
+  const header = await source.metadata().catch(refuse);
+  const excess = excessOf(header);
+  if (excess) throw new ApiError('too_large', `The image ${excess}.`);
 
   async function convert(): Promise<CleanImage> {
-    const size = fitWithin(upright, PHOTO_LONGEST_SIDE);
+    const size = fitWithin(header.autoOrient, PHOTO_LONGEST_SIDE);
     const flat = source.flatten({ background: 'white' });
     const photo = await toJpeg(flat, size).catch(refuse);
     const thumbnail = await toJpeg(sharp(photo), fitWithin(size, THUMBNAIL_LONGEST_SIDE));
@@ -51,7 +54,17 @@ export async function cleanImage(path: string): Promise<CleanImage> {
     const bytes = photo.length + thumbnail.length;
     return { photo, thumbnail, facts: { ...size, bytes, placeholder } };
   }
-  return pixels > LARGE_PIXELS ? largeDecoders(() => decoders(convert)) : decoders(convert);
+  const isLarge = header.width * header.height > LARGE_PIXELS;
+  return isLarge ? largeDecoders(() => decoders(convert)) : decoders(convert);
+}
+
+function excessOf({ width, height, isProgressive }: Metadata): string | null {
+  if (width * height > MAX_IMAGE_PIXELS) return `has over ${MAX_IMAGE_PIXELS / 1e6} megapixels`;
+  if (Math.max(width, height) > MAX_SIDE) return `has a side of over ${MAX_SIDE} pixels`;
+  if (isProgressive && width * height > MAX_PROGRESSIVE_PIXELS) {
+    return `is progressive or interlaced, and has over ${MAX_PROGRESSIVE_PIXELS / 1e6} megapixels`;
+  }
+  return null;
 }
 
 function toJpeg(image: Sharp, size: Size): Promise<Buffer> {

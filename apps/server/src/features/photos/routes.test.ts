@@ -46,7 +46,7 @@ it('refuses a URL whose method, key, expiry or signature was changed', async () 
   const [{ id, url, uploadUrl }, other] = [await robin.add(), await robin.add()];
   const replies = await Promise.all([
     fetch(uploadUrl),
-    put(url, await smallJpeg()),
+    put(url, Buffer.alloc(1)),
     fetch(url.replace(id, other.id)),
     fetch(url.replace(/key=[^&]+/, 'key=../keys/url-signing.key')),
     fetch(url.replace('expires=', 'expires=9')),

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { existsSync } from 'node:fs';
 import { MAX_IMAGE_BYTES } from '@tidy/domain';
 import sharp from 'sharp';
 import { expect, it, onTestFinished, vi } from 'vitest';
@@ -140,6 +141,15 @@ it('refuses photos once the disk is down to its reserve', async () => {
   const robin = await newPhotographer(server);
   const cramped = photosOf(await server.another({ DISK_RESERVE_MB: '1000000000' }), robin);
   expect(await outcome(put((await cramped.begin()).url, jpeg))).toBe('507 storage_full');
+});
+
+it.runIf(existsSync('/dev/full'))('answers a sender whose upload fills the disk', async () => {
+  const { url } = await (await newPhotographer(server)).begin();
+  const lending = vi
+    .spyOn(server.scratch, 'withFile')
+    .mockImplementation((work) => work('/dev/full'));
+  onTestFinished(() => lending.mockRestore());
+  expect(await outcome(put(url, Buffer.concat([jpeg], 5_000_000)))).toBe('507 storage_full');
 });
 
 it('keeps nothing when the disk fills between photo and thumbnail, and finishes later', async () => {

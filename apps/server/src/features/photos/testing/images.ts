@@ -53,8 +53,8 @@ export async function quarterColours(image: Buffer) {
 }
 
 /** A few bytes whose header claims any size. */
-export async function pngClaiming(width: number, height: number) {
-  const png = await plain('red').png().toBuffer();
+export async function pngClaiming(width: number, height: number, progressive = false) {
+  const png = await plain('red').png({ progressive }).toBuffer();
   png.writeUInt32BE(width, 16);
   png.writeUInt32BE(height, 20);
   png.writeUInt32BE(crc32(png.subarray(12, 29)), 29);
