@@ -1,104 +1,31 @@
+import { palettes, size, textSizes, type Colors } from '@tidy/tokens';
 import { Appearance, StyleSheet, useWindowDimensions } from 'react-native';
 import { create } from 'zustand';
 import type { TextStyle, ViewStyle } from 'react-native';
 import { textScale } from '@/platform/text-scale';
 
-const light = {
-  paper: '#FAF7F2',
-  card: '#FFFFFF',
-  sunken: '#F1ECE3',
-  line: '#E4DDD1',
-  edge: '#8A8175',
-  ink: '#26221E',
-  soft: '#665E54',
-  accent: '#2F5D50',
-  onAccent: '#FFFFFF',
-  late: '#9A4A12',
-  danger: '#A92F2F',
-  clothing: '#AB4555',
-  books: '#3D6594',
-  papers: '#7F610E',
-  komono: '#39704E',
-  sentimental: '#7B549C',
-  scrim: '#26221E80',
-};
-
-export type Colors = typeof light;
-export type ColorName = keyof Colors;
-
-const dark: Colors = {
-  paper: '#171513',
-  card: '#221F1C',
-  sunken: '#2C2824',
-  line: '#38332E',
-  edge: '#877E72',
-  ink: '#F1ECE4',
-  soft: '#B0A79A',
-  accent: '#8FC7B4',
-  onAccent: '#12211C',
-  late: '#EDA96C',
-  danger: '#F09090',
-  clothing: '#E895A1',
-  books: '#8FB4E0',
-  papers: '#D9B95C',
-  komono: '#8CC7A0',
-  sentimental: '#C2A0E0',
-  scrim: '#000000A6',
-};
-
-export const palettes = { light, dark };
-
-/** A faint wash of a colour, to stand behind an icon or a letter of that colour. */
-export const wash = (color: string): string => `${color}1F`;
-
-export const space = { xs: 4, sm: 8, md: 12, lg: 16, margin: 20, xl: 24, xxl: 32, xxxl: 48 };
-export const radius = { control: 12, card: 16, sheet: 24, round: 999 };
-export const stroke = { hairline: 1, control: 1.5, focus: 2, icon: 1.75, ring: 4, bold: 2.5 };
-export const opacity = { pressed: 0.6, disabled: 0.45 };
-export const duration = { quick: 180, calm: 600, toast: 6000 };
-
-export const size = {
-  touch: 44,
-  control: 48,
-  row: 54,
-  textArea: 112,
-  checkbox: 26,
-  switchWidth: 46,
-  switchThumb: 22,
-  icon: { small: 16, medium: 20, large: 24, hero: 56 },
-  ring: { small: 48, medium: 54, large: 72, hero: 144 },
-  avatar: { small: 36, medium: 44, large: 80 },
-  /** Toasts float this far above the bottom edge, clear of the tab bar and of a screen's footer. */
-  toastOffset: 88,
-  rail: 104,
-  listPane: 372,
-  dialog: 440,
-  column: 680,
-  smallPhone: 360,
-  roomyPhone: 390,
-  wideWindow: 900,
-};
+export { duration, opacity, palettes, radius, size, space, stroke, wash } from '@tidy/tokens';
+export type { ColorName, Colors } from '@tidy/tokens';
 
 export const maxTextScale = 2;
 /** Titles start large, and past this a single word no longer fits a small phone. */
 export const maxTitleScale = 1.6;
 
-const sized = (fontSize: number, lineHeight: number, maxScale = maxTextScale) => ({
+const sized = ([fontSize, lineHeight]: readonly [number, number], maxScale = maxTextScale) => ({
   fontSize: fontSize * Math.min(textScale, maxScale),
   lineHeight: lineHeight * Math.min(textScale, maxScale),
 });
 
 export const typography = {
-  title: { ...sized(31, 38, maxTitleScale), fontFamily: 'Newsreader_500Medium' },
-  heading: { ...sized(21, 27), fontFamily: 'Newsreader_500Medium' },
-  quote: { ...sized(21, 27), fontFamily: 'Newsreader_500Medium_Italic' },
-  body: sized(15, 21),
-  strong: { ...sized(15, 21), fontWeight: '600' },
-  // Safari zooms the page when a field with text under 16 px takes focus.
-  input: sized(16, 22),
-  small: sized(13, 18),
-  label: { ...sized(13, 18), fontWeight: '600' },
-  caption: sized(12, 16),
+  title: { ...sized(textSizes.title, maxTitleScale), fontFamily: 'Newsreader_500Medium' },
+  heading: { ...sized(textSizes.heading), fontFamily: 'Newsreader_500Medium' },
+  quote: { ...sized(textSizes.heading), fontFamily: 'Newsreader_500Medium_Italic' },
+  body: sized(textSizes.body),
+  strong: { ...sized(textSizes.body), fontWeight: '600' },
+  input: sized(textSizes.input),
+  small: sized(textSizes.small),
+  label: { ...sized(textSizes.small), fontWeight: '600' },
+  caption: sized(textSizes.caption),
 } satisfies Record<string, TextStyle>;
 
 type Scheme = keyof typeof palettes;
@@ -121,7 +48,10 @@ export function useColors(): Colors {
 export function themedStyles<Styles extends Record<string, ViewStyle | TextStyle>>(
   build: (colors: Colors) => Styles,
 ): () => Readonly<Styles> {
-  const sheets = { light: StyleSheet.create(build(light)), dark: StyleSheet.create(build(dark)) };
+  const sheets = {
+    light: StyleSheet.create(build(palettes.light)),
+    dark: StyleSheet.create(build(palettes.dark)),
+  };
   return function useStyles() {
     return sheets[useScheme()];
   };
