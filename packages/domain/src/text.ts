@@ -1,4 +1,4 @@
-import { countGraphemes } from 'unicode-segmenter/grapheme';
+import { countGraphemes, splitGraphemes } from 'unicode-segmenter/grapheme';
 
 /** Lengths count characters as people see them: one emoji is one. */
 export interface TextRule {
@@ -14,6 +14,14 @@ export const textRules = {
   itemTitle: { min: 1, max: 80 },
   subCategoryName: { min: 1, max: 80 },
   notes: { min: 0, max: 1000, multiline: true },
+  postText: { min: 0, max: 500, multiline: true },
+  contentTitle: { min: 0, max: 120 },
+  contentBody: { min: 0, max: 20_000, multiline: true },
+  imageDescription: { min: 0, max: 200 },
+  quote: { min: 1, max: 280 },
+  sourceBook: { min: 1, max: 120 },
+  reportNote: { min: 0, max: 500, multiline: true },
+  listedWord: { min: 1, max: 60 },
 } as const satisfies Record<string, TextRule>;
 
 export type TextProblem = 'blank' | 'too_short' | 'too_long' | 'unreadable';
@@ -25,6 +33,10 @@ const UNPAIRED_SURROGATE = /[\uD800-\uDFFF]/u;
 
 export function countCharacters(text: string): number {
   return countGraphemes(text);
+}
+
+export function splitCharacters(text: string): string[] {
+  return Array.from(splitGraphemes(text));
 }
 
 /** Text as it is stored. Multiline text is saved while it is typed, so it stays as it is. */

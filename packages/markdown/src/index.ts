@@ -1,0 +1,3 @@
+export { isAppRoute } from './links.ts';
+export { parseMarkdown } from './parse.ts';
+export type { Block, Inline } from './tree.ts';
