@@ -28,6 +28,7 @@ const ESM_PACKAGES = [
   'rettime',
   'sonner-native',
   'standard-navigation',
+  'thumbhash',
   'until-async',
 ];
 

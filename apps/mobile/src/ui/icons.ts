@@ -1,4 +1,5 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
@@ -9,16 +10,23 @@ import Check from 'lucide-react-native/icons/check';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ChevronsDownUp from 'lucide-react-native/icons/chevrons-down-up';
+import ChevronsLeftRight from 'lucide-react-native/icons/chevrons-left-right';
+import ChevronsRightLeft from 'lucide-react-native/icons/chevrons-right-left';
+import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleSlash from 'lucide-react-native/icons/circle-slash';
 import CircleUser from 'lucide-react-native/icons/circle-user';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Download from 'lucide-react-native/icons/download';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import FileText from 'lucide-react-native/icons/file-text';
 import FolderInput from 'lucide-react-native/icons/folder-input';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import Heart from 'lucide-react-native/icons/heart';
 import House from 'lucide-react-native/icons/house';
+import Image from 'lucide-react-native/icons/image';
 import Info from 'lucide-react-native/icons/info';
 import Lamp from 'lucide-react-native/icons/lamp';
 import ListChecks from 'lucide-react-native/icons/list-checks';
@@ -30,6 +38,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Settings from 'lucide-react-native/icons/settings';
+import Share from 'lucide-react-native/icons/share';
 import Shirt from 'lucide-react-native/icons/shirt';
 import Trash from 'lucide-react-native/icons/trash';
 import X from 'lucide-react-native/icons/x';
@@ -37,6 +46,7 @@ import X from 'lucide-react-native/icons/x';
 // One import each: the package's index would bring every Lucide icon into the bundle.
 export const icons = {
   'arrow-down': ArrowDown,
+  'arrow-left': ArrowLeft,
   'arrow-right': ArrowRight,
   'arrow-up': ArrowUp,
   'arrow-up-down': ArrowUpDown,
@@ -47,16 +57,23 @@ export const icons = {
   'check-check': CheckCheck,
   'chevron-left': ChevronLeft,
   'chevron-right': ChevronRight,
+  'chevrons-down-up': ChevronsDownUp,
+  'chevrons-left-right': ChevronsLeftRight,
+  'chevrons-right-left': ChevronsRightLeft,
+  'chevrons-up-down': ChevronsUpDown,
   'circle-alert': CircleAlert,
   'circle-slash': CircleSlash,
   'circle-user': CircleUser,
   'cloud-off': CloudOff,
+  download: Download,
   ellipsis: Ellipsis,
+  'eye-off': EyeOff,
   'file-text': FileText,
   'folder-input': FolderInput,
   'grip-vertical': GripVertical,
   heart: Heart,
   house: House,
+  image: Image,
   info: Info,
   lamp: Lamp,
   'list-checks': ListChecks,
@@ -68,6 +85,7 @@ export const icons = {
   'rotate-ccw': RotateCcw,
   'search-x': SearchX,
   settings: Settings,
+  share: Share,
   shirt: Shirt,
   trash: Trash,
   x: X,

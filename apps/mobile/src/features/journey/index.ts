@@ -3,7 +3,7 @@ export { CategoryBadge, CategoryRing } from './category-ring';
 export { itemTip, itemTitle, subCategoryName } from './checklist-text';
 export { CompletionMoment } from './completion-moment';
 export { DueDateSheet } from './due-date-sheet';
-export { openCategory, openItem, openTab } from './journey-links';
+export { openCategory, openItem, openShare, openTab } from './journey-links';
 export { LockedNotice } from './locked-notice';
 export { NameSheet } from './name-sheet';
 export { NoLongerAvailable } from './no-longer-available';

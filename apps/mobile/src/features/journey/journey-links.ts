@@ -14,3 +14,7 @@ export function openCategory(kind: CategoryKind): void {
 export function openItem({ id }: Pick<Item, 'id'>): void {
   router.navigate(`/items/${id}`);
 }
+
+export function openShare({ id }: Pick<Item, 'id'>): void {
+  router.navigate(`/share/${id}`);
+}

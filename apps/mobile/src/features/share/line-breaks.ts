@@ -1,0 +1,70 @@
+import { splitCharacters } from '@tidy/domain';
+
+// A phone cannot measure text before it draws it, so widths are estimated, in ems, and a little
+// generously. That also makes the lines the same on every device.
+const WIDTHS: [RegExp, number][] = [
+  [/^[ .,:;'’!|iljI]/, 0.28],
+  [/^[ftr()-]/, 0.39],
+  [/^[mw]/, 0.8],
+  [/^[MW@%—…]/, 1],
+  [/^[A-Z&]/, 0.72],
+  [/^[ -~]/, 0.53],
+  [/^[ -῿‘-„]/, 0.62],
+  [/^[⺀-퟿＀-￯]/, 1.02],
+];
+const WIDEST = 1.3;
+
+export function emWidth(text: string): number {
+  return splitCharacters(text)
+    .map((character) => WIDTHS.find(([pattern]) => pattern.test(character))?.[1] ?? WIDEST)
+    .reduce((sum, width) => sum + width, 0);
+}
+
+/** Breaks between words, and inside only those that are longer than a line. */
+export function breakLines(text: string, ems: number): string[] {
+  const lines: string[] = [];
+  let room = 0;
+  for (const word of text.split(/\s+/).filter((each) => each !== '')) {
+    const pieces = emWidth(word) > ems ? splitCharacters(word) : [word];
+    for (const [index, piece] of pieces.entries()) {
+      const joined = index === 0 ? ` ${piece}` : piece;
+      const fits = emWidth(joined) <= room;
+      lines.push(fits ? `${lines.pop()}${joined}` : piece);
+      room = fits ? room - emWidth(joined) : ems - emWidth(piece);
+    }
+  }
+  return lines;
+}
+
+export interface Paragraph {
+  readonly lines: readonly string[];
+  readonly fontSize: number;
+  readonly lineHeight: number;
+}
+
+const LEADING = 1.3;
+const NARROWINGS = [0.6, 0.7, 0.8, 0.9];
+
+/** Sets text in the largest of the sizes that fits. What even the last cannot hold ends in "…". */
+export function fitParagraph(
+  text: string,
+  room: { width: number; height: number },
+  [fontSize, ...smaller]: readonly [number, ...number[]],
+): Paragraph {
+  const lineHeight = Math.round(fontSize * LEADING);
+  const ems = room.width / fontSize;
+  const lines = breakLines(text, ems);
+  const most = Math.floor(room.height / lineHeight);
+  if (lines.length <= most) {
+    // The narrowest setting with no more lines leaves no word alone on the last one.
+    const even = NARROWINGS.map((share) => breakLines(text, ems * share)).find(
+      (each) => each.length === lines.length && each.join(' ') === lines.join(' '),
+    );
+    return { lines: even ?? lines, fontSize, lineHeight };
+  }
+
+  const [next, ...rest] = smaller;
+  if (next !== undefined) return fitParagraph(text, room, [next, ...rest]);
+  const [last = ''] = breakLines(lines[most - 1] ?? '', ems - emWidth('…'));
+  return { lines: [...lines.slice(0, most - 1), `${last}…`], fontSize, lineHeight };
+}

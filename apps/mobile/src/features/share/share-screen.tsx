@@ -1,0 +1,112 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import { findItem, textRules, type PlacedItem } from '@tidy/domain';
+import { useLocalSearchParams } from 'expo-router';
+import { useRef, useState, type ReactElement } from 'react';
+import { useJourney } from '@/data/journey';
+import { NoLongerAvailable } from '@/features/journey';
+import type { CombinedImageHandle } from '@/platform/combined-image-scene';
+import {
+  Button,
+  characterCount,
+  EmptyState,
+  goBack,
+  Notice,
+  Row,
+  RowGroup,
+  Screen,
+  Text,
+  textError,
+  TextField,
+  TopBar,
+} from '@/ui';
+import { CoverEditor } from './cover-editor';
+import { DeviceDestination } from './device-destination';
+import { PhotoChoice } from './photo-choice';
+import { Preview } from './preview';
+import { ShapeChoice } from './shape-choice';
+import { useComposition } from './use-composition';
+import { useFullPhotos } from './use-full-photos';
+
+export function ShareScreen(): ReactElement {
+  const { itemId } = useLocalSearchParams<{ itemId: string }>();
+  const placed = findItem(useJourney(), itemId);
+  return placed ? <Composer key={itemId} placed={placed} /> : <NoLongerAvailable />;
+}
+
+function Composer({ placed }: { placed: PlacedItem }) {
+  const { t } = useLingui();
+  const { composition, offered, chosen, ...edit } = useComposition(placed);
+  const files = useFullPhotos(chosen);
+  const image = useRef<CombinedImageHandle>(null);
+  const [covering, setCovering] = useState(false);
+  const { text, shape } = composition;
+  const error = textError(textRules.postText, text);
+  const boxes = chosen.flatMap(({ covers }) => covers).length;
+  const leave = () => goBack(`/items/${placed.item.id}`);
+
+  if (offered.length === 0) {
+    return (
+      <Screen title={t`Share`} topBar={<TopBar onBack={leave} />} centered>
+        <EmptyState
+          icon="image"
+          title={t`No photos to share yet`}
+          body={t`Add a before or after photo to this item first.`}
+        >
+          <Button label={t`Back to the item`} onPress={leave} />
+        </EmptyState>
+      </Screen>
+    );
+  }
+
+  const ready = chosen.length > 0 && files.state === 'ready' && error === undefined;
+  return (
+    <Screen
+      title={t`Share`}
+      topBar={
+        <TopBar onBack={leave}>
+          <Text variant="heading" level={1}>{t`Share`}</Text>
+        </TopBar>
+      }
+      footer={<DeviceDestination image={image} text={text} ready={ready} />}
+    >
+      <PhotoChoice offered={offered} composition={composition} onToggle={edit.toggle} />
+      {files.state === 'unavailable' && (
+        <Notice
+          tone="late"
+          icon="cloud-off"
+          title={t`A photo is not on this device yet`}
+          body={t`Fetching it needs a connection. You can also leave it out.`}
+        >
+          <Button variant="secondary" label={t`Try again`} onPress={files.retry} />
+        </Notice>
+      )}
+      <ShapeChoice shape={shape} onChange={edit.setShape} />
+      <Preview ref={image} composition={composition} uris={files.uris} />
+      {chosen.length > 0 && (
+        <RowGroup>
+          <Row
+            icon="eye-off"
+            label={t`Cover private details`}
+            detail={t`An address, a face, a letter`}
+            value={boxes > 0 ? plural(boxes, { one: '# box', other: '# boxes' }) : undefined}
+            onPress={() => setCovering(true)}
+          />
+        </RowGroup>
+      )}
+      <TextField
+        label={t`A few words`}
+        placeholder={t`What changed, and how it feels`}
+        hint={t`Optional. They appear beneath the photos.`}
+        error={error}
+        count={characterCount(textRules.postText, text)}
+        multiline
+        value={text}
+        onChangeText={edit.setText}
+      />
+      {covering && (
+        <CoverEditor photos={chosen} onChange={edit.setCovers} onClose={() => setCovering(false)} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,73 @@
+import { useLingui } from '@lingui/react/macro';
+import { PHOTO_PHASES, type PhotoPhase, type PlacedItem } from '@tidy/domain';
+import { useState } from 'react';
+import { useDraft } from '@/data/drafts';
+import { useItemPhotos, type ItemPhoto } from '@/data/photos';
+import { categoryName, itemTitle } from '@/features/journey';
+import { parseOwnJson } from '@/platform/own-json';
+import type { Cover } from './covers';
+import type { Composition, Shape } from './image-layout';
+
+export const MAX_SHARED_PHOTOS = 4;
+
+export interface OfferedPhoto extends ItemPhoto {
+  readonly covers: readonly Cover[];
+  /** "Before photo 2" */
+  readonly name: string;
+}
+
+interface Composing {
+  /** All that a destination needs. It must send the photos only with their covers drawn on. */
+  composition: Composition;
+  offered: readonly OfferedPhoto[];
+  chosen: readonly OfferedPhoto[];
+  toggle: (photoId: string) => void;
+  setShape: (shape: Shape) => void;
+  setText: (text: string) => void;
+  setCovers: (photoId: string, covers: readonly Cover[]) => void;
+}
+
+/** The words and covers are kept on the device. The choice of photos is not: it is made each time. */
+export function useComposition({ item, category: { kind } }: PlacedItem): Composing {
+  const { t } = useLingui();
+  const photos = useItemPhotos(item);
+  const [ids, setIds] = useState<readonly string[]>([]);
+  const [shape, setShape] = useState<Shape>('square');
+  const [text, setText] = useDraft(`share.${item.id}`);
+  const [coversJson, setCoversJson] = useDraft(`covers.${item.id}`, '{}');
+  const covers = parseOwnJson<Record<string, readonly Cover[]>>(coversJson);
+
+  const nameOf = (phase: PhotoPhase, number: number): string =>
+    phase === 'before' ? t`Before photo ${number}` : t`After photo ${number}`;
+  const offered = PHOTO_PHASES.flatMap((phase) =>
+    photos
+      .filter((photo) => photo.phase === phase)
+      .map((photo, index) => ({
+        ...photo,
+        name: nameOf(phase, index + 1),
+        covers: covers[photo.id] ?? [],
+      })),
+  );
+  const chosen = offered.filter(({ id }) => ids.includes(id));
+
+  return {
+    composition: {
+      shape,
+      text,
+      photos: chosen,
+      title: itemTitle(item),
+      category: { kind, name: categoryName(kind) },
+      phaseNames: { before: t`Before`, after: t`After` },
+      signature: t`Home Tidying Organizer`,
+    },
+    offered,
+    chosen,
+    toggle(photoId) {
+      const others = chosen.map(({ id }) => id).filter((id) => id !== photoId);
+      setIds(ids.includes(photoId) ? others : [...others, photoId]);
+    },
+    setShape,
+    setText,
+    setCovers: (photoId, next) => setCoversJson(JSON.stringify({ ...covers, [photoId]: next })),
+  };
+}
