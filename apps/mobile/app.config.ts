@@ -15,6 +15,12 @@ const config: ExpoConfig = {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      NSCameraUsageDescription: 'Take before and after photos of the places you tidy.',
+      // The system picker needs no access, but the App Store wants this for code that could ask.
+      NSPhotoLibraryUsageDescription: 'Choose before and after photos of the places you tidy.',
+      NSPhotoLibraryAddUsageDescription: 'Save a copy of a photo when you ask for one.',
+    },
   },
   android: {
     package: APP_ID,
@@ -25,6 +31,7 @@ const config: ExpoConfig = {
     },
     // A restored backup would hold an account's notes without the session that guards them.
     allowBackup: false,
+    permissions: ['android.permission.CAMERA'],
     blockedPermissions: [
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.READ_EXTERNAL_STORAGE',
@@ -47,6 +54,8 @@ const config: ExpoConfig = {
         dark: { backgroundColor: PAPER.dark },
       },
     ],
+    ['react-native-permissions', { iosPermissions: ['Camera'] }],
+    './scripts/optional-camera.js',
     'expo-localization',
     'expo-sqlite',
     '@react-native-community/datetimepicker',

@@ -1,7 +1,7 @@
 /** Makes `lazyScreen(() => import(x))` a `require(x)`, so that a phone draws the screen at once. */
 function requireLazyScreens({ types }) {
   const CallExpression = ({ node }) => {
-    if (node.callee.name !== 'lazyScreen') return;
+    if (!['lazyScreen', 'lazyPart'].includes(node.callee.name)) return;
     const [load] = node.arguments;
     const source = load.body.source ?? load.body.arguments[0];
     load.body = types.callExpression(types.identifier('require'), [source]);

@@ -19,6 +19,7 @@ const ESM_PACKAGES = [
   'fast-check',
   'fractional-indexing',
   'headers-polyfill',
+  'image-meta',
   'lucide',
   'marked',
   'msw',

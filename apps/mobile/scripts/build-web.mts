@@ -17,6 +17,15 @@ async function addServiceWorker(folder: string): Promise<void> {
     swDest: path.join(folder, 'sw.js'),
     globDirectory: folder,
     globPatterns: ['**/*.{html,js,css,ttf,png,svg,webmanifest}'],
+    // The HEIC decoder outweighs the whole app, so only a browser that has needed it keeps it.
+    globIgnores: ['**/heic-decoder*.js'],
+    runtimeCaching: [
+      {
+        urlPattern: /\/heic-decoder[^/]*\.js$/,
+        handler: 'CacheFirst',
+        options: { cacheName: 'heic-decoder', expiration: { maxEntries: 1 } },
+      },
+    ],
     dontCacheBustURLsMatching: /[.-][0-9a-f]{32}\./,
     maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
     navigateFallback: '/index.html',

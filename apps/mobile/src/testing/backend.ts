@@ -20,10 +20,17 @@ export const backend = {
   accounts: new Map<string, Account>(),
   sessions: new Map<string, Account>(),
   mails: [] as Mail[],
+  /** Uploads by photo id, with their bytes once those have come. */
+  uploads: new Map(),
 };
 
 export function resetBackend(): void {
-  Object.assign(backend, { accounts: new Map(), sessions: new Map(), mails: [] });
+  Object.assign(backend, {
+    accounts: new Map(),
+    sessions: new Map(),
+    mails: [],
+    uploads: new Map(),
+  });
 }
 
 export function accountOf(email: string): Account {

@@ -20,7 +20,7 @@ function handle(name: RouteName, answer) {
       const sent = routes[name].body && (await request.json());
       if (sent && !routes[name].body.allows(sent))
         throw new ApiError('invalid_input', 'Bad input.');
-      const reply = await answer({ body: sent, params, account, token });
+      const reply = await answer({ body: sent, params, account, token, request });
       return reply ? HttpResponse.json(reply) : new HttpResponse(null, { status: 204 });
     } catch (error) {
       if (!error.code) throw error;
@@ -48,6 +48,19 @@ export const mockApi = setupServer(
   handle('POST /api/journeys/:id/sync', ({ account, params, body }) => {
     if (params.id !== account.user.journeyId) throw new ApiError('not_found', 'No such journey.');
     return account.server.sync(body);
+  }),
+  handle('POST /api/uploads', ({ account, body }) => {
+    backend.uploads.set(body.id, { ...body, account });
+    return { url: `${serverUrl}/api/media?key=${body.id}` };
+  }),
+  handle('PUT /api/media', async ({ request }) => {
+    const upload = backend.uploads.get(new URL(request.url).searchParams.get('key'));
+    const objection = upload.account.server.addPhoto(upload.id, upload.itemId, upload.phase);
+    if (objection) throw objection;
+    upload.bytes = new Uint8Array(await request.arrayBuffer());
+  }),
+  handle('GET /api/photos/:id', () => {
+    throw new ApiError('not_found', 'No such photo.');
   }),
 );
 

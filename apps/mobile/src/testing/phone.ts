@@ -1,5 +1,7 @@
 import { act } from '@testing-library/react-native';
 import { reloadSession } from '@/data/session/session-state';
+import { resetCamera } from './native/camera';
+import { emptyDisk } from './native/files';
 import { emptyDatabases } from './native/sqlite';
 import { keychain, preferences } from './native/stores';
 import { appState, appStateListeners, networkListeners, surroundings } from './native/surroundings';
@@ -34,5 +36,7 @@ export function resetPhone(): void {
   keychain.clear();
   preferences.clear();
   emptyDatabases();
+  emptyDisk();
+  resetCamera();
   reloadSession();
 }

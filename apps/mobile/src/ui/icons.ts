@@ -6,6 +6,7 @@ import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Bell from 'lucide-react-native/icons/bell';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Calendar from 'lucide-react-native/icons/calendar';
+import Camera from 'lucide-react-native/icons/camera';
 import Check from 'lucide-react-native/icons/check';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
@@ -19,6 +20,7 @@ import CircleSlash from 'lucide-react-native/icons/circle-slash';
 import CircleUser from 'lucide-react-native/icons/circle-user';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Download from 'lucide-react-native/icons/download';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import FileText from 'lucide-react-native/icons/file-text';
@@ -27,6 +29,7 @@ import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import Heart from 'lucide-react-native/icons/heart';
 import House from 'lucide-react-native/icons/house';
 import Image from 'lucide-react-native/icons/image';
+import Images from 'lucide-react-native/icons/images';
 import Info from 'lucide-react-native/icons/info';
 import Lamp from 'lucide-react-native/icons/lamp';
 import ListChecks from 'lucide-react-native/icons/list-checks';
@@ -53,6 +56,7 @@ export const icons = {
   bell: Bell,
   'book-open': BookOpen,
   calendar: Calendar,
+  camera: Camera,
   check: Check,
   'check-check': CheckCheck,
   'chevron-left': ChevronLeft,
@@ -66,6 +70,7 @@ export const icons = {
   'circle-user': CircleUser,
   'cloud-off': CloudOff,
   download: Download,
+  'cloud-upload': CloudUpload,
   ellipsis: Ellipsis,
   'eye-off': EyeOff,
   'file-text': FileText,
@@ -74,6 +79,7 @@ export const icons = {
   heart: Heart,
   house: House,
   image: Image,
+  images: Images,
   info: Info,
   lamp: Lamp,
   'list-checks': ListChecks,

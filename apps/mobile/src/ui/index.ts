@@ -11,6 +11,7 @@ export { goBack, Header, SectionTitle, TopBar } from './headers';
 export { Icon } from './icon';
 export type { IconName } from './icons';
 export { characterCount, dayError, textError } from './input-errors';
+export { lazyPart } from './lazy-part';
 export { Menu } from './menu';
 export { Notice } from './notice';
 export { Ring, type RingProps } from './ring';

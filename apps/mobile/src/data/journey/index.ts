@@ -1,4 +1,4 @@
-export type { Trouble } from './connection';
+export type { Connection, Trouble } from './connection';
 export {
   useEditJourney,
   useJourney,
@@ -7,4 +7,4 @@ export {
   useSetbacks,
   useSyncStatus,
 } from './hooks';
-export { JourneyProvider } from './provider';
+export { JourneyProvider, useConnection } from './provider';

@@ -1,4 +1,5 @@
 export { fileName, type PhotoVariant } from './album';
+export { findBestPair } from './best-pair';
 export type { DevicePhotos } from './device-photos';
 export {
   useDevicePhotos,
@@ -9,3 +10,4 @@ export {
 } from './hooks';
 export { itemPhotos, nextAttemptAt, type ItemPhoto } from './item-photos';
 export type { QueuedPhoto } from './queue';
+export { usePhotoUpkeep } from './use-photo-upkeep';

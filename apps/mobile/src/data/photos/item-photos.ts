@@ -23,7 +23,9 @@ export function itemPhotos(
   item: Pick<Item, 'id' | 'photos'>,
   queue: readonly QueuedPhoto[],
 ): ItemPhoto[] {
-  const queued = queue.filter(({ itemId }) => itemId === item.id);
+  const queued = queue
+    .filter(({ itemId }) => itemId === item.id)
+    .sort((a, b) => (b.chosenAt ?? 0) - (a.chosenAt ?? 0));
   const photos = item.photos
     .filter(({ id }) => !queued.some((photo) => photo.id === id && photo.deletedAt))
     .map((photo): ItemPhoto => ({ ...photo, state: 'uploaded' }));

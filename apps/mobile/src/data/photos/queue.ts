@@ -13,6 +13,8 @@ export interface QueuedPhoto extends Omit<Photo, 'placeholder'> {
   readonly sent?: boolean;
   /** Its item was deleted on this device, so an upload must not bring that back unasked. */
   readonly orphaned?: boolean;
+  /** When the user chose this extra to replace another photo. */
+  readonly chosenAt?: number;
   /** When the user deleted it. It is remembered in case an upload had already got through. */
   readonly deletedAt?: number;
 }

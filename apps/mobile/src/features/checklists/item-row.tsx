@@ -1,7 +1,8 @@
-import { t } from '@lingui/core/macro';
+import { plural, t } from '@lingui/core/macro';
 import type { CategoryKind, Item } from '@tidy/domain';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useItemPhotos } from '@/data/photos';
 import { useToday } from '@/data/today';
 import { dueLabel, isLate, itemTitle, openItem, useSetDone } from '@/features/journey';
 import { Checkbox, Column, Icon, IconButton, size, space, Text, Touchable } from '@/ui';
@@ -21,7 +22,10 @@ export const ItemRow = memo(function ItemRow(props: ItemRowProps) {
   const today = useToday();
   const setDone = useSetDone();
   const title = itemTitle(item);
-  const detail = item.done ? doneDetail(item) : dueLabel(item.dueDate, today);
+  const photoCount = useItemPhotos(item).length;
+  const details = [item.done ? doneDetail(item) : dueLabel(item.dueDate, today)];
+  if (photoCount > 0) details.push(plural(photoCount, { one: '# photo', other: '# photos' }));
+  const detail = details.join(' · ');
   return (
     <Column>
       <CardSlice first={first} last={last}>

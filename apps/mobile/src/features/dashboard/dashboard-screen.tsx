@@ -2,25 +2,33 @@ import { t } from '@lingui/core/macro';
 import { dayOfJourney, isFinished, type Day, type Journey } from '@tidy/domain';
 import { useSyncExternalStore, type ReactElement } from 'react';
 import { useJourney } from '@/data/journey';
+import { useUnsentPhotoCount } from '@/data/photos';
 import { useUser } from '@/data/session';
 import { useToday } from '@/data/today';
 import { OverdueNotice, Setbacks, SyncPill } from '@/features/journey';
 import { onVisibilityChange } from '@/platform/visibility';
-import { Header, Screen, spokenDay } from '@/ui';
+import { Header, lazyPart, Screen, spokenDay } from '@/ui';
 import { DailyQuote } from './daily-quote';
 import { NextStep } from './next-step';
 import { ProgressCard } from './progress-card';
+
+const HeldPhotos = lazyPart(
+  () => import('@/features/photos'),
+  (photos) => photos.HeldPhotos,
+);
 
 export function DashboardScreen(): ReactElement {
   const journey = useJourney();
   const today = useToday();
   const hour = useSyncExternalStore(onVisibilityChange, () => new Date().getHours());
   const { displayName } = useUser();
+  const hasUnsentPhotos = useUnsentPhotoCount() > 0;
   return (
     <Screen title={t`Home`}>
       <Header above={whereYouAre(journey, today)} title={greeting(displayName ?? '', hour)} />
       <SyncPill />
       <Setbacks />
+      {hasUnsentPhotos && <HeldPhotos />}
       <ProgressCard journey={journey} />
       <NextStep journey={journey} today={today} />
       <DailyQuote today={today} />

@@ -10,6 +10,7 @@ import {
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useJourney } from '@/data/journey';
+import { useItemPhotos } from '@/data/photos';
 import { useToday } from '@/data/today';
 import {
   categoryName,
@@ -18,12 +19,14 @@ import {
   itemTitle,
   LockedNotice,
   NoLongerAvailable,
+  openShare,
   Setbacks,
   subCategoryName,
   SyncPill,
   useChange,
   useSetDone,
 } from '@/features/journey';
+import { ItemPhotosSection } from '@/features/photos';
 import {
   Button,
   calendarDay,
@@ -55,6 +58,7 @@ function ItemDetail({ placed }: { placed: PlacedItem }) {
   const today = useToday();
   const change = useChange();
   const [sheet, setSheet] = useState<ItemSheet>();
+  const hasPhotos = useItemPhotos(item).length > 0;
   const title = itemTitle(item);
   const tip = itemTip(item);
   const locked = category.status === 'locked';
@@ -63,14 +67,23 @@ function ItemDetail({ placed }: { placed: PlacedItem }) {
   if (category.subCategories.length > 1) place.push(subCategoryName(subCategory));
   const leave = () => goBack(`/checklists/${category.kind}`);
 
-  const menuButton = (
-    <IconButton label={t`Options for ${title}`} icon="ellipsis" onPress={() => setSheet('menu')} />
+  const buttons = (
+    <Inline gap="xs">
+      {hasPhotos && <IconButton label={t`Share`} icon="share" onPress={() => openShare(item)} />}
+      {!locked && (
+        <IconButton
+          label={t`Options for ${title}`}
+          icon="ellipsis"
+          onPress={() => setSheet('menu')}
+        />
+      )}
+    </Inline>
   );
   return (
     <Screen
       title={title}
       topBar={
-        <TopBar onBack={leave} trailing={!locked && menuButton}>
+        <TopBar onBack={leave} trailing={buttons}>
           <SyncPill>
             <Text variant="small" color="soft" centered numberOfLines={2}>
               {place.join(' · ')}
@@ -85,6 +98,7 @@ function ItemDetail({ placed }: { placed: PlacedItem }) {
       {tip !== undefined && <Text color="soft">{tip}</Text>}
       {locked && <LockedNotice />}
       <Setbacks about={item.id} />
+      <ItemPhotosSection item={item} readOnly={locked} />
       <RowGroup>
         <Row
           icon="calendar"

@@ -1,8 +1,8 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
-import { isFinished, type Category } from '@tidy/domain';
+import { isFinished, type Category, type Item } from '@tidy/domain';
 
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, type ComponentType, type ReactElement } from 'react';
 import { Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useToday } from '@/data/today';
@@ -11,11 +11,16 @@ import { Appear, Button, Card, Column, Inline, size, space, Stack, Text, themedS
 import { categoryLooks, categoryName } from './categories';
 import { CategoryBadge, CategoryRing } from './category-ring';
 import { closeCompletion, useCompletion, type Completion } from './completion';
-import { openCategory, openTab } from './journey-links';
+import { openCategory, openShare, openTab } from './journey-links';
 import { duePhrase, overallLabel } from './status-labels';
 
+interface MomentProps {
+  /** What the user has to show for the category. Handed in, as it builds on this feature. */
+  Keepsake: ComponentType<{ category: Category; onShare: (item: Item) => void }>;
+}
+
 /** Fills the screen when the user's own edit completes a category. */
-export function CompletionMoment(): ReactElement | undefined {
+export function CompletionMoment(props: MomentProps): ReactElement | undefined {
   const completion = useCompletion();
   // Neither this nor an Undo may outlive the account whose edit it answers.
   useEffect(
@@ -25,10 +30,10 @@ export function CompletionMoment(): ReactElement | undefined {
     },
     [],
   );
-  return completion && <Moment {...completion} />;
+  return completion && <Moment {...completion} {...props} />;
 }
 
-function Moment({ category, journey, undo }: Completion) {
+function Moment({ category, journey, undo, Keepsake }: Completion & MomentProps) {
   const { t } = useLingui();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
@@ -75,6 +80,7 @@ function Moment({ category, journey, undo }: Completion) {
                 </Text>
               </Stack>
             </Appear>
+            <Keepsake category={category} onShare={(item) => closeAnd(() => openShare(item))()} />
             {next && <ComesNext category={next} />}
             <Stack gap="sm">
               {next ? (

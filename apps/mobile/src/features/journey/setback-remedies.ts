@@ -28,6 +28,8 @@ export function explainSetback({ reason, recordId, message }: Setback, journey: 
     }
     case 'journey_full':
       return t`Not saved: your checklists are full`;
+    case 'no_room':
+      return t`A deleted photo could not come back: another has taken its place`;
     case 'not_found':
     case 'erased':
       return t`Not saved: what you changed is no longer available`;

@@ -3,6 +3,7 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSyncStatus } from '@/data/journey';
+import { useUnsentPhotoCount } from '@/data/photos';
 import { Icon, radius, space, Text, themedStyles } from '@/ui';
 
 /** Says that the device is offline and how many changes wait. Online, `children` show instead. */
@@ -13,7 +14,8 @@ export function SyncPill({
 }): ReactElement | null {
   const { t } = useLingui();
   const styles = useStyles();
-  const { offline, waiting } = useSyncStatus();
+  const { offline, waiting: edits } = useSyncStatus();
+  const waiting = edits + useUnsentPhotoCount();
   if (!offline) return children;
   return (
     <View aria-live="polite" style={styles.pill}>

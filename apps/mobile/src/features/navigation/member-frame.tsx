@@ -1,14 +1,21 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { usePhotoUpkeep } from '@/data/photos';
 import { CompletionMoment } from '@/features/journey';
-import { size, space, stroke, themedStyles, useIsWide } from '@/ui';
+import { lazyPart, size, space, stroke, themedStyles, useIsWide } from '@/ui';
 import { Destinations } from './destinations';
+
+const BestPair = lazyPart(
+  () => import('@/features/photos'),
+  (photos) => photos.BestPair,
+);
 
 /** What surrounds every member screen: the side rail of wide windows, and the completion moment. */
 export function MemberFrame({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
+  usePhotoUpkeep();
   return (
     <View style={styles.frame}>
       {useIsWide() && (
@@ -17,7 +24,7 @@ export function MemberFrame({ children }: { children: ReactNode }): ReactElement
         </View>
       )}
       <View style={styles.screens}>{children}</View>
-      <CompletionMoment />
+      <CompletionMoment Keepsake={BestPair} />
     </View>
   );
 }

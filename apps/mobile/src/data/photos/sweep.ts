@@ -1,0 +1,29 @@
+import { itemsOf, type Journey } from '@tidy/domain';
+import { storedJson } from '../stored-json';
+import type { DevicePhotos } from './device-photos';
+
+/** Far longer than Undo is offered, or than another tab takes between a file and its entry. */
+export const GRACE_MS = 24 * 3_600_000;
+
+/** Removes the files that no photo has claimed for a day. */
+export async function sweepFiles(
+  { files, queue, store }: Pick<DevicePhotos, 'files' | 'queue' | 'store'>,
+  journey: Journey,
+  now: number,
+): Promise<void> {
+  const names = await files.names();
+  for (const { id, deletedAt } of queue.state.getState()) {
+    if (deletedAt && now - deletedAt >= GRACE_MS) queue.drop(id);
+  }
+
+  const photos = journey.categories.flatMap(itemsOf).flatMap((item) => item.photos);
+  const claimed = new Set([...photos, ...queue.state.getState()].map(({ id }) => id));
+  const marks = storedJson<Record<string, number>>(store, 'unclaimed-files');
+  const earlier = marks.read();
+  const unclaimed = names
+    .filter((name) => !claimed.has(name.slice(0, name.indexOf('.'))))
+    .map((name) => [name, earlier?.[name] ?? now] as const);
+
+  if (earlier || unclaimed.length > 0) marks.write(Object.fromEntries(unclaimed));
+  for (const [name, since] of unclaimed) if (now - since >= GRACE_MS) await files.remove(name);
+}

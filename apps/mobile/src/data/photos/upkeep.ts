@@ -1,0 +1,82 @@
+import { sendImage } from '@tidy/api';
+import { onConnectivityChange } from '@/platform/connectivity';
+import { onVisibilityChange } from '@/platform/visibility';
+import type { Connection } from '../journey';
+import { fileName } from './album';
+import type { DevicePhotos } from './device-photos';
+import type { QueuedPhoto } from './queue';
+import { sweepFiles } from './sweep';
+import { markOrphans, runUploads } from './uploader';
+
+async function upload({ api, files }: DevicePhotos, photo: QueuedPhoto): Promise<void> {
+  const { id, itemId, phase, takenAt } = photo;
+  const jpeg = await files.read(fileName(id, 'full'));
+  if (!jpeg) throw new Error("The photo's file is missing.");
+  const body = { id, purpose: 'item', itemId, phase, takenAt } as const;
+  await sendImage((await api('POST /api/uploads', { body })).url, jpeg);
+}
+
+/** Uploads and tidies whenever something changes or falls due. Gives the function that stops it. */
+export function startPhotoUpkeep(photos: DevicePhotos, { state }: Connection): () => void {
+  const { queue } = photos;
+  const { replica } = state.getState();
+  if (!replica) throw new Error('Photos can be kept up only beneath JourneyGate.');
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let phase: 'idle' | 'running' | 'asked' | 'stopped' = 'idle';
+
+  const run = async (): Promise<void> => {
+    phase = 'running';
+    const next = await runUploads({
+      queue,
+      journey: () => replica.snapshot().journey,
+      sync: () => (phase === 'stopped' ? Promise.reject(new Error('Stopped.')) : replica.sync()),
+      edit: replica.edit,
+      send: (photo) => upload(photos, photo),
+      now: Date.now,
+    });
+    finish(next);
+  };
+
+  function finish(next: number | null): void {
+    if (phase === 'stopped') return;
+    const at = phase === 'asked' ? 0 : next;
+    phase = 'idle';
+    if (at !== null) runIn(at - Date.now());
+  }
+
+  function runIn(delay: number): void {
+    clearTimeout(timer);
+    timer = setTimeout(() => void run(), Math.max(0, delay));
+  }
+
+  function wake(): void {
+    if (phase === 'running') phase = 'asked';
+    else if (phase === 'idle' && queue.state.getState().length > 0) runIn(0);
+  }
+
+  function wakeAndSweep(): void {
+    wake();
+    const { journey } = state.getState();
+    if (journey) sweepFiles(photos, journey, Date.now()).catch(console.warn);
+  }
+
+  const stops = [
+    queue.state.subscribe(wake),
+    onConnectivityChange(wake),
+    onVisibilityChange(wakeAndSweep),
+    state.subscribe(({ journey, trouble, waiting }, before) => {
+      if (journey && before.journey && journey !== before.journey) {
+        // A pull leaves nothing waiting, while an edit made here does.
+        markOrphans(queue, before.journey, journey, waiting > 0);
+      }
+      if (journey !== before.journey || trouble !== before.trouble) wake();
+    }),
+  ];
+  wakeAndSweep();
+
+  return () => {
+    phase = 'stopped';
+    clearTimeout(timer);
+    stops.forEach((stop) => stop());
+  };
+}

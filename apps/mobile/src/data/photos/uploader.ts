@@ -1,0 +1,105 @@
+import { ApiError, hasErrorCode, UnreachableError } from '@tidy/api';
+import { deletePhoto, findItem, type Edit, type Journey } from '@tidy/domain';
+import { itemPhotos, nextAttemptAt } from './item-photos';
+import type { PhotoQueue, QueuedPhoto } from './queue';
+
+/** Catches a connection that came back without anything saying so. */
+export const OFFLINE_PAUSE_MS = 15_000;
+
+export interface UploaderNeeds {
+  readonly queue: PhotoQueue;
+  readonly journey: () => Journey | null;
+  /** Resolves when the server has all of the device's edits, and the device all of the server's. */
+  readonly sync: () => Promise<void>;
+  readonly edit: (edits: readonly Edit[]) => Promise<unknown>;
+  readonly send: (photo: QueuedPhoto) => Promise<void>;
+  readonly now: () => number;
+}
+
+const itemOf = (journey: Journey | null, { itemId }: QueuedPhoto) =>
+  journey ? findItem(journey, itemId)?.item : undefined;
+
+const hasArrived = (journey: Journey | null, photo: QueuedPhoto): boolean =>
+  itemOf(journey, photo)?.photos.some(({ id }) => id === photo.id) ?? false;
+
+/** When a photo may next be sent. Null while it waits for the user, or needs no sending. */
+function dueAt({ queue, journey }: UploaderNeeds, photo: QueuedPhoto): number | null {
+  if (photo.sent || photo.deletedAt) return null;
+  const item = itemOf(journey(), photo);
+  // An item that another device deleted comes back with its new photo.
+  if (!item) return photo.orphaned ? null : nextAttemptAt(photo);
+  const shown = itemPhotos(item, queue.state.getState()).find(({ id }) => id === photo.id);
+  return shown?.state === 'pending' || shown?.state === 'failed' ? nextAttemptAt(photo) : null;
+}
+
+/** Hands photos over to their entries, so that each is shown once and without a gap. */
+async function settleArrivals({ queue, journey, edit }: UploaderNeeds): Promise<void> {
+  for (const photo of queue.state.getState()) {
+    if (!hasArrived(journey(), photo)) continue;
+    if (photo.deletedAt) await edit(deletePhoto(photo));
+    queue.drop(photo.id);
+  }
+}
+
+async function attempt(needs: UploaderNeeds, photo: QueuedPhoto): Promise<void> {
+  const { queue, send, sync, now } = needs;
+  try {
+    await send(photo);
+    queue.update(photo.id, () => ({ sent: true }));
+  } catch (error) {
+    if (error instanceof UnreachableError || hasErrorCode(error, 'unauthenticated')) throw error;
+    if (hasErrorCode(error, 'no_room')) await sync();
+    // An extra has not failed: it goes as soon as there is room.
+    if (dueAt(needs, photo) === null) return;
+    const code = error instanceof ApiError ? error.code : 'unreadable';
+    // Counted from what this attempt saw, so that two tabs failing together count once.
+    queue.update(photo.id, () => ({
+      failures: photo.failures + 1,
+      lastFailure: { at: now(), code },
+    }));
+  }
+}
+
+/** Sends what is due, a photo at a time. Gives when to run again, or null to wait for a change. */
+export async function runUploads(needs: UploaderNeeds): Promise<number | null> {
+  const { queue, sync, now } = needs;
+  const due = () =>
+    queue.state.getState().find((each) => (dueAt(needs, each) ?? Infinity) <= now());
+  const sent = () => queue.state.getState().filter((each) => each.sent && !each.deletedAt);
+
+  try {
+    await settleArrivals(needs);
+    while (due() ?? sent().length > 0) {
+      const awaited = sent();
+      // The server needs the item first, and the deletions that make room.
+      await sync();
+      // A sync that was already under way may have been answered before the upload.
+      if (awaited.some((each) => !hasArrived(needs.journey(), each))) await sync();
+      // Whichever of these has no entry even now has been deleted since.
+      for (const { id } of sent()) if (awaited.some((each) => each.id === id)) queue.drop(id);
+      await settleArrivals(needs);
+
+      const photo = due();
+      if (photo) await attempt(needs, photo);
+    }
+  } catch {
+    // Waiting for the server is no failure, and the journey's own sync says what is wrong.
+    return now() + OFFLINE_PAUSE_MS;
+  }
+  const times = queue.state.getState().flatMap((each) => dueAt(needs, each) ?? []);
+  return times.length > 0 ? Math.min(...times) : null;
+}
+
+/** Notes which photos lost their item to an edit made on this device, and which got it back. */
+export function markOrphans(
+  queue: PhotoQueue,
+  before: Journey,
+  after: Journey,
+  local: boolean,
+): void {
+  for (const photo of queue.state.getState()) {
+    const orphaned = !itemOf(after, photo);
+    const changed = orphaned ? local && itemOf(before, photo) : photo.orphaned;
+    if (changed) queue.update(photo.id, () => ({ orphaned }));
+  }
+}

@@ -1,0 +1,98 @@
+import { MAX_PHOTOS_PER_PHASE, type PhotoPhase } from '@tidy/domain';
+import { createStore, type StoreApi } from 'zustand';
+import { fileName, type DevicePhotos } from '@/data/photos';
+import type { ChosenImage, RenderedImage } from '@/platform/chosen-image';
+import { newId } from '@/platform/ids';
+import { releaseImage } from '@/platform/image-picker';
+import { prepareImage, type ImageProblem } from './prepare-image';
+
+export interface Place {
+  readonly itemId: string;
+  readonly phase: PhotoPhase;
+}
+
+export type AdditionProblem = ImageProblem | 'no_room' | 'device_full';
+
+/** A chosen file on its way into the queue. With a problem, it stays until the user has seen that. */
+export interface Addition extends Place {
+  readonly id: string;
+  readonly chosen: ChosenImage;
+  readonly problem?: AdditionProblem;
+}
+
+export interface Additions {
+  readonly state: StoreApi<readonly Addition[]>;
+  /** `taken` counts the photos in that place, and is asked as each file's turn comes. */
+  readonly add: (
+    place: Place,
+    images: readonly ChosenImage[],
+    taken: () => number,
+  ) => Promise<AdditionProblem[]>;
+  readonly dismiss: (id: string) => void;
+}
+
+function createAdditions({ files, queue }: DevicePhotos): Additions {
+  const state = createStore<readonly Addition[]>(() => []);
+  const change = (next: (all: readonly Addition[]) => Addition[]): void =>
+    state.setState(next, true);
+  const dismiss = (id: string): void => change((all) => all.filter((each) => each.id !== id));
+  // One at a time: a decoded photo takes some 50 MB, and two must not both take the last place.
+  let turn: Promise<unknown> = Promise.resolve();
+  let lastTaken = 0;
+
+  async function keep({ id, itemId, phase }: Addition, image: RenderedImage): Promise<void> {
+    const { width, height, full, thumbnail } = image;
+    await Promise.all([
+      files.write(fileName(id, 'full'), full),
+      files.write(fileName(id, 'thumbnail'), thumbnail),
+    ]);
+    lastTaken = Math.max(Date.now(), lastTaken + 1);
+    const takenAt = new Date(lastTaken).toISOString();
+    queue.put({ id, itemId, phase, width, height, takenAt, failures: 0 });
+  }
+
+  async function take(addition: Addition, taken: () => number): Promise<AdditionProblem | null> {
+    if (taken() >= MAX_PHOTOS_PER_PHASE) return 'no_room';
+    const image = await prepareImage(addition.chosen);
+    if (typeof image === 'string') return image;
+    return keep(addition, image).then(
+      () => null,
+      () => 'device_full',
+    );
+  }
+
+  async function settle(addition: Addition, taken: () => number): Promise<AdditionProblem[]> {
+    const problem = await take(addition, taken);
+    if (problem) {
+      change((all) => all.map((each) => (each === addition ? { ...each, problem } : each)));
+      return [problem];
+    }
+    dismiss(addition.id);
+    releaseImage(addition.chosen);
+    return [];
+  }
+
+  return {
+    state,
+    dismiss,
+    async add(place, images, taken) {
+      const added = images.map((chosen) => ({ ...place, id: newId(), chosen }));
+      change((all) => [...all, ...added]);
+      const outcomes = added.map((addition) => {
+        const outcome = turn.then(() => settle(addition, taken));
+        turn = outcome.catch(console.warn);
+        return outcome.catch(() => []);
+      });
+      return (await Promise.all(outcomes)).flat();
+    },
+  };
+}
+
+const opened = new WeakMap<DevicePhotos, Additions>();
+
+/** Outlives the screen, so that leaving it loses neither a photo nor the reason for a refusal. */
+export function additionsOf(photos: DevicePhotos): Additions {
+  const additions = opened.get(photos) ?? createAdditions(photos);
+  opened.set(photos, additions);
+  return additions;
+}

@@ -1,0 +1,111 @@
+import { useLingui } from '@lingui/react/macro';
+import { PHOTO_PHASES, type Item, type PhotoPhase } from '@tidy/domain';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useItemPhotos } from '@/data/photos';
+import type { ChosenImage } from '@/platform/chosen-image';
+import { onStrayImages } from '@/platform/image-drop';
+import { Button, Menu } from '@/ui';
+import { AddSheet } from './add-sheet';
+import { Comparison } from './comparison';
+import { HeldPhotos } from './held-photos';
+import { PhasePhotos } from './phase-photos';
+import { phaseName } from './photo-words';
+import { useAdditions } from './use-additions';
+import { Viewer } from './viewer';
+
+type Overlay =
+  | { is: 'source'; phase: PhotoPhase }
+  | { is: 'phase'; images: readonly ChosenImage[] }
+  | { is: 'viewer'; id: string }
+  | { is: 'comparison' };
+
+/** An item's before and after slots, with all that opens from them. */
+export function ItemPhotosSection({
+  item,
+  readOnly,
+}: {
+  item: Item;
+  readOnly: boolean;
+}): ReactElement {
+  const { t } = useLingui();
+  const all = useItemPhotos(item).filter(({ state }) => state !== 'extra');
+  const { additions, add, dismiss } = useAdditions(item.id);
+  const [overlay, setOverlay] = useState<Overlay>();
+  const close = () => setOverlay(undefined);
+  const view = ({ id }: { id: string }) => setOverlay({ is: 'viewer', id });
+  const photos = {
+    before: all.filter(({ phase }) => phase === 'before'),
+    after: all.filter(({ phase }) => phase === 'after'),
+  };
+  const paired = photos.before.length > 0 && photos.after.length > 0;
+  const viewed = overlay?.is === 'viewer' && all.find(({ id }) => id === overlay.id);
+
+  const takeStray = useEffectEvent((images: readonly ChosenImage[]) => {
+    if (overlay?.is !== 'source') return setOverlay({ is: 'phase', images });
+    close();
+    add(overlay.phase, images);
+  });
+  const listening = useIsFocused() && !readOnly;
+  useEffect(
+    () => (listening ? onStrayImages((images) => takeStray(images)) : undefined),
+    [listening],
+  );
+
+  return (
+    <>
+      {PHOTO_PHASES.filter((phase) => !readOnly || photos[phase].length > 0).map((phase) => (
+        <PhasePhotos
+          key={phase}
+          phase={phase}
+          photos={photos[phase]}
+          additions={additions.filter((each) => each.phase === phase)}
+          readOnly={readOnly}
+          add={add}
+          dismiss={dismiss}
+          onAdd={() => setOverlay({ is: 'source', phase })}
+          onOpen={view}
+        />
+      ))}
+      <HeldPhotos itemId={item.id} />
+      {paired && (
+        <Button
+          variant="secondary"
+          icon="chevrons-left-right"
+          label={t`Compare before and after`}
+          onPress={() => setOverlay({ is: 'comparison' })}
+        />
+      )}
+
+      {overlay?.is === 'source' && (
+        <AddSheet
+          phase={overlay.phase}
+          photos={photos}
+          onImages={(images) => add(overlay.phase, images)}
+          onClose={close}
+        />
+      )}
+      {overlay?.is === 'phase' && (
+        <Menu
+          title={t`Before or after?`}
+          onClose={close}
+          actions={PHOTO_PHASES.map((phase) => ({
+            label: phaseName(phase),
+            icon: 'images',
+            onPress: () => add(phase, overlay.images),
+          }))}
+        />
+      )}
+      {viewed && (
+        <Viewer
+          photo={viewed}
+          photos={[...photos.before, ...photos.after]}
+          readOnly={readOnly}
+          onShow={view}
+          onClose={close}
+        />
+      )}
+      {overlay?.is === 'comparison' && paired && <Comparison photos={photos} onClose={close} />}
+    </>
+  );
+}

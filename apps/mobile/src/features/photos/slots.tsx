@@ -1,0 +1,113 @@
+import { useLingui } from '@lingui/react/macro';
+import type { ReactElement, ReactNode } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+import type { ItemPhoto } from '@/data/photos';
+import {
+  Icon,
+  opacity,
+  radius,
+  size,
+  space,
+  stroke,
+  Text,
+  themedStyles,
+  Touchable,
+  useColors,
+} from '@/ui';
+import { stateName } from './photo-words';
+import { Picture } from './picture';
+import { Tag } from './tag';
+
+export function SlotGrid({ children }: { children: ReactNode }): ReactElement {
+  return <View style={useStyles().grid}>{children}</View>;
+}
+
+interface PhotoSlotProps {
+  photo: ItemPhoto;
+  label: string;
+  onPress: () => void;
+}
+
+export function PhotoSlot({ photo, label, onPress }: PhotoSlotProps): ReactElement {
+  const styles = useStyles();
+  const state = stateName(photo);
+  const pending = photo.state === 'pending';
+  return (
+    <View style={styles.cell}>
+      <Touchable
+        aria-label={state ? `${label}, ${state}` : label}
+        onPress={onPress}
+        style={styles.focus}
+      >
+        <Picture photo={photo} style={styles.square} />
+        {state !== undefined && (
+          <Tag
+            label={state}
+            icon={pending ? 'cloud-upload' : 'circle-alert'}
+            color={pending ? 'soft' : 'late'}
+            style={styles.tag}
+          />
+        )}
+      </Touchable>
+    </View>
+  );
+}
+
+/** Holds the place of a photo that is being prepared. */
+export function BusySlot(): ReactElement {
+  const { t } = useLingui();
+  const styles = useStyles();
+  return (
+    <View style={styles.cell}>
+      <View style={[styles.square, styles.middle, styles.sunken]}>
+        <ActivityIndicator aria-label={t`Preparing a photo`} color={useColors().soft} />
+      </View>
+    </View>
+  );
+}
+
+interface AddSlotProps {
+  label: string;
+  disabled: boolean;
+  /** Files are being held over it. */
+  inviting: boolean;
+  onPress: () => void;
+}
+
+export function AddSlot({ label, disabled, inviting, onPress }: AddSlotProps): ReactElement {
+  const { t } = useLingui();
+  const styles = useStyles();
+  return (
+    <View style={styles.cell}>
+      <Touchable
+        aria-label={label}
+        disabled={disabled}
+        onPress={onPress}
+        style={[
+          styles.square,
+          styles.middle,
+          styles.dashed,
+          inviting && styles.sunken,
+          disabled && styles.disabled,
+        ]}
+      >
+        <Icon name="camera" color="accent" />
+        <Text variant="small" color="accent" centered>
+          {inviting && !disabled ? t`Drop here` : t`Add photo`}
+        </Text>
+      </Touchable>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.md / 2 },
+  cell: { width: '33.33%', maxWidth: size.photoSlot, padding: space.md / 2 },
+  square: { width: '100%', aspectRatio: 1, borderRadius: radius.control },
+  focus: { outlineOffset: stroke.focus },
+  middle: { alignItems: 'center', justifyContent: 'center', gap: space.xs },
+  sunken: { backgroundColor: colors.sunken },
+  dashed: { borderWidth: stroke.hairline, borderStyle: 'dashed', borderColor: colors.edge },
+  disabled: { opacity: opacity.disabled },
+  tag: { bottom: space.xs, start: space.xs },
+}));

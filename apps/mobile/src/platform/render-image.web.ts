@@ -1,0 +1,45 @@
+import { fitWithin, PHOTO_LONGEST_SIDE, PHOTO_QUALITY, THUMBNAIL_LONGEST_SIDE } from '@tidy/domain';
+import { DecoderMissingError, type CheckedImage, type RenderedImage } from './chosen-image';
+import type { Bytes } from './file-store';
+
+/** Both decoders turn the image upright. */
+async function decode({ bytes, format }: CheckedImage): Promise<ImageBitmap> {
+  try {
+    return await createImageBitmap(new Blob([bytes]));
+  } catch (error) {
+    // Safari reads HEIC itself, and so never fetches the decoder.
+    if (format !== 'heic') throw error;
+    const { decodeHeic } = await import('./heic-decoder.web').catch((cause: unknown) => {
+      throw new DecoderMissingError('The HEIC decoder did not arrive.', { cause });
+    });
+    return createImageBitmap(await decodeHeic(bytes));
+  }
+}
+
+function drawOnWhite(image: ImageBitmap | OffscreenCanvas, longestSide: number): OffscreenCanvas {
+  const { width, height } = fitWithin(image, longestSide);
+  const canvas = new OffscreenCanvas(width, height);
+  const context = canvas.getContext('2d', { alpha: false, willReadFrequently: true });
+  if (!context) throw new Error('The browser gave no canvas.');
+  context.fillStyle = 'white';
+  context.fillRect(0, 0, width, height);
+  context.imageSmoothingQuality = 'medium';
+  context.drawImage(image, 0, 0, width, height);
+  return canvas;
+}
+
+async function encode(canvas: OffscreenCanvas): Promise<Bytes> {
+  const blob = await canvas.convertToBlob({ type: 'image/jpeg', quality: PHOTO_QUALITY / 100 });
+  return new Uint8Array(await blob.arrayBuffer());
+}
+
+export async function renderImage(image: CheckedImage): Promise<RenderedImage> {
+  const original = await decode(image);
+  const canvas = drawOnWhite(original, PHOTO_LONGEST_SIDE);
+  original.close();
+  const [full, thumbnail] = await Promise.all([
+    encode(canvas),
+    encode(drawOnWhite(canvas, THUMBNAIL_LONGEST_SIDE)),
+  ]);
+  return { width: canvas.width, height: canvas.height, full, thumbnail };
+}
