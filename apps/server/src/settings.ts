@@ -58,6 +58,8 @@ const parseEnvironment = type({
   SIGN_IN_LIMIT_PER_IP: wholeNumber(1, 1_000_000_000).default('1000'),
   PHOTO_QUOTA_MB: wholeNumber(1, 1_000_000_000).default('5000'),
   DISK_RESERVE_MB: wholeNumber(0, 1_000_000_000).default('200'),
+  FLAG_EVERYONE_FEED: "'on' | 'off' = 'on'",
+  FLAG_CONTENT: "'on' | 'off' = 'on'",
   LOG_LEVEL: "'debug' | 'info' | 'warn' | 'error' | 'silent' = 'info'",
 });
 
@@ -74,6 +76,7 @@ export interface Settings {
   signInLimitPerIp: number;
   photoQuotaBytes: number;
   diskReserveBytes: number;
+  flags: { everyoneFeed: boolean; content: boolean };
   logLevel: string;
 }
 
@@ -98,6 +101,7 @@ export function readSettings(environment: Record<string, string | undefined>): S
     signInLimitPerIp: env.SIGN_IN_LIMIT_PER_IP,
     photoQuotaBytes: env.PHOTO_QUOTA_MB * 1e6,
     diskReserveBytes: env.DISK_RESERVE_MB * 1e6,
+    flags: { everyoneFeed: env.FLAG_EVERYONE_FEED === 'on', content: env.FLAG_CONTENT === 'on' },
     logLevel: env.LOG_LEVEL,
   };
 }

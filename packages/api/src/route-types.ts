@@ -22,6 +22,13 @@ export type RouteReply<Name extends RouteName> =
   RouteOf<Name> extends { reply: { infer: infer Reply } } ? Reply : void;
 
 export type User = RouteReply<'GET /api/me'>;
+export type Post = RouteReply<'GET /api/posts/:id'>;
+export type Comment = RouteReply<'POST /api/posts/:id/comments'>;
+export type Member = Post['author'];
+export type Person = RouteReply<'GET /api/suggestions'>['items'][number];
+export type Profile = RouteReply<'GET /api/users/:id'>;
+export type Goal = RouteReply<'POST /api/goals'>;
+export type Notification = RouteReply<'GET /api/notifications'>['items'][number];
 
 export function splitRouteName(name: string): { method: string; path: string } {
   const space = name.indexOf(' ');

@@ -11,6 +11,8 @@ export const textRules = {
   displayName: { min: 2, max: 40 },
   idealLifeGoal: { min: 0, max: 300, multiline: true },
   bio: { min: 0, max: 300, multiline: true },
+  comment: { min: 1, max: 500, multiline: true },
+  goal: { min: 1, max: 200 },
   itemTitle: { min: 1, max: 80 },
   subCategoryName: { min: 1, max: 80 },
   notes: { min: 0, max: 1000, multiline: true },

@@ -48,6 +48,9 @@ export function accountOf(email: string): Account {
     notifyPrefs: { reminders: true, social: true, news: true },
     role: 'user',
     rulesAccepted: false,
+    suspended: false,
+    avatarPhotoId: null,
+    avatarUrl: null,
     createdAt: new Date().toISOString(),
   };
   if (!backend.accounts.has(email)) backend.accounts.set(email, { user, server: null });

@@ -4,6 +4,11 @@ import type { ScheduledJob } from '../db/job-queue.ts';
 import type { Authenticate, Handlers } from '../http/handlers.ts';
 import { purgeRateLimits, RateLimits } from '../http/rate-limit.ts';
 import { accountRoutes, Users } from './accounts/index.ts';
+import { commentRoutes, Comments } from './comments/index.ts';
+import { encouragementRoutes, Encouragements } from './encouragements/index.ts';
+import { feedRoutes } from './feed/index.ts';
+import { followRoutes, Follows } from './follows/index.ts';
+import { inboxRoutes } from './inbox/index.ts';
 import {
   eraseLongDeleted,
   JourneyRecords,
@@ -12,10 +17,15 @@ import {
   Ledgers,
   SyncEpoch,
 } from './journeys/index.ts';
+import { Notifications } from './notifications/index.ts';
 import { cleanUpPhotos, photoRoutes, Photos } from './photos/index.ts';
+import { postRoutes, Posts } from './posts/index.ts';
+import { Goals, profileRoutes } from './profiles/index.ts';
 import { purgeSessions, resumeSession, sessionRoutes, Sessions } from './sessions/index.ts';
 import { purgeSignIns, signInRoutes, SignIns } from './sign-in/index.ts';
 import { statusRoutes } from './status/index.ts';
+import { Timelines } from './timelines/index.ts';
+import type { ScreenText } from './visibility/index.ts';
 
 export const entities: EntitySchema[] = [
   Users,
@@ -26,6 +36,13 @@ export const entities: EntitySchema[] = [
   JourneyRecords,
   SyncEpoch,
   Photos,
+  Goals,
+  Follows,
+  Posts,
+  Timelines,
+  Encouragements,
+  Comments,
+  Notifications,
 ];
 
 export interface Features {
@@ -37,6 +54,7 @@ export interface Features {
 export function createFeatures(context: Context): Features {
   const { db, clock } = context;
   const ledgers = new Ledgers(db);
+  const screenText: ScreenText = async () => false;
   return {
     handlers: {
       ...statusRoutes(context),
@@ -45,6 +63,13 @@ export function createFeatures(context: Context): Features {
       ...accountRoutes(context, ledgers),
       ...journeyRoutes(context, ledgers),
       ...photoRoutes(context, ledgers),
+      ...feedRoutes(context),
+      ...postRoutes(context, ledgers, screenText),
+      ...encouragementRoutes(context),
+      ...commentRoutes(context, screenText),
+      ...followRoutes(context),
+      ...profileRoutes(context),
+      ...inboxRoutes(context),
     },
     authenticate: (token, now) => resumeSession(db, token, now),
     jobs: [

@@ -39,3 +39,8 @@ export function noSuchRoute(router: Router): Middleware {
     throw new ApiError('method_not_allowed', `This address takes ${allowed.join(', ')}.`);
   };
 }
+
+/** For a create whose id, which the device chose, already names something else. */
+export function idTaken(): ApiError {
+  return new ApiError('id_taken', 'That id is already in use. Choose a new one.', 'id');
+}

@@ -1,5 +1,5 @@
 import { ApiError } from '@tidy/api';
-import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import { RateLimiterMemory, RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { EntitySchema, LessThan } from 'typeorm';
 import type { Database, Sql } from '../db/database.ts';
 import { MINUTE, SECOND } from '../durations.ts';
@@ -47,6 +47,19 @@ export function rateLimit(db: Database, limit: Limit): (key: string) => Promise<
     // Spares the database a flood that is already refused.
     inMemoryBlockOnConsumed: limit.count + 1,
   });
+  return counting(limiter, limit);
+}
+
+/** Costs no statement, for hot paths. Each server counts by itself, and anew after a restart. */
+export function localRateLimit(limit: Limit): (key: string) => Promise<void> {
+  const { name: keyPrefix, count: points, per } = limit;
+  return counting(new RateLimiterMemory({ keyPrefix, points, duration: per / SECOND }), limit);
+}
+
+function counting(
+  limiter: RateLimiterMemory | RateLimiterPostgres,
+  limit: Limit,
+): (key: string) => Promise<void> {
   return async (key) => {
     await limiter.consume(key).catch((refusal: unknown) => {
       throw refusal instanceof RateLimiterRes

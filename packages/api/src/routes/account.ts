@@ -1,6 +1,6 @@
 import { type } from 'arktype';
 import { textRules } from '@tidy/domain';
-import { day, text, timeZone } from '@tidy/domain/schemas';
+import { day, id, text, timeZone } from '@tidy/domain/schemas';
 import type { RouteTable } from './route.ts';
 
 /** The signed-in user. Name, start date and journey are null until onboarding. */
@@ -9,6 +9,8 @@ export const user = type({
   email: 'string',
   displayName: 'string | null',
   bio: 'string | null',
+  avatarPhotoId: 'string | null',
+  avatarUrl: 'string | null',
   idealLifeGoal: 'string | null',
   goalsPrivate: 'boolean',
   startDate: 'string | null',
@@ -18,6 +20,7 @@ export const user = type({
   notifyPrefs: { reminders: 'boolean', social: 'boolean', news: 'boolean' },
   role: "'user' | 'editor'",
   rulesAccepted: 'boolean',
+  suspended: 'boolean',
   createdAt: 'string',
 });
 
@@ -46,6 +49,7 @@ export const accountRoutes = {
       '+': 'reject',
       'displayName?': displayName,
       'bio?': text(textRules.bio).or('null'),
+      'avatarPhotoId?': id.or('null'),
       'idealLifeGoal?': idealLifeGoal.or('null'),
       'goalsPrivate?': 'boolean',
       'startDate?': day,

@@ -1,6 +1,9 @@
 import { accountRoutes } from './account.ts';
 import { journeyRoutes } from './journeys.ts';
+import { memberRoutes } from './members.ts';
+import { notificationRoutes } from './notifications.ts';
 import { photoRoutes } from './photos.ts';
+import { postRoutes } from './posts.ts';
 import { serviceRoutes } from './service.ts';
 import { signInRoutes } from './sign-in.ts';
 
@@ -13,4 +16,7 @@ export const routes = {
   ...accountRoutes,
   ...journeyRoutes,
   ...photoRoutes,
+  ...postRoutes,
+  ...memberRoutes,
+  ...notificationRoutes,
 };

@@ -12,11 +12,14 @@ const itemUpload = type({
   'journeyId?': id,
 });
 
+const postUpload = type({ '+': 'reject', id, purpose: "'post'", 'phase?': photoPhase.or('null') });
+const avatarUpload = type({ '+': 'reject', id, purpose: "'avatar'" });
+
 export const photoRoutes = {
   'POST /api/uploads': {
     summary: "Get a URL to PUT a photo's bytes to. Safe to repeat, also after the upload",
     access: 'member',
-    body: itemUpload,
+    body: type.or(itemUpload, postUpload, avatarUpload),
     reply: type({ url: 'string' }),
   },
   'GET /api/photos/:id': {

@@ -1,4 +1,5 @@
 import { FirstTables1799215200000 } from './1799215200000-first-tables.ts';
 import { Photos1799218800000 } from './1799218800000-photos.ts';
+import { Community1799222400000 } from './1799222400000-community.ts';
 
-export const migrations = [FirstTables1799215200000, Photos1799218800000];
+export const migrations = [FirstTables1799215200000, Photos1799218800000, Community1799222400000];

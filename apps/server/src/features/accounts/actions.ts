@@ -4,6 +4,7 @@ import { dayInZone, setStartDate } from '@tidy/domain';
 import { editLedger } from '@tidy/sync/server';
 import type { Sql } from '../../db/database.ts';
 import { createJourney, type Ledgers } from '../journeys/index.ts';
+import { discardPhotos, usePhotos } from '../photos/index.ts';
 import { Users } from './entities.ts';
 import { getAccount, lockAccount, type Account } from './queries.ts';
 
@@ -38,7 +39,7 @@ export async function onboard(
 ): Promise<string> {
   const { journey } = await lockAccount(tx, userId);
   if (journey) return journey.id;
-  await tx.manager.update(Users, { id: userId }, profile);
+  await tx.manager.update(Users, { id: userId }, { ...profile, onboarded: true });
   return createJourney(tx, userId, startDate ?? dayInZone(new Date(now), profile.timeZone), now);
 }
 
@@ -49,7 +50,12 @@ export async function updateAccount(
   { startDate, ...changes }: RouteInput<'PATCH /api/me'>['body'],
   now: number,
 ): Promise<Account> {
-  const { journey, notifyPrefs } = await lockAccount(tx, userId);
+  const { journey, notifyPrefs, avatarPhotoId } = await lockAccount(tx, userId);
+  if (changes.avatarPhotoId !== undefined && changes.avatarPhotoId !== avatarPhotoId) {
+    const use = { ownerId: userId, purpose: 'avatar', usedBy: userId } as const;
+    if (changes.avatarPhotoId) await usePhotos(tx, use, [changes.avatarPhotoId], 'avatarPhotoId');
+    if (avatarPhotoId) await discardPhotos(tx, [avatarPhotoId]);
+  }
   if (startDate !== undefined) {
     if (!journey) {
       throw new ApiError('not_onboarded', 'There is no start date before onboarding.', 'startDate');

@@ -1,8 +1,17 @@
 import type { User } from '@tidy/api';
 import { EntitySchema } from 'typeorm';
+import { counter } from '../../db/columns.ts';
 
 /** The role comes from the settings, and the start date from the journey. */
-export interface UserRow extends Omit<User, 'role' | 'startDate' | 'journeyId' | 'createdAt'> {
+export interface UserRow extends Omit<
+  User,
+  'role' | 'startDate' | 'journeyId' | 'avatarUrl' | 'createdAt'
+> {
+  onboarded: boolean;
+  deletedAt: Date | null;
+  postCount: number;
+  followerCount: number;
+  followingCount: number;
   createdAt: Date;
 }
 
@@ -19,6 +28,13 @@ export const Users = new EntitySchema<UserRow>({
     reminderHour: { name: 'reminder_hour', type: 'smallint' },
     notifyPrefs: { name: 'notify_prefs', type: 'jsonb' },
     rulesAccepted: { name: 'rules_accepted', type: 'boolean' },
+    onboarded: { type: 'boolean', default: false },
+    suspended: { type: 'boolean', default: false },
+    deletedAt: { name: 'deleted_at', type: 'timestamptz', nullable: true },
+    avatarPhotoId: { name: 'avatar_photo_id', type: 'uuid', nullable: true },
+    postCount: counter('post_count'),
+    followerCount: counter('follower_count'),
+    followingCount: counter('following_count'),
     createdAt: { name: 'created_at', type: 'timestamptz' },
   },
   uniques: [{ name: 'users_email', columns: ['email'] }],

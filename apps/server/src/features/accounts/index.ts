@@ -1,5 +1,5 @@
 export { findOrCreateAccount } from './actions.ts';
-export { Users } from './entities.ts';
+export { Users, type UserRow } from './entities.ts';
 export { presentAccount } from './presenter.ts';
 export type { Account } from './queries.ts';
 export { accountRoutes } from './routes.ts';

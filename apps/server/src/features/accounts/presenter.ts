@@ -1,14 +1,22 @@
 import type { User } from '@tidy/api';
-import type { Settings } from '../../settings.ts';
+import type { Context } from '../../context.ts';
+import type { Arrival } from '../../http/handlers.ts';
+import { avatarUrl, mediaLinks } from '../photos/index.ts';
 import type { Account } from './queries.ts';
 
 /** For the account's own user only, since it holds the address. */
-export function presentAccount(account: Account, { editorEmails }: Settings): User {
+export function presentAccount(
+  account: Account,
+  { settings, urlSigningKey }: Context,
+  arrival: Arrival,
+): User {
   return {
     id: account.id,
     email: account.email,
     displayName: account.displayName,
     bio: account.bio,
+    avatarPhotoId: account.avatarPhotoId,
+    avatarUrl: avatarUrl(account, mediaLinks(urlSigningKey, arrival)),
     idealLifeGoal: account.idealLifeGoal,
     goalsPrivate: account.goalsPrivate,
     startDate: account.journey?.startDate ?? null,
@@ -16,8 +24,9 @@ export function presentAccount(account: Account, { editorEmails }: Settings): Us
     timeZone: account.timeZone,
     reminderHour: account.reminderHour,
     notifyPrefs: account.notifyPrefs,
-    role: editorEmails.includes(account.email) ? 'editor' : 'user',
+    role: settings.editorEmails.includes(account.email) ? 'editor' : 'user',
     rulesAccepted: account.rulesAccepted,
+    suspended: account.suspended,
     createdAt: account.createdAt.toISOString(),
   };
 }

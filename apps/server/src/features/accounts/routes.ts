@@ -6,24 +6,26 @@ import { presentAccount } from './presenter.ts';
 import { getAccount } from './queries.ts';
 
 export function accountRoutes(
-  { db, settings }: Context,
+  context: Context,
   ledgers: Ledgers,
 ): Handlers<'POST /api/onboarding' | 'GET /api/me' | 'PATCH /api/me'> {
+  const { db } = context;
   return {
     async 'POST /api/onboarding'({ caller, body, now }) {
       const journeyId = await db.transaction((tx) => onboard(tx, caller.userId, body, now));
       return { journeyId };
     },
 
-    async 'GET /api/me'({ caller }) {
-      return presentAccount(await getAccount(db, { id: caller.userId }), settings);
+    async 'GET /api/me'(request) {
+      return presentAccount(await getAccount(db, { id: request.caller.userId }), context, request);
     },
 
-    async 'PATCH /api/me'({ caller, body, now }) {
+    async 'PATCH /api/me'(request) {
+      const { caller, body, now } = request;
       const account = await db.transaction((tx) =>
         updateAccount(tx, ledgers, caller.userId, body, now),
       );
-      return presentAccount(account, settings);
+      return presentAccount(account, context, request);
     },
   };
 }

@@ -3,7 +3,7 @@ import { ApiError } from '@tidy/api';
 import type { Day } from '@tidy/domain';
 import { startingRecords } from '@tidy/domain/default-checklist';
 import type { SyncReply, SyncRequest } from '@tidy/sync/protocol';
-import { answerIfIdle, answerSync, emptyLedger, entriesFor } from '@tidy/sync/server';
+import { answerIfIdle, answerSync, emptyLedger, entriesFor, foldEntries } from '@tidy/sync/server';
 import type { Sql } from '../../db/database.ts';
 import { Journeys } from './entities.ts';
 import type { Ledgers } from './ledgers.ts';
@@ -21,7 +21,7 @@ export async function createJourney(
   const journey = { id, ownerId, version: emptyLedger.version, createdAt: new Date(now) };
   await tx.manager.insert(Journeys, journey);
   const entries = entriesFor(emptyLedger, startingRecords(id, startDate, randomUUID));
-  await appendEntries(tx, journey, entries, now);
+  await appendEntries(tx, journey, { entries, ledger: foldEntries(emptyLedger, entries) }, now);
   return id;
 }
 

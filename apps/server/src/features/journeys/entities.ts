@@ -1,3 +1,4 @@
+import type { CategoryKind } from '@tidy/domain';
 import type { LedgerEntry } from '@tidy/sync/server';
 import { EntitySchema } from 'typeorm';
 
@@ -6,6 +7,8 @@ interface JourneyRow {
   ownerId: string;
   /** Counts the journey's writes. It moves only under this row's lock. */
   version: number;
+  /** Follows every write, so that a profile never has to load a journey. */
+  completed: CategoryKind[];
   createdAt: Date;
 }
 
@@ -19,6 +22,7 @@ export const Journeys = new EntitySchema<JourneyRow>({
       foreignKey: { name: 'journeys_owner', target: 'users', onDelete: 'CASCADE' },
     },
     version: { type: 'integer' },
+    completed: { type: 'text', array: true, default: '{}' },
     createdAt: { name: 'created_at', type: 'timestamptz' },
   },
   uniques: [{ name: 'journeys_one_per_owner', columns: ['ownerId'] }],

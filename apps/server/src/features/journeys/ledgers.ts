@@ -41,7 +41,7 @@ export class Ledgers {
     const ledger = await this.read(head);
     const result = decide(ledger, head);
     const base = { id: head.id, version: ledger.version };
-    if (!(await appendEntries(this.#db, base, result.entries, now))) {
+    if (!(await appendEntries(this.#db, base, result, now))) {
       return this.#db.transaction((tx) => this.writeLocked(tx, head.id, now, decide));
     }
     this.#cache.set(keyOf(head), result.ledger);
@@ -57,8 +57,10 @@ export class Ledgers {
   ): Promise<Result> {
     const [head] = await lockHead(tx, journeyId);
     if (!head) throw noSuchJourney();
-    const result = await decide(await this.#load(tx, head), head);
-    await appendEntries(tx, head, result.entries, now);
+    const before = await this.#load(tx, head);
+    const result = await decide(before, head);
+    const { entries } = result;
+    await appendEntries(tx, head, { entries, ledger: foldEntries(before, entries) }, now);
     return result;
   }
 

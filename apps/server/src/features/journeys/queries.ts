@@ -1,6 +1,7 @@
-import type { Day } from '@tidy/domain';
-import type { LedgerEntry } from '@tidy/sync/server';
+import type { CategoryKind, Day } from '@tidy/domain';
+import { journeyOf, type Ledger, type LedgerEntry } from '@tidy/sync/server';
 import { statement, type Sql } from '../../db/database.ts';
+import { notifySql } from '../notifications/index.ts';
 
 /** Where a journey's writes stand. */
 export interface Head {
@@ -20,9 +21,28 @@ export const entriesAfter = statement<[journeyId: string, version: number], Ledg
   WHERE journey_id = $1 AND version > $2 ORDER BY version`);
 
 const append = statement<
-  [journeyId: string, from: number, to: number, entries: string, now: Date]
+  [
+    journeyId: string,
+    from: number,
+    to: number,
+    entries: string,
+    now: Date,
+    completed: CategoryKind[],
+  ]
 >(`
-  WITH moved AS (UPDATE journeys SET version = $3 WHERE id = $1 AND version = $2 RETURNING id),
+  WITH moved AS (
+    UPDATE journeys SET version = $3, completed = $6 WHERE id = $1 AND version = $2
+    RETURNING id, owner_id
+  ),
+  told AS (${notifySql({
+    kind: 'milestone',
+    from: `moved, (SELECT unnest($6::text[])
+      EXCEPT SELECT unnest(completed) FROM journeys WHERE id = $1) reached (category)`,
+    to: 'moved.owner_id',
+    topic: 'reached.category',
+    payload: `jsonb_build_object('categoryKind', reached.category)`,
+    at: '$5',
+  })}),
   written AS (
     INSERT INTO journey_records (journey_id, id, version, record, written_at)
     SELECT moved.id, entry.id, entry.version, entry.record, $5
@@ -33,13 +53,13 @@ const append = statement<
   SELECT FROM moved`);
 
 /**
- * Locks the journey, moves its counter and stores the entries, in one statement. Stores nothing
- * and returns false when the counter no longer stands at `version`.
+ * Locks the journey, moves its counter and stores the entries that lead to `after`, in one
+ * statement. Stores nothing and returns false when the counter no longer stands at `version`.
  */
 export async function appendEntries(
   sql: Sql,
   { id, version }: Pick<Head, 'id' | 'version'>,
-  entries: readonly LedgerEntry[],
+  { entries, ledger: after }: { entries: readonly LedgerEntry[]; ledger: Ledger },
   now: number,
 ): Promise<boolean> {
   const last = entries.at(-1);
@@ -51,8 +71,14 @@ export async function appendEntries(
     last.version,
     JSON.stringify(entries),
     new Date(now),
+    completedIn(after),
   );
   return moved.length > 0;
+}
+
+function completedIn(ledger: Ledger): CategoryKind[] {
+  const categories = journeyOf(ledger)?.categories ?? [];
+  return categories.filter(({ status }) => status === 'completed').map(({ kind }) => kind);
 }
 
 export interface OwnJourney {

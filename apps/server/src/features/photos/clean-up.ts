@@ -1,9 +1,10 @@
 import type { Context } from '../../context.ts';
 import { statement } from '../../db/database.ts';
 import { DAY, HOUR } from '../../durations.ts';
+import { IS_UNUSED } from './entities.ts';
 import { removeFiles } from './photo-files.ts';
 
-const IS_ABANDONED = `state = 'awaited' AND requested_at <= $1`;
+const IS_ABANDONED = `(state = 'awaited' OR ${IS_UNUSED}) AND requested_at <= $1`;
 
 // Devices choose records' ids, so an erased one with the same id in another journey says nothing.
 const IS_ERASED = `EXISTS (
@@ -17,7 +18,7 @@ const unwanted = statement<[cutoff: Date], { id: string }>(`
 const deleteIfUnwanted = statement<[cutoff: Date, id: string], { key: string }>(`
   DELETE FROM photos WHERE id = $2 AND (${IS_ABANDONED} OR ${IS_ERASED}) RETURNING key`);
 
-/** Clears uploads that were never finished, the files of erased photos, and a crash's leftovers. */
+/** Clears uploads that were never finished or used, the files of erased photos, and a crash's leftovers. */
 export async function cleanUpPhotos({ db, media, scratch, clock }: Context): Promise<void> {
   const now = clock();
   await scratch.clear(now - HOUR);

@@ -4,6 +4,8 @@ import { EntitySchema } from 'typeorm';
 /** Where a photo of each purpose belongs. */
 export interface Targets {
   item: { journeyId: string; itemId: string; phase: PhotoPhase; takenAt: string };
+  post: { usedBy: string | null; phase: PhotoPhase | null };
+  avatar: { usedBy: string | null };
 }
 
 export type Purpose = keyof Targets;
@@ -25,6 +27,9 @@ export interface Photo<Of extends Purpose = Purpose> extends ImageFacts {
   state: 'awaited' | 'stored';
   requestedAt: Date;
 }
+
+/** The condition of a partial index. A query must repeat it word for word to use that index. */
+export const IS_UNUSED = `target -> 'usedBy' = 'null'`;
 
 export const Photos = new EntitySchema<Photo>({
   name: 'photos',
@@ -49,5 +54,6 @@ export const Photos = new EntitySchema<Photo>({
   indices: [
     { name: 'photos_by_owner', columns: ['ownerId'] },
     { name: 'photos_awaited', columns: ['requestedAt'], where: `state = 'awaited'` },
+    { name: 'photos_unused', columns: ['requestedAt'], where: IS_UNUSED },
   ],
 });

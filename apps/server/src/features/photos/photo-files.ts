@@ -1,5 +1,14 @@
+import { buffer } from 'node:stream/consumers';
 import type { MediaStore } from '../../services/media-store.ts';
 import type { CleanImage } from './clean-image.ts';
+
+export function postPhotoKey(ownerId: string, photoId: string): string {
+  return `u/${ownerId}/posts/${photoId}.jpg`;
+}
+
+export function avatarKey(ownerId: string, photoId: string): string {
+  return `u/${ownerId}/avatars/${photoId}.jpg`;
+}
 
 export function thumbnailKey(photoKey: string): string {
   return photoKey.replace(/\.jpg$/, '.thumb.jpg');
@@ -8,6 +17,19 @@ export function thumbnailKey(photoKey: string): string {
 /** The key of the photo that a file is, or is the thumbnail of. */
 export function photoKeyOf(fileKey: string): string {
   return fileKey.replace(/\.thumb\.jpg$/, '.jpg');
+}
+
+export async function readFiles(
+  media: MediaStore,
+  key: string,
+): Promise<Omit<CleanImage, 'facts'> | null> {
+  const [photo, thumbnail] = await Promise.all(
+    [key, thumbnailKey(key)].map(async (fileKey) => {
+      const file = await media.open(fileKey);
+      return file && buffer(file.stream);
+    }),
+  );
+  return photo && thumbnail ? { photo, thumbnail } : null;
 }
 
 export async function writeFiles(media: MediaStore, key: string, image: CleanImage): Promise<void> {

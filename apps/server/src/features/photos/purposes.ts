@@ -25,3 +25,10 @@ export interface PurposeRules<Of extends Purpose> {
 }
 
 export type Purposes = { [Of in Purpose]: PurposeRules<Of> };
+
+export function rulesOf<Of extends Purpose>(
+  purposes: Purposes,
+  { purpose }: { purpose: Of },
+): PurposeRules<Of> {
+  return purposes[purpose];
+}

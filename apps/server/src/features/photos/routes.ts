@@ -5,11 +5,11 @@ import type { Handlers } from '../../http/handlers.ts';
 import { rateLimit } from '../../http/rate-limit.ts';
 import { signUrl } from '../../http/signed-urls.ts';
 import type { Ledgers } from '../journeys/index.ts';
+import { allPurposes } from './all-purposes.ts';
 import type { Photo } from './entities.ts';
-import { itemPhotos } from './item-photos.ts';
 import { photoKeyOf } from './photo-files.ts';
-import { presentPhoto } from './presenter.ts';
-import type { Purposes } from './purposes.ts';
+import { FOR_REVIEW, presentPhoto } from './presenter.ts';
+import { rulesOf } from './purposes.ts';
 import { photoById, photoByKey } from './queries.ts';
 import { createUploads } from './uploads.ts';
 
@@ -25,12 +25,12 @@ export function photoRoutes(
   ledgers: Ledgers,
 ): Handlers<'POST /api/uploads' | 'GET /api/photos/:id' | 'PUT /api/media' | 'GET /api/media'> {
   const { db, media, log, urlSigningKey } = context;
-  const purposes: Purposes = { item: itemPhotos(db, ledgers) };
+  const purposes = allPurposes(db, ledgers);
   const uploads = createUploads(context, purposes);
   const countUpload = rateLimit(db, UPLOADS_PER_USER);
 
   async function isVisible(photo: Photo, userId: string): Promise<boolean> {
-    return photo.state === 'stored' && purposes[photo.purpose].isVisible(photo, userId);
+    return photo.state === 'stored' && rulesOf(purposes, photo).isVisible(photo, userId);
   }
 
   return {
@@ -51,9 +51,12 @@ export function photoRoutes(
 
     async 'GET /api/media'({ grant }) {
       // A URL names no viewer. It stops working as soon as even the owner would not see the photo.
-      const [photo] = await photoByKey(db, photoKeyOf(grant.key));
-      if (!photo || !(await isVisible(photo, photo.ownerId))) throw noSuchPhoto();
-      const file = await media.open(grant.key);
+      const forReview = grant.key.startsWith(FOR_REVIEW);
+      const key = forReview ? grant.key.slice(FOR_REVIEW.length) : grant.key;
+      const [photo] = await photoByKey(db, photoKeyOf(key));
+      if (photo?.state !== 'stored') throw noSuchPhoto();
+      if (!forReview && !(await isVisible(photo, photo.ownerId))) throw noSuchPhoto();
+      const file = await media.open(key);
       if (file) return file;
       log.error({ photoId: photo.id }, "A photo's file is missing from the media store");
       throw noSuchPhoto();

@@ -6,13 +6,15 @@ import { requireQuota, uploadGate, withDiskSpace } from './capacity.ts';
 import { cleanImage, type CleanImage } from './clean-image.ts';
 import { Photos, type Photo } from './entities.ts';
 import { removeFiles, writeFiles } from './photo-files.ts';
-import type { Placement, Purposes, UploadRequest } from './purposes.ts';
+import { rulesOf, type Placement, type Purposes, type UploadRequest } from './purposes.ts';
 import { claimId, lockPhoto, photoByKey } from './queries.ts';
 
 export interface Uploads {
   /** Returns the key that the photo's bytes are to be sent for. */
   announce(userId: string, request: UploadRequest, now: number): Promise<string>;
   receive(key: string, content: AsyncIterable<Buffer>): Promise<void>;
+  /** Takes an image that is clean already, in place of `receive`. */
+  keep(key: string, image: CleanImage): Promise<void>;
 }
 
 export function createUploads(context: Context, purposes: Purposes): Uploads {
@@ -20,7 +22,7 @@ export function createUploads(context: Context, purposes: Purposes): Uploads {
   const admit = uploadGate();
 
   async function refuseEarly(placement: Placement, now: number): Promise<void> {
-    await purposes[placement.purpose].requireRoom(placement, now);
+    await rulesOf(purposes, placement).requireRoom(placement, now);
     await requireQuota(db, settings.photoQuotaBytes, placement.ownerId, 1);
   }
 
@@ -31,7 +33,7 @@ export function createUploads(context: Context, purposes: Purposes): Uploads {
       if (photo.state === 'stored') return;
       try {
         await writeFiles(media, key, image);
-        await purposes[photo.purpose].attach(tx, { ...photo, ...image.facts }, clock());
+        await rulesOf(purposes, photo).attach(tx, { ...photo, ...image.facts }, clock());
         await requireQuota(tx, settings.photoQuotaBytes, photo.ownerId, image.facts.bytes);
         await tx.manager.update(Photos, photo.id, { ...image.facts, state: 'stored' });
       } catch (error) {
@@ -44,10 +46,10 @@ export function createUploads(context: Context, purposes: Purposes): Uploads {
 
   return {
     async announce(userId, request, now) {
-      const placement = await purposes[request.purpose].place(userId, request, now);
+      const placement = await rulesOf(purposes, request).place(userId, request, now);
       const { id, ownerId, purpose, target, key } = placement;
       const [known] = await photoByKey(db, key);
-      if (known?.state === 'stored') await purposes[purpose].requireRoom(known, now);
+      if (known?.state === 'stored') await rulesOf(purposes, known).requireRoom(known, now);
       else await refuseEarly(placement, now);
 
       const at = new Date(now);
@@ -55,6 +57,8 @@ export function createUploads(context: Context, purposes: Purposes): Uploads {
       if (claimed.length === 0) throw noSuchUpload();
       return key;
     },
+
+    keep: (key, image) => withDiskSpace(context, () => store(key, image)),
 
     async receive(key, content) {
       const photo = announced(await photoByKey(db, key));

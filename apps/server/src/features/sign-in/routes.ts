@@ -37,12 +37,13 @@ export function signInRoutes(
       return { email };
     },
 
-    async 'POST /api/sessions'({ body, ip, now }) {
+    async 'POST /api/sessions'(request) {
+      const { body, ip, now } = request;
       await limitAttempts(ip);
       const { token, account } = await (body.linkToken === undefined
         ? redeemCode(context, body, now)
         : redeemLink(context, body.linkToken, now));
-      return { token, user: presentAccount(account, settings) };
+      return { token, user: presentAccount(account, context, request) };
     },
   };
 }

@@ -4,7 +4,7 @@ import type { Handlers } from '../../http/handlers.ts';
 
 const ping = statement<[]>('SELECT 1');
 
-export function statusRoutes({ db }: Context): Handlers<'GET /health' | 'GET /config'> {
+export function statusRoutes({ db, settings }: Context): Handlers<'GET /health' | 'GET /config'> {
   return {
     async 'GET /health'() {
       await ping(db);
@@ -12,7 +12,7 @@ export function statusRoutes({ db }: Context): Handlers<'GET /health' | 'GET /co
     },
 
     async 'GET /config'() {
-      return { flags: { everyoneFeed: true, content: true } };
+      return { flags: settings.flags };
     },
   };
 }

@@ -1,0 +1,17 @@
+import type { EntitySchemaColumnOptions } from 'typeorm';
+
+/** Whole milliseconds, so that a page's cursor can name it exactly. */
+export const createdAt = { name: 'created_at', type: 'timestamptz', precision: 3 } as const;
+
+export function counter(name: string): EntitySchemaColumnOptions {
+  return { name, type: 'integer', default: 0 };
+}
+
+/** A column whose row is deleted along with the row that it names. */
+export function belongsTo(
+  target: string,
+  name: string,
+  constraint: string,
+): EntitySchemaColumnOptions {
+  return { name, type: 'uuid', foreignKey: { name: constraint, target, onDelete: 'CASCADE' } };
+}

@@ -1,0 +1,32 @@
+import { ApiError } from '@tidy/api';
+import { statement } from '../../db/database.ts';
+import { nextPage, type Position } from '../../db/paging.ts';
+import { memberJson, type MemberRow } from '../members/index.ts';
+import { commentsSeenBy, postsSeenBy } from '../visibility/index.ts';
+import type { CommentRow } from './entities.ts';
+
+export interface SeenComment extends Omit<CommentRow, 'authorId'> {
+  author: MemberRow;
+  canDelete: boolean;
+}
+
+/** Of `comment`, `commenter` and `post`, as the viewer `$1` sees them. */
+export const COMMENT_COLUMNS = `comment.id, comment.post_id AS "postId", comment.text,
+  comment.state, comment.created_at AS "createdAt", ${memberJson('commenter')} AS author,
+  $1 IN (comment.author_id, post.author_id) IS TRUE AS "canDelete"`;
+
+const SEEN_COMMENTS = `SELECT ${COMMENT_COLUMNS}
+  FROM ${commentsSeenBy('$1')} JOIN ${postsSeenBy('$1')} ON post.id = comment.post_id`;
+
+export const seenComment = statement<[viewerId: string, id: string], SeenComment>(
+  `${SEEN_COMMENTS} WHERE comment.id = $2`,
+);
+
+export const commentsPage = statement<[viewerId: string, ...Position, postId: string], SeenComment>(
+  `${SEEN_COMMENTS} WHERE post.id = $4
+    AND ${nextPage('comment.created_at', 'comment.id', 'oldest')}`,
+);
+
+export function noSuchComment(): ApiError {
+  return new ApiError('not_found', 'There is no such comment.');
+}

@@ -1,0 +1,53 @@
+import type { Context } from '../../context.ts';
+import { pageOf, positionOf } from '../../db/paging.ts';
+import { HOUR } from '../../durations.ts';
+import type { Handlers } from '../../http/handlers.ts';
+import { localRateLimit } from '../../http/rate-limit.ts';
+import { mediaLinks } from '../photos/index.ts';
+import { requireSeenPost } from '../posts/index.ts';
+import type { ScreenText } from '../visibility/index.ts';
+import { addComment, deleteComment } from './actions.ts';
+import { presentComment } from './presenter.ts';
+import { commentsPage } from './queries.ts';
+
+const COMMENTS_PER_USER = {
+  name: 'comments',
+  count: 600,
+  per: HOUR,
+  cause: 'You have written too many comments.',
+};
+
+export function commentRoutes(
+  { db, urlSigningKey }: Context,
+  screenText: ScreenText,
+): Handlers<`${'GET' | 'POST'} /api/posts/:id/comments` | 'DELETE /api/comments/:id'> {
+  const countComment = localRateLimit(COMMENTS_PER_USER);
+
+  return {
+    async 'GET /api/posts/:id/comments'(request) {
+      const { caller, params, query } = request;
+      const position = positionOf(query.cursor, 'oldest');
+      const comments = await commentsPage(db, caller.userId, ...position, params.id);
+      if (comments.length === 0) await requireSeenPost(db, caller.userId, params.id);
+      const link = mediaLinks(urlSigningKey, request);
+      return pageOf(comments, (comment) => presentComment(comment, link));
+    },
+
+    async 'POST /api/posts/:id/comments'(request) {
+      const { caller, params, body, now } = request;
+      await countComment(caller.userId);
+      const comment = await addComment(db, {
+        id: body.id,
+        postId: params.id,
+        authorId: caller.userId,
+        text: body.text.trim(),
+        state: (await screenText(body.text)) ? 'held' : 'visible',
+        createdAt: new Date(now),
+      });
+      return presentComment(comment, mediaLinks(urlSigningKey, request));
+    },
+
+    'DELETE /api/comments/:id': ({ caller, params }) =>
+      db.transaction((tx) => deleteComment(tx, caller.userId, params.id)),
+  };
+}

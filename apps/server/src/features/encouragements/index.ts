@@ -1,0 +1,2 @@
+export { Encouragements } from './entities.ts';
+export { encouragementRoutes } from './routes.ts';

@@ -1,0 +1,45 @@
+import { ApiError, type Post } from '@tidy/api';
+import type { Context } from '../../context.ts';
+import { pageOf, positionOf, type Page } from '../../db/paging.ts';
+import type { Arrival, Caller, Handlers } from '../../http/handlers.ts';
+import { requireSeenMember } from '../members/index.ts';
+import { mediaLinks } from '../photos/index.ts';
+import { presentPost, type SeenPost } from '../posts/index.ts';
+import { feeds, ownPostsWithCopy, postsByAuthor } from './queries.ts';
+
+export function feedRoutes({
+  db,
+  settings,
+  urlSigningKey,
+}: Context): Handlers<'GET /api/feed' | `GET /api/${'users' | 'photos'}/:id/posts`> {
+  function present(posts: SeenPost[], request: Arrival & { caller: Caller }): Page<Post> {
+    const link = mediaLinks(urlSigningKey, request);
+    return pageOf(posts, (post) => presentPost(post, request.caller.userId, link));
+  }
+
+  return {
+    async 'GET /api/feed'(request) {
+      const { scope = 'following', type, cursor } = request.query;
+      if (scope === 'everyone' && !settings.flags.everyoneFeed) {
+        throw new ApiError('feature_off', 'The Everyone feed is switched off.', 'scope');
+      }
+      const page = [db, request.caller.userId, ...positionOf(cursor, 'newest')] as const;
+      const { all, ofType } = feeds[scope];
+      return present(await (type ? ofType(...page, type) : all(...page)), request);
+    },
+
+    async 'GET /api/users/:id/posts'(request) {
+      const { caller, params, query } = request;
+      const position = positionOf(query.cursor, 'newest');
+      const posts = await postsByAuthor(db, caller.userId, ...position, params.id);
+      if (posts.length === 0) await requireSeenMember(db, caller.userId, params.id);
+      return present(posts, request);
+    },
+
+    async 'GET /api/photos/:id/posts'(request) {
+      const { caller, params, query } = request;
+      const position = positionOf(query.cursor, 'newest');
+      return present(await ownPostsWithCopy(db, caller.userId, ...position, params.id), request);
+    },
+  };
+}

@@ -1,0 +1,57 @@
+import { ApiError, type Notification, type RouteName } from '@tidy/api';
+import type { Context } from '../../context.ts';
+import { pageOf, positionOf, type Page } from '../../db/paging.ts';
+import type { Arrival, Handlers } from '../../http/handlers.ts';
+import { presentMember } from '../members/index.ts';
+import { Notifications } from '../notifications/index.ts';
+import { mediaLinks } from '../photos/index.ts';
+import {
+  entriesPage,
+  latestInteractions,
+  unreadCount,
+  unreadHighlights,
+  type EntryRow,
+} from './queries.ts';
+
+export function inboxRoutes({
+  db,
+  urlSigningKey,
+}: Context): Handlers<Extract<RouteName, `${string} /api/notifications${string}`>> {
+  function present(rows: EntryRow[], arrival: Arrival): Page<Notification> {
+    const link = mediaLinks(urlSigningKey, arrival);
+    return pageOf(rows, (row) => ({
+      ...row,
+      actor: row.actor && presentMember(row.actor, link),
+      createdAt: row.createdAt.toISOString(),
+    }));
+  }
+
+  return {
+    async 'GET /api/notifications'(request) {
+      const position = positionOf(request.query.cursor, 'newest');
+      return present(await entriesPage(db, request.caller.userId, ...position), request);
+    },
+
+    async 'GET /api/notifications/interactions'(request) {
+      return present(await latestInteractions(db, request.caller.userId), request);
+    },
+
+    async 'GET /api/notifications/highlights'(request) {
+      return present(await unreadHighlights(db, request.caller.userId), request);
+    },
+
+    async 'GET /api/notifications/unread'({ caller }) {
+      const [unread] = await unreadCount(db, caller.userId);
+      return { count: unread?.count ?? 0 };
+    },
+
+    async 'PUT /api/notifications/:id/read'({ caller: { userId }, params: { id } }) {
+      const { affected } = await db.manager.update(Notifications, { id, userId }, { read: true });
+      if (!affected) throw new ApiError('not_found', 'You have no notification with that id.');
+    },
+
+    async 'PUT /api/notifications/read'({ caller: { userId } }) {
+      await db.manager.update(Notifications, { userId, read: false }, { read: true });
+    },
+  };
+}

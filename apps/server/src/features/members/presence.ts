@@ -1,0 +1,42 @@
+import { statement, type Sql } from '../../db/database.ts';
+import { Users, type UserRow } from '../accounts/index.ts';
+import { lockMembers, noSuchMember, standingsOf } from './queries.ts';
+
+const recountFollows = statement<[userId: string, change: number]>(`
+  UPDATE users SET follower_count = follower_count + $2 * ties.followed,
+    following_count = following_count + $2 * ties.follows
+  FROM (
+    SELECT id, sum(followed)::int AS followed, sum(follows)::int AS follows FROM (
+      SELECT followee_id AS id, 1 AS followed, 0 AS follows FROM follows WHERE follower_id = $1
+      UNION ALL SELECT follower_id, 0, 1 FROM follows WHERE followee_id = $1
+    ) tie GROUP BY id
+  ) ties WHERE users.id = ties.id`);
+
+const recountPosts = statement<[userId: string, change: number]>(`
+  UPDATE posts SET encourage_count = encourage_count + $2 * acts.encouraged,
+    comment_count = comment_count + $2 * acts.commented
+  FROM (
+    SELECT post_id, sum(encouraged)::int AS encouraged, sum(commented)::int AS commented FROM (
+      SELECT post_id, 1 AS encouraged, 0 AS commented FROM encouragements WHERE user_id = $1
+      UNION ALL SELECT post_id, 0, 1 FROM comments WHERE author_id = $1 AND state = 'visible'
+    ) act GROUP BY post_id
+  ) acts WHERE posts.id = acts.post_id`);
+
+/**
+ * Suspends, reinstates or marks as deleted, and takes the member out of every count or back in.
+ * Safe to repeat.
+ */
+export async function setPresence(
+  tx: Sql,
+  userId: string,
+  change: Pick<UserRow, 'suspended'> | Pick<UserRow, 'deletedAt'>,
+): Promise<void> {
+  const [before] = await lockMembers(tx, [userId]);
+  if (!before) throw noSuchMember();
+  await tx.manager.update(Users, { id: userId }, change);
+  const [after] = await standingsOf(tx, [userId]);
+  if (after?.present === before.present) return;
+  for (const recount of [recountFollows, recountPosts]) {
+    await recount(tx, userId, before.present ? -1 : 1);
+  }
+}

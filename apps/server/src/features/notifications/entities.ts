@@ -1,0 +1,41 @@
+import type { Notification } from '@tidy/api';
+import { EntitySchema } from 'typeorm';
+import { belongsTo, createdAt } from '../../db/columns.ts';
+
+interface NotificationRow extends Pick<Notification, 'id' | 'kind' | 'refId' | 'payload' | 'read'> {
+  userId: string;
+  /** A member has one entry per kind and topic. */
+  topic: string;
+  actorId: string | null;
+  postId: string | null;
+  commentId: string | null;
+  /** It replaced an earlier entry on its topic, so it is not worth an interruption. */
+  repeated: boolean;
+  createdAt: Date;
+}
+
+export const Notifications = new EntitySchema<NotificationRow>({
+  name: 'notifications',
+  columns: {
+    id: { type: 'uuid', primary: true },
+    userId: belongsTo('users', 'user_id', 'notifications_user'),
+    kind: { type: 'text' },
+    topic: { type: 'text' },
+    refId: { name: 'ref_id', type: 'uuid', nullable: true },
+    actorId: { ...belongsTo('users', 'actor_id', 'notifications_actor'), nullable: true },
+    postId: { ...belongsTo('posts', 'post_id', 'notifications_post'), nullable: true },
+    commentId: { ...belongsTo('comments', 'comment_id', 'notifications_comment'), nullable: true },
+    payload: { type: 'jsonb', nullable: true },
+    read: { type: 'boolean', default: false },
+    repeated: { type: 'boolean', default: false },
+    createdAt,
+  },
+  uniques: [{ name: 'notifications_one_per_topic', columns: ['userId', 'kind', 'topic'] }],
+  indices: [
+    { name: 'notifications_by_user', columns: ['userId', 'createdAt', 'id'] },
+    { name: 'notifications_unread', columns: ['userId', 'createdAt', 'id'], where: 'NOT read' },
+    { name: 'notifications_by_actor', columns: ['actorId'], where: 'actor_id IS NOT NULL' },
+    { name: 'notifications_by_post', columns: ['postId'], where: 'post_id IS NOT NULL' },
+    { name: 'notifications_by_comment', columns: ['commentId'], where: 'comment_id IS NOT NULL' },
+  ],
+});

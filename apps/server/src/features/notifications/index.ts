@@ -1,0 +1,2 @@
+export { Notifications } from './entities.ts';
+export { notifyNews, notifySql } from './notify.ts';

@@ -1,0 +1,59 @@
+import type { Notification } from '@tidy/api';
+import { statement, type Sql } from '../../db/database.ts';
+
+/** Apart from `kind`, each is an SQL expression over the rows of `from`. */
+interface Occasion {
+  kind: Notification['kind'];
+  from: string;
+  to: string;
+  topic: string;
+  at: string;
+  ref?: string;
+  actor?: string;
+  post?: string;
+  comment?: string;
+  payload?: string;
+}
+
+/**
+ * Every notification is made by this INSERT, which can be part of the statement that causes it.
+ * Nobody hears of their own act. On a known topic, an encouragement or a follow replaces the
+ * earlier entry, and any other kind is dropped.
+ */
+export function notifySql(occasion: Occasion): string {
+  const { kind, from, to, topic, at } = occasion;
+  const { ref = 'NULL', actor = 'NULL', post = 'NULL', comment = 'NULL' } = occasion;
+  const replaces = kind === 'encourage' || kind === 'follow';
+  return `
+    INSERT INTO notifications
+      (id, user_id, kind, topic, ref_id, actor_id, post_id, comment_id, payload, created_at)
+    SELECT gen_random_uuid(), ${to}, '${kind}', ${topic}, ${ref}, ${actor}, ${post}, ${comment},
+      ${occasion.payload ?? 'NULL'}, ${at}
+    FROM ${from} WHERE ${to} IS DISTINCT FROM ${actor}
+    ON CONFLICT (user_id, kind, topic) DO ${
+      replaces
+        ? 'UPDATE SET created_at = excluded.created_at, read = false, repeated = true'
+        : 'NOTHING'
+    }`;
+}
+
+const tellEveryone = statement<[id: string, title: string, now: Date]>(
+  notifySql({
+    kind: 'news',
+    from: '(SELECT id FROM users WHERE onboarded AND deleted_at IS NULL) reader',
+    to: 'reader.id',
+    topic: '$1::uuid::text',
+    ref: '$1::uuid',
+    payload: `jsonb_build_object('title', $2::text)`,
+    at: '$3',
+  }),
+);
+
+/** Tells each member of a piece of news once, however often it is called. */
+export async function notifyNews(
+  sql: Sql,
+  { id, title }: { id: string; title: string },
+  now: number,
+): Promise<void> {
+  await tellEveryone(sql, id, title, new Date(now));
+}

@@ -1,0 +1,12 @@
+export { setPostState } from './actions.ts';
+export { Posts } from './entities.ts';
+export { presentPost } from './presenter.ts';
+export {
+  noSuchPost,
+  POST_COLUMNS,
+  requireSeenPost,
+  respondingTo,
+  type SeenPost,
+} from './queries.ts';
+export { postsForReview } from './review.ts';
+export { postRoutes } from './routes.ts';

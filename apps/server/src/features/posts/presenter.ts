@@ -1,0 +1,21 @@
+import type { Post } from '@tidy/api';
+import { presentMember } from '../members/index.ts';
+import { presentPostedPhoto, type MediaLink } from '../photos/index.ts';
+import type { SeenPost } from './queries.ts';
+
+export function presentPost(post: SeenPost, viewerId: string | null, link: MediaLink): Post {
+  return {
+    id: post.id,
+    author: presentMember(post.author, link),
+    type: post.type,
+    text: post.text,
+    categoryKind: post.categoryKind,
+    photos: post.photos.map((photo) => presentPostedPhoto(post.author.id, photo, link)),
+    encourageCount: post.encourageCount,
+    commentCount: post.commentCount,
+    encouraged: post.encouraged,
+    held: post.state === 'held',
+    canDelete: post.author.id === viewerId,
+    createdAt: post.createdAt.toISOString(),
+  };
+}

@@ -1,0 +1,2 @@
+export { Goals } from './entities.ts';
+export { profileRoutes } from './routes.ts';

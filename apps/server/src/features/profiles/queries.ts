@@ -1,0 +1,25 @@
+import type { Profile } from '@tidy/api';
+import { statement } from '../../db/database.ts';
+import { PERSON_COLUMNS } from '../follows/index.ts';
+import type { MemberRow } from '../members/index.ts';
+import { isPresent, seesMember } from '../visibility/index.ts';
+
+type ProfileRow = Omit<Profile, keyof MemberRow | 'avatarUrl' | 'overallPercent'> & {
+  member: MemberRow;
+};
+
+const SEES_GOALS = '(users.id = $1 OR NOT users.goals_private)';
+
+export const profileOf = statement<[viewerId: string, userId: string], ProfileRow>(`
+  SELECT ${PERSON_COLUMNS}, users.goals_private AS "goalsPrivate", journey.completed AS badges,
+    users.follower_count AS "followerCount", users.following_count AS "followingCount",
+    CASE WHEN ${SEES_GOALS} THEN users.ideal_life_goal END AS "idealLifeGoal",
+    ARRAY(
+      SELECT json_build_object('id', id, 'text', text, 'achieved', achieved) FROM goals
+      WHERE user_id = users.id AND ${SEES_GOALS} ORDER BY created_at, id
+    ) AS goals,
+    CASE WHEN ${isPresent('users')} THEN users.post_count + (
+      SELECT count(*)::int FROM posts WHERE users.id = $1 AND author_id = $1 AND state = 'held'
+    ) ELSE 0 END AS "postCount"
+  FROM users JOIN journeys journey ON journey.owner_id = users.id
+  WHERE users.id = $2 AND ${seesMember('$1', 'users')}`);

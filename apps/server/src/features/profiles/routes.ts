@@ -1,0 +1,34 @@
+import { CATEGORY_KINDS, percentDone } from '@tidy/domain';
+import type { Context } from '../../context.ts';
+import type { Handlers } from '../../http/handlers.ts';
+import { noSuchMember, presentMember } from '../members/index.ts';
+import { mediaLinks } from '../photos/index.ts';
+import { addGoal, changeGoal, deleteGoal } from './goals.ts';
+import { profileOf } from './queries.ts';
+
+export function profileRoutes({
+  db,
+  urlSigningKey,
+}: Context): Handlers<
+  'GET /api/users/:id' | 'POST /api/goals' | `${'PATCH' | 'DELETE'} /api/goals/:id`
+> {
+  return {
+    async 'GET /api/users/:id'(request) {
+      const [row] = await profileOf(db, request.caller.userId, request.params.id);
+      if (!row) throw noSuchMember();
+      const { member, ...profile } = row;
+      return {
+        ...presentMember(member, mediaLinks(urlSigningKey, request)),
+        ...profile,
+        overallPercent: percentDone(profile.badges.length, CATEGORY_KINDS.length),
+      };
+    },
+
+    'POST /api/goals': ({ caller, body, now }) =>
+      db.transaction((tx) => addGoal(tx, caller.userId, body, now)),
+
+    'PATCH /api/goals/:id': (request) => changeGoal(db, request.caller.userId, request),
+
+    'DELETE /api/goals/:id': ({ caller, params }) => deleteGoal(db, caller.userId, params.id),
+  };
+}

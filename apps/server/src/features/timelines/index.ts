@@ -1,0 +1,2 @@
+export { deliverAuthor, deliverPost, withdrawAuthor } from './delivery.ts';
+export { Timelines } from './entities.ts';

@@ -1,0 +1,40 @@
+// Who and what can be seen, as SQL conditions. Each argument is a table's alias or a parameter.
+
+/** Of a post or a comment. What is held waits for an editor's review. */
+export type ModerationState = 'visible' | 'held' | 'hidden';
+
+/** Says whether an editor must review a text before other members see it. */
+export type ScreenText = (text: string) => Promise<boolean>;
+
+/** Only present members are listed and counted, and only what they did is shown. */
+export function isPresent(user: string): string {
+  return `(${user}.onboarded AND NOT ${user}.suspended AND ${user}.deleted_at IS NULL)`;
+}
+
+/** A suspended member still sees their own profile. */
+export function seesMember(viewerId: string, user: string): string {
+  return `(${isPresent(user)} OR (${user}.id = ${viewerId} AND ${user}.onboarded))`;
+}
+
+/** For a post or a comment. A comment also needs its post to be seen. */
+function seesWriting(viewerId: string, writing: string, author: string): string {
+  return `(${isPresent(author)} AND (${writing}.state = 'visible'
+    OR (${writing}.state = 'held' AND ${writing}.author_id = ${viewerId})))`;
+}
+
+/** A FROM item: the posts that the viewer sees, as `post`, each with its `author`. */
+export function postsSeenBy(viewerId: string): string {
+  return `(posts post JOIN users author
+    ON author.id = post.author_id AND ${seesWriting(viewerId, 'post', 'author')})`;
+}
+
+/** A FROM item: `comment` and `commenter`, for a post that the viewer is known to see. */
+export function commentsSeenBy(viewerId: string): string {
+  return `(comments comment JOIN users commenter
+    ON commenter.id = comment.author_id AND ${seesWriting(viewerId, 'comment', 'commenter')})`;
+}
+
+/** How a move between states changes the stored count, which is of what everyone sees. */
+export function countChange(from: ModerationState, to: ModerationState | 'deleted'): number {
+  return Number(to === 'visible') - Number(from === 'visible');
+}

@@ -1,0 +1,57 @@
+import { type } from 'arktype';
+import { categoryKind } from '@tidy/domain/schemas';
+import { member } from './members.ts';
+import { nextCursor, pageQuery } from './paging.ts';
+import { idParams, type RouteTable } from './route.ts';
+
+/** `refId` is the post, the follower, the article or the one item that a reminder is about. */
+const entry = type({
+  id: 'string',
+  refId: 'string | null',
+  actor: member.or('null'),
+  /** The comment's text, or the encouraged post's. */
+  excerpt: 'string | null',
+  read: 'boolean',
+  createdAt: 'string',
+});
+
+const notification = entry.and(
+  type.or(
+    { kind: "'encourage' | 'comment' | 'follow'", payload: 'null' },
+    { kind: "'milestone'", payload: { categoryKind } },
+    { kind: "'news'", payload: { title: 'string' } },
+    { kind: "'reminder'", payload: { reason: "'due' | 'overdue'", count: 'number.integer' } },
+  ),
+);
+
+const notifications = type({ items: notification.array(), nextCursor });
+
+export const notificationRoutes = {
+  'GET /api/notifications': {
+    summary: "List the caller's notifications, newest first",
+    access: 'member',
+    query: pageQuery,
+    reply: notifications,
+  },
+  'GET /api/notifications/interactions': {
+    summary: 'List the latest five encouragements, comments and follows',
+    access: 'member',
+    reply: notifications,
+  },
+  'GET /api/notifications/highlights': {
+    summary: 'List the latest ten unread encouragements and milestones',
+    access: 'member',
+    reply: notifications,
+  },
+  'GET /api/notifications/unread': {
+    summary: 'Count the unread notifications, up to 100',
+    access: 'member',
+    reply: type({ count: 'number.integer' }),
+  },
+  'PUT /api/notifications/:id/read': {
+    summary: 'Mark a notification as read',
+    access: 'member',
+    params: idParams,
+  },
+  'PUT /api/notifications/read': { summary: 'Mark all notifications as read', access: 'member' },
+} satisfies RouteTable;
