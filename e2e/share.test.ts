@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { fetchImage, sendImage } from '@tidy/api';
-import { itemsOf } from '@tidy/domain';
+import { itemsOf, markNoneOwned } from '@tidy/domain';
 import sharp from 'sharp';
 import { untilInstalled } from '../scripts/harness/browser.ts';
 import { expectAccessible, LOOKS } from './testing/accessibility.ts';
@@ -41,7 +41,7 @@ async function addPair(member) {
     const { url } = await member.api('POST /api/uploads', { body });
     await sendImage(url, await (phase === 'before' ? drawPhoto(BEFORE, true) : drawPhoto(AFTER)));
   }
-  return { path: `/share/${item.id}`, beforeId: ids.before };
+  return { item, path: `/share/${item.id}`, beforeId: ids.before };
 }
 
 async function chooseBoth(page) {
@@ -153,6 +153,22 @@ test('a finger moves a box, and a share sheet gets the image and the words', asy
   await expect(button(page, 'Share image')).not.toHaveAttribute('aria-busy', 'true');
   await expect(page.getByText('The image could not be shared')).toHaveCount(0);
   expect(downloads).toEqual([]);
+});
+
+test('completing a category offers to share its pair, with nothing chosen', async ({
+  member,
+  openDevice,
+}) => {
+  const { item } = await addPair(member);
+  const others = itemsOf(await member.category('clothing')).filter(({ id }) => id !== item.id);
+  await member.edit(others.flatMap((other) => markNoneOwned(other, new Date())));
+  const page = await openDevice(member);
+  await page.goto(`/items/${item.id}`);
+  await expect(button(page, 'Share')).toBeVisible();
+  await button(page, 'Mark done').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Share' }).click();
+  await expect(checkbox(page, 'Before photo 1')).not.toBeChecked();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
 });
 
 for (const { name, ...look } of LOOKS) {

@@ -50,7 +50,7 @@ export function CoverEditor({ photos, onChange, onClose }: CoverEditorProps): Re
                   <PhotoTile
                     photo={each}
                     role="radio"
-                    checked={each === photo}
+                    aria-checked={each === photo}
                     onPress={() => setPhotoId(each.id)}
                   />
                 </View>

@@ -62,8 +62,8 @@ const overlap = (a, b) =>
 const textsOf = ({ marks }, font) =>
   marks.filter((mark) => mark.font === font).map(({ text }) => text);
 
-test('everything lies within the image, and only labels lie on something else', () => {
-  always((scene) => {
+test('everything lies within the image, and only labels lie on something else', async () => {
+  await always((scene) => {
     const whole = { x: 0, y: 0, width: scene.width, height: scene.height };
     expect(scene.marks.filter(({ frame }) => !inside(frame, whole))).toEqual([]);
     const pills = new Set(
@@ -74,8 +74,8 @@ test('everything lies within the image, and only labels lie on something else', 
   });
 });
 
-test('each photo fills its frame unstretched, under its own label, with before ahead of after', () => {
-  always((scene, { photos }) => {
+test('each photo fills its frame unstretched, under its own label, with before ahead of after', async () => {
+  await always((scene, { photos }) => {
     const shown = photoMarks(scene).map(({ photoId, frame, picture }) => {
       const { width, height, phase } = photos.find(({ id }) => id === photoId);
       expect(inside(frame, picture)).toBe(true);
@@ -88,8 +88,8 @@ test('each photo fills its frame unstretched, under its own label, with before a
   });
 });
 
-test('a cover hides the same part of its photo in every layout', () => {
-  always((scene, { photos }) => {
+test('a cover hides the same part of its photo in every layout', async () => {
+  await always((scene, { photos }) => {
     for (const { photoId, picture, covers } of photoMarks(scene)) {
       for (const [nth, box] of photos.find(({ id }) => id === photoId).covers.entries()) {
         const secret = {

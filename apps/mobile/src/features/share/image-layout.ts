@@ -22,7 +22,7 @@ export interface Composition {
 
 // All in the image's own pixels. Apps that show stories lay their controls over both ends.
 export const SHAPES = {
-  square: { width: 1080, height: 1080, inset: 44, gap: 24, titleRoom: 110, textRoom: 230 },
+  square: { width: 1080, height: 1080, inset: 44, gap: 24, titleRoom: 110, textRoom: 232 },
   story: { width: 1080, height: 1920, inset: 170, gap: 36, titleRoom: 200, textRoom: 380 },
 };
 export type Shape = keyof typeof SHAPES;
@@ -30,7 +30,7 @@ export type Shape = keyof typeof SHAPES;
 const MARGIN = 56;
 const CORNER = 24;
 const TYPE_SIZES = {
-  square: { category: [27], title: [64, 54, 42], text: [42, 36, 31, 27, 25], signature: [23] },
+  square: { category: [27], title: [64, 54, 42], text: [42, 36, 31, 27, 25, 23], signature: [23] },
   story: { category: [32], title: [76, 64, 50], text: [52, 44, 38, 34, 31], signature: [27] },
 } as const;
 const LABEL = { fontSize: 26, height: 50, padding: 24, inset: 16 };

@@ -33,7 +33,7 @@ export function PhotoChoice({ offered, composition, onToggle }: PhotoChoiceProps
               <PhotoTile
                 photo={photo}
                 role="checkbox"
-                checked={checked}
+                aria-checked={checked}
                 disabled={full && !checked}
                 onPress={() => onToggle(photo.id)}
               />

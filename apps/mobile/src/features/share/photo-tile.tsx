@@ -7,18 +7,18 @@ import type { OfferedPhoto } from './use-composition';
 interface PhotoTileProps {
   photo: OfferedPhoto;
   role: 'checkbox' | 'radio';
-  checked: boolean;
+  'aria-checked': boolean;
   disabled?: boolean;
   onPress: () => void;
 }
 
 /** Fills its parent's width. */
-export function PhotoTile({ photo, checked, ...props }: PhotoTileProps): ReactElement {
+export function PhotoTile({ photo, ...props }: PhotoTileProps): ReactElement {
   const styles = useStyles();
+  const checked = props['aria-checked'];
   return (
     <Touchable
       aria-label={photo.name}
-      aria-checked={checked}
       style={[styles.tile, props.disabled && styles.disabled]}
       {...props}
     >

@@ -5,14 +5,7 @@ import { shareAsync } from 'expo-sharing';
 import { PixelRatio, Platform, Share } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 import { addMember, fill, press, renderApp, setOnline } from '@/testing';
-
-const mockAbsent = new Set();
-jest.mock('@/platform/photo-files', () => ({
-  openPhotoFiles: () => ({
-    uri: async (name) => (mockAbsent.has(name) ? null : `file:///photos/${name}`),
-    names: async () => [],
-  }),
-}));
+import { disk } from '@/testing/native/files';
 
 const IMAGE = 'file:///tmp/combined.jpg';
 const sheet = Platform.OS === 'ios' ? jest.spyOn(Share, 'share') : shareAsync;
@@ -29,10 +22,13 @@ async function openShare(phases = ['before', 'after']) {
   const [item] = itemsOf(ada.server.journey().categories[0]);
   const ids = phases.map(() => randomUUID());
   phases.forEach((phase, nth) => ada.server.addPhoto(ids[nth], item.id, phase));
+  const files = ids.map((id) => `file:///documents/photos/${ada.user.id}/${id}.full.jpg`);
+  for (const file of files) disk.files.set(file, new Uint8Array(1));
   const path = `/share/${item.id}`;
-  await renderApp(path, { as: ada });
+  await renderApp(`/items/${item.id}`, { as: ada });
+  await press('Share');
   await screen.findByText('Choose photos');
-  return { path, ids };
+  return { path, files };
 }
 
 async function drawPhotos(count) {
@@ -101,14 +97,14 @@ test('a box follows buttons and a finger, and survives a restart with the words'
 
 test('an image never goes out with a photo missing', async () => {
   jest.spyOn(console, 'warn').mockImplementation(() => {});
-  const { ids } = await openShare();
-  mockAbsent.add(`${ids[1]}.full.jpg`);
+  const { files } = await openShare();
+  disk.files.delete(files[1]);
   await setOnline(false);
   await press('After photo 1', 'checkbox');
   expect(await screen.findByText('A photo is not on this device yet')).toBeOnTheScreen();
   expect(shareButton()).toBeDisabled();
 
-  mockAbsent.clear();
+  disk.files.set(files[1], new Uint8Array(1));
   await press('Try again');
   await waitFor(() => expect(shareButton()).toBeEnabled());
   await press('Share image');
