@@ -70,7 +70,15 @@ async function setUp() {
   }
 
   return {
-    ...{ world, server, replica, store, queue, journey, add, addElsewhere, addCustomItem },
+    world,
+    server,
+    replica,
+    store,
+    queue,
+    journey,
+    add,
+    addElsewhere,
+    addCustomItem,
     run: (tab = queue) =>
       runUploads({
         queue: tab,

@@ -8,10 +8,12 @@ import { Button, Card, ConfirmDialog, Notice, showToast, Text } from '@/ui';
 import { explainSetback, remediesFor, type Remedy } from './setback-remedies';
 import { notSavedMessage, useChange } from './use-change';
 
-/** What the user did that did not hold, all of it or only that `about` one record. */
+/** What the user did that did not hold, all of it or only that `about` one item and photos. */
 export function Setbacks({ about }: { about?: string }): ReactElement[] {
   return useSetbacks()
-    .setbacks.filter(({ recordId }) => about === undefined || recordId === about)
+    .setbacks.filter(
+      ({ recordId, type }) => about === undefined || recordId === about || type === 'photo',
+    )
     .map((setback) => <SetbackNotice key={setback.id} setback={setback} />);
 }
 

@@ -1,6 +1,7 @@
+import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { findItem, type Item, type Journey } from '@tidy/domain';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useJourney } from '@/data/journey';
 import {
@@ -29,35 +30,63 @@ function holdOf(photo: QueuedPhoto, journey: Journey, queue: readonly QueuedPhot
 }
 
 /** Photos that the server does not have: those of one item, or all that wait for the user. */
-export function HeldPhotos({ itemId }: { itemId?: string }): ReactNode {
+export function HeldPhotos({ itemId }: { itemId?: string }): ReactElement {
   const journey = useJourney();
   const queue = useQueuedPhotos();
-  return queue.map((photo) => {
-    const hold = holdOf(photo, journey, queue);
-    const mendsItself = hold === 'failed' && nextAttemptAt(photo) !== null;
-    if (!hold || (itemId === undefined ? mendsItself : photo.itemId !== itemId)) return null;
-    const item = findItem(journey, photo.itemId)?.item;
-    return <HeldPhoto key={photo.id} photo={photo} hold={hold} item={item} />;
-  });
+  const held = (...holds: (Hold | null)[]) =>
+    queue.filter(
+      (photo) =>
+        (itemId === undefined || photo.itemId === itemId) &&
+        holds.includes(holdOf(photo, journey, queue)),
+    );
+  const failed = held('failed').filter(
+    (photo) => itemId !== undefined || nextAttemptAt(photo) === null,
+  );
+  return (
+    <>
+      <FailedPhotos photos={failed} />
+      {held('extra', 'homeless').map((photo) => (
+        <UnplacedPhoto key={photo.id} photo={photo} item={findItem(journey, photo.itemId)?.item} />
+      ))}
+    </>
+  );
 }
 
-function HeldPhoto({ photo, hold, item }: { photo: QueuedPhoto; hold: Hold; item?: Item }) {
+/** One notice for all, since they nearly always share their cause. */
+function FailedPhotos({ photos }: { photos: readonly QueuedPhoto[] }) {
+  const { t } = useLingui();
+  const { retry } = usePhotoActions();
+  const [first] = photos;
+  if (!first) return null;
+  const title = plural(photos.length, {
+    one: '# photo did not upload',
+    other: '# photos did not upload',
+  });
+  return (
+    <Notice tone="late" title={title} body={explainFailure(first)}>
+      <Button
+        variant="secondary"
+        icon="refresh-cw"
+        label={t`Retry`}
+        onPress={() => photos.forEach(retry)}
+      />
+    </Notice>
+  );
+}
+
+/** An extra of its item, or a photo that has no item any more. */
+function UnplacedPhoto({ photo, item }: { photo: QueuedPhoto; item?: Item }) {
   const { t } = useLingui();
   const { remove, retry, save } = usePhotoActions();
   const [replacing, setReplacing] = useState(false);
   const name = item && itemTitle(item);
   const gone = photo.lastFailure?.code === 'erased' || photo.lastFailure?.code === 'not_found';
-  const words = {
-    extra: {
-      title: t`No place left for a photo of ${name}`,
-      body: t`Other photos took its places first. This one is only on this device.`,
-    },
-    failed: { title: t`A photo of ${name} did not upload`, body: explainFailure(photo) },
-    homeless: {
-      title: t`This photo’s item was deleted`,
-      body: t`The photo is only on this device.`,
-    },
-  }[hold];
+  const words = name
+    ? {
+        title: t`No place left for a photo of ${name}`,
+        body: t`Other photos took its places first. This one is only on this device.`,
+      }
+    : { title: t`This photo’s item was deleted`, body: t`The photo is only on this device.` };
 
   return (
     <Notice tone="late" {...words}>
@@ -68,13 +97,8 @@ function HeldPhoto({ photo, hold, item }: { photo: QueuedPhoto; hold: Hold; item
           style={styles.picture}
         />
       </View>
-      {hold === 'extra' && (
-        <Button variant="secondary" label={t`Replace`} onPress={() => setReplacing(true)} />
-      )}
-      {hold === 'failed' && (
-        <Button variant="secondary" label={t`Retry`} onPress={() => retry(photo)} />
-      )}
-      {hold === 'homeless' && !gone && (
+      {item && <Button variant="secondary" label={t`Replace`} onPress={() => setReplacing(true)} />}
+      {!item && !gone && (
         <Button variant="secondary" label={t`Bring the item back`} onPress={() => retry(photo)} />
       )}
       <Button variant="secondary" label={t`Save`} onPress={() => save(photo)} />

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { findItem, itemsOf } from '@tidy/domain';
+import { addItem, findItem, itemsOf } from '@tidy/domain';
 import { imageMeta } from 'image-meta';
 import { Linking, Platform } from 'react-native';
 import { addMember, backend, mockApi, pass, press, refuse, renderApp, setOnline } from '@/testing';
@@ -125,6 +125,26 @@ test('an Undo that finds no room says so', async () => {
   addElsewhere('before');
   await press('Undo');
   expect(await screen.findByText(/A deleted photo could not come back/)).toBeOnTheScreen();
+});
+
+test('a pending photo whose item is deleted waits on the Dashboard, and can bring it back', async () => {
+  const ada = addMember();
+  const id = randomUUID();
+  ada.server.edit(addItem(ada.server.journey().categories[0].subCategories[0], id, 'Scarves'));
+  await renderApp(`/items/${id}`, { as: ada });
+  await slot('Add photo, before');
+  await pass(1000);
+  await setOnline(false);
+  await add();
+  await slot('Before photo 1, Pending');
+  await press('Options for Scarves');
+  await press(/^Delete/);
+  await setOnline(true);
+  await waitFor(() => expect(findItem(ada.server.journey(), id)).toBeUndefined());
+
+  await renderApp('/');
+  await press('Bring the item back');
+  await waitFor(() => expect(findItem(ada.server.journey(), id)?.item.photos).toHaveLength(1));
 });
 
 test('a screen reader moves the wipe', async () => {

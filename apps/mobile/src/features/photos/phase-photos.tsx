@@ -83,7 +83,7 @@ export function PhasePhotos(props: PhasePhotosProps): ReactElement {
                     onPress={tryAgain}
                   />
                 )}
-                <Button variant="quiet" label={t`Dismiss`} onPress={() => dismiss(id)} />
+                <Button variant="secondary" label={t`Dismiss`} onPress={() => dismiss(id)} />
               </Notice>
             );
           })}

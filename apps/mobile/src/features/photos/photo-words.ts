@@ -51,21 +51,21 @@ function explainCause({ lastFailure }: QueuedPhoto): string {
       return t`The server has no space just now.`;
     case 'bad_image':
     case 'too_large':
-      return t`The server could not read it.`;
+      return t`The server could not read the photo.`;
     case 'unreadable':
-      return t`This device could not read its file.`;
+      return t`This device could not read the photo.`;
     case 'erased':
     case 'not_found':
-      return t`The server no longer has a place for it.`;
+      return t`The server no longer has a place for the photo.`;
     default:
-      return t`The server did not take it.`;
+      return t`The server had a problem.`;
   }
 }
 
 export function explainFailure(photo: QueuedPhoto): string {
   const cause = explainCause(photo);
   const next = nextAttemptAt(photo);
-  if (next === null) return t`${cause} It stays on this device until you retry.`;
+  if (next === null) return t`${cause} Nothing is lost: retry when you are ready.`;
   const minutes = Math.round((next - (photo.lastFailure?.at ?? next)) / 60_000);
-  return t`${cause} It stays on this device, and is tried again within ${plural(minutes, { one: '# minute', other: '# minutes' })}.`;
+  return t`${cause} Nothing is lost, and the app tries again within ${plural(minutes, { one: '# minute', other: '# minutes' })}.`;
 }

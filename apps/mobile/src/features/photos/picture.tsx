@@ -26,8 +26,10 @@ export function Picture(props: PictureProps): ReactElement {
   const small = usePhotoUri(photo.id, 'thumbnail');
   const wanted = usePhotoUri(photo.id, variant);
   const blur = useMemo(() => blurOf(photo.placeholder), [photo.placeholder]);
+  // The blur has only roughly the photo's shape, and would show around one that is not cropped.
+  const ground = fit === 'cover' || !small.uri ? blur : undefined;
   // Each layer stays beneath the next, so nothing blinks while a sharper one is decoded.
-  const layers = new Set([blur, small.uri, wanted.uri].filter((uri) => uri !== undefined));
+  const layers = new Set([ground, small.uri, wanted.uri].filter((uri) => uri !== undefined));
 
   return (
     <View

@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePhotoUri, type ItemPhoto } from '@/data/photos';
-import { IconButton, Inline, size, space, Text } from '@/ui';
+import { Button, IconButton, Inline, size, space, Text } from '@/ui';
 import { FullScreen } from './full-screen';
 import { photoName, stateName } from './photo-words';
 import { Picture } from './picture';
@@ -20,7 +20,7 @@ const KEY_STEPS: Record<string, number> = { ArrowLeft: -1, ArrowRight: 1 };
 
 export function Viewer({ photo, photos, readOnly, onShow, onClose }: ViewerProps): ReactElement {
   const { t } = useLingui();
-  const { remove } = usePhotoActions();
+  const { remove, save } = usePhotoActions();
   const swipeStart = useRef(0);
   const title = photoName(photo, photos);
   const number = photos.indexOf(photo) + 1;
@@ -67,6 +67,9 @@ export function Viewer({ photo, photos, readOnly, onShow, onClose }: ViewerProps
           <Text variant="small" color="soft" centered>
             {note}
           </Text>
+        )}
+        {photo.state === 'failed' && (
+          <Button variant="quiet" label={t`Save a copy`} onPress={() => save(photo)} />
         )}
         {count > 1 && (
           <Inline centered>
