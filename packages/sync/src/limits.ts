@@ -10,4 +10,7 @@ export const CLOCK_TOLERANCE_MS = 5000;
 /** Deleted and erased ones included, so that adding and deleting cannot grow a journey for ever. */
 export const MAX_RECORDS = 50_000;
 
+/** UTF-16 units in a journey, deleted records included, since the server holds it all in memory. */
+export const MAX_TEXT_LENGTH = 16_000_000;
+
 export const DAYS_UNTIL_ERASED = 30;

@@ -11,11 +11,11 @@ import {
   type RecordType,
 } from '@tidy/domain';
 import { firstProblem, id, settableFields, type InputProblem } from '@tidy/domain/schemas';
-import { MAX_RECORDS } from '../limits.ts';
+import { MAX_RECORDS, MAX_TEXT_LENGTH } from '../limits.ts';
 import { applyChange, type Change } from '../merge.ts';
 import type { RefusalCode, SentChange } from '../protocol.ts';
 import { Draft } from './draft.ts';
-import type { Ledger, LedgerEntry } from './ledger.ts';
+import { textLengthOf, type Ledger, type LedgerEntry } from './ledger.ts';
 
 export interface Objection extends InputProblem {
   readonly code: RefusalCode;
@@ -65,6 +65,10 @@ function roomObjection(draft: Draft, record: JourneyRecord): Objection | null {
   const before = draft.find(record.id);
   if (!before && draft.size >= MAX_RECORDS) {
     return { code: 'journey_full', message: `A journey holds up to ${MAX_RECORDS} records.` };
+  }
+  const growth = textLengthOf(record) - textLengthOf(before);
+  if (growth > 0 && draft.textLength + growth > MAX_TEXT_LENGTH) {
+    return { code: 'journey_full', message: 'This journey holds as much text as it can.' };
   }
   const limit = creationRules[record.type]?.limit;
   const arrives = !isDeleted(record) && (!before || isDeleted(before));

@@ -1,5 +1,6 @@
 import { MAX_ITEMS } from '@tidy/domain';
 import { describe, expect, it } from 'vitest';
+import { MAX_TEXT_LENGTH } from '../limits.ts';
 import { categoryOf, clothes, household, wardrobe } from '../testing/household.ts';
 import { countingIds } from '../testing/index.ts';
 
@@ -148,3 +149,25 @@ it('erases a deleted list with its items, and nothing that was brought back', ()
   server.erase(list.id, item.id);
   expect(new Set(send().erased)).toEqual(new Set([list.id, ...list.items.map(({ id }) => id)]));
 });
+
+it('refuses more text than a journey may hold, and still takes ticks and shorter text', () => {
+  const { server, send, newId, newItem, item } = setUp();
+  const notes = `e${'\u0301'.repeat(15)}`.repeat(1000);
+  const { set } = newItem();
+  server.edit(
+    Array.from({ length: MAX_TEXT_LENGTH / notes.length - 1 }, () => ({
+      type: 'item',
+      id: newId(),
+      set: { ...set, notes, deleted: true },
+    })),
+  );
+  const last = newItem();
+  const { refused } = send(
+    { ...last, set: { ...set, notes: notes.slice(0, 9000) } },
+    { ...item, set: { notes: notes.slice(0, 9000) } },
+    { ...item, set: { done: true, doneAt: '2027-03-01T09:00:00Z' } },
+    { ...last, set: { notes: '' } },
+    { ...item, set: { notes: notes.slice(0, 9000) } },
+  );
+  expect(refused).toMatchObject([{ index: 1, code: 'journey_full' }]);
+}, 60_000);

@@ -8,7 +8,14 @@ import {
   type JourneyRecord,
 } from '@tidy/domain';
 import { applyChange, revivedAncestors, stampSeen, type Change } from '../merge.ts';
-import { entriesFor, journeyOf, recordsOf, type Ledger, type LedgerEntry } from './ledger.ts';
+import {
+  entriesFor,
+  journeyOf,
+  recordsOf,
+  textLengthOf,
+  type Ledger,
+  type LedgerEntry,
+} from './ledger.ts';
 
 /** Records with the same key count against the same limit. */
 function limitKey(record: JourneyRecord): string {
@@ -28,6 +35,7 @@ export class Draft {
   readonly #written = new Map<string, JourneyRecord>();
   #standing: Map<string, number> | undefined;
   #created = 0;
+  #textAdded = 0;
   #latest = 0;
 
   constructor(ledger: Ledger) {
@@ -39,6 +47,10 @@ export class Draft {
 
   get size(): number {
     return this.#ledger.entries.size + this.#created;
+  }
+
+  get textLength(): number {
+    return this.#ledger.textLength + this.#textAdded;
   }
 
   isErased(id: string): boolean {
@@ -67,6 +79,7 @@ export class Draft {
         tally(this.#standing, record, 1);
       }
       if (!before) this.#created += 1;
+      this.#textAdded += textLengthOf(record) - textLengthOf(before);
       this.#written.set(record.id, record);
       this.#latest = Math.max(this.#latest, at);
     }

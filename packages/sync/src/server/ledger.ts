@@ -13,20 +13,37 @@ export interface Ledger {
   readonly version: number;
   /** By id, in order of version. */
   readonly entries: ReadonlyMap<string, LedgerEntry>;
+  /** The sum of `textLengthOf` over its records. */
+  readonly textLength: number;
 }
 
-export const emptyLedger: Ledger = { version: 0, entries: new Map() };
+export const emptyLedger: Ledger = { version: 0, entries: new Map(), textLength: 0 };
+
+/** Ids, dates and times are no longer than this. The limit on records is enough for them. */
+const SHORT_VALUE_LENGTH = 40;
+
+/** The UTF-16 units in a record's long values. */
+export function textLengthOf(record: JourneyRecord | null | undefined): number {
+  let total = 0;
+  for (const value of Object.values<unknown>(record?.fields ?? {})) {
+    const { length } = String(value);
+    if (length > SHORT_VALUE_LENGTH) total += length;
+  }
+  return total;
+}
 
 /** Brings a ledger up to date with later entries, given in order of version. */
 export function foldEntries(ledger: Ledger, later: readonly LedgerEntry[]): Ledger {
   const last = later.at(-1);
   if (!last) return ledger;
   const entries = new Map(ledger.entries);
+  let { textLength } = ledger;
   for (const entry of later) {
+    textLength += textLengthOf(entry.record) - textLengthOf(entries.get(entry.id)?.record);
     entries.delete(entry.id);
     entries.set(entry.id, entry);
   }
-  return { version: last.version, entries };
+  return { version: last.version, entries, textLength };
 }
 
 /** Numbers records as the next writes of a ledger. */
