@@ -48,8 +48,17 @@ const photo = type({
   deleted: 'boolean',
 });
 
-/** The fields of each type of record in a journey. */
-export const recordFields = { plan, category, subCategory, item, photo };
+/**
+ * The fields of each type of record in a journey. Limits on text apply only to changes: an app
+ * that held a newer server's records to its own limits could never sync again.
+ */
+export const recordFields = {
+  plan,
+  category,
+  subCategory: subCategory.merge({ name: 'string' }),
+  item: item.merge({ title: 'string', notes: 'string', noteLineage: 'string[]' }),
+  photo,
+};
 
 /** What a change may set. `unlocked` only ever turns on, so no merge can undo it. */
 export const settableFields = {

@@ -1,8 +1,9 @@
 import { fieldOf, followUpEdits, type Edit, type Journey } from '@tidy/domain';
+import { MAX_REQUEST_LENGTH } from '../limits.ts';
 import { stampSeen, type FindRecord } from '../merge.ts';
 import { traceNote } from './notes.ts';
 import { Overlay, project } from './projection.ts';
-import { progressOf, queueOf, queueWrite, type QueuedChange, type Write } from './state.ts';
+import { queueOf, queueWrite, serverTime, type QueuedChange, type Write } from './state.ts';
 import type { Transaction } from './transaction.ts';
 
 export interface Surroundings {
@@ -42,7 +43,7 @@ function enqueue(
     const key = newId();
     const { edit, writes: noteWrites } = traceNote(state, overlay.find, each, key);
     const seen = stampSeen(overlay.find(edit.id), edit.set);
-    const change = { ...edit, at: Math.max(madeAt + progressOf(state).clockOffset, seen + 1) };
+    const change = { ...edit, at: Math.max(serverTime(state, madeAt), seen + 1) };
     let queued: QueuedChange = {
       key,
       position: (last?.position ?? 0) + 1,
@@ -70,7 +71,7 @@ export function queueFollowUps(
 ): void {
   const after = project(transaction.state).journey;
   if (!before || !after) return;
-  const at = surroundings.now() + progressOf(transaction.state).clockOffset;
+  const at = serverTime(transaction.state, surroundings.now());
   const edits = followUpEdits(before, after, at);
   if (edits.length > 0) enqueue(transaction, edits, surroundings, true);
 }
@@ -93,6 +94,10 @@ export function queueEdits(
   edits: readonly Edit[],
   surroundings: Surroundings,
 ): Edit[] {
+  // The server would turn back every request that held it, and so all that waits behind it.
+  if (edits.some((edit) => JSON.stringify(edit).length > MAX_REQUEST_LENGTH)) {
+    throw new RangeError('That edit is too large to send.');
+  }
   const { find, journey } = project(transaction.state);
   enqueue(transaction, edits, surroundings, false);
   queueFollowUps(transaction, journey, surroundings);

@@ -54,7 +54,11 @@ function recordWrites({ batch }: Outgoing, reply: SyncReply): Write[] {
   ];
 }
 
-function setbackWrites({ key, change, implied }: QueuedChange, refusal: Refusal): Write[] {
+function setbackWrites(
+  { ownNotes }: ReplicaState,
+  { key, change, implied }: QueuedChange,
+  refusal: Refusal,
+): Write[] {
   const set: Readonly<Record<string, unknown>> = change.set;
   const typed = [set.title, set.name, set.notes].filter((text) => typeof text === 'string');
   const text = typed.join('\n') || null;
@@ -64,7 +68,9 @@ function setbackWrites({ key, change, implied }: QueuedChange, refusal: Refusal)
   const { type, id: recordId } = change;
   const value = { id, type, recordId, reason: refusal.code, message: refusal.message, text };
   const writes: Write[] = [{ table: 'setbacks', key: id, value }];
-  if ('notes' in set) writes.push({ table: 'ownNotes', key: recordId, value: null });
+  // The setback now holds this note. One that was written after it is still watched.
+  if (ownNotes.get(recordId)?.editId === key)
+    writes.push({ table: 'ownNotes', key: recordId, value: null });
   return writes;
 }
 
@@ -98,13 +104,12 @@ export function takeReply(
     ...outgoing.batch.map(({ key }): Write => ({ table: 'queue', key, value: null })),
     ...reply.refused.flatMap((refusal) => {
       const queued = outgoing.batch[refusal.index];
-      return queued ? setbackWrites(queued, refusal) : [];
+      return queued ? setbackWrites(state, queued, refusal) : [];
     }),
   ]);
-  // Between pages the records are a mix of old and new, from which nothing may be concluded.
-  if (reply.more) return;
   transaction.write(settleNotes(transaction.state, project(transaction.state).find));
-  if (transaction.state.queue.size > 0) {
+  // Between pages the records are a mix of old and new, which may only look like a completion.
+  if (!reply.more && transaction.state.queue.size > 0) {
     queueFollowUps(transaction, project(state).journey, surroundings);
   }
 }

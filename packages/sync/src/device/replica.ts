@@ -25,7 +25,7 @@ export interface Replica {
   readonly subscribe: (listener: () => void) => () => void;
   /** Shows at once. Resolves once it is on the disk, with the edits that would undo it. */
   readonly edit: (edits: readonly Edit[]) => Promise<Edit[]>;
-  /** Resolves when device and server agree. Calls made meanwhile share the same run. */
+  /** Resolves when device and server agree. Calls made meanwhile add one round to the run. */
   readonly sync: () => Promise<void>;
   /** Takes in what another tab has stored. */
   readonly refresh: () => Promise<void>;
@@ -43,6 +43,19 @@ export async function openReplica({ storage, send, ...device }: ReplicaOptions):
   const store = await openStore(storage, () => listeners.forEach((listener) => listener()));
   let last: { state: ReplicaState; snapshot: Snapshot } | undefined;
   let running: Promise<void> | undefined;
+  let asked = false;
+
+  // A request that left before the latest call may have missed what that caller waits for.
+  async function syncWhileAsked(): Promise<void> {
+    try {
+      while (asked) {
+        asked = false;
+        await syncFully(store, send, device);
+      }
+    } finally {
+      running = undefined;
+    }
+  }
 
   function snapshot(): Snapshot {
     const state = store.state();
@@ -63,10 +76,10 @@ export async function openReplica({ storage, send, ...device }: ReplicaOptions):
       return () => listeners.delete(listener);
     },
     edit: (edits) => store.transact((transaction) => queueEdits(transaction, edits, device)),
-    sync: () =>
-      (running ??= syncFully(store, send, device).finally(() => {
-        running = undefined;
-      })),
+    sync: () => {
+      asked = true;
+      return (running ??= syncWhileAsked());
+    },
     refresh: store.reload,
     dismissSetback: (key) =>
       store.transact((transaction) => transaction.write([{ table: 'setbacks', key, value: null }])),

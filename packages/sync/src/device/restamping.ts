@@ -1,5 +1,5 @@
 import { CLOCK_TOLERANCE_MS } from '../limits.ts';
-import { progressOf, queueOf, queueWrite, type ReplicaState, type Write } from './state.ts';
+import { queueOf, queueWrite, serverTime, type ReplicaState, type Write } from './state.ts';
 
 /**
  * Gives the changes that are stamped ahead of the server the time at which they were really made,
@@ -7,10 +7,11 @@ import { progressOf, queueOf, queueWrite, type ReplicaState, type Write } from '
  * win a second time with a new stamp.
  */
 export function restamp(state: ReplicaState, serverNow: number): Write[] {
-  const { clockOffset } = progressOf(state);
   const isAhead = (stamp: number): boolean => stamp > serverNow + CLOCK_TOLERANCE_MS;
   const latest = new Map<string, number>();
   const writes: Write[] = [];
+  // A new child stamps its parents too, so order matters even between different records.
+  let previous = 0;
   for (const queued of queueOf(state)) {
     const { change, madeAt } = queued;
     const fields = Object.keys(change.set).map((field) => `${change.id} ${field}`);
@@ -18,7 +19,8 @@ export function restamp(state: ReplicaState, serverNow: number): Write[] {
     if (isAhead(at)) {
       const earlier = fields.map((field) => latest.get(field) ?? -1);
       const seen = Math.max(isAhead(queued.seen) ? -1 : queued.seen, ...earlier);
-      at = Math.max(Math.min(madeAt + clockOffset, serverNow), seen + 1);
+      at = Math.max(Math.min(serverTime(state, madeAt), serverNow), seen + 1, previous);
+      previous = at;
       writes.push(queueWrite({ ...queued, seen, change: { ...change, at } }));
     }
     for (const field of fields) latest.set(field, at);

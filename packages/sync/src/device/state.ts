@@ -95,6 +95,11 @@ export function progressOf({ progress }: ReplicaState): Progress {
   return progress.get(PROGRESS_KEY) ?? { cursor: null, clockOffset: 0, loaded: false, types: '' };
 }
 
+/** A reading of the device's clock as the server's would show it, in the whole ms of a stamp. */
+export function serverTime(state: ReplicaState, deviceTime: number): number {
+  return Math.round(deviceTime + progressOf(state).clockOffset);
+}
+
 export function progressWrite(state: ReplicaState, changed: Partial<Progress>): Write {
   return { table: 'progress', key: PROGRESS_KEY, value: { ...progressOf(state), ...changed } };
 }
