@@ -2,6 +2,10 @@ import { statement, type Sql } from '../../db/database.ts';
 import { Users, type UserRow } from '../accounts/index.ts';
 import { lockMembers, noSuchMember, standingsOf } from './queries.ts';
 
+const tiedTo = statement<[userId: string], { id: string }>(`
+  SELECT followee_id AS id FROM follows WHERE follower_id = $1
+  UNION SELECT follower_id FROM follows WHERE followee_id = $1`);
+
 const recountFollows = statement<[userId: string, change: number]>(`
   UPDATE users SET follower_count = follower_count + $2 * ties.followed,
     following_count = following_count + $2 * ties.follows
@@ -31,7 +35,8 @@ export async function setPresence(
   userId: string,
   change: Pick<UserRow, 'suspended'> | Pick<UserRow, 'deletedAt'>,
 ): Promise<void> {
-  const [before] = await lockMembers(tx, [userId]);
+  const tied = (await tiedTo(tx, userId)).map(({ id }) => id);
+  const before = (await lockMembers(tx, [userId, ...tied])).find(({ id }) => id === userId);
   if (!before) throw noSuchMember();
   await tx.manager.update(Users, { id: userId }, change);
   const [after] = await standingsOf(tx, [userId]);
