@@ -21,7 +21,7 @@ export function emWidth(text: string): number {
 }
 
 /** Breaks between words, and inside only those that are longer than a line. */
-export function breakLines(text: string, ems: number): string[] {
+function breakLines(text: string, ems: number): string[] {
   const lines: string[] = [];
   let room = 0;
   for (const word of text.split(/\s+/).filter((each) => each !== '')) {
