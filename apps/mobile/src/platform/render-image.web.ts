@@ -23,7 +23,8 @@ function drawOnWhite(image: ImageBitmap | OffscreenCanvas, longestSide: number):
   if (!context) throw new Error('The browser gave no canvas.');
   context.fillStyle = 'white';
   context.fillRect(0, 0, width, height);
-  context.imageSmoothingQuality = 'medium';
+  // The quickest filter reads every pixel down to half size, which covers a 12-megapixel photo.
+  context.imageSmoothingQuality = image.width <= 2 * width ? 'low' : 'medium';
   context.drawImage(image, 0, 0, width, height);
   return canvas;
 }
