@@ -1,6 +1,7 @@
 import { createServer } from 'node:http';
 import { expect, it, onTestFinished } from 'vitest';
 import { ApiError, createClient, UnreachableError } from './index.ts';
+import { fetchReply } from './transport.ts';
 
 async function serverThat(answer) {
   const requests = [];
@@ -11,7 +12,7 @@ async function serverThat(answer) {
   await new Promise((resolve) => server.listen(0, '127.0.0.1', resolve));
   onTestFinished(() => server.close().closeAllConnections());
   const baseUrl = `http://127.0.0.1:${server.address().port}`;
-  return { requests, api: createClient({ baseUrl, token: () => 'secret' }) };
+  return { requests, baseUrl, api: createClient({ baseUrl, token: () => 'secret' }) };
 }
 
 const json = (status, body) => (response) =>
@@ -45,4 +46,11 @@ it('repeats a read that got no answer, and never a write', async () => {
   const body = { email: 'ada@example.com' };
   await expect(api('POST /api/sign-in', { body })).rejects.toBeInstanceOf(UnreachableError);
   expect(requests).toHaveLength(3);
+});
+
+it('gives up on a reply that stalls after its headers', async () => {
+  const { baseUrl } = await serverThat((response) =>
+    response.writeHead(200, { 'content-type': 'application/json' }).write('{"cursor":'),
+  );
+  await expect(fetchReply(baseUrl, { timeout: 100 })).rejects.toBeInstanceOf(UnreachableError);
 });

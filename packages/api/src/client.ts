@@ -1,4 +1,4 @@
-import { ofetch, type FetchResponse } from 'ofetch';
+import type { FetchResponse } from 'ofetch';
 import { ApiError, isErrorCode, UnreachableError } from './errors.ts';
 import {
   splitRouteName,
@@ -7,6 +7,7 @@ import {
   type RouteRequest,
 } from './route-types.ts';
 import type * as Schemas from './routes/index.ts';
+import { fetchReply } from './transport.ts';
 
 export interface ClientOptions {
   readonly baseUrl: string;
@@ -36,7 +37,7 @@ function send(
 ): Promise<FetchResponse<unknown>> {
   const { method, path } = splitRouteName(name);
   const bearer = token?.();
-  return ofetch.raw<unknown>(
+  return fetchReply(
     path.replace(/:(\w+)/g, (_, param: string) => encodeURIComponent(params[param] ?? '')),
     {
       baseURL: baseUrl,
@@ -45,7 +46,6 @@ function send(
       body,
       headers: bearer ? { authorization: `Bearer ${bearer}` } : {},
       // ofetch repeats a read once when it got no answer, and never a write.
-      ignoreResponseError: true,
       retryDelay: RETRY_DELAY_MS,
       timeout: TIMEOUT_MS,
     },
@@ -67,10 +67,10 @@ export function createClient(options: ClientOptions): Api {
     // The schemas load beside the first request, so they never hold up the first screen.
     const [response, schemas] = await Promise.all([
       send(options, name, request ?? {}),
-      import('./routes/index.ts'),
-    ]).catch((cause: unknown) => {
-      throw new UnreachableError(`${name} got no answer.`, { cause });
-    });
+      import('./routes/index.ts').catch((cause: unknown) => {
+        throw new UnreachableError('The schemas could not be loaded.', { cause });
+      }),
+    ]);
 
     const { ok, status, _data: data } = response;
     if (ok && isReply(schemas, name, data)) return data;

@@ -1,5 +1,6 @@
-import { ofetch, type FetchOptions, type FetchResponse } from 'ofetch';
+import type { FetchResponse } from 'ofetch';
 import { ApiError, isErrorCode, UnreachableError } from './errors.ts';
+import { fetchReply } from './transport.ts';
 
 /** A photo on a weak signal takes far longer than any other request. */
 const TIMEOUT_MS = 120_000;
@@ -11,24 +12,25 @@ async function refusalOf({ status, _data: data }: FetchResponse<unknown>): Promi
   return new ApiError(isErrorCode(code) ? code : 'internal', message);
 }
 
-function transfer<Type extends 'json' | 'arrayBuffer'>(url: string, options: FetchOptions<Type>) {
-  return ofetch
-    .raw<unknown, Type>(url, { ...options, ignoreResponseError: true, timeout: TIMEOUT_MS })
-    .catch((cause: unknown) => {
-      throw new UnreachableError('The image did not get through.', { cause });
-    });
-}
-
 /** Sends a JPEG to a signed URL. Throws an `ApiError` or an `UnreachableError`. */
 export async function sendImage(url: string, jpeg: Uint8Array<ArrayBuffer>): Promise<void> {
   const headers = { 'content-type': 'image/jpeg' };
-  const response = await transfer<'json'>(url, { method: 'PUT', headers, body: jpeg });
+  const response = await fetchReply(url, {
+    method: 'PUT',
+    headers,
+    body: jpeg,
+    timeout: TIMEOUT_MS,
+  });
   if (!response.ok) throw await refusalOf(response);
 }
 
 /** Gets a JPEG from a signed URL, and never the page that a hotel's network puts in its place. */
 export async function fetchImage(url: string): Promise<Uint8Array<ArrayBuffer>> {
-  const { ok, headers, _data: data } = await transfer(url, { responseType: 'arrayBuffer' });
+  const {
+    ok,
+    headers,
+    _data: data,
+  } = await fetchReply(url, { responseType: 'arrayBuffer', timeout: TIMEOUT_MS });
   if (ok && data && headers.get('content-type') === 'image/jpeg') return new Uint8Array(data);
   throw new UnreachableError('The reply was no image.');
 }
