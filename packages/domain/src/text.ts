@@ -26,6 +26,9 @@ export const textRules = {
   listedWord: { min: 1, max: 60 },
 } as const satisfies Record<string, TextRule>;
 
+/** How many earlier edits a note remembers: one for each device that wrote it. */
+export const NOTE_LINEAGE_LENGTH = 16;
+
 export type TextProblem = 'blank' | 'too_short' | 'too_long' | 'unreadable';
 
 /** The longest emoji take 15 UTF-16 units. Without a cap, one character could fill a disk. */

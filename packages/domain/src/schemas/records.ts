@@ -1,5 +1,5 @@
 import { type } from 'arktype';
-import { textRules } from '../text.ts';
+import { NOTE_LINEAGE_LENGTH, textRules } from '../text.ts';
 import { categoryKind, day, id, instant, orderKey, photoPhase, text } from './values.ts';
 
 /** The date that the user set, and the one that a re-plan gave. With neither, it is derived. */
@@ -26,7 +26,7 @@ const item = type({
   /** The edits that `notes` was written on top of, so that a device can tell when it lost. */
   noteLineage: type(/^[\w-]{1,64}$/)
     .array()
-    .atMostLength(16),
+    .atMostLength(NOTE_LINEAGE_LENGTH),
   done: 'boolean',
   doneAt: instant.or('null'),
   /** Done by "I don't have any". */

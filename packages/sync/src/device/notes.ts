@@ -1,8 +1,6 @@
-import type { Edit, RecordOf } from '@tidy/domain';
+import { NOTE_LINEAGE_LENGTH, type Edit, type RecordOf } from '@tidy/domain';
 import type { FindRecord } from '../merge.ts';
 import type { OwnNote, ReplicaState, Write } from './state.ts';
-
-const LINEAGE_LENGTH = 16;
 
 /**
  * Adds to an edit of a note the ids of the edits that it was written on top of. A device whose
@@ -18,7 +16,9 @@ export function traceNote(
   const record = find(edit.id);
   const previous = state.ownNotes.get(edit.id)?.editId;
   const earlier = record?.type === 'item' ? record.fields.noteLineage : [];
-  const noteLineage = [...earlier.filter((id) => id !== previous), editId].slice(-LINEAGE_LENGTH);
+  const noteLineage = [...earlier.filter((id) => id !== previous), editId].slice(
+    -NOTE_LINEAGE_LENGTH,
+  );
   return {
     edit: { ...edit, set: { ...edit.set, noteLineage } },
     writes: [{ table: 'ownNotes', key: edit.id, value: { editId, text: edit.set.notes } }],

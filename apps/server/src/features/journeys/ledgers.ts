@@ -76,12 +76,6 @@ function keyOf({ epoch, id }: Head): string {
   return `${epoch} ${id}`;
 }
 
-function sizeOf({ entries }: Ledger): number {
-  let size = ENTRY_SIZE;
-  for (const { record } of entries.values()) {
-    size += ENTRY_SIZE;
-    if (record?.type === 'item')
-      size += 2 * (record.fields.notes.length + record.fields.title.length);
-  }
-  return size;
+function sizeOf({ entries, textLength }: Ledger): number {
+  return (entries.size + 1) * ENTRY_SIZE + 2 * textLength;
 }
