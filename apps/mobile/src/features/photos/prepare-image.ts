@@ -24,7 +24,7 @@ function headerOf(bytes: Uint8Array): ImageMeta | undefined {
 }
 
 /** Goes by what the file holds, never its name, and decodes nothing. */
-export async function checkImage(chosen: ChosenImage): Promise<CheckedImage | ImageProblem> {
+async function checkImage(chosen: ChosenImage): Promise<CheckedImage | ImageProblem> {
   if (chosen.byteLength > MAX_IMAGE_BYTES) return 'too_many_bytes';
   const bytes = await chosen.bytes();
   const header = headerOf(bytes);
