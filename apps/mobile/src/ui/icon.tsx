@@ -9,15 +9,24 @@ interface IconProps {
   color?: ColorName;
   size?: keyof typeof sizes.icon;
   bold?: boolean;
+  filled?: boolean;
 }
 
 /** Always decorative: the control or text beside it carries the name. */
-export const Icon = memo(function Icon({ name, color = 'ink', size = 'medium', bold }: IconProps) {
+export const Icon = memo(function Icon({
+  name,
+  color = 'ink',
+  size = 'medium',
+  bold,
+  filled,
+}: IconProps) {
+  const ink = useColors()[color];
   const Glyph = icons[name];
   return (
     <Glyph
       aria-hidden
-      color={useColors()[color]}
+      color={ink}
+      fill={filled ? ink : 'none'}
       size={sizes.icon[size]}
       strokeWidth={bold ? stroke.bold : stroke.icon}
       style={keepSize}

@@ -44,6 +44,12 @@ import Settings from 'lucide-react-native/icons/settings';
 import Share from 'lucide-react-native/icons/share';
 import Shirt from 'lucide-react-native/icons/shirt';
 import Trash from 'lucide-react-native/icons/trash';
+import Flag from 'lucide-react-native/icons/flag';
+import Link from 'lucide-react-native/icons/link';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Send from 'lucide-react-native/icons/send';
+import Users from 'lucide-react-native/icons/users';
+import UserPlus from 'lucide-react-native/icons/user-plus';
 import X from 'lucide-react-native/icons/x';
 
 // One import each: the package's index would bring every Lucide icon into the bundle.
@@ -94,6 +100,12 @@ export const icons = {
   share: Share,
   shirt: Shirt,
   trash: Trash,
+  flag: Flag,
+  link: Link,
+  'message-circle': MessageCircle,
+  send: Send,
+  users: Users,
+  'user-plus': UserPlus,
   x: X,
 };
 

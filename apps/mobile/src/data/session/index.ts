@@ -1,6 +1,13 @@
-export { sessionApi } from './clients';
-export { useExpiredEmail, useSession, useUser, type Session } from './session-state';
+export { publicApi, sessionApi } from './clients';
+export {
+  currentSession,
+  useExpiredEmail,
+  useSession,
+  useUser,
+  type Session,
+} from './session-state';
 export { codeAddress, linkAddress, requestSignInMail, signIn, stopAwaitingCode } from './sign-in';
 export { signOut } from './sign-out';
 export { useSessionUpkeep } from './upkeep';
 export { beginJourney } from './user';
+export { seenPicturesFolder } from './wipe-account';

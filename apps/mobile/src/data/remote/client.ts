@@ -1,0 +1,86 @@
+import { QueryCache, QueryClient } from '@tanstack/react-query';
+import { hasErrorCode, type Api, type RouteName } from '@tidy/api';
+import { accountStore } from '../account-store';
+import { currentSession, sessionApi, type Session } from '../session';
+import { changeThing, isRecord, withFields } from './cached-things';
+import { noticingReach } from './reachability';
+import { keepCacheStored } from './stored-cache';
+
+/** One session's way to the server, and its cache. A query's key is its route and its request. */
+export interface RemoteClient {
+  readonly api: Api;
+  readonly queries: QueryClient;
+  /** Asks these routes again: now for what is on a screen, otherwise when it is next shown. */
+  readonly refresh: (...names: RouteName[]) => Promise<void>;
+  /** Sets fields on every cached copy of the thing with this id. */
+  readonly patch: (id: string, fields: object) => void;
+  /** Takes a thing out of every list, and drops what was fetched by its id. */
+  readonly forget: (id: string) => void;
+}
+
+const FRESH_MS = 10_000;
+
+function idIn([, request]: readonly unknown[]): unknown {
+  return isRecord(request) && isRecord(request.params) ? request.params.id : undefined;
+}
+
+function openClient({ token, user }: Session): RemoteClient {
+  const queryCache = new QueryCache({
+    onError(error, query) {
+      if (hasErrorCode(error, 'not_found', 'feature_off')) query.setState({ data: undefined });
+      const id = idIn(query.queryKey);
+      if (hasErrorCode(error, 'not_found') && typeof id === 'string') forget(id);
+    },
+  });
+  const queries = new QueryClient({
+    queryCache,
+    defaultOptions: {
+      queries: {
+        // Asking is how we learn that we are offline, and the client has already tried twice.
+        networkMode: 'always',
+        retry: false,
+        refetchOnReconnect: true,
+        staleTime: FRESH_MS,
+        gcTime: Infinity,
+      },
+    },
+  });
+
+  function changeEverywhere(change: (data: unknown) => unknown): void {
+    for (const query of queryCache.getAll()) {
+      const apply = (): void => {
+        if (query.state.data !== undefined) query.setState({ data: change(query.state.data) });
+      };
+      apply();
+      // A reply that is under way was asked for before this change, and would undo it.
+      if (query.state.fetchStatus === 'fetching') query.promise?.then(apply, apply);
+    }
+  }
+
+  function forget(id: string): void {
+    for (const query of queryCache.getAll()) {
+      if (idIn(query.queryKey) === id) query.setState({ data: undefined });
+    }
+    changeEverywhere((data) => changeThing(data, id, () => undefined));
+  }
+
+  keepCacheStored(queries, accountStore(user.id), () => currentSession()?.token === token);
+  return {
+    api: noticingReach(sessionApi(token)),
+    queries,
+    refresh: (...names) =>
+      queries.invalidateQueries({
+        predicate: ({ queryKey }) => names.some((name) => name === queryKey[0]),
+      }),
+    patch: (id, fields) => changeEverywhere((data) => changeThing(data, id, withFields(fields))),
+    forget,
+  };
+}
+
+let opened: { token: string; client: RemoteClient } | undefined;
+
+export function remoteClient(session: Session): RemoteClient {
+  if (opened?.token !== session.token)
+    opened = { token: session.token, client: openClient(session) };
+  return opened.client;
+}

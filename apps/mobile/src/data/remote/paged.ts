@@ -1,0 +1,94 @@
+import { useInfiniteQuery, type InfiniteData } from '@tanstack/react-query';
+import type { RouteName, RouteReply, RouteRequest } from '@tidy/api';
+import { useIsFocused } from 'expo-router';
+import { useMemo } from 'react';
+import { useRemoteClient } from './queries';
+
+interface Page<Item = { id: string }> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+type PagedName = {
+  [Name in RouteName]: [RouteReply<Name>, 'query'] extends [Page, keyof RouteRequest<Name>]
+    ? Name
+    : never;
+}[RouteName];
+
+type ItemOf<Name extends PagedName> = RouteReply<Name> extends Page<infer Item> ? Item : never;
+
+export interface Paged<Item> {
+  /** Undefined until there is a first page, from the server or the device. */
+  readonly items: readonly Item[] | undefined;
+  readonly error: Error | null;
+  readonly fetching: boolean;
+  readonly hasMore: boolean;
+  readonly loadMore: () => void;
+  /** Brings back the pages that were let go on the way down. */
+  readonly loadEarlier: () => void;
+  /** Starts again from the top. */
+  readonly refresh: () => Promise<void>;
+  /** Shows something that the user just made, after what has been loaded. */
+  readonly append: (item: Item) => void;
+}
+
+/** Pages further away are let go, so memory stays level however far one scrolls. */
+const MAX_PAGES = 10;
+
+/** The cursors that lead from the top to a page. The server's own only point onwards. */
+type Trail = string[];
+
+export function usePaged<Name extends PagedName>(
+  name: Name,
+  request: RouteRequest<Name>,
+): Paged<ItemOf<Name>>;
+export function usePaged(name: PagedName, request: { query: object }): Paged<{ id: string }> {
+  const { api, queries } = useRemoteClient();
+  const queryKey = [name, request];
+  const top: Trail = [];
+  const list = useInfiniteQuery(
+    {
+      queryKey,
+      queryFn: ({ pageParam }): Promise<Page> =>
+        api(name, { ...request, query: { ...request.query, cursor: pageParam.at(-1) } }),
+      initialPageParam: top,
+      getNextPageParam: ({ nextCursor }, _, trail) => (nextCursor ? [...trail, nextCursor] : null),
+      getPreviousPageParam: (_page, _, trail) => (trail.length > 0 ? trail.slice(0, -1) : null),
+      maxPages: MAX_PAGES,
+      enabled: useIsFocused(),
+    },
+    queries,
+  );
+  const pages = list.data?.pages;
+  const items = useMemo(() => pages && onceEach(pages.flatMap((page) => page.items)), [pages]);
+
+  const change = (edit: (data: InfiniteData<Page, Trail>) => InfiniteData<Page, Trail>): void =>
+    void queries.setQueryData<InfiniteData<Page, Trail>>(queryKey, (data) => data && edit(data));
+
+  return {
+    items,
+    error: list.error,
+    fetching: list.isFetching,
+    hasMore: list.hasNextPage,
+    loadMore: () => void (list.hasNextPage && list.fetchNextPage({ cancelRefetch: false })),
+    loadEarlier: () =>
+      void (list.hasPreviousPage && list.fetchPreviousPage({ cancelRefetch: false })),
+    async refresh() {
+      change((data) => ({ pages: data.pages.slice(0, 1), pageParams: [top] }));
+      await list.refetch();
+    },
+    append: (item) =>
+      change((data) => ({
+        ...data,
+        pages: data.pages.map((page) =>
+          page === data.pages.at(-1) ? { ...page, items: [...page.items, item] } : page,
+        ),
+      })),
+  };
+}
+
+/** What was appended comes again in a later page, which has its true place. */
+function onceEach<Item extends { id: string }>(items: Item[]): Item[] {
+  const places = new Map(items.map(({ id }, place) => [id, place]));
+  return items.filter(({ id }, place) => places.get(id) === place);
+}

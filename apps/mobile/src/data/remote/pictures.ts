@@ -1,0 +1,45 @@
+import { fetchImage } from '@tidy/api';
+import { useEffect, useState } from 'react';
+import { openPhotoFiles } from '@/platform/photo-files';
+import { accountStore } from '../account-store';
+import { fileName, type PhotoVariant } from '../photos';
+import { seenPicturesFolder, useSession, type Session } from '../session';
+import { storedJson } from '../stored-json';
+import { useOffline } from './reachability';
+import { openSeenPictures, type PictureLedger, type SeenPictures } from './seen-pictures';
+
+let opened: { token: string; pictures: SeenPictures } | undefined;
+
+function seenPictures({ token, user }: Session): SeenPictures {
+  if (opened?.token === token) return opened.pictures;
+  const ledger = storedJson<PictureLedger>(accountStore(user.id), 'seen-pictures');
+  const files = openPhotoFiles(seenPicturesFolder(user.id));
+  opened = { token, pictures: openSeenPictures(files, ledger, fetchImage) };
+  return opened.pictures;
+}
+
+/** A server's picture, kept by id because its URL expires. A fresh URL or a connection tries again. */
+export function usePictureUri(
+  id: string,
+  variant: PhotoVariant,
+  url: string,
+): { uri: string | undefined; unavailable: boolean } {
+  const session = useSession();
+  const pictures = session && seenPictures(session);
+  const name = fileName(id, variant);
+  const offline = useOffline();
+  const [outcome, setOutcome] = useState<{ name: string; uri?: string }>();
+
+  useEffect(() => {
+    let wanted = true;
+    pictures?.find(name, url).then(
+      (uri) => wanted && setOutcome({ name, uri }),
+      () => wanted && setOutcome({ name }),
+    );
+    return () => void (wanted = false);
+  }, [pictures, name, url, offline]);
+
+  const settled = outcome?.name === name;
+  const uri = pictures?.known(name) ?? (settled ? outcome.uri : undefined);
+  return { uri, unavailable: settled && uri === undefined };
+}

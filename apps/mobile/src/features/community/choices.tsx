@@ -1,0 +1,94 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Inline, radius, size, space, stroke, Text, themedStyles, Touchable } from '@/ui';
+
+interface ChoicesProps<Value> {
+  /** Names the group for screen readers. */
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function Chips<Value>({
+  label,
+  options,
+  value,
+  onChange,
+}: ChoicesProps<Value>): ReactElement {
+  const styles = useStyles();
+  return (
+    <Inline role="radiogroup" aria-label={label} style={styles.chips}>
+      {options.map((option) => {
+        const chosen = option.value === value;
+        return (
+          <Touchable
+            key={option.label}
+            role="radio"
+            aria-checked={chosen}
+            onPress={() => onChange(option.value)}
+            style={styles.target}
+          >
+            <View style={[styles.chip, chosen && styles.chosenChip]}>
+              <Text variant={chosen ? 'label' : 'small'} color={chosen ? 'onAccent' : 'ink'}>
+                {option.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </Inline>
+  );
+}
+
+export function Segmented<Value>({
+  label,
+  options,
+  value,
+  onChange,
+}: ChoicesProps<Value>): ReactElement {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.track}>
+      {options.map((option) => {
+        const chosen = option.value === value;
+        return (
+          <Touchable
+            key={option.label}
+            role="radio"
+            aria-checked={chosen}
+            onPress={() => onChange(option.value)}
+            style={styles.segment}
+          >
+            <View style={[styles.face, chosen && styles.chosenFace]}>
+              <Text variant={chosen ? 'strong' : 'body'} color={chosen ? 'ink' : 'soft'} centered>
+                {option.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  chips: { columnGap: space.sm, rowGap: 0 },
+  target: { minHeight: size.touch, minWidth: size.touch, justifyContent: 'center' },
+  chip: {
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderRadius: radius.round,
+    borderWidth: stroke.hairline,
+    borderColor: colors.edge,
+  },
+  chosenChip: { backgroundColor: colors.accent, borderColor: colors.accent },
+  track: { flexDirection: 'row', borderRadius: radius.card, backgroundColor: colors.sunken },
+  segment: { flex: 1, minHeight: size.touch, padding: space.xs, borderRadius: radius.card },
+  face: { flexGrow: 1, justifyContent: 'center', padding: space.xs, borderRadius: radius.control },
+  chosenFace: {
+    backgroundColor: colors.card,
+    borderWidth: stroke.hairline,
+    borderColor: colors.line,
+  },
+}));

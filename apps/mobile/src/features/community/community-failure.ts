@@ -1,0 +1,13 @@
+import { t } from '@lingui/core/macro';
+import { hasErrorCode } from '@tidy/api';
+import { failureMessage } from '@/data/failure-message';
+
+/** Why something done in the community did not hold, and what to do. */
+export function communityFailure(error: unknown): string {
+  if (hasErrorCode(error, 'not_found')) return t`That is no longer available.`;
+  if (hasErrorCode(error, 'suspended'))
+    return t`The editors have paused your part in the community.`;
+  if (hasErrorCode(error, 'rate_limited'))
+    return t`That was a lot in a short time. Try again in a little while.`;
+  return failureMessage(error);
+}

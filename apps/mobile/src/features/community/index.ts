@@ -1,0 +1,10 @@
+export { Chips, Segmented } from './choices';
+export { communityFailure } from './community-failure';
+export { openPost, openProfile } from './community-links';
+export { FollowButton, PersonRow } from './follow';
+export { MemberAvatar, MemberLink } from './member';
+export { PagedList, RefreshButton } from './paged-list';
+export { OfflineNotice, Skeleton, Unloaded } from './remote-states';
+export { ReportSheet } from './report-sheet';
+export { ServerPicture } from './server-picture';
+export { useTimeAgo } from './time-ago';

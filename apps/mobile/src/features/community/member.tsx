@@ -1,0 +1,64 @@
+import type { Member } from '@tidy/api';
+import type { ReactElement, ReactNode } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+import { usePictureUri } from '@/data/remote';
+import { Avatar, radius, size as sizes, space, Text, Touchable } from '@/ui';
+import { openProfile } from './community-links';
+
+interface MemberAvatarProps {
+  member: Omit<Member, 'id'>;
+  size?: keyof typeof sizes.avatar;
+}
+
+/** Their photo, over their initial until it is there. */
+export function MemberAvatar({ member, size = 'small' }: MemberAvatarProps): ReactElement {
+  const { displayName, avatarPhotoId, avatarUrl } = member;
+  return (
+    <View aria-hidden style={styles.avatar}>
+      <Avatar name={displayName} size={size} />
+      {avatarPhotoId && avatarUrl && <Portrait id={avatarPhotoId} url={avatarUrl} />}
+    </View>
+  );
+}
+
+function Portrait({ id, url }: { id: string; url: string }) {
+  const { uri } = usePictureUri(id, 'thumbnail', url);
+  return uri ? <Image source={{ uri }} fadeDuration={0} style={StyleSheet.absoluteFill} /> : null;
+}
+
+interface MemberLinkProps {
+  member: Member;
+  /** A smaller line beneath the name. */
+  detail?: ReactNode;
+}
+
+/** A member's avatar and name, which open their profile. Takes the free width of a row. */
+export function MemberLink({ member, detail }: MemberLinkProps): ReactElement {
+  return (
+    <Touchable role="link" onPress={() => openProfile(member.id)} style={styles.link}>
+      <MemberAvatar member={member} />
+      <View style={styles.words}>
+        <Text variant="strong" numberOfLines={1}>
+          {member.displayName}
+        </Text>
+        {Boolean(detail) && (
+          <Text variant="small" color="soft" numberOfLines={2}>
+            {detail}
+          </Text>
+        )}
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  avatar: { borderRadius: radius.round, overflow: 'hidden' },
+  link: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: sizes.touch,
+  },
+  words: { flex: 1 },
+});

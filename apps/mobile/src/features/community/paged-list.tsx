@@ -1,0 +1,116 @@
+import { useLingui } from '@lingui/react/macro';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { ActivityIndicator, RefreshControl, StyleSheet, View } from 'react-native';
+import { useOffline, type Paged } from '@/data/remote';
+import { ListCell } from '@/platform/list-cell';
+import { Button, Column, IconButton, Notice, size, space, useColors } from '@/ui';
+import { communityFailure } from './community-failure';
+import { OfflineNotice, Skeleton, Unloaded } from './remote-states';
+
+function useRefreshing(refresh: () => Promise<unknown>): [boolean, () => void] {
+  const [refreshing, setRefreshing] = useState(false);
+  function start(): void {
+    setRefreshing(true);
+    void refresh().finally(() => setRefreshing(false));
+  }
+  return [refreshing, start];
+}
+
+/** Does what pulling down does, for a mouse, a keyboard and a screen reader. */
+export function RefreshButton({ onRefresh }: { onRefresh: () => Promise<unknown> }): ReactElement {
+  const { t } = useLingui();
+  const { accent } = useColors();
+  const [refreshing, refresh] = useRefreshing(onRefresh);
+  return (
+    <View>
+      <View style={refreshing && styles.unseen}>
+        <IconButton label={t`Refresh`} icon="refresh-cw" color="soft" onPress={refresh} />
+      </View>
+      {refreshing && <ActivityIndicator aria-hidden color={accent} style={styles.spinner} />}
+    </View>
+  );
+}
+
+interface PagedListProps<Item> {
+  list: Paged<Item>;
+  renderItem: (item: Item) => ReactElement;
+  /** Scrolls with the rows. */
+  header?: ReactNode;
+  empty: ReactNode;
+  /** When the header shows server data too. */
+  onRefresh?: () => Promise<unknown>;
+  ref?: Ref<FlashListRef<Item>>;
+}
+
+/** Goes in a `Screen` with `scrolls={false}`. Rows are reused, so they keep no state of an item. */
+export function PagedList<Item extends { id: string }>(props: PagedListProps<Item>): ReactElement {
+  const { list, renderItem, header, empty, onRefresh = list.refresh, ref } = props;
+  const { t } = useLingui();
+  const { accent } = useColors();
+  const offline = useOffline();
+  const [refreshing, refresh] = useRefreshing(onRefresh);
+  const { items, error, hasMore, fetching } = list;
+  const failed = items && error && !offline;
+
+  return (
+    <FlashList
+      ref={ref}
+      data={items}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => <Column style={styles.row}>{renderItem(item)}</Column>}
+      CellRendererComponent={ListCell}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ autoscrollToTopThreshold: size.row }}
+      onEndReached={list.loadMore}
+      onEndReachedThreshold={2}
+      onStartReached={list.loadEarlier}
+      onStartReachedThreshold={2}
+      refreshControl={
+        <RefreshControl
+          refreshing={refreshing}
+          onRefresh={refresh}
+          tintColor={accent}
+          colors={[accent]}
+        />
+      }
+      ListHeaderComponent={
+        <Column style={styles.header}>
+          {header}
+          {items && <OfflineNotice />}
+          {failed && (
+            <Notice
+              tone="late"
+              title={t`This may not be the latest`}
+              body={communityFailure(error)}
+            />
+          )}
+        </Column>
+      }
+      ListEmptyComponent={
+        <Column>{items ? empty : <Unloaded error={error} onRetry={refresh} />}</Column>
+      }
+      ListFooterComponent={
+        <Column style={styles.footer}>
+          {hasMore && fetching && <Skeleton rows={1} />}
+          {hasMore && !fetching && (
+            <Button
+              variant="quiet"
+              label={t`Show more`}
+              disabled={offline}
+              onPress={list.loadMore}
+            />
+          )}
+        </Column>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: space.md, paddingBottom: space.md },
+  row: { paddingBottom: space.md },
+  footer: { paddingBottom: space.xl },
+  unseen: { opacity: 0 },
+  spinner: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+});
