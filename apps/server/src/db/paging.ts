@@ -1,4 +1,4 @@
-export const PAGE_SIZE = 20;
+const PAGE_SIZE = 20;
 
 /** A statement's `$2` and `$3`: the time and id of the last row that was shown. */
 export type Position = [time: Date | string, id: string];

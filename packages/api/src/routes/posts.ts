@@ -27,7 +27,7 @@ const writing = type({
   createdAt: 'string',
 });
 
-export const post = writing.and({
+const post = writing.and({
   type: postType,
   categoryKind: categoryKind.or('null'),
   photos: postPhoto.array(),
@@ -36,7 +36,7 @@ export const post = writing.and({
   encouraged: 'boolean',
 });
 
-export const comment = writing.and({ postId: 'string' });
+const comment = writing.and({ postId: 'string' });
 
 const posts = type({ items: post.array(), nextCursor });
 const encouragement = type({ encouraged: 'boolean', encourageCount: 'number.integer' });

@@ -4,7 +4,7 @@ import { dayInZone, setStartDate } from '@tidy/domain';
 import { editLedger } from '@tidy/sync/server';
 import type { Sql } from '../../db/database.ts';
 import { createJourney, type Ledgers } from '../journeys/index.ts';
-import { discardPhotos, usePhotos } from '../photos/index.ts';
+import { discardPhotos, assignPhotos } from '../photos/index.ts';
 import { Users } from './entities.ts';
 import { getAccount, lockAccount, type Account } from './queries.ts';
 
@@ -53,7 +53,8 @@ export async function updateAccount(
   const { journey, notifyPrefs, avatarPhotoId } = await lockAccount(tx, userId);
   if (changes.avatarPhotoId !== undefined && changes.avatarPhotoId !== avatarPhotoId) {
     const use = { ownerId: userId, purpose: 'avatar', usedBy: userId } as const;
-    if (changes.avatarPhotoId) await usePhotos(tx, use, [changes.avatarPhotoId], 'avatarPhotoId');
+    if (changes.avatarPhotoId)
+      await assignPhotos(tx, use, [changes.avatarPhotoId], 'avatarPhotoId');
     if (avatarPhotoId) await discardPhotos(tx, [avatarPhotoId]);
   }
   if (startDate !== undefined) {

@@ -57,3 +57,14 @@ it('shows a held comment to its author alone, and notifies once on release', asy
   expect(idsOf(await ada.list(LIST, postId))).toEqual([id]);
   expect(await ada.notifications()).toHaveLength(1);
 });
+
+it('stops at 600 comments an hour, and says when to try again', async () => {
+  const eager = await newMember(server);
+  const { id } = await eager.post();
+  for (let batch = 0; batch < 30; batch++) {
+    await Promise.all(Array.from({ length: 20 }, () => eager.comment(id)));
+  }
+  const reply = await eager.send(ADD, id, { id: randomUUID(), text: 'More' }).expect(429);
+  expect(Number(reply.get('Retry-After'))).toBeGreaterThan(0);
+  expect((await eager.read(id)).commentCount).toBe(600);
+});

@@ -1,5 +1,5 @@
 import { statement, type Database } from '../../db/database.ts';
-import { postsSeenBy, seesMember } from '../visibility/index.ts';
+import { isPresent, postsSeenBy } from '../visibility/index.ts';
 import { avatarKey, postPhotoKey } from './photo-files.ts';
 import type { PurposeRules } from './purposes.ts';
 
@@ -12,14 +12,13 @@ const seenPost = statement<[viewerId: string, postId: string]>(
   `SELECT FROM ${postsSeenBy('$1')} WHERE post.id = $2`,
 );
 
-const seenMember = statement<[viewerId: string, userId: string]>(
-  `SELECT FROM users WHERE id = $2 AND ${seesMember('$1', 'users')}`,
+const presentMember = statement<[userId: string]>(
+  `SELECT FROM users WHERE id = $1 AND ${isPresent('users')}`,
 );
 
 /** Such a photo is its owner's alone until something uses it, and is then seen along with that. */
 function shownWith(
-  db: Database,
-  seen: typeof seenPost,
+  seen: (viewerId: string, usedBy: string) => Promise<unknown[]>,
 ): Omit<PurposeRules<'post' | 'avatar'>, 'place'> {
   return {
     requireRoom: async () => {},
@@ -27,14 +26,14 @@ function shownWith(
       await lockOwner(tx, ownerId);
     },
     async isVisible({ ownerId, target: { usedBy } }, userId) {
-      return usedBy === null ? ownerId === userId : (await seen(db, userId, usedBy)).length > 0;
+      return usedBy === null ? ownerId === userId : (await seen(userId, usedBy)).length > 0;
     },
   };
 }
 
 export function postPhotos(db: Database): PurposeRules<'post'> {
   return {
-    ...shownWith(db, seenPost),
+    ...shownWith((viewerId, postId) => seenPost(db, viewerId, postId)),
     async place(ownerId, { id, purpose, phase = null }) {
       const target = { usedBy: null, phase };
       return { id, ownerId, purpose, target, key: postPhotoKey(ownerId, id) };
@@ -44,7 +43,7 @@ export function postPhotos(db: Database): PurposeRules<'post'> {
 
 export function avatars(db: Database): PurposeRules<'avatar'> {
   return {
-    ...shownWith(db, seenMember),
+    ...shownWith((_viewerId, userId) => presentMember(db, userId)),
     async place(ownerId, { id, purpose }) {
       return { id, ownerId, purpose, target: { usedBy: null }, key: avatarKey(ownerId, id) };
     },

@@ -9,7 +9,7 @@ const markUsed = statement<[ownerId: string, purpose: Purpose, usedBy: string, i
   RETURNING id`);
 
 /** Gives uploads to the post or member that shows them. The clean-up job takes all others. */
-export async function usePhotos(
+export async function assignPhotos(
   tx: Sql,
   { ownerId, purpose, usedBy }: { ownerId: string; purpose: Purpose; usedBy: string },
   ids: string[],

@@ -2,7 +2,7 @@ import { ApiError } from '@tidy/api';
 import { statement, type Sql } from '../../db/database.ts';
 import { idTaken } from '../../http/errors.ts';
 import { lockMembers } from '../members/index.ts';
-import { discardPhotos, usePhotos } from '../photos/index.ts';
+import { discardPhotos, assignPhotos } from '../photos/index.ts';
 import { deliverPost } from '../timelines/index.ts';
 import { countChange, requireWriter, type ModerationState } from '../visibility/index.ts';
 import { Posts, type PostRow } from './entities.ts';
@@ -23,7 +23,7 @@ export async function createPost(tx: Sql, post: NewPost): Promise<void> {
   if (earlier) throw idTaken();
 
   const photoIds = photos.map((photo) => photo.id);
-  await usePhotos(tx, { ownerId: authorId, purpose: 'post', usedBy: id }, photoIds, 'photoIds');
+  await assignPhotos(tx, { ownerId: authorId, purpose: 'post', usedBy: id }, photoIds, 'photoIds');
   await tx.manager.insert(Posts, post);
   await deliverPost(tx, id);
   if (state === 'visible') await recount(tx, authorId, 1);

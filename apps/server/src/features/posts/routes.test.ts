@@ -148,6 +148,9 @@ describe("a post's photos", () => {
     expect(await ben.refusal('PATCH /api/me', '', { avatarPhotoId })).toBe('404 not_found');
     const { avatarUrl } = await setAvatar(avatarPhotoId);
     expect(await outcome(fetch((await ben.profile(eve.userId)).avatarUrl ?? ''))).toBe('200');
+    await server.db.transaction((tx) => setPresence(tx, eve.userId, { suspended: true }));
+    expect(await outcome(fetch(avatarUrl))).toBe('404 not_found');
+    await server.db.transaction((tx) => setPresence(tx, eve.userId, { suspended: false }));
     expect((await setAvatar(null)).avatarUrl).toBeNull();
     expect(await outcome(fetch(avatarUrl))).toBe('404 not_found');
 
