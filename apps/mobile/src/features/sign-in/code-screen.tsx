@@ -45,7 +45,9 @@ function CodeForm({ email }: { email: string }): ReactElement {
   }
 
   function type(text: string): void {
-    const digits = readCode(text);
+    // A refused code fills the field, so whatever is typed or pasted after it is the next try.
+    const retried = entering.error !== undefined && text.startsWith(code);
+    const digits = readCode(retried ? text.slice(code.length) : text);
     if (digits === code) return;
     setCode(digits);
     setIncomplete(false);

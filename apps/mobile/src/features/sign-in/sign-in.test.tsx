@@ -64,6 +64,19 @@ describe('by code', () => {
     expect(await screen.findByRole('alert')).toHaveTextContent(message);
   });
 
+  test('typing on after a wrong code begins a new one', async () => {
+    addMember();
+    await renderApp('/sign-in');
+    const { code } = await askForCode();
+    await fill('Six-digit code', '000000');
+    await screen.findByRole('alert');
+
+    await fill('Six-digit code', `000000${code[0]}`);
+    expect(screen.getByLabelText('Six-digit code')).toHaveDisplayValue(code[0]);
+    await fill('Six-digit code', code);
+    expect(await screen.findByText('Good morning, Ada')).toBeOnTheScreen();
+  });
+
   test('Resend mails the same address, and Change address goes back to it', async () => {
     await renderApp('/sign-in');
     await askForCode();
