@@ -24,7 +24,7 @@ export function EmptyState({ icon, title, body, children }: EmptyStateProps): Re
       <Text variant="heading" level={1} centered>
         {title}
       </Text>
-      <Text color="soft" centered>
+      <Text color="soft" centered style={styles.body}>
         {body}
       </Text>
       {children}
@@ -32,4 +32,7 @@ export function EmptyState({ icon, title, body, children }: EmptyStateProps): Re
   );
 }
 
-const styles = StyleSheet.create({ empty: { paddingVertical: space.xxl } });
+const styles = StyleSheet.create({
+  empty: { paddingVertical: space.xxl },
+  body: { marginBottom: space.sm },
+});

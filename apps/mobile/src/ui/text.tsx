@@ -13,7 +13,11 @@ export interface TextProps extends NativeTextProps {
 }
 
 const variants = StyleSheet.create(typography);
-const styles = StyleSheet.create({ centered: { textAlign: 'center' } });
+const styles = StyleSheet.create({
+  // Without these a browser lets one long word, such as an address, push its neighbours out of view.
+  contained: { minWidth: 0, maxWidth: '100%' },
+  centered: { textAlign: 'center' },
+});
 
 export function Text(props: TextProps): ReactElement {
   const { variant = 'body', color = 'ink', centered, level, style, ...rest } = props;
@@ -21,7 +25,13 @@ export function Text(props: TextProps): ReactElement {
   return (
     <NativeText
       maxFontSizeMultiplier={variant === 'title' ? maxTitleScale : maxTextScale}
-      style={[variants[variant], { color: colors[color] }, centered && styles.centered, style]}
+      style={[
+        styles.contained,
+        variants[variant],
+        { color: colors[color] },
+        centered && styles.centered,
+        style,
+      ]}
       {...(level && { role: 'heading', 'aria-level': level })}
       {...rest}
     />

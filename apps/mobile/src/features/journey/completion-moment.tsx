@@ -55,7 +55,7 @@ function Moment({ category, journey, undo, Keepsake }: Completion & MomentProps)
       onRequestClose={closeCompletion}
     >
       <View style={[styles.moment, { paddingTop: top, paddingBottom: bottom }]}>
-        <ScrollView contentContainerStyle={styles.scroll}>
+        <ScrollView tabIndex={0} style={styles.scroll}>
           <Column style={styles.column}>
             <Appear pace="calm" style={styles.earned}>
               <CategoryBadge kind={category.kind} size="hero" />
@@ -82,20 +82,22 @@ function Moment({ category, journey, undo, Keepsake }: Completion & MomentProps)
             </Appear>
             <Keepsake category={category} onShare={(item) => closeAnd(() => openShare(item))()} />
             {next && <ComesNext category={next} />}
-            <Stack gap="sm">
-              {next ? (
-                <Button
-                  label={t`Go on to ${nextName}`}
-                  onPress={closeAnd(() => openCategory(next.kind))}
-                />
-              ) : (
-                <Button label={t`See your badges`} onPress={closeAnd(() => openTab('/profile'))} />
-              )}
-              <Button variant="secondary" label={t`Not now`} onPress={closeCompletion} />
-              <Button variant="quiet" label={t`Undo`} onPress={closeAnd(undo)} />
-            </Stack>
           </Column>
         </ScrollView>
+        <Column style={styles.actions}>
+          {next ? (
+            <Button
+              label={t`Go on to ${nextName}`}
+              onPress={closeAnd(() => openCategory(next.kind))}
+            />
+          ) : (
+            <Button label={t`See your badges`} onPress={closeAnd(() => openTab('/profile'))} />
+          )}
+          <Inline centered>
+            <Button variant="quiet" label={t`Not now`} onPress={closeCompletion} />
+            <Button variant="quiet" label={t`Undo`} onPress={closeAnd(undo)} />
+          </Inline>
+        </Column>
       </View>
     </Modal>
   );
@@ -103,11 +105,14 @@ function Moment({ category, journey, undo, Keepsake }: Completion & MomentProps)
 
 function ComesNext({ category: { kind, dueDate } }: { category: Category }) {
   const { t } = useLingui();
-  const due = duePhrase(dueDate, useToday());
+  const today = useToday();
+  const due = duePhrase(dueDate, today);
   return (
     <Card>
       <Stack gap="xs">
-        <Text variant="label" color={kind}>{t`What comes next · ${due}`}</Text>
+        <Text variant="label" color={kind}>
+          {dueDate < today ? t`What comes next` : t`What comes next · ${due}`}
+        </Text>
         <Text variant="heading">{categoryName(kind)}</Text>
         <Text color="soft">{t(categoryLooks[kind].outlook)}</Text>
       </Stack>
@@ -116,8 +121,10 @@ function ComesNext({ category: { kind, dueDate } }: { category: Category }) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  moment: { flex: 1, backgroundColor: colors.paper },
-  scroll: { flexGrow: 1, justifyContent: 'center' },
+  moment: { flex: 1, justifyContent: 'center', backgroundColor: colors.paper },
+  // Only this part gives way on a small phone, so the way out is always in view.
+  scroll: { flexGrow: 0 },
+  actions: { maxWidth: size.dialog, gap: space.xs, paddingVertical: space.sm },
   column: { maxWidth: size.dialog, gap: space.xl, paddingVertical: space.xl },
   earned: { alignItems: 'center', gap: space.xl },
 }));

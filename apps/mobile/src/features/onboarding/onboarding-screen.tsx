@@ -70,6 +70,8 @@ export function OnboardingScreen(): ReactElement {
           {request.error !== undefined && (
             <Notice tone="danger" title={failureMessage(request.error)} />
           )}
+          {/* On a small phone the date field lies out of view, below the other questions. */}
+          {tried && dateError && <Notice tone="danger" title={t`Check the start date first.`} />}
           <Button label={t`Start my journey`} busy={request.busy} onPress={begin} />
         </>
       }
