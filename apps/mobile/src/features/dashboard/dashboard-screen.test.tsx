@@ -29,6 +29,32 @@ test('the item due soonest is next, and marking it done brings on the first of t
   expect(await screen.findByRole('heading', { name: items[0].title })).toBeOnTheScreen();
 });
 
+test('a double tap on Mark done ticks one item, and a later tap the next', async () => {
+  const ada = addMember();
+  const items = itemsOf(clothingOf(ada));
+  await renderApp('/', { as: ada });
+  await screen.findByRole('heading', { name: items[0].title });
+  const clock = jest.spyOn(performance, 'now').mockReturnValue(1000);
+
+  await press('Mark done');
+  await screen.findByRole('heading', { name: items[1].title });
+  await press('Mark done');
+  clock.mockReturnValue(2000);
+  await press('Mark done');
+  clock.mockRestore();
+  expect(await screen.findByRole('heading', { name: items[2].title })).toBeOnTheScreen();
+  await waitFor(() => expect(clothingOf(ada).doneCount).toBe(2));
+});
+
+test('completing a category late does not dwell on the next one’s missed date', async () => {
+  const ada = addMember({ startDate: '2027-01-01' });
+  ada.server.edit(markAllDone(clothingOf(ada), new Date()).slice(0, -1));
+  await renderApp('/', { as: ada });
+  await screen.findByText('90%');
+  await press('Mark done');
+  expect(await screen.findByText('What comes next')).toBeOnTheScreen();
+});
+
 test('late items come with a way forward, which leaves locked categories alone', async () => {
   const ada = addMember({ startDate: '2027-01-01' });
   const [first, second] = itemsOf(clothingOf(ada));

@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { isFinished, nextDueItem, type Day, type Journey, type PlacedItem } from '@tidy/domain';
-import type { ReactElement, ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import {
   categoryName,
   duePhrase,
@@ -13,6 +13,8 @@ import {
   useSetDone,
 } from '@/features/journey';
 import { Button, Card, Inline, Stack, Text, type ColorName } from '@/ui';
+
+const DOUBLE_TAP_MS = 400;
 
 export function NextStep({
   journey,
@@ -53,6 +55,15 @@ function NextItem({ item, category, today }: PlacedItem & { today: Day }) {
   const setDone = useSetDone();
   const name = categoryName(category.kind);
   const due = duePhrase(item.dueDate, today);
+  const markedAt = useRef(-Infinity);
+
+  // The next item slides under the same button, where a double tap would tick it unseen.
+  function markDone() {
+    if (performance.now() - markedAt.current < DOUBLE_TAP_MS) return;
+    markedAt.current = performance.now();
+    setDone(item, true);
+  }
+
   return (
     <StepCard
       above={t`Next up · ${name} · ${due}`}
@@ -61,7 +72,7 @@ function NextItem({ item, category, today }: PlacedItem & { today: Day }) {
       body={itemTip(item)}
     >
       <Button icon="arrow-right" label={t`Start tidying`} onPress={() => openItem(item)} />
-      <Button variant="secondary" label={t`Mark done`} onPress={() => setDone(item, true)} />
+      <Button variant="secondary" label={t`Mark done`} onPress={markDone} />
     </StepCard>
   );
 }
