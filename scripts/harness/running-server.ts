@@ -33,6 +33,7 @@ export async function startServer(settings: Record<string, string> = {}): Promis
       PORT: '0',
       DATA_DIR: dataDir,
       WEB_DIR: process.env.WEB_DIR,
+      CONSOLE_DIR: process.env.CONSOLE_DIR,
       SIGN_IN_LIMIT_PER_IP: '1000000',
       ...settings,
     },

@@ -11,7 +11,7 @@ import { webApp } from './http/web-app.ts';
 
 export function createApp(context: Context, { handlers, authenticate }: Features): RequestListener {
   const { settings, publicUrl, log } = context;
-  const { trustedProxies, devOrigin, webDir } = settings;
+  const { trustedProxies, devOrigin, webDir, consoleDir } = settings;
   const router = apiRouter(context, handlers, authenticate);
   const app = new Koa({ proxy: trustedProxies > 0, maxIpsCount: trustedProxies });
 
@@ -24,6 +24,7 @@ export function createApp(context: Context, { handlers, authenticate }: Features
     app.use(cors({ origin: (ctx) => (ctx.get('Origin') === devOrigin ? devOrigin : '') }));
   }
   app.use(router.routes());
+  app.use(webApp(consoleDir, '/console'));
   app.use(webApp(webDir));
   app.use(noSuchRoute(router));
 

@@ -4,6 +4,7 @@ import { loadKey, prepareDataFolder } from './data-folder.ts';
 import { DATABASE_TIMEOUT } from './db/database.ts';
 import { startJobQueue } from './db/job-queue.ts';
 import { openDatabase } from './db/open.ts';
+import { seedStarterArticles } from './features/content/index.ts';
 import { createFeatures, entities } from './features/index.ts';
 import { listen } from './http/listen.ts';
 import { createLog } from './log.ts';
@@ -42,6 +43,7 @@ export async function runServer(): Promise<void> {
   };
   // With Postgres, an unfinished file may be another server's, so it is left to the clean-up job.
   if (context.db.kind === 'embedded') await context.scratch.clear(context.clock());
+  await seedStarterArticles(context);
   const features = createFeatures(context);
   const jobQueue = await startJobQueue(context.db, features.jobs, log);
   const stopped = stopSignal();

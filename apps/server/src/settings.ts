@@ -52,6 +52,7 @@ const parseEnvironment = type({
   'PUBLIC_URL?': origin,
   'DEV_ORIGIN?': origin,
   'WEB_DIR?': 'string',
+  'CONSOLE_DIR?': 'string',
   'SMTP_URL?': unsupported,
   EDITOR_EMAILS: addressList.default(''),
   TRUST_PROXY: wholeNumber(0, 10).default('0'),
@@ -68,6 +69,7 @@ export interface Settings {
   host: string;
   dataDir: string;
   webDir: string;
+  consoleDir: string;
   databaseUrl: string | undefined;
   publicUrl: string | undefined;
   devOrigin: string | undefined;
@@ -93,6 +95,7 @@ export function readSettings(environment: Record<string, string | undefined>): S
     host: env.HOST,
     dataDir: resolve(env.DATA_DIR),
     webDir: resolve(env.WEB_DIR ?? resolve(import.meta.dirname, '../../mobile/dist')),
+    consoleDir: resolve(env.CONSOLE_DIR ?? resolve(import.meta.dirname, '../../console/dist')),
     databaseUrl: env.DATABASE_URL,
     publicUrl: env.PUBLIC_URL,
     devOrigin: env.DEV_ORIGIN,

@@ -1,4 +1,5 @@
 export * from './client.ts';
+export * from './editorial-types.ts';
 export * from './errors.ts';
 export * from './route-types.ts';
 export * from './image-transfer.ts';

@@ -1,6 +1,6 @@
 import { type, type Type } from 'arktype';
 import { splitRouteName } from './route-types.ts';
-import { errorReply, routes, type Route } from './routes/index.ts';
+import { errorReply, needsSession, routes, type Route } from './routes/index.ts';
 
 // JSON Schema cannot express our own checks, so it describes the type beneath them.
 const jsonSchema = (schema: Type): object =>
@@ -34,7 +34,7 @@ function operation(route: Route): object {
   const query = access === 'signed' ? signedQuery : route.query;
   return {
     summary,
-    security: access === 'member' ? [{ session: [] }] : [],
+    security: needsSession(route) ? [{ session: [] }] : [],
     parameters: [...parameters('path', params), ...parameters('query', query)],
     ...(body && { requestBody: { required: true, content: json(body.in) } }),
     ...(image === 'in' && { requestBody: { required: true, content: { '*/*': {} } } }),

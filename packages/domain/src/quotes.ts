@@ -4,3 +4,13 @@ import { dayOfYear, type Day } from './days.ts';
 export function quoteOfDay<Quote>(quotes: readonly Quote[], today: Day): Quote | undefined {
   return quotes[(dayOfYear(today) - 1) % quotes.length];
 }
+
+export const MAX_QUOTES = 1000;
+
+/** Equal for two spellings of one quote that differ only in case, spacing or punctuation. */
+export function quoteKey(text: string): string {
+  return text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[\s\p{P}]+/gu, '');
+}

@@ -5,6 +5,7 @@ import type { Authenticate, Handlers } from '../http/handlers.ts';
 import { purgeRateLimits, RateLimits } from '../http/rate-limit.ts';
 import { accountRoutes, Users } from './accounts/index.ts';
 import { commentRoutes, Comments } from './comments/index.ts';
+import { announceNews, Content, contentRoutes, Seeds } from './content/index.ts';
 import { encouragementRoutes, Encouragements } from './encouragements/index.ts';
 import { feedRoutes } from './feed/index.ts';
 import { followRoutes, Follows } from './follows/index.ts';
@@ -17,15 +18,22 @@ import {
   Ledgers,
   SyncEpoch,
 } from './journeys/index.ts';
+import {
+  ListedWords,
+  ModerationLog,
+  moderationRoutes,
+  Reports,
+  screenByWordList,
+} from './moderation/index.ts';
 import { Notifications } from './notifications/index.ts';
 import { cleanUpPhotos, photoRoutes, Photos } from './photos/index.ts';
 import { postRoutes, Posts } from './posts/index.ts';
 import { Goals, profileRoutes } from './profiles/index.ts';
+import { quoteRoutes, Quotes } from './quotes/index.ts';
 import { purgeSessions, resumeSession, sessionRoutes, Sessions } from './sessions/index.ts';
 import { purgeSignIns, signInRoutes, SignIns } from './sign-in/index.ts';
 import { statusRoutes } from './status/index.ts';
 import { Timelines } from './timelines/index.ts';
-import type { ScreenText } from './visibility/index.ts';
 
 export const entities: EntitySchema[] = [
   Users,
@@ -43,6 +51,12 @@ export const entities: EntitySchema[] = [
   Encouragements,
   Comments,
   Notifications,
+  Content,
+  Seeds,
+  Quotes,
+  Reports,
+  ListedWords,
+  ModerationLog,
 ];
 
 export interface Features {
@@ -54,7 +68,7 @@ export interface Features {
 export function createFeatures(context: Context): Features {
   const { db, clock } = context;
   const ledgers = new Ledgers(db);
-  const screenText: ScreenText = async () => false;
+  const screenText = screenByWordList(db);
   return {
     handlers: {
       ...statusRoutes(context),
@@ -70,6 +84,9 @@ export function createFeatures(context: Context): Features {
       ...followRoutes(context),
       ...profileRoutes(context),
       ...inboxRoutes(context),
+      ...contentRoutes(context),
+      ...quoteRoutes(context),
+      ...moderationRoutes(context),
     },
     authenticate: (token, now) => resumeSession(db, token, now),
     jobs: [
@@ -88,6 +105,7 @@ export function createFeatures(context: Context): Features {
         cron: '37 * * * *',
         run: () => eraseLongDeleted(db, ledgers, clock()),
       },
+      { name: 'announce-news', cron: '* * * * *', run: () => announceNews(context) },
       { name: 'clean-up-photos', cron: '47 * * * *', run: () => cleanUpPhotos(context) },
     ],
   };

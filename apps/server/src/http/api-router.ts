@@ -1,10 +1,11 @@
 import Router, { type RouterContext } from '@koa/router';
 import { ApiError, splitRouteName } from '@tidy/api';
-import { routes, type Route } from '@tidy/api/routes';
+import { needsSession, routes, type Route } from '@tidy/api/routes';
 import { firstProblem } from '@tidy/domain/schemas';
 import { type, type Type } from 'arktype';
 import type { Context } from '../context.ts';
 import type { StoredFile } from '../services/media-store.ts';
+import { requireEditor } from './editors.ts';
 import type { Arrival, Authenticate, Caller, Handlers } from './handlers.ts';
 import { readImageBody, sendImage } from './image-body.ts';
 import { readJsonBody } from './json-body.ts';
@@ -17,10 +18,11 @@ interface Mountable {
 
 /** Mounts every route of the table, so that none can go without its guard and its schemas. */
 export function apiRouter(
-  { settings, clock, urlSigningKey }: Context,
+  context: Context,
   handlers: Handlers,
   authenticate: Authenticate,
 ): Router {
+  const { settings, clock, urlSigningKey } = context;
   const router = new Router({ sensitive: true });
   const table: Record<string, Route> = routes;
   const byName: Record<string, Mountable['handle']> = handlers;
@@ -34,9 +36,11 @@ export function apiRouter(
       ctx.state.route = name;
       ctx.set('Cache-Control', 'no-store');
       const grant = route.access === 'signed' && verifyUrl(urlSigningKey, name, ctx.query, clock());
+      const caller = needsSession(route) && (await guard(ctx, authenticate, clock()));
+      if (caller && route.access === 'editor') await requireEditor(context, caller.userId);
       const request = {
         grant,
-        caller: route.access === 'member' && (await guard(ctx, authenticate, clock())),
+        caller,
         params: route.params && checked(route.params, ctx.params, 'The path'),
         query: route.query && checked(route.query, { ...ctx.query }, 'The query'),
         body: route.body && checked(route.body, await readJsonBody(ctx), 'The request body'),

@@ -18,6 +18,7 @@ export interface Grant {
 interface Credentials {
   public: unknown;
   member: { caller: Caller };
+  editor: { caller: Caller };
   signed: { grant: Grant };
 }
 

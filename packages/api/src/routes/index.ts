@@ -1,13 +1,17 @@
 import { accountRoutes } from './account.ts';
+import { contentRoutes } from './content.ts';
 import { journeyRoutes } from './journeys.ts';
 import { memberRoutes } from './members.ts';
+import { moderationRoutes } from './moderation.ts';
 import { notificationRoutes } from './notifications.ts';
 import { photoRoutes } from './photos.ts';
 import { postRoutes } from './posts.ts';
+import { quoteRoutes } from './quotes.ts';
 import { serviceRoutes } from './service.ts';
 import { signInRoutes } from './sign-in.ts';
 
-export { errorReply, type Route } from './route.ts';
+export { errorReply, needsSession, type Route } from './route.ts';
+export type { contentRoutes, moderationRoutes, quoteRoutes };
 
 /** Every route. The server's guards, the client's types and the OpenAPI text all derive from it. */
 export const routes = {
@@ -19,4 +23,7 @@ export const routes = {
   ...postRoutes,
   ...memberRoutes,
   ...notificationRoutes,
+  ...contentRoutes,
+  ...quoteRoutes,
+  ...moderationRoutes,
 };

@@ -13,13 +13,14 @@ const itemUpload = type({
 });
 
 const postUpload = type({ '+': 'reject', id, purpose: "'post'", 'phase?': photoPhase.or('null') });
+const contentUpload = type({ '+': 'reject', id, purpose: "'content'" });
 const avatarUpload = type({ '+': 'reject', id, purpose: "'avatar'" });
 
 export const photoRoutes = {
   'POST /api/uploads': {
     summary: "Get a URL to PUT a photo's bytes to. Safe to repeat, also after the upload",
     access: 'member',
-    body: type.or(itemUpload, postUpload, avatarUpload),
+    body: type.or(itemUpload, postUpload, avatarUpload, contentUpload),
     reply: type({ url: 'string' }),
   },
   'GET /api/photos/:id': {

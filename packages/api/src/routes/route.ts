@@ -4,7 +4,7 @@ import { id } from '@tidy/domain/schemas';
 export interface Route {
   readonly summary: string;
   /** A `signed` route is reached by a URL that another route gave, and needs no session. */
-  readonly access: 'public' | 'member' | 'signed';
+  readonly access: 'public' | 'member' | 'editor' | 'signed';
   readonly params?: Type;
   readonly query?: Type;
   readonly body?: Type;
@@ -16,6 +16,10 @@ export interface Route {
 
 /** Routes by `METHOD /path`. */
 export type RouteTable = Record<`${'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE'} /${string}`, Route>;
+
+export function needsSession({ access }: Route): boolean {
+  return access === 'member' || access === 'editor';
+}
 
 export const idParams = type({ id });
 

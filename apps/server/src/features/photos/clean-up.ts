@@ -1,6 +1,7 @@
 import type { Context } from '../../context.ts';
 import { statement } from '../../db/database.ts';
 import { DAY, HOUR } from '../../durations.ts';
+import { IS_LEFT_OUT } from './content-pictures.ts';
 import { IS_UNUSED } from './entities.ts';
 import { removeFiles } from './photo-files.ts';
 
@@ -13,10 +14,12 @@ const IS_ERASED = `EXISTS (
     AND entry.journey_id::text = photos.target ->> 'journeyId')`;
 
 const unwanted = statement<[cutoff: Date], { id: string }>(`
-  SELECT id FROM photos WHERE ${IS_ABANDONED} UNION SELECT id FROM photos WHERE ${IS_ERASED}`);
+  SELECT id FROM photos WHERE ${IS_ABANDONED} UNION SELECT id FROM photos WHERE ${IS_ERASED}
+  UNION SELECT id FROM photos WHERE ${IS_LEFT_OUT}`);
 
 const deleteIfUnwanted = statement<[cutoff: Date, id: string], { key: string }>(`
-  DELETE FROM photos WHERE id = $2 AND (${IS_ABANDONED} OR ${IS_ERASED}) RETURNING key`);
+  DELETE FROM photos WHERE id = $2 AND (${IS_ABANDONED} OR ${IS_ERASED} OR ${IS_LEFT_OUT})
+  RETURNING key`);
 
 /** Clears uploads that were never finished or used, the files of erased photos, and a crash's leftovers. */
 export async function cleanUpPhotos({ db, media, scratch, clock }: Context): Promise<void> {

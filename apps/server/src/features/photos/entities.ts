@@ -5,6 +5,7 @@ import { EntitySchema } from 'typeorm';
 export interface Targets {
   item: { journeyId: string; itemId: string; phase: PhotoPhase; takenAt: string };
   post: { usedBy: string | null; phase: PhotoPhase | null };
+  content: Record<string, never>;
   avatar: { usedBy: string | null };
 }
 

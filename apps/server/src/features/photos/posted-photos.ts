@@ -25,7 +25,7 @@ export async function preparePostPhotos(
   ids: string[],
 ): Promise<PostedPhoto[]> {
   const { db, media, clock } = context;
-  const purposes = allPurposes(db, ledgers);
+  const purposes = allPurposes(context, ledgers);
   const uploads = createUploads(context, purposes);
 
   async function requireOwn(id: string): Promise<Photo> {

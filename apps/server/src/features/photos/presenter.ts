@@ -29,10 +29,8 @@ export function avatarUrl(
 
 /** Costs two hashes and no query, so a list can call it for each of its photos. */
 export function presentPhoto(
-  secret: Buffer,
   { key, width, height }: Pick<Photo, 'key' | 'width' | 'height'>,
-  arrival: Arrival,
+  link: MediaLink,
 ): RouteReply<'GET /api/photos/:id'> {
-  const link = mediaLinks(secret, arrival);
   return { url: link(key), thumbnailUrl: link(thumbnailKey(key)), width, height };
 }

@@ -8,7 +8,7 @@ import type { Ledgers } from '../journeys/index.ts';
 import { allPurposes } from './all-purposes.ts';
 import type { Photo } from './entities.ts';
 import { photoKeyOf } from './photo-files.ts';
-import { FOR_REVIEW, presentPhoto } from './presenter.ts';
+import { FOR_REVIEW, mediaLinks, presentPhoto } from './presenter.ts';
 import { rulesOf } from './purposes.ts';
 import { photoById, photoByKey } from './queries.ts';
 import { createUploads } from './uploads.ts';
@@ -25,7 +25,7 @@ export function photoRoutes(
   ledgers: Ledgers,
 ): Handlers<'POST /api/uploads' | 'GET /api/photos/:id' | 'PUT /api/media' | 'GET /api/media'> {
   const { db, media, log, urlSigningKey } = context;
-  const purposes = allPurposes(db, ledgers);
+  const purposes = allPurposes(context, ledgers);
   const uploads = createUploads(context, purposes);
   const countUpload = rateLimit(db, UPLOADS_PER_USER);
 
@@ -46,7 +46,7 @@ export function photoRoutes(
     async 'GET /api/photos/:id'(request) {
       const [photo] = await photoById(db, request.params.id);
       if (!photo || !(await isVisible(photo, request.caller.userId))) throw noSuchPhoto();
-      return presentPhoto(urlSigningKey, photo, request);
+      return presentPhoto(photo, mediaLinks(urlSigningKey, request));
     },
 
     async 'GET /api/media'({ grant }) {

@@ -1,0 +1,36 @@
+import type { ContentDraft } from '@tidy/api';
+import { EntitySchema } from 'typeorm';
+
+/** Editors work on the draft. Members read the copy of it that was last published. */
+export interface ContentRow {
+  id: string;
+  draft: ContentDraft;
+  /** Counts the draft's saves. */
+  version: number;
+  published: ContentDraft | null;
+  /** Null for a draft, and in the future for what is scheduled. */
+  publishedAt: Date | null;
+  /** Members have been notified of it, which happens once and only for news. */
+  announced: boolean;
+  updatedAt: Date;
+}
+
+export const Content = new EntitySchema<ContentRow>({
+  name: 'content',
+  columns: {
+    id: { type: 'uuid', primary: true },
+    draft: { type: 'jsonb' },
+    version: { type: 'integer' },
+    published: { type: 'jsonb', nullable: true },
+    publishedAt: { name: 'published_at', type: 'timestamptz', precision: 3, nullable: true },
+    announced: { type: 'boolean' },
+    updatedAt: { name: 'updated_at', type: 'timestamptz', precision: 3 },
+  },
+  indices: [{ name: 'content_by_time', columns: ['publishedAt', 'id'] }],
+});
+
+/** What has been put into this database once, and must not come back when it is deleted. */
+export const Seeds = new EntitySchema<{ name: string }>({
+  name: 'seeds',
+  columns: { name: { type: 'text', primary: true } },
+});

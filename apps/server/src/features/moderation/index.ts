@@ -1,0 +1,3 @@
+export { ListedWords, ModerationLog, Reports } from './entities.ts';
+export { moderationRoutes } from './routes.ts';
+export { screenByWordList } from './word-list.ts';

@@ -1,0 +1,2 @@
+export { Quotes } from './entities.ts';
+export { quoteRoutes } from './routes.ts';
