@@ -135,3 +135,12 @@ test('markup in a title stays text, and its deletion can be undone', async ({ ph
   await button(phone, 'Undo').click();
   await expect(checkbox(phone, title)).toBeVisible();
 });
+
+test('coming back from an item, the keyboard is on its row again', async ({ phone }) => {
+  await button(phone, 'Clothing, 0% done').click();
+  const row = button(phone, /^Coats and jackets/);
+  await row.press('Enter');
+  await expect(heading(phone, 'Coats and jackets')).toBeVisible();
+  await button(phone, 'Back').press('Enter');
+  await expect(row).toBeFocused();
+});

@@ -1,11 +1,18 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { Pressable } from 'react-native';
-import type { KeyDownEvent, PressableProps, StyleProp, ViewStyle } from 'react-native';
+import type {
+  KeyDownEvent,
+  PressableProps,
+  StyleProp,
+  ViewInstance,
+  ViewStyle,
+} from 'react-native';
 import { opacity, radius, stroke, themedStyles } from './theme';
 
 interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress: () => void;
   style?: StyleProp<ViewStyle>;
+  ref?: Ref<ViewInstance>;
 }
 
 /** What every control is built on: it shows presses and focus, and works from a keyboard. */

@@ -9,6 +9,7 @@ import { Checkbox, Column, Icon, IconButton, size, space, Text, Touchable } from
 import { CardSlice } from './card-slice';
 import type { CardEnds } from './checklist-rows';
 import type { OpenSheet } from './checklist-sheets';
+import { useFocusOnReturn } from './use-focus-on-return';
 
 interface ItemRowProps extends CardEnds {
   item: Item;
@@ -21,11 +22,18 @@ export const ItemRow = memo(function ItemRow(props: ItemRowProps) {
   const { item, kind, locked, first, last, onOpen } = props;
   const today = useToday();
   const setDone = useSetDone();
+  const { ref, leave } = useFocusOnReturn();
   const title = itemTitle(item);
   const photoCount = useItemPhotos(item).length;
   const details = [item.done ? doneDetail(item) : dueLabel(item.dueDate, today)];
   if (photoCount > 0) details.push(plural(photoCount, { one: '# photo', other: '# photos' }));
   const detail = details.join(' · ');
+
+  function open() {
+    leave();
+    openItem(item);
+  }
+
   return (
     <Column>
       <CardSlice first={first} last={last}>
@@ -36,7 +44,7 @@ export const ItemRow = memo(function ItemRow(props: ItemRowProps) {
           disabled={locked}
           onChange={(done) => setDone(item, done)}
         />
-        <Touchable onPress={() => openItem(item)} style={styles.body}>
+        <Touchable ref={ref} onPress={open} style={styles.body}>
           <View style={styles.words}>
             <Text color={item.done ? 'soft' : 'ink'}>{title}</Text>
             <Text variant="small" color={isLate(item, locked, today) ? 'late' : 'soft'}>
