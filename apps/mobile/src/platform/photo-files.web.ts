@@ -26,6 +26,11 @@ export function openPhotoFiles(account: string): FileStore {
   const read = async (name: string): Promise<Bytes | null> =>
     (await (await connect()).get('files', name)) ?? null;
 
+  function giveUri(name: string, bytes: Bytes): void {
+    if (!uris.has(name))
+      uris.set(name, URL.createObjectURL(new Blob([bytes], { type: 'image/jpeg' })));
+  }
+
   return {
     read,
     async write(name, bytes) {
@@ -33,12 +38,12 @@ export function openPhotoFiles(account: string): FileStore {
         durability: 'strict',
       });
       await Promise.all([transaction.store.put(bytes, name), transaction.done]);
+      // It is about to be shown, which then need not wait for reading it back.
+      giveUri(name, bytes);
     },
     async uri(name) {
       const bytes = uris.has(name) ? null : await read(name);
-      if (bytes && !uris.has(name)) {
-        uris.set(name, URL.createObjectURL(new Blob([bytes], { type: 'image/jpeg' })));
-      }
+      if (bytes) giveUri(name, bytes);
       return uris.get(name) ?? null;
     },
     remove: async (name) => (await connect()).delete('files', name),
