@@ -52,6 +52,6 @@ export async function runServer(): Promise<void> {
 
   await stopped;
   await listener.close();
-  await jobQueue.stop({ timeout: DATABASE_TIMEOUT });
+  await jobQueue.stop();
   await context.db.close();
 }

@@ -18,7 +18,7 @@ describe('the migrations', () => {
 });
 
 it('keeps 50 parallel transactions apart, and jobs queued meanwhile out of them', async () => {
-  const queue = await startJobQueue(db, [], log);
+  const { boss: queue } = await startJobQueue(db, [], log);
   onTestFinished(() => queue.stop());
   await queue.createQueue('meanwhile');
   await rows('CREATE TABLE counter AS SELECT 0 AS n');
@@ -49,7 +49,7 @@ it('goes on after a script that fails in the middle of its own transaction', asy
 it('schedules jobs, runs them and logs one that fails', async () => {
   const run = vi.fn().mockRejectedValue(new Error('Out of dusters'));
   const jobs = [{ name: 'dust', cron: '0 0 1 1 *', run }];
-  const first = await startJobQueue(db, jobs, log);
+  const { boss: first } = await startJobQueue(db, jobs, log);
   expect(await first.getSchedules()).toMatchObject([{ name: 'dust', cron: '0 0 1 1 *' }]);
   await first.offWork('dust');
   await first.send('dust');

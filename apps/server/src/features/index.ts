@@ -1,6 +1,6 @@
 import type { EntitySchema } from 'typeorm';
 import type { Context } from '../context.ts';
-import type { ScheduledJob } from '../db/job-queue.ts';
+import type { Job } from '../db/job-queue.ts';
 import type { Authenticate, Handlers } from '../http/handlers.ts';
 import { purgeRateLimits, RateLimits } from '../http/rate-limit.ts';
 import { accountRoutes, Users } from './accounts/index.ts';
@@ -62,7 +62,7 @@ export const entities: EntitySchema[] = [
 export interface Features {
   handlers: Handlers;
   authenticate: Authenticate;
-  jobs: ScheduledJob[];
+  jobs: Job[];
 }
 
 export function createFeatures(context: Context): Features {
