@@ -1,8 +1,9 @@
 import { useState } from 'react';
+import { parseOwnJson } from '@/platform/own-json';
 import { accountStore, GUEST } from './account-store';
 import { useSession } from './session';
 
-type Draft = [text: string, setText: (text: string) => void, discard: () => void];
+type Draft<Value = string> = [value: Value, setValue: (value: Value) => void, discard: () => void];
 
 /**
  * Like `useState` for typed text, but the text survives leaving the screen and restarts. Until
@@ -26,4 +27,9 @@ export function useDraft(name: string, initial = ''): Draft {
   }
 
   return [draft.text ?? initial, keep, () => keep(null)];
+}
+
+export function useJsonDraft<Value>(name: string, initial: Value): Draft<Value> {
+  const [json, setJson, discard] = useDraft(name, JSON.stringify(initial));
+  return [parseOwnJson<Value>(json), (value) => setJson(JSON.stringify(value)), discard];
 }

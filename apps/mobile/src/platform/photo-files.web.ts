@@ -46,7 +46,11 @@ export function openPhotoFiles(account: string): FileStore {
       if (bytes) giveUri(name, bytes);
       return uris.get(name) ?? null;
     },
-    remove: async (name) => (await connect()).delete('files', name),
+    async remove(name) {
+      await (await connect()).delete('files', name);
+      URL.revokeObjectURL(uris.get(name) ?? '');
+      uris.delete(name);
+    },
     names: async () => (await connect()).getAllKeys('files'),
   };
 }

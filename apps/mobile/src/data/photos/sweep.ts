@@ -18,10 +18,17 @@ export async function sweepFiles(
 
   const photos = journey.categories.flatMap(itemsOf).flatMap((item) => item.photos);
   const claimed = new Set([...photos, ...queue.state.getState()].map(({ id }) => id));
+  // The photos of a post that is still being written are named only in its draft.
+  const drafts = store
+    .keys()
+    .filter((key) => key.startsWith('draft.post'))
+    .map((key) => store.get(key))
+    .join();
+  const isClaimed = (id: string): boolean => claimed.has(id) || drafts.includes(id);
   const marks = storedJson<Record<string, number>>(store, 'unclaimed-files');
   const earlier = marks.read();
   const unclaimed = names
-    .filter((name) => !claimed.has(name.slice(0, name.indexOf('.'))))
+    .filter((name) => !isClaimed(name.slice(0, name.indexOf('.'))))
     .map((name) => [name, earlier?.[name] ?? now] as const);
 
   if (earlier || unclaimed.length > 0) marks.write(Object.fromEntries(unclaimed));

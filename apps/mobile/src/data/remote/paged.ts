@@ -15,7 +15,8 @@ type PagedName = {
     : never;
 }[RouteName];
 
-type ItemOf<Name extends PagedName> = RouteReply<Name> extends Page<infer Item> ? Item : never;
+type ItemOf<Name extends PagedName> =
+  RouteReply<Name> extends Page<infer Item extends { id: string }> ? Item : never;
 
 export interface Paged<Item> {
   /** Undefined until there is a first page, from the server or the device. */
@@ -29,7 +30,7 @@ export interface Paged<Item> {
   /** Starts again from the top. */
   readonly refresh: () => Promise<void>;
   /** Shows something that the user just made, after what has been loaded. */
-  readonly append: (item: Item) => void;
+  append(item: Item): void;
 }
 
 /** Pages further away are let go, so memory stays level however far one scrolls. */
@@ -40,7 +41,7 @@ type Trail = string[];
 
 export function usePaged<Name extends PagedName>(
   name: Name,
-  request: RouteRequest<Name>,
+  request: RouteRequest<Name> & { query: object },
 ): Paged<ItemOf<Name>>;
 export function usePaged(name: PagedName, request: { query: object }): Paged<{ id: string }> {
   const { api, queries } = useRemoteClient();

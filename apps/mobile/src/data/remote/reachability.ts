@@ -1,9 +1,9 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
-import { UnreachableError, type Api } from '@tidy/api';
+import { hasErrorCode, UnreachableError, type Api } from '@tidy/api';
 import { useSyncExternalStore } from 'react';
 import { onConnectivityChange } from '@/platform/connectivity';
 import { isVisible, onVisibilityChange } from '@/platform/visibility';
-import { publicApi } from '../session';
+import { currentSession, publicApi, refreshUser } from '../session';
 
 const PROBE_MS = 5000;
 
@@ -16,6 +16,9 @@ export function noticingReach(api: Api): Api {
       return reply;
     } catch (error) {
       onlineManager.setOnline(!(error instanceof UnreachableError));
+      const session = currentSession();
+      // The screens explain a suspension once the user's own record shows it.
+      if (session && hasErrorCode(error, 'suspended')) refreshUser(session).catch(console.warn);
       throw error;
     }
   };

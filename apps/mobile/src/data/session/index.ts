@@ -9,5 +9,5 @@ export {
 export { codeAddress, linkAddress, requestSignInMail, signIn, stopAwaitingCode } from './sign-in';
 export { signOut } from './sign-out';
 export { useSessionUpkeep } from './upkeep';
-export { beginJourney } from './user';
+export { refreshUser, beginJourney, changeUser } from './user';
 export { seenPicturesFolder } from './wipe-account';

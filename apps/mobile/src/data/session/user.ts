@@ -1,4 +1,4 @@
-import type { RouteRequest } from '@tidy/api';
+import type { RouteRequest, User } from '@tidy/api';
 import { deviceTimeZone } from '@/platform/time-zone';
 import { accountStore } from '../account-store';
 import { sessionApi } from './clients';
@@ -39,4 +39,12 @@ export async function beginJourney(answers: OnboardingAnswers): Promise<void> {
   await api('POST /api/onboarding', { body: { ...answers, timeZone: deviceTimeZone() } });
   const user = await api('GET /api/me');
   if (currentSession()?.token === token) saveSession({ token, user });
+}
+
+export async function changeUser(body: RouteRequest<'PATCH /api/me'>['body']): Promise<User> {
+  const token = currentSession()?.token;
+  if (!token) throw new Error('changeUser needs a signed-in user.');
+  const user = await sessionApi(token)('PATCH /api/me', { body });
+  if (currentSession()?.token === token) saveSession({ token, user });
+  return user;
 }

@@ -89,6 +89,6 @@ const useStyles = themedStyles((colors) => ({
   chosenFace: {
     backgroundColor: colors.card,
     borderWidth: stroke.hairline,
-    borderColor: colors.line,
+    borderColor: colors.edge,
   },
 }));

@@ -8,3 +8,4 @@ export { OfflineNotice, Skeleton, Unloaded } from './remote-states';
 export { ReportSheet } from './report-sheet';
 export { ServerPicture } from './server-picture';
 export { useTimeAgo } from './time-ago';
+export { deleteWriting } from './delete-writing';

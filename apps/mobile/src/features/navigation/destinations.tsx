@@ -8,12 +8,18 @@ import { Icon, size, space, Text, Touchable } from '@/ui';
 
 /** `sections` are the first path segments of the screens that belong to a destination. */
 const destinations = [
-  { href: '/', label: msg`Home`, icon: 'house', sections: [''] },
+  { href: '/', label: msg`Home`, icon: 'house', sections: ['', 'notifications', 'library'] },
   {
     href: '/checklists',
     label: msg`Checklists`,
     icon: 'list-checks',
     sections: ['checklists', 'items'],
+  },
+  {
+    href: '/community',
+    label: msg`Community`,
+    icon: 'users',
+    sections: ['community', 'posts', 'users'],
   },
   { href: '/profile', label: msg`Profile`, icon: 'circle-user', sections: ['profile', 'settings'] },
 ] as const;

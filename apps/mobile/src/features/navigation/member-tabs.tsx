@@ -18,11 +18,13 @@ export function MemberTabs(): ReactElement {
         <Tabs
           // Tabs out of view render at idle priority, so they never delay a tick.
           activityEnabled
+          backBehavior="fullHistory"
           tabBar={() => null}
           screenOptions={{ headerShown: false, sceneStyle: styles.tabs }}
         >
           <Tabs.Screen name="index" />
           <Tabs.Screen name="checklists" />
+          <Tabs.Screen name="community" />
           <Tabs.Screen name="profile" />
         </Tabs>
       </SafeAreaInsetsContext>

@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { PHOTO_PHASES, type Item, type PhotoPhase } from '@tidy/domain';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useJsonDraft } from '@/data/drafts';
 import { useItemPhotos } from '@/data/photos';
 import type { ChosenImage } from '@/platform/chosen-image';
 import { onStrayImages } from '@/platform/image-drop';
@@ -11,6 +12,7 @@ import { Comparison } from './comparison';
 import { HeldPhotos } from './held-photos';
 import { PhasePhotos } from './phase-photos';
 import { phaseName } from './photo-words';
+import { PostedPhotoOffer } from './posted-photo-offer';
 import { useAdditions } from './use-additions';
 import { Viewer } from './viewer';
 
@@ -32,6 +34,8 @@ export function ItemPhotosSection({
   const all = useItemPhotos(item).filter(({ state }) => state !== 'extra');
   const { additions, add, dismiss } = useAdditions(item.id);
   const [overlay, setOverlay] = useState<Overlay>();
+  // Kept on the device, because only the server knows of posts and it may be out of reach.
+  const [deleted, setDeleted] = useJsonDraft<string[]>(`deleted-photos.${item.id}`, []);
   const close = () => setOverlay(undefined);
   const view = ({ id }: { id: string }) => setOverlay({ is: 'viewer', id });
   const photos = {
@@ -54,6 +58,15 @@ export function ItemPhotosSection({
 
   return (
     <>
+      {deleted
+        .filter((id) => !all.some((photo) => photo.id === id))
+        .map((id) => (
+          <PostedPhotoOffer
+            key={id}
+            photoId={id}
+            onSettled={() => setDeleted(deleted.filter((other) => other !== id))}
+          />
+        ))}
       {PHOTO_PHASES.filter((phase) => !readOnly || photos[phase].length > 0).map((phase) => (
         <PhasePhotos
           key={phase}
@@ -102,6 +115,7 @@ export function ItemPhotosSection({
           photos={[...photos.before, ...photos.after]}
           readOnly={readOnly}
           onShow={view}
+          onDeleted={({ id }) => setDeleted([...new Set([...deleted, id])])}
           onClose={close}
         />
       )}

@@ -18,7 +18,7 @@ export function photoName(photo: ItemPhoto, photos: readonly ItemPhoto[]): strin
   return phase === 'before' ? t`Before photo ${number}` : t`After photo ${number}`;
 }
 
-export function stateName({ state }: ItemPhoto): string | undefined {
+export function stateName({ state }: Pick<ItemPhoto, 'state'>): string | undefined {
   return { uploaded: undefined, pending: t`Pending`, failed: t`Failed`, extra: t`Extra` }[state];
 }
 

@@ -23,23 +23,27 @@ export function SlotGrid({ children }: { children: ReactNode }): ReactElement {
 }
 
 interface PhotoSlotProps {
-  photo: ItemPhoto;
+  photo: Pick<ItemPhoto, 'id' | 'placeholder' | 'state'>;
   label: string;
+  /** Lies on the photo while its state has nothing to say. */
+  word?: string;
   onPress: () => void;
 }
 
-export function PhotoSlot({ photo, label, onPress }: PhotoSlotProps): ReactElement {
+export function PhotoSlot({ photo, label, word, onPress }: PhotoSlotProps): ReactElement {
   const styles = useStyles();
   const state = stateName(photo);
+  const said = state ?? word;
   const pending = photo.state === 'pending';
   return (
     <View style={styles.cell}>
       <Touchable
-        aria-label={state ? `${label}, ${state}` : label}
+        aria-label={said ? `${label}, ${said}` : label}
         onPress={onPress}
         style={styles.focus}
       >
         <Picture photo={photo} style={styles.square} />
+        {state === undefined && word !== undefined && <Tag label={word} style={styles.tag} />}
         {state !== undefined && (
           <Tag
             label={state}

@@ -46,6 +46,13 @@ function photoMark(photo: CoveredPhoto, frame: Rect): PhotoMark {
   return { kind: 'photo', photoId: photo.id, frame, radius: CORNER, picture, covers };
 }
 
+/** One whole photo at its own size, with its covers on. */
+export function layOutCopy(photo: CoveredPhoto): Scene {
+  const { width, height } = photo;
+  const mark = { ...photoMark(photo, { x: 0, y: 0, width, height }), radius: 0 };
+  return { width, height, marks: [mark] };
+}
+
 function labelMarks(text: string, phase: PhotoPhase, photo: Rect): Mark[] {
   const { fontSize, height, padding, inset } = LABEL;
   const wanted = Math.round(emWidth(text) * fontSize) + 2 * padding;

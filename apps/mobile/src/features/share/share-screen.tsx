@@ -4,6 +4,7 @@ import { findItem, textRules, type PlacedItem } from '@tidy/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { useRef, useState, type ReactElement } from 'react';
 import { useJourney } from '@/data/journey';
+import { Segmented } from '@/features/community';
 import { NoLongerAvailable } from '@/features/journey';
 import type { CombinedImageHandle } from '@/platform/combined-image-scene';
 import {
@@ -20,11 +21,12 @@ import {
   TextField,
   TopBar,
 } from '@/ui';
+import { CommunityDestination, CommunityPreview, type Copies } from './community-destination';
 import { CoverEditor } from './cover-editor';
 import { DeviceDestination } from './device-destination';
+import type { Shape } from './image-layout';
 import { PhotoChoice } from './photo-choice';
 import { Preview } from './preview';
-import { ShapeChoice } from './shape-choice';
 import { useComposition } from './use-composition';
 import { useFullPhotos } from './use-full-photos';
 
@@ -39,6 +41,8 @@ function Composer({ placed }: { placed: PlacedItem }) {
   const { composition, offered, chosen, ...edit } = useComposition(placed);
   const files = useFullPhotos(chosen);
   const image = useRef<CombinedImageHandle>(null);
+  const [copies] = useState<Copies>(() => new Map());
+  const [toCommunity, setToCommunity] = useState(false);
   const [covering, setCovering] = useState(false);
   const { text, shape } = composition;
   const error = textError(textRules.postText, text);
@@ -68,8 +72,30 @@ function Composer({ placed }: { placed: PlacedItem }) {
           <Text variant="heading" level={1}>{t`Share`}</Text>
         </TopBar>
       }
-      footer={<DeviceDestination image={image} text={text} ready={ready} />}
+      footer={
+        toCommunity ? (
+          <CommunityDestination
+            placed={placed}
+            photos={chosen}
+            copies={copies}
+            text={text}
+            ready={ready}
+            onPosted={() => edit.setText('')}
+          />
+        ) : (
+          <DeviceDestination image={image} text={text} ready={ready} />
+        )
+      }
     >
+      <Segmented
+        label={t`Where to share`}
+        options={[
+          { value: false, label: t`As an image` },
+          { value: true, label: t`To the community` },
+        ]}
+        value={toCommunity}
+        onChange={setToCommunity}
+      />
       <PhotoChoice offered={offered} composition={composition} onToggle={edit.toggle} />
       {files.state === 'unavailable' && (
         <Notice
@@ -81,8 +107,22 @@ function Composer({ placed }: { placed: PlacedItem }) {
           <Button variant="secondary" label={t`Try again`} onPress={files.retry} />
         </Notice>
       )}
-      <ShapeChoice shape={shape} onChange={edit.setShape} />
-      <Preview ref={image} composition={composition} uris={files.uris} />
+      {toCommunity ? (
+        <CommunityPreview photos={chosen} uris={files.uris} copies={copies} />
+      ) : (
+        <>
+          <Segmented<Shape>
+            label={t`Shape`}
+            options={[
+              { value: 'square', label: t`Square` },
+              { value: 'story', label: t`Story` },
+            ]}
+            value={shape}
+            onChange={edit.setShape}
+          />
+          <Preview ref={image} composition={composition} uris={files.uris} />
+        </>
+      )}
       {chosen.length > 0 && (
         <RowGroup>
           <Row
@@ -97,7 +137,7 @@ function Composer({ placed }: { placed: PlacedItem }) {
       <TextField
         label={t`A few words`}
         placeholder={t`What changed, and how it feels`}
-        hint={t`Optional. They appear beneath the photos.`}
+        hint={toCommunity ? t`Optional.` : t`Optional. They appear beneath the photos.`}
         error={error}
         count={characterCount(textRules.postText, text)}
         multiline

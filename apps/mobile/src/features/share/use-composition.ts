@@ -1,10 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
 import { PHOTO_PHASES, type PhotoPhase, type PlacedItem } from '@tidy/domain';
 import { useState } from 'react';
-import { useDraft } from '@/data/drafts';
+import { useDraft, useJsonDraft } from '@/data/drafts';
 import { useItemPhotos, type ItemPhoto } from '@/data/photos';
 import { categoryName, itemTitle } from '@/features/journey';
-import { parseOwnJson } from '@/platform/own-json';
 import type { Cover } from './covers';
 import type { Composition, Shape } from './image-layout';
 
@@ -34,8 +33,10 @@ export function useComposition({ item, category: { kind } }: PlacedItem): Compos
   const [ids, setIds] = useState<readonly string[]>([]);
   const [shape, setShape] = useState<Shape>('square');
   const [text, setText] = useDraft(`share.${item.id}`);
-  const [coversJson, setCoversJson] = useDraft(`covers.${item.id}`, '{}');
-  const covers = parseOwnJson<Record<string, readonly Cover[]>>(coversJson);
+  const [covers, keepCovers] = useJsonDraft<Record<string, readonly Cover[]>>(
+    `covers.${item.id}`,
+    {},
+  );
 
   const nameOf = (phase: PhotoPhase, number: number): string =>
     phase === 'before' ? t`Before photo ${number}` : t`After photo ${number}`;
@@ -68,6 +69,6 @@ export function useComposition({ item, category: { kind } }: PlacedItem): Compos
     },
     setShape,
     setText,
-    setCovers: (photoId, next) => setCoversJson(JSON.stringify({ ...covers, [photoId]: next })),
+    setCovers: (photoId, next) => keepCovers({ ...covers, [photoId]: next }),
   };
 }

@@ -1,0 +1,3 @@
+export { notificationRoute } from './notification-route';
+export { NotificationRow } from './notification-row';
+export { NotificationsScreen } from './notifications-screen';

@@ -1,0 +1,33 @@
+import { plural, t } from '@lingui/core/macro';
+import type { Notification } from '@tidy/api';
+import { categoryName } from '@/features/journey';
+
+/** What happened, in a sentence. */
+export function notificationText(notification: Notification): string {
+  const name = notification.actor?.displayName ?? t`Someone`;
+  switch (notification.kind) {
+    case 'encourage':
+      return t`${name} encouraged your post`;
+    case 'comment':
+      return t`${name} commented on your post`;
+    case 'follow':
+      return t`${name} started following you`;
+    case 'milestone': {
+      const category = categoryName(notification.payload.categoryKind);
+      return t`You completed ${category}`;
+    }
+    case 'news': {
+      const { title } = notification.payload;
+      return t`News: ${title}`;
+    }
+    case 'reminder': {
+      const { reason, count } = notification.payload;
+      return reason === 'due'
+        ? plural(count, { one: '# item is due', other: '# items are due' })
+        : plural(count, {
+            one: '# item slipped past its date',
+            other: '# items slipped past their date',
+          });
+    }
+  }
+}

@@ -1,0 +1,40 @@
+import type { Notification } from '@tidy/api';
+import { router } from 'expo-router';
+import { useRemoteClient } from '@/data/remote';
+import { openTab } from '@/features/journey';
+import { notificationRoute } from './notification-route';
+
+interface NotificationActions {
+  open: (notification: Notification) => void;
+  readAll: () => Promise<void>;
+}
+
+const TABS = ['/profile', '/checklists'];
+
+export function useNotificationActions(): NotificationActions {
+  const { api, patch, refresh } = useRemoteClient();
+  const recount = (): Promise<void> =>
+    refresh('GET /api/notifications/unread', 'GET /api/notifications/highlights');
+  const reload = (): Promise<void> =>
+    refresh('GET /api/notifications', 'GET /api/notifications/interactions');
+
+  return {
+    open(notification) {
+      const { id, read } = notification;
+      if (!read) {
+        patch(id, { read: true });
+        // If this fails the entry stays unread, which is true and loses nothing.
+        api('PUT /api/notifications/:id/read', { params: { id } }).then(recount, () =>
+          patch(id, { read: false }),
+        );
+      }
+      const route = notificationRoute(notification);
+      if (TABS.includes(route)) openTab(route);
+      else router.navigate(route);
+    },
+    async readAll() {
+      await api('PUT /api/notifications/read');
+      await Promise.all([recount(), reload()]);
+    },
+  };
+}

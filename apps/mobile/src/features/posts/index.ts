@@ -1,0 +1,7 @@
+export { NewPostScreen } from './new-post-screen';
+export { PostButton } from './post-button';
+export { PostCard } from './post-card';
+export { PostScreen } from './post-screen';
+export type { OutgoingPhoto } from './send-post';
+export { SuspendedNotice } from './standing';
+export { photoRows } from './photo-rows';

@@ -1,0 +1,120 @@
+import { useLingui } from '@lingui/react/macro';
+import {
+  CATEGORY_KINDS,
+  isEmptyPost,
+  textRules,
+  type CategoryKind,
+  type PostType,
+} from '@tidy/domain';
+import { useState, type ReactElement } from 'react';
+import { useJsonDraft } from '@/data/drafts';
+import { fileName, useDevicePhotos } from '@/data/photos';
+import { Chips, Segmented } from '@/features/community';
+import { categoryName } from '@/features/journey';
+import {
+  characterCount,
+  goBack,
+  Screen,
+  SectionTitle,
+  Stack,
+  Text,
+  textError,
+  TextField,
+  TopBar,
+} from '@/ui';
+import { DraftPhotos, type DraftPhoto } from './draft-photos';
+import { PostButton } from './post-button';
+import type { OutgoingPhoto } from './send-post';
+import { SuspendedNotice } from './standing';
+
+interface Words {
+  type: PostType;
+  text: string;
+  categoryKind: CategoryKind | null;
+}
+
+const BLANK: Words = { type: 'progress', text: '', categoryKind: null };
+
+export function NewPostScreen(): ReactElement {
+  const { t } = useLingui();
+  const { files } = useDevicePhotos();
+  const [words, setWords, discardWords] = useJsonDraft('post', BLANK);
+  const [photos, setPhotos, discardPhotos] = useJsonDraft<readonly DraftPhoto[]>('post-photos', []);
+  const [preparing, setPreparing] = useState(false);
+  const { type, text, categoryKind } = words;
+  const error = textError(textRules.postText, text);
+  const question = type === 'question';
+
+  const outgoing = ({ id, phase }: DraftPhoto): OutgoingPhoto => ({
+    id,
+    phase,
+    async jpeg() {
+      const bytes = await files.read(fileName(id, 'full'));
+      if (!bytes) throw new Error("The photo's file is missing.");
+      return bytes;
+    },
+  });
+
+  return (
+    <Screen
+      title={t`New post`}
+      topBar={
+        <TopBar onBack={() => goBack('/community')}>
+          <Text variant="heading" level={1}>{t`New post`}</Text>
+        </TopBar>
+      }
+      footer={
+        <PostButton
+          draft="post"
+          post={{ ...words, photos: photos.map(outgoing) }}
+          ready={!preparing && error === undefined && !isEmptyPost(type, text, photos.length)}
+          onPosted={() => {
+            discardWords();
+            discardPhotos();
+          }}
+        />
+      }
+    >
+      <SuspendedNotice />
+      <Segmented<PostType>
+        label={t`Kind of post`}
+        options={[
+          { value: 'progress', label: t`Progress` },
+          { value: 'question', label: t`Question` },
+        ]}
+        value={type}
+        onChange={(next) => setWords({ ...words, type: next })}
+      />
+      <TextField
+        multiline
+        label={question ? t`Your question` : t`A few words`}
+        placeholder={
+          question ? t`What would you like help with?` : t`What changed, and how it feels`
+        }
+        hint={question ? t`A question needs words.` : t`Words, a photo, or both.`}
+        error={error}
+        count={characterCount(textRules.postText, text)}
+        value={text}
+        onChangeText={(next) => setWords({ ...words, text: next })}
+      />
+      <DraftPhotos
+        photos={photos}
+        onChange={setPhotos}
+        preparing={preparing}
+        onPreparing={setPreparing}
+      />
+      <Stack gap="xs">
+        <SectionTitle>{t`Category`}</SectionTitle>
+        <Chips
+          label={t`Category`}
+          options={[null, ...CATEGORY_KINDS].map((value) => ({
+            value,
+            label: value ? categoryName(value) : t`None`,
+          }))}
+          value={categoryKind}
+          onChange={(next) => setWords({ ...words, categoryKind: next })}
+        />
+      </Stack>
+    </Screen>
+  );
+}

@@ -1,0 +1,86 @@
+import { hasErrorCode, sendImage, type Api, type Post } from '@tidy/api';
+import type { CategoryKind, PhotoPhase, PostType } from '@tidy/domain';
+import type { StoredJson } from '@/data/stored-json';
+import type { Bytes } from '@/platform/file-store';
+import { newId } from '@/platform/ids';
+
+export interface OutgoingPhoto {
+  readonly id: string;
+  readonly phase: PhotoPhase | null;
+  /** Gives the JPEG to upload. Without it, the server copies its own item photo of this id. */
+  readonly jpeg?: () => Promise<Bytes>;
+  /** Whatever else decides how the JPEG looks, so that a changed one is never taken as sent. */
+  readonly look?: unknown;
+}
+
+export interface OutgoingPost {
+  readonly type: PostType;
+  readonly text: string;
+  readonly categoryKind: CategoryKind | null;
+  readonly photos: readonly OutgoingPhoto[];
+}
+
+/** The last try, which may have reached the server without its reply reaching us. */
+export interface Attempt {
+  readonly content: string;
+  readonly id: string;
+  readonly photoIds: string[];
+  readonly uploaded: number;
+}
+
+async function wasPosted(api: Api, { id }: Attempt): Promise<boolean> {
+  try {
+    await api('GET /api/posts/:id', { params: { id } });
+    return true;
+  } catch (error) {
+    if (hasErrorCode(error, 'not_found')) return false;
+    throw error;
+  }
+}
+
+/**
+ * Trying again uses the same ids, so it never doubles. Gives null, and sends nothing, when the
+ * post was changed after a try that turns out to have arrived.
+ */
+export async function sendPost(
+  api: Api,
+  stored: StoredJson<Attempt>,
+  post: OutgoingPost,
+): Promise<Post | null> {
+  const { photos, ...words } = post;
+  const content = JSON.stringify(post);
+  const earlier = stored.read();
+  if (earlier && earlier.content !== content && (await wasPosted(api, earlier))) {
+    stored.write(null);
+    return null;
+  }
+  const attempt =
+    earlier?.content === content
+      ? earlier
+      : {
+          content,
+          id: newId(),
+          photoIds: photos.map(({ id, jpeg }) => (jpeg ? newId() : id)),
+          uploaded: 0,
+        };
+  stored.write(attempt);
+
+  for (const [nth, { phase, jpeg }] of photos.entries()) {
+    const id = attempt.photoIds[nth];
+    if (!id || !jpeg || nth < attempt.uploaded) continue;
+    const { url } = await api('POST /api/uploads', { body: { id, purpose: 'post', phase } });
+    await sendImage(url, await jpeg());
+    stored.write({ ...attempt, uploaded: nth + 1 });
+  }
+
+  try {
+    const body = { id: attempt.id, photoIds: attempt.photoIds, ...words };
+    const posted = await api('POST /api/posts', { body });
+    stored.write(null);
+    return posted;
+  } catch (error) {
+    // The server lets go of uploads that no post has claimed, so a late retry starts afresh.
+    if (hasErrorCode(error, 'not_found', 'invalid_input', 'id_taken')) stored.write(null);
+    throw error;
+  }
+}

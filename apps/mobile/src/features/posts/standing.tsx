@@ -1,0 +1,72 @@
+import { useLingui } from '@lingui/react/macro';
+import { useState, type ReactElement } from 'react';
+import { useRequest } from '@/data/request';
+import { changeUser, useUser } from '@/data/session';
+import { communityFailure } from '@/features/community';
+import { Button, Notice, Row, RowGroup, Sheet, Text } from '@/ui';
+
+/** Nothing for a member in good standing. */
+export function SuspendedNotice(): ReactElement | null {
+  const { t } = useLingui();
+  if (!useUser().suspended) return null;
+  return (
+    <Notice
+      tone="late"
+      title={t`Your part in the community is paused`}
+      body={t`An editor has suspended it. Others can’t see your posts, and you can’t post, comment, encourage or follow. Your checklists and photos work as always.`}
+    />
+  );
+}
+
+/** Runs `write` at once, or after the rules have been accepted. Render the sheet that it gives. */
+export function useAfterRules(write: () => void): [start: () => void, sheet: ReactElement | false] {
+  const { rulesAccepted } = useUser();
+  const [asking, setAsking] = useState(false);
+  return [
+    () => (rulesAccepted ? write() : setAsking(true)),
+    asking && <RulesSheet onAccepted={write} onClose={() => setAsking(false)} />,
+  ];
+}
+
+function RulesSheet({ onAccepted, onClose }: { onAccepted: () => void; onClose: () => void }) {
+  const { t } = useLingui();
+  const request = useRequest();
+
+  async function accept(): Promise<void> {
+    await changeUser({ rulesAccepted: true });
+    onClose();
+    onAccepted();
+  }
+
+  return (
+    <Sheet title={t`Before you first post`} onClose={onClose}>
+      <Text color="soft">{t`People show their homes here, mess and all. A few things keep that feeling safe.`}</Text>
+      <RowGroup>
+        <Row
+          icon="heart"
+          label={t`Be kind`}
+          detail={t`Cheer people on. Offer advice when it is asked for.`}
+        />
+        <Row
+          icon="eye-off"
+          label={t`Keep private things private`}
+          detail={t`No addresses, documents or other people’s faces.`}
+        />
+        <Row
+          icon="house"
+          label={t`Share what is yours`}
+          detail={t`Your own words and photos, and nothing for sale.`}
+        />
+        <Row
+          icon="flag"
+          label={t`Tell us if something is wrong`}
+          detail={t`Editors read every report, and may hide posts or suspend a member.`}
+        />
+      </RowGroup>
+      {request.error !== undefined && (
+        <Notice tone="danger" title={communityFailure(request.error)} />
+      )}
+      <Button label={t`Agree and post`} busy={request.busy} onPress={() => request.run(accept)} />
+    </Sheet>
+  );
+}
