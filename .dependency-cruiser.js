@@ -16,6 +16,10 @@ const rules = {
     from: { path: '^packages/sync/' },
     to: { path: OURS, pathNot: '^packages/(sync|domain)/' },
   },
+  'shared-parts-import-only-domain': {
+    from: { path: '^(packages/(?:markdown|table|tokens))/' },
+    to: { path: OURS, pathNot: ['^$1/', '^packages/domain/'] },
+  },
   'packages-import-only-packages': {
     from: { path: '^packages/' },
     to: { path: OURS, pathNot: '^packages/' },
@@ -33,8 +37,8 @@ const rules = {
     },
   },
   'app-foundations-import-no-feature': {
-    from: { path: '^apps/mobile/src/(ui|platform|data)/', pathNot: TEST_CODE },
-    to: { path: '^apps/mobile/src/(features|app)/' },
+    from: { path: '^apps/(mobile|console)/src/(ui|platform|data)/', pathNot: TEST_CODE },
+    to: { path: '^apps/(mobile|console)/src/(features|app)/' },
   },
   // A rule about files, not imports, has to be put as a limit on dependents.
   'twins-live-in-platform': {

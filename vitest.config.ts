@@ -12,7 +12,7 @@ const server = { ...timeouts, include: ['apps/server/src/**/*.test.ts'] };
 const packages = {
   ...timeouts,
   name: 'packages',
-  include: ['packages/*/src/**/*.test.ts', 'scripts/**/*.test.ts'],
+  include: ['packages/*/src/**/*.test.ts', 'apps/console/src/**/*.test.ts', 'scripts/**/*.test.ts'],
 };
 const serverEmbedded = { ...server, name: 'server-embedded' };
 const serverPostgres = {

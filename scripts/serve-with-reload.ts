@@ -1,6 +1,6 @@
 import { run } from './run-program.ts';
 
-/** Runs the server and Expo's dev server, each reloading on change, until either ends. */
+/** Runs the server, the app and the console, each reloading on change, until one ends. */
 export async function serveWithReload(): Promise<void> {
   const appPort = process.env.RCT_METRO_PORT ?? '8081';
   const appOrigin = `http://localhost:${appPort}`;
@@ -19,6 +19,7 @@ export async function serveWithReload(): Promise<void> {
   const programs = [
     run(['node', '--watch', '--watch-preserve-output', 'apps/server/src/main.ts'], options),
     run(['expo', 'start', 'apps/mobile', '--port', appPort], options),
+    run(['vite', 'apps/console', '--clearScreen', 'false'], options),
   ];
   try {
     await Promise.race(programs);

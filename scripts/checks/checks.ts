@@ -9,7 +9,10 @@ import type { Check } from './run-checks.ts';
 const checks: readonly Check[] = [
   { name: 'format', run: () => run(['prettier', '--check', '.']) },
   { name: 'lint', run: () => run(['oxlint']) },
-  { name: 'types', run: () => run(['tsc', '--build', '--force', '.', 'apps/mobile']) },
+  {
+    name: 'types',
+    run: () => run(['tsc', '--build', '--force', '.', 'apps/mobile', 'apps/console']),
+  },
   { name: 'imports', run: () => run(['depcruise', '.']) },
   { name: 'unused', run: () => run(['knip']) },
   { name: 'catalog', run: checkCatalog },
@@ -31,9 +34,9 @@ export function selectChecks(names: readonly string[]): readonly Check[] {
 }
 
 async function checkCatalog(): Promise<void> {
-  const catalogs = ['apps/mobile/src/locales/*.po'];
+  const catalogs = ['apps/*/src/locales/*.po'];
   const before = contentHash(projectRoot, catalogs);
-  await run(workspaceScript('@tidy/mobile', 'i18n'));
+  for (const app of ['@tidy/mobile', '@tidy/console']) await run(workspaceScript(app, 'i18n'));
   if (contentHash(projectRoot, catalogs) !== before) {
     throw new Error('The message catalog was out of date. It has been updated: commit it.');
   }

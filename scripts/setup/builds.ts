@@ -33,6 +33,13 @@ const builds: readonly Build[] = [
     settings: ['EXPO_PUBLIC_SERVER_URL'],
     output: 'apps/mobile/dist',
   },
+  {
+    name: 'the editor console',
+    command: workspaceScript('@tidy/console', 'build'),
+    inputs: [...sharedInputs, 'apps/console/{*.html,*.json,*.config.ts}', 'apps/console/src/**'],
+    settings: [],
+    output: 'apps/console/dist',
+  },
 ];
 
 export async function buildWhatIsStale(): Promise<void> {

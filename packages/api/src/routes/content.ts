@@ -47,7 +47,10 @@ const draft = type({
   imageDescription: text(textRules.imageDescription),
 });
 
-const edited = editedSummary.merge({ version: 'number.integer', draft: draft.out });
+const edited = editedSummary.merge({
+  version: 'number.integer',
+  draft: draft.merge({ title: 'string', bodyMarkdown: 'string', imageDescription: 'string' }),
+});
 
 /** The version that the editor last saw, or 0 for a new draft. */
 const version = type('0 <= number.integer <= 1000000000');

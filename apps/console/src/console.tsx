@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { Redirect, Route, Switch } from 'wouter';
+import { useSession } from './data/session.ts';
+import { ContentList, ContentPage } from './features/content/index.ts';
+import { LogPage, QueuePage, WordsPage } from './features/moderation/index.ts';
+import { QuotesPage } from './features/quotes/index.ts';
+import { SignIn } from './features/sign-in/index.ts';
+import { Navigation } from './navigation.tsx';
+import { Toast } from './ui/toast.tsx';
+
+export function Console(): ReactNode {
+  const editor = useSession((session) => session.editor);
+  if (!editor) return <SignIn />;
+  return (
+    <div className="shell">
+      <Navigation email={editor.email} />
+      <main>
+        <Switch>
+          <Route path="/content">
+            <ContentList editorId={editor.id} />
+          </Route>
+          <Route path="/content/:id">
+            {({ id }) => <ContentPage key={id} id={id} editorId={editor.id} />}
+          </Route>
+          <Route path="/quotes" component={QuotesPage} />
+          <Route path="/reports" component={QueuePage} />
+          <Route path="/words" component={WordsPage} />
+          <Route path="/log" component={LogPage} />
+          <Redirect to="/content" replace />
+        </Switch>
+        <Toast />
+      </main>
+    </div>
+  );
+}

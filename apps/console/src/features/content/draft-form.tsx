@@ -1,0 +1,86 @@
+import { Trans, useLingui } from '@lingui/react/macro';
+import type { ContentDraft } from '@tidy/api';
+import { CATEGORY_KINDS, textRules, type CategoryKind } from '@tidy/domain';
+import { ImagePlus } from 'lucide-react';
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { failureMessage, textError } from '../../data/messages.ts';
+import { useAction } from '../../data/use-action.ts';
+import { Button, FileButton } from '../../ui/button.tsx';
+import { Chips } from '../../ui/chips.tsx';
+import { Field } from '../../ui/field.tsx';
+import type { DraftSaver } from './draft-saver.ts';
+import { categoryName, kindName } from './labels.tsx';
+import { uploadPicture } from './upload-picture.ts';
+
+export function DraftForm({ saver: { store, edit } }: { saver: DraftSaver }): ReactNode {
+  const { t } = useLingui();
+  const draft = useStore(store, (state) => state.draft);
+  const upload = useAction(uploadPicture, { inForm: true, onDone: (imageId) => edit({ imageId }) });
+  const categories = CATEGORY_KINDS.map((kind): [CategoryKind, string] => [
+    kind,
+    categoryName(kind),
+  ]);
+  return (
+    <>
+      <Field
+        label={t`Title`}
+        value={draft.title}
+        onChange={(title) => edit({ title })}
+        error={textError(textRules.contentTitle, draft.title)}
+      />
+      <Field
+        label={t`Text`}
+        rows={18}
+        value={draft.bodyMarkdown}
+        onChange={(bodyMarkdown) => edit({ bodyMarkdown })}
+        error={textError(textRules.contentBody, draft.bodyMarkdown)}
+        hint={t`## Heading, **bold**, *italic*, - list, > quotation, [link](https://example.com) or [screen](/checklists/books)`}
+      />
+      <div className="row">
+        <FileButton
+          icon={ImagePlus}
+          accept="image/jpeg,image/png,image/webp"
+          busy={upload.isPending}
+          onFile={upload.mutate}
+        >
+          {draft.imageId ? t`Replace picture` : t`Add a picture`}
+        </FileButton>
+        {draft.imageId && (
+          <Button look="quiet" onClick={() => edit({ imageId: null })}>
+            <Trans>Remove picture</Trans>
+          </Button>
+        )}
+      </div>
+      {upload.error && (
+        <p role="alert" className="error">
+          {failureMessage(upload.error)}
+        </p>
+      )}
+      {draft.imageId && (
+        <Field
+          label={t`Picture description`}
+          hint={t`For members who cannot see it.`}
+          value={draft.imageDescription}
+          onChange={(imageDescription) => edit({ imageDescription })}
+          error={textError(textRules.imageDescription, draft.imageDescription)}
+        />
+      )}
+      <Chips<ContentDraft['kind']>
+        label={t`Kind`}
+        options={[
+          ['article', kindName('article')],
+          ['news', kindName('news')],
+        ]}
+        value={draft.kind}
+        onChange={(kind) => edit({ kind })}
+      />
+      <Chips<CategoryKind | null>
+        label={t`Category`}
+        options={[[null, t`None`], ...categories]}
+        value={draft.categoryKind}
+        onChange={(categoryKind) => edit({ categoryKind })}
+      />
+    </>
+  );
+}

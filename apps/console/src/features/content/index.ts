@@ -1,0 +1,2 @@
+export { ContentList } from './content-list.tsx';
+export { ContentPage } from './content-page.tsx';

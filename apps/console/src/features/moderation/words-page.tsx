@@ -1,0 +1,86 @@
+import { Trans, useLingui } from '@lingui/react/macro';
+import { useQuery } from '@tanstack/react-query';
+import { textRules } from '@tidy/domain';
+import { SpellCheck, X } from 'lucide-react';
+import { useState, type ReactNode } from 'react';
+import { failureMessage, textError } from '../../data/messages.ts';
+import { api } from '../../data/session.ts';
+import { useAction } from '../../data/use-action.ts';
+import { Button } from '../../ui/button.tsx';
+import { Field, Form } from '../../ui/field.tsx';
+import { Empty, Loaded, Page } from '../../ui/page.tsx';
+import { showToast } from '../../ui/toast.tsx';
+
+const addWords = (words: string[]): Promise<void> =>
+  api('POST /api/editor/words', { body: { words } });
+
+export function WordsPage(): ReactNode {
+  const { t } = useLingui();
+  const query = useQuery({ queryKey: ['words'], queryFn: () => api('GET /api/editor/words') });
+  const [typed, setTyped] = useState('');
+  const entries = typed
+    .split(/[,\n]/)
+    .map((entry) => entry.trim())
+    .filter(Boolean);
+  const problem = entries.map((entry) => textError(textRules.listedWord, entry)).find(Boolean);
+
+  const add = useAction(addWords, { inForm: true, onDone: () => setTyped('') });
+  const putBack = useAction(addWords);
+  const remove = useAction(
+    ({ id }: { id: string; word: string }) =>
+      api('DELETE /api/editor/words/:id', { params: { id } }),
+    {
+      onDone: (_, { word }) => showToast(t`Removed ${word}`, () => putBack.mutate([word])),
+    },
+  );
+
+  return (
+    <Page
+      title={t`Word list`}
+      lead={t`A new post or comment with one of these waits in Reports, and its author is told so. Only whole words count, whatever their case or accents.`}
+    >
+      <Form onSubmit={() => add.mutate(entries)}>
+        <Field
+          label={t`Words or phrases`}
+          hint={t`One to a line, or with commas between them.`}
+          rows={2}
+          value={typed}
+          onChange={setTyped}
+          error={problem ?? (add.error ? failureMessage(add.error) : undefined)}
+        />
+        <div>
+          <Button
+            look="primary"
+            type="submit"
+            busy={add.isPending || entries.length === 0 || problem !== undefined}
+          >
+            <Trans>Add</Trans>
+          </Button>
+        </div>
+      </Form>
+      <Loaded query={query}>
+        {({ words }) =>
+          words.length === 0 ? (
+            <Empty icon={SpellCheck} title={t`No words yet`}>
+              <Trans>Until you add one, nothing is held.</Trans>
+            </Empty>
+          ) : (
+            <ul className="row words">
+              {words.map(({ id, word }) => (
+                <li key={id}>
+                  {word}
+                  <Button
+                    look="quiet"
+                    icon={X}
+                    aria-label={t`Remove ${word}`}
+                    onClick={() => remove.mutate({ id, word })}
+                  />
+                </li>
+              ))}
+            </ul>
+          )
+        }
+      </Loaded>
+    </Page>
+  );
+}

@@ -1,0 +1,66 @@
+import { useId, type ComponentProps, type ReactNode } from 'react';
+
+interface FieldProps extends Omit<ComponentProps<'input'>, 'onChange'> {
+  label: string;
+  value: string;
+  onChange: (value: string) => void;
+  hint?: string;
+  error?: string | undefined;
+  /** Makes it a text area of this height. */
+  rows?: number;
+}
+
+export function Field({
+  label,
+  value,
+  onChange,
+  hint,
+  error,
+  rows,
+  ...input
+}: FieldProps): ReactNode {
+  const id = useId();
+  const control = {
+    id,
+    value,
+    onChange: ({ target }: { target: { value: string } }) => onChange(target.value),
+    'aria-invalid': error !== undefined,
+    'aria-describedby': `${id}-note`,
+  };
+  return (
+    <div className="field">
+      <label htmlFor={id}>{label}</label>
+      {rows ? <textarea rows={rows} {...control} /> : <input {...input} {...control} />}
+      <div id={`${id}-note`} className="small">
+        {error ? (
+          <p role="alert" className="error">
+            {error}
+          </p>
+        ) : (
+          hint
+        )}
+      </div>
+    </div>
+  );
+}
+
+export function Form({
+  onSubmit,
+  children,
+}: {
+  onSubmit: () => void;
+  children: ReactNode;
+}): ReactNode {
+  return (
+    <form
+      noValidate
+      className="stack"
+      onSubmit={(event) => {
+        event.preventDefault();
+        onSubmit();
+      }}
+    >
+      {children}
+    </form>
+  );
+}

@@ -1,0 +1,42 @@
+import type { Page } from '@playwright/test';
+import { startServer, type RunningServer } from '../../scripts/harness/running-server.ts';
+import { expect, test as base } from './fixtures.ts';
+
+export const EDITOR = 'editor@example.com';
+
+export const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+export const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
+
+/** Fills in the console's sign-in screen, which must be showing. */
+export async function enterConsole(page: Page, server: RunningServer, email = EDITOR) {
+  await field(page, 'Email address').fill(email);
+  await button(page, 'Send code').click();
+  await field(page, 'Code').fill((await server.readMail(email)).code);
+  await button(page, 'Sign in').click();
+}
+
+export async function openSection(page: Page, name: string) {
+  await page.getByRole('navigation').getByRole('link', { name }).click();
+  await expect(page.getByRole('heading', { level: 1 })).toHaveText(name);
+}
+
+/** Its server is apart from other tests', since what editors do reaches every member. */
+export const test = base.extend<{ desk: Page }>({
+  server: [
+    async ({ browserName: _ }, provide) => {
+      const server = await startServer({ EDITOR_EMAILS: EDITOR });
+      await provide(server);
+      await server.stop();
+    },
+    { scope: 'worker' },
+  ],
+  /** The console, signed in as an editor. */
+  desk: async ({ page, server }, provide) => {
+    await page.goto('/console');
+    await enterConsole(page, server);
+    await expect(page.getByRole('heading', { name: 'Library' })).toBeVisible();
+    await provide(page);
+  },
+});
+
+export { expect };
