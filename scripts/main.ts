@@ -27,6 +27,12 @@ const commands: Record<string, (args: string[]) => Promise<void>> = {
     await serveWithReload();
   },
 
+  async demo() {
+    await installDependencies();
+    await buildWhatIsStale();
+    becomeNodeScript('scripts/demo/run.ts', []);
+  },
+
   async bench(args) {
     await installDependencies();
     await provideChromium();
