@@ -67,6 +67,12 @@ export const size = {
   avatar: { small: 36, medium: 44, large: 80 },
   /** Toasts float this far above the bottom edge, clear of the tab bar and of a screen's footer. */
   toastOffset: 88,
+  /** The picture beside an article's title. */
+  teaser: 96,
+  coverRatio: 16 / 10,
+  unreadDot: 10,
+  photoSlot: 130,
+  photoGuide: 320,
   rail: 104,
   listPane: 372,
   dialog: 440,
@@ -79,7 +85,9 @@ export const size = {
 /** Each style's size and line height, before the reader's own text size is applied. */
 export const textSizes = {
   title: [31, 38],
+  section: [25, 31],
   heading: [21, 27],
+  prose: [19, 29],
   body: [15, 21],
   // Safari zooms the page when a field with text under 16 px takes focus.
   input: [16, 22],

@@ -1,5 +1,5 @@
 import { palettes, size, textSizes, type Colors } from '@tidy/tokens';
-import { Appearance, StyleSheet, useWindowDimensions } from 'react-native';
+import { Appearance, Platform, StyleSheet, useWindowDimensions } from 'react-native';
 import { create } from 'zustand';
 import type { TextStyle, ViewStyle } from 'react-native';
 import { textScale } from '@/platform/text-scale';
@@ -20,12 +20,25 @@ export const typography = {
   title: { ...sized(textSizes.title, maxTitleScale), fontFamily: 'Newsreader_500Medium' },
   heading: { ...sized(textSizes.heading), fontFamily: 'Newsreader_500Medium' },
   quote: { ...sized(textSizes.heading), fontFamily: 'Newsreader_500Medium_Italic' },
+  section: { ...sized(textSizes.section, maxTitleScale), fontFamily: 'Newsreader_500Medium' },
+  prose: { ...sized(textSizes.prose), fontFamily: 'Newsreader_400Regular' },
   body: sized(textSizes.body),
   strong: { ...sized(textSizes.body), fontWeight: '600' },
   input: sized(textSizes.input),
   small: sized(textSizes.small),
   label: { ...sized(textSizes.small), fontWeight: '600' },
   caption: sized(textSizes.caption),
+} satisfies Record<string, TextStyle>;
+
+/** For words within a line of prose, which keep its size. */
+export const proseMarks = {
+  strong: { fontFamily: 'Newsreader_600SemiBold' },
+  emphasis: { fontFamily: 'Newsreader_500Medium_Italic' },
+  strike: { textDecorationLine: 'line-through' },
+  code: {
+    fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }),
+    fontSize: typography.body.fontSize,
+  },
 } satisfies Record<string, TextStyle>;
 
 type Scheme = keyof typeof palettes;

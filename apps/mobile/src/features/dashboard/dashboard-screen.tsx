@@ -1,13 +1,15 @@
 import { t } from '@lingui/core/macro';
 import { dayOfJourney, isFinished, type Day, type Journey } from '@tidy/domain';
-import { useSyncExternalStore, type ReactElement } from 'react';
+import { useEffect, useState, useSyncExternalStore, type ReactElement } from 'react';
 import { useJourney } from '@/data/journey';
 import { useUnsentPhotoCount } from '@/data/photos';
 import { useUser } from '@/data/session';
 import { useToday } from '@/data/today';
 import { OverdueNotice, Setbacks, SyncPill } from '@/features/journey';
+import { afterFirstScreen } from '@/platform/first-screen';
 import { onVisibilityChange } from '@/platform/visibility';
 import { Header, lazyPart, Screen, spokenDay } from '@/ui';
+import { Bell } from './bell';
 import { DailyQuote } from './daily-quote';
 import { NextStep } from './next-step';
 import { ProgressCard } from './progress-card';
@@ -17,15 +19,26 @@ const HeldPhotos = lazyPart(
   (photos) => photos.HeldPhotos,
 );
 
+const loadServerParts = () => import('./server-parts');
+const UnreadCounter = lazyPart(loadServerParts, (parts) => parts.UnreadCounter);
+const Latest = lazyPart(loadServerParts, (parts) => parts.Latest);
+
 export function DashboardScreen(): ReactElement {
   const journey = useJourney();
   const today = useToday();
   const hour = useSyncExternalStore(onVisibilityChange, () => new Date().getHours());
   const { displayName } = useUser();
   const hasUnsentPhotos = useUnsentPhotoCount() > 0;
+  const [unread, setUnread] = useState(0);
+  const [drawn, setDrawn] = useState(false);
+  useEffect(() => afterFirstScreen(() => setDrawn(true)), []);
   return (
     <Screen title={t`Home`}>
-      <Header above={whereYouAre(journey, today)} title={greeting(displayName ?? '', hour)} />
+      <Header
+        above={whereYouAre(journey, today)}
+        title={greeting(displayName ?? '', hour)}
+        trailing={<Bell unread={unread} />}
+      />
       <SyncPill />
       <Setbacks />
       {hasUnsentPhotos && <HeldPhotos />}
@@ -33,6 +46,8 @@ export function DashboardScreen(): ReactElement {
       <NextStep journey={journey} today={today} />
       <DailyQuote today={today} />
       <OverdueNotice />
+      {drawn && <UnreadCounter onCount={setUnread} />}
+      {drawn && <Latest />}
     </Screen>
   );
 }

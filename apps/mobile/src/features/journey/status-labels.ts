@@ -1,5 +1,12 @@
 import { t } from '@lingui/core/macro';
-import { localDay, type Category, type Day, type Item, type Journey } from '@tidy/domain';
+import {
+  CATEGORY_KINDS,
+  localDay,
+  type Category,
+  type Day,
+  type Item,
+  type Journey,
+} from '@tidy/domain';
 import { spokenDay } from '@/ui';
 
 export function isLate(item: Item, locked: boolean, today: Day): boolean {
@@ -30,7 +37,7 @@ export function categoryStatusLabel(
   return status === 'locked' ? t`Locked · ${due}` : t`Active · ${due}`;
 }
 
-export function overallLabel({ completedCount, categories }: Journey): string {
-  const total = categories.length;
+export function overallLabel({ completedCount }: Pick<Journey, 'completedCount'>): string {
+  const total = CATEGORY_KINDS.length;
   return t`${completedCount} of ${total} categories complete`;
 }

@@ -1,0 +1,44 @@
+import { useLingui } from '@lingui/react/macro';
+import { MAX_UNREAD_COUNT } from '@tidy/domain';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { IconButton, radius, space, Text, themedStyles } from '@/ui';
+
+export function Bell({ unread }: { unread: number }): ReactElement {
+  const { t, i18n } = useLingui();
+  const styles = useStyles();
+  const number = Math.min(unread, MAX_UNREAD_COUNT - 1).toLocaleString(i18n.locales);
+  const count = unread < MAX_UNREAD_COUNT ? number : `${number}+`;
+  return (
+    <View style={styles.bell}>
+      <IconButton
+        label={unread > 0 ? t`Notifications, ${count} unread` : t`Notifications`}
+        icon="bell"
+        onPress={() => router.navigate('/notifications')}
+      />
+      {unread > 0 && (
+        <View aria-hidden style={styles.count}>
+          <Text variant="caption" color="onAccent" centered numberOfLines={1} style={styles.digits}>
+            {count}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  bell: { alignSelf: 'flex-end' },
+  count: {
+    position: 'absolute',
+    top: space.xs / 2,
+    end: space.xs / 2,
+    minWidth: space.lg,
+    paddingHorizontal: space.xs,
+    borderRadius: radius.round,
+    backgroundColor: colors.accent,
+    pointerEvents: 'none',
+  },
+  digits: { fontWeight: '600' },
+}));

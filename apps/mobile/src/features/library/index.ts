@@ -1,0 +1,3 @@
+export { ContentCard } from './content-card';
+export { ContentScreen } from './content-screen';
+export { LibraryScreen } from './library-screen';

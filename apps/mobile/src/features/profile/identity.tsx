@@ -1,0 +1,82 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import type { Person, Profile } from '@tidy/api';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { MemberAvatar } from '@/features/community';
+import { Inline, size, space, Stack, Text, Touchable } from '@/ui';
+
+interface IdentityProps {
+  person: Omit<Person, 'following'>;
+  /** The name's level as a heading. */
+  level: 1 | 2;
+  detail?: string;
+  /** Undefined until the server has answered. */
+  counts: Pick<Profile, 'postCount' | 'followerCount' | 'followingCount'> | undefined;
+}
+
+export function Identity({ person, level, detail, counts }: IdentityProps): ReactElement {
+  const { t } = useLingui();
+  const { id, displayName, bio } = person;
+  const { postCount, followerCount, followingCount } = counts ?? {};
+  return (
+    <Stack gap="sm">
+      <Inline gap="lg">
+        <MemberAvatar member={person} size="large" />
+        <Stack gap="xs" style={styles.words}>
+          <Text variant="section" level={level}>
+            {displayName}
+          </Text>
+          {detail !== undefined && <Text color="soft">{detail}</Text>}
+        </Stack>
+      </Inline>
+      {bio ? <Text style={styles.bio}>{bio}</Text> : null}
+      <Inline style={styles.counts}>
+        <View style={styles.count}>
+          <Count
+            number={postCount}
+            noun={plural(postCount ?? 0, { one: 'post', other: 'posts' })}
+          />
+        </View>
+        <Touchable
+          role="link"
+          style={styles.count}
+          onPress={() => router.navigate(`/users/${id}/followers`)}
+        >
+          <Count
+            linked
+            number={followerCount}
+            noun={plural(followerCount ?? 0, { one: 'follower', other: 'followers' })}
+          />
+        </Touchable>
+        <Touchable
+          role="link"
+          style={styles.count}
+          onPress={() => router.navigate(`/users/${id}/following`)}
+        >
+          <Count linked number={followingCount} noun={t`following`} />
+        </Touchable>
+      </Inline>
+    </Stack>
+  );
+}
+
+function Count({ number, noun, linked }: { number?: number; noun: string; linked?: boolean }) {
+  const { i18n } = useLingui();
+  return (
+    <Text color={linked ? 'accent' : 'soft'}>
+      <Text variant="strong" color={linked ? 'accent' : 'ink'}>
+        {number?.toLocaleString(i18n.locales) ?? '–'}
+      </Text>{' '}
+      {noun}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  words: { flex: 1 },
+  bio: { marginTop: space.sm },
+  counts: { columnGap: space.xl, rowGap: 0 },
+  count: { minHeight: size.touch, justifyContent: 'center' },
+});
