@@ -1,5 +1,6 @@
 import type { Category, Journey } from '@tidy/domain';
 import { create } from 'zustand';
+import { onBrowserBack } from '@/platform/browser-back';
 import { successHaptic } from '@/platform/haptics';
 import { dismissToast } from '@/platform/toasts';
 
@@ -25,3 +26,5 @@ export function showCompletion(completion: Completion): void {
 export function closeCompletion(): void {
   useStore.setState({ completion: undefined });
 }
+
+onBrowserBack(closeCompletion);

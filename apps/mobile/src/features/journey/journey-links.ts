@@ -4,7 +4,7 @@ import { router, type Href } from 'expo-router';
 /** Leaves whatever lies on top first, so that screens never pile up behind a tab. */
 export function openTab(href: Href): void {
   if (router.canDismiss()) router.dismissAll();
-  router.navigate(href, { withAnchor: true });
+  router.navigate(href);
 }
 
 export function openCategory(kind: CategoryKind): void {

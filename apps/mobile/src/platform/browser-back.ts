@@ -1,0 +1,4 @@
+/** On a phone, a modal gets Android's back button by itself. */
+export function onBrowserBack(_listener: () => void): () => void {
+  return () => {};
+}
