@@ -90,3 +90,11 @@ test('Tab reaches every item of a long list, in order', async ({ member, openDev
   }
   expect(reached).toEqual(titles);
 });
+
+test('Enter saves a typed date', async ({ phone, member }) => {
+  await button(phone, 'Clothing, 0% done').click();
+  await choose(phone, 'Clothing', 'Change due date');
+  await field(phone, 'Due date').fill('2099-05-04');
+  await field(phone, 'Due date').press('Enter');
+  await expect.poll(async () => (await member.category('clothing')).dueDate).toBe('2099-05-04');
+});

@@ -8,6 +8,8 @@ export interface DatePickerProps {
   /** `YYYY-MM-DD`. A browser also reports half-typed and impossible days, as an empty string. */
   value: string;
   onChange: (day: string) => void;
+  /** Enter, where the day is typed. */
+  onSubmit?: () => void;
   /** The value in words, for where the platform has no field of its own. */
   spoken: string;
   invalid: boolean;

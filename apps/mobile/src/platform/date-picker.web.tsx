@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import type { DatePickerProps } from './date-picker';
 
 export function DatePicker(props: DatePickerProps): ReactElement {
-  const { label, value, onChange, invalid, scheme, accentColor, fieldStyle } = props;
+  const { label, value, onChange, onSubmit, invalid, scheme, accentColor, fieldStyle } = props;
   return (
     <input
       type="date"
@@ -13,6 +13,11 @@ export function DatePicker(props: DatePickerProps): ReactElement {
       min={EARLIEST_DAY}
       max={LATEST_DAY}
       onChange={(event) => onChange(event.target.value)}
+      onKeyDown={(event) => {
+        if (event.key !== 'Enter' || !onSubmit) return;
+        event.preventDefault();
+        onSubmit();
+      }}
       style={{
         ...fieldStyle,
         width: '100%',

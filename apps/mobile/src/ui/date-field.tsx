@@ -10,9 +10,10 @@ interface DateFieldProps extends FieldWords {
   /** `YYYY-MM-DD`, or an empty string while what is typed in a browser is no real day. */
   value: string;
   onChange: (day: string) => void;
+  onSubmit?: () => void;
 }
 
-export function DateField({ value, onChange, ...words }: DateFieldProps): ReactElement {
+export function DateField({ value, onChange, onSubmit, ...words }: DateFieldProps): ReactElement {
   const invalid = words.error !== undefined;
   return (
     <Field {...words}>
@@ -20,6 +21,7 @@ export function DateField({ value, onChange, ...words }: DateFieldProps): ReactE
         label={words.label}
         value={value}
         onChange={onChange}
+        onSubmit={onSubmit}
         spoken={isDay(value) ? formatDay(value, 'full') : ''}
         invalid={invalid}
         scheme={useScheme()}

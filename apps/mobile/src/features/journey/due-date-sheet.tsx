@@ -48,6 +48,7 @@ export function DueDateSheet(props: DueDateSheetProps): ReactElement {
         hint={hint}
         error={error}
         value={picked}
+        onSubmit={savePicked}
         onChange={(day) => {
           setPicked(day);
           setError(undefined);

@@ -33,6 +33,7 @@ export function StartDateSheet({ journey, onClose }: StartDateSheetProps): React
         error={tried ? error : undefined}
         value={picked}
         onChange={setPicked}
+        onSubmit={save}
       />
       <Button label={t`Save`} onPress={save} />
     </Sheet>
