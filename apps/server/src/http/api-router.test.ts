@@ -5,10 +5,11 @@ import { describe, expect, it } from 'vitest';
 import { setPostState } from '../features/posts/index.ts';
 import { photosOf } from '../features/photos/testing/uploading.ts';
 import { newMember, postBody } from '../testing/community.ts';
+import { newEditor, WITH_EDITOR } from '../testing/editorial.ts';
 import { itemChange, signIn } from '../testing/people.ts';
 import { startTestServer, type Call } from '../testing/test-server.ts';
 
-const server = await startTestServer();
+const server = await startTestServer(WITH_EDITOR);
 const owner = await newMember(server, 'Owner of secrets');
 await owner.sync([itemChange(server, owner.item.id, { notes: 'A private note' })]).expect(200);
 const photo = await photosOf(server, owner).add();
@@ -27,6 +28,8 @@ await owner.ok('PATCH /api/me', '', { goalsPrivate: true, idealLifeGoal: 'A priv
 const neighbour = await newMember(server);
 await neighbour.ok('PUT /api/users/:id/follow', owner.userId);
 const [notification] = await owner.notifications();
+const editor = await newEditor(server);
+const article = await editor.publish(await editor.write());
 
 const table: [string, Route][] = Object.entries(routes);
 const guarded = table.filter(([, route]) => route.access === 'member');
@@ -67,6 +70,20 @@ const aimedAtOwner: Partial<Record<RouteName, Call>> = {
   'POST /api/goals': { body: { ...goal, text: 'Mine now' } },
   'PATCH /api/goals/:id': { params: goal, body: { achieved: true } },
   'DELETE /api/goals/:id': { params: goal },
+  'GET /api/content': {},
+  'GET /api/content/latest': {},
+  'GET /api/content/:id': { params: { id: article.id } },
+  'GET /api/quotes': {},
+  'POST /api/reports': {
+    get body() {
+      return {
+        id: randomUUID(),
+        targetType: 'profile',
+        targetId: neighbour.userId,
+        reason: 'spam',
+      };
+    },
+  },
   'GET /api/notifications': {},
   'GET /api/notifications/interactions': {},
   'GET /api/notifications/highlights': {},
@@ -79,6 +96,7 @@ const aimedAtOwner: Partial<Record<RouteName, Call>> = {
 const strangersStatus: Partial<Record<string, number>> = {
   'POST /api/posts': 404,
   'POST /api/goals': 409,
+  'GET /api/content/:id': 200,
   'GET /api/photos/:id/posts': 200,
   'GET /api/users/:id': 200,
   'GET /api/users/:id/posts': 200,
@@ -159,12 +177,15 @@ const publicBodies: Record<string, object> = {
   'POST /api/sessions': { linkToken: 'a' },
 };
 
-it.each(table.filter(([, route]) => route.body))('%s refuses an unknown key', async (name) => {
-  const request = aimedAtOwner[name as RouteName] ?? { body: publicBodies[name] };
-  const body = { ...request.body, role: 'editor' };
-  const reply = await server.call(name, { ...request, body, token: owner.token }).expect(400);
-  expect(reply.body.error).toMatchObject({ code: 'invalid_input', field: 'role' });
-});
+it.each(table.filter(([, route]) => route.body && route.access !== 'editor'))(
+  '%s refuses an unknown key',
+  async (name) => {
+    const request = aimedAtOwner[name as RouteName] ?? { body: publicBodies[name] };
+    const body = { ...request.body, role: 'editor' };
+    const reply = await server.call(name, { ...request, body, token: owner.token }).expect(400);
+    expect(reply.body.error).toMatchObject({ code: 'invalid_input', field: 'role' });
+  },
+);
 
 it("accepts the tests' own stand-in token", async () => {
   const reply = await server.call('GET /api/me', { token: `test-${owner.userId}` }).expect(200);
