@@ -19,9 +19,14 @@ const HeldPhotos = lazyPart(
   (photos) => photos.HeldPhotos,
 );
 
-const loadServerParts = () => import('./server-parts');
-const UnreadCounter = lazyPart(loadServerParts, (parts) => parts.UnreadCounter);
-const Latest = lazyPart(loadServerParts, (parts) => parts.Latest);
+const UnreadCounter = lazyPart(
+  () => import('./server-parts'),
+  (parts) => parts.UnreadCounter,
+);
+const Latest = lazyPart(
+  () => import('./server-parts'),
+  (parts) => parts.Latest,
+);
 
 export function DashboardScreen(): ReactElement {
   const journey = useJourney();
