@@ -4,7 +4,7 @@ import { defineConfig } from 'vite';
 
 export default defineConfig({
   base: '/console/',
-  plugins: [lingui({ macroTransform: true }), react()],
+  plugins: [lingui({ cwd: import.meta.dirname, macroTransform: true }), react()],
   build: { emptyOutDir: true, chunkSizeWarningLimit: 600 },
   server: { proxy: { '/api': `http://127.0.0.1:${process.env.PORT ?? '3000'}` } },
 });

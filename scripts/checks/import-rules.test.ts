@@ -37,6 +37,7 @@ test('each import rule catches the file that breaks it, and nothing else', () =>
     ['no-unresolved-imports', `${app}/ui/lost.ts`, imports('./missing')],
     ['domain-imports-no-other-part', 'packages/domain/src/up.ts', imports('../../sync/src')],
     ['sync-imports-only-domain', 'packages/sync/src/up.ts', imports('../../api/src')],
+    ['shared-parts-import-only-domain', 'packages/table/up.ts', imports('../api/src')],
     ['packages-import-only-packages', 'packages/api/up.ts', imports('../../apps/server/src/main')],
     ['apps-import-only-packages', `${app}/across.ts`, imports('../../server/src/main')],
     ['features-meet-at-their-index', `${app}/features/b/deep.ts`, imports('@/features/a/screen')],

@@ -86,7 +86,7 @@ it('leaves text that is longer than any article unparsed', () => {
   expect(parseMarkdown(source)).toEqual([paragraph(text(source))]);
 });
 
-it('gives only allowed links, whatever is written', () => {
+it('gives only allowed links, whatever is written', async () => {
   const pieces = [
     '[',
     '](',
@@ -106,7 +106,7 @@ it('gives only allowed links, whatever is written', () => {
   const sources = fc
     .array(fc.constantFrom(...pieces), { maxLength: 30 })
     .map((parts) => parts.join(''));
-  fc.assert(
+  await fc.assert(
     fc.property(sources, (source) =>
       linksOf(source).every((href) => /^(https:\/\/|\/(?!\/))/.test(href)),
     ),

@@ -6,11 +6,13 @@ interface DialogProps {
   title: string;
   onClose: () => void;
   wide?: boolean;
+  /** While it holds typed text, only its buttons close it, and not a slip onto Escape. */
+  guarded?: boolean;
   children: ReactNode;
 }
 
 /** Open for as long as it is rendered. */
-export function Dialog({ title, onClose, wide, children }: DialogProps): ReactNode {
+export function Dialog({ title, onClose, wide, guarded, children }: DialogProps): ReactNode {
   const id = useId();
   const ref = useRef<HTMLDialogElement>(null);
   useLayoutEffect(() => {
@@ -20,7 +22,13 @@ export function Dialog({ title, onClose, wide, children }: DialogProps): ReactNo
     return () => dialog?.close();
   }, []);
   return (
-    <dialog ref={ref} aria-labelledby={id} className={wide ? 'wide' : undefined} onCancel={onClose}>
+    <dialog
+      ref={ref}
+      aria-labelledby={id}
+      className={wide ? 'wide' : undefined}
+      closedby={guarded ? 'none' : 'closerequest'}
+      onCancel={onClose}
+    >
       <div className="stack">
         <h2 id={id}>{title}</h2>
         {children}

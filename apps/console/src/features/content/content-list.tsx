@@ -8,7 +8,7 @@ import { usePages } from '../../data/use-pages.ts';
 import { Button } from '../../ui/button.tsx';
 import { Empty, Notice, Page } from '../../ui/page.tsx';
 import { PagedList } from '../../ui/paged-list.tsx';
-import { byline, StatusBadges } from './labels.tsx';
+import { kicker, readingTime, StatusBadges } from './labels.tsx';
 import { useLocalCopies } from './local-copies.ts';
 import './content.css';
 
@@ -64,7 +64,9 @@ export function ContentList({ editorId }: { editorId: string }): ReactNode {
                 <Link className="heading" href={`/content/${item.id}`}>
                   {item.title || t`Untitled`}
                 </Link>
-                <p className="small">{byline(item, item.readingMinutes)}</p>
+                <p className="small">
+                  {kicker(item)} · {readingTime(item.readingMinutes)}
+                </p>
               </div>
               <StatusBadges item={item} />
             </div>

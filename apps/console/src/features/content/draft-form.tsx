@@ -29,14 +29,24 @@ export function DraftForm({ saver: { store, edit } }: { saver: DraftSaver }): Re
         onChange={(title) => edit({ title })}
         error={textError(textRules.contentTitle, draft.title)}
       />
-      <Field
-        label={t`Text`}
-        rows={18}
-        value={draft.bodyMarkdown}
-        onChange={(bodyMarkdown) => edit({ bodyMarkdown })}
-        error={textError(textRules.contentBody, draft.bodyMarkdown)}
-        hint={t`## Heading, **bold**, *italic*, - list, > quotation, [link](https://example.com) or [screen](/checklists/books)`}
-      />
+      <div className="row choices">
+        {' '}
+        <Chips<ContentDraft['kind']>
+          label={t`Kind`}
+          options={[
+            ['article', kindName('article')],
+            ['news', kindName('news')],
+          ]}
+          value={draft.kind}
+          onChange={(kind) => edit({ kind })}
+        />
+        <Chips<CategoryKind | null>
+          label={t`Category`}
+          options={[[null, t`None`], ...categories]}
+          value={draft.categoryKind}
+          onChange={(categoryKind) => edit({ categoryKind })}
+        />
+      </div>{' '}
       <div className="row">
         <FileButton
           icon={ImagePlus}
@@ -66,20 +76,13 @@ export function DraftForm({ saver: { store, edit } }: { saver: DraftSaver }): Re
           error={textError(textRules.imageDescription, draft.imageDescription)}
         />
       )}
-      <Chips<ContentDraft['kind']>
-        label={t`Kind`}
-        options={[
-          ['article', kindName('article')],
-          ['news', kindName('news')],
-        ]}
-        value={draft.kind}
-        onChange={(kind) => edit({ kind })}
-      />
-      <Chips<CategoryKind | null>
-        label={t`Category`}
-        options={[[null, t`None`], ...categories]}
-        value={draft.categoryKind}
-        onChange={(categoryKind) => edit({ categoryKind })}
+      <Field
+        label={t`Text`}
+        rows={18}
+        value={draft.bodyMarkdown}
+        onChange={(bodyMarkdown) => edit({ bodyMarkdown })}
+        error={textError(textRules.contentBody, draft.bodyMarkdown)}
+        hint={t`## Heading, **bold**, *italic*, - list, > quotation, [link](https://example.com) or [screen](/checklists/books)`}
       />
     </>
   );

@@ -18,13 +18,16 @@ export function categoryName(kind: CategoryKind): string {
   }[kind];
 }
 
-export function byline(
-  { kind, categoryKind }: Pick<ContentDraft, 'kind' | 'categoryKind'>,
-  minutes: number,
-): string {
-  return [kindName(kind), categoryKind && categoryName(categoryKind), t`${minutes} min`]
-    .filter(Boolean)
-    .join(' · ');
+/** The small line above a title: "Article · Books". */
+export function kicker({
+  kind,
+  categoryKind,
+}: Pick<ContentDraft, 'kind' | 'categoryKind'>): string {
+  return categoryKind ? `${kindName(kind)} · ${categoryName(categoryKind)}` : kindName(kind);
+}
+
+export function readingTime(minutes: number): string {
+  return t`${minutes} min read`;
 }
 
 export function StatusBadges({

@@ -3,7 +3,7 @@ import type { ContentDraft, EditedContent } from '@tidy/api';
 import { readingMinutes } from '@tidy/domain';
 import { parseMarkdown, type Block, type Inline } from '@tidy/markdown';
 import { useDeferredValue, useMemo, type ReactNode } from 'react';
-import { byline } from './labels.tsx';
+import { kicker, readingTime } from './labels.tsx';
 
 const INLINE_TAGS = { strong: 'strong', emphasis: 'em', strike: 's' } as const;
 
@@ -33,11 +33,11 @@ function block(node: Block, key: number): ReactNode {
     // One level down, since the page has a title of its own above the article's.
     case 'heading':
       return node.level === 2 ? (
-        <h3 key={key} className="heading">
-          {node.children.map(inline)}
-        </h3>
+        <h3 key={key}>{node.children.map(inline)}</h3>
       ) : (
-        <h4 key={key}>{node.children.map(inline)}</h4>
+        <h4 key={key} className="heading">
+          {node.children.map(inline)}
+        </h4>
       );
     case 'list': {
       const items = node.items.map((item, index) => <li key={index}>{item.map(block)}</li>);
@@ -73,15 +73,23 @@ export function Preview({ label, draft, image }: PreviewProps): ReactNode {
   const { t } = useLingui();
   const source = useDeferredValue(draft.bodyMarkdown);
   const body = useMemo(() => parseMarkdown(source).map(block), [source]);
+  const tint: Record<string, string> = { '--tint': `var(--${draft.categoryKind ?? 'accent'})` };
   return (
     <section aria-label={label} className="field">
       <p className="label">{label}</p>
-      <article className="phone stack as-typed">
-        {image?.id === draft.imageId && <img src={image.url} alt={draft.imageDescription} />}
-        <div>
-          <p className="small">{byline(draft, readingMinutes(source))}</p>
+      <article className="phone stack as-typed" style={tint}>
+        <header>
+          <p className="kicker">{kicker(draft)}</p>
           <h2 className="title">{draft.title || t`Untitled`}</h2>
-        </div>
+          <p className="small">{readingTime(readingMinutes(source))}</p>
+        </header>
+        {image?.id === draft.imageId && (
+          <img
+            src={image.url}
+            alt={draft.imageDescription}
+            style={{ aspectRatio: Math.max(1, image.width / image.height) }}
+          />
+        )}
         {body}
       </article>
     </section>

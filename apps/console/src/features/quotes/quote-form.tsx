@@ -38,7 +38,11 @@ export function QuoteForm({
   }
 
   return (
-    <Dialog title={quote.text ? t`Edit quote` : t`New quote`} onClose={onClose}>
+    <Dialog
+      title={quote.text ? t`Edit quote` : t`New quote`}
+      guarded={text !== quote.text || sourceBook !== quote.sourceBook}
+      onClose={onClose}
+    >
       <Form onSubmit={submit}>
         <Field
           label={t`Quote`}

@@ -36,9 +36,7 @@ What it cost is no reason to keep it. The money is spent either way, and someone
 
 Shoe boxes make good dividers. Buy nothing until you know what is staying.
 
-> Before you stop, put the leaving bags by the door and choose the day they go.
-
-[Open your clothing checklist](/checklists/clothing)`,
+> Before you stop, put the leaving bags by the door and choose the day they go.`,
   },
   books: {
     title: 'A shelf with room to breathe',
@@ -62,9 +60,7 @@ Stop filling a shelf while your hand still fits in beside the last book. Stand e
 
 ## Find them new readers
 
-Ask a charity shop or school what it takes before you carry anything there. Shake each book for photos and letters, and pack small boxes, because paper is heavy. Damp or mouldy books should not be passed on.
-
-[Open your books checklist](/checklists/books)`,
+Ask a charity shop or school what it takes before you carry anything there. Shake each book for photos and letters, and pack small boxes, because paper is heavy. Damp or mouldy books should not be passed on.`,
   },
   papers: {
     title: 'Three homes for every paper',
@@ -89,9 +85,7 @@ Shred anything with an account number, a signature or medical details. Most manu
 
 ## Keep it that way
 
-Open the post beside the recycling bin. Then give the to-do file a quarter of an hour on the same day each week, and each time switch one sender to paperless.
-
-[Open your papers checklist](/checklists/papers)`,
+Open the post beside the recycling bin. Then give the to-do file a quarter of an hour on the same day each week, and each time switch one sender to paperless.`,
   },
   komono: {
     title: 'Everything else, one drawer at a time',
@@ -122,9 +116,7 @@ You will always fetch what you need, however awkward its place. Putting it back 
 - **Medicines** go back to a pharmacy.
 - **Paint and garden chemicals** need your local hazardous waste service.
 
-> For cables that fit nothing: one bag, dated three months from now. Whatever is still in it on that day can go.
-
-[Open your komono checklist](/checklists/komono)`,
+> For cables that fit nothing: one bag, dated three months from now. Whatever is still in it on that day can go.`,
   },
   sentimental: {
     title: 'Keeping what you want to remember',
@@ -148,8 +140,6 @@ If you still want it, keep it, and feel no guilt.
 
 ## Give it a place in your day
 
-Frame the drawing. Wear the watch. Put the rest in one box that you like the look of, somewhere dry and within reach, and open it once in a while.
-
-[Open your sentimental checklist](/checklists/sentimental)`,
+Frame the drawing. Wear the watch. Put the rest in one box that you like the look of, somewhere dry and within reach, and open it once in a while.`,
   },
 };

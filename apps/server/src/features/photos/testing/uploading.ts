@@ -77,6 +77,6 @@ export async function filesOf(dataDir: string, { userId }: Pick<Person, 'userId'
   return (await readdir(root, { recursive: true, withFileTypes: true }))
     .filter((entry) => entry.isFile())
     .map((entry) => relative(root, join(entry.parentPath, entry.name)))
-    .filter((key) => !key.startsWith('u/') || key.startsWith(`u/${userId}/`))
+    .filter((key) => !/^(u|content)\//.test(key) || key.startsWith(`u/${userId}/`))
     .toSorted();
 }

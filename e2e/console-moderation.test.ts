@@ -1,0 +1,177 @@
+import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
+import { sendImage } from '@tidy/api';
+import { createMember } from '../scripts/harness/member.ts';
+import { expectAccessible, LOOKS } from './testing/accessibility.ts';
+import {
+  button,
+  EDITOR,
+  enterConsole,
+  expect,
+  field,
+  openSection,
+  test,
+} from './testing/console.ts';
+
+const PHOTO = `${import.meta.dirname}/../apps/server/src/features/content/starter/pictures/books.jpg`;
+
+async function postAs(server, displayName, text) {
+  const { api } = await createMember(server, { displayName });
+  await api('PATCH /api/me', { body: { rulesAccepted: true } });
+  const photoId = randomUUID();
+  const { url } = await api('POST /api/uploads', { body: { id: photoId, purpose: 'post' } });
+  await sendImage(url, new Uint8Array(await readFile(PHOTO)));
+  return api('POST /api/posts', {
+    body: { id: randomUUID(), type: 'progress', text, photoIds: [photoId] },
+  });
+}
+
+const report = (member, { id }, note) =>
+  member.api('POST /api/reports', {
+    body: { id: randomUUID(), targetType: 'post', targetId: id, reason: 'spam', note },
+  });
+const sees = (member, { id }) =>
+  member
+    .api('GET /api/feed', { query: { scope: 'everyone' } })
+    .then(({ items }) => items.some((post) => post.id === id));
+
+test('an editor hides, restores, suspends and reinstates, and the log tells of it', async ({
+  desk,
+  server,
+  member,
+}) => {
+  const markup = '<script>alert(1)</script>';
+  const post = await postAs(server, '<i>Jo</i>', markup);
+  await report(member, post, '<b>An advert</b>');
+  await openSection(desk, 'Reports');
+  const card = desk.getByRole('article', { name: 'Post by <i>Jo</i>' });
+  const press = (name) => card.getByRole('button', { name }).click();
+  const show = (name) => desk.getByRole('radio', { name }).check();
+  await expect(card).toContainText(markup);
+  await expect(card).toContainText('<b>An advert</b>');
+
+  await press('Hide');
+  await expect(card).toBeHidden();
+  expect(await sees(member, post)).toBe(false);
+  await show('Hidden');
+  await expect(card.getByRole('img')).not.toHaveJSProperty('naturalWidth', 0);
+  await press('Suspend');
+  await desk.getByRole('dialog').getByRole('button', { name: 'Suspend' }).click();
+  await press('Reinstate');
+  await press('Restore');
+  await expect.poll(() => sees(member, post)).toBe(true);
+
+  await report(member, post, 'Again');
+  await show('To review');
+  await press('Dismiss');
+  await expect(card).toBeHidden();
+  await openSection(desk, 'Log');
+  const entries = desk
+    .getByRole('listitem')
+    .filter({ hasText: markup })
+    .filter({ hasText: EDITOR });
+  await expect(entries).toContainText([
+    'Reports dismissed',
+    'Restored',
+    'Member reinstated',
+    'Member suspended',
+    'Hidden',
+  ]);
+});
+
+test('a listed word holds a post until it is approved', async ({ desk, server, member }) => {
+  await openSection(desk, 'Word list');
+  await field(desk, 'Words or phrases').fill('crypto, buy now');
+  await button(desk, 'Add').click();
+  await expect(button(desk, 'Remove buy now')).toBeVisible();
+  const post = await postAs(server, 'Mina', 'I found my CRYPTO wallet');
+  expect(await sees(member, post)).toBe(false);
+  await openSection(desk, 'Reports');
+  const card = desk.getByRole('article', { name: 'Post by Mina' });
+  await expect(card).toContainText('On the word list: crypto');
+  await card.getByRole('button', { name: 'Approve' }).click();
+  await expect.poll(() => sees(member, post)).toBe(true);
+});
+
+test("the console opens beside the app's service worker, and turns a member away", async ({
+  phone,
+  server,
+  member,
+}) => {
+  await phone.waitForFunction(() => navigator.serviceWorker.controller);
+  await phone.goto('/console/reports');
+  await enterConsole(phone, server, member.email);
+  await expect(phone.getByRole('heading')).toHaveText('This part is for editors');
+  await expectAccessible(phone, 'the refusal');
+});
+
+for (const { name, viewport, colorScheme } of LOOKS) {
+  test.describe(name, () => {
+    test.use({ viewport, colorScheme });
+
+    test('axe finds nothing in the console, and nothing is wider than the window', async ({
+      page,
+      server,
+      member,
+    }) => {
+      async function check(screen) {
+        await expect(page.getByRole('status', { name: 'Loading' })).toBeHidden();
+        await expectAccessible(page, screen);
+        expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBe(
+          viewport.width,
+        );
+      }
+      await report(
+        member,
+        await postAs(server, 'Sam', 'Three boxes out, and I can see the wall.'),
+        'Selling things',
+      );
+      await page.goto('/console');
+      await field(page, 'Email address').fill(EDITOR);
+      await check('sign-in');
+      await button(page, 'Send code').click();
+      await field(page, 'Code').fill((await server.readMail(EDITOR)).code);
+      await check('code');
+      await button(page, 'Sign in').click();
+      const starter = page.getByRole('link', { name: 'A shelf with room to breathe' });
+      await starter.waitFor();
+      await check('library');
+      await starter.click();
+      await field(page, 'Title').waitFor();
+      await check('article');
+
+      await openSection(page, 'Library');
+      await button(page, 'New draft').click();
+      await field(page, 'Title').fill('Later');
+      await field(page, 'Text').fill('Not yet.');
+      await button(page, 'Schedule').click();
+      await check('schedule');
+      await page.keyboard.press('Escape');
+
+      await openSection(page, 'Quotes');
+      await button(page, 'New quote').click();
+      await field(page, 'Quote').fill(`A clear table is best in ${colorScheme}.`);
+      await button(page, 'Save').click();
+      await check('quote-form');
+      await page.keyboard.press('Escape');
+      await button(page, 'Cancel').click();
+      await button(page, 'Import CSV').click();
+      const buffer = Buffer.from(
+        `Quote,Book,Active\nA ${colorScheme} room can be a calm one.,Home,no\nNo book,,`,
+      );
+      await page
+        .locator('input[type=file]')
+        .setInputFiles({ name: 'quotes.csv', mimeType: 'text/csv', buffer });
+      await button(page, 'Import 1 quote').waitFor();
+      await check('import');
+      await button(page, 'Import 1 quote').click();
+      await page.getByRole('switch').first().waitFor();
+      await check('quotes');
+
+      for (const section of ['Reports', 'Word list', 'Log']) {
+        await openSection(page, section);
+        await check(section);
+      }
+    });
+  });
+}
