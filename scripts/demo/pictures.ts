@@ -1,4 +1,4 @@
-import type { PhotoPhase } from '@tidy/domain';
+import type { CategoryKind, PhotoPhase } from '@tidy/domain';
 import sharp from 'sharp';
 import {
   at,
@@ -84,18 +84,27 @@ function drawLevel(scene: Scene, phase: PhotoPhase, y: number): string[] {
   return [board, ...crammed, ...(stands ? heaped : [])];
 }
 
-/** A square drawing, which nobody could take for a photo of a real home. */
-export async function drawPicture(
-  scene: Scene,
-  phase: PhotoPhase,
-): Promise<Uint8Array<ArrayBuffer>> {
-  const { wall, levels } = scenes[scene];
-  const svg = room(
-    wall,
-    levels.flatMap((y) => drawLevel(scene, phase, y)),
-  );
+type Jpeg = Uint8Array<ArrayBuffer>;
+
+async function square(svg: string): Promise<Jpeg> {
   const middle = { left: (WIDTH - HEIGHT) / 2, top: 0, width: HEIGHT, height: HEIGHT };
   return new Uint8Array(
     await sharp(Buffer.from(svg)).extract(middle).jpeg({ quality: 90 }).toBuffer(),
   );
+}
+
+/** A drawing, which nobody could take for a photo of a real home. */
+export function drawPicture(scene: Scene, phase: PhotoPhase): Promise<Jpeg> {
+  const { wall, levels } = scenes[scene];
+  return square(
+    room(
+      wall,
+      levels.flatMap((y) => drawLevel(scene, phase, y)),
+    ),
+  );
+}
+
+export function drawAvatar(color: CategoryKind): Promise<Jpeg> {
+  const large = `<g transform="translate(${WIDTH / 2} 660) scale(2.4)">${plant(deep[color]).join('')}</g>`;
+  return square(room(deep[color], [box(0, 0, WIDTH, HEIGHT, pale[color]), large]));
 }

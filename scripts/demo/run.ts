@@ -5,35 +5,42 @@ import { announce, reportFailure } from '../progress.ts';
 import { EDITOR, TIDIER } from './cast.ts';
 import { seed } from './seed.ts';
 
-async function signInLink(server: RunningServer, email: string): Promise<URL> {
-  await createClient({ baseUrl: server.url })('POST /api/sign-in', { body: { email } });
-  return new URL((await server.readMail(email)).link);
-}
-
-async function printLinks(server: RunningServer): Promise<void> {
-  const app = await signInLink(server, TIDIER);
-  const { hash } = await signInLink(server, EDITOR);
+async function printWaysIn(server: RunningServer): Promise<void> {
+  await createClient({ baseUrl: server.url })('POST /api/sign-in', { body: { email: TIDIER } });
+  const { link } = await server.readMail(TIDIER);
   console.log(`
 This is a SAMPLE. Its members are made up, and it is deleted when you press Ctrl-C.
 
-  The app, as Sample Tidier:      ${app.href}
-  The console, as Sample Editor:  ${server.url}/console/${hash}
+The app, as Sample Tidier. The link works once, for 10 minutes; Enter prints a new one.
+  ${link}
 
-Each link works once, for 10 minutes. Press Enter for new ones.`);
+The editor console. Sign in as ${EDITOR}, and the code appears here.
+  ${server.url}/console/`);
+}
+
+async function printEditorCodes(server: RunningServer): Promise<void> {
+  for (;;) console.log(`\nThe code for ${EDITOR} is ${(await server.readMail(EDITOR)).code}`);
 }
 
 announce('Starting a sample server, apart from your own data');
 const server = await startServer({ EDITOR_EMAILS: EDITOR });
-const stop = (): void => void server.stop().then(() => process.exit());
-for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, stop);
+const interruption = new AbortController();
+for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
+  process.on(signal, () => {
+    interruption.abort();
+    void server.stop();
+  });
+}
 
 try {
   announce('Filling it with a sample community');
   await seed(server, new Date());
-  await printLinks(server);
-  createInterface(process.stdin).on('line', () => void printLinks(server).catch(reportFailure));
+  await printWaysIn(server);
+  createInterface(process.stdin).on('line', () => void printWaysIn(server).catch(reportFailure));
+  // Throws once the server has ended.
+  await printEditorCodes(server);
 } catch (error) {
-  reportFailure(error);
-  process.exitCode = 1;
-  stop();
+  if (!interruption.signal.aborted) reportFailure(error);
 }
+await server.stop();
+process.exit(interruption.signal.aborted ? 0 : 1);

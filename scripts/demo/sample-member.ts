@@ -8,13 +8,22 @@ import {
   PHOTO_PHASES,
   tickItem,
   type CategoryKind,
+  type Edit,
 } from '@tidy/domain';
 import { createMember, type Member } from '../harness/member.ts';
 import type { RunningServer } from '../harness/running-server.ts';
 import type { Role } from './cast.ts';
-import { drawPicture, type Scene } from './pictures.ts';
+import { drawAvatar, drawPicture, type Scene } from './pictures.ts';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
+
+export async function upload(
+  { api }: Member,
+  body: RouteRequest<'POST /api/uploads'>['body'],
+  jpeg: Uint8Array<ArrayBuffer>,
+): Promise<void> {
+  await sendImage((await api('POST /api/uploads', { body })).url, jpeg);
+}
 
 export async function createSampleMember(
   server: RunningServer,
@@ -29,15 +38,23 @@ export async function createSampleMember(
     timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
   });
   const bio = `A made-up member of the sample community. ${role.about}`;
+  const avatarPhotoId = randomUUID();
+  await upload(member, { id: avatarPhotoId, purpose: 'avatar' }, await drawAvatar(role.color));
   await member.api('PATCH /api/me', {
-    body: { bio, idealLifeGoal: role.idealLife, rulesAccepted: true },
+    body: { bio, avatarPhotoId, idealLifeGoal: role.idealLife, rulesAccepted: true },
   });
 
   const [whole, items] = role.progress;
   const { categories } = await member.journey();
   for (const [position, category] of categories.slice(0, whole).entries()) {
     const daysAgo = role.daysIn - (position + 1) * 6;
-    await member.edit(markAllDone(category, new Date(now.getTime() - daysAgo * DAY_MS)));
+    const then = new Date(now.getTime() - daysAgo * DAY_MS);
+    const dated: Edit = {
+      type: 'category',
+      id: category.id,
+      set: { completedAt: then.toISOString() },
+    };
+    await member.edit([...markAllDone(category, then), dated]);
   }
   const open = categories.slice(whole).flatMap(itemsOf);
   await member.edit(open.slice(0, items).flatMap((item) => tickItem(item, now)));
@@ -51,10 +68,11 @@ export async function addPair(member: Member, kind: CategoryKind, scene: Scene):
   const ids: string[] = [];
   for (const phase of PHOTO_PHASES) {
     const id = randomUUID();
-    const { url } = await member.api('POST /api/uploads', {
-      body: { id, purpose: 'item', itemId: item.id, phase },
-    });
-    await sendImage(url, await drawPicture(scene, phase));
+    await upload(
+      member,
+      { id, purpose: 'item', itemId: item.id, phase },
+      await drawPicture(scene, phase),
+    );
     ids.push(id);
   }
   return ids;

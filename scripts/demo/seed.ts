@@ -2,7 +2,16 @@ import { randomUUID } from 'node:crypto';
 import { createMember, type Member } from '../harness/member.ts';
 import type { RunningServer } from '../harness/running-server.ts';
 import { EDITOR, roles, TIDIER } from './cast.ts';
-import { addPair, comment, createSampleMember, encourage, follow, post } from './sample-member.ts';
+import { drawPicture } from './pictures.ts';
+import {
+  addPair,
+  comment,
+  createSampleMember,
+  encourage,
+  follow,
+  post,
+  upload,
+} from './sample-member.ts';
 
 async function setGoals({ api }: Member): Promise<void> {
   const reached = randomUUID();
@@ -15,7 +24,14 @@ async function setGoals({ api }: Member): Promise<void> {
   });
 }
 
-async function publishNews({ api }: Member): Promise<void> {
+async function publishNews(editor: Member): Promise<void> {
+  const { api } = editor;
+  const imageId = randomUUID();
+  await upload(
+    editor,
+    { id: imageId, purpose: 'content' },
+    await drawPicture('bookshelf', 'after'),
+  );
   const params = { id: randomUUID() };
   const draft = {
     kind: 'news',
@@ -25,8 +41,8 @@ async function publishNews({ api }: Member): Promise<void> {
       'Everyone here is **made up**, and nothing you do is kept. So try things:',
       '1. Tick an item in [your checklists](/checklists).\n2. Encourage someone in [the community](/community).\n3. Open the editor console, and change this very text.',
     ].join('\n\n'),
-    imageId: null,
-    imageDescription: '',
+    imageId,
+    imageDescription: 'Two tidy bookshelves, each with a plant',
   } as const;
   const { version } = await api('PUT /api/editor/content/:id', {
     params,
