@@ -22,6 +22,16 @@ export const backend = {
   mails: [] as Mail[],
   /** Uploads by photo id, with their bytes once those have come. */
   uploads: new Map(),
+  /** Newest first. */
+  posts: [],
+  comments: [],
+  reports: [],
+  flags: {},
+  goals: [],
+  follows: [],
+  notifications: [],
+  content: [],
+  quotes: [],
 };
 
 export function resetBackend(): void {
@@ -30,6 +40,15 @@ export function resetBackend(): void {
     sessions: new Map(),
     mails: [],
     uploads: new Map(),
+    posts: [],
+    comments: [],
+    reports: [],
+    flags: {},
+    goals: [],
+    follows: [],
+    notifications: [],
+    content: [],
+    quotes: [],
   });
 }
 
@@ -45,7 +64,7 @@ export function accountOf(email: string): Account {
     journeyId: null,
     timeZone: 'UTC',
     reminderHour: 9,
-    notifyPrefs: { reminders: true, social: true, news: true },
+    notifyPrefs: { reminders: true, social: true, news: true, weeklyMail: false },
     role: 'user',
     rulesAccepted: false,
     suspended: false,

@@ -1,5 +1,7 @@
 export { accountOf, addMember, backend, sendMail } from './backend';
 export { fill, pickDay, press, signInByLink } from './gestures';
+export { addContent, addNotification } from './member-routes';
 export { mockApi, refuse } from './mock-api';
 export { leaveAndReturn, pass, setDiskFull, setOnline, setTimeZone } from './phone';
 export { renderApp } from './render-app';
+export { addPost } from './post-routes';

@@ -4,7 +4,9 @@ import { http, HttpResponse } from 'msw';
 import { setupServer } from 'msw/node';
 import { serverUrl } from '@/platform/server-url';
 import { accountOf, backend, findMail, onboard, openSession, sendMail } from './backend';
+import { memberRoutes } from './member-routes';
 import { surroundings } from './native/surroundings';
+import { postRoutes } from './post-routes';
 
 /** Answers a route as the real server would: the session first, then the route's own schema. */
 function handle(name: RouteName, answer) {
@@ -31,6 +33,9 @@ function handle(name: RouteName, answer) {
 }
 
 export const mockApi = setupServer(
+  ...Object.entries({ ...postRoutes, ...memberRoutes }).map(([name, answer]) =>
+    handle(name, answer),
+  ),
   handle('POST /api/sign-in', ({ body }) => void sendMail(body.email)),
   handle('POST /api/sign-in/link', ({ body }) => ({ email: findMail(body).email })),
   handle('POST /api/sessions', ({ body }) => {
@@ -55,7 +60,9 @@ export const mockApi = setupServer(
   }),
   handle('PUT /api/media', async ({ request }) => {
     const upload = backend.uploads.get(new URL(request.url).searchParams.get('key'));
-    const objection = upload.account.server.addPhoto(upload.id, upload.itemId, upload.phase);
+    const objection =
+      upload.purpose === 'item' &&
+      upload.account.server.addPhoto(upload.id, upload.itemId, upload.phase);
     if (objection) throw objection;
     upload.bytes = new Uint8Array(await request.arrayBuffer());
   }),

@@ -1,6 +1,15 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { itemsOf, markAllDone, setItemDueDate } from '@tidy/domain';
-import { addMember, press, renderApp } from '@/testing';
+import {
+  addContent,
+  addMember,
+  backend,
+  leaveAndReturn,
+  pass,
+  press,
+  renderApp,
+  setOnline,
+} from '@/testing';
 import { bundledQuotes } from './bundled-quotes';
 
 const clothingOf = ({ server }) => server.journey().categories[0];
@@ -13,7 +22,7 @@ test('it greets the member with their progress and the day’s quote', async () 
   expect(await screen.findByRole('heading', { name: 'Good morning, Ada' })).toBeOnTheScreen();
   expect(screen.getByText('Day 3 of your journey')).toBeOnTheScreen();
   expect(screen.getByText('Next up · Clothing · due Saturday')).toBeOnTheScreen();
-  expect(screen.getByText(bundledQuotes[59].message)).toBeOnTheScreen();
+  expect(await screen.findByText(bundledQuotes[59].message)).toBeOnTheScreen();
   await press('Clothing, 30% done');
   expect(await screen.findByText(/^3 of 10/)).toBeOnTheScreen();
 });
@@ -109,4 +118,35 @@ test('the Checklists tab lists the categories in order, with status and date', a
     names.map((name) => screen.getByRole('button', { name: new RegExp(name) })),
   );
   expect(screen.getByRole('tab', { name: 'Checklists' })).toBeSelected();
+});
+
+test('an editor’s quote shows with its book, and never changes while it is read', async () => {
+  backend.quotes = [{ id: '1', text: 'First', sourceBook: 'A Book' }];
+  await renderApp('/', { as: addMember() });
+  await screen.findByText('Day 1 of your journey');
+  expect(screen.queryByText(bundledQuotes[59].message)).toBeNull();
+  await screen.findByText('First');
+  expect(screen.getByText('A Book')).toBeOnTheScreen();
+
+  backend.quotes = [{ id: '2', text: 'Second', sourceBook: 'A Book' }];
+  await renderApp('/');
+  await screen.findByText('New to read');
+  await pass(2000);
+  expect(screen.getByText('First')).toBeOnTheScreen();
+
+  await setOnline(false);
+  await renderApp('/');
+  expect(await screen.findByText('Second')).toBeOnTheScreen();
+});
+
+test('the content flag takes the latest article and the library away', async () => {
+  addContent({ title: 'Fewer mugs' });
+  await renderApp('/', { as: addMember() });
+  await screen.findByText('Fewer mugs');
+  backend.flags = { content: false };
+  await pass(60_000);
+  await leaveAndReturn();
+  await waitFor(() => expect(screen.queryByText('New to read')).toBeNull());
+  await renderApp('/library');
+  expect(await screen.findByText('New content coming soon')).toBeOnTheScreen();
 });

@@ -10,10 +10,11 @@ const IN_NEW_TAB = { target: '_blank', rel: 'noopener noreferrer' } as const;
 export function ProseLine({ pieces }: { pieces: readonly Inline[] }): ReactNode {
   const styles = useStyles();
   return pieces.map((piece, position) => {
+    if (piece.type === 'text') return piece.text;
     const words = 'text' in piece ? piece.text : <ProseLine pieces={piece.children} />;
     if (piece.type !== 'link') {
       return (
-        <Text key={position} style={piece.type !== 'text' && proseMarks[piece.type]}>
+        <Text key={position} style={proseMarks[piece.type]}>
           {words}
         </Text>
       );

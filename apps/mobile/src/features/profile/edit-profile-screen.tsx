@@ -7,6 +7,7 @@ import { useOffline } from '@/data/remote';
 import { useRequest } from '@/data/request';
 import { useUser } from '@/data/session';
 import { communityFailure, OfflineNotice } from '@/features/community';
+import { openTab } from '@/features/journey';
 import {
   Button,
   characterCount,
@@ -70,7 +71,7 @@ export function EditProfileScreen(): ReactElement {
       });
       discard();
       showToast(t`Profile saved`);
-      goBack('/profile');
+      openTab('/profile');
     });
   }
 

@@ -32,7 +32,7 @@ export function Identity({ person, level, detail, counts }: IdentityProps): Reac
         </Stack>
       </Inline>
       {bio ? <Text style={styles.bio}>{bio}</Text> : null}
-      <Inline style={styles.counts}>
+      <Inline gap="lg">
         <View style={styles.count}>
           <Count
             number={postCount}
@@ -77,6 +77,5 @@ function Count({ number, noun, linked }: { number?: number; noun: string; linked
 const styles = StyleSheet.create({
   words: { flex: 1 },
   bio: { marginTop: space.sm },
-  counts: { columnGap: space.xl, rowGap: 0 },
   count: { minHeight: size.touch, justifyContent: 'center' },
 });

@@ -1,0 +1,36 @@
+import { randomUUID } from 'node:crypto';
+import { screen } from '@testing-library/react-native';
+import { addMember, addNotification, backend, press, renderApp } from '@/testing';
+import { notificationRoute } from './notification-route';
+
+test.each([
+  ['encourage', 'a', '/posts/a'],
+  ['comment', 'a', '/posts/a'],
+  ['follow', 'a', '/users/a'],
+  ['news', 'a', '/library/a'],
+  ['reminder', 'a', '/items/a'],
+  ['reminder', null, '/checklists'],
+  ['milestone', null, '/profile'],
+  ['news', '../settings', '/library/..%2Fsettings'],
+  ['comment', null, '/notifications'],
+])('%s about %s leads to %s', (kind, refId, route) => {
+  expect(notificationRoute({ kind, refId })).toBe(route);
+});
+
+test('opening an entry marks it read, even when its target has gone', async () => {
+  addNotification({ kind: 'milestone', payload: { categoryKind: 'books' } });
+  addNotification({ kind: 'news', refId: randomUUID(), payload: { title: 'Spring' } });
+  await renderApp('/', { as: addMember() });
+  await press('Notifications, 2 unread');
+  await press(/^News: Spring/);
+  await screen.findByText('No longer available');
+  expect(backend.notifications).toMatchObject([{ read: true }, { read: false }]);
+});
+
+test('the bell stops counting at 99', async () => {
+  for (let count = 0; count < 100; count++) addNotification({ kind: 'follow' });
+  await renderApp('/', { as: addMember() });
+  expect(
+    await screen.findByRole('button', { name: 'Notifications, 99+ unread' }),
+  ).toBeOnTheScreen();
+});
