@@ -190,6 +190,20 @@ test('a photo deleted while it uploads is deleted on the server too', async () =
   expect(stored()).toEqual([]);
 });
 
+test('a fourth photo that is swapped while it uploads leaves its place to the next', async () => {
+  const { world, add, addElsewhere, run, queue, stored } = await setUp();
+  const others = addElsewhere(3);
+  const blurred = add();
+  let sharp;
+  world.meanwhile = () => {
+    world.meanwhile = null;
+    queue.update(blurred, () => ({ deletedAt: world.time }));
+    sharp = add();
+  };
+  expect(await run()).toBeNull();
+  expect(new Set(stored())).toEqual(new Set([...others, sharp]));
+});
+
 test('a photo brings back an item that was deleted elsewhere', async () => {
   const { world, server, replica, add, run, stored, addCustomItem } = await setUp();
   const itemId = await addCustomItem();

@@ -32,13 +32,17 @@ function dueAt({ queue, journey }: UploaderNeeds, photo: QueuedPhoto): number | 
   return shown?.state === 'pending' || shown?.state === 'failed' ? nextAttemptAt(photo) : null;
 }
 
-/** Hands photos over to their entries, so that each is shown once and without a gap. */
-async function settleArrivals({ queue, journey, edit }: UploaderNeeds): Promise<void> {
-  for (const photo of queue.state.getState()) {
-    if (!hasArrived(journey(), photo)) continue;
+/**
+ * Hands photos over to their entries, so that each is shown once and without a gap.
+ * Says whether that made a deletion, which the server does not have yet.
+ */
+async function settleArrivals({ queue, journey, edit }: UploaderNeeds): Promise<boolean> {
+  const arrived = queue.state.getState().filter((photo) => hasArrived(journey(), photo));
+  for (const photo of arrived) {
     if (photo.deletedAt) await edit(deletePhoto(photo));
     queue.drop(photo.id);
   }
+  return arrived.some(({ deletedAt }) => deletedAt);
 }
 
 async function attempt(needs: UploaderNeeds, photo: QueuedPhoto): Promise<void> {
@@ -73,14 +77,12 @@ export async function runUploads(needs: UploaderNeeds): Promise<number | null> {
       const awaited = sent();
       // The server needs the item first, and the deletions that make room.
       await sync();
-      // A sync that was already under way may have been answered before the upload.
-      if (awaited.some((each) => !hasArrived(needs.journey(), each))) await sync();
-      // Whichever of these has no entry even now has been deleted since.
+      // Each of these has its entry by now, or has been deleted since.
       for (const { id } of sent()) if (awaited.some((each) => each.id === id)) queue.drop(id);
-      await settleArrivals(needs);
+      const hasDeleted = await settleArrivals(needs);
 
       const photo = due();
-      if (photo) await attempt(needs, photo);
+      if (photo && !hasDeleted) await attempt(needs, photo);
     }
   } catch {
     // Waiting for the server is no failure, and the journey's own sync says what is wrong.
