@@ -1,5 +1,5 @@
 const twoBytes = (value: number) => [value >> 8, value & 0xff];
-const segment = (marker: number, body: number[]) => [
+export const segment = (marker: number, body: number[]): number[] => [
   0xff,
   marker,
   ...twoBytes(body.length + 2),

@@ -4,6 +4,10 @@ import type { Bytes } from '@/platform/file-store';
 const MARKER = 0xff;
 const START_OF_SCAN = 0xda;
 const END_OF_IMAGE = 0xd9;
+/** From EXIF, through every maker's own kind of segment, to comments. */
+const FIRST_METADATA = 0xe1;
+const LAST_METADATA = 0xfe;
+const PROFILE = 0xe2;
 const PNG_END = [0x49, 0x45, 0x4e, 0x44];
 
 const viewOf = (bytes: Bytes): DataView =>
@@ -56,13 +60,21 @@ export function isWhole(bytes: Bytes, format: ImageFormat): boolean {
   }
 }
 
-/** EXIF and XMP, IPTC, and comments. The colour profile stays, since the pixels depend on it. */
-const METADATA = new Set([0xe1, 0xed, 0xfe]);
+/** An iPhone encodes in wide colour, which would fade unless the server converts it to sRGB. */
+function isWideColourProfile(segment: Bytes): boolean {
+  const text = String.fromCharCode(...segment.subarray(0, 1024).filter((byte) => byte !== 0));
+  return segment[1] === PROFILE && text.includes('Display P3');
+}
 
-/** Apple's encoders write a little EXIF of their own, even for a blank canvas. */
+function isMetadata(segment: Bytes): boolean {
+  const kind = segment[1] ?? 0;
+  return kind >= FIRST_METADATA && kind <= LAST_METADATA && !isWideColourProfile(segment);
+}
+
+/** Encoders add metadata of their own, even to a blank canvas. */
 export function withoutMetadata(jpeg: Bytes): Bytes {
   const { segments, end } = jpegHeader(jpeg);
-  const kept = segments.filter((segment) => !METADATA.has(segment[1] ?? 0));
+  const kept = segments.filter((segment) => !isMetadata(segment));
   const parts = [jpeg.subarray(0, 2), ...kept, jpeg.subarray(end)];
   const bare = new Uint8Array(parts.reduce((sum, { length }) => sum + length, 0));
   let at = 0;
