@@ -1,4 +1,5 @@
 import { spawn } from 'node:child_process';
+import { hash } from 'node:crypto';
 import { once } from 'node:events';
 import { closeSync, openSync, readFileSync } from 'node:fs';
 import { mkdtemp, rm } from 'node:fs/promises';
@@ -12,32 +13,56 @@ export interface SignInMail {
   readonly link: string;
 }
 
+export interface Push {
+  readonly title: string;
+  readonly body: string;
+  readonly data: { kind: string; refId: string | null; notificationId: string };
+}
+
 export interface RunningServer {
   readonly url: string;
   readonly pid: number;
   readonly dataDir: string;
   /** The oldest sign-in mail to this address that has not been read yet, once there is one. */
   readonly readMail: (email: string) => Promise<SignInMail>;
+  /** Likewise for pushes to this device token, or to this Web Push endpoint. */
+  readonly readPush: (token: string) => Promise<Push>;
   /** Ends the server and deletes its data. */
   readonly stop: () => Promise<void>;
 }
 
+export interface ClockedServer extends RunningServer {
+  /** Sets the server's clock, which runs on from there, and has it look for due reminders. */
+  readonly setClock: (time: Date) => Promise<void>;
+}
+
 /** The shipped server as a process of its own, on a free port and a new data folder. */
-export async function startServer(settings: Record<string, string> = {}): Promise<RunningServer> {
+export function startServer(settings: Record<string, string> = {}): Promise<RunningServer> {
+  return launch('main.ts', settings);
+}
+
+/** The same server from the tests' own entry point, the only one whose clock can be moved. */
+export function startClockedServer(settings: Record<string, string> = {}): Promise<ClockedServer> {
+  return launch('testing/clocked-main.ts', settings);
+}
+
+async function launch(entry: string, settings: Record<string, string>): Promise<ClockedServer> {
   const folder = await mkdtemp(join(tmpdir(), 'tidy-server-'));
   const dataDir = join(folder, 'data');
   const logPath = join(folder, 'server.log');
   const log = openSync(logPath, 'w');
-  const child = spawn(process.execPath, [join(projectRoot, 'apps/server/src/main.ts')], {
+  const child = spawn(process.execPath, [join(projectRoot, 'apps/server/src', entry)], {
     env: {
       PORT: '0',
       DATA_DIR: dataDir,
       WEB_DIR: process.env.WEB_DIR,
       CONSOLE_DIR: process.env.CONSOLE_DIR,
       SIGN_IN_LIMIT_PER_IP: '1000000',
+      // No test may reach a real push service.
+      WEB_PUSH: 'off',
       ...settings,
     },
-    stdio: ['ignore', 'pipe', log],
+    stdio: ['pipe', 'pipe', log],
   });
   closeSync(log);
   const { pid, stdout } = child;
@@ -67,6 +92,13 @@ export async function startServer(settings: Record<string, string> = {}): Promis
         ', link ',
       );
       return { code, link };
+    },
+    async readPush(token) {
+      return JSON.parse(await readLine(`Push for ${hash('sha256', token).slice(0, 8)}: `));
+    },
+    async setClock(time) {
+      child.stdin?.write(`${time.toISOString()}\n`);
+      await readLine('Clock at ');
     },
     async stop() {
       child.kill('SIGKILL');

@@ -79,7 +79,10 @@ it('names the methods that an address takes', async () => {
 });
 
 it('answers /config without a session', async () => {
-  await http.get('/config').expect(200, { flags: { everyoneFeed: true, content: true } });
+  expect((await http.get('/config').expect(200)).body.flags).toEqual({
+    everyoneFeed: true,
+    content: true,
+  });
 });
 
 it('forbids inline script, and insists on HTTPS only where it has it', async () => {

@@ -1,7 +1,8 @@
 import type { Database } from './db/database.ts';
 import type { Log } from './log.ts';
-import type { Mailer } from './services/mailer.ts';
+import type { Mailer } from './services/mail/mailer.ts';
 import type { MediaStore } from './services/media-store.ts';
+import type { Pusher } from './services/push/pusher.ts';
 import type { ScratchFolder } from './services/scratch-folder.ts';
 import type { Settings } from './settings.ts';
 
@@ -12,6 +13,8 @@ export interface Context {
   publicUrl: string;
   db: Database;
   mailer: Mailer;
+  pusher: Pusher;
+  vapidPublicKey: string;
   media: MediaStore;
   scratch: ScratchFolder;
   log: Log;

@@ -27,7 +27,7 @@ export function itemsOf(category: Category): Item[] {
 }
 
 /** What the user can work on now, in list order. Nothing in a locked category counts. */
-function openItems(journey: Journey): Item[] {
+export function openItems(journey: Journey): Item[] {
   return journey.categories
     .filter(({ status }) => status === 'active')
     .flatMap((category) => itemsOf(category).filter(({ done }) => !done));

@@ -3,10 +3,19 @@ import type { Context } from '../context.ts';
 import type { Job } from '../db/job-queue.ts';
 import type { Authenticate, Handlers } from '../http/handlers.ts';
 import { purgeRateLimits, RateLimits } from '../http/rate-limit.ts';
+import { MAIL_POLLING } from '../services/mail/outbox-mailer.ts';
+import { MailOutbox, purgeMails } from '../services/mail/outbox.ts';
+import { accountDeletionRoutes, purgeDeletedAccounts } from './account-deletion/index.ts';
 import { accountRoutes, Users } from './accounts/index.ts';
+import {
+  addressChangeRoutes,
+  AddressChanges,
+  purgeAddressChanges,
+} from './address-change/index.ts';
 import { commentRoutes, Comments } from './comments/index.ts';
 import { announceNews, Content, contentRoutes, Seeds } from './content/index.ts';
 import { encouragementRoutes, Encouragements } from './encouragements/index.ts';
+import { exportRoutes } from './export/index.ts';
 import { feedRoutes } from './feed/index.ts';
 import { followRoutes, Follows } from './follows/index.ts';
 import { inboxRoutes } from './inbox/index.ts';
@@ -18,6 +27,7 @@ import {
   Ledgers,
   SyncEpoch,
 } from './journeys/index.ts';
+import { linkRoutes } from './links/index.ts';
 import {
   ListedWords,
   ModerationLog,
@@ -26,19 +36,33 @@ import {
   screenByWordList,
 } from './moderation/index.ts';
 import { Notifications } from './notifications/index.ts';
+import { pageRoutes } from './pages/index.ts';
 import { cleanUpPhotos, photoRoutes, Photos } from './photos/index.ts';
 import { postRoutes, Posts } from './posts/index.ts';
 import { Goals, profileRoutes } from './profiles/index.ts';
+import { DeviceTokens, Pushes, pushJobs, pushRoutes, WebPushKeys } from './push/index.ts';
 import { quoteRoutes, Quotes } from './quotes/index.ts';
-import { purgeSessions, resumeSession, sessionRoutes, Sessions } from './sessions/index.ts';
-import { purgeSignIns, signInRoutes, SignIns } from './sign-in/index.ts';
+import { sendDueReminders } from './reminders/index.ts';
+import {
+  purgeSessions,
+  purgeTombstones,
+  resumeSession,
+  sessionRoutes,
+  Sessions,
+  Tombstones,
+} from './sessions/index.ts';
+import { cancelSignIn, purgeSignIns, signInRoutes, SignIns } from './sign-in/index.ts';
 import { statusRoutes } from './status/index.ts';
 import { Timelines } from './timelines/index.ts';
+import { sendWeeklyMails, weeklyMailRoutes } from './weekly-mail/index.ts';
 
 export const entities: EntitySchema[] = [
   Users,
   Sessions,
   SignIns,
+  Tombstones,
+  AddressChanges,
+  MailOutbox,
   RateLimits,
   Journeys,
   JourneyRecords,
@@ -51,6 +75,9 @@ export const entities: EntitySchema[] = [
   Encouragements,
   Comments,
   Notifications,
+  DeviceTokens,
+  Pushes,
+  WebPushKeys,
   Content,
   Seeds,
   Quotes,
@@ -75,6 +102,12 @@ export function createFeatures(context: Context): Features {
       ...signInRoutes(context),
       ...sessionRoutes(context),
       ...accountRoutes(context, ledgers),
+      ...accountDeletionRoutes(context),
+      ...addressChangeRoutes(context),
+      ...exportRoutes(context, ledgers),
+      ...weeklyMailRoutes(context),
+      ...pageRoutes(context),
+      ...linkRoutes(context),
       ...journeyRoutes(context, ledgers),
       ...photoRoutes(context, ledgers),
       ...feedRoutes(context),
@@ -84,6 +117,7 @@ export function createFeatures(context: Context): Features {
       ...followRoutes(context),
       ...profileRoutes(context),
       ...inboxRoutes(context),
+      ...pushRoutes(context),
       ...contentRoutes(context),
       ...quoteRoutes(context),
       ...moderationRoutes(context),
@@ -94,7 +128,14 @@ export function createFeatures(context: Context): Features {
         name: 'purge-expired',
         cron: '17 * * * *',
         async run() {
-          for (const purge of [purgeSignIns, purgeSessions, purgeRateLimits]) {
+          for (const purge of [
+            purgeSignIns,
+            purgeSessions,
+            purgeTombstones,
+            purgeAddressChanges,
+            purgeMails,
+            purgeRateLimits,
+          ]) {
             await purge(db, clock());
           }
         },
@@ -104,6 +145,20 @@ export function createFeatures(context: Context): Features {
         name: 'erase-deleted',
         cron: '37 * * * *',
         run: () => eraseLongDeleted(db, ledgers, clock()),
+      },
+      {
+        name: 'send-reminders',
+        cron: '* * * * *',
+        pollingSeconds: 3,
+        run: () => sendDueReminders(db, clock()),
+      },
+      ...pushJobs(context),
+      { name: 'purge-accounts', cron: '* * * * *', run: () => purgeDeletedAccounts(context) },
+      { name: 'weekly-mail', cron: '*/15 * * * *', run: () => sendWeeklyMails(context, ledgers) },
+      {
+        name: 'send-mail',
+        every: MAIL_POLLING,
+        run: (stopping) => context.mailer.drain(db, cancelSignIn, stopping),
       },
       { name: 'announce-news', cron: '* * * * *', run: () => announceNews(context) },
       { name: 'clean-up-photos', cron: '47 * * * *', run: () => cleanUpPhotos(context) },

@@ -90,6 +90,8 @@ const aimedAtOwner: Partial<Record<RouteName, Call>> = {
   'GET /api/notifications/unread': {},
   'PUT /api/notifications/:id/read': { params: { id: notification?.id ?? '' } },
   'PUT /api/notifications/read': {},
+  'PUT /api/device-token': { body: { platform: 'ios', token: 'ab'.repeat(32) } },
+  'DELETE /api/device-token': {},
 };
 
 /** What a stranger gets, where the request's path alone does not tell. */

@@ -10,7 +10,8 @@ import { createFeatures, entities } from '../features/index.ts';
 import { listen } from '../http/listen.ts';
 import { createLog } from '../log.ts';
 import { openDiskMedia } from '../services/disk-media-store.ts';
-import type { SignInMail } from '../services/mailer.ts';
+import type { Mail } from '../services/mail/mailer.ts';
+import { createLocalPusher } from '../services/push/local-pusher.ts';
 import { readSettings } from '../settings.ts';
 import { createStorage } from './storage.ts';
 
@@ -64,16 +65,26 @@ async function serve(base: Context, env: Record<string, string>) {
 export async function startTestServer({ env = {}, timeout = DATABASE_TIMEOUT } = {}) {
   const storage = await createStorage();
   const settings = readSettings(storage.env);
-  const mails: SignInMail[] = [];
+  const allMails: Mail[] = [];
+  const mails: { to: string; code: string; link: string }[] = [];
   const logLines: string[] = [];
   const log = createLog('debug', { write: (line) => void logLines.push(line) });
+  const pusher = createLocalPusher(() => {});
   let now = START;
 
   const context: Context = {
     settings,
     publicUrl: 'http://tidy.test',
     db: await openDatabase(settings, { entities, timeout }, log),
-    mailer: { sendSignIn: async (mail) => void mails.push(mail) },
+    mailer: {
+      async send(_tx, mail) {
+        allMails.push(mail);
+        if (mail.signIn) mails.push({ to: mail.to, ...mail.signIn });
+      },
+      drain: async () => {},
+    },
+    pusher,
+    vapidPublicKey: 'none',
     log,
     clock: () => now,
     signInCodeKey: randomBytes(32),
@@ -90,14 +101,17 @@ export async function startTestServer({ env = {}, timeout = DATABASE_TIMEOUT } =
   return {
     ...server,
     ...context,
+    /** The sign-in mails. */
     mails,
+    mailsTo: (address: string) => allMails.filter(({ to, signIn }) => to === address && !signIn),
+    pushes: pusher.sent,
     logLines,
     advance: (milliseconds: number) => void (now += milliseconds),
     rows: async (text: string, ...values: unknown[]) =>
       (await context.db.query({ text, values })).rows,
     /** Another server on the same database, for the running test. */
-    async another(otherEnv: Record<string, string> = {}) {
-      const other = await serve(context, otherEnv);
+    async another(otherEnv: Record<string, string> = {}, parts: Partial<Context> = {}) {
+      const other = await serve({ ...context, ...parts }, otherEnv);
       onTestFinished(other.close);
       return other;
     },

@@ -1,3 +1,4 @@
+import { accountControlRoutes } from './account-control.ts';
 import { accountRoutes } from './account.ts';
 import { contentRoutes } from './content.ts';
 import { journeyRoutes } from './journeys.ts';
@@ -6,9 +7,11 @@ import { moderationRoutes } from './moderation.ts';
 import { notificationRoutes } from './notifications.ts';
 import { photoRoutes } from './photos.ts';
 import { postRoutes } from './posts.ts';
+import { pushRoutes } from './push.ts';
 import { quoteRoutes } from './quotes.ts';
 import { serviceRoutes } from './service.ts';
 import { signInRoutes } from './sign-in.ts';
+import { siteRoutes } from './site.ts';
 
 export { errorReply, needsSession, type Route } from './route.ts';
 export type { contentRoutes, moderationRoutes, quoteRoutes };
@@ -18,11 +21,14 @@ export const routes = {
   ...serviceRoutes,
   ...signInRoutes,
   ...accountRoutes,
+  ...accountControlRoutes,
+  ...siteRoutes,
   ...journeyRoutes,
   ...photoRoutes,
   ...postRoutes,
   ...memberRoutes,
   ...notificationRoutes,
+  ...pushRoutes,
   ...contentRoutes,
   ...quoteRoutes,
   ...moderationRoutes,

@@ -15,12 +15,19 @@ const entry = type({
   createdAt: 'string',
 });
 
+const reminder = type({
+  reason: "'due' | 'overdue'",
+  count: 'number.integer',
+  /** The item to start with, under the title that it had then. */
+  next: { id: 'string', title: 'string' },
+});
+
 const notification = entry.and(
   type.or(
     { kind: "'encourage' | 'comment' | 'follow'", payload: 'null' },
     { kind: "'milestone'", payload: { categoryKind } },
     { kind: "'news'", payload: { title: 'string' } },
-    { kind: "'reminder'", payload: { reason: "'due' | 'overdue'", count: 'number.integer' } },
+    { kind: "'reminder'", payload: reminder },
   ),
 );
 

@@ -8,8 +8,12 @@ export const serviceRoutes = {
     reply: type({ status: "'ok'" }),
   },
   'GET /config': {
-    summary: "Get the flags that override the app's bundled ones",
+    summary: "Get the flags that override the app's bundled ones, and the key for Web Push",
     access: 'public',
-    reply: type({ flags: { 'everyoneFeed?': 'boolean', 'content?': 'boolean' } }),
+    reply: type({
+      flags: { 'everyoneFeed?': 'boolean', 'content?': 'boolean' },
+      /** What a browser subscribes with: its `applicationServerKey`, in base64url. */
+      'vapidPublicKey?': 'string',
+    }),
   },
 } satisfies RouteTable;

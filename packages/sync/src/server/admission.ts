@@ -117,5 +117,5 @@ export function addRecord(
   const objection = objectionTo(draft, record);
   if (objection) return objection;
   draft.add(record, now);
-  return draft.finish();
+  return draft.finish().entries;
 }

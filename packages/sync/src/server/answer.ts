@@ -3,7 +3,7 @@ import type { Refusal, SyncReply, SyncRequest, TurnBackCode } from '../protocol.
 import { admit } from './admission.ts';
 import { cursorAt, versionAt, type Position } from './cursor.ts';
 import { Draft } from './draft.ts';
-import { foldEntries, type Ledger, type LedgerEntry } from './ledger.ts';
+import type { Ledger, LedgerEntry } from './ledger.ts';
 
 export interface TurnedBack {
   readonly turnedBack: TurnBackCode;
@@ -56,8 +56,7 @@ export function answerSync(
     const objection = admit(draft, change);
     return objection ? [{ index, type: change.type, id: change.id, ...objection }] : [];
   });
-  const entries = draft.finish();
-  const ledger = foldEntries(before, entries);
+  const { entries, ledger } = draft.finish();
 
   const page = pageAfter(ledger, request.fromStart ? 0 : seen);
   const version = page.at(-1)?.version ?? ledger.version;

@@ -1,5 +1,4 @@
 import {
-  buildJourney,
   creationRules,
   fieldOf,
   followUpEdits,
@@ -10,6 +9,7 @@ import {
 import { applyChange, revivedAncestors, stampSeen, type Change } from '../merge.ts';
 import {
   entriesFor,
+  foldEntries,
   journeyOf,
   recordsOf,
   textLengthOf,
@@ -27,6 +27,12 @@ function tally(counts: Map<string, number>, record: JourneyRecord | undefined, b
   if (!record || isDeleted(record)) return;
   const key = limitKey(record);
   counts.set(key, (counts.get(key) ?? 0) + by);
+}
+
+interface Finished {
+  readonly entries: LedgerEntry[];
+  /** The ledger once they are stored. */
+  readonly ledger: Ledger;
 }
 
 /** The writes of one request, gathered on top of a ledger that stays as it is. */
@@ -98,16 +104,21 @@ export class Draft {
     this.apply({ ...edit, at: Math.max(now, stampSeen(this.find(edit.id), edit.set) + 1) });
   }
 
+  #numbered(): Finished {
+    const entries = entriesFor(this.#ledger, [...this.#written.values()]);
+    return { entries, ledger: foldEntries(this.#ledger, entries) };
+  }
+
   /** Adds what follows from the writes, and numbers them all. */
-  finish(): LedgerEntry[] {
-    if (this.#written.size === 0) return [];
-    const after = buildJourney(this.records());
+  finish(): Finished {
+    const written = this.#numbered();
+    if (this.#written.size === 0) return written;
+    const after = journeyOf(written.ledger);
     const before = after && after.completedCount > 0 ? journeyOf(this.#ledger) : null;
-    if (before && after) {
-      const at = this.#latest;
-      for (const edit of followUpEdits(before, after, at)) this.edit(edit, at);
-    }
-    return entriesFor(this.#ledger, [...this.#written.values()]);
+    const at = this.#latest;
+    const edits = before && after ? followUpEdits(before, after, at) : [];
+    for (const edit of edits) this.edit(edit, at);
+    return edits.length > 0 ? this.#numbered() : written;
   }
 }
 
@@ -115,5 +126,5 @@ export class Draft {
 export function editLedger(ledger: Ledger, edits: readonly Edit[], now: number): LedgerEntry[] {
   const draft = new Draft(ledger);
   for (const edit of edits) draft.edit(edit, now);
-  return draft.finish();
+  return draft.finish().entries;
 }

@@ -61,6 +61,11 @@ export function recordsOf(ledger: Ledger): JourneyRecord[] {
   return records;
 }
 
+// A write needs the journey before it, the journey after it, and that one again to store it.
+const journeys = new WeakMap<Ledger, Journey | null>();
+
 export function journeyOf(ledger: Ledger): Journey | null {
-  return buildJourney(recordsOf(ledger));
+  const journey = journeys.get(ledger) ?? buildJourney(recordsOf(ledger));
+  journeys.set(ledger, journey);
+  return journey;
 }

@@ -2,10 +2,14 @@ import { FirstTables1799215200000 } from './1799215200000-first-tables.ts';
 import { Photos1799218800000 } from './1799218800000-photos.ts';
 import { Community1799222400000 } from './1799222400000-community.ts';
 import { Editorial1799226000000 } from './1799226000000-editorial.ts';
+import { Push1799229700000 } from './1799229700000-push.ts';
+import { AccountsAndMail1799233200000 } from './1799233200000-accounts-and-mail.ts';
 
 export const migrations = [
   FirstTables1799215200000,
   Photos1799218800000,
   Community1799222400000,
   Editorial1799226000000,
+  Push1799229700000,
+  AccountsAndMail1799233200000,
 ];

@@ -5,6 +5,7 @@ import { editLedger } from '@tidy/sync/server';
 import type { Sql } from '../../db/database.ts';
 import { createJourney, type Ledgers } from '../journeys/index.ts';
 import { discardPhotos, assignPhotos } from '../photos/index.ts';
+import { scheduleReminders } from '../reminders/index.ts';
 import { Users } from './entities.ts';
 import { getAccount, lockAccount, type Account } from './queries.ts';
 
@@ -21,7 +22,7 @@ export async function findOrCreateAccount(sql: Sql, email: string, now: number):
       goalsPrivate: false,
       timeZone: 'UTC',
       reminderHour: DEFAULT_REMINDER_HOUR,
-      notifyPrefs: { reminders: true, social: true, news: true },
+      notifyPrefs: { reminders: true, social: true, news: true, weeklyMail: false },
       rulesAccepted: false,
       createdAt: new Date(now),
     })
@@ -37,9 +38,10 @@ export async function onboard(
   { startDate, ...profile }: RouteInput<'POST /api/onboarding'>['body'],
   now: number,
 ): Promise<string> {
-  const { journey } = await lockAccount(tx, userId);
+  const { journey, reminderHour } = await lockAccount(tx, userId);
   if (journey) return journey.id;
   await tx.manager.update(Users, { id: userId }, { ...profile, onboarded: true });
+  await scheduleReminders(tx, userId, { timeZone: profile.timeZone, reminderHour }, now);
   return createJourney(tx, userId, startDate ?? dayInZone(new Date(now), profile.timeZone), now);
 }
 
@@ -50,7 +52,8 @@ export async function updateAccount(
   { startDate, ...changes }: RouteInput<'PATCH /api/me'>['body'],
   now: number,
 ): Promise<Account> {
-  const { journey, notifyPrefs, avatarPhotoId } = await lockAccount(tx, userId);
+  const before = await lockAccount(tx, userId);
+  const { journey, notifyPrefs, avatarPhotoId } = before;
   if (changes.avatarPhotoId !== undefined && changes.avatarPhotoId !== avatarPhotoId) {
     const use = { ownerId: userId, purpose: 'avatar', usedBy: userId } as const;
     if (changes.avatarPhotoId)
@@ -71,5 +74,9 @@ export async function updateAccount(
     { id: userId },
     { ...changes, notifyPrefs: { ...notifyPrefs, ...changes.notifyPrefs } },
   );
-  return getAccount(tx, { id: userId });
+  const after = await getAccount(tx, { id: userId });
+  if (after.timeZone !== before.timeZone || after.reminderHour !== before.reminderHour) {
+    await scheduleReminders(tx, userId, after, now);
+  }
+  return after;
 }

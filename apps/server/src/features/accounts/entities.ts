@@ -8,12 +8,20 @@ export interface UserRow extends Omit<
   'role' | 'startDate' | 'journeyId' | 'avatarUrl' | 'createdAt'
 > {
   onboarded: boolean;
+  /** When their reminder hour next strikes. */
+  remindAt: Date | null;
   deletedAt: Date | null;
+  /** Of a deleted account, for the mail that confirms its purge. */
+  formerEmail: string | null;
+  weeklyMailAt: Date | null;
   postCount: number;
   followerCount: number;
   followingCount: number;
   createdAt: Date;
 }
+
+/** The condition of a partial index. A query must repeat it word for word to use that index. */
+export const WANTS_WEEKLY_MAIL = `notify_prefs ->> 'weeklyMail' = 'true'`;
 
 export const Users = new EntitySchema<UserRow>({
   name: 'users',
@@ -26,16 +34,24 @@ export const Users = new EntitySchema<UserRow>({
     goalsPrivate: { name: 'goals_private', type: 'boolean' },
     timeZone: { name: 'time_zone', type: 'text' },
     reminderHour: { name: 'reminder_hour', type: 'smallint' },
+    remindAt: { name: 'remind_at', type: 'timestamptz', nullable: true },
     notifyPrefs: { name: 'notify_prefs', type: 'jsonb' },
     rulesAccepted: { name: 'rules_accepted', type: 'boolean' },
     onboarded: { type: 'boolean', default: false },
     suspended: { type: 'boolean', default: false },
     deletedAt: { name: 'deleted_at', type: 'timestamptz', nullable: true },
+    formerEmail: { name: 'former_email', type: 'text', nullable: true },
+    weeklyMailAt: { name: 'weekly_mail_at', type: 'timestamptz', nullable: true },
     avatarPhotoId: { name: 'avatar_photo_id', type: 'uuid', nullable: true },
     postCount: counter('post_count'),
     followerCount: counter('follower_count'),
     followingCount: counter('following_count'),
     createdAt: { name: 'created_at', type: 'timestamptz' },
   },
+  indices: [
+    { name: 'users_deleted', columns: ['deletedAt'], where: 'deleted_at IS NOT NULL' },
+    { name: 'users_weekly_mail', columns: ['timeZone', 'id'], where: WANTS_WEEKLY_MAIL },
+    { name: 'users_by_reminder', columns: ['remindAt'] },
+  ],
   uniques: [{ name: 'users_email', columns: ['email'] }],
 });

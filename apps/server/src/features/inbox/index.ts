@@ -1,1 +1,2 @@
+export { entriesSeenBy, type EntryRow } from './queries.ts';
 export { inboxRoutes } from './routes.ts';

@@ -1,4 +1,4 @@
-import type { CategoryKind } from '@tidy/domain';
+import type { Agenda, CategoryKind } from '@tidy/domain';
 import type { LedgerEntry } from '@tidy/sync/server';
 import { EntitySchema } from 'typeorm';
 
@@ -9,6 +9,8 @@ interface JourneyRow {
   version: number;
   /** Follows every write, so that a profile never has to load a journey. */
   completed: CategoryKind[];
+  /** Likewise, for reminders. */
+  agenda: Agenda;
   createdAt: Date;
 }
 
@@ -23,6 +25,7 @@ export const Journeys = new EntitySchema<JourneyRow>({
     },
     version: { type: 'integer' },
     completed: { type: 'text', array: true, default: '{}' },
+    agenda: { type: 'jsonb', default: '[]' },
     createdAt: { name: 'created_at', type: 'timestamptz' },
   },
   uniques: [{ name: 'journeys_one_per_owner', columns: ['ownerId'] }],

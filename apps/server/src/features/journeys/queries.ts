@@ -1,4 +1,4 @@
-import type { CategoryKind, Day } from '@tidy/domain';
+import { agendaOf, type CategoryKind, type Day, type Journey } from '@tidy/domain';
 import { journeyOf, type Ledger, type LedgerEntry } from '@tidy/sync/server';
 import { statement, type Sql } from '../../db/database.ts';
 import { notifySql } from '../notifications/index.ts';
@@ -28,10 +28,11 @@ const append = statement<
     entries: string,
     now: Date,
     completed: CategoryKind[],
+    agenda: string,
   ]
 >(`
   WITH moved AS (
-    UPDATE journeys SET version = $3, completed = $6 WHERE id = $1 AND version = $2
+    UPDATE journeys SET version = $3, completed = $6, agenda = $7 WHERE id = $1 AND version = $2
     RETURNING id, owner_id
   ),
   told AS (${notifySql({
@@ -64,6 +65,7 @@ export async function appendEntries(
 ): Promise<boolean> {
   const last = entries.at(-1);
   if (!last) return true;
+  const journey = journeyOf(after);
   const moved = await append(
     sql,
     id,
@@ -71,13 +73,14 @@ export async function appendEntries(
     last.version,
     JSON.stringify(entries),
     new Date(now),
-    completedIn(after),
+    completedIn(journey),
+    JSON.stringify(journey ? agendaOf(journey) : []),
   );
   return moved.length > 0;
 }
 
-function completedIn(ledger: Ledger): CategoryKind[] {
-  const categories = journeyOf(ledger)?.categories ?? [];
+function completedIn(journey: Journey | null): CategoryKind[] {
+  const categories = journey?.categories ?? [];
   return categories.filter(({ status }) => status === 'completed').map(({ kind }) => kind);
 }
 

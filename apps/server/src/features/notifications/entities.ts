@@ -9,8 +9,8 @@ interface NotificationRow extends Pick<Notification, 'id' | 'kind' | 'refId' | '
   actorId: string | null;
   postId: string | null;
   commentId: string | null;
-  /** It replaced an earlier entry on its topic, so it is not worth an interruption. */
-  repeated: boolean;
+  /** Its reader's devices have yet to get their rows in `pushes`. */
+  pushPending: boolean;
   createdAt: Date;
 }
 
@@ -27,13 +27,14 @@ export const Notifications = new EntitySchema<NotificationRow>({
     commentId: { ...belongsTo('comments', 'comment_id', 'notifications_comment'), nullable: true },
     payload: { type: 'jsonb', nullable: true },
     read: { type: 'boolean', default: false },
-    repeated: { type: 'boolean', default: false },
+    pushPending: { name: 'push_pending', type: 'boolean', default: false },
     createdAt,
   },
   uniques: [{ name: 'notifications_one_per_topic', columns: ['userId', 'kind', 'topic'] }],
   indices: [
     { name: 'notifications_by_user', columns: ['userId', 'createdAt', 'id'] },
     { name: 'notifications_unread', columns: ['userId', 'createdAt', 'id'], where: 'NOT read' },
+    { name: 'notifications_to_push', columns: ['createdAt'], where: 'push_pending' },
     { name: 'notifications_by_actor', columns: ['actorId'], where: 'actor_id IS NOT NULL' },
     { name: 'notifications_by_post', columns: ['postId'], where: 'post_id IS NOT NULL' },
     { name: 'notifications_by_comment', columns: ['commentId'], where: 'comment_id IS NOT NULL' },

@@ -18,22 +18,25 @@ interface Occasion {
 /**
  * Every notification is made by this INSERT, which can be part of the statement that causes it.
  * Nobody hears of their own act. On a known topic, an encouragement or a follow replaces the
- * earlier entry, and any other kind is dropped.
+ * earlier entry without another push, and any other kind is dropped.
  */
 export function notifySql(occasion: Occasion): string {
   const { kind, from, to, topic, at } = occasion;
   const { ref = 'NULL', actor = 'NULL', post = 'NULL', comment = 'NULL' } = occasion;
   const replaces = kind === 'encourage' || kind === 'follow';
+  // OFFSET keeps this a look-up for each reader, where Postgres might hash the whole table.
+  const pushed =
+    kind !== 'milestone' &&
+    `EXISTS (SELECT FROM device_tokens device WHERE device.user_id = ${to} OFFSET 0)`;
   return `
     INSERT INTO notifications
-      (id, user_id, kind, topic, ref_id, actor_id, post_id, comment_id, payload, created_at)
+      (id, user_id, kind, topic, ref_id, actor_id, post_id, comment_id, payload, created_at,
+      push_pending)
     SELECT gen_random_uuid(), ${to}, '${kind}', ${topic}, ${ref}, ${actor}, ${post}, ${comment},
-      ${occasion.payload ?? 'NULL'}, ${at}
+      ${occasion.payload ?? 'NULL'}, ${at}, ${pushed}
     FROM ${from} WHERE ${to} IS DISTINCT FROM ${actor}
     ON CONFLICT (user_id, kind, topic) DO ${
-      replaces
-        ? 'UPDATE SET created_at = excluded.created_at, read = false, repeated = true'
-        : 'NOTHING'
+      replaces ? 'UPDATE SET created_at = excluded.created_at, read = false' : 'NOTHING'
     }`;
 }
 

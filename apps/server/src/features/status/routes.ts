@@ -4,7 +4,11 @@ import type { Handlers } from '../../http/handlers.ts';
 
 const ping = statement<[]>('SELECT 1');
 
-export function statusRoutes({ db, settings }: Context): Handlers<'GET /health' | 'GET /config'> {
+export function statusRoutes({
+  db,
+  settings,
+  vapidPublicKey,
+}: Context): Handlers<'GET /health' | 'GET /config'> {
   return {
     async 'GET /health'() {
       await ping(db);
@@ -12,7 +16,7 @@ export function statusRoutes({ db, settings }: Context): Handlers<'GET /health' 
     },
 
     async 'GET /config'() {
-      return { flags: settings.flags };
+      return { flags: settings.flags, vapidPublicKey };
     },
   };
 }

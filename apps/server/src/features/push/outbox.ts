@@ -1,0 +1,75 @@
+import type { User } from '@tidy/api';
+import { statement } from '../../db/database.ts';
+import type { Device, Platform } from '../../services/push/pusher.ts';
+import { entriesSeenBy, type EntryRow } from '../inbox/index.ts';
+
+/** How many pushes are on their way to one gateway at a time. */
+const BATCH_SIZE = 100;
+
+// Both statements take the newest first, so a comment never waits behind a wave of reminders.
+
+/** Turns notifications that wait for a push into one push for each of their reader's devices. */
+export const addressPushes = statement<[]>(`
+  WITH taken AS (
+    UPDATE notifications SET push_pending = false WHERE id = ANY (ARRAY(
+      SELECT id FROM notifications WHERE push_pending
+      ORDER BY created_at DESC LIMIT ${BATCH_SIZE} FOR NO KEY UPDATE SKIP LOCKED))
+    RETURNING id, user_id, created_at
+  ), addressed AS (
+    INSERT INTO pushes (session_id, notification_id, platform, due_at)
+    SELECT device.session_id, taken.id, device.platform, taken.created_at
+    FROM taken, LATERAL (
+      SELECT session_id, platform FROM device_tokens WHERE user_id = taken.user_id FOR KEY SHARE
+    ) device
+  )
+  SELECT FROM taken LIMIT 1`);
+
+export type ClaimedPush = EntryRow & {
+  sessionId: string;
+  notificationId: string;
+  attempts: number;
+  to: Device;
+  notifyPrefs: User['notifyPrefs'];
+  /** When false, the entry's own columns may be null. */
+  standing: boolean;
+};
+
+// News may have been withdrawn since, and a reminder's item ticked or deleted.
+const TARGET_STANDS = `CASE seen.kind
+  WHEN 'news' THEN EXISTS (SELECT FROM content WHERE id = seen."refId" AND published_at <= $2)
+  WHEN 'reminder' THEN EXISTS (
+    SELECT FROM journeys WHERE owner_id = reader.id AND jsonb_path_exists(
+      agenda, '$.*.itemId ? (@ == $id)', seen.payload -> 'next'))
+  ELSE seen.kind IS NOT NULL END`;
+
+/** Takes due pushes until `leasedUntil`. Should this server die, they come up again then. */
+export const claimPushes = statement<[Platform, now: Date, leasedUntil: Date], ClaimedPush>(`
+  WITH push AS (
+    UPDATE pushes SET attempts = attempts + 1, due_at = $3 WHERE ctid = ANY (ARRAY(
+      SELECT ctid FROM pushes WHERE platform = $1 AND due_at <= $2
+      ORDER BY due_at DESC LIMIT ${BATCH_SIZE} FOR NO KEY UPDATE SKIP LOCKED))
+    RETURNING *
+  )
+  SELECT push.session_id AS "sessionId", push.notification_id AS "notificationId", push.attempts,
+    jsonb_build_object('platform', device.platform, 'token', device.token, 'keys', device.keys) AS "to",
+    reader.notify_prefs AS "notifyPrefs", seen.*,
+    reader.deleted_at IS NULL AND session.expires_at > $2 AND ${TARGET_STANDS} AS standing
+  FROM push
+  JOIN device_tokens device ON device.session_id = push.session_id
+  JOIN sessions session ON session.id = push.session_id
+  JOIN users reader ON reader.id = device.user_id
+  LEFT JOIN LATERAL (
+    ${entriesSeenBy('reader.id')} AND entry.id = push.notification_id LIMIT 1
+  ) seen ON true`);
+
+/** Each push is given with the time of its next try, or with none when it is over. */
+export const settlePushes = statement<[settled: string]>(`
+  WITH settled AS (
+    SELECT * FROM jsonb_to_recordset($1)
+      AS given ("sessionId" uuid, "notificationId" uuid, "retryAt" timestamptz)
+  ), postponed AS (
+    UPDATE pushes SET due_at = "retryAt" FROM settled
+    WHERE (session_id, notification_id) = ("sessionId", "notificationId") AND "retryAt" IS NOT NULL
+  )
+  DELETE FROM pushes USING settled
+  WHERE (session_id, notification_id) = ("sessionId", "notificationId") AND "retryAt" IS NULL`);

@@ -1,0 +1,1 @@
+export { scheduleReminders, sendDueReminders } from './actions.ts';

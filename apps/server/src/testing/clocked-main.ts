@@ -1,0 +1,18 @@
+import { createInterface } from 'node:readline';
+import { runServer } from '../run-server.ts';
+
+// The server with a clock that tests can move: each line of input is a time, from which it runs on.
+
+let ahead = 0;
+
+await runServer(
+  () => Date.now() + ahead,
+  ({ boss }) => {
+    createInterface(process.stdin).on('line', (time) => {
+      ahead = Date.parse(time) - Date.now();
+      // The schedule goes by the database's clock, which has not moved.
+      void boss.send('send-reminders').then(() => process.stdout.write(`Clock at ${time}\n`));
+    });
+    process.stdin.unref();
+  },
+);
