@@ -16,9 +16,9 @@ if (!tuned && !process.channel) {
   });
 }
 
-const { runServer } = await import('./run-server.ts');
+const { commands } = await import('./commands.ts');
 try {
-  await runServer();
+  await commands.parseAsync();
 } catch (error) {
   if (!(error instanceof StartupError)) throw error;
   process.stderr.write(`${error.message}\n`, () => process.exit(1));

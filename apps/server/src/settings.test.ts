@@ -26,7 +26,13 @@ it.each([
   ['DEV_ORIGIN', 'http://localhost/app', 'DEV_ORIGIN must be an address without a path'],
   ['DATABASE_URL', 'mysql://me:secret@db', /^DATABASE_URL must look like (?!.*secret)/],
   ['EDITOR_EMAILS', 'a@b.co,nobody', 'EDITOR_EMAILS must list e-mail addresses, and "nobody"'],
-  ['SMTP_URL', 'smtp://me:secret@mail', /^SMTP_URL is not supported yet(?!.*secret)/],
+  ['SMTP_URL', 'https://me:secret@mail', /^SMTP_URL must look like(?!.*secret)/],
+  ['SMTP_URL', 'smtp://me:secret%@mail', /^SMTP_URL must look like.*percent-encoded/],
+  ['SMTP_URL', 'smtp://mail?ignoreTLS=true', /^SMTP_URL must look like/],
+  ['SMTP_URL', 'smtp://me:secret@mail', /^MAIL_FROM must name the address/],
+  ['MAIL_FROM', 'Tidy <nobody>', /^MAIL_FROM must be an e-mail address/],
+  ['IOS_APP_IDS', 'app.example', /^IOS_APP_IDS must list ids such as/],
+  ['ANDROID_CERT_FINGERPRINTS', 'AB:CD', /^ANDROID_CERT_FINGERPRINTS must list SHA-256/],
   ['LOG_LEVEL', 'loud', /^LOG_LEVEL must be .*"debug"/],
 ])('refuses %s=%s and names the cause', (name, value, message) => {
   expect(() => readSettings({ [name]: value })).toThrow(message);

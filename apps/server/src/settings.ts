@@ -1,5 +1,8 @@
 import { resolve } from 'node:path';
+import { cleanEmail } from '@tidy/domain';
+import { email } from '@tidy/domain/schemas';
 import { type } from 'arktype';
+import { sender, smtpUrl, type Sender, type SmtpServer } from './services/mail/smtp-settings.ts';
 import { StartupError } from './startup-error.ts';
 
 const wholeNumber = (min: number, max: number) =>
@@ -28,21 +31,17 @@ const databaseUrl = type('string').narrow(
     ctx.reject({ message: 'must look like postgres://user:password@host:5432/database' }),
 );
 
-const addressList = type('string')
-  .pipe((text) =>
-    text
-      .toLowerCase()
-      .split(/[\s,]+/)
-      .filter(Boolean),
-  )
-  .narrow((addresses, ctx) => {
-    const wrong = addresses.find((address) => !/^[^@]+@[^@]+$/.test(address));
-    return !wrong || ctx.reject({ message: `must list e-mail addresses, and "${wrong}" is none` });
-  });
+const listOf = (pattern: RegExp, example: string) =>
+  type('string')
+    .pipe((text) => text.split(/[\s,]+/).filter(Boolean))
+    .narrow((entries, ctx) => {
+      const wrong = entries.find((entry) => !pattern.test(entry));
+      return !wrong || ctx.reject({ message: `must list ${example}, and "${wrong}" is none` });
+    });
 
-const unsupported = type('string').narrow((_, ctx) =>
-  ctx.reject({ message: 'is not supported yet. Unset it, and sign-in mails are printed here' }),
-);
+const addressList = listOf(/^[^@]+@[^@]+$/, 'e-mail addresses');
+const iosAppIds = listOf(/^[A-Z\d]{10}(\.[\w-]+)+$/, 'ids such as ABCDE12345.app.example');
+const fingerprints = listOf(/^[\dA-F]{2}(:[\dA-F]{2}){31}$/i, 'SHA-256 fingerprints with colons');
 
 const parseEnvironment = type({
   PORT: wholeNumber(0, 65_535).default('3000'),
@@ -53,7 +52,13 @@ const parseEnvironment = type({
   'DEV_ORIGIN?': origin,
   'WEB_DIR?': 'string',
   'CONSOLE_DIR?': 'string',
-  'SMTP_URL?': unsupported,
+  'SMTP_URL?': smtpUrl,
+  'MAIL_FROM?': sender,
+  'CONTACT_EMAIL?': email,
+  'PAGES_DIR?': 'string',
+  IOS_APP_IDS: iosAppIds.default(''),
+  ANDROID_PACKAGE: 'string = "app.hometidying.organizer"',
+  ANDROID_CERT_FINGERPRINTS: fingerprints.default(''),
   EDITOR_EMAILS: addressList.default(''),
   TRUST_PROXY: wholeNumber(0, 10).default('0'),
   SIGN_IN_LIMIT_PER_IP: wholeNumber(1, 1_000_000_000).default('1000'),
@@ -73,6 +78,10 @@ export interface Settings {
   databaseUrl: string | undefined;
   publicUrl: string | undefined;
   devOrigin: string | undefined;
+  smtp: { server: SmtpServer; from: Sender } | undefined;
+  contactEmail: string | undefined;
+  pagesDir: string;
+  appLinks: { iosAppIds: string[]; androidPackage: string; androidFingerprints: string[] };
   editorEmails: string[];
   trustedProxies: number;
   signInLimitPerIp: number;
@@ -90,6 +99,11 @@ export function readSettings(environment: Record<string, string | undefined>): S
     const faults = env.issues.map(({ path, message }) => `${String(path[0])} ${message}.`);
     throw new StartupError(faults.join(' '));
   }
+  if (env.SMTP_URL && !env.MAIL_FROM) {
+    throw new StartupError(
+      'MAIL_FROM must name the address that mails come from, since SMTP_URL is set.',
+    );
+  }
   return {
     port: env.PORT,
     host: env.HOST,
@@ -99,7 +113,15 @@ export function readSettings(environment: Record<string, string | undefined>): S
     databaseUrl: env.DATABASE_URL,
     publicUrl: env.PUBLIC_URL,
     devOrigin: env.DEV_ORIGIN,
-    editorEmails: env.EDITOR_EMAILS,
+    smtp: env.SMTP_URL && env.MAIL_FROM && { server: env.SMTP_URL, from: env.MAIL_FROM },
+    contactEmail: env.CONTACT_EMAIL,
+    pagesDir: resolve(env.PAGES_DIR ?? resolve(env.DATA_DIR, 'pages')),
+    appLinks: {
+      iosAppIds: env.IOS_APP_IDS,
+      androidPackage: env.ANDROID_PACKAGE,
+      androidFingerprints: env.ANDROID_CERT_FINGERPRINTS.map((print) => print.toUpperCase()),
+    },
+    editorEmails: env.EDITOR_EMAILS.map(cleanEmail),
     trustedProxies: env.TRUST_PROXY,
     signInLimitPerIp: env.SIGN_IN_LIMIT_PER_IP,
     photoQuotaBytes: env.PHOTO_QUOTA_MB * 1e6,

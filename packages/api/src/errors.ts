@@ -20,6 +20,7 @@ export const errorStatuses = {
   clock_ahead: 409,
   stale_cursor: 409,
   id_taken: 409,
+  address_taken: 409,
   no_room: 409,
   edit_conflict: 409,
   duplicate: 409,

@@ -22,8 +22,9 @@ function parameters(place: 'path' | 'query', schema: Type | undefined): object[]
   }));
 }
 
-function success({ reply, image }: Route): object {
-  if (image === 'out') return { 200: { description: 'Done', content: { 'image/jpeg': {} } } };
+function success({ reply, image, document }: Route): object {
+  const mediaType = image === 'out' ? 'image/jpeg' : document;
+  if (mediaType) return { 200: { description: 'Done', content: { [mediaType]: {} } } };
   return reply
     ? { 200: { description: 'Done', content: json(reply) } }
     : { 204: { description: 'Done' } };

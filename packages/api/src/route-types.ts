@@ -22,6 +22,7 @@ export type RouteReply<Name extends RouteName> =
   RouteOf<Name> extends { reply: { infer: infer Reply } } ? Reply : void;
 
 export type User = RouteReply<'GET /api/me'>;
+export type SignedInDevice = RouteReply<'GET /api/sessions'>['items'][number];
 export type Post = RouteReply<'GET /api/posts/:id'>;
 export type Comment = RouteReply<'POST /api/posts/:id/comments'>;
 export type Member = Post['author'];

@@ -9,6 +9,7 @@ export interface TextRule {
 
 export const textRules = {
   displayName: { min: 2, max: 40 },
+  deviceLabel: { min: 1, max: 60 },
   idealLifeGoal: { min: 0, max: 300, multiline: true },
   bio: { min: 0, max: 300, multiline: true },
   comment: { min: 1, max: 500, multiline: true },

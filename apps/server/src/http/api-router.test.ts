@@ -2,11 +2,12 @@ import { randomUUID } from 'node:crypto';
 import type { RouteName } from '@tidy/api';
 import { routes, type Route } from '@tidy/api/routes';
 import { describe, expect, it } from 'vitest';
+import { askToMove } from '../features/address-change/testing/codes.ts';
 import { setPostState } from '../features/posts/index.ts';
 import { photosOf } from '../features/photos/testing/uploading.ts';
 import { newMember, postBody } from '../testing/community.ts';
 import { newEditor, WITH_EDITOR } from '../testing/editorial.ts';
-import { itemChange, signIn } from '../testing/people.ts';
+import { itemChange, newAddress, signIn } from '../testing/people.ts';
 import { startTestServer, type Call } from '../testing/test-server.ts';
 
 const server = await startTestServer(WITH_EDITOR);
@@ -27,6 +28,8 @@ await owner.ok('POST /api/goals', '', { ...goal, text: 'A private note' });
 await owner.ok('PATCH /api/me', '', { goalsPrivate: true, idealLifeGoal: 'A private note' });
 const neighbour = await newMember(server);
 await neighbour.ok('PUT /api/users/:id/follow', owner.userId);
+await signIn(server, owner.email);
+const [, spareDevice] = (await owner.ok('GET /api/sessions')).items;
 const [notification] = await owner.notifications();
 const editor = await newEditor(server);
 const article = await editor.publish(await editor.write());
@@ -40,6 +43,13 @@ const aimedAtOwner: Partial<Record<RouteName, Call>> = {
   'DELETE /api/sessions/current': {},
   'POST /api/onboarding': { body: { displayName: 'Stranger', timeZone: 'UTC' } },
   'GET /api/me': {},
+  'DELETE /api/me': {},
+  'POST /api/me/address': { body: { email: 'elsewhere@example.com' } },
+  'POST /api/me/address/confirmation': { body: { code: '123456' } },
+  'POST /api/me/export': {},
+  'GET /api/sessions': {},
+  'DELETE /api/sessions/others': {},
+  'DELETE /api/sessions/:id': { params: { id: spareDevice.id } },
   'PATCH /api/me': { body: { startDate: '2030-01-01' } },
   'GET /api/journeys/:id': { params: { id: owner.journeyId } },
   'POST /api/journeys/:id/sync': {
@@ -96,6 +106,7 @@ const aimedAtOwner: Partial<Record<RouteName, Call>> = {
 
 /** What a stranger gets, where the request's path alone does not tell. */
 const strangersStatus: Partial<Record<string, number>> = {
+  'POST /api/me/address/confirmation': 400,
   'POST /api/posts': 404,
   'POST /api/goals': 409,
   'GET /api/content/:id': 200,
@@ -112,6 +123,7 @@ async function ownersData() {
   const me = await server.call('GET /api/me', { token: owner.token }).expect(200);
   return [
     me.body,
+    await owner.ok('GET /api/sessions').then(({ items }) => items.length),
     await owner.view(),
     await owner.profile(),
     await owner.notifications(),
@@ -119,13 +131,18 @@ async function ownersData() {
   ];
 }
 
-it('opens only the status and sign-in routes to the public', () => {
+it('opens only the status, sign-in, unsubscribing and the site's own pages to the public', () => {
   expect(table.filter(([, route]) => route.access === 'public').map(([name]) => name)).toEqual([
     'GET /health',
     'GET /config',
     'POST /api/sign-in',
     'POST /api/sign-in/link',
     'POST /api/sessions',
+    'GET /api/unsubscribe',
+    'POST /api/unsubscribe',
+    'GET /api/pages/:name',
+    'GET /.well-known/apple-app-site-association',
+    'GET /.well-known/assetlinks.json',
   ]);
 });
 
@@ -166,9 +183,18 @@ it.each(signed)("%s takes no session, not even the owner's, for a signature", as
   }
 });
 
+/** What would take the owner away from the other tests is tried on an account of its own. */
+async function ownRequest(name: string): Promise<Call> {
+  if (name === 'DELETE /api/me' || name === 'DELETE /api/sessions/others') return signIn(server);
+  if (name === 'POST /api/me/address/confirmation') {
+    const { token } = await signIn(server);
+    return { token, body: { code: await askToMove(server, token, newAddress()) } };
+  }
+  return { ...aimedAtOwner[name as RouteName], token: (await signIn(server, owner.email)).token };
+}
+
 it.each(guarded)('%s answers the owner as the route table says', async (name, route) => {
-  const { token } = await signIn(server, owner.email);
-  const reply = await server.call(name, { ...aimedAtOwner[name as RouteName], token });
+  const reply = await server.call(name, await ownRequest(name));
   expect(reply.status).toBe(route.reply ? 200 : 204);
   expect(route.reply?.allows(reply.body) ?? reply.text === '').toBe(true);
 });

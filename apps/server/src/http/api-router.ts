@@ -6,7 +6,7 @@ import { type, type Type } from 'arktype';
 import type { Context } from '../context.ts';
 import type { StoredFile } from '../services/media-store.ts';
 import { requireEditor } from './editors.ts';
-import type { Arrival, Authenticate, Caller, Handlers } from './handlers.ts';
+import type { Arrival, Authenticate, Caller, DocumentReply, Handlers } from './handlers.ts';
 import { readImageBody, sendImage } from './image-body.ts';
 import { readJsonBody } from './json-body.ts';
 import { verifyUrl } from './signed-urls.ts';
@@ -46,11 +46,13 @@ export function apiRouter(
         body: route.body && checked(route.body, await readJsonBody(ctx), 'The request body'),
         image: route.image === 'in' && readImageBody(ctx),
         ip: ctx.ip,
+        userAgent: ctx.get('User-Agent'),
         origin: settings.publicUrl ?? `${ctx.protocol}://${ctx.host}`,
         now: clock(),
       };
       const reply = await handle(request);
       if (route.reply) ctx.body = reply;
+      else if (route.document && isDocument(reply)) sendDocument(ctx, route.document, reply);
       else if (grant && isFile(reply)) sendImage(ctx, reply, grant);
       else ctx.status = 204;
     });
@@ -62,11 +64,27 @@ function isFile(reply: unknown): reply is StoredFile {
   return reply instanceof Object && 'stream' in reply;
 }
 
+function isDocument(reply: unknown): reply is DocumentReply {
+  return reply instanceof Object && 'content' in reply;
+}
+
+function sendDocument(
+  ctx: RouterContext,
+  mediaType: string,
+  { content, saveAs }: DocumentReply,
+): void {
+  if (saveAs) ctx.attachment(saveAs);
+  ctx.type = mediaType;
+  ctx.body = content;
+}
+
 async function guard(ctx: RouterContext, authenticate: Authenticate, now: number): Promise<Caller> {
   const token = /^Bearer (\S+)$/i.exec(ctx.get('Authorization'))?.[1];
   const caller = token && (await authenticate(token, now));
-  if (caller) return caller;
+  if (caller instanceof Object) return caller;
   ctx.set('WWW-Authenticate', 'Bearer');
+  if (token && caller === 'deleted')
+    throw new ApiError('account_deleted', 'This account has been deleted.');
   throw new ApiError(
     'unauthenticated',
     token

@@ -1,3 +1,4 @@
+import type { Readable } from 'node:stream';
 import type { RouteInput, RouteName, RouteOf, RouteReply } from '@tidy/api';
 import type { StoredFile } from '../services/media-store.ts';
 
@@ -7,7 +8,7 @@ export interface Caller {
 }
 
 /** Finds who a bearer token belongs to. */
-export type Authenticate = (token: string, now: number) => Promise<Caller | null>;
+export type Authenticate = (token: string, now: number) => Promise<Caller | 'deleted' | null>;
 
 /** What a signed URL allows. */
 export interface Grant {
@@ -29,14 +30,23 @@ export interface Arrival {
   now: number;
 }
 
+/** A page for a browser to show, or a file for it to save. */
+export interface DocumentReply {
+  content: string | Readable;
+  saveAs?: string;
+}
+
 /** A request that has passed its route's guard and schemas. */
-type CheckedRequest<Name extends RouteName> = Arrival &
-  RouteInput<Name> &
+type CheckedRequest<Name extends RouteName> = Arrival & { userAgent: string } & RouteInput<Name> &
   Credentials[RouteOf<Name>['access']] &
   (RouteOf<Name> extends { image: 'in' } ? { image: AsyncIterable<Buffer> } : unknown);
 
 type Reply<Name extends RouteName> =
-  RouteOf<Name> extends { image: 'out' } ? StoredFile : RouteReply<Name>;
+  RouteOf<Name> extends { image: 'out' }
+    ? StoredFile
+    : RouteOf<Name> extends { document: string }
+      ? DocumentReply
+      : RouteReply<Name>;
 
 export type Handlers<Names extends RouteName = RouteName> = {
   [Name in Names]: (request: CheckedRequest<Name>) => Promise<Reply<Name>>;

@@ -1,8 +1,8 @@
 import { ApiError } from '@tidy/api';
 import { RateLimiterMemory, RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
-import { EntitySchema, LessThan } from 'typeorm';
+import { EntitySchema, LessThan, Like } from 'typeorm';
 import type { Database, Sql } from '../db/database.ts';
-import { MINUTE, SECOND } from '../durations.ts';
+import { HOUR, MINUTE, SECOND } from '../durations.ts';
 
 /** The layout that rate-limiter-flexible expects. `expire` is in epoch milliseconds. */
 export const RateLimits = new EntitySchema<{ key: string; points: number; expire: number | null }>({
@@ -18,8 +18,9 @@ export class RateLimited extends ApiError {
   readonly waitSeconds: number;
 
   constructor(cause: string, wait: number) {
-    const minutes = Math.max(1, Math.ceil(wait / MINUTE));
-    super('rate_limited', `${cause} Try again in ${minutes} minute${minutes === 1 ? '' : 's'}.`);
+    const [unit, length] = wait > 2 * HOUR ? ['hour', HOUR] : ['minute', MINUTE];
+    const count = Math.max(1, Math.ceil(wait / length));
+    super('rate_limited', `${cause} Try again in ${count} ${unit}${count === 1 ? '' : 's'}.`);
     this.waitSeconds = Math.ceil(wait / SECOND);
   }
 }
@@ -71,4 +72,8 @@ function counting(
 
 export async function purgeRateLimits(sql: Sql, now: number): Promise<void> {
   await sql.manager.delete(RateLimits, { expire: LessThan(now) });
+}
+
+export async function forgetRates(sql: Sql, userId: string): Promise<void> {
+  await sql.manager.delete(RateLimits, { key: Like(`%:${userId}`) });
 }

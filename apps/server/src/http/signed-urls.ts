@@ -7,7 +7,7 @@ import type { Arrival, Grant } from './handlers.ts';
 /** A URL lasts one to two of these. Within one it stays the same, so that browsers can cache it. */
 const PERIOD = 10 * MINUTE;
 
-function signatureOf(secret: Buffer, route: string, key: string, expires: string): string {
+export function signatureOf(secret: Buffer, route: string, key: string, expires: string): string {
   return createHmac('sha256', secret)
     .update(JSON.stringify([route, key, expires]))
     .digest('base64url');
@@ -46,6 +46,6 @@ export function verifyUrl(
   return { key, secondsLeft };
 }
 
-function isSame(given: Buffer, expected: Buffer): boolean {
+export function isSame(given: Buffer, expected: Buffer): boolean {
   return given.length === expected.length && timingSafeEqual(given, expected);
 }

@@ -1,6 +1,6 @@
 import { mkdir, open, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import { checkedKey, type MediaStore } from './media-store.ts';
+import { checkedFolder, checkedKey, type MediaStore } from './media-store.ts';
 import { unlessMissing } from './missing-file.ts';
 import { openScratchFolder, type ScratchFolder } from './scratch-folder.ts';
 
@@ -30,6 +30,10 @@ export async function openDiskMedia(
 
     async remove(key) {
       await rm(pathOf(key), { force: true });
+    },
+
+    async removeFolder(folder) {
+      await rm(join(root, checkedFolder(folder)), { force: true, recursive: true });
     },
   };
   return { media, scratch };

@@ -5,8 +5,8 @@ import { onTestFinished, vi } from 'vitest';
 import { callerOf } from './test-server.ts';
 
 /** The shipped entry point as a process of its own, for the running test. */
-export function spawnServer(env: Record<string, string>) {
-  const child = spawn(process.execPath, [join(import.meta.dirname, '../main.ts')], {
+export function spawnServer(env: Record<string, string>, args: string[] = []) {
+  const child = spawn(process.execPath, [join(import.meta.dirname, '../main.ts'), ...args], {
     env: { PORT: '0', ...env },
   });
   const output = { stdout: '', stderr: '' };

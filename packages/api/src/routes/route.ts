@@ -8,10 +8,12 @@ export interface Route {
   readonly params?: Type;
   readonly query?: Type;
   readonly body?: Type;
-  /** Without one, and without an image to give, the route answers 204. */
+  /** Without one, and without an image or a document to give, the route answers 204. */
   readonly reply?: Type;
   /** The request's body (`in`) or the reply (`out`) is an image's bytes, not JSON. */
   readonly image?: 'in' | 'out';
+  /** The reply is for a browser to show or save, not JSON. */
+  readonly document?: 'text/html' | 'application/zip';
 }
 
 /** Routes by `METHOD /path`. */

@@ -1,18 +1,20 @@
 import { type } from 'arktype';
-import { CODE_LENGTH } from '@tidy/domain';
-import { email } from '@tidy/domain/schemas';
+import { CODE_LENGTH, textRules } from '@tidy/domain';
+import { email, text } from '@tidy/domain/schemas';
 import { user } from './account.ts';
 import type { RouteTable } from './route.ts';
 
 const linkToken = type('1 <= string <= 200');
 
-const code = type.string.narrow(
+export const code = type.string.narrow(
   (value, context) =>
     (value.length === CODE_LENGTH && /^\d+$/.test(value)) ||
     context.reject({ message: `must be ${CODE_LENGTH} digits` }),
 );
 
-type Proof = { email: string; code: string; linkToken?: never } | { linkToken: string };
+type Proof = { deviceLabel?: string } & (
+  { email: string; code: string; linkToken?: never } | { linkToken: string }
+);
 
 // Not a union of two objects, whose error could not say which field is wrong.
 const proof = type({
@@ -20,9 +22,11 @@ const proof = type({
   'email?': email,
   'code?': code,
   'linkToken?': linkToken,
+  /** What the list of signed-in devices calls this one. Without it, the user agent says. */
+  'deviceLabel?': text(textRules.deviceLabel),
 }).narrow(
   (body, context): body is Proof =>
-    Object.keys(body).length === ('linkToken' in body ? 1 : 2) ||
+    ['email', 'code'].every((key) => key in body !== 'linkToken' in body) ||
     context.reject({ message: 'must hold either email and code, or linkToken' }),
 );
 

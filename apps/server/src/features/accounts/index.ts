@@ -1,5 +1,5 @@
 export { findOrCreateAccount } from './actions.ts';
-export { Users, type UserRow } from './entities.ts';
+export { Users, WANTS_WEEKLY_MAIL, type UserRow } from './entities.ts';
 export { presentAccount } from './presenter.ts';
-export type { Account } from './queries.ts';
+export { getAccount, lockAccount, type Account } from './queries.ts';
 export { accountRoutes } from './routes.ts';

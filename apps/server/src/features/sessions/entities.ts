@@ -4,6 +4,7 @@ export interface SessionRow {
   id: string;
   tokenHash: string;
   userId: string;
+  label: string | null;
   createdAt: Date;
   expiresAt: Date;
 }
@@ -18,6 +19,7 @@ export const Sessions = new EntitySchema<SessionRow>({
       type: 'uuid',
       foreignKey: { name: 'sessions_user', target: 'users', onDelete: 'CASCADE' },
     },
+    label: { type: 'text', nullable: true },
     createdAt: { name: 'created_at', type: 'timestamptz' },
     expiresAt: { name: 'expires_at', type: 'timestamptz' },
   },

@@ -1,9 +1,28 @@
+import { ApiError } from '@tidy/api';
 import type { Context } from '../../context.ts';
 import type { Handlers } from '../../http/handlers.ts';
-import { endSession } from './sessions.ts';
+import { endOtherSessions, endSession, listDevices } from './sessions.ts';
 
-export function sessionRoutes({ db }: Context): Handlers<'DELETE /api/sessions/current'> {
+export function sessionRoutes({
+  db,
+}: Context): Handlers<
+  | 'GET /api/sessions'
+  | 'DELETE /api/sessions/current'
+  | 'DELETE /api/sessions/others'
+  | 'DELETE /api/sessions/:id'
+> {
   return {
-    'DELETE /api/sessions/current': ({ caller }) => endSession(db, caller.sessionId),
+    'GET /api/sessions': async ({ caller, now }) => ({ items: await listDevices(db, caller, now) }),
+
+    async 'DELETE /api/sessions/current'({ caller }) {
+      await endSession(db, caller);
+    },
+
+    'DELETE /api/sessions/others': ({ caller }) => endOtherSessions(db, caller),
+
+    async 'DELETE /api/sessions/:id'({ caller, params }) {
+      if (await endSession(db, { ...caller, sessionId: params.id })) return;
+      throw new ApiError('not_found', 'You have no signed-in device with that id.');
+    },
   };
 }

@@ -1,36 +1,48 @@
 import { randomUUID } from 'node:crypto';
-import { LessThanOrEqual } from 'typeorm';
+import type { SignedInDevice } from '@tidy/api';
+import { LessThanOrEqual, MoreThan, Not } from 'typeorm';
 import { statement, type Sql } from '../../db/database.ts';
-import { DAY } from '../../durations.ts';
+import { DAY, HOUR } from '../../durations.ts';
 import type { Caller } from '../../http/handlers.ts';
 import { hashToken, newToken } from '../../secrets.ts';
 import { Sessions } from './entities.ts';
+import { isBuried } from './tombstones.ts';
 
 const LIFETIME = 90 * DAY;
 
 /** A session slides at most this often, so that requests do not each cost a write. */
-const RENEWAL_INTERVAL = DAY;
+const RENEWAL_INTERVAL = HOUR;
 
 const liveSession = statement<[tokenHash: string, now: Date], Caller & { expiresAt: Date }>(`
   SELECT id AS "sessionId", user_id AS "userId", expires_at AS "expiresAt"
   FROM sessions WHERE token_hash = $1 AND expires_at > $2`);
 
 /** Returns the token, of which only the hash is kept. */
-export async function startSession(sql: Sql, userId: string, now: number): Promise<string> {
+export async function startSession(
+  sql: Sql,
+  userId: string,
+  label: string | null,
+  now: number,
+): Promise<string> {
   const token = newToken();
   await sql.manager.insert(Sessions, {
     id: randomUUID(),
     tokenHash: hashToken(token),
     userId,
+    label,
     createdAt: new Date(now),
     expiresAt: new Date(now + LIFETIME),
   });
   return token;
 }
 
-export async function resumeSession(sql: Sql, token: string, now: number): Promise<Caller | null> {
+export async function resumeSession(
+  sql: Sql,
+  token: string,
+  now: number,
+): Promise<Caller | 'deleted' | null> {
   const [session] = await liveSession(sql, hashToken(token), new Date(now));
-  if (!session) return null;
+  if (!session) return (await isBuried(sql, token)) ? 'deleted' : null;
   const { sessionId, userId, expiresAt } = session;
   if (now + LIFETIME - expiresAt.getTime() >= RENEWAL_INTERVAL) {
     await sql.manager.update(Sessions, { id: sessionId }, { expiresAt: new Date(now + LIFETIME) });
@@ -38,8 +50,34 @@ export async function resumeSession(sql: Sql, token: string, now: number): Promi
   return { sessionId, userId };
 }
 
-export async function endSession(sql: Sql, sessionId: string): Promise<void> {
-  await sql.manager.delete(Sessions, { id: sessionId });
+export async function listDevices(
+  sql: Sql,
+  { userId, sessionId }: Caller,
+  now: number,
+): Promise<SignedInDevice[]> {
+  const sessions = await sql.manager.find(Sessions, {
+    where: { userId, expiresAt: MoreThan(new Date(now)) },
+    order: { expiresAt: 'DESC' },
+  });
+  return sessions
+    .map(({ id, label, createdAt, expiresAt }) => ({
+      id,
+      label,
+      current: id === sessionId,
+      createdAt: createdAt.toISOString(),
+      lastUsedAt: new Date(expiresAt.getTime() - LIFETIME).toISOString(),
+    }))
+    .toSorted((a, b) => Number(b.current) - Number(a.current));
+}
+
+/** False when the user has no such session. */
+export async function endSession(sql: Sql, { userId, sessionId }: Caller): Promise<boolean> {
+  const { affected } = await sql.manager.delete(Sessions, { id: sessionId, userId });
+  return affected === 1;
+}
+
+export async function endOtherSessions(sql: Sql, { userId, sessionId }: Caller): Promise<void> {
+  await sql.manager.delete(Sessions, { id: Not(sessionId), userId });
 }
 
 export async function purgeSessions(sql: Sql, now: number): Promise<void> {

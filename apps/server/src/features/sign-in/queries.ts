@@ -16,6 +16,15 @@ export async function lockMails(tx: Sql, email: string, now: number): Promise<Si
   });
 }
 
+/** For a mail that never reached its reader, so that it does not count as a live link. */
+export async function cancelSignIn(sql: Sql, mailId: string): Promise<void> {
+  await sql.manager.update(SignIns, { id: mailId }, { used: true });
+}
+
+export async function forgetSignIns(sql: Sql, email: string): Promise<void> {
+  await sql.manager.delete(SignIns, { email });
+}
+
 export async function purgeSignIns(sql: Sql, now: number): Promise<void> {
   await sql.manager.delete(SignIns, { createdAt: LessThanOrEqual(new Date(now - REMEMBERED_FOR)) });
 }

@@ -25,6 +25,11 @@ const CODE_REFUSALS = {
   paused: ['codes_paused', 'Too many wrong codes today. Open the link in the mail instead.'],
 } as const;
 
+export function codeRefusal(kind: keyof typeof CODE_REFUSALS): ApiError {
+  const [errorCode, message] = CODE_REFUSALS[kind];
+  return new ApiError(errorCode, message, 'code');
+}
+
 const linkExpired = (): ApiError =>
   new ApiError('link_expired', 'That link has expired or was already used. Ask for a new one.');
 
@@ -34,9 +39,14 @@ export async function findMailByLink(sql: Sql, linkToken: string, now: number): 
   return mail;
 }
 
-export function redeemLink({ db }: Context, linkToken: string, now: number): Promise<SignedIn> {
+export function redeemLink(
+  { db }: Context,
+  linkToken: string,
+  label: string | null,
+  now: number,
+): Promise<SignedIn> {
   return db.transaction(async (tx) => {
-    const signedIn = await spend(tx, await findMailByLink(tx, linkToken, now), now);
+    const signedIn = await spend(tx, await findMailByLink(tx, linkToken, now), label, now);
     if (!signedIn) throw linkExpired();
     return signedIn;
   });
@@ -45,6 +55,7 @@ export function redeemLink({ db }: Context, linkToken: string, now: number): Pro
 export async function redeemCode(
   { db, signInCodeKey }: Context,
   { email, code }: { email: string; code: string },
+  label: string | null,
   now: number,
 ): Promise<SignedIn> {
   const codeHash = hashCode(signInCodeKey, email, code);
@@ -52,7 +63,7 @@ export async function redeemCode(
   // The refusal is thrown only after the commit, or the count of tries would be rolled back.
   const outcome = await db.transaction(async (tx) => {
     const verdict = judgeCode(await lockMails(tx, email, now), codeHash, now);
-    if (verdict.kind === 'right') return (await spend(tx, verdict.mail, now)) ?? 'expired';
+    if (verdict.kind === 'right') return (await spend(tx, verdict.mail, label, now)) ?? 'expired';
     if (verdict.kind === 'wrong') {
       await tx.manager.increment(
         SignIns,
@@ -65,15 +76,18 @@ export async function redeemCode(
     return verdict.kind;
   });
   if (typeof outcome !== 'string') return outcome;
-
-  const [errorCode, message] = CODE_REFUSALS[outcome];
-  throw new ApiError(errorCode, message, 'code');
+  throw codeRefusal(outcome);
 }
 
 /** Null when another request spent the mail first. */
-async function spend(tx: Sql, { id, email }: SignInRow, now: number): Promise<SignedIn | null> {
+async function spend(
+  tx: Sql,
+  { id, email }: SignInRow,
+  label: string | null,
+  now: number,
+): Promise<SignedIn | null> {
   const { affected } = await tx.manager.update(SignIns, { id, used: false }, { used: true });
   if (affected !== 1) return null;
   const account = await findOrCreateAccount(tx, email, now);
-  return { account, token: await startSession(tx, account.id, now) };
+  return { account, token: await startSession(tx, account.id, label, now) };
 }

@@ -3,6 +3,7 @@ import { HOUR } from '../../durations.ts';
 import type { Handlers } from '../../http/handlers.ts';
 import { rateLimit } from '../../http/rate-limit.ts';
 import { presentAccount } from '../accounts/index.ts';
+import { labelOf } from '../sessions/index.ts';
 import { findMailByLink, redeemCode, redeemLink } from './redeem.ts';
 import { sendSignInMail } from './send-mail.ts';
 
@@ -40,9 +41,10 @@ export function signInRoutes(
     async 'POST /api/sessions'(request) {
       const { body, ip, now } = request;
       await limitAttempts(ip);
+      const label = body.deviceLabel ?? (await labelOf(request.userAgent));
       const { token, account } = await (body.linkToken === undefined
-        ? redeemCode(context, body, now)
-        : redeemLink(context, body.linkToken, now));
+        ? redeemCode(context, body, label, now)
+        : redeemLink(context, body.linkToken, label, now));
       return { token, user: presentAccount(account, context, request) };
     },
   };

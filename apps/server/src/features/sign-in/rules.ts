@@ -4,20 +4,20 @@ import type { SignInRow } from './entities.ts';
 
 // `mails` always means the remembered mails of one address, newest first.
 
-const LIFETIME = SIGN_IN_MINUTES * MINUTE;
+export const CODE_LIFETIME = SIGN_IN_MINUTES * MINUTE;
 const MAILS_PER_HOUR = 5;
-const TRIES_PER_CODE = 5;
+export const TRIES_PER_CODE = 5;
 const WRONG_CODES_PER_DAY = 20;
 
 /** How long a mail counts for the rules: a full day after its code could last be tried. */
-export const REMEMBERED_FOR = DAY + LIFETIME;
+export const REMEMBERED_FOR = DAY + CODE_LIFETIME;
 
 export type CodeVerdict =
   | { kind: 'right'; mail: SignInRow }
   | { kind: 'wrong'; countedOn: SignInRow; tried: SignInRow[] }
   | { kind: 'expired' | 'outOfTries' | 'paused' };
 
-const expiryOf = (mail: SignInRow): number => mail.createdAt.getTime() + LIFETIME;
+const expiryOf = (mail: SignInRow): number => mail.createdAt.getTime() + CODE_LIFETIME;
 
 export function isLive(mail: SignInRow, now: number): boolean {
   return !mail.used && now < expiryOf(mail);

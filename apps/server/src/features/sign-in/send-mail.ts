@@ -1,11 +1,33 @@
 import { randomUUID } from 'node:crypto';
+import { SIGN_IN_MINUTES } from '@tidy/domain';
 import type { Context } from '../../context.ts';
 import { RateLimited } from '../../http/rate-limit.ts';
 import { hashToken, newToken } from '../../secrets.ts';
+import type { Mail } from '../../services/mail/mailer.ts';
 import { hashCode, newCode } from './code.ts';
 import { SignIns } from './entities.ts';
 import { lockMails } from './queries.ts';
-import { waitBeforeNextMail } from './rules.ts';
+import { CODE_LIFETIME, waitBeforeNextMail } from './rules.ts';
+
+function signInMail(id: string, to: string, code: string, link: string): Mail {
+  return {
+    id,
+    to,
+    lifetime: CODE_LIFETIME,
+    signIn: { code, link },
+    subject: `${code} is your sign-in code`,
+    title: 'Sign in',
+    blocks: [
+      { kind: 'text', text: 'Type this code where you asked for it.' },
+      { kind: 'code', text: code },
+      { kind: 'button', text: 'Or sign in on this device', url: link },
+      {
+        kind: 'small',
+        text: `Either works once, within ${SIGN_IN_MINUTES} minutes. If you did not ask for this mail, you can ignore it.`,
+      },
+    ],
+  };
+}
 
 /** Never looks at the accounts, so nothing in the reply can tell whether the address has one. */
 export async function sendSignInMail(
@@ -13,8 +35,11 @@ export async function sendSignInMail(
   email: string,
   now: number,
 ): Promise<void> {
+  const id = randomUUID();
   const code = newCode();
   const linkToken = newToken();
+  // A fragment is never sent to a server, so the token stays out of logs and referrers.
+  const link = `${publicUrl}/sign-in/link#token=${linkToken}`;
 
   await db.transaction(async (tx) => {
     const wait = waitBeforeNextMail(await lockMails(tx, email, now), now);
@@ -25,7 +50,7 @@ export async function sendSignInMail(
       );
     }
     await tx.manager.insert(SignIns, {
-      id: randomUUID(),
+      id,
       email,
       linkHash: hashToken(linkToken),
       codeHash: hashCode(signInCodeKey, email, code),
@@ -34,12 +59,6 @@ export async function sendSignInMail(
       used: false,
       createdAt: new Date(now),
     });
-  });
-
-  // A fragment is never sent to a server, so the token stays out of logs and referrers.
-  await mailer.sendSignIn({
-    to: email,
-    code,
-    link: `${publicUrl}/sign-in/link#token=${linkToken}`,
+    await mailer.send(tx, signInMail(id, email, code, link));
   });
 }

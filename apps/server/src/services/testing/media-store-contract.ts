@@ -34,6 +34,19 @@ export function itIsAMediaStore(openStore: () => Promise<MediaStore>) {
     expect(String(await read(store, neighbour))).toBe(neighbour);
   });
 
+  it("removes one owner's folder, and takes nothing wider for a folder", async () => {
+    const store = await openStore();
+    for (const key of ['u/a/items/1.jpg', 'u/ab/items/1.jpg'])
+      await store.put(key, Buffer.from(key));
+    await store.removeFolder('u/a');
+    await store.removeFolder('u/a');
+    for (const folder of ['', 'u', 'u/', 'u/..']) {
+      await expect(store.removeFolder(folder)).rejects.toThrow('not a folder');
+    }
+    expect(await read(store, 'u/a/items/1.jpg')).toBeNull();
+    expect(await read(store, 'u/ab/items/1.jpg')).not.toBeNull();
+  });
+
   it('never shows a reader part of a file, or a mix of two', async () => {
     const [store, key] = [await openStore(), newKey()];
     const versions = [1, 2, 3, 4].map((nth) => Buffer.alloc(2_000_000, nth));

@@ -1,0 +1,32 @@
+import { statement, type Sql } from '../../db/database.ts';
+import { withdrawMails } from '../../services/mail/outbox.ts';
+import { Users } from '../accounts/index.ts';
+import { setPresence } from '../members/index.ts';
+import { discardPhotos, Photos } from '../photos/index.ts';
+import { buryAccount } from '../sessions/index.ts';
+import { forgetSignIns } from '../sign-in/index.ts';
+
+// An id is unique and is no address, so nobody can sign in to it.
+const freeAddress = statement<[userId: string]>(`
+  UPDATE users SET former_email = email, email = id::text,
+    notify_prefs = (SELECT jsonb_object_agg(name, false) FROM jsonb_object_keys(notify_prefs) name)
+  WHERE id = $1 AND former_email IS NULL`);
+
+/** Does all that must hold at once, and leaves the rows and files to the purge. */
+export async function closeAccount(tx: Sql, userId: string, now: number): Promise<void> {
+  const { email } = await tx.manager.findOneByOrFail(Users, { id: userId });
+  // This waits for a sign-in that is under way, so its session is ended below with the others.
+  await forgetSignIns(tx, email);
+  await setPresence(tx, userId, { deletedAt: new Date(now) });
+  const photos = await tx.manager.find(Photos, {
+    select: { id: true },
+    where: { ownerId: userId },
+  });
+  await discardPhotos(
+    tx,
+    photos.map(({ id }) => id),
+  );
+  await buryAccount(tx, userId, now);
+  await withdrawMails(tx, email, userId);
+  await freeAddress(tx, userId);
+}

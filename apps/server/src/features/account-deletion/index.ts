@@ -1,0 +1,2 @@
+export { purgeDeletedAccounts } from './purge.ts';
+export { accountDeletionRoutes } from './routes.ts';

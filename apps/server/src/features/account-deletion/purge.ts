@@ -1,0 +1,65 @@
+import { randomUUID } from 'node:crypto';
+import type { Context } from '../../context.ts';
+import { statement } from '../../db/database.ts';
+import { DAY } from '../../durations.ts';
+import { forgetRates } from '../../http/rate-limit.ts';
+import type { Mail } from '../../services/mail/mailer.ts';
+
+const deletedAccounts = statement<[], { id: string }>(
+  'SELECT id FROM users WHERE deleted_at IS NOT NULL ORDER BY deleted_at',
+);
+
+// A post takes a row of each follower's timeline along, so all at once could run out of time.
+const deleteSomePosts = statement<[userId: string]>(`
+  DELETE FROM posts WHERE id IN (SELECT id FROM posts WHERE author_id = $1 LIMIT 10) RETURNING id`);
+
+const blankModerationLog = statement<[userId: string]>(
+  'UPDATE moderation_log SET target_id = NULL WHERE member_id = $1',
+);
+
+// Every other row goes with this one, by its foreign key.
+const deleteUser = statement<[userId: string], { address: string | null }>(
+  'DELETE FROM users WHERE id = $1 RETURNING former_email AS address',
+);
+
+function confirmation(to: string): Mail {
+  return {
+    id: randomUUID(),
+    to,
+    lifetime: 4 * DAY,
+    subject: 'Your account has been deleted',
+    title: 'Your account has been deleted',
+    blocks: [
+      {
+        kind: 'text',
+        text: 'Your profile, checklists, notes, photos, posts and comments have been removed from the server. This is our last mail to you.',
+      },
+      {
+        kind: 'text',
+        text: 'Thank you for tidying with us. You are welcome to begin again any time.',
+      },
+      { kind: 'small', text: 'A backup made before today holds them until that backup expires.' },
+    ],
+  };
+}
+
+async function purge({ db, media, mailer }: Context, userId: string): Promise<void> {
+  while ((await deleteSomePosts(db, userId)).length > 0);
+  // The account stays for the next run unless its files are gone too.
+  await db.transaction(async (tx) => {
+    await blankModerationLog(tx, userId);
+    await forgetRates(tx, userId);
+    const [user] = await deleteUser(tx, userId);
+    await media.removeFolder(`u/${userId}`);
+    if (user?.address) await mailer.send(tx, confirmation(user.address));
+  });
+}
+
+/** Finds its work in `users`, because a queued job would itself be a row that names the user. */
+export async function purgeDeletedAccounts(context: Context): Promise<void> {
+  for (const { id } of await deletedAccounts(context.db)) {
+    await purge(context, id).catch((err: unknown) => {
+      context.log.error({ err }, 'An account could not be purged, and is tried again');
+    });
+  }
+}

@@ -1,0 +1,2 @@
+export { AddressChanges, purgeAddressChanges } from './entities.ts';
+export { addressChangeRoutes } from './routes.ts';

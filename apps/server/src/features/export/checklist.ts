@@ -1,0 +1,57 @@
+import { itemsOf, type Category, type Item, type Journey, type Photo } from '@tidy/domain';
+import { stringify } from 'csv-stringify/sync';
+
+const LONGEST_NAME = 40;
+const COLUMNS = [
+  'Category',
+  'Sub-category',
+  'Item',
+  'Done',
+  'Done at',
+  'Due date',
+  'Notes',
+  'Photos',
+];
+
+/** Only letters and digits of a title reach the name, so it is a safe one on every system. */
+function photoPath({ kind }: Category, { title }: Item, { id, phase }: Photo): string {
+  const words = (title.match(/[\p{L}\p{M}\p{N}]+/gu) ?? ['item']).join('-');
+  const name = Array.from(words).slice(0, LONGEST_NAME).join('');
+  return `photos/${kind}/${name}-${phase}-${id}.jpg`;
+}
+
+/** Where each photo that the checklist shows goes in the archive, by its id. */
+export function photoPaths({ categories }: Journey): Map<string, string> {
+  return new Map(
+    categories.flatMap((category) =>
+      itemsOf(category).flatMap((item) =>
+        item.photos.map((photo) => [photo.id, photoPath(category, item, photo)] as const),
+      ),
+    ),
+  );
+}
+
+export function checklistCsv({ categories }: Journey): string {
+  const rows = categories.flatMap((category) =>
+    category.subCategories.flatMap(({ name, items }) =>
+      items.map((item) => [
+        category.kind,
+        name,
+        item.title,
+        item.done ? 'yes' : 'no',
+        item.doneAt,
+        item.dueDate,
+        item.notes,
+        item.photos.map((photo) => photoPath(category, item, photo)).join('\n'),
+      ]),
+    ),
+  );
+  // Without the mark Excel guesses another encoding. Quoting every cell keeps a spreadsheet that
+  // splits at semicolons from finding a formula in the middle of one.
+  return stringify([COLUMNS, ...rows], {
+    bom: true,
+    quoted: true,
+    escape_formulas: true,
+    record_delimiter: 'windows',
+  });
+}

@@ -1,0 +1,44 @@
+import { ApiError } from '@tidy/api';
+import type { Context } from '../../context.ts';
+import type { Handlers } from '../../http/handlers.ts';
+
+/** What the server answers by itself. Every other path is a screen of the app. */
+const BROWSER_ONLY = ['/api/*', '/console', '/console/*', '/health', '/config', '/.well-known/*'];
+
+// Both systems take the first pattern that matches.
+const components = [...BROWSER_ONLY.map((path) => ({ '/': path, exclude: true })), { '/': '*' }];
+
+function notSet(setting: string): ApiError {
+  return new ApiError('not_found', `This server names no app, because ${setting} is not set.`);
+}
+
+export function linkRoutes({
+  settings: { appLinks },
+}: Context): Handlers<
+  'GET /.well-known/apple-app-site-association' | 'GET /.well-known/assetlinks.json'
+> {
+  const { iosAppIds, androidPackage, androidFingerprints } = appLinks;
+  return {
+    async 'GET /.well-known/apple-app-site-association'() {
+      if (iosAppIds.length === 0) throw notSet('IOS_APP_IDS');
+      return { applinks: { details: [{ appIDs: iosAppIds, components }] } };
+    },
+
+    async 'GET /.well-known/assetlinks.json'() {
+      if (androidFingerprints.length === 0) throw notSet('ANDROID_CERT_FINGERPRINTS');
+      const relation = 'delegate_permission/common.handle_all_urls';
+      return [
+        {
+          relation: [relation],
+          target: {
+            namespace: 'android_app',
+            package_name: androidPackage,
+            sha256_cert_fingerprints: androidFingerprints,
+          },
+          // Android reads this from version 15 on. Before, only the app's intent filter counts.
+          relation_extensions: { [relation]: { dynamic_app_link_components: components } },
+        },
+      ];
+    },
+  };
+}

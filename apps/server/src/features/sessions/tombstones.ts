@@ -1,0 +1,32 @@
+import { EntitySchema, LessThanOrEqual } from 'typeorm';
+import { createdAt } from '../../db/columns.ts';
+import { statement, type Sql } from '../../db/database.ts';
+import { DAY } from '../../durations.ts';
+import { hashToken } from '../../secrets.ts';
+
+const KEPT_FOR = 365 * DAY;
+
+/** All that stays of a deleted account: the hashes of its id and of its sessions' tokens. */
+export const Tombstones = new EntitySchema<{ hash: string; createdAt: Date }>({
+  name: 'tombstones',
+  columns: { hash: { type: 'text', primary: true }, createdAt },
+});
+
+const bury = statement<[userId: string, idHash: string, now: Date]>(`
+  WITH ended AS (DELETE FROM sessions WHERE user_id = $1 RETURNING token_hash)
+  INSERT INTO tombstones (hash, created_at)
+  SELECT hash, $3 FROM (SELECT token_hash FROM ended UNION SELECT $2) gone (hash)
+  ON CONFLICT DO NOTHING`);
+
+/** Ends all of an account's sessions in a way that tells their devices to wipe themselves. */
+export async function buryAccount(sql: Sql, userId: string, now: number): Promise<void> {
+  await bury(sql, userId, hashToken(userId), new Date(now));
+}
+
+export function isBuried(sql: Sql, tokenOrUserId: string): Promise<boolean> {
+  return sql.manager.existsBy(Tombstones, { hash: hashToken(tokenOrUserId) });
+}
+
+export async function purgeTombstones(sql: Sql, now: number): Promise<void> {
+  await sql.manager.delete(Tombstones, { createdAt: LessThanOrEqual(new Date(now - KEPT_FOR)) });
+}

@@ -1,0 +1,2 @@
+export { weeklyMailRoutes } from './routes.ts';
+export { sendWeeklyMails } from './send.ts';

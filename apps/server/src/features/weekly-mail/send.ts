@@ -1,0 +1,69 @@
+import { randomUUID } from 'node:crypto';
+import { journeyOf } from '@tidy/sync/server';
+import type { Context } from '../../context.ts';
+import { DAY } from '../../durations.ts';
+import { membershipsOf, type Ledgers } from '../journeys/index.ts';
+import { weeklyLetter } from './letter.ts';
+import { claimReader, latestReplies, owedReaders, readersZones, type Reader } from './queries.ts';
+import { unsubscribeUrl } from './unsubscribe-link.ts';
+
+/** Monday serves those whose server was off on Sunday. */
+const DAYS = ['Sunday', 'Monday'];
+const FIRST_HOUR = 10;
+const LAST_HOUR = 19;
+/** Longer than those days last in all zones together, and shorter than the wait for the next. */
+const LEAST_GAP = 4 * DAY;
+const LONGEST_WEEK = 10 * DAY;
+
+// Asked of Intl, which accepted the zone. The database may know another set of names.
+function isMailTime(timeZone: string, now: number): boolean {
+  const format = new Intl.DateTimeFormat('en', {
+    timeZone,
+    weekday: 'long',
+    hour: 'numeric',
+    hourCycle: 'h23',
+  });
+  const parts = format.formatToParts(now);
+  const hour = Number(parts.find(({ type }) => type === 'hour')?.value);
+  return parts.some(({ value }) => DAYS.includes(value)) && hour >= FIRST_HOUR && hour <= LAST_HOUR;
+}
+
+async function sendTo(
+  context: Context,
+  ledgers: Ledgers,
+  { id, displayName, lastMailAt }: Reader,
+  now: number,
+): Promise<void> {
+  const { db, mailer, publicUrl } = context;
+  const [membership] = await membershipsOf(db, id);
+  const journey = membership && journeyOf(await ledgers.read(membership.journey));
+  if (!journey) return;
+  const last = lastMailAt?.getTime() ?? 0;
+  const since = now - last < LONGEST_WEEK ? last : now - 7 * DAY;
+  const replies = await latestReplies(db, id, new Date(since), new Date(now));
+
+  await db.transaction(async (tx) => {
+    const [claimed] = await claimReader(tx, id, new Date(now - LEAST_GAP), new Date(now));
+    if (!claimed) return;
+    await mailer.send(tx, {
+      ...weeklyLetter({ displayName, journey, since, replies }, publicUrl),
+      id: randomUUID(),
+      to: claimed.email,
+      userId: id,
+      lifetime: 2 * DAY,
+      unsubscribeUrl: unsubscribeUrl(context, id),
+    });
+  });
+}
+
+export async function sendWeeklyMails(context: Context, ledgers: Ledgers): Promise<void> {
+  const { db, clock, log } = context;
+  for (const { zone } of await readersZones(db)) {
+    if (!isMailTime(zone, clock())) continue;
+    for (const reader of await owedReaders(db, zone, new Date(clock() - LEAST_GAP))) {
+      await sendTo(context, ledgers, reader, clock()).catch((err: unknown) => {
+        log.error({ err }, 'A weekly mail could not be made, and is tried again');
+      });
+    }
+  }
+}

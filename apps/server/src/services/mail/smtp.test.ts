@@ -1,0 +1,32 @@
+import { expect, it } from 'vitest';
+import { readSettings } from '../../settings.ts';
+import { smtpRelay } from './smtp.ts';
+import { startSmtpServer } from './testing/smtp-server.ts';
+
+const serverAt = (SMTP_URL: string) =>
+  readSettings({ SMTP_URL, MAIL_FROM: 'a@tidy.test' }).smtp?.server;
+
+it.each([
+  ['smtp://mail.example', 587, 'required'],
+  ['smtp://127.0.0.1.example:25', 25, 'required'],
+  ['smtp://mail.example:465', 465, 'implicit'],
+  ['smtps://mail.example', 465, 'implicit'],
+  ['smtp://localhost:25', 25, 'none'],
+  ['smtp://[::1]:1025', 1025, 'none'],
+])('reads %s as port %i with TLS %s', (url, port, tls) => {
+  expect(serverAt(url)).toMatchObject({ port, tls });
+});
+
+it.each(['required', 'implicit'] as const)(
+  'sends nothing in the clear when TLS is %s',
+  async (tls) => {
+    const smtp = await startSmtpServer();
+    const relay = smtpRelay(
+      { ...serverAt(smtp.env.SMTP_URL)!, tls },
+      { name: '', address: 'a@tidy.test' },
+    );
+    const failure = await relay('1', { to: 'b@example.com', subject: 'A', title: 'A', blocks: [] });
+    expect(failure).toMatchObject({ permanent: false, cause: expect.stringContaining('TLS') });
+    expect(smtp.received).toEqual([]);
+  },
+);

@@ -1,0 +1,21 @@
+import { type } from 'arktype';
+import type { RouteTable } from './route.ts';
+
+export const siteRoutes = {
+  'GET /api/pages/:name': {
+    summary: 'Get the page named rules, privacy, contact or delete-account',
+    access: 'public',
+    params: type({ name: 'string' }),
+    reply: type({ title: 'string', markdown: 'string' }),
+  },
+  'GET /.well-known/apple-app-site-association': {
+    summary: "Name the iOS app that may open this server's links",
+    access: 'public',
+    reply: type({ applinks: 'object' }),
+  },
+  'GET /.well-known/assetlinks.json': {
+    summary: "Name the Android app that may open this server's links",
+    access: 'public',
+    reply: type('object[]'),
+  },
+} satisfies RouteTable;
