@@ -107,7 +107,7 @@ test('a photo from another device loads as a thumbnail, and once seen is there o
   await expect.poll(() => shownWidth(phone.getByRole('dialog'))).toBe(800);
 });
 
-test('a photo that another device left no room for can be saved, or replace one', async ({
+test('a photo that another device left no room for can be saved, or replace one until Undo', async ({
   phone,
   member,
 }) => {
@@ -130,6 +130,11 @@ test('a photo that another device left no room for can be saved, or replace one'
     .poll(async () => (await storedPhotos(member)()).map(({ id }) => id === oldest.id))
     .toEqual([false, false, false, false]);
   await expect(button(phone, 'Discard')).toBeHidden();
+
+  await button(phone, 'Undo').click();
+  await expect.poll(async () => (await storedPhotos(member)())[0].id).toBe(oldest.id);
+  await expect(button(phone, 'Discard')).toBeVisible();
+  await expect.poll(() => shownWidth(phone.getByRole('img', { name: 'The photo' }))).toBe(480);
 });
 
 test('a deleted photo comes back with Undo, and its row counts it', async ({ phone, member }) => {

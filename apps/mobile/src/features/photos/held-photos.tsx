@@ -7,7 +7,6 @@ import { useJourney } from '@/data/journey';
 import {
   itemPhotos,
   nextAttemptAt,
-  useDevicePhotos,
   useItemPhotos,
   useQueuedPhotos,
   type QueuedPhoto,
@@ -122,17 +121,14 @@ interface ReplaceSheetProps {
 
 function ReplaceSheet({ item, extra, onClose }: ReplaceSheetProps): ReactElement {
   const { t } = useLingui();
-  const { queue } = useDevicePhotos();
-  const { remove } = usePhotoActions();
+  const { replace } = usePhotoActions();
   const placed = useItemPhotos(item).filter(
     ({ phase, state }) => phase === extra.phase && state !== 'extra',
   );
 
-  function replace(photo: { id: string }): void {
+  function choose(photo: { id: string }): void {
     onClose();
-    // Ahead of the other extras, so that this one takes the free place.
-    queue.update(extra.id, () => ({ chosenAt: Date.now() }));
-    remove(photo, t`Photo replaced`);
+    replace(photo, extra);
   }
 
   return (
@@ -146,7 +142,7 @@ function ReplaceSheet({ item, extra, onClose }: ReplaceSheetProps): ReactElement
               key={photo.id}
               photo={photo}
               label={t`Replace ${name}`}
-              onPress={() => replace(photo)}
+              onPress={() => choose(photo)}
             />
           );
         })}

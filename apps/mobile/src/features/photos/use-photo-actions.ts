@@ -1,8 +1,9 @@
 import { t } from '@lingui/core/macro';
 import { deletePhoto, type Edit } from '@tidy/domain';
 import { useEditJourney } from '@/data/journey';
-import { useDevicePhotos, type QueuedPhoto } from '@/data/photos';
+import { fileName, useDevicePhotos, type QueuedPhoto } from '@/data/photos';
 import { notSavedMessage } from '@/features/journey';
+import { newId } from '@/platform/ids';
 import { shareImage } from '@/platform/sharing';
 import { showToast } from '@/ui';
 
@@ -13,6 +14,8 @@ interface Identified {
 export interface PhotoActions {
   /** Deletes an uploaded or a queued photo, and offers Undo. */
   readonly remove: (photo: Identified, confirmation: string) => void;
+  /** Deletes a photo so that the extra takes its place, and offers Undo. */
+  readonly replace: (photo: Identified, extra: QueuedPhoto) => void;
   readonly retry: (photo: Identified) => void;
   readonly save: (photo: Identified) => void;
 }
@@ -25,7 +28,7 @@ const orSaySo = (work: () => unknown): void =>
   void (async () => work())().catch(() => showToast(notSavedMessage()));
 
 export function usePhotoActions(): PhotoActions {
-  const { queue, album } = useDevicePhotos();
+  const { queue, album, files } = useDevicePhotos();
   const editJourney = useEditJourney();
   const queued = (id: string): QueuedPhoto | undefined =>
     queue.state.getState().find((each) => each.id === id);
@@ -41,11 +44,33 @@ export function usePhotoActions(): PhotoActions {
     else await editJourney(restorePhoto({ id }));
   }
 
+  /** The extra may be on the server by now, so it comes back as a new photo. */
+  async function undoReplace(photo: Identified, extra: QueuedPhoto): Promise<void> {
+    const id = newId();
+    for (const variant of ['full', 'thumbnail'] as const) {
+      const bytes = await files.read(fileName(extra.id, variant));
+      if (!bytes) throw new Error("The photo's file is missing.");
+      await files.write(fileName(id, variant), bytes);
+    }
+    await remove(extra);
+    await restore(photo).finally(() => queue.put({ ...extra, id, chosenAt: undefined }));
+  }
+
+  const offerUndo = (confirmation: string, undo: () => Promise<void>): void =>
+    showToast(confirmation, { label: t`Undo`, onPress: () => orSaySo(undo) });
+
   return {
     remove: (photo, confirmation) =>
       orSaySo(async () => {
         await remove(photo);
-        showToast(confirmation, { label: t`Undo`, onPress: () => orSaySo(() => restore(photo)) });
+        offerUndo(confirmation, () => restore(photo));
+      }),
+    replace: (photo, extra) =>
+      orSaySo(async () => {
+        // Ahead of the other extras, so that this one takes the free place.
+        queue.update(extra.id, () => ({ chosenAt: Date.now() }));
+        await remove(photo);
+        offerUndo(t`Photo replaced`, () => undoReplace(photo, extra));
       }),
     retry: ({ id }) =>
       orSaySo(() =>
