@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import { untilInstalled } from '../scripts/harness/browser.ts';
+import { expectAccessible } from './testing/accessibility.ts';
 import { expect, test } from './testing/fixtures.ts';
 import { asFile, choosePhotos, CORNERS, cornersOf, firstItem, quarters } from './testing/photos.ts';
 import { button, text } from './testing/screens.ts';
@@ -27,8 +28,8 @@ async function sentFor(page, phase, images) {
   page.off('request', note);
   return Promise.all(
     sent.map(async (jpeg) => {
-      const { format, width, height, exif, xmp } = await sharp(jpeg).metadata();
-      expect({ format, exif, xmp }).toEqual({ format: 'jpeg' });
+      const { format, width, height, exif, xmp, icc } = await sharp(jpeg).metadata();
+      expect({ format, exif, xmp, icc }).toEqual({ format: 'jpeg' });
       return { width, height, corners: await cornersOf(jpeg) };
     }),
   );
@@ -68,6 +69,19 @@ test('a large photo shrinks and loses its location, and transparency turns white
     white,
     { width: 400, height: 300, corners: CORNERS },
   ]);
+});
+
+test('a large photo shows upright while it is still being prepared', async ({ phone }) => {
+  await phone.evaluate(() => {
+    OffscreenCanvas.prototype.convertToBlob = () => new Promise(() => {});
+  });
+  const large = quarters(4030, 3021).withMetadata({ orientation: 6 }).jpeg();
+  await choosePhotos(phone, 'before', asFile(await large.toBuffer()));
+
+  const slot = phone.getByRole('img', { name: 'Before photo 1, Preparing' });
+  const preview = await fetch(await slot.locator('img').getAttribute('src'));
+  expect(await cornersOf(Buffer.from(await preview.arrayBuffer()))).toEqual(TURNED_CORNERS);
+  await expectAccessible(phone, 'a photo being prepared');
 });
 
 test('the HEIC decoder is fetched at the first need, and then works offline', async ({ phone }) => {

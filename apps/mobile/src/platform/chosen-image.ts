@@ -22,6 +22,8 @@ export interface CheckedImage {
   readonly chosen: ChosenImage;
   readonly bytes: Bytes;
   readonly format: ImageFormat;
+  /** As it is stored, before any turning. */
+  readonly size: Size;
 }
 
 /** Upright JPEGs on white. The size is the full one's. */

@@ -6,8 +6,11 @@ import type { Bytes } from './file-store';
 import { newId } from './ids';
 import { whiteBitmap } from './white-bitmap';
 
-/** The phone's decoder turns the image upright as it loads it. */
-const load = (uri: string): Promise<ImageRef> => ImageManipulator.manipulate(uri).renderAsync();
+const BOUNDS = { maxWidth: PHOTO_LONGEST_SIDE, maxHeight: PHOTO_LONGEST_SIDE };
+
+/** The decoder turns and shrinks as it reads, so the original's 400 MB are never in memory. */
+const load = (uri: string): Promise<ImageRef> =>
+  ImageManipulator.manipulate(uri, BOUNDS).renderAsync();
 
 const shrink = (image: ImageRef, longestSide: number): Promise<ImageRef> =>
   ImageManipulator.manipulate(image).resize(fitWithin(image, longestSide)).renderAsync();
@@ -24,11 +27,15 @@ async function layOnWhite(image: ImageRef): Promise<ImageRef> {
   return load(file.uri).finally(() => file.delete());
 }
 
+/** A phone shows the picker's file as it is. */
+export async function previewImage({ chosen }: CheckedImage): Promise<string | undefined> {
+  return chosen.uri;
+}
+
 export async function renderImage({ chosen, format }: CheckedImage): Promise<RenderedImage> {
   if (chosen.uri === undefined) throw new Error('A phone decodes only files.');
-  const original = await load(chosen.uri);
-  // Its pixels take up to 400 MB, too much to leave to the garbage collector.
-  const shrunk = await shrink(original, PHOTO_LONGEST_SIDE).finally(() => original.release());
+  // Drawn once more, since iOS would otherwise keep the file's own colour space.
+  const shrunk = await shrink(await load(chosen.uri), PHOTO_LONGEST_SIDE);
   const image = format === 'jpg' || format === 'heic' ? shrunk : await layOnWhite(shrunk);
   return {
     width: image.width,

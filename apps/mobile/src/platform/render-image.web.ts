@@ -34,6 +34,25 @@ async function encode(canvas: OffscreenCanvas): Promise<Bytes> {
   return new Uint8Array(await blob.arrayBuffer());
 }
 
+/** A JPEG decodes at an eighth of its size in a third of the time. Rejects in Safari. */
+export async function previewImage(checked: CheckedImage): Promise<string | undefined> {
+  const { bytes, format, size } = checked;
+  if (format !== 'jpg' || Math.max(size.width, size.height) <= PHOTO_LONGEST_SIDE) return undefined;
+  const decoder = new ImageDecoder({
+    data: bytes,
+    type: 'image/jpeg',
+    desiredWidth: Math.ceil(size.width / 8),
+    desiredHeight: Math.ceil(size.height / 8),
+  });
+  const { image } = await decoder.decode().finally(() => decoder.close());
+  const shown = { width: image.displayWidth, height: image.displayHeight };
+  const { width, height } = fitWithin(shown, THUMBNAIL_LONGEST_SIDE);
+  const canvas = Object.assign(document.createElement('canvas'), { width, height });
+  canvas.getContext('2d', { willReadFrequently: true })?.drawImage(image, 0, 0, width, height);
+  image.close();
+  return canvas.toDataURL('image/jpeg', PHOTO_QUALITY / 100);
+}
+
 export async function renderImage(image: CheckedImage): Promise<RenderedImage> {
   const original = await decode(image);
   const canvas = drawOnWhite(original, PHOTO_LONGEST_SIDE);

@@ -17,6 +17,8 @@ export type AdditionProblem = ImageProblem | 'no_room' | 'device_full';
 export interface Addition extends Place {
   readonly id: string;
   readonly chosen: ChosenImage;
+  /** The URI of a rough picture, to show until the photo is stored. */
+  readonly preview?: string;
   readonly problem?: AdditionProblem;
 }
 
@@ -28,17 +30,24 @@ export interface Additions {
     images: readonly ChosenImage[],
     taken: () => number,
   ) => Promise<AdditionProblem[]>;
-  readonly dismiss: (id: string) => void;
+  readonly dismiss: (addition: Addition) => void;
 }
 
 function createAdditions({ files, queue }: DevicePhotos): Additions {
   const state = createStore<readonly Addition[]>(() => []);
   const change = (next: (all: readonly Addition[]) => Addition[]): void =>
     state.setState(next, true);
-  const dismiss = (id: string): void => change((all) => all.filter((each) => each.id !== id));
+  const amend = (id: string, news: Partial<Addition>): void =>
+    change((all) => all.map((each) => (each.id === id ? { ...each, ...news } : each)));
   // One at a time: a decoded photo takes some 50 MB, and two must not both take the last place.
   let turn: Promise<unknown> = Promise.resolve();
   let lastTaken = 0;
+
+  function dismiss({ id, chosen }: Addition): void {
+    change((all) => all.filter((each) => each.id !== id));
+    // Another try may be reading the same file.
+    if (!state.getState().some((each) => each.chosen === chosen)) releaseImage(chosen);
+  }
 
   async function keep({ id, itemId, phase }: Addition, image: RenderedImage): Promise<void> {
     const { width, height, full, thumbnail } = image;
@@ -53,7 +62,7 @@ function createAdditions({ files, queue }: DevicePhotos): Additions {
 
   async function take(addition: Addition, taken: () => number): Promise<AdditionProblem | null> {
     if (taken() >= MAX_PHOTOS_PER_PHASE) return 'no_room';
-    const image = await prepareImage(addition.chosen);
+    const image = await prepareImage(addition.chosen, (preview) => amend(addition.id, { preview }));
     if (typeof image === 'string') return image;
     return keep(addition, image).then(
       () => null,
@@ -64,11 +73,10 @@ function createAdditions({ files, queue }: DevicePhotos): Additions {
   async function settle(addition: Addition, taken: () => number): Promise<AdditionProblem[]> {
     const problem = await take(addition, taken);
     if (problem) {
-      change((all) => all.map((each) => (each === addition ? { ...each, problem } : each)));
+      amend(addition.id, { problem });
       return [problem];
     }
-    dismiss(addition.id);
-    releaseImage(addition.chosen);
+    dismiss(addition);
     return [];
   }
 

@@ -5,7 +5,6 @@ export { Picture } from './picture';
 export { PhotoPager } from './photo-pager';
 export { AddSlot, BusySlot, PhotoSlot, SlotGrid } from './slots';
 export { Tag } from './tag';
-export { phaseName } from './photo-words';
-export { explainProblem } from './photo-words';
+export { explainProblem, phaseName } from './photo-words';
 export { prepareImage } from './prepare-image';
 export { ImageSourceSheet } from './image-source-sheet';

@@ -106,6 +106,23 @@ test('a full device says so, and keeps the chosen photo for another try', async 
   expect(await slot(/^Before photo 1/)).toBeOnTheScreen();
 });
 
+test('a photo of 100 megapixels is never decoded whole', async () => {
+  await openItem();
+  camera.picks = [jpegOf(10_000, 10_000)];
+  await add();
+  expect(await slot(/^Before photo 1/)).toBeOnTheScreen();
+});
+
+test('the picker’s copy of a refused photo goes with its notice', async () => {
+  await openItem();
+  camera.picks = [jpegOf(10_001, 10_000)];
+  await add();
+  await screen.findByText(/more than 100 megapixels/);
+  expect(filesIn('cache')).toHaveLength(1);
+  await press('Dismiss');
+  expect(filesIn('cache')).toEqual([]);
+});
+
 test('a pending photo can be deleted and brought back', async () => {
   await openItem();
   await setOnline(false);

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ItemPhoto } from '@/data/photos';
 import { DropZone } from '@/platform/image-drop';
 import { Button, Notice, SectionTitle, Stack, Text } from '@/ui';
-import { explainProblem, limitNotice, phaseName, photoName } from './photo-words';
+import { explainProblem, limitNotice, numberedName, phaseName, photoName } from './photo-words';
 import { AddSlot, BusySlot, PhotoSlot, SlotGrid } from './slots';
 import type { ItemAdditions } from './use-additions';
 
@@ -48,8 +48,12 @@ export function PhasePhotos(props: PhasePhotosProps): ReactElement {
                 onPress={() => onOpen(photo)}
               />
             ))}
-            {preparing.map(({ id }) => (
-              <BusySlot key={id} />
+            {preparing.map(({ id, preview }, n) => (
+              <BusySlot
+                key={id}
+                label={numberedName(phase, photos.length + n + 1)}
+                preview={preview}
+              />
             ))}
             {!readOnly && (
               <AddSlot
@@ -65,13 +69,14 @@ export function PhasePhotos(props: PhasePhotosProps): ReactElement {
               {limitNotice(phase)}
             </Text>
           )}
-          {additions.map(({ id, chosen, problem }) => {
+          {additions.map((addition) => {
+            const { id, chosen, problem } = addition;
             if (!problem) return null;
             const { name } = chosen;
             const title = name === '' ? t`A photo was not added` : t`${name} was not added`;
             const tryAgain = () => {
-              dismiss(id);
               add(phase, [chosen]);
+              dismiss(addition);
             };
             return (
               <Notice key={id} tone="danger" title={title} body={explainProblem(problem)}>
@@ -83,7 +88,7 @@ export function PhasePhotos(props: PhasePhotosProps): ReactElement {
                     onPress={tryAgain}
                   />
                 )}
-                <Button variant="secondary" label={t`Dismiss`} onPress={() => dismiss(id)} />
+                <Button variant="secondary" label={t`Dismiss`} onPress={() => dismiss(addition)} />
               </Notice>
             );
           })}

@@ -10,12 +10,15 @@ import type { AdditionProblem } from './additions';
 
 export const phaseName = (phase: PhotoPhase): string => (phase === 'before' ? t`Before` : t`After`);
 
+export const numberedName = (phase: PhotoPhase, number: number): string =>
+  phase === 'before' ? t`Before photo ${number}` : t`After photo ${number}`;
+
 /** "Before photo 2", counted among the item's photos of that phase. */
 export function photoName(photo: ItemPhoto, photos: readonly ItemPhoto[]): string {
   const { id, phase } = photo;
   const number =
     photos.filter((each) => each.phase === phase).findIndex((each) => each.id === id) + 1;
-  return phase === 'before' ? t`Before photo ${number}` : t`After photo ${number}`;
+  return numberedName(phase, number);
 }
 
 export function stateName({ state }: Pick<ItemPhoto, 'state'>): string | undefined {

@@ -7,7 +7,7 @@ import {
   type ImageFormat,
   type RenderedImage,
 } from '@/platform/chosen-image';
-import { renderImage } from '@/platform/render-image';
+import { previewImage, renderImage } from '@/platform/render-image';
 import { isWhole, withoutMetadata } from './image-bytes';
 
 export type ImageProblem =
@@ -31,14 +31,19 @@ async function checkImage(chosen: ChosenImage): Promise<CheckedImage | ImageProb
   const format = FORMATS.find((each) => each === header?.type);
   if (!header || !format) return 'not_a_photo';
   if (header.width * header.height > MAX_IMAGE_PIXELS) return 'too_many_pixels';
-  return isWhole(bytes, format) ? { chosen, bytes, format } : 'damaged';
+  return isWhole(bytes, format) ? { chosen, bytes, format, size: header } : 'damaged';
 }
 
 /** Makes a chosen file into what the app stores: upright, small, on white, without metadata. */
-export async function prepareImage(chosen: ChosenImage): Promise<RenderedImage | ImageProblem> {
+export async function prepareImage(
+  chosen: ChosenImage,
+  onPreview?: (uri: string | undefined) => void,
+): Promise<RenderedImage | ImageProblem> {
   try {
     const checked = await checkImage(chosen);
     if (typeof checked === 'string') return checked;
+    // A preview only shortens the wait, so nothing depends on it.
+    if (onPreview) previewImage(checked).then(onPreview, () => {});
     const { full, thumbnail, ...size } = await renderImage(checked);
     return { ...size, full: withoutMetadata(full), thumbnail: withoutMetadata(thumbnail) };
   } catch (error) {

@@ -14,6 +14,7 @@ import {
   Touchable,
   useColors,
 } from '@/ui';
+import { PictureFrame } from '@/ui/picture-frame';
 import { stateName } from './photo-words';
 import { Picture } from './picture';
 import { Tag } from './tag';
@@ -57,15 +58,30 @@ export function PhotoSlot({ photo, label, word, onPress }: PhotoSlotProps): Reac
   );
 }
 
-/** Holds the place of a photo that is being prepared. */
-export function BusySlot(): ReactElement {
+/** Holds the place of a photo that is being prepared, with a rough picture once there is one. */
+export function BusySlot({ label, preview }: { label?: string; preview?: string }): ReactElement {
   const { t } = useLingui();
   const styles = useStyles();
+  const { soft } = useColors();
+  const said = t`Preparing`;
   return (
     <View style={styles.cell}>
-      <View style={[styles.square, styles.middle, styles.sunken]}>
-        <ActivityIndicator aria-label={t`Preparing a photo`} color={useColors().soft} />
-      </View>
+      {preview === undefined ? (
+        <View style={[styles.square, styles.middle, styles.sunken]}>
+          <ActivityIndicator aria-label={t`Preparing a photo`} color={soft} />
+        </View>
+      ) : (
+        <View accessible role="img" aria-label={label ? `${label}, ${said}` : said}>
+          <PictureFrame
+            placeholder=""
+            thumbnail={preview}
+            wanted={preview}
+            unavailable={false}
+            style={styles.square}
+          />
+          <Tag label={said} color="soft" style={styles.tag} />
+        </View>
+      )}
     </View>
   );
 }

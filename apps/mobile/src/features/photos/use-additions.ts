@@ -13,7 +13,7 @@ import { additionsOf, type Addition, type Place } from './additions';
 export interface ItemAdditions {
   readonly additions: readonly Addition[];
   readonly add: (phase: Place['phase'], images: readonly ChosenImage[]) => void;
-  readonly dismiss: (id: string) => void;
+  readonly dismiss: (addition: Addition) => void;
 }
 
 /** The files that are being added to an item, and those that could not be. */
