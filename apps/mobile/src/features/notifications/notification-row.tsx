@@ -4,7 +4,18 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { MemberAvatar, openProfile, useTimeAgo } from '@/features/community';
 import { categoryLooks } from '@/features/journey';
-import { Icon, radius, size, space, Text, themedStyles, Touchable, useColors, wash } from '@/ui';
+import {
+  Icon,
+  radius,
+  size,
+  space,
+  Text,
+  themedStyles,
+  Touchable,
+  useColors,
+  useHasLargeText,
+  wash,
+} from '@/ui';
 import { notificationText } from './notification-words';
 import { useNotificationActions } from './use-notification-actions';
 
@@ -21,6 +32,12 @@ export function NotificationRow({ notification, brief }: NotificationRowProps): 
   const { open } = useNotificationActions();
   const { actor, excerpt, read, createdAt } = notification;
   const time = useTimeAgo(createdAt);
+  const when = (
+    <Text variant="small" color="soft">
+      {time}
+    </Text>
+  );
+  const inOneLine = !useHasLargeText() && brief;
   const text = notificationText(notification);
   const quoted = brief ? null : excerpt;
   return (
@@ -47,10 +64,9 @@ export function NotificationRow({ notification, brief }: NotificationRowProps): 
               {quoted}
             </Text>
           )}
+          {!inOneLine && when}
         </View>
-        <Text variant="small" color="soft" style={styles.time}>
-          {time}
-        </Text>
+        {inOneLine && when}
         {!read && <View role="img" aria-label={t`Unread`} style={styles.dot} />}
       </Touchable>
     </View>
@@ -83,7 +99,6 @@ const useStyles = themedStyles((colors) => ({
     paddingVertical: space.md,
   },
   words: { flex: 1 },
-  time: { maxWidth: '35%' },
   dot: {
     width: size.unreadDot,
     height: size.unreadDot,

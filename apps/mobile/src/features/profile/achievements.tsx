@@ -21,7 +21,7 @@ interface AchievementsProps {
 export function Achievements({ percent, badges }: AchievementsProps): ReactElement {
   const { t } = useLingui();
   const { width } = useWindowDimensions();
-  const twoRows = useHasLargeText() || width < size.smallPhone;
+  const twoRows = useHasLargeText() || width < size.roomyPhone;
   return (
     <Card style={styles.card}>
       <Inline gap="lg" style={styles.overall}>
@@ -57,7 +57,7 @@ export function Achievements({ percent, badges }: AchievementsProps): ReactEleme
                 {name}
               </Text>
               {badge?.day !== undefined && (
-                <Text variant="caption" color={kind}>
+                <Text variant="caption" color={kind} centered>
                   {badge.day}
                 </Text>
               )}
@@ -74,7 +74,7 @@ const styles = StyleSheet.create({
   overall: { paddingHorizontal: space.sm },
   words: { flex: 1 },
   badges: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', rowGap: space.sm },
-  badge: { flexGrow: 1, alignItems: 'center' },
-  third: { minWidth: '30%' },
+  badge: { width: '20%', alignItems: 'center' },
+  third: { width: '33%' },
   name: { marginTop: space.sm },
 });
