@@ -4,6 +4,7 @@ import { itemsOf, markNoneOwned } from '@tidy/domain';
 import sharp from 'sharp';
 import { untilInstalled } from '../scripts/harness/browser.ts';
 import { expectAccessible, LOOKS } from './testing/accessibility.ts';
+import { card, postsOf, radio } from './testing/feed.ts';
 import { expect, test } from './testing/fixtures.ts';
 import { button, checkbox, field, text } from './testing/screens.ts';
 
@@ -100,9 +101,9 @@ test('offline, a covered detail is gone from the saved image and stays in the ph
   ]) {
     await page.getByRole('radio', { name: shape }).click();
     const image = await save(page);
-    const { format, exif, xmp, iptc, ...size } = await sharp(image).metadata();
+    const { format, exif, xmp, iptc, icc, ...size } = await sharp(image).metadata();
     expect([format, size.width, size.height]).toEqual(['jpeg', 1080, height]);
-    expect(exif ?? xmp ?? iptc).toBeUndefined();
+    expect(exif ?? xmp ?? iptc ?? icc).toBeUndefined();
     expect(await pixelsOf(image, SECRET)).toBe(0);
     expect(await pixelsOf(image, BEFORE)).toBeGreaterThan(200_000);
     expect(await pixelsOf(image, AFTER)).toBeGreaterThan(200_000);
@@ -183,3 +184,35 @@ for (const { name, ...look } of LOOKS) {
     await expectAccessible(page, 'covering details');
   });
 }
+
+test('the community gets a covered photo only as its covered copy, with its label', async ({
+  member,
+  phone,
+}) => {
+  const { path, item } = await addPair(member);
+  await phone.goto(path);
+  await chooseBoth(phone);
+  await radio(phone, 'To the community').click();
+  await openCovers(phone);
+  await button(phone, 'Add a box').click();
+  const photo = await phone.getByRole('img', { name: 'Before photo 1' }).boundingBox();
+  await drag(phone, button(phone, 'Box 1'), -0.2 * photo.width, -0.25 * photo.height);
+  await button(phone, 'Done').click();
+  await field(phone, 'A few words').fill('One shelf done');
+  await expect(text(phone, 'Every member of the community can see this.')).toBeVisible();
+  await expectAccessible(phone, 'Share to the community');
+  await button(phone, 'Post to the community').click();
+  await button(phone, 'Agree and post').click();
+  await expect(card(phone, 'One shelf done')).toBeVisible();
+
+  const [{ photos }] = await postsOf(member);
+  expect(photos.map(({ phase }) => phase)).toEqual(['before', 'after']);
+  const posted = await fetchImage(photos[0].url);
+  expect(await pixelsOf(posted, SECRET)).toBe(0);
+  expect(await pixelsOf(posted, BEFORE)).toBeGreaterThan(1_500_000);
+
+  await phone.goto(`/items/${item.id}`);
+  await button(phone, 'Before photo 1').click();
+  await button(phone, 'Delete photo').click();
+  await expect(text(phone, 'The photo you deleted is still in a post')).toBeVisible();
+});

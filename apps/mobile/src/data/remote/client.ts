@@ -1,5 +1,5 @@
-import { QueryCache, QueryClient } from '@tanstack/react-query';
-import { hasErrorCode, type Api, type RouteName } from '@tidy/api';
+import { QueryCache, QueryClient, replaceEqualDeep } from '@tanstack/react-query';
+import { ApiError, hasErrorCode, type Api, type RouteName } from '@tidy/api';
 import { accountStore } from '../account-store';
 import { currentSession, sessionApi, type Session } from '../session';
 import { changeThing, isRecord, withFields } from './cached-things';
@@ -49,7 +49,8 @@ function openClient({ token, user }: Session): RemoteClient {
   function changeEverywhere(change: (data: unknown) => unknown): void {
     for (const query of queryCache.getAll()) {
       const apply = (): void => {
-        if (query.state.data !== undefined) query.setState({ data: change(query.state.data) });
+        const data = replaceEqualDeep(query.state.data, change(query.state.data));
+        if (data !== query.state.data) query.setState({ data });
       };
       apply();
       // A reply that is under way was asked for before this change, and would undo it.
@@ -58,8 +59,9 @@ function openClient({ token, user }: Session): RemoteClient {
   }
 
   function forget(id: string): void {
+    const error = new ApiError('not_found', 'It is gone.');
     for (const query of queryCache.getAll()) {
-      if (idIn(query.queryKey) === id) query.setState({ data: undefined });
+      if (idIn(query.queryKey) === id) query.setState({ data: undefined, status: 'error', error });
     }
     changeEverywhere((data) => changeThing(data, id, () => undefined));
   }

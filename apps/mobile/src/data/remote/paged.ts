@@ -1,7 +1,7 @@
 import { useInfiniteQuery, type InfiniteData } from '@tanstack/react-query';
 import type { RouteName, RouteReply, RouteRequest } from '@tidy/api';
 import { useIsFocused } from 'expo-router';
-import { useMemo } from 'react';
+import { useEffect, useEffectEvent, useMemo } from 'react';
 import { useRemoteClient } from './queries';
 
 interface Page<Item = { id: string }> {
@@ -24,6 +24,7 @@ export interface Paged<Item> {
   readonly error: Error | null;
   readonly fetching: boolean;
   readonly hasMore: boolean;
+  readonly hasEarlier: boolean;
   readonly loadMore: () => void;
   /** Brings back the pages that were let go on the way down. */
   readonly loadEarlier: () => void;
@@ -55,7 +56,6 @@ export function usePaged(name: PagedName, request: { query: object }): Paged<{ i
       initialPageParam: top,
       getNextPageParam: ({ nextCursor }, _, trail) => (nextCursor ? [...trail, nextCursor] : null),
       getPreviousPageParam: (_page, _, trail) => (trail.length > 0 ? trail.slice(0, -1) : null),
-      maxPages: MAX_PAGES,
       enabled: useIsFocused(),
     },
     queries,
@@ -66,11 +66,24 @@ export function usePaged(name: PagedName, request: { query: object }): Paged<{ i
   const change = (edit: (data: InfiniteData<Page, Trail>) => InfiniteData<Page, Trail>): void =>
     void queries.setQueryData<InfiniteData<Page, Trail>>(queryKey, (data) => data && edit(data));
 
+  // Not `maxPages`, which adds and drops a page at once. FlashList then loses its place, because it
+  // looks for moved rows only when their number has changed.
+  const dropFarPage = useEffectEvent(() => {
+    const wentUp = queries.getQueryState(queryKey)?.fetchMeta?.fetchMore?.direction === 'backward';
+    const near = <Each>(all: Each[]): Each[] =>
+      wentUp ? all.slice(0, MAX_PAGES) : all.slice(-MAX_PAGES);
+    change((data) => ({ pages: near(data.pages), pageParams: near(data.pageParams) }));
+  });
+  useEffect(() => {
+    if (pages && pages.length > MAX_PAGES) dropFarPage();
+  }, [pages]);
+
   return {
     items,
     error: list.error,
     fetching: list.isFetching,
     hasMore: list.hasNextPage,
+    hasEarlier: list.hasPreviousPage,
     loadMore: () => void (list.hasNextPage && list.fetchNextPage({ cancelRefetch: false })),
     loadEarlier: () =>
       void (list.hasPreviousPage && list.fetchPreviousPage({ cancelRefetch: false })),

@@ -23,7 +23,7 @@ function storable(entry: Entry): Entry | undefined {
   if (!isRecord(data) || !Array.isArray(data.pages) || !Array.isArray(data.pageParams)) {
     return { ...entry, state };
   }
-  const [pages, pageParams] = [data.pages, data.pageParams].map((all) =>
+  const [pages, pageParams] = [data.pages, data.pageParams].map((all: unknown[]) =>
     all.slice(0, STORED_PAGES),
   );
   const isTop = JSON.stringify(data.pageParams[0]) === '[]';

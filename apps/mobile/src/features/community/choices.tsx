@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Inline, radius, size, space, stroke, Text, themedStyles, Touchable } from '@/ui';
+import { radius, size, space, stroke, Text, themedStyles, Touchable } from '@/ui';
 
 interface ChoicesProps<Value> {
   /** Names the group for screen readers. */
@@ -18,7 +18,7 @@ export function Chips<Value>({
 }: ChoicesProps<Value>): ReactElement {
   const styles = useStyles();
   return (
-    <Inline role="radiogroup" aria-label={label} style={styles.chips}>
+    <View role="radiogroup" aria-label={label} style={styles.chips}>
       {options.map((option) => {
         const chosen = option.value === value;
         return (
@@ -37,7 +37,7 @@ export function Chips<Value>({
           </Touchable>
         );
       })}
-    </Inline>
+    </View>
   );
 }
 
@@ -73,7 +73,7 @@ export function Segmented<Value>({
 }
 
 const useStyles = themedStyles((colors) => ({
-  chips: { columnGap: space.sm, rowGap: 0 },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
   target: { minHeight: size.touch, minWidth: size.touch, justifyContent: 'center' },
   chip: {
     paddingHorizontal: space.lg,

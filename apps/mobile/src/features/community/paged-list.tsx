@@ -1,10 +1,18 @@
 import { useLingui } from '@lingui/react/macro';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import {
+  useInsertionEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type RefObject,
+} from 'react';
 import { ActivityIndicator, RefreshControl, StyleSheet, View } from 'react-native';
 import { useOffline, type Paged } from '@/data/remote';
 import { ListCell } from '@/platform/list-cell';
 import { Button, Column, IconButton, Notice, size, space, useColors } from '@/ui';
+import { useWhileAwake } from './use-while-awake';
 import { communityFailure } from './community-failure';
 import { OfflineNotice, Skeleton, Unloaded } from './remote-states';
 
@@ -38,30 +46,43 @@ interface PagedListProps<Item> {
   /** Scrolls with the rows. */
   header?: ReactNode;
   empty: ReactNode;
+  /** Follows the last row, or the empty state. */
+  footer?: ReactNode;
   /** When the header shows server data too. */
   onRefresh?: () => Promise<unknown>;
-  ref?: Ref<FlashListRef<Item>>;
+  ref?: RefObject<FlashListRef<Item> | null>;
 }
 
 /** Goes in a `Screen` with `scrolls={false}`. Rows are reused, so they keep no state of an item. */
 export function PagedList<Item extends { id: string }>(props: PagedListProps<Item>): ReactElement {
-  const { list, renderItem, header, empty, onRefresh = list.refresh, ref } = props;
+  const { list, renderItem, header, empty, footer, onRefresh = list.refresh, ref } = props;
   const { t } = useLingui();
   const { accent } = useColors();
   const offline = useOffline();
   const [refreshing, refresh] = useRefreshing(onRefresh);
-  const { items, error, hasMore, fetching } = list;
+  const items = useWhileAwake(list.items);
+  const { error, hasMore, hasEarlier, fetching } = list;
   const failed = items && error && !offline;
+  const ownRef = useRef<FlashListRef<Item>>(null);
+  const view = ref ?? ownRef;
+  const atTop = useRef(true);
+  const firstId = items?.[0]?.id;
+
+  // The list follows its rows when others come above them, but at the very top the new ones should show.
+  useInsertionEffect(() => {
+    if (atTop.current && !hasEarlier) view.current?.prepareForLayoutAnimationRender();
+  }, [view, firstId, hasEarlier]);
 
   return (
     <FlashList
-      ref={ref}
+      ref={view}
+      onScroll={({ nativeEvent }) => void (atTop.current = nativeEvent.contentOffset.y < size.row)}
       data={items}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <Column style={styles.row}>{renderItem(item)}</Column>}
       CellRendererComponent={ListCell}
       keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ autoscrollToTopThreshold: size.row }}
+      maintainVisibleContentPosition={hasEarlier ? {} : { autoscrollToTopThreshold: size.row }}
       onEndReached={list.loadMore}
       onEndReachedThreshold={2}
       onStartReached={list.loadEarlier}
@@ -92,6 +113,7 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
       }
       ListFooterComponent={
         <Column style={styles.footer}>
+          {items && !hasMore && footer}
           {hasMore && fetching && <Skeleton rows={1} />}
           {hasMore && !fetching && (
             <Button

@@ -48,7 +48,7 @@ interface UnloadedProps {
 export function Unloaded({ error, onRetry }: UnloadedProps): ReactElement {
   const { t } = useLingui();
   const offline = useOffline();
-  if (hasErrorCode(error, 'not_found', 'feature_off')) {
+  if (hasErrorCode(error, 'not_found', 'feature_off', 'invalid_input')) {
     return (
       <EmptyState
         icon="search-x"

@@ -36,26 +36,23 @@ export function FeedScreen(): ReactElement {
 
   const empty =
     scope === 'following' ? (
-      <>
-        <EmptyState
-          icon="users"
-          title={
-            everyoneFeed
-              ? t`Follow people or switch to Everyone`
-              : t`Follow people to see their posts`
-          }
-          body={t`Your own posts appear here too.`}
-        >
-          {everyoneFeed && (
-            <Button
-              variant="secondary"
-              label={t`Switch to Everyone`}
-              onPress={() => setScope('everyone')}
-            />
-          )}
-        </EmptyState>
-        <Suggestions />
-      </>
+      <EmptyState
+        icon="users"
+        title={
+          everyoneFeed
+            ? t`Follow people or switch to Everyone`
+            : t`Follow people to see their posts`
+        }
+        body={t`Your own posts appear here too.`}
+      >
+        {everyoneFeed && (
+          <Button
+            variant="secondary"
+            label={t`Switch to Everyone`}
+            onPress={() => setScope('everyone')}
+          />
+        )}
+      </EmptyState>
     ) : (
       <EmptyState
         icon="message-circle"
@@ -89,6 +86,7 @@ export function FeedScreen(): ReactElement {
         renderItem={renderPost}
         onRefresh={refresh}
         empty={empty}
+        footer={scope === 'following' && <Suggestions />}
         header={
           <>
             <Highlights />

@@ -30,15 +30,20 @@ export function PostScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { suspended } = useUser();
   const { patch } = useRemoteClient();
-  const { data: post, error, refetch } = useRemote('GET /api/posts/:id', { params: { id } });
+  const {
+    data: post,
+    error,
+    refetch,
+    isFetchedAfterMount,
+  } = useRemote('GET /api/posts/:id', { params: { id } });
   const comments = usePaged('GET /api/posts/:id/comments', { params: { id }, query: {} });
   const list = useRef<FlashListRef<Comment>>(null);
   const refresh = (): Promise<unknown> => Promise.all([refetch(), comments.refresh()]);
 
   // The lists behind this screen have the same post, with the counts of an earlier moment.
   useEffect(() => {
-    if (post) patch(post.id, post);
-  }, [patch, post]);
+    if (post && isFetchedAfterMount) patch(post.id, post);
+  }, [patch, post, isFetchedAfterMount]);
 
   if (!post) {
     return (

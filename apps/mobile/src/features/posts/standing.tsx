@@ -42,20 +42,16 @@ function RulesSheet({ onAccepted, onClose }: { onAccepted: () => void; onClose: 
     <Sheet title={t`Before you first post`} onClose={onClose}>
       <Text color="soft">{t`People show their homes here, mess and all. A few things keep that feeling safe.`}</Text>
       <RowGroup>
-        <Row
-          icon="heart"
-          label={t`Be kind`}
-          detail={t`Cheer people on. Offer advice when it is asked for.`}
-        />
+        <Row icon="heart" label={t`Be kind`} detail={t`Cheer people on, and advise when asked.`} />
         <Row
           icon="eye-off"
           label={t`Keep private things private`}
-          detail={t`No addresses, documents or other people’s faces.`}
+          detail={t`No addresses, letters or others’ faces.`}
         />
         <Row
           icon="house"
           label={t`Share what is yours`}
-          detail={t`Your own words and photos, and nothing for sale.`}
+          detail={t`Your own photos, and nothing for sale.`}
         />
         <Row
           icon="flag"

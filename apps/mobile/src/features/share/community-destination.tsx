@@ -36,7 +36,10 @@ export function CommunityPreview({ photos, uris, copies }: CommunityPreviewProps
             .map((photo) => (
               <View key={photo.id} style={styles.photo}>
                 <CombinedImage
-                  ref={(copy) => void (copy ? copies.set(photo.id, copy) : copies.delete(photo.id))}
+                  ref={(copy) => {
+                    if (copy) copies.set(photo.id, copy);
+                    else copies.delete(photo.id);
+                  }}
                   scene={layOutCopy(photo)}
                   uris={uris}
                   width={Math.floor(width)}
