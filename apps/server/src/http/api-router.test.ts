@@ -131,7 +131,7 @@ async function ownersData() {
   ];
 }
 
-it('opens only the status, sign-in, unsubscribing and the site's own pages to the public', () => {
+it('opens only the status, sign-in, unsubscribing, pages and link files to the public', () => {
   expect(table.filter(([, route]) => route.access === 'public').map(([name]) => name)).toEqual([
     'GET /health',
     'GET /config',

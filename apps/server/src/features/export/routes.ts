@@ -8,7 +8,6 @@ import { signUrl } from '../../http/signed-urls.ts';
 import { getAccount, presentAccount } from '../accounts/index.ts';
 import type { Ledgers } from '../journeys/index.ts';
 import { Sessions } from '../sessions/index.ts';
-import { exportedFiles } from './contents.ts';
 import { zipOf } from './zip.ts';
 
 const EXPORTS = { per: HOUR, cause: 'You have downloaded your data several times.' };
@@ -35,6 +34,8 @@ export function exportRoutes(
       await limitDownloads(session.userId);
       const account = await getAccount(db, { id: session.userId });
       const { avatarUrl: _, ...profile } = presentAccount(account, context, request);
+      // Loaded now, with its libraries, since most servers seldom export.
+      const { exportedFiles } = await import('./contents.ts');
       const content = await zipOf(exportedFiles(context, ledgers, profile), new Date(now));
       content.on('error', (err) => log.warn({ err }, 'An export was cut off'));
       return { content, saveAs: `home-tidying-${dayInZone(new Date(now), account.timeZone)}.zip` };

@@ -1,21 +1,29 @@
-import type { CategoryKind } from '@tidy/domain';
+import { categoryKind } from '@tidy/domain/schemas';
+import { type } from 'arktype';
 import type { Database, Sql } from '../../db/database.ts';
 
-/** A mail's content is plain text throughout, so that no user's words can become markup. */
-export type Block =
-  | { kind: 'text' | 'heading' | 'small' | 'code'; text: string }
-  | { kind: 'button'; text: string; url: string }
-  | { kind: 'quote'; text: string; by: string; link: { text: string; url: string } }
-  | { kind: 'progress'; rows: { label: string; percent: number; color: CategoryKind }[] };
+const block = type.or(
+  { kind: "'text' | 'heading' | 'small' | 'code'", text: 'string' },
+  { kind: "'button'", text: 'string', url: 'string' },
+  { kind: "'quote'", text: 'string', by: 'string', link: { text: 'string', url: 'string' } },
+  {
+    kind: "'progress'",
+    rows: type({ label: 'string', percent: 'number', color: categoryKind }).array(),
+  },
+);
 
-export interface Letter {
-  to: string;
-  subject: string;
-  title: string;
-  blocks: Block[];
+/** Its content is plain text throughout, so that no user's words can become markup. */
+export const letterSchema = type({
+  to: 'string',
+  subject: 'string',
+  title: 'string',
+  blocks: block.array(),
   /** Takes a POST from the reader's mail program. */
-  unsubscribeUrl?: string;
-}
+  'unsubscribeUrl?': 'string',
+});
+
+export type Block = typeof block.infer;
+export type Letter = typeof letterSchema.infer;
 
 export interface Mail extends Letter {
   id: string;

@@ -1,10 +1,9 @@
 import { expect, it } from 'vitest';
-import { readSettings } from '../../settings.ts';
+import { smtpUrl } from './smtp-settings.ts';
 import { smtpRelay } from './smtp.ts';
 import { startSmtpServer } from './testing/smtp-server.ts';
 
-const serverAt = (SMTP_URL: string) =>
-  readSettings({ SMTP_URL, MAIL_FROM: 'a@tidy.test' }).smtp?.server;
+const serverAt = (url: string) => smtpUrl.assert(url);
 
 it.each([
   ['smtp://mail.example', 587, 'required'],
@@ -22,7 +21,7 @@ it.each(['required', 'implicit'] as const)(
   async (tls) => {
     const smtp = await startSmtpServer();
     const relay = smtpRelay(
-      { ...serverAt(smtp.env.SMTP_URL)!, tls },
+      { ...serverAt(smtp.env.SMTP_URL), tls },
       { name: '', address: 'a@tidy.test' },
     );
     const failure = await relay('1', { to: 'b@example.com', subject: 'A', title: 'A', blocks: [] });

@@ -62,7 +62,8 @@ export function smtpRelay(server: SmtpServer, from: Sender, timeout = SILENCE_AL
 }
 
 function diagnose(error: unknown, place: string): Omit<SmtpFailure, 'detail'> {
-  const { command, responseCode }: { command?: unknown; responseCode?: unknown } = Object(error);
+  const { command, responseCode }: Error & { command?: unknown; responseCode?: unknown } =
+    error instanceof Error ? error : new Error(String(error));
   const code = errorCode(error);
   const status = Number(responseCode ?? 0);
   const passing = (cause: string) => ({ permanent: false, cause });

@@ -15,5 +15,5 @@ export async function mailingServer(server: TestServer, timeout?: number) {
   const relay = smtpRelay(settings.server, settings.from, timeout);
   const mailer = createOutboxMailer({ ...server, relay, key });
   const other = await server.another({}, { mailer });
-  return { ...other, smtp, drain: () => other.runJob('send-mail') };
+  return { ...other, smtp, drain: async () => other.runJob('send-mail') };
 }
