@@ -6,6 +6,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
+import { type } from 'arktype';
 import { projectRoot } from '../project-paths.ts';
 
 export interface SignInMail {
@@ -13,11 +14,13 @@ export interface SignInMail {
   readonly link: string;
 }
 
-export interface Push {
-  readonly title: string;
-  readonly body: string;
-  readonly data: { kind: string; refId: string | null; notificationId: string };
-}
+const parsePush = type('string.json.parse').to({
+  title: 'string',
+  body: 'string',
+  data: { kind: 'string', refId: 'string | null', notificationId: 'string' },
+});
+
+export type Push = typeof parsePush.infer;
 
 export interface RunningServer {
   readonly url: string;
@@ -27,6 +30,8 @@ export interface RunningServer {
   readonly readMail: (email: string) => Promise<SignInMail>;
   /** Likewise for pushes to this device token, or to this Web Push endpoint. */
   readonly readPush: (token: string) => Promise<Push>;
+  /** Likewise the rest of any printed line that starts this way, such as one of another mail. */
+  readonly readLine: (start: string) => Promise<string>;
   /** Ends the server and deletes its data. */
   readonly stop: () => Promise<void>;
 }
@@ -87,6 +92,7 @@ async function launch(entry: string, settings: Record<string, string>): Promise<
     url: await readLine('Open '),
     pid,
     dataDir,
+    readLine,
     async readMail(email) {
       const [code = '', link = ''] = (await readLine(`Sign-in for ${email}: code `)).split(
         ', link ',
@@ -94,7 +100,7 @@ async function launch(entry: string, settings: Record<string, string>): Promise<
       return { code, link };
     },
     async readPush(token) {
-      return JSON.parse(await readLine(`Push for ${hash('sha256', token).slice(0, 8)}: `));
+      return parsePush.assert(await readLine(`Push for ${hash('sha256', token).slice(0, 8)}: `));
     },
     async setClock(time) {
       child.stdin?.write(`${time.toISOString()}\n`);

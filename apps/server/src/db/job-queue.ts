@@ -59,5 +59,10 @@ export async function startJobQueue(db: Database, jobs: Job[], log: Log): Promis
       }),
     );
   }
-  return { boss, stop: async () => void (await Promise.all(stops.map((stop) => stop()))) };
+  return {
+    boss,
+    async stop() {
+      await Promise.all(stops.map((stop) => stop()));
+    },
+  };
 }

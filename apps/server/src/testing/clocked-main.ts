@@ -1,8 +1,11 @@
 import { createInterface } from 'node:readline';
-import { runServer } from '../run-server.ts';
+import { relaunchLean } from '../lean-launch.ts';
 
 // The server with a clock that tests can move: each line of input is a time, from which it runs on.
 
+relaunchLean();
+
+const { runServer } = await import('../run-server.ts');
 let ahead = 0;
 
 await runServer(
@@ -11,6 +14,7 @@ await runServer(
     createInterface(process.stdin).on('line', (time) => {
       ahead = Date.parse(time) - Date.now();
       // The schedule goes by the database's clock, which has not moved.
+      void boss.send('weekly-mail');
       void boss.send('send-reminders').then(() => process.stdout.write(`Clock at ${time}\n`));
     });
     process.stdin.unref();

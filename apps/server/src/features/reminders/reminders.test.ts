@@ -75,12 +75,25 @@ it('sends one summary of three overdue items when two workers run at once', asyn
   const workers = [server, await server.another()];
   goTo('2027-03-10T09:00Z');
   for (const job of ['send-reminders', 'push-ios']) {
-    await Promise.all(workers.map(({ runJob }) => runJob(job)));
+    await Promise.all(workers.map(async ({ runJob }) => runJob(job)));
   }
   expect(await ada.reminders()).toEqual(['2027-03-10T09:00 overdue 3']);
   expect(await ada.phone.received()).toMatchObject([
     { body: expect.stringContaining('Give “Jumpers and cardigans”'), data: { refId: null } },
   ]);
+});
+
+it('reminds exactly once after a run that broke off halfway', async () => {
+  const ada = await tidier('2027-03-10T08:00Z', ['2027-03-10']);
+  await server.rows(
+    `ALTER TABLE users ADD CONSTRAINT breaks CHECK (id <> '${ada.userId}') NOT VALID`,
+  );
+  await expect(runAt('2027-03-10T09:00Z')).rejects.toThrow('breaks');
+  await server.rows('ALTER TABLE users DROP CONSTRAINT breaks');
+  expect(await ada.reminders()).toEqual([]);
+  await runAt('2027-03-10T09:01Z');
+  expect(await ada.reminders()).toEqual(['2027-03-10T09:00 due 1']);
+  expect(await ada.phone.received()).toHaveLength(1);
 });
 
 it('sends one reminder for all that is due, beside the summary, and leaves out silenced items', async () => {

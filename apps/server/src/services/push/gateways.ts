@@ -52,6 +52,8 @@ export function createPusher(
 
   return {
     send: (message) => pushers[message.to.platform].send(message),
-    close: async () => void (await Promise.all(Object.values(pushers).map((each) => each.close()))),
+    async close() {
+      await Promise.all(Object.values(pushers).map((each) => each.close()));
+    },
   };
 }

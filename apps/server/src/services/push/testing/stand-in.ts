@@ -34,7 +34,7 @@ async function serve(create: (listener: Listener) => Server, answer: Answer) {
   const requests: Received[] = [];
   const sockets: Socket[] = [];
   const hangUp = () => sockets.forEach((socket) => socket.destroy());
-  const server = create(async (request, response) => {
+  async function respond(...[request, response]: Parameters<Listener>) {
     const received = {
       path: request.url ?? '',
       headers: request.headers,
@@ -49,7 +49,8 @@ async function serve(create: (listener: Listener) => Server, answer: Answer) {
     for (const [name, value] of Object.entries(reply.headers ?? {}))
       response.setHeader(name, value);
     response.end(reply.json ? JSON.stringify(reply.json) : '');
-  });
+  }
+  const server = create((request, response) => void respond(request, response));
   server.on('connection', (socket) => sockets.push(socket));
   await once(server.listen(0, HOST), 'listening');
   const stop = () => {
