@@ -1,8 +1,10 @@
 import { PHOTO_QUALITY } from '@tidy/domain';
 import { useEffect, useImperativeHandle, useRef, useState, type ReactElement } from 'react';
 import { palettes, typography } from '@/ui/theme';
+import { capturedBytes } from './captured-bytes';
 import { photoMarks } from './combined-image-scene';
 import type { CombinedImageProps, Mark, Rect, Scene, TextMark } from './combined-image-scene';
+import { withoutMetadata } from './image-bytes';
 
 type Pen = CanvasRenderingContext2D;
 /** Decoded photos, by id. */
@@ -94,7 +96,8 @@ export function CombinedImage({ scene, uris, width, ref }: CombinedImageProps): 
       }
       const canvas = document.createElement('canvas');
       paint(canvas, scene, pictures);
-      return canvas.toDataURL('image/jpeg', PHOTO_QUALITY / 100);
+      const jpeg = await capturedBytes(canvas.toDataURL('image/jpeg', PHOTO_QUALITY / 100));
+      return URL.createObjectURL(new Blob([withoutMetadata(jpeg)], { type: 'image/jpeg' }));
     },
   }));
 

@@ -7,8 +7,8 @@ import {
   type ImageFormat,
   type RenderedImage,
 } from '@/platform/chosen-image';
+import { isWhole, withoutMetadata } from '@/platform/image-bytes';
 import { previewImage, renderImage } from '@/platform/render-image';
-import { isWhole, withoutMetadata } from './image-bytes';
 
 export type ImageProblem =
   'too_many_bytes' | 'too_many_pixels' | 'not_a_photo' | 'damaged' | 'decoder_missing';
@@ -42,8 +42,8 @@ export async function prepareImage(
   try {
     const checked = await checkImage(chosen);
     if (typeof checked === 'string') return checked;
-    // A preview only shortens the wait, so nothing depends on it.
-    if (onPreview) previewImage(checked).then(onPreview, () => {});
+    // First, since shrinking blocks a browser from drawing. A photo can do without a preview.
+    if (onPreview) await previewImage(checked).then(onPreview, () => {});
     const { full, thumbnail, ...size } = await renderImage(checked);
     return { ...size, full: withoutMetadata(full), thumbnail: withoutMetadata(thumbnail) };
   } catch (error) {

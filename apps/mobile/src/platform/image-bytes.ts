@@ -1,5 +1,5 @@
-import type { ImageFormat } from '@/platform/chosen-image';
-import type { Bytes } from '@/platform/file-store';
+import type { ImageFormat } from './chosen-image';
+import type { Bytes } from './file-store';
 
 const MARKER = 0xff;
 const START_OF_SCAN = 0xda;
