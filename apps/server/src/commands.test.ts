@@ -1,7 +1,11 @@
+import { writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { generate } from 'selfsigned';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { startSmtpServer } from './services/mail/testing/smtp-server.ts';
 import { spawnServer } from './testing/server-process.ts';
 import { createStorage, onPostgres } from './testing/storage.ts';
+import { tempFolder } from './testing/temp-folder.ts';
 
 it('signs in through a real SMTP server, and prints no secret', { timeout: 120_000 }, async () => {
   const [smtp, storage] = [await startSmtpServer(), await createStorage()];
@@ -30,9 +34,21 @@ describe.skipIf(onPostgres)('test-mail', { timeout: 60_000 }, () => {
     spawnServer(env, ['test-mail', to]).ended;
   const failure = (words: string) => ({ code: 1, stderr: expect.stringContaining(words) });
 
-  it('sends a mail', async () => {
-    const smtp = await startSmtpServer();
-    expect(await testMail(smtp.env)).toMatchObject({ code: 0, stderr: '' });
+  it('sends a mail over TLS, but only to a server that it trusts', async () => {
+    const { cert, private: key } = await generate([{ name: 'commonName', value: 'mail' }], {
+      keyType: 'ec',
+      algorithm: 'sha256',
+      extensions: [{ name: 'subjectAltName', altNames: [{ type: 7, ip: '127.0.0.1' }] }],
+    });
+    const smtp = await startSmtpServer({ key, cert });
+    expect(await testMail(smtp.env)).toMatchObject(failure('Check its certificate'));
+
+    const NODE_EXTRA_CA_CERTS = join(tempFolder(), 'authority.pem');
+    await writeFile(NODE_EXTRA_CA_CERTS, cert);
+    expect(await testMail({ ...smtp.env, NODE_EXTRA_CA_CERTS })).toMatchObject({
+      code: 0,
+      stderr: '',
+    });
     expect(smtp.received).toMatchObject([{ to: { text: 'robin@example.com' } }]);
   });
 

@@ -8,10 +8,10 @@ type Step = 'MAIL' | 'RCPT' | 'DATA';
 /** A status to refuse with, or a way to fail without one. */
 export type Fault = number | 'stall' | 'hang up';
 
-export const SMTP_LOGIN = { user: 'tidy', pass: 'p@ss word' };
+const SMTP_LOGIN = { user: 'tidy', pass: 'p@ss word' };
 
 /** A real SMTP server on loopback, for the running test. Each fault strikes once. */
-export async function startSmtpServer() {
+export async function startSmtpServer(tls?: { key: string; cert: string }) {
   const received: ParsedMail[] = [];
   const faults: Record<Step, Fault[]> = { MAIL: [], RCPT: [], DATA: [] };
 
@@ -25,6 +25,7 @@ export async function startSmtpServer() {
   }
 
   const server: SMTPServer = new SMTPServer({
+    ...(tls && { ...tls, secure: true }),
     disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
     allowInsecureAuth: true,
@@ -51,6 +52,9 @@ export async function startSmtpServer() {
     received,
     faults,
     close,
-    env: { SMTP_URL: `smtp://${login}@127.0.0.1:${port}`, MAIL_FROM: 'Tidy <hello@tidy.test>' },
+    env: {
+      SMTP_URL: `${tls ? 'smtps' : 'smtp'}://${login}@127.0.0.1:${port}`,
+      MAIL_FROM: 'Tidy <hello@tidy.test>',
+    },
   };
 }
