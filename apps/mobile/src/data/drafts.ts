@@ -5,13 +5,19 @@ import { useSession } from './session';
 
 type Draft<Value = string> = [value: Value, setValue: (value: Value) => void, discard: () => void];
 
+/** A draft's key in its account's store. */
+export const draftKey = (name: string): string => `draft.${name}`;
+
+/** The photos of a post that is still being written are named only in this draft. */
+export const POST_PHOTOS_DRAFT = 'post-photos';
+
 /**
  * Like `useState` for typed text, but the text survives leaving the screen and restarts. Until
  * something is typed, and again after `discard`, it is `initial`.
  */
 export function useDraft(name: string, initial = ''): Draft {
   const store = accountStore(useSession()?.user.id ?? GUEST);
-  const key = `draft.${name}`;
+  const key = draftKey(name);
   const [draft, setDraft] = useState(() => ({ key, text: store.get(key) }));
   if (draft.key !== key) setDraft({ key, text: store.get(key) });
 

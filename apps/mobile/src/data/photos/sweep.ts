@@ -1,4 +1,5 @@
 import { itemsOf, type Journey } from '@tidy/domain';
+import { draftKey, POST_PHOTOS_DRAFT } from '../drafts';
 import { storedJson } from '../stored-json';
 import type { DevicePhotos } from './device-photos';
 
@@ -18,13 +19,8 @@ export async function sweepFiles(
 
   const photos = journey.categories.flatMap(itemsOf).flatMap((item) => item.photos);
   const claimed = new Set([...photos, ...queue.state.getState()].map(({ id }) => id));
-  // The photos of a post that is still being written are named only in its draft.
-  const drafts = store
-    .keys()
-    .filter((key) => key.startsWith('draft.post'))
-    .map((key) => store.get(key))
-    .join();
-  const isClaimed = (id: string): boolean => claimed.has(id) || drafts.includes(id);
+  const postDraft = store.get(draftKey(POST_PHOTOS_DRAFT)) ?? '';
+  const isClaimed = (id: string): boolean => claimed.has(id) || postDraft.includes(id);
   const marks = storedJson<Record<string, number>>(store, 'unclaimed-files');
   const earlier = marks.read();
   const unclaimed = names

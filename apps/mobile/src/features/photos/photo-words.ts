@@ -49,7 +49,7 @@ export function explainProblem(problem: AdditionProblem): string {
 function explainCause({ lastFailure }: QueuedPhoto): string {
   switch (lastFailure?.code) {
     case 'quota_exceeded':
-      return t`Your photo storage is full. Delete photos you no longer need.`;
+      return t`Your photo storage is full. Deleted photos free their space after 30 days.`;
     case 'storage_full':
       return t`The server has no space just now.`;
     case 'bad_image':

@@ -7,7 +7,7 @@ import {
   type PostType,
 } from '@tidy/domain';
 import { useState, type ReactElement } from 'react';
-import { useJsonDraft } from '@/data/drafts';
+import { POST_PHOTOS_DRAFT, useJsonDraft } from '@/data/drafts';
 import { fileName, useDevicePhotos } from '@/data/photos';
 import { Chips, Segmented } from '@/features/community';
 import { categoryName } from '@/features/journey';
@@ -39,7 +39,10 @@ export function NewPostScreen(): ReactElement {
   const { t } = useLingui();
   const { files } = useDevicePhotos();
   const [words, setWords, discardWords] = useJsonDraft('post', BLANK);
-  const [photos, setPhotos, discardPhotos] = useJsonDraft<readonly DraftPhoto[]>('post-photos', []);
+  const [photos, setPhotos, discardPhotos] = useJsonDraft<readonly DraftPhoto[]>(
+    POST_PHOTOS_DRAFT,
+    [],
+  );
   const [preparing, setPreparing] = useState(false);
   const { type, text, categoryKind } = words;
   const error = textError(textRules.postText, text);

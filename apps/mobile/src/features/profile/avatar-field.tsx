@@ -9,6 +9,7 @@ import { communityFailure, MemberAvatar } from '@/features/community';
 import { explainProblem, ImageSourceSheet, prepareImage } from '@/features/photos';
 import type { ChosenImage } from '@/platform/chosen-image';
 import { newId } from '@/platform/ids';
+import { releaseImage } from '@/platform/image-picker';
 import { Button, ConfirmDialog, Inline, Notice, showToast, Stack } from '@/ui';
 import { useSaveProfile } from './use-save-profile';
 
@@ -29,7 +30,7 @@ export function AvatarField(): ReactElement {
     setRefusal(undefined);
     request.run(async () => {
       if (!chosen) return saveProfile({ avatarPhotoId: null });
-      const image = await prepareImage(chosen);
+      const image = await prepareImage(chosen).finally(() => releaseImage(chosen));
       if (typeof image === 'string') return setRefusal(explainProblem(image));
       const id = newId();
       const { url } = await api('POST /api/uploads', { body: { id, purpose: 'avatar' } });
