@@ -6,7 +6,7 @@ import type { Pusher } from './services/push/pusher.ts';
 import type { ScratchFolder } from './services/scratch-folder.ts';
 import type { Settings } from './settings.ts';
 
-/** All that features need from outside. `run-server.ts` fills it for real, and tests fill their own. */
+/** All that features need from outside. `open-context.ts` fills it for real, and tests fill their own. */
 export interface Context {
   settings: Settings;
   /** The origin at which people reach this server. */

@@ -1,0 +1,24 @@
+import { createLog, type Log } from './log.ts';
+import { readPushSettings, type PushSettings } from './services/push/settings.ts';
+import { readSettings, type Settings } from './settings.ts';
+
+/** What every command takes from the process that it runs in. */
+export interface Launch {
+  settings: Settings;
+  pushSettings: PushSettings;
+  log: Log;
+  /** Writes a line for the operator. */
+  print: (line: string) => void;
+}
+
+export function readLaunch(environment = process.env): Launch {
+  // All that a command writes is private to its own user.
+  process.umask(0o077);
+  const settings = readSettings(environment);
+  return {
+    settings,
+    pushSettings: readPushSettings(environment),
+    log: createLog(settings.logLevel, process.stderr),
+    print: (line) => void process.stdout.write(`${line}\n`),
+  };
+}
