@@ -8,6 +8,7 @@ export function useWhileAwake<Value>(value: Value): Value {
   const [awake, setAwake] = useState(true);
   const [kept, setKept] = useState(value);
   useEffect(() => {
+    // oxlint-disable-next-line react/set-state-in-effect -- only an effect can tell that effects run again
     setAwake(true);
     return () => setAwake(false);
   }, []);
