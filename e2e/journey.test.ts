@@ -24,6 +24,7 @@ test('check 1, new account: five categories, clothing active, papers due 22 Marc
   await field(page, 'Start date').fill('2099-03-01');
   await expect(text(page, '22 March')).toBeVisible();
   await button(page, 'Start my journey').click();
+  await button(page, 'Not now').click();
 
   await expect(heading(page, /Ada$/)).toBeVisible();
   await openTab(page, 'Checklists');

@@ -26,6 +26,7 @@ test('a long address wraps in Settings', async ({ page, server }) => {
   await signInWithCode(page, server, email);
   await field(page, 'Your name').fill('Ada');
   await button(page, 'Start my journey').click();
+  await button(page, 'Not now').click();
   await expect(button(page, 'Start tidying')).toBeVisible();
   await page.goto('/settings');
   await text(page, email).scrollIntoViewIfNeeded();

@@ -1,8 +1,13 @@
 import type { ExpoConfig } from 'expo/config';
+import linkRoutes from './src/features/shell/link-routes.json';
 
 const APP_ID = 'app.hometidying.organizer';
 const PAPER = { light: '#FAF7F2', dark: '#171513' };
 const ACCENT = '#2F5D50';
+
+// Both systems hand an app only links over HTTPS, on the default port.
+const server = URL.parse(process.env.EXPO_PUBLIC_SERVER_URL ?? '');
+const linkHosts = server?.protocol === 'https:' && server.port === '' ? [server.hostname] : [];
 
 const config: ExpoConfig = {
   name: 'Home Tidying Organizer',
@@ -14,6 +19,7 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
+    associatedDomains: linkHosts.map((host) => `applinks:${host}`),
     config: { usesNonExemptEncryption: false },
     infoPlist: {
       NSCameraUsageDescription: 'Take before and after photos of the places you tidy.',
@@ -24,6 +30,18 @@ const config: ExpoConfig = {
   },
   android: {
     package: APP_ID,
+    // Firebase's file for this app. Without it Android gets no push token, and all else works.
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
+    intentFilters: linkHosts.map((host) => ({
+      action: 'VIEW',
+      autoVerify: true,
+      category: ['BROWSABLE', 'DEFAULT'],
+      data: linkRoutes.map((route) => ({
+        scheme: 'https',
+        host,
+        ...(route.endsWith('*') ? { pathPrefix: route.slice(0, -1) } : { path: route }),
+      })),
+    })),
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
@@ -34,6 +52,8 @@ const config: ExpoConfig = {
     permissions: ['android.permission.CAMERA'],
     blockedPermissions: [
       'android.permission.SYSTEM_ALERT_WINDOW',
+      // For notifications that an app schedules itself. Ours all come from the server.
+      'android.permission.RECEIVE_BOOT_COMPLETED',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
@@ -56,6 +76,10 @@ const config: ExpoConfig = {
     ],
     ['react-native-permissions', { iosPermissions: ['Camera'] }],
     './scripts/optional-camera.js',
+    [
+      'expo-notifications',
+      { icon: './public/icons/notification.png', color: ACCENT, defaultChannel: 'default' },
+    ],
     'expo-localization',
     'expo-sqlite',
     '@react-native-community/datetimepicker',

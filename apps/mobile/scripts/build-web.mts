@@ -28,8 +28,9 @@ async function addServiceWorker(folder: string): Promise<void> {
     ],
     dontCacheBustURLsMatching: /[.-][0-9a-f]{32}\./,
     maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
+    importScripts: ['/push-worker.js'],
     navigateFallback: '/index.html',
-    navigateFallbackDenylist: [/^\/(api|console|health|config)(\/|\?|$)/],
+    navigateFallbackDenylist: [/^\/(api|console|health|config|\.well-known)(\/|\?|$)/],
     // A new version waits until the old one's tabs close: they may still need its lazy chunks.
     skipWaiting: false,
     clientsClaim: true,

@@ -26,6 +26,8 @@ const PICTURES = [
   { file: 'assets/icon.png', size: 1024, svg: icon({ scale: 1.1, ground: 'square' }) },
   { file: 'assets/adaptive-icon.png', size: 1024, svg: icon({ scale: 0.72, ground: 'none' }) },
   { file: 'assets/splash.png', size: 512, svg: rounded },
+  // Status bars draw only a picture's outline.
+  { file: 'public/icons/notification.png', size: 96, svg: icon({ scale: 1.5, ground: 'none' }) },
   { file: 'public/icons/icon-192.png', size: 192, svg: rounded },
   { file: 'public/icons/icon-512.png', size: 512, svg: rounded },
   {

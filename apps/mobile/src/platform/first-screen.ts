@@ -1,3 +1,5 @@
+import { useEffect, useState } from 'react';
+
 const SETTLE_MS = 500;
 
 let markDrawn = (): void => {};
@@ -18,4 +20,10 @@ export function afterFirstScreen(task: () => void): () => void {
   return () => {
     cancelled = true;
   };
+}
+
+export function useAfterFirstScreen(): boolean {
+  const [settled, setSettled] = useState(false);
+  useEffect(() => afterFirstScreen(() => setSettled(true)), []);
+  return settled;
 }

@@ -22,6 +22,8 @@ export const backend = {
   mails: [] as Mail[],
   /** Uploads by photo id, with their bytes once those have come. */
   uploads: new Map(),
+  /** By the token of their session. */
+  pushTokens: new Map(),
   /** Newest first. */
   posts: [],
   comments: [],
@@ -40,6 +42,7 @@ export function resetBackend(): void {
     sessions: new Map(),
     mails: [],
     uploads: new Map(),
+    pushTokens: new Map(),
     posts: [],
     comments: [],
     reports: [],

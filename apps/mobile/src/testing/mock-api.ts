@@ -3,6 +3,7 @@ import { routes } from '@tidy/api/routes';
 import { http, HttpResponse } from 'msw';
 import { setupServer } from 'msw/node';
 import { serverUrl } from '@/platform/server-url';
+import { accountRoutes } from './account-routes';
 import { accountOf, backend, findMail, onboard, openSession, sendMail } from './backend';
 import { memberRoutes } from './member-routes';
 import { surroundings } from './native/surroundings';
@@ -33,7 +34,7 @@ function handle(name: RouteName, answer) {
 }
 
 export const mockApi = setupServer(
-  ...Object.entries({ ...postRoutes, ...memberRoutes }).map(([name, answer]) =>
+  ...Object.entries({ ...postRoutes, ...memberRoutes, ...accountRoutes }).map(([name, answer]) =>
     handle(name, answer),
   ),
   handle('POST /api/sign-in', ({ body }) => void sendMail(body.email)),
@@ -45,7 +46,10 @@ export const mockApi = setupServer(
   }),
   handle('DELETE /api/sessions/current', ({ token }) => void backend.sessions.delete(token)),
   handle('GET /api/me', ({ account }) => account.user),
-  handle('PATCH /api/me', ({ account, body }) => (account.user = { ...account.user, ...body })),
+  handle('PATCH /api/me', ({ account, body }) => {
+    const notifyPrefs = { ...account.user.notifyPrefs, ...body.notifyPrefs };
+    return (account.user = { ...account.user, ...body, notifyPrefs });
+  }),
   handle('POST /api/onboarding', ({ account, body }) => {
     onboard(account, body);
     return { journeyId: account.user.journeyId };

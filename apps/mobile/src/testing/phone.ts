@@ -2,6 +2,7 @@ import { act } from '@testing-library/react-native';
 import { reloadSession } from '@/data/session/session-state';
 import { resetCamera } from './native/camera';
 import { emptyDisk } from './native/files';
+import { resetPushSystem } from './native/notifications';
 import { emptyDatabases } from './native/sqlite';
 import { keychain, preferences } from './native/stores';
 import { appState, appStateListeners, networkListeners, surroundings } from './native/surroundings';
@@ -38,5 +39,6 @@ export function resetPhone(): void {
   emptyDatabases();
   emptyDisk();
   resetCamera();
+  resetPushSystem();
   reloadSession();
 }

@@ -31,3 +31,4 @@ jest.mock(
 jest.mock('react-native-sortables', () => require('./native/sortables'));
 jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-notifications', () => require('./native/notifications').notifications);

@@ -4,6 +4,9 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Bell from 'lucide-react-native/icons/bell';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import Clock from 'lucide-react-native/icons/clock';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Camera from 'lucide-react-native/icons/camera';
@@ -60,6 +63,9 @@ export const icons = {
   'arrow-up': ArrowUp,
   'arrow-up-down': ArrowUpDown,
   bell: Bell,
+  'bell-off': BellOff,
+  clock: Clock,
+  smartphone: Smartphone,
   'book-open': BookOpen,
   calendar: Calendar,
   camera: Camera,

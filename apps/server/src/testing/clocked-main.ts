@@ -14,7 +14,9 @@ await runServer(
     createInterface(process.stdin).on('line', (time) => {
       ahead = Date.parse(time) - Date.now();
       // The schedule goes by the database's clock, which has not moved.
-      void boss.send('weekly-mail');
+      void boss.send('weekly-mail').then(() => {
+        for (const { id } of boss.getWipData()) boss.notifyWorker(id);
+      });
       void boss.send('send-reminders').then(() => process.stdout.write(`Clock at ${time}\n`));
     });
     process.stdin.unref();

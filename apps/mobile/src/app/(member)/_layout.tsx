@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { MemberFrame } from '@/features/navigation';
-import { Guard, JourneyGate, ScreenStack } from '@/features/shell';
+import { Guard, JourneyGate, PushGate, ScreenStack } from '@/features/shell';
 
 // A screen opened by a link has the tabs behind it to go back to.
 export const unstable_settings = { anchor: '(tabs)' };
@@ -8,11 +8,13 @@ export const unstable_settings = { anchor: '(tabs)' };
 export default function MemberLayout(): ReactElement {
   return (
     <Guard admits="member">
-      <JourneyGate>
-        <MemberFrame>
-          <ScreenStack />
-        </MemberFrame>
-      </JourneyGate>
+      <PushGate>
+        <JourneyGate>
+          <MemberFrame>
+            <ScreenStack />
+          </MemberFrame>
+        </JourneyGate>
+      </PushGate>
     </Guard>
   );
 }

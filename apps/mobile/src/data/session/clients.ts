@@ -24,10 +24,10 @@ export function sessionApi(token: string): Api {
 }
 
 /** Unsynced work stays on the device for the next sign-in, unless the account itself is gone. */
-async function loseSession(token: string, accountDeleted: boolean): Promise<void> {
+export async function loseSession(token: string, accountDeleted: boolean): Promise<void> {
   reloadSession();
   const session = currentSession();
   if (session?.token !== token) return;
-  forgetSession(accountDeleted ? null : session.user.email);
+  forgetSession(accountDeleted ? { accountDeleted } : { expiredEmail: session.user.email });
   if (accountDeleted) await wipeAccount(session.user.id);
 }

@@ -1,6 +1,8 @@
+export { confirmNewAddress, deleteAccount } from './account';
 export { publicApi, sessionApi } from './clients';
 export {
   currentSession,
+  useAccountDeleted,
   useExpiredEmail,
   useSession,
   useUser,

@@ -1,6 +1,7 @@
 import type { User } from '@tidy/api';
 import { create } from 'zustand';
 import { secretStore } from '@/platform/device-store';
+import { endPushes } from '@/platform/push';
 import { accountStore } from '../account-store';
 import { storedJson } from '../stored-json';
 
@@ -13,6 +14,7 @@ interface SessionState {
   readonly session: Session | null;
   /** Whose session the server just ended, so that sign-in can say so. */
   readonly expiredEmail: string | null;
+  readonly accountDeleted: boolean;
 }
 
 // The user is kept apart from the token, because keychain entries have to stay small.
@@ -25,9 +27,11 @@ function readSession(): Session | null {
   return user && { token: stored.token, user };
 }
 
+const NOTHING_TO_TELL = { expiredEmail: null, accountDeleted: false };
+
 const useSessionState = create<SessionState>(() => ({
   session: readSession(),
-  expiredEmail: null,
+  ...NOTHING_TO_TELL,
 }));
 
 export function currentSession(): Session | null {
@@ -37,19 +41,21 @@ export function currentSession(): Session | null {
 export function saveSession(session: Session): void {
   cachedUser(session.user.id).write(session.user);
   credentials.write({ token: session.token, userId: session.user.id });
-  useSessionState.setState({ session, expiredEmail: null });
+  useSessionState.setState({ session, ...NOTHING_TO_TELL });
 }
 
-export function forgetSession(expiredEmail: string | null = null): void {
+export function forgetSession(why: Partial<Omit<SessionState, 'session'>> = {}): void {
   credentials.write(null);
-  useSessionState.setState({ session: null, expiredEmail });
+  useSessionState.setState({ session: null, ...NOTHING_TO_TELL, ...why });
+  // The server may not hear of this for a while, and the next person here must get none of them.
+  endPushes().catch(console.warn);
 }
 
 /** Takes up the session that is on the device now, which another tab may have changed. */
 export function reloadSession(): void {
   const session = readSession();
   if (JSON.stringify(session) === JSON.stringify(currentSession())) return;
-  useSessionState.setState({ session, expiredEmail: null });
+  useSessionState.setState({ session, ...NOTHING_TO_TELL });
 }
 
 export function useSession(): Session | null {
@@ -58,6 +64,10 @@ export function useSession(): Session | null {
 
 export function useExpiredEmail(): string | null {
   return useSessionState((state) => state.expiredEmail);
+}
+
+export function useAccountDeleted(): boolean {
+  return useSessionState((state) => state.accountDeleted);
 }
 
 /** For screens behind the sign-in guard. */

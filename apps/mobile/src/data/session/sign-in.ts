@@ -1,5 +1,6 @@
 import type { RouteRequest } from '@tidy/api';
 import { SIGN_IN_MINUTES } from '@tidy/domain';
+import { deviceLabel } from '@/platform/device-label';
 import { accountStore, GUEST } from '../account-store';
 import { storedJson } from '../stored-json';
 import { publicApi } from './clients';
@@ -34,7 +35,9 @@ export async function linkAddress(linkToken: string): Promise<string> {
 
 /** Whoever was signed in before is signed out only once the new session is certain. */
 export async function signIn(proof: RouteRequest<'POST /api/sessions'>['body']): Promise<void> {
-  const session = await publicApi('POST /api/sessions', { body: proof });
+  const label = deviceLabel();
+  const body = { ...proof, ...(label && { deviceLabel: label }) };
+  const session = await publicApi('POST /api/sessions', { body });
   const previous = currentSession();
   forgetReportedTimeZone(session.user.id);
   saveSession(session);

@@ -1,3 +1,4 @@
+export { notificationRoute } from './notification-route';
 export { NotificationRow } from './notification-row';
 export { notificationText } from './notification-words';
 export { NotificationsScreen } from './notifications-screen';

@@ -25,6 +25,7 @@ test('the answers begin a journey and lead to the Dashboard', async () => {
   expect(screen.getByText('Visible to other members on your profile.')).toBeOnTheScreen();
   await press('Keep my goal private', 'switch');
   await press('Start my journey');
+  await press('Not now');
 
   expect(await screen.findByText('Good morning, Mina')).toBeOnTheScreen();
   expect(account.user).toMatchObject({

@@ -4,16 +4,20 @@ import { useRef, useState, type ReactElement } from 'react';
 import type { TextInputInstance } from 'react-native';
 import { useDraft } from '@/data/drafts';
 import { failureMessage } from '@/data/failure-message';
+import { pushOffer } from '@/data/push-offer';
 import { useRequest } from '@/data/request';
 import { beginJourney, useUser } from '@/data/session';
 import { useToday } from '@/data/today';
+import { DeleteAccountSheet } from '@/features/account';
 import { SignOutButton } from '@/features/sign-in';
+import { pushPermission } from '@/platform/push';
 import {
   Button,
   characterCount,
   DateField,
   dayError,
   Header,
+  Inline,
   Notice,
   RowGroup,
   Screen,
@@ -27,7 +31,7 @@ import { DueDatePreview } from './due-date-preview';
 
 export function OnboardingScreen(): ReactElement {
   const { t } = useLingui();
-  const { email } = useUser();
+  const { id, email } = useUser();
   const today = useToday();
   const request = useRequest();
   const nameField = useRef<TextInputInstance>(null);
@@ -38,6 +42,7 @@ export function OnboardingScreen(): ReactElement {
   const [audience, setAudience] = useDraft('onboarding.audience', 'members');
   const [startDate, setStartDate] = useDraft('onboarding.start', today);
   const [tried, setTried] = useState(false);
+  const [deleting, setDeleting] = useState(false);
 
   const goalsPrivate = audience === 'private';
   const nameError = textError(textRules.displayName, name);
@@ -51,14 +56,16 @@ export function OnboardingScreen(): ReactElement {
     else if (!dateError) {
       const displayName = cleanText(textRules.displayName, name);
       const idealLifeGoal = goal.trim();
-      request.run(() =>
-        beginJourney({
+      request.run(async () => {
+        const permission = await pushPermission();
+        if (permission === 'undecided' || permission === 'needs-install') pushOffer(id).write(true);
+        await beginJourney({
           displayName,
           startDate,
           goalsPrivate,
           ...(idealLifeGoal && { idealLifeGoal }),
-        }),
-      );
+        });
+      });
     }
   }
 
@@ -130,9 +137,13 @@ export function OnboardingScreen(): ReactElement {
         {!dateError && <DueDatePreview startDate={startDate} today={today} />}
         <Stack gap="xs" centered>
           <Text variant="small" color="soft" centered>{t`Signed in as ${email}`}</Text>
-          <SignOutButton variant="quiet" />
+          <Inline centered>
+            <SignOutButton variant="quiet" />
+            <Button label={t`Delete account`} variant="quiet" onPress={() => setDeleting(true)} />
+          </Inline>
         </Stack>
       </Stack>
+      {deleting && <DeleteAccountSheet onClose={() => setDeleting(false)} />}
     </Screen>
   );
 }

@@ -69,3 +69,37 @@ test('signing out offline wipes the device at once and ends the session later', 
   expect(await screen.findByText('Day 1 of your journey')).toBeOnTheScreen();
   expect(ada.server.journey().startDate).toBe('2027-03-01');
 });
+
+const switchOf = (name) => screen.getByRole('switch', { name });
+
+test('the hour and each switch are saved, and the last tap wins', async () => {
+  const ada = addMember();
+  await renderApp('/settings', { as: ada });
+  await press(/Reminder time/);
+  await press('00:00', 'radio');
+  for (const name of ['News', 'Community', 'News', 'Weekly mail']) await press(name, 'switch');
+  await waitFor(() =>
+    expect(ada.user).toMatchObject({
+      reminderHour: 0,
+      notifyPrefs: { reminders: true, social: false, news: true, weeklyMail: true },
+    }),
+  );
+  expect(switchOf('Community')).not.toBeChecked();
+});
+
+test('switches changed offline go back and say so, and all can be saved again', async () => {
+  const ada = addMember();
+  await renderApp('/settings', { as: ada });
+  await screen.findByText('All sent');
+  await setOnline(false);
+  await press('News', 'switch');
+  await press('Community', 'switch');
+  await screen.findByText('Your change was not saved');
+  await pass(1000);
+  expect(switchOf('News')).toBeChecked();
+
+  await setOnline(true);
+  await press('Save again');
+  await waitFor(() => expect(screen.queryByText('Your change was not saved')).toBeNull());
+  expect(ada.user.notifyPrefs).toMatchObject({ news: false, social: false });
+});

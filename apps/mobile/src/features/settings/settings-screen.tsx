@@ -1,22 +1,15 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
+import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useJourney, useSyncStatus } from '@/data/journey';
 import { useUser } from '@/data/session';
+import { DeleteAccountSheet, DownloadSheet } from '@/features/account';
 import { SyncPill } from '@/features/journey';
-import { SignOutButton } from '@/features/sign-in';
-import {
-  formatDay,
-  goBack,
-  Header,
-  Icon,
-  Row,
-  RowGroup,
-  Screen,
-  SectionTitle,
-  Stack,
-  TopBar,
-} from '@/ui';
+import { PageLinks, SignOutButton } from '@/features/sign-in';
+import { formatDay, goBack, Header, Row, RowGroup, Screen, TopBar } from '@/ui';
+import { NotificationSettings } from './notification-settings';
+import { OpeningRow, Section } from './section';
 import { StartDateSheet } from './start-date-sheet';
 
 export function SettingsScreen(): ReactElement {
@@ -24,7 +17,8 @@ export function SettingsScreen(): ReactElement {
   const { email } = useUser();
   const journey = useJourney();
   const { waiting } = useSyncStatus();
-  const [changingStart, setChangingStart] = useState(false);
+  const [sheet, setSheet] = useState<'start' | 'download' | 'delete'>();
+  const close = (): void => setSheet(undefined);
 
   return (
     <Screen
@@ -36,33 +30,53 @@ export function SettingsScreen(): ReactElement {
       }
     >
       <Header title={t`Settings`} />
-      <Stack gap="sm">
-        <SectionTitle>{t`Journey`}</SectionTitle>
+      <NotificationSettings />
+      <Section title={t`Journey`}>
         <RowGroup>
-          <Row
+          <OpeningRow
             icon="calendar"
             label={t`Start date`}
             value={formatDay(journey.startDate, 'full')}
-            trailing={<Icon name="chevron-right" color="soft" />}
-            onPress={() => setChangingStart(true)}
+            onPress={() => setSheet('start')}
           />
-        </RowGroup>
-      </Stack>
-      <Stack gap="sm">
-        <SectionTitle>{t`Account`}</SectionTitle>
-        <RowGroup>
-          <Row icon="mail" label={t`E-mail`} value={email} />
           <Row
             icon="refresh-cw"
             label={t`Your changes`}
             value={plural(waiting, { 0: 'All sent', one: '# waiting', other: '# waiting' })}
           />
         </RowGroup>
-      </Stack>
+      </Section>
+      <Section title={t`Account`}>
+        <RowGroup>
+          <OpeningRow
+            icon="mail"
+            label={t`E-mail`}
+            value={email}
+            onPress={() => router.navigate('/account/address')}
+          />
+          <OpeningRow
+            icon="smartphone"
+            label={t`Signed-in devices`}
+            onPress={() => router.navigate('/account/devices')}
+          />
+          <OpeningRow
+            icon="download"
+            label={t`Download everything`}
+            onPress={() => setSheet('download')}
+          />
+          <OpeningRow
+            icon="trash"
+            color="danger"
+            label={t`Delete account`}
+            onPress={() => setSheet('delete')}
+          />
+        </RowGroup>
+      </Section>
       <SignOutButton variant="secondary" />
-      {changingStart && (
-        <StartDateSheet journey={journey} onClose={() => setChangingStart(false)} />
-      )}
+      <PageLinks />
+      {sheet === 'start' && <StartDateSheet journey={journey} onClose={close} />}
+      {sheet === 'download' && <DownloadSheet onClose={close} />}
+      {sheet === 'delete' && <DeleteAccountSheet onClose={close} />}
     </Screen>
   );
 }

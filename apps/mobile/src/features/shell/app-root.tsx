@@ -8,7 +8,9 @@ import { i18n } from '@/i18n';
 import { afterFirstScreen, markFirstScreenDrawn } from '@/platform/first-screen';
 import { useCanDrawText } from '@/platform/fonts';
 import { installOfflineShell } from '@/platform/offline-shell';
+import { onPushTapped } from '@/platform/push';
 import { palettes, UiRoot, useScheme } from '@/ui';
+import { followPush } from './follow-push';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -33,6 +35,7 @@ function Screens(): ReactElement {
     SplashScreen.hide();
     markFirstScreenDrawn();
   }, [drawn]);
+  useEffect(() => (drawn ? onPushTapped(followPush) : undefined), [drawn]);
   return <Slot />;
 }
 

@@ -3,5 +3,7 @@ export { CrashScreen } from './crash-screen';
 export { Guard } from './guard';
 export { JourneyGate } from './journey-gate';
 export { lazyScreen } from './lazy-screen';
+export { linkRoute } from './link-route';
 export { NotFoundScreen } from './not-found-screen';
+export { PushGate } from './push-gate';
 export { ScreenStack } from './screen-stack';

@@ -4,13 +4,13 @@ import { screenCode, type LoadCode } from '@/platform/screen-code';
 import { Button, EmptyState, Screen } from '@/ui';
 
 /** A screen that the web leaves out of its first load, and fetches right after the first screen. */
-export function lazyScreen<Name extends string>(
-  load: LoadCode<Record<NoInfer<Name>, ComponentType>>,
+export function lazyScreen<Name extends string, Props extends object = object>(
+  load: LoadCode<Record<NoInfer<Name>, ComponentType<NoInfer<Props>>>>,
   name: Name,
-): ComponentType {
+): ComponentType<Props> {
   const code = screenCode(load);
 
-  return function LazyScreen() {
+  return function LazyScreen(props) {
     const [module, setModule] = useState(code.arrived);
     const [failed, setFailed] = useState(false);
     useEffect(() => {
@@ -22,8 +22,8 @@ export function lazyScreen<Name extends string>(
     }, [module, failed]);
 
     if (!module) return failed ? <NotFetched retry={() => setFailed(false)} /> : null;
-    const Loaded: ComponentType = module[name];
-    return <Loaded />;
+    const Loaded: ComponentType<Props> = module[name];
+    return <Loaded {...props} />;
   };
 }
 

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import {
   addMember,
   fill,
@@ -9,10 +9,13 @@ import {
   renderApp,
   setDiskFull,
   setOnline,
+  sendMail,
   signInByLink,
 } from '@/testing';
 
 const heading = (name) => screen.findByRole('heading', { name });
+// The router keeps the function that it finds on its first start.
+const listen = jest.spyOn(require('expo-linking'), 'addEventListener');
 
 describe('a link’s target', () => {
   beforeEach(async () => {
@@ -24,6 +27,7 @@ describe('a link’s target', () => {
     await signInByLink('new@example.com');
     await fill('Your name', 'Mina');
     await press('Start my journey');
+    await press('Not now');
     expect(await heading('Settings')).toBeOnTheScreen();
 
     await press('Sign out');
@@ -51,6 +55,21 @@ test('an unknown address says so and leads Home', async () => {
   await heading('There is nothing here');
   await press('Go to Home');
   expect(await heading('Good morning, Ada')).toBeOnTheScreen();
+});
+
+test('the links that a phone hands over sign in by their fragment, and reach the target', async () => {
+  const open = (url) => act(() => listen.mock.lastCall[1]({ url }));
+  await renderApp('/');
+  await screen.findByLabelText('E-mail address');
+  await open('hometidying://settings');
+  await pass(1000);
+  const { linkToken } = sendMail(addMember().user.email);
+  await open(`https://tidy.example.com/sign-in/link#token=${linkToken}`);
+  await press('Sign in');
+  expect(await heading('Settings')).toBeOnTheScreen();
+
+  await open('hometidying://account/address');
+  expect(await heading('There is nothing here')).toBeOnTheScreen();
 });
 
 describe('a new device', () => {

@@ -1,29 +1,25 @@
 import { useLingui } from '@lingui/react/macro';
-import { CATEGORY_KINDS, cleanEmail, isEmail } from '@tidy/domain';
+import { CATEGORY_KINDS } from '@tidy/domain';
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useDraft } from '@/data/drafts';
-import { failureMessage } from '@/data/failure-message';
-import { useRequest } from '@/data/request';
-import { requestSignInMail, useExpiredEmail } from '@/data/session';
+import { requestSignInMail, useAccountDeleted, useExpiredEmail } from '@/data/session';
 import { categoryLooks } from '@/features/journey';
-import { Button, Header, Icon, Inline, Notice, Ring, Stack, Text, TextField } from '@/ui';
+import { Header, Icon, Inline, Notice, Ring, Stack, Text } from '@/ui';
+import { AddressForm } from './address-form';
 import { EntryScreen } from './entry-screen';
+import { PageLinks } from './page-links';
+
+async function sendCode(email: string): Promise<void> {
+  await requestSignInMail(email);
+  router.push('/sign-in/code');
+}
 
 export function WelcomeScreen(): ReactElement {
   const { t } = useLingui();
   const expiredEmail = useExpiredEmail();
   const [email, setEmail] = useDraft('email', expiredEmail ?? '');
-  const [malformed, setMalformed] = useState(false);
-  const request = useRequest();
-
-  function send(): void {
-    if (!isEmail(email)) return setMalformed(true);
-    request.run(async () => {
-      await requestSignInMail(cleanEmail(email));
-      router.push('/sign-in/code');
-    });
-  }
+  const accountDeleted = useAccountDeleted();
 
   return (
     <EntryScreen title={t`Sign in`}>
@@ -46,27 +42,21 @@ export function WelcomeScreen(): ReactElement {
           body={t`Your session has ended. Changes made on this device are kept, and will be sent once you are back.`}
         />
       )}
-      <Stack gap="lg">
-        <TextField
+      {accountDeleted && (
+        <Notice
+          title={t`Your account is deleted`}
+          body={t`It is gone from this device. We will write to you once the server has erased it too, within a day.`}
+        />
+      )}
+      <Stack>
+        <AddressForm
           label={t`E-mail address`}
           hint={t`New or returning, you need no password.`}
-          error={malformed ? t`Enter an address like name@example.com.` : undefined}
-          value={email}
-          onChangeText={(text) => {
-            setEmail(text);
-            setMalformed(false);
-          }}
-          onSubmitEditing={send}
-          inputMode="email"
-          autoComplete="email"
-          autoCapitalize="none"
-          autoCorrect={false}
-          enterKeyHint="send"
+          email={email}
+          onChange={setEmail}
+          sendCode={sendCode}
         />
-        {request.error !== undefined && (
-          <Notice tone="danger" title={failureMessage(request.error)} />
-        )}
-        <Button label={t`Send me a code`} busy={request.busy} onPress={send} />
+        <PageLinks />
       </Stack>
     </EntryScreen>
   );

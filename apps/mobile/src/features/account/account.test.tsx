@@ -1,0 +1,78 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import {
+  accountOf,
+  addMember,
+  backend,
+  fill,
+  pickDay,
+  press,
+  refuse,
+  renderApp,
+  setOnline,
+} from '@/testing';
+import { preferences } from '@/testing/native/stores';
+
+const keptOf = ({ user }) => [...preferences.keys()].filter((key) => key.includes(user.id));
+
+async function confirmDeletion() {
+  await press('Delete account');
+  await press('I know this cannot be undone', 'switch');
+  await press('Delete my account');
+}
+
+test('deleting wipes the device, but only once the server has agreed', async () => {
+  const ada = addMember();
+  await renderApp('/settings', { as: ada });
+  await screen.findByText('All sent');
+  await setOnline(false);
+  await confirmDeletion();
+  await screen.findByText(/Try again shortly/);
+  expect(keptOf(ada)).not.toEqual([]);
+
+  await setOnline(true);
+  await press('Delete my account');
+  await screen.findByText('Your account is deleted');
+  expect(backend.accounts.size).toBe(0);
+  expect(keptOf(ada)).toEqual([]);
+});
+
+test('an account can be deleted without finishing Onboarding', async () => {
+  await renderApp('/', { as: accountOf('mina@example.com') });
+  await confirmDeletion();
+  await screen.findByText('Your account is deleted');
+  expect(backend.accounts.size).toBe(0);
+});
+
+test('the download says what it would lack, and goes to the system’s browser', async () => {
+  const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue();
+  await renderApp('/settings', { as: addMember() });
+  await screen.findByText('All sent');
+  refuse('POST /api/journeys/:id/sync', 'unavailable');
+  await press(/Start date/);
+  await pickDay('Start date', '2027-04-01');
+  await press('Save');
+  await press('Download everything');
+  await screen.findByText('1 change or photo would be missing');
+  await press('Download my data');
+  await waitFor(() =>
+    expect(openURL).toHaveBeenCalledWith('http://localhost:3000/api/export?signature=1'),
+  );
+});
+
+test('a change of address outlasts a restart and a wrong code', async () => {
+  const ada = addMember();
+  await renderApp('/account/address', { as: ada });
+  await fill('New e-mail address', ' New@Example.com');
+  await press('Send me a code');
+  await screen.findByLabelText('Six-digit code');
+  await renderApp('/account/address');
+  await fill('Six-digit code', '000000');
+  await screen.findByText(/not the code we sent/);
+  expect(ada.user.email).toBe('ada@example.com');
+
+  await fill('Six-digit code', backend.mails[0].code);
+  await waitFor(() => expect(ada.user.email).toBe('new@example.com'));
+  await renderApp('/settings');
+  expect(await screen.findByText('new@example.com')).toBeOnTheScreen();
+});

@@ -1,0 +1,57 @@
+import { useLingui } from '@lingui/react/macro';
+import { useState, type ReactElement } from 'react';
+import { failureMessage } from '@/data/failure-message';
+import { useRequest } from '@/data/request';
+import { deleteAccount, useUser } from '@/data/session';
+import { Button, Notice, Row, RowGroup, Sheet, Stack, SwitchRow, Text } from '@/ui';
+import { Download } from './download';
+
+export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const { t } = useLingui();
+  const { email, journeyId } = useUser();
+  const [understood, setUnderstood] = useState(false);
+  const request = useRequest();
+
+  return (
+    <Sheet title={t`Delete your account?`} onClose={onClose}>
+      <RowGroup>
+        <Row
+          icon="eye-off"
+          label={t`At once`}
+          detail={t`Every device is signed out, and other members stop seeing you.`}
+        />
+        <Row
+          icon="trash"
+          label={t`Within a day`}
+          detail={t`Your checklists, notes, photos, posts and comments are erased, and a mail to ${email} confirms it. Backups expire within 28 days.`}
+        />
+      </RowGroup>
+      {journeyId !== null && (
+        <Stack gap="sm">
+          <Text color="soft">{t`To keep your notes and photos, let this download finish first.`}</Text>
+          <Download variant="secondary" />
+        </Stack>
+      )}
+      <RowGroup>
+        <SwitchRow
+          label={t`I know this cannot be undone`}
+          on={understood}
+          onChange={setUnderstood}
+        />
+      </RowGroup>
+      {request.error !== undefined && (
+        <Notice tone="danger" title={failureMessage(request.error)} />
+      )}
+      <Stack gap="sm">
+        <Button
+          label={t`Delete my account`}
+          variant="danger"
+          disabled={!understood}
+          busy={request.busy}
+          onPress={() => request.run(deleteAccount)}
+        />
+        <Button label={t`Keep my account`} variant="quiet" onPress={onClose} />
+      </Stack>
+    </Sheet>
+  );
+}

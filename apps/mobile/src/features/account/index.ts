@@ -1,0 +1,4 @@
+export { AddressScreen } from './address-screen';
+export { DeleteAccountSheet } from './delete-account-sheet';
+export { DevicesScreen } from './devices-screen';
+export { DownloadSheet } from './download';

@@ -1,0 +1,26 @@
+import { useEffect } from 'react';
+import { useSession } from '@/data/session';
+import { onConnectivityChange } from '@/platform/connectivity';
+import { onPushAddressChange, onPushReceived } from '@/platform/push';
+import { isVisible, onVisibilityChange } from '@/platform/visibility';
+import { refreshPushes } from './device-pushes';
+import { useRefreshBell } from './use-refresh-bell';
+
+const refresh = (): void => void refreshPushes();
+
+/** Keeps this session's push address current. Goes once, beside a member's screens. */
+export function PushUpkeep(): null {
+  const token = useSession()?.token;
+  const refreshBell = useRefreshBell();
+  useEffect(() => {
+    refresh();
+    const stops = [
+      onVisibilityChange(() => isVisible() && refresh()),
+      onConnectivityChange(refresh),
+      onPushAddressChange(refresh),
+      onPushReceived(refreshBell),
+    ];
+    return () => stops.forEach((stop) => stop());
+  }, [token, refreshBell]);
+  return null;
+}

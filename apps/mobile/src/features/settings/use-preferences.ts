@@ -1,0 +1,60 @@
+import { useLingui } from '@lingui/react/macro';
+import type { User } from '@tidy/api';
+import { useEffect, useRef, useState } from 'react';
+import { changeUser, currentSession, useUser } from '@/data/session';
+import { showToast } from '@/ui';
+
+export type Preferences = User['notifyPrefs'] & Pick<User, 'reminderHour'>;
+type Change = Partial<Preferences>;
+
+interface PreferenceEditor {
+  /** What the server has, beneath the changes that are on their way to it. */
+  preferences: Preferences;
+  change: (change: Change) => void;
+  /** Every change that did not hold and has not been made again since, and the latest cause. */
+  failure: { change: Change; error: unknown } | undefined;
+}
+
+export function usePreferences(): PreferenceEditor {
+  const { t } = useLingui();
+  const user = useUser();
+  const [sending, setSending] = useState<Change[]>([]);
+  const [failure, setFailure] = useState<PreferenceEditor['failure']>();
+  const queue = useRef(Promise.resolve());
+  const shown = useRef(true);
+  useEffect(() => {
+    shown.current = true;
+    return () => void (shown.current = false);
+  }, []);
+
+  async function send(wanted: Change): Promise<void> {
+    if (currentSession()?.user.id !== user.id) return;
+    const { reminderHour, ...notifyPrefs } = wanted;
+    try {
+      await changeUser({ notifyPrefs, ...(reminderHour !== undefined && { reminderHour }) });
+      setFailure((earlier) => {
+        const left = Object.entries(earlier?.change ?? {}).filter(([name]) => !(name in wanted));
+        return earlier && left.length > 0
+          ? { ...earlier, change: Object.fromEntries(left) }
+          : undefined;
+      });
+    } catch (error) {
+      setFailure((earlier) => ({ change: { ...earlier?.change, ...wanted }, error }));
+      if (!shown.current) showToast(t`Your change to Settings was not saved`);
+    }
+    setSending((changes) => changes.slice(1));
+  }
+
+  return {
+    preferences: sending.reduce<Preferences>((all, each) => ({ ...all, ...each }), {
+      ...user.notifyPrefs,
+      reminderHour: user.reminderHour,
+    }),
+    change(wanted) {
+      setSending((changes) => [...changes, wanted]);
+      // One after another, so that the last tap wins.
+      queue.current = queue.current.then(() => send(wanted));
+    },
+    failure,
+  };
+}

@@ -1,0 +1,19 @@
+import linkRoutes from './link-routes.json';
+
+const NOWHERE = '/unknown-link';
+const LINKED = linkRoutes.map((route) => new RegExp(`^${route.replace('*', '[\\w-]+')}$`));
+
+// What follows "https://" is a host, but what follows the app's own scheme is already the path.
+const LINK = /^(?:https?:\/\/[^/?#]*|[a-z][\w+.-]*:)\/*([^?#]*)[^#]*(#.*)?$/i;
+
+/** The route for a link that the phone hands to the app: one of a fixed list, with no query. */
+export function linkRoute(link: string): string {
+  if (link.startsWith('/')) return link;
+  const [, named, fragment = ''] = LINK.exec(link) ?? [];
+  if (named === undefined) return NOWHERE;
+  const path = `/${named.replace(/\/$/, '')}`;
+  // A development build is started through a link of its own.
+  if (path === '/expo-development-client') return '/';
+  if (!LINKED.some((route) => route.test(path))) return NOWHERE;
+  return path === '/sign-in/link' && /^#token=[\w-]+$/.test(fragment) ? path + fragment : path;
+}

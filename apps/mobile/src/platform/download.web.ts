@@ -1,0 +1,3 @@
+export async function download(url: string): Promise<void> {
+  Object.assign(document.createElement('a'), { href: url, download: '' }).click();
+}

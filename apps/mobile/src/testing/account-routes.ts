@@ -1,0 +1,25 @@
+import { ApiError } from '@tidy/api';
+import { serverUrl } from '@/platform/server-url';
+import { backend, findMail, sendMail } from './backend';
+
+const sessionsOf = (account) =>
+  [...backend.sessions].filter(([, owner]) => owner === account).map(([token]) => token);
+
+/** Push tokens, devices, the account's own controls and the operator's pages. */
+export const accountRoutes = {
+  'PUT /api/device-token': ({ token, body }) => void backend.pushTokens.set(token, body),
+  'DELETE /api/me'({ account }) {
+    for (const token of sessionsOf(account)) backend.sessions.delete(token);
+    backend.accounts.delete(account.user.email);
+  },
+  'POST /api/me/address': ({ body }) => void sendMail(body.email),
+  'POST /api/me/address/confirmation'({ account, body }) {
+    const { email } = findMail({ ...body, email: backend.mails.at(-1).email });
+    return (account.user = { ...account.user, email });
+  },
+  'POST /api/me/export': () => ({ url: `${serverUrl}/api/export?signature=1` }),
+  'GET /api/pages/:name'({ params }) {
+    if (params.name !== 'privacy') throw new ApiError('not_found', 'There is no such page.');
+    return { title: 'Privacy', markdown: 'Your notes are **yours**.' };
+  },
+};
