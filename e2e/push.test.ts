@@ -102,3 +102,10 @@ test('a tap that opens the app signed out reaches its post after sign-in', async
   await expect(page).toHaveURL(`/posts/${postId}`);
   await expect.poll(() => member.api('GET /api/notifications/unread')).toEqual({ count: 0 });
 });
+
+test('a tap on a reminder of several items opens the one Checklists tab', async ({ phone }) => {
+  await phone.goto('/push/reminder/1');
+  await expect(heading(phone, 'Checklists')).toBeVisible();
+  await expect(phone).toHaveURL('/checklists');
+  await expect(phone.getByRole('tab', { name: 'Home', includeHidden: true })).toHaveCount(1);
+});

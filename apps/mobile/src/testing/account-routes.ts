@@ -19,7 +19,8 @@ export const accountRoutes = {
   },
   'POST /api/me/export': () => ({ url: `${serverUrl}/api/export?signature=1` }),
   'GET /api/pages/:name'({ params }) {
-    if (params.name !== 'privacy') throw new ApiError('not_found', 'There is no such page.');
-    return { title: 'Privacy', markdown: 'Your notes are **yours**.' };
+    const title = { privacy: 'Privacy', rules: 'Community rules' }[params.name];
+    if (!title) throw new ApiError('not_found', 'There is no such page.');
+    return { title, markdown: 'Your notes are **yours**.' };
   },
 };

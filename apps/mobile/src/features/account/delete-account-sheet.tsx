@@ -23,7 +23,7 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactE
         <Row
           icon="trash"
           label={t`Within a day`}
-          detail={t`Your checklists, notes, photos, posts and comments are erased, and a mail to ${email} confirms it. Backups expire within 28 days.`}
+          detail={t`Your checklists, notes, photos, posts and comments are erased, and a mail to ${email} confirms it. A backup holds them until it expires.`}
         />
       </RowGroup>
       {journeyId !== null && (

@@ -1,12 +1,12 @@
 import { t } from '@lingui/core/macro';
 import { dayOfJourney, isFinished, type Day, type Journey } from '@tidy/domain';
-import { useEffect, useState, useSyncExternalStore, type ReactElement } from 'react';
+import { useState, useSyncExternalStore, type ReactElement } from 'react';
 import { useJourney } from '@/data/journey';
-import { useUnsentPhotoCount } from '@/data/photos';
+import { useDeletedPhotos, useUnsentPhotoCount } from '@/data/photos';
 import { useUser } from '@/data/session';
 import { useToday } from '@/data/today';
 import { OverdueNotice, Setbacks, SyncPill } from '@/features/journey';
-import { afterFirstScreen } from '@/platform/first-screen';
+import { useAfterFirstScreen } from '@/platform/first-screen';
 import { onVisibilityChange } from '@/platform/visibility';
 import { Header, lazyPart, Screen, spokenDay } from '@/ui';
 import { Bell } from './bell';
@@ -17,6 +17,10 @@ import { ProgressCard } from './progress-card';
 const HeldPhotos = lazyPart(
   () => import('@/features/photos'),
   (photos) => photos.HeldPhotos,
+);
+const DeletedItemsOffer = lazyPart(
+  () => import('@/features/photos'),
+  (photos) => photos.DeletedItemsOffer,
 );
 
 const UnreadCounter = lazyPart(
@@ -34,9 +38,9 @@ export function DashboardScreen(): ReactElement {
   const hour = useSyncExternalStore(onVisibilityChange, () => new Date().getHours());
   const { displayName } = useUser();
   const hasUnsentPhotos = useUnsentPhotoCount() > 0;
+  const hasDeletedPhotos = useDeletedPhotos().photos.length > 0;
   const [unread, setUnread] = useState(0);
-  const [drawn, setDrawn] = useState(false);
-  useEffect(() => afterFirstScreen(() => setDrawn(true)), []);
+  const drawn = useAfterFirstScreen();
   return (
     <Screen title={t`Home`}>
       <Header
@@ -47,6 +51,7 @@ export function DashboardScreen(): ReactElement {
       <SyncPill />
       <Setbacks />
       {hasUnsentPhotos && <HeldPhotos />}
+      {hasDeletedPhotos && <DeletedItemsOffer />}
       <ProgressCard journey={journey} />
       <NextStep journey={journey} today={today} />
       <DailyQuote today={today} />

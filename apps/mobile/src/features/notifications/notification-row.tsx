@@ -16,7 +16,7 @@ import {
   useHasLargeText,
   wash,
 } from '@/ui';
-import { notificationText } from './notification-words';
+import { notificationDetail, notificationText } from './notification-words';
 import { useNotificationActions } from './use-notification-actions';
 
 interface NotificationRowProps {
@@ -30,7 +30,7 @@ export function NotificationRow({ notification, brief }: NotificationRowProps): 
   const { t } = useLingui();
   const styles = useStyles();
   const { open } = useNotificationActions();
-  const { actor, excerpt, read, createdAt } = notification;
+  const { actor, read, createdAt } = notification;
   const time = useTimeAgo(createdAt);
   const when = (
     <Text variant="small" color="soft">
@@ -39,7 +39,7 @@ export function NotificationRow({ notification, brief }: NotificationRowProps): 
   );
   const inOneLine = !useHasLargeText() && brief;
   const text = notificationText(notification);
-  const quoted = brief ? null : excerpt;
+  const quoted = brief ? null : notificationDetail(notification);
   return (
     <View style={styles.row}>
       {actor ? (

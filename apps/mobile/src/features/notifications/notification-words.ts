@@ -31,3 +31,10 @@ export function notificationText(notification: Notification): string {
     }
   }
 }
+
+/** The line beneath: what was written, or a reminder's next small step. */
+export function notificationDetail(notification: Notification): string | null {
+  if (notification.kind !== 'reminder') return notification.excerpt;
+  const { title } = notification.payload.next;
+  return notification.payload.count === 1 ? title : t`Start with: ${title}`;
+}

@@ -34,3 +34,12 @@ test('the bell stops counting at 99', async () => {
     await screen.findByRole('button', { name: 'Notifications, 99+ unread' }),
   ).toBeOnTheScreen();
 });
+
+test('a reminder names the next small step and opens the checklists', async () => {
+  const next = { id: 'a', title: 'Socks' };
+  addNotification({ kind: 'reminder', payload: { reason: 'overdue', count: 3, next } });
+  await renderApp('/notifications', { as: addMember() });
+  await screen.findByText('Start with: Socks');
+  await press(/3 items slipped past their date/);
+  expect(await screen.findByRole('heading', { name: 'Checklists' })).toBeOnTheScreen();
+});

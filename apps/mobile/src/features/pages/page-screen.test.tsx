@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { addMember, press, renderApp, setOnline } from '@/testing';
+import { addMember, fill, press, renderApp, setOnline } from '@/testing';
 
 const heading = (name) => screen.findByRole('heading', { name });
 
@@ -20,4 +20,15 @@ test('Back from a page returns a member to Settings', async () => {
   await heading('Privacy');
   await press('Back');
   expect(await heading('Settings')).toBeOnTheScreen();
+});
+
+test('the rules sheet leads to the whole rules, and Back to the draft', async () => {
+  await renderApp('/posts/new', { as: addMember() });
+  await press('Question', 'radio');
+  await fill('Your question', 'Keep the manuals?');
+  await press('Post to the community');
+  await press('Read the community rules');
+  await heading('Community rules');
+  await press('Back');
+  expect(await screen.findByLabelText('Your question')).toHaveDisplayValue('Keep the manuals?');
 });

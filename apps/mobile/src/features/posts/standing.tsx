@@ -1,4 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
+import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useRequest } from '@/data/request';
 import { changeUser, useUser } from '@/data/session';
@@ -38,6 +39,11 @@ function RulesSheet({ onAccepted, onClose }: { onAccepted: () => void; onClose: 
     onAccepted();
   }
 
+  function readRules(): void {
+    onClose();
+    router.navigate('/pages/rules');
+  }
+
   return (
     <Sheet title={t`Before you first post`} onClose={onClose}>
       <Text color="soft">{t`People show their homes here, mess and all. A few things keep that feeling safe.`}</Text>
@@ -59,6 +65,7 @@ function RulesSheet({ onAccepted, onClose }: { onAccepted: () => void; onClose: 
           detail={t`Editors read every report, and may hide posts or suspend a member.`}
         />
       </RowGroup>
+      <Button label={t`Read the community rules`} variant="quiet" onPress={readRules} />
       {request.error !== undefined && (
         <Notice tone="danger" title={communityFailure(request.error)} />
       )}
