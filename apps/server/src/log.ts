@@ -4,12 +4,18 @@ import { errorCode } from './startup-error.ts';
 export type Log = Logger;
 
 export function createLog(level: string, destination: DestinationStream): Log {
-  return pino({ level, serializers: { err: describeError } }, destination);
+  const msg = (text: unknown): string => withoutUrlSecrets(String(text));
+  return pino({ level, serializers: { err: describeError, msg } }, destination);
 }
 
 /** Database errors carry the statement's values in other properties, so only these are logged. */
 function describeError(error: unknown): object {
-  return error instanceof Error
-    ? { type: error.name, code: errorCode(error), message: error.message, stack: error.stack }
-    : { message: String(error) };
+  if (!(error instanceof Error)) return { message: withoutUrlSecrets(String(error)) };
+  const [message, stack] = [error.message, error.stack ?? ''].map(withoutUrlSecrets);
+  return { type: error.name, code: errorCode(error), message, stack };
+}
+
+/** A library may quote a URL in its message, with a password, a signature or a token in it. */
+function withoutUrlSecrets(text: string): string {
+  return text.replace(/:\/\/[^\s/]*@/g, '://…@').replace(/[?#][\w-]+=[^\s"']*/g, '?…');
 }

@@ -1,10 +1,14 @@
+import { setTimeout } from 'node:timers/promises';
 import { createApp } from './app.ts';
+import { dailyBackupJob } from './backup/automatic.ts';
+import { openHatch } from './backup/hatch.ts';
 import { startJobQueue, type JobQueue } from './db/job-queue.ts';
 import { seedStarterArticles } from './features/content/index.ts';
 import { createFeatures } from './features/index.ts';
-import { listen } from './http/listen.ts';
+import { listen, originOf } from './http/listen.ts';
 import { readLaunch } from './launch.ts';
 import { closeContext, openContext } from './open-context.ts';
+import { requireSafeAddress } from './public-address.ts';
 
 /** The listeners stay, because npm passes on a Ctrl+C that the terminal has already delivered. */
 function stopSignal(): Promise<unknown> {
@@ -18,20 +22,31 @@ export async function runServer(
 ): Promise<void> {
   const launch = readLaunch();
   const { settings, log, print } = launch;
+  requireSafeAddress(settings.publicUrl ?? originOf(settings.host, settings.port), settings);
   const listener = await listen(settings.host, settings.port);
   const context = await openContext(launch, settings.publicUrl ?? listener.url, clock);
   // With Postgres, an unfinished file may be another server's, so it is left to the clean-up job.
   if (context.db.kind === 'embedded') await context.scratch.clear(context.clock());
   await seedStarterArticles(context);
-  const features = createFeatures(context);
-  const jobQueue = await startJobQueue(context.db, features.jobs, log);
-  onStart?.(jobQueue);
+  const stopping = new AbortController();
+  const features = createFeatures(context, stopping.signal);
+  const metrics =
+    settings.metrics &&
+    (await (await import('./metrics.ts')).serveMetrics(context, settings.metrics, print));
+  const allJobs = [...features.jobs, dailyBackupJob(context)];
+  const jobs = metrics ? allJobs.map(metrics.timeJob) : allJobs;
+  const jobQueue = settings.role === 'serve' ? null : await startJobQueue(context.db, jobs, log);
+  if (jobQueue) onStart?.(jobQueue);
+  const closeHatch = await openHatch(context);
   const stopped = stopSignal();
-  listener.serve(createApp(context, features));
+  listener.serve(createApp(context, features, metrics?.timeRequests));
   print(`Open ${context.publicUrl}`);
 
   await stopped;
-  await listener.close();
-  await jobQueue.stop();
+  // `/ready` fails from here on, and a load balancer is given time to notice.
+  stopping.abort();
+  await setTimeout(settings.drainTime);
+  closeHatch();
+  await Promise.all([listener.close(), jobQueue?.stop(), metrics?.close()]);
   await closeContext(context);
 }

@@ -16,6 +16,7 @@ export const errorStatuses = {
   feature_off: 403,
   not_found: 404,
   method_not_allowed: 405,
+  too_slow: 408,
   not_onboarded: 409,
   clock_ahead: 409,
   stale_cursor: 409,
@@ -29,6 +30,7 @@ export const errorStatuses = {
   erased: 410,
   too_large: 413,
   unsupported_type: 415,
+  app_too_old: 426,
   too_many_tries: 429,
   codes_paused: 429,
   rate_limited: 429,
@@ -78,5 +80,7 @@ export function hasErrorCode(error: unknown, ...codes: ErrorCode[]): error is Ap
 
 /** Whether the same request may well succeed a little later. */
 export function isOutage(error: unknown): boolean {
-  return error instanceof UnreachableError || hasErrorCode(error, 'unavailable', 'internal');
+  return (
+    error instanceof UnreachableError || hasErrorCode(error, 'unavailable', 'internal', 'too_slow')
+  );
 }

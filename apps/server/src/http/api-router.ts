@@ -5,10 +5,12 @@ import { firstProblem } from '@tidy/domain/schemas';
 import { type, type Type } from 'arktype';
 import type { Context } from '../context.ts';
 import type { StoredFile } from '../services/media-store.ts';
+import { clientNetwork } from './client-network.ts';
 import { requireEditor } from './editors.ts';
 import type { Arrival, Authenticate, Caller, DocumentReply, Handlers } from './handlers.ts';
 import { readImageBody, sendImage } from './image-body.ts';
 import { readJsonBody } from './json-body.ts';
+import { sendJson } from './json-reply.ts';
 import { verifyUrl } from './signed-urls.ts';
 
 /** `Handlers` ties each handler to its route's schemas. Past those schemas, all look alike. */
@@ -45,13 +47,13 @@ export function apiRouter(
         query: route.query && checked(route.query, { ...ctx.query }, 'The query'),
         body: route.body && checked(route.body, await readJsonBody(ctx), 'The request body'),
         image: route.image === 'in' && readImageBody(ctx),
-        ip: ctx.ip,
+        network: () => clientNetwork(ctx.ip),
         userAgent: ctx.get('User-Agent'),
         origin: settings.publicUrl ?? `${ctx.protocol}://${ctx.host}`,
         now: clock(),
       };
       const reply = await handle(request);
-      if (route.reply) ctx.body = reply;
+      if (route.reply) await sendJson(ctx, reply);
       else if (route.document && isDocument(reply)) sendDocument(ctx, route.document, reply);
       else if (grant && isFile(reply)) sendImage(ctx, reply, grant);
       else ctx.status = 204;

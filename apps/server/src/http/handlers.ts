@@ -24,7 +24,8 @@ interface Credentials {
 }
 
 export interface Arrival {
-  ip: string;
+  /** What a limit for each IP counts by. */
+  network: () => string;
   /** Where this caller reaches the server. Fit only for URLs that go back to the same caller. */
   origin: string;
   now: number;

@@ -4,6 +4,7 @@ import type { Context } from 'koa';
 import { MINUTE } from '../durations.ts';
 import type { StoredFile } from '../services/media-store.ts';
 import type { Grant } from './handlers.ts';
+import { SILENCE_TIMEOUT } from './time-limits.ts';
 
 /** A sender that has gone silent gives up its place among the uploads. */
 const STALL_TIMEOUT = MINUTE;
@@ -32,7 +33,7 @@ async function* chunksOf({ req }: Context): AsyncIterable<Buffer> {
   } catch {
     throw new ApiError('bad_image', 'The upload was cut off before its end.');
   } finally {
-    socket.setTimeout(0);
+    socket.setTimeout(SILENCE_TIMEOUT);
     // A browser whose upload is hung up on reports a lost connection, and never reads the refusal.
     req.resume();
   }

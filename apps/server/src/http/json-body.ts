@@ -1,6 +1,8 @@
 import { bodyParser } from '@koa/bodyparser';
 import { ApiError } from '@tidy/api';
 import type { Context } from 'koa';
+import { SECOND } from '../durations.ts';
+import { JSON_BODY_TIMEOUT } from './time-limits.ts';
 
 const LIMIT_MB = 1;
 
@@ -14,11 +16,23 @@ const parse = bodyParser({
   },
 });
 
+function parseInTime(ctx: Context): Promise<unknown> {
+  const late = Promise.withResolvers<never>();
+  const timer = setTimeout(() => {
+    ctx.set('Connection', 'close');
+    const seconds = JSON_BODY_TIMEOUT / SECOND;
+    late.reject(new ApiError('too_slow', `The request body did not arrive within ${seconds} s.`));
+  }, JSON_BODY_TIMEOUT);
+  return Promise.race([parse(ctx, async () => {}), late.promise]).finally(() =>
+    clearTimeout(timer),
+  );
+}
+
 export async function readJsonBody(ctx: Context): Promise<unknown> {
   if (ctx.request.type && !ctx.is('json')) {
     throw new ApiError('unsupported_type', 'Send the request body as application/json.');
   }
-  await parse(ctx, async () => {});
+  await parseInTime(ctx);
   const body: unknown = ctx.request.body;
   if (Array.isArray(body)) {
     throw new ApiError('invalid_json', 'The request body must be a JSON object, not a list.');

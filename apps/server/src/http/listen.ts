@@ -1,10 +1,11 @@
 import { once } from 'node:events';
-import { createServer, type RequestListener } from 'node:http';
+import { createServer, type RequestListener, type ServerResponse } from 'node:http';
 import { isIPv6 } from 'node:net';
 import { SECOND } from '../durations.ts';
 import { errorCode, errorReason, StartupError } from '../startup-error.ts';
+import { SILENCE_TIMEOUT, TIME_LIMITS } from './time-limits.ts';
 
-const SHUTDOWN_GRACE = 5 * SECOND;
+const SHUTDOWN_GRACE = 20 * SECOND;
 const LOCAL_HOSTS = ['127.0.0.1', '0.0.0.0', '::'];
 
 export interface Listener {
@@ -16,25 +17,38 @@ export interface Listener {
 }
 
 /** Takes the port before anything slow starts, so that a taken one is reported at once. */
-export async function listen(host: string, port: number): Promise<Listener> {
+export async function listen(
+  host: string,
+  port: number,
+  prefix: '' | 'METRICS_' = '',
+): Promise<Listener> {
   const ready = Promise.withResolvers<RequestListener>();
-  const server = createServer((request, response) => {
+  const underWay = new Set<ServerResponse>();
+  const server = createServer(TIME_LIMITS, (request, response) => {
+    underWay.add(response);
+    response.on('close', () => {
+      underWay.delete(response);
+      // A connection that was kept alive would hold up the shutdown, and bring further requests.
+      if (!server.listening) server.closeIdleConnections();
+    });
     void ready.promise.then((handler) => handler(request, response));
   });
+  server.setTimeout(SILENCE_TIMEOUT);
   await once(server.listen(port, host), 'listening').catch((error: unknown) => {
     throw new StartupError(
       errorCode(error) === 'EADDRINUSE'
-        ? `Port ${port} is already in use. Stop what is using it, or set another PORT.`
-        : `Cannot listen on HOST ${host} and PORT ${port}: ${errorReason(error)}`,
+        ? `Port ${port} is already in use. Stop what is using it, or set another ${prefix}PORT.`
+        : `Cannot listen on ${prefix}HOST ${host} and ${prefix}PORT ${port}: ${errorReason(error)}`,
     );
   });
 
   const address = server.address();
   const boundPort = typeof address === 'object' && address ? address.port : port;
   return {
-    url: `http://${hostInUrl(host)}:${boundPort}`,
+    url: originOf(host, boundPort),
     serve: ready.resolve,
     async close() {
+      for (const response of underWay) response.shouldKeepAlive = false;
       const deadline = setTimeout(() => server.closeAllConnections(), SHUTDOWN_GRACE);
       await once(server.close(), 'close');
       clearTimeout(deadline);
@@ -42,7 +56,7 @@ export async function listen(host: string, port: number): Promise<Listener> {
   };
 }
 
-function hostInUrl(host: string): string {
-  if (LOCAL_HOSTS.includes(host)) return 'localhost';
-  return isIPv6(host) ? `[${host}]` : host;
+export function originOf(host: string, port: number): string {
+  if (LOCAL_HOSTS.includes(host)) return `http://localhost:${port}`;
+  return `http://${isIPv6(host) ? `[${host}]` : host}:${port}`;
 }

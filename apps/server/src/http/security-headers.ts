@@ -30,6 +30,7 @@ export function securityHeaders(publicUrl: string): Middleware {
   );
   return async (ctx, next) => {
     await setHeaders(ctx.req, ctx.res);
+    ctx.set('Permissions-Policy', 'geolocation=(), microphone=(), payment=(), usb=()');
     await next();
   };
 }

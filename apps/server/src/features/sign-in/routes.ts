@@ -27,20 +27,20 @@ export function signInRoutes(
   });
 
   return {
-    async 'POST /api/sign-in'({ body, ip, now }) {
-      await limitMails(ip);
-      await sendSignInMail(context, body.email, now);
+    async 'POST /api/sign-in'({ body, network, now }) {
+      await limitMails(network());
+      await sendSignInMail(context, body, now);
     },
 
-    async 'POST /api/sign-in/link'({ body, ip, now }) {
-      await limitAttempts(ip);
+    async 'POST /api/sign-in/link'({ body, network, now }) {
+      await limitAttempts(network());
       const { email } = await findMailByLink(db, body.linkToken, now);
       return { email };
     },
 
     async 'POST /api/sessions'(request) {
-      const { body, ip, now } = request;
-      await limitAttempts(ip);
+      const { body, network, now } = request;
+      await limitAttempts(network());
       const label = body.deviceLabel ?? (await labelOf(request.userAgent));
       const { token, account } = await (body.linkToken === undefined
         ? redeemCode(context, body, label, now)
