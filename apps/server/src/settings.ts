@@ -2,17 +2,10 @@ import { resolve } from 'node:path';
 import { cleanEmail } from '@tidy/domain';
 import { email } from '@tidy/domain/schemas';
 import { type } from 'arktype';
+import { parseSettings, wholeNumber } from './parse-settings.ts';
+import { readScalingSettings, type ScalingSettings } from './scaling-settings.ts';
 import { sender, smtpUrl, type Sender, type SmtpServer } from './services/mail/smtp-settings.ts';
 import { StartupError } from './startup-error.ts';
-
-const wholeNumber = (min: number, max: number) =>
-  type('string')
-    .narrow(
-      (text, ctx) =>
-        (/^\d+$/.test(text) && Number(text) >= min && Number(text) <= max) ||
-        ctx.reject({ message: `must be a whole number from ${min} to ${max}, not "${text}"` }),
-    )
-    .pipe(Number);
 
 const origin = type('string')
   .narrow((text, ctx) => {
@@ -63,13 +56,14 @@ const parseEnvironment = type({
   TRUST_PROXY: wholeNumber(0, 10).default('0'),
   SIGN_IN_LIMIT_PER_IP: wholeNumber(1, 1_000_000_000).default('1000'),
   PHOTO_QUOTA_MB: wholeNumber(1, 1_000_000_000).default('5000'),
+  DAILY_BACKUPS: wholeNumber(0, 28).default('3'),
   DISK_RESERVE_MB: wholeNumber(0, 1_000_000_000).default('200'),
   FLAG_EVERYONE_FEED: "'on' | 'off' = 'on'",
   FLAG_CONTENT: "'on' | 'off' = 'on'",
   LOG_LEVEL: "'debug' | 'info' | 'warn' | 'error' | 'silent' = 'info'",
 });
 
-export interface Settings {
+export interface Settings extends ScalingSettings {
   port: number;
   host: string;
   dataDir: string;
@@ -87,24 +81,20 @@ export interface Settings {
   signInLimitPerIp: number;
   photoQuotaBytes: number;
   diskReserveBytes: number;
+  dailyBackups: number;
   flags: { everyoneFeed: boolean; content: boolean };
   logLevel: string;
 }
 
 export function readSettings(environment: Record<string, string | undefined>): Settings {
-  // `PORT= npm start` and a blank line in a compose file both mean "not set".
-  const given = Object.entries(environment).filter(([, value]) => value);
-  const env = parseEnvironment(Object.fromEntries(given));
-  if (env instanceof type.errors) {
-    const faults = env.issues.map(({ path, message }) => `${String(path[0])} ${message}.`);
-    throw new StartupError(faults.join(' '));
-  }
+  const env = parseSettings(parseEnvironment, environment);
   if (env.SMTP_URL && !env.MAIL_FROM) {
     throw new StartupError(
       'MAIL_FROM must name the address that mails come from, since SMTP_URL is set.',
     );
   }
   return {
+    ...readScalingSettings(environment),
     port: env.PORT,
     host: env.HOST,
     dataDir: resolve(env.DATA_DIR),
@@ -125,6 +115,7 @@ export function readSettings(environment: Record<string, string | undefined>): S
     trustedProxies: env.TRUST_PROXY,
     signInLimitPerIp: env.SIGN_IN_LIMIT_PER_IP,
     photoQuotaBytes: env.PHOTO_QUOTA_MB * 1e6,
+    dailyBackups: env.DAILY_BACKUPS,
     diskReserveBytes: env.DISK_RESERVE_MB * 1e6,
     flags: { everyoneFeed: env.FLAG_EVERYONE_FEED === 'on', content: env.FLAG_CONTENT === 'on' },
     logLevel: env.LOG_LEVEL,

@@ -1,3 +1,4 @@
+import type { DataSource } from 'typeorm';
 import { errorReason, StartupError } from '../startup-error.ts';
 import { connect, migrate, type DatabaseOptions } from './data-source.ts';
 import { databaseOver, type Database } from './database.ts';
@@ -5,20 +6,27 @@ import { databaseOver, type Database } from './database.ts';
 /** Lets Postgres cancel a slow statement before the client gives the connection up as stalled. */
 const STALL_MARGIN = 250;
 
+/** One lasting connection without time limits, for work that may take longer than a request. */
+export function connectUnhurried(
+  url: string,
+  { entities, timeout }: DatabaseOptions,
+): Promise<DataSource> {
+  const pool = { connectionString: url, connectionTimeoutMillis: timeout };
+  return connect(entities, { ...pool, max: 1, idleTimeoutMillis: 0 }).catch((error: unknown) => {
+    throw new StartupError(`Cannot connect to DATABASE_URL: ${errorReason(error)}`);
+  });
+}
+
 export async function openPostgres(
   url: string,
   { entities, timeout }: DatabaseOptions,
 ): Promise<Database> {
-  const connection = { connectionString: url, connectionTimeoutMillis: timeout };
-
-  // A migration may take longer than a request, so it has a connection without time limits.
-  const unhurried = await connect([], connection).catch((error: unknown) => {
-    throw new StartupError(`Cannot connect to DATABASE_URL: ${errorReason(error)}`);
-  });
+  const unhurried = await connectUnhurried(url, { entities: [], timeout });
   await migrate(unhurried).finally(() => unhurried.destroy());
 
   const source = await connect(entities, {
-    ...connection,
+    connectionString: url,
+    connectionTimeoutMillis: timeout,
     statement_timeout: timeout,
     query_timeout: timeout + STALL_MARGIN,
     // A server that hangs must not keep a journey locked for the others.

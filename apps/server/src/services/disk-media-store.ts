@@ -3,6 +3,7 @@ import { dirname, join } from 'node:path';
 import { checkedFolder, checkedKey, type MediaStore } from './media-store.ts';
 import { unlessMissing } from './missing-file.ts';
 import { openScratchFolder, type ScratchFolder } from './scratch-folder.ts';
+import { syncFolder } from './sync-folder.ts';
 
 export async function openDiskMedia(
   dataDir: string,
@@ -41,10 +42,4 @@ export async function openDiskMedia(
 
 function foldersAbove(key: string): string[] {
   return key.split('/').map((_, depth, parts) => join(...parts.slice(0, depth)));
-}
-
-/** A new name outlasts a power cut only once the folder that lists it is synced. */
-async function syncFolder(path: string): Promise<void> {
-  const folder = await open(path);
-  await folder.sync().finally(() => folder.close());
 }

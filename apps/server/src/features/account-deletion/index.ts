@@ -1,2 +1,3 @@
+export { closeAccount } from './close.ts';
 export { purgeDeletedAccounts } from './purge.ts';
 export { accountDeletionRoutes } from './routes.ts';

@@ -4,6 +4,7 @@ import { idTaken } from '../../http/errors.ts';
 import { lockMembers, type MemberRow } from '../members/index.ts';
 import { notifySql } from '../notifications/index.ts';
 import { noSuchPost, Posts, respondingTo } from '../posts/index.ts';
+import { buryWriting } from '../sessions/index.ts';
 import {
   countChange,
   requireWriter,
@@ -77,14 +78,24 @@ async function recountFor(
   return state;
 }
 
-export async function deleteComment(tx: Sql, userId: string, id: string): Promise<void> {
+export async function deleteComment(
+  tx: Sql,
+  userId: string,
+  id: string,
+  now: number,
+): Promise<void> {
   const [comment] = await seenComment(tx, userId, id);
   if (!comment) throw noSuchComment();
   if (!comment.canDelete) {
     throw new ApiError('forbidden', "Only its author or the post's can delete a comment.");
   }
+  await removeComment(tx, id, now);
+}
+
+export async function removeComment(tx: Sql, id: string, now: number): Promise<void> {
   await recountFor(tx, id, 'deleted');
   await tx.manager.delete(Comments, { id });
+  await buryWriting(tx, 'comment', id, now);
 }
 
 /**

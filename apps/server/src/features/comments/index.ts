@@ -1,5 +1,4 @@
-export { setCommentState } from './actions.ts';
+export { removeComment, setCommentState } from './actions.ts';
 export { Comments } from './entities.ts';
 export { seenComment } from './queries.ts';
-export { commentsForReview } from './review.ts';
 export { commentRoutes } from './routes.ts';

@@ -2,7 +2,7 @@ import type { Context } from '../../context.ts';
 import { pageOf, positionOf } from '../../db/paging.ts';
 import { HOUR } from '../../durations.ts';
 import type { Handlers } from '../../http/handlers.ts';
-import { localRateLimit } from '../../http/rate-limit.ts';
+import { rateLimit } from '../../http/rate-limit.ts';
 import { mediaLinks } from '../photos/index.ts';
 import { requireSeenPost } from '../posts/index.ts';
 import type { ScreenText } from '../visibility/index.ts';
@@ -21,7 +21,7 @@ export function commentRoutes(
   { db, urlSigningKey }: Context,
   screenText: ScreenText,
 ): Handlers<`${'GET' | 'POST'} /api/posts/:id/comments` | 'DELETE /api/comments/:id'> {
-  const countComment = localRateLimit(COMMENTS_PER_USER);
+  const countComment = rateLimit(db, COMMENTS_PER_USER);
 
   return {
     async 'GET /api/posts/:id/comments'(request) {
@@ -47,7 +47,7 @@ export function commentRoutes(
       return presentComment(comment, mediaLinks(urlSigningKey, request));
     },
 
-    'DELETE /api/comments/:id': ({ caller, params }) =>
-      db.transaction((tx) => deleteComment(tx, caller.userId, params.id)),
+    'DELETE /api/comments/:id': ({ caller, params, now }) =>
+      db.transaction((tx) => deleteComment(tx, caller.userId, params.id, now)),
   };
 }

@@ -14,6 +14,10 @@ export function thumbnailKey(photoKey: string): string {
   return photoKey.replace(/\.jpg$/, '.thumb.jpg');
 }
 
+export function fileKeysOf(photoKey: string): string[] {
+  return [photoKey, thumbnailKey(photoKey)];
+}
+
 /** The key of the photo that a file is, or is the thumbnail of. */
 export function photoKeyOf(fileKey: string): string {
   return fileKey.replace(/\.thumb\.jpg$/, '.jpg');
@@ -24,7 +28,7 @@ export async function readFiles(
   key: string,
 ): Promise<Omit<CleanImage, 'facts'> | null> {
   const [photo, thumbnail] = await Promise.all(
-    [key, thumbnailKey(key)].map(async (fileKey) => {
+    fileKeysOf(key).map(async (fileKey) => {
       const file = await media.open(fileKey);
       return file && buffer(file.stream);
     }),

@@ -3,6 +3,7 @@ import { statement, type Sql } from '../../db/database.ts';
 import { idTaken } from '../../http/errors.ts';
 import { lockMembers } from '../members/index.ts';
 import { discardPhotos, assignPhotos } from '../photos/index.ts';
+import { buryWriting } from '../sessions/index.ts';
 import { deliverPost } from '../timelines/index.ts';
 import { countChange, requireWriter, type ModerationState } from '../visibility/index.ts';
 import { Posts, type PostRow } from './entities.ts';
@@ -29,16 +30,23 @@ export async function createPost(tx: Sql, post: NewPost): Promise<void> {
   if (state === 'visible') await recount(tx, authorId, 1);
 }
 
-export async function deletePost(tx: Sql, userId: string, id: string): Promise<void> {
+export async function deletePost(tx: Sql, userId: string, id: string, now: number): Promise<void> {
   await lockMembers(tx, [userId]);
-  const { author, state, photos } = await requireSeenPost(tx, userId, id);
+  const { author } = await requireSeenPost(tx, userId, id);
   if (author.id !== userId) throw new ApiError('forbidden', 'Only its author can delete a post.');
+  await removePost(tx, id, now);
+}
+
+/** For a caller that has the right to, and holds the author's lock. */
+export async function removePost(tx: Sql, id: string, now: number): Promise<void> {
+  const { authorId, state, photos } = await tx.manager.findOneByOrFail(Posts, { id });
   await tx.manager.delete(Posts, { id });
+  await buryWriting(tx, 'post', id, now);
   await discardPhotos(
     tx,
     photos.map((photo) => photo.id),
   );
-  await recount(tx, userId, countChange(state, 'deleted'));
+  await recount(tx, authorId, countChange(state, 'deleted'));
 }
 
 /** Hides, restores or releases a post, and returns the state that it had. */

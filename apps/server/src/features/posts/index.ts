@@ -1,4 +1,4 @@
-export { setPostState } from './actions.ts';
+export { removePost, setPostState } from './actions.ts';
 export { Posts } from './entities.ts';
 export { presentPost } from './presenter.ts';
 export {

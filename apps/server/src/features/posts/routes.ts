@@ -3,7 +3,7 @@ import { isEmptyPost } from '@tidy/domain';
 import type { Context } from '../../context.ts';
 import { HOUR } from '../../durations.ts';
 import type { Arrival, Caller, Handlers } from '../../http/handlers.ts';
-import { localRateLimit } from '../../http/rate-limit.ts';
+import { rateLimit } from '../../http/rate-limit.ts';
 import type { Ledgers } from '../journeys/index.ts';
 import { standingsOf } from '../members/index.ts';
 import { mediaLinks, preparePostPhotos } from '../photos/index.ts';
@@ -25,7 +25,7 @@ export function postRoutes(
   screenText: ScreenText,
 ): Handlers<'POST /api/posts' | `${'GET' | 'DELETE'} /api/posts/:id`> {
   const { db, urlSigningKey } = context;
-  const countPost = localRateLimit(POSTS_PER_USER);
+  const countPost = rateLimit(db, POSTS_PER_USER);
 
   async function show(request: Arrival & { caller: Caller }, id: string): Promise<Post> {
     const { userId } = request.caller;
@@ -57,7 +57,7 @@ export function postRoutes(
 
     'GET /api/posts/:id': (request) => show(request, request.params.id),
 
-    'DELETE /api/posts/:id': ({ caller, params }) =>
-      db.transaction((tx) => deletePost(tx, caller.userId, params.id)),
+    'DELETE /api/posts/:id': ({ caller, params, now }) =>
+      db.transaction((tx) => deletePost(tx, caller.userId, params.id, now)),
   };
 }

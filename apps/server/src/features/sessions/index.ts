@@ -2,4 +2,10 @@ export { labelOf } from './device-label.ts';
 export { Sessions } from './entities.ts';
 export { sessionRoutes } from './routes.ts';
 export { purgeSessions, resumeSession, startSession } from './sessions.ts';
-export { buryAccount, purgeTombstones, Tombstones } from './tombstones.ts';
+export {
+  buryAccount,
+  buryWriting,
+  isBuriedSql,
+  purgeTombstones,
+  Tombstones,
+} from './tombstones.ts';

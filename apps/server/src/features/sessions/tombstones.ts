@@ -6,7 +6,7 @@ import { hashToken } from '../../secrets.ts';
 
 const KEPT_FOR = 365 * DAY;
 
-/** All that stays of a deleted account: the hashes of its id and of its sessions' tokens. */
+/** All that stays of a deleted account, post or comment: hashes of its id, and of its tokens. */
 export const Tombstones = new EntitySchema<{ hash: string; createdAt: Date }>({
   name: 'tombstones',
   columns: { hash: { type: 'text', primary: true }, createdAt },
@@ -21,6 +21,24 @@ const bury = statement<[userId: string, idHash: string, now: Date]>(`
 /** Ends all of an account's sessions in a way that tells their devices to wipe themselves. */
 export async function buryAccount(sql: Sql, userId: string, now: number): Promise<void> {
   await bury(sql, userId, hashToken(userId), new Date(now));
+}
+
+const buryHash = statement<[hash: string, now: Date]>(
+  'INSERT INTO tombstones (hash, created_at) VALUES ($1, $2) ON CONFLICT DO NOTHING',
+);
+
+type Writing = 'post' | 'comment';
+
+/** Keeps a restore from reviving it. Devices choose these ids, so the kind is hashed as well. */
+export async function buryWriting(sql: Sql, kind: Writing, id: string, now: number): Promise<void> {
+  await buryHash(sql, hashToken(`${kind} ${id}`), new Date(now));
+}
+
+/** A condition on a row's `id`. It hashes as `hashToken` does. */
+export function isBuriedSql(kind: Writing | 'account'): string {
+  const text = kind === 'account' ? 'id::text' : `'${kind} ' || id`;
+  const base64 = `encode(sha256(convert_to(${text}, 'UTF8')), 'base64')`;
+  return `translate(${base64}, '+/=', '-_') IN (SELECT hash FROM tombstones)`;
 }
 
 export function isBuried(sql: Sql, tokenOrUserId: string): Promise<boolean> {

@@ -1,0 +1,46 @@
+import type { Sql } from '../db/database.ts';
+import { closeAccount } from '../features/account-deletion/index.ts';
+import { removeComment, setCommentState } from '../features/comments/index.ts';
+import { setPresence } from '../features/members/index.ts';
+import { removePost, setPostState } from '../features/posts/index.ts';
+import { isBuriedSql } from '../features/sessions/index.ts';
+import { rowsOf } from './catalog.ts';
+
+/** Sets aside what the data that is about to be replaced shows as deleted, hidden or suspended. */
+export async function noteRemovals(tx: Sql): Promise<void> {
+  await rowsOf(
+    tx,
+    `CREATE TEMP TABLE former_tombstones ON COMMIT DROP AS SELECT hash, created_at FROM tombstones;
+    CREATE TEMP TABLE formerly_hidden ON COMMIT DROP AS
+      SELECT 'posts' AS kind, id FROM posts WHERE state = 'hidden'
+      UNION ALL SELECT 'comments', id FROM comments WHERE state = 'hidden'
+      UNION ALL SELECT 'users', id FROM users WHERE suspended`,
+  );
+}
+
+/** Does them again to the restored data, through the actions that keep the counts right. */
+export async function repeatRemovals(tx: Sql, now: number): Promise<void> {
+  async function each(
+    table: string,
+    condition: string,
+    act: (id: string) => Promise<unknown>,
+  ): Promise<void> {
+    const rows = await rowsOf<{ id: string }>(tx, `SELECT id FROM ${table} WHERE ${condition}`);
+    for (const { id } of rows) await act(id);
+  }
+  const hide = (table: string, act: (id: string) => Promise<unknown>): Promise<void> =>
+    each(table, `id IN (SELECT id FROM formerly_hidden WHERE kind = '${table}')`, act);
+
+  await rowsOf(
+    tx,
+    'INSERT INTO tombstones (hash, created_at) TABLE former_tombstones ON CONFLICT DO NOTHING',
+  );
+  await hide('comments', (id) => setCommentState(tx, id, 'hidden', now));
+  await hide('posts', (id) => setPostState(tx, id, 'hidden'));
+  await hide('users', (id) => setPresence(tx, id, { suspended: true }));
+  await each('comments', isBuriedSql('comment'), (id) => removeComment(tx, id, now));
+  await each('posts', isBuriedSql('post'), (id) => removePost(tx, id, now));
+  await each('users', `deleted_at IS NULL AND ${isBuriedSql('account')}`, (id) =>
+    closeAccount(tx, id, now),
+  );
+}

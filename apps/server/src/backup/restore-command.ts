@@ -1,0 +1,54 @@
+import { access, constants } from 'node:fs/promises';
+import { resolve } from 'node:path';
+import { prepareDataFolder } from '../data-folder.ts';
+import type { Database } from '../db/database.ts';
+import { withDatabaseAsItIs } from '../db/open.ts';
+import { entities } from '../features/index.ts';
+import { readLaunch } from '../launch.ts';
+import { openMedia } from '../open-context.ts';
+import { errorReason, StartupError } from '../startup-error.ts';
+import { keepBackup } from './automatic.ts';
+import { rowsOf } from './catalog.ts';
+import { progressLines } from './progress-lines.ts';
+import { checkBackup, holdsData, restore } from './restore.ts';
+
+const OTHER_CLIENTS = `
+  SELECT FROM pg_stat_activity WHERE datname = current_database() AND usename = current_user
+    AND backend_type = 'client backend' AND pid <> pg_backend_pid()`;
+
+/** The embedded database has its folder's lock for this. */
+async function requireAlone(db: Database): Promise<void> {
+  if (db.kind === 'embedded' || (await rowsOf(db, OTHER_CLIENTS)).length === 0) return;
+  throw new StartupError('Something else is connected to this database. Stop every server first.');
+}
+
+export async function restoreCommand(
+  file: string,
+  { replace = false }: { replace?: boolean },
+  launch = readLaunch(),
+): Promise<void> {
+  const { settings, print } = launch;
+  const path = resolve(file);
+  await access(path, constants.R_OK).catch((error: unknown) => {
+    throw new StartupError(`Cannot read the backup: ${errorReason(error)}`);
+  });
+  const backup = await checkBackup(path, progressLines('Checking', print));
+
+  await prepareDataFolder(settings.dataDir);
+  await withDatabaseAsItIs(launch, entities, async (db) => {
+    await requireAlone(db);
+    const site = { db, ...(await openMedia(launch)), settings, clock: Date.now };
+    if (await holdsData(db)) {
+      if (!replace) {
+        throw new StartupError(
+          `The database holds data. Add --replace to put the backup of ${backup.createdAt} in its place.`,
+        );
+      }
+      const progress = progressLines('Backing up the present data', print);
+      const former = await keepBackup(site, 'before-restore', progress);
+      if (former) print(`The present data is kept in ${former}`);
+    }
+    await restore(site, backup, Date.now(), progressLines('Restoring', print));
+  });
+  print(`Restored the backup of ${backup.createdAt}. Start the server; everyone signs in again.`);
+}
