@@ -3,6 +3,7 @@ import type { Context } from '../context.ts';
 import type { Job } from '../db/job-queue.ts';
 import type { Authenticate, Handlers } from '../http/handlers.ts';
 import { purgeRateLimits, RateLimits } from '../http/rate-limit.ts';
+import { SharedSecrets } from '../keys.ts';
 import { MAIL_POLLING } from '../services/mail/outbox-mailer.ts';
 import { MailOutbox, purgeMails } from '../services/mail/outbox.ts';
 import { accountDeletionRoutes, purgeDeletedAccounts } from './account-deletion/index.ts';
@@ -12,6 +13,7 @@ import {
   AddressChanges,
   purgeAddressChanges,
 } from './address-change/index.ts';
+import { apiReferenceRoutes } from './api-reference/index.ts';
 import { commentRoutes, Comments } from './comments/index.ts';
 import { announceNews, Content, contentRoutes, Seeds } from './content/index.ts';
 import { encouragementRoutes, Encouragements } from './encouragements/index.ts';
@@ -29,11 +31,12 @@ import {
 } from './journeys/index.ts';
 import { linkRoutes } from './links/index.ts';
 import {
+  closeReportsOfDeleted,
+  createWordScreen,
   ListedWords,
   ModerationLog,
   moderationRoutes,
   Reports,
-  screenByWordList,
 } from './moderation/index.ts';
 import { Notifications } from './notifications/index.ts';
 import { pageRoutes } from './pages/index.ts';
@@ -64,6 +67,7 @@ export const entities: EntitySchema[] = [
   AddressChanges,
   MailOutbox,
   RateLimits,
+  SharedSecrets,
   Journeys,
   JourneyRecords,
   SyncEpoch,
@@ -92,13 +96,13 @@ export interface Features {
   jobs: Job[];
 }
 
-export function createFeatures(context: Context): Features {
+export function createFeatures(context: Context, stopping?: AbortSignal): Features {
   const { db, clock } = context;
   const ledgers = new Ledgers(db);
-  const screenText = screenByWordList(db);
+  const wordScreen = createWordScreen(context);
   return {
     handlers: {
-      ...statusRoutes(context),
+      ...statusRoutes(context, stopping),
       ...signInRoutes(context),
       ...sessionRoutes(context),
       ...accountRoutes(context, ledgers),
@@ -108,19 +112,20 @@ export function createFeatures(context: Context): Features {
       ...weeklyMailRoutes(context),
       ...pageRoutes(context),
       ...linkRoutes(context),
+      ...apiReferenceRoutes(),
       ...journeyRoutes(context, ledgers),
       ...photoRoutes(context, ledgers),
       ...feedRoutes(context),
-      ...postRoutes(context, ledgers, screenText),
+      ...postRoutes(context, ledgers, wordScreen.screenText),
       ...encouragementRoutes(context),
-      ...commentRoutes(context, screenText),
+      ...commentRoutes(context, wordScreen.screenText),
       ...followRoutes(context),
       ...profileRoutes(context),
       ...inboxRoutes(context),
       ...pushRoutes(context),
       ...contentRoutes(context),
       ...quoteRoutes(context),
-      ...moderationRoutes(context),
+      ...moderationRoutes(context, wordScreen),
     },
     authenticate: (token, now) => resumeSession(db, token, now),
     jobs: [
@@ -138,6 +143,7 @@ export function createFeatures(context: Context): Features {
           ]) {
             await purge(db, clock());
           }
+          await closeReportsOfDeleted(db);
         },
       },
       // Hourly, because a server at home may be switched off at any given time of day.
@@ -158,7 +164,7 @@ export function createFeatures(context: Context): Features {
       {
         name: 'send-mail',
         every: MAIL_POLLING,
-        run: (stopping) => context.mailer.drain(db, cancelSignIn, stopping),
+        run: (signal) => context.mailer.drain(db, cancelSignIn, signal),
       },
       { name: 'announce-news', cron: '* * * * *', run: () => announceNews(context) },
       { name: 'clean-up-photos', cron: '47 * * * *', run: () => cleanUpPhotos(context) },

@@ -134,6 +134,7 @@ async function ownersData() {
 it('opens only the status, sign-in, unsubscribing, pages and link files to the public', () => {
   expect(table.filter(([, route]) => route.access === 'public').map(([name]) => name)).toEqual([
     'GET /health',
+    'GET /ready',
     'GET /config',
     'POST /api/sign-in',
     'POST /api/sign-in/link',
@@ -143,6 +144,8 @@ it('opens only the status, sign-in, unsubscribing, pages and link files to the p
     'GET /api/pages/:name',
     'GET /.well-known/apple-app-site-association',
     'GET /.well-known/assetlinks.json',
+    'GET /api/openapi.json',
+    'GET /api/docs',
   ]);
 });
 

@@ -18,4 +18,14 @@ export const siteRoutes = {
     access: 'public',
     reply: type('object[]'),
   },
+  'GET /api/openapi.json': {
+    summary: 'Describe this API in OpenAPI 3.1',
+    access: 'public',
+    reply: type({ openapi: 'string', paths: 'object' }),
+  },
+  'GET /api/docs': {
+    summary: 'Show the same description as a page',
+    access: 'public',
+    document: 'text/html',
+  },
 } satisfies RouteTable;
