@@ -1,15 +1,21 @@
 import type { RequestListener } from 'node:http';
 import cors from '@koa/cors';
-import Koa from 'koa';
+import Koa, { type Middleware } from 'koa';
 import type { Context } from './context.ts';
 import type { Features } from './features/index.ts';
 import { apiRouter } from './http/api-router.ts';
 import { errorReplies, noSuchRoute } from './http/errors.ts';
+import { refuseOldApps } from './http/old-apps.ts';
+import { probesOnly } from './http/probes-only.ts';
 import { requestLog } from './http/request-log.ts';
 import { securityHeaders } from './http/security-headers.ts';
 import { webApp } from './http/web-app.ts';
 
-export function createApp(context: Context, { handlers, authenticate }: Features): RequestListener {
+export function createApp(
+  context: Context,
+  { handlers, authenticate }: Features,
+  timeRequests?: Middleware,
+): RequestListener {
   const { settings, publicUrl, log } = context;
   const { trustedProxies, devOrigin, webDir, consoleDir } = settings;
   const router = apiRouter(context, handlers, authenticate);
@@ -17,12 +23,15 @@ export function createApp(context: Context, { handlers, authenticate }: Features
 
   // What gets past `errorReplies` is a client that hung up.
   app.on('error', (err: unknown) => log.debug({ err }, 'A connection failed'));
+  if (timeRequests) app.use(timeRequests);
   app.use(requestLog(log));
-  app.use(errorReplies(log));
+  app.use(errorReplies(context));
+  if (settings.role === 'work') app.use(probesOnly);
   app.use(securityHeaders(publicUrl));
   if (devOrigin) {
     app.use(cors({ origin: (ctx) => (ctx.get('Origin') === devOrigin ? devOrigin : '') }));
   }
+  app.use(refuseOldApps);
   app.use(router.routes());
   app.use(webApp(consoleDir, '/console'));
   app.use(webApp(webDir));

@@ -1,5 +1,6 @@
 import type { FetchResponse } from 'ofetch';
 import { ApiError, isErrorCode, UnreachableError } from './errors.ts';
+import { PROTOCOL_HEADER, PROTOCOL_VERSION } from './protocol-version.ts';
 import {
   splitRouteName,
   type RouteName,
@@ -44,7 +45,10 @@ function send(
       method,
       query,
       body,
-      headers: bearer ? { authorization: `Bearer ${bearer}` } : {},
+      headers: {
+        [PROTOCOL_HEADER]: String(PROTOCOL_VERSION),
+        ...(bearer && { authorization: `Bearer ${bearer}` }),
+      },
       // ofetch repeats a read once when it got no answer, and never a write.
       retryDelay: RETRY_DELAY_MS,
       timeout: TIMEOUT_MS,
