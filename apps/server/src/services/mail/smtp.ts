@@ -1,3 +1,4 @@
+import type { Transporter } from 'nodemailer';
 import { SECOND } from '../../durations.ts';
 import { errorCode, errorReason } from '../../startup-error.ts';
 import { htmlOf } from './html.ts';
@@ -20,22 +21,41 @@ export type Relay = (id: string, letter: Letter) => Promise<SmtpFailure | null>;
 const SILENCE_ALLOWED = 20 * SECOND;
 const LOGIN_REQUIRED = 530;
 
+async function transportTo(
+  { host, port, tls, auth }: SmtpServer,
+  timeout: number,
+): Promise<Transporter> {
+  const { createTransport } = await import('nodemailer');
+  return createTransport({
+    host,
+    port,
+    auth,
+    secure: tls === 'implicit',
+    requireTLS: tls === 'required',
+    ignoreTLS: tls === 'none',
+    dnsTimeout: timeout,
+    connectionTimeout: timeout,
+    greetingTimeout: timeout,
+    socketTimeout: timeout,
+  });
+}
+
+function failureOf(error: unknown, { host, port }: SmtpServer): SmtpFailure {
+  return { ...diagnose(error, `${host}:${port}`), detail: errorReason(error) };
+}
+
+/** Connects and logs in, and sends nothing. */
+export async function trySmtpLogin(server: SmtpServer): Promise<SmtpFailure | null> {
+  const transport = await transportTo(server, SILENCE_ALLOWED);
+  return transport.verify().then(
+    () => null,
+    (error: unknown) => failureOf(error, server),
+  );
+}
+
 export function smtpRelay(server: SmtpServer, from: Sender, timeout = SILENCE_ALLOWED): Relay {
-  const { host, port, tls, auth } = server;
   return async (id, letter) => {
-    const { createTransport } = await import('nodemailer');
-    const transport = createTransport({
-      host,
-      port,
-      auth,
-      secure: tls === 'implicit',
-      requireTLS: tls === 'required',
-      ignoreTLS: tls === 'none',
-      dnsTimeout: timeout,
-      connectionTimeout: timeout,
-      greetingTimeout: timeout,
-      socketTimeout: timeout,
-    });
+    const transport = await transportTo(server, timeout);
     const { to, subject, unsubscribeUrl } = letter;
     try {
       await transport.sendMail({
@@ -56,7 +76,7 @@ export function smtpRelay(server: SmtpServer, from: Sender, timeout = SILENCE_AL
       });
       return null;
     } catch (error) {
-      return { ...diagnose(error, `${host}:${port}`), detail: errorReason(error) };
+      return failureOf(error, server);
     }
   };
 }

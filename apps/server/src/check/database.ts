@@ -1,0 +1,78 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+import pg from 'pg';
+import { DATABASE_TIMEOUT } from '../db/database.ts';
+import { migrations } from '../db/migrations/index.ts';
+import type { Settings } from '../settings.ts';
+import { errorReason, StartupError } from '../startup-error.ts';
+import { adviceOf, type Finding } from './finding.ts';
+
+type Query = (sql: string) => Promise<{ rows: Record<string, unknown>[] }>;
+
+/** Only reads, so that a new release can check a database that the old one is still serving. */
+async function inspect(query: Query): Promise<Finding> {
+  const { rows } = await query(`SELECT
+    split_part(current_setting('server_version'), ' ', 1) AS version,
+    current_setting('server_encoding') AS encoding,
+    current_setting('fsync') AS fsync,
+    has_schema_privilege(current_schema(), 'CREATE')
+      AND has_database_privilege(current_database(), 'CREATE') AS may_create,
+    to_regclass('migrations') IS NOT NULL AS migrated`);
+  const [{ version, encoding, fsync, may_create: mayCreate, migrated } = {}] = rows;
+  if (encoding !== 'UTF8') {
+    throw new StartupError(`Its encoding is ${String(encoding)}. Create it anew, as UTF8.`);
+  }
+  if (!mayCreate) {
+    throw new StartupError('The user in DATABASE_URL may not create tables. Make it the owner.');
+  }
+  const applied = migrated ? (await query('SELECT 1 FROM migrations')).rows.length : 0;
+  const pending = migrations.length - applied;
+  if (pending < 0) throw new StartupError('It belongs to a newer release. Upgrade this server.');
+  const state = pending > 0 ? `The next start applies ${pending} migrations` : 'It is up to date';
+  return {
+    found: `Postgres ${String(version)} answers. ${state}.`,
+    advice: adviceOf(fsync === 'off' && 'A power cut could lose data. Turn its fsync on.'),
+  };
+}
+
+async function checkPostgres(connectionString: string): Promise<Finding> {
+  const client = new pg.Client({
+    connectionString,
+    connectionTimeoutMillis: DATABASE_TIMEOUT,
+    query_timeout: DATABASE_TIMEOUT,
+  });
+  await client.connect().catch((error: unknown) => {
+    throw new StartupError(
+      `Cannot connect (${errorReason(error)}). Check that Postgres runs, and the host, user, password and name in DATABASE_URL.`,
+    );
+  });
+  return inspect((sql) => client.query(sql)).finally(() => client.end());
+}
+
+async function checkEmbedded(dataDir: string): Promise<Finding> {
+  const folder = join(dataDir, 'database');
+  if (!existsSync(folder)) return { found: `The first start creates it in ${folder}.` };
+  const { lockFolder } = await import('../db/embedded/folder-lock.ts');
+  let unlock: () => void;
+  try {
+    unlock = lockFolder(dataDir);
+  } catch (error) {
+    if (!(error instanceof StartupError)) throw error;
+    return { found: `A running server has ${folder} open. Its /health tells whether it answers.` };
+  }
+  try {
+    const engine = await (await import('../db/embedded/engine.ts')).startEngine(folder);
+    return await inspect((sql) => engine.query(sql)).finally(() => engine.close());
+  } catch (error) {
+    if (error instanceof StartupError) throw error;
+    throw new StartupError(
+      `${folder} does not open (${errorReason(error)}). Run this as the user that owns it, or restore a backup.`,
+    );
+  } finally {
+    unlock();
+  }
+}
+
+export function checkDatabase({ databaseUrl, dataDir }: Settings): Promise<Finding> {
+  return databaseUrl ? checkPostgres(databaseUrl) : checkEmbedded(dataDir);
+}
