@@ -8,6 +8,7 @@ import { buildWhatIsStale } from './setup/builds.ts';
 import { provideChromium } from './setup/chromium.ts';
 import { installDependencies } from './setup/dependencies.ts';
 import { providePostgres } from './setup/postgres-binaries.ts';
+import { provideSeaweed } from './setup/seaweed-binary.ts';
 
 const commands: Record<string, (args: string[]) => Promise<void>> = {
   async start(args) {
@@ -39,6 +40,19 @@ const commands: Record<string, (args: string[]) => Promise<void>> = {
     await providePostgres();
     await buildWhatIsStale();
     becomeNodeScript('bench/run.ts', args);
+  },
+
+  async package() {
+    await installDependencies();
+    await buildWhatIsStale();
+    await (await import('./package/bundle.ts')).bundleCommand();
+  },
+
+  async stress(args) {
+    await installDependencies();
+    await providePostgres();
+    await provideSeaweed();
+    becomeNodeScript('stress/run.ts', args);
   },
 
   async format() {

@@ -4,6 +4,7 @@ import { buildWhatIsStale } from '../setup/builds.ts';
 import { provideChromium } from '../setup/chromium.ts';
 import { contentHash } from '../setup/content-hash.ts';
 import { providePostgres } from '../setup/postgres-binaries.ts';
+import { provideSeaweed } from '../setup/seaweed-binary.ts';
 import type { Check } from './run-checks.ts';
 
 const checks: readonly Check[] = [
@@ -17,8 +18,10 @@ const checks: readonly Check[] = [
   { name: 'unused', run: () => run(['knip']) },
   { name: 'catalog', run: checkCatalog },
   { name: 'unit', run: runUnitAndApiTests },
+  { name: 'stress', run: runShortStress },
   { name: 'screens', run: () => run(workspaceScript('@tidy/mobile', 'test')) },
   { name: 'web', run: buildWhatIsStale },
+  { name: 'package', run: checkPackage },
   { name: 'browser', run: runBrowserTests },
   { name: 'phone', run: () => run(workspaceScript('@tidy/mobile', 'build:native')) },
 ];
@@ -42,9 +45,27 @@ async function checkCatalog(): Promise<void> {
   }
 }
 
+/** CI must test against both. Elsewhere each is used if it is found. */
+async function provideServicesInCi(): Promise<void> {
+  if (!process.env.CI) return;
+  await providePostgres();
+  await provideSeaweed();
+}
+
+async function runShortStress(): Promise<void> {
+  await provideServicesInCi();
+  await run([process.execPath, 'stress/run.ts', '--short']);
+}
+
 async function runUnitAndApiTests(): Promise<void> {
-  if (process.env.CI) await providePostgres();
+  await provideServicesInCi();
   await run(['vitest', 'run']);
+}
+
+async function checkPackage(): Promise<void> {
+  await buildWhatIsStale();
+  await (await import('../package/bundle.ts')).bundleCommand();
+  await (await import('../package/try-package.ts')).tryPackage();
 }
 
 async function runBrowserTests(): Promise<void> {

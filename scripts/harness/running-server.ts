@@ -4,7 +4,7 @@ import { once } from 'node:events';
 import { closeSync, openSync, readFileSync } from 'node:fs';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { join, resolve } from 'node:path';
 import { createInterface } from 'node:readline';
 import { type } from 'arktype';
 import { projectRoot } from '../project-paths.ts';
@@ -32,7 +32,10 @@ export interface RunningServer {
   readonly readPush: (token: string) => Promise<Push>;
   /** Likewise the rest of any printed line that starts this way, such as one of another mail. */
   readonly readLine: (start: string) => Promise<string>;
-  /** Ends the server and deletes its data. */
+  /** All the printed lines that have not been read yet. */
+  readonly takeLines: () => string[];
+  readonly readLog: () => string;
+  /** Ends the server with SIGKILL, and deletes its data unless `DATA_DIR` was given. */
   readonly stop: () => Promise<void>;
 }
 
@@ -51,12 +54,22 @@ export function startClockedServer(settings: Record<string, string> = {}): Promi
   return launch('testing/clocked-main.ts', settings);
 }
 
-async function launch(entry: string, settings: Record<string, string>): Promise<ClockedServer> {
+/** An installed command, run in `cwd`, which serves the web app and console that it came with. */
+export function startInstalledServer(bin: string, cwd: string): Promise<RunningServer> {
+  return launch(bin, { WEB_DIR: '', CONSOLE_DIR: '' }, cwd);
+}
+
+async function launch(
+  entry: string,
+  settings: Record<string, string>,
+  cwd?: string,
+): Promise<ClockedServer> {
   const folder = await mkdtemp(join(tmpdir(), 'tidy-server-'));
-  const dataDir = join(folder, 'data');
+  const dataDir = settings.DATA_DIR ?? join(folder, 'data');
   const logPath = join(folder, 'server.log');
   const log = openSync(logPath, 'w');
-  const child = spawn(process.execPath, [join(projectRoot, 'apps/server/src', entry)], {
+  const child = spawn(process.execPath, [resolve(projectRoot, 'apps/server/src', entry)], {
+    cwd,
     env: {
       PORT: '0',
       DATA_DIR: dataDir,
@@ -93,6 +106,8 @@ async function launch(entry: string, settings: Record<string, string>): Promise<
     pid,
     dataDir,
     readLine,
+    takeLines: () => unread.splice(0),
+    readLog: () => readFileSync(logPath, 'utf8'),
     async readMail(email) {
       const [code = '', link = ''] = (await readLine(`Sign-in for ${email}: code `)).split(
         ', link ',
