@@ -1,3 +1,4 @@
 export { ListedWords, ModerationLog, Reports } from './entities.ts';
+export { closeReportsOfDeleted } from './reports.ts';
 export { moderationRoutes } from './routes.ts';
-export { screenByWordList } from './word-list.ts';
+export { createWordScreen } from './word-list.ts';

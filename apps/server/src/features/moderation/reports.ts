@@ -1,11 +1,11 @@
 import { ApiError, type RouteInput } from '@tidy/api';
-import type { Sql } from '../../db/database.ts';
+import { statement, type Sql } from '../../db/database.ts';
 import { idTaken } from '../../http/errors.ts';
 import { seenComment } from '../comments/index.ts';
 import { requireSeenMember } from '../members/index.ts';
 import { requireSeenPost } from '../posts/index.ts';
 import { Reports, type Target } from './entities.ts';
-import { authorOf, noSuchTarget } from './targets.ts';
+import { authorOf, noSuchTarget, targetAt } from './targets.ts';
 
 async function requireSeen(
   sql: Sql,
@@ -30,7 +30,7 @@ export async function fileReport(
   await requireSeen(sql, reporterId, report);
   if (earlier) throw idTaken();
 
-  const { id: authorId } = await authorOf(sql, report);
+  const authorId = await authorOf(sql, report);
   if (authorId === reporterId) {
     throw new ApiError(
       'invalid_input',
@@ -46,6 +46,11 @@ export async function fileReport(
     .orIgnore()
     .execute();
 }
+
+/** No editor sees the reports of what was deleted, and each look at the queue would read them. */
+export const closeReportsOfDeleted = statement<[]>(`
+  UPDATE reports report SET status = 'resolved' WHERE status = 'open'
+    AND NOT EXISTS (SELECT FROM ${targetAt('report.target_type', 'report.target_id')})`);
 
 /** Returns whether any was open. */
 export async function resolveReports(sql: Sql, { targetType, targetId }: Target): Promise<boolean> {

@@ -8,7 +8,7 @@ import { readCases } from './cases.ts';
 import { decide } from './decisions.ts';
 import { readLog, type Act } from './log.ts';
 import { fileReport } from './reports.ts';
-import { addWords, removeWord, wordList } from './word-list.ts';
+import { addWords, removeWord, wordList, type WordScreen } from './word-list.ts';
 
 const REPORTS_PER_USER = {
   name: 'reports',
@@ -21,7 +21,10 @@ function actOf({ caller, now }: { caller: Caller; now: number }): Act {
   return { editorId: caller.userId, createdAt: new Date(now) };
 }
 
-export function moderationRoutes({ db, urlSigningKey }: Context): Handlers<keyof typeof table> {
+export function moderationRoutes(
+  { db, urlSigningKey }: Context,
+  wordScreen: WordScreen,
+): Handlers<keyof typeof table> {
   const countReport = rateLimit(db, REPORTS_PER_USER);
   return {
     async 'POST /api/reports'({ caller, body, now }) {
@@ -41,10 +44,14 @@ export function moderationRoutes({ db, urlSigningKey }: Context): Handlers<keyof
       return { words: (await wordList(db)).map(({ id, word }) => ({ id, word })) };
     },
 
-    'POST /api/editor/words': (request) =>
-      db.transaction((tx) => addWords(tx, request.body.words, actOf(request))),
+    async 'POST /api/editor/words'(request) {
+      await db.transaction((tx) => addWords(tx, request.body.words, actOf(request)));
+      wordScreen.forget();
+    },
 
-    'DELETE /api/editor/words/:id': (request) =>
-      db.transaction((tx) => removeWord(tx, request.params.id, actOf(request))),
+    async 'DELETE /api/editor/words/:id'(request) {
+      await db.transaction((tx) => removeWord(tx, request.params.id, actOf(request)));
+      wordScreen.forget();
+    },
   };
 }

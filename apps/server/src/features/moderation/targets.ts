@@ -11,23 +11,19 @@ export function targetAt(type: string, id: string): string {
       CASE WHEN NOT goals_private THEN concat_ws(E'\\n', ideal_life_goal,
         (SELECT string_agg(text, E'\\n' ORDER BY created_at) FROM goals WHERE user_id = users.id))
       END)
-    FROM users WHERE ${type} = 'profile' AND id = ${id}
+    FROM users WHERE ${type} = 'profile' AND id = ${id} AND onboarded
   ) target`;
 }
 
-interface Author {
-  id: string;
-  suspended: boolean;
-}
-
-const authorOfTarget = statement<[type: string, id: string], Author>(`
-  SELECT author.id, author.suspended FROM ${targetAt('$1::text', '$2::uuid')}
+const authorOfTarget = statement<[type: string, id: string], { id: string }>(`
+  SELECT author.id FROM ${targetAt('$1::text', '$2::uuid')}
   JOIN users author ON author.id = target.author_id AND author.deleted_at IS NULL`);
 
-export async function authorOf(sql: Sql, { targetType, targetId }: Target): Promise<Author> {
+/** Returns their id. */
+export async function authorOf(sql: Sql, { targetType, targetId }: Target): Promise<string> {
   const [author] = await authorOfTarget(sql, targetType, targetId);
   if (!author) throw noSuchTarget(targetType);
-  return author;
+  return author.id;
 }
 
 export function noSuchTarget(type: Target['targetType']): ApiError {

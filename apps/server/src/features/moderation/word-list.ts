@@ -1,7 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { ApiError } from '@tidy/api';
 import { MAX_LISTED_WORDS } from '@tidy/domain';
+import { LRUCache } from 'lru-cache';
+import type { Context } from '../../context.ts';
 import { statement, type Sql } from '../../db/database.ts';
+import { SECOND } from '../../durations.ts';
 import type { ScreenText } from '../visibility/index.ts';
 import { ListedWords, type ListedWord } from './entities.ts';
 import { record, type Act } from './log.ts';
@@ -13,8 +16,30 @@ export const wordList = statement<[], ListedWord>(
 
 const lockWords = statement<[]>('LOCK listed_words IN EXCLUSIVE MODE');
 
-export function screenByWordList(sql: Sql): ScreenText {
-  return async (text) => listedIn(text, await wordList(sql)).length > 0;
+/** How long a server may screen by a list that was since changed through another server. */
+const REMEMBERED_FOR = 5 * SECOND;
+
+export interface WordScreen {
+  screenText: ScreenText;
+  /** Call it once a change to the list is committed. */
+  forget(): void;
+}
+
+export function createWordScreen({ db, clock }: Context): WordScreen {
+  const newCache = (): LRUCache<'words', ListedWord[]> =>
+    new LRUCache({
+      max: 1,
+      ttl: REMEMBERED_FOR,
+      ttlResolution: 0,
+      perf: { now: clock },
+      fetchMethod: () => wordList(db),
+    });
+  let cache = newCache();
+  return {
+    screenText: async (text) => listedIn(text, await cache.forceFetch('words')).length > 0,
+    // Clearing the cache would fail the requests that are waiting for it.
+    forget: () => void (cache = newCache()),
+  };
 }
 
 export async function addWords(tx: Sql, words: string[], act: Act): Promise<void> {
