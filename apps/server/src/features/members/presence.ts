@@ -1,5 +1,6 @@
 import { statement, type Sql } from '../../db/database.ts';
 import { Users, type UserRow } from '../accounts/index.ts';
+import type { Standing } from '../visibility/index.ts';
 import { lockMembers, noSuchMember, standingsOf } from './queries.ts';
 
 const tiedTo = statement<[userId: string], { id: string }>(`
@@ -16,6 +17,13 @@ const recountFollows = statement<[userId: string, change: number]>(`
     ) tie GROUP BY id
   ) ties WHERE users.id = ties.id`);
 
+// An UPDATE locks its rows in any order, which two members leaving at once could deadlock on.
+const lockPostsActedOn = statement<[userId: string]>(`
+  SELECT FROM posts WHERE id IN (
+    SELECT post_id FROM encouragements WHERE user_id = $1
+    UNION ALL SELECT post_id FROM comments WHERE author_id = $1
+  ) ORDER BY id FOR NO KEY UPDATE`);
+
 const recountPosts = statement<[userId: string, change: number]>(`
   UPDATE posts SET encourage_count = encourage_count + $2 * acts.encouraged,
     comment_count = comment_count + $2 * acts.commented
@@ -28,20 +36,22 @@ const recountPosts = statement<[userId: string, change: number]>(`
 
 /**
  * Suspends, reinstates or marks as deleted, and takes the member out of every count or back in.
- * Safe to repeat.
+ * Returns the standing that they had. Take no member's lock before it, since it needs several.
  */
 export async function setPresence(
   tx: Sql,
   userId: string,
   change: Pick<UserRow, 'suspended'> | Pick<UserRow, 'deletedAt'>,
-): Promise<void> {
+): Promise<Standing> {
   const tied = (await tiedTo(tx, userId)).map(({ id }) => id);
   const before = (await lockMembers(tx, [userId, ...tied])).find(({ id }) => id === userId);
   if (!before) throw noSuchMember();
   await tx.manager.update(Users, { id: userId }, change);
   const [after] = await standingsOf(tx, [userId]);
-  if (after?.present === before.present) return;
+  if (after?.present === before.present) return before;
+  await lockPostsActedOn(tx, userId);
   for (const recount of [recountFollows, recountPosts]) {
     await recount(tx, userId, before.present ? -1 : 1);
   }
+  return before;
 }

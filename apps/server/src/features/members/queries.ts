@@ -6,7 +6,7 @@ const STANDINGS = `SELECT id, ${STANDING_COLUMNS} FROM users WHERE id = ANY($1) 
 
 export const standingsOf = statement<[ids: string[]], Standing>(STANDINGS);
 
-/** To avoid deadlocks, whatever changes a count locks members first, by id, and then posts. */
+/** To avoid deadlocks, whatever changes a count locks members and then posts, each by id. */
 export const lockMembers = statement<[ids: string[]], Standing & { id: string }>(
   `${STANDINGS} FOR NO KEY UPDATE`,
 );

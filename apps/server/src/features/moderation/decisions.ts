@@ -1,7 +1,7 @@
 import { ApiError, type Decision } from '@tidy/api';
 import type { Sql } from '../../db/database.ts';
 import { setCommentState } from '../comments/index.ts';
-import { lockMembers, setPresence } from '../members/index.ts';
+import { setPresence } from '../members/index.ts';
 import { setPostState } from '../posts/index.ts';
 import type { LogRow } from './entities.ts';
 import { record, type Act } from './log.ts';
@@ -17,9 +17,8 @@ async function setSuspension(
   memberId: string,
 ): Promise<Outcome> {
   const suspended = action === 'suspend';
-  const [before] = await lockMembers(tx, [memberId]);
-  if (before?.suspended === suspended) return null;
-  await setPresence(tx, memberId, { suspended });
+  const before = await setPresence(tx, memberId, { suspended });
+  if (before.suspended === suspended) return null;
   // Reports of their posts and comments stay open, since those return if they are reinstated.
   if (suspended) await resolveReports(tx, { targetType: 'profile', targetId: memberId });
   return action;
@@ -56,7 +55,7 @@ async function carryOut(
 }
 
 export async function decide(tx: Sql, decision: Decision, act: Act): Promise<void> {
-  const { id: memberId } = await authorOf(tx, decision);
+  const memberId = await authorOf(tx, decision);
   const action = await carryOut(tx, decision, memberId, act.createdAt.getTime());
   if (action) await record(tx, { ...act, ...decision, action, memberId });
 }
