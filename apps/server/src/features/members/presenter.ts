@@ -1,12 +1,12 @@
 import type { Member } from '@tidy/api';
 import { avatarUrl, type MediaLink } from '../photos/index.ts';
 
-export type MemberRow = Omit<Member, 'avatarUrl'>;
+export type MemberRow = Omit<Member, 'avatarUrl'> & { suspended: boolean };
 
-/** The only columns of `users` that go out beside what a member did. */
+/** The only columns of `users` that are read beside what a member did. */
 export function memberJson(user: string): string {
   return `json_build_object('id', ${user}.id, 'displayName', ${user}.display_name,
-    'avatarPhotoId', ${user}.avatar_photo_id)`;
+    'avatarPhotoId', ${user}.avatar_photo_id, 'suspended', ${user}.suspended)`;
 }
 
 export function presentMember(row: MemberRow, link: MediaLink): Member {

@@ -16,7 +16,6 @@ interface CaseRow extends Pick<
 > {
   id: string;
   author: MemberRow;
-  suspended: boolean;
   createdAt: Date;
   total: number;
 }
@@ -32,7 +31,7 @@ function view(sources: string, condition: string, first: 'newest' | 'oldest') {
   const read = statement<[reportsShown: number, ...Position], CaseRow>(`
     WITH cases AS (
       SELECT found.type AS "targetType", found.id, found.at AS "createdAt", target.state,
-        target.text, ${memberJson('author')} AS author, author.suspended,
+        target.text, ${memberJson('author')} AS author,
         count(*) OVER ()::int AS total
       FROM (
         SELECT type, id, ${first === 'oldest' ? 'min' : 'max'}(at) AS at
@@ -98,7 +97,11 @@ export async function readCases(
     targetType: row.targetType,
     targetId: row.id,
     state: row.state,
-    author: { id: row.author.id, displayName: row.author.displayName, suspended: row.suspended },
+    author: {
+      id: row.author.id,
+      displayName: row.author.displayName,
+      suspended: row.author.suspended,
+    },
     text: row.text,
     photos: photosOf(row),
     listedWords: listedIn(row.text, words).map(({ word }) => word),

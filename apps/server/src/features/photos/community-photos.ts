@@ -1,5 +1,5 @@
 import { statement, type Database } from '../../db/database.ts';
-import { isPresent, postsSeenBy } from '../visibility/index.ts';
+import { isPresent, postsSeenBy, seesMember } from '../visibility/index.ts';
 import { avatarKey, postPhotoKey } from './photo-files.ts';
 import type { PurposeRules } from './purposes.ts';
 
@@ -8,34 +8,40 @@ const lockOwner = statement<[ownerId: string]>(
   'SELECT FROM journeys WHERE owner_id = $1 FOR NO KEY UPDATE',
 );
 
-const seenPost = statement<[viewerId: string, postId: string]>(
-  `SELECT FROM ${postsSeenBy('$1')} WHERE post.id = $2`,
+/** `$2` is the post or member that uses a photo, and `present` is about the photo's owner. */
+const userOfPhoto = (text: string) =>
+  statement<[viewerId: string, usedBy: string], { present: boolean }>(text);
+
+const seenPost = userOfPhoto(
+  `SELECT ${isPresent('author')} AS present FROM ${postsSeenBy('$1')} WHERE post.id = $2`,
 );
 
-const presentMember = statement<[userId: string]>(
-  `SELECT FROM users WHERE id = $1 AND ${isPresent('users')}`,
+const seenMember = userOfPhoto(
+  `SELECT ${isPresent('users')} AS present FROM users WHERE id = $2 AND ${seesMember('$1', 'users')}`,
 );
 
 /** Such a photo is its owner's alone until something uses it, and is then seen along with that. */
 function shownWith(
-  seen: (viewerId: string, usedBy: string) => Promise<unknown[]>,
+  db: Database,
+  seen: typeof seenPost,
 ): Omit<PurposeRules<'post' | 'avatar'>, 'place'> {
   return {
     requireRoom: async () => {},
     async attach(tx, { ownerId }) {
       await lockOwner(tx, ownerId);
     },
-    async isVisible({ ownerId, target: { usedBy } }, userId) {
-      return usedBy === null ? ownerId === userId : (await seen(userId, usedBy)).length > 0;
+    async isVisible({ ownerId, target: { usedBy } }, userId, asOwner = false) {
+      if (usedBy === null) return ownerId === userId;
+      return (await seen(db, userId, usedBy)).some(({ present }) => present || asOwner);
     },
   };
 }
 
 export function postPhotos(db: Database): PurposeRules<'post'> {
   return {
-    ...shownWith((viewerId, postId) => seenPost(db, viewerId, postId)),
-    async place(ownerId, { id, purpose, phase = null }) {
-      const target = { usedBy: null, phase };
+    ...shownWith(db, seenPost),
+    async place(ownerId, { id, purpose, phase = null, copyOf }) {
+      const target = { usedBy: null, phase, copyOf };
       return { id, ownerId, purpose, target, key: postPhotoKey(ownerId, id) };
     },
   };
@@ -43,7 +49,7 @@ export function postPhotos(db: Database): PurposeRules<'post'> {
 
 export function avatars(db: Database): PurposeRules<'avatar'> {
   return {
-    ...shownWith((_viewerId, userId) => presentMember(db, userId)),
+    ...shownWith(db, seenMember),
     async place(ownerId, { id, purpose }) {
       return { id, ownerId, purpose, target: { usedBy: null }, key: avatarKey(ownerId, id) };
     },

@@ -5,7 +5,7 @@ import type { Ledgers } from '../journeys/index.ts';
 import { allPurposes } from './all-purposes.ts';
 import type { Photo } from './entities.ts';
 import { postPhotoKey, readFiles, thumbnailKey } from './photo-files.ts';
-import type { MediaLink } from './presenter.ts';
+import { grantFor, type MediaLink, type Owner } from './presenter.ts';
 import { rulesOf } from './purposes.ts';
 import { photoById } from './queries.ts';
 import { createUploads } from './uploads.ts';
@@ -40,7 +40,7 @@ export async function preparePostPhotos(
     if (!('phase' in target)) throw notOwnPhoto('photoIds');
     const shown = { width, height, placeholder, phase: target.phase };
     if ('usedBy' in target && target.usedBy === null) {
-      return { ...shown, id: source.id, copyOf: null };
+      return { ...shown, id: source.id, copyOf: target.copyOf ?? null };
     }
     const files = await readFiles(media, source.key);
     if (!files) throw notOwnPhoto('photoIds');
@@ -56,11 +56,11 @@ export async function preparePostPhotos(
 }
 
 export function presentPostedPhoto(
-  ownerId: string,
+  owner: Owner,
   { id, width, height, placeholder, phase }: PostedPhoto,
   link: MediaLink,
 ): ShownPhoto {
-  const key = postPhotoKey(ownerId, id);
+  const key = grantFor(owner, postPhotoKey(owner.id, id));
   const urls = { url: link(key), thumbnailUrl: link(thumbnailKey(key)) };
   return { id, ...urls, width, height, placeholder, phase };
 }

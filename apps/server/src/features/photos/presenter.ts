@@ -7,8 +7,25 @@ import { avatarKey, thumbnailKey } from './photo-files.ts';
 /** Gives the signed URL of a file. */
 export type MediaLink = (key: string) => string;
 
-/** No stored file's key begins so, and the signature covers it. */
-export const FOR_REVIEW = 'review/';
+export interface Owner {
+  id: string;
+  suspended: boolean;
+}
+
+// A URL may say whom it was made for. No file's key begins so, and the signature covers it.
+const FOR_REVIEW = 'review/';
+const FOR_OWNER = 'own/';
+
+/** A suspension ends the URLs that other members hold, so the member gets URLs of their own. */
+export function grantFor({ suspended }: Owner, key: string): string {
+  return suspended ? FOR_OWNER + key : key;
+}
+
+export function readGrant(granted: string): { key: string; audience: 'editor' | 'owner' | 'any' } {
+  const key = granted.replace(new RegExp(`^(${FOR_REVIEW}|${FOR_OWNER})+`), '');
+  if (granted.startsWith(FOR_REVIEW)) return { key, audience: 'editor' };
+  return { key, audience: granted.startsWith(FOR_OWNER) ? 'owner' : 'any' };
+}
 
 export function mediaLinks(secret: Buffer, arrival: Arrival): MediaLink {
   return (key) => signUrl(secret, 'GET /api/media', key, arrival);
@@ -21,10 +38,11 @@ export function reviewLinks(secret: Buffer, arrival: Arrival): MediaLink {
 }
 
 export function avatarUrl(
-  { id, avatarPhotoId }: { id: string; avatarPhotoId: string | null },
+  owner: Owner & { avatarPhotoId: string | null },
   link: MediaLink,
 ): string | null {
-  return avatarPhotoId && link(thumbnailKey(avatarKey(id, avatarPhotoId)));
+  const { id, avatarPhotoId } = owner;
+  return avatarPhotoId && link(grantFor(owner, thumbnailKey(avatarKey(id, avatarPhotoId))));
 }
 
 /** Costs two hashes and no query, so a list can call it for each of its photos. */

@@ -21,7 +21,8 @@ export interface PurposeRules<Of extends Purpose> {
   requireRoom(placement: Placement<Of>, now: number): Promise<void>;
   /** Puts the photo in its place, and keeps the owner's other uploads waiting until `tx` ends. */
   attach(tx: Sql, photo: Photo<Of>, now: number): Promise<void>;
-  isVisible(photo: Photo<Of>, userId: string): Promise<boolean>;
+  /** A suspension hides a post's photo or an avatar from its owner too, unless they ask `asOwner`. */
+  isVisible(photo: Photo<Of>, userId: string, asOwner?: boolean): Promise<boolean>;
 }
 
 export type Purposes = { [Of in Purpose]: PurposeRules<Of> };

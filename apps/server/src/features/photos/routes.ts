@@ -8,7 +8,7 @@ import type { Ledgers } from '../journeys/index.ts';
 import { allPurposes } from './all-purposes.ts';
 import type { Photo } from './entities.ts';
 import { photoKeyOf } from './photo-files.ts';
-import { FOR_REVIEW, mediaLinks, presentPhoto } from './presenter.ts';
+import { mediaLinks, presentPhoto, readGrant } from './presenter.ts';
 import { rulesOf } from './purposes.ts';
 import { photoById, photoByKey } from './queries.ts';
 import { createUploads } from './uploads.ts';
@@ -51,11 +51,13 @@ export function photoRoutes(
 
     async 'GET /api/media'({ grant }) {
       // A URL names no viewer. It stops working as soon as even the owner would not see the photo.
-      const forReview = grant.key.startsWith(FOR_REVIEW);
-      const key = forReview ? grant.key.slice(FOR_REVIEW.length) : grant.key;
+      const { key, audience } = readGrant(grant.key);
       const [photo] = await photoByKey(db, photoKeyOf(key));
       if (photo?.state !== 'stored') throw noSuchPhoto();
-      if (!forReview && !(await isVisible(photo, photo.ownerId))) throw noSuchPhoto();
+      const isServed =
+        audience === 'editor' ||
+        (await rulesOf(purposes, photo).isVisible(photo, photo.ownerId, audience === 'owner'));
+      if (!isServed) throw noSuchPhoto();
       const file = await media.open(key);
       if (file) return file;
       log.error({ photoId: photo.id }, "A photo's file is missing from the media store");

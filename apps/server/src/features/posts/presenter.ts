@@ -10,7 +10,7 @@ export function presentPost(post: SeenPost, viewerId: string | null, link: Media
     type: post.type,
     text: post.text,
     categoryKind: post.categoryKind,
-    photos: post.photos.map((photo) => presentPostedPhoto(post.author.id, photo, link)),
+    photos: post.photos.map((photo) => presentPostedPhoto(post.author, photo, link)),
     encourageCount: post.encourageCount,
     commentCount: post.commentCount,
     encouraged: post.encouraged,

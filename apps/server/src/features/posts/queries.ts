@@ -1,7 +1,12 @@
 import { ApiError } from '@tidy/api';
 import { statement, type Sql } from '../../db/database.ts';
 import { memberJson, type MemberRow } from '../members/index.ts';
-import { isPresent, postsSeenBy, STANDING_COLUMNS } from '../visibility/index.ts';
+import {
+  isPresent,
+  postsSeenBy,
+  STANDING_COLUMNS,
+  type ModerationState,
+} from '../visibility/index.ts';
 import type { PostRow } from './entities.ts';
 
 export interface SeenPost extends Omit<PostRow, 'authorId'> {
@@ -9,18 +14,20 @@ export interface SeenPost extends Omit<PostRow, 'authorId'> {
   encouraged: boolean;
 }
 
+const ownComments = (state: ModerationState): string => `(
+  SELECT count(*)::int FROM comments own
+  WHERE own.author_id = $1 AND own.post_id = post.id AND own.state = '${state}')`;
+
 /**
- * Of `post` and `author`, as the viewer `$1` sees them. OFFSET 0 keeps the planner from reading
- * all of the viewer's encouragements for one page.
+ * Of `post` and `author`, as the viewer `$1` sees them. The stored count lacks the comments that
+ * only the viewer sees. OFFSET 0 keeps the planner from reading all of their encouragements.
  */
 export const POST_COLUMNS = `post.id, ${memberJson('author')} AS author, post.type, post.text,
   post.category_kind AS "categoryKind", post.photos, post.state, post.created_at AS "createdAt",
   post.encourage_count AS "encourageCount",
-  post.comment_count + (
-    SELECT count(*)::int FROM comments own JOIN users viewer ON viewer.id = own.author_id
-    WHERE own.author_id = $1 AND own.post_id = post.id AND own.state = 'held'
-      AND ${isPresent('viewer')}
-  ) AS "commentCount",
+  post.comment_count + ${ownComments('held')} + CASE
+    WHEN (SELECT ${isPresent('users')} FROM users WHERE id = $1) THEN 0
+    ELSE ${ownComments('visible')} END AS "commentCount",
   post.encourage_count > 0 AND EXISTS (
     SELECT FROM encouragements WHERE post_id = post.id AND user_id = $1 OFFSET 0
   ) AS encouraged`;

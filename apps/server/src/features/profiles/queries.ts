@@ -2,7 +2,7 @@ import type { Profile } from '@tidy/api';
 import { statement } from '../../db/database.ts';
 import { PERSON_COLUMNS } from '../follows/index.ts';
 import type { MemberRow } from '../members/index.ts';
-import { isPresent, seesMember } from '../visibility/index.ts';
+import { seesMember } from '../visibility/index.ts';
 
 type ProfileRow = Omit<Profile, keyof MemberRow | 'avatarUrl' | 'overallPercent'> & {
   member: MemberRow;
@@ -18,8 +18,8 @@ export const profileOf = statement<[viewerId: string, userId: string], ProfileRo
       SELECT json_build_object('id', id, 'text', text, 'achieved', achieved) FROM goals
       WHERE user_id = users.id AND ${SEES_GOALS} ORDER BY created_at, id
     ) AS goals,
-    CASE WHEN ${isPresent('users')} THEN users.post_count + (
+    users.post_count + (
       SELECT count(*)::int FROM posts WHERE users.id = $1 AND author_id = $1 AND state = 'held'
-    ) ELSE 0 END AS "postCount"
+    ) AS "postCount"
   FROM users JOIN journeys journey ON journey.owner_id = users.id
   WHERE users.id = $2 AND ${seesMember('$1', 'users')}`);

@@ -53,7 +53,7 @@ async function expectCountsToMatch(viewer: TestMember, members: TestMember[]) {
     await server.rows('SELECT id FROM users WHERE NOT suspended AND deleted_at IS NULL'),
   );
   for (const post of feed) {
-    expect(present).toContain(post.author.id);
+    expect([viewer.userId, ...present]).toContain(post.author.id);
     const comments = await viewer.list<Comment>('GET /api/posts/:id/comments', post.id);
     expect(post.commentCount).toBe(comments.length);
     for (const { held, author } of [post, ...comments]) {

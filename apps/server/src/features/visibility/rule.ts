@@ -6,19 +6,19 @@ export type ModerationState = 'visible' | 'held' | 'hidden';
 /** Says whether an editor must review a text before other members see it. */
 export type ScreenText = (text: string) => Promise<boolean>;
 
-/** Only present members are listed and counted, and only what they did is shown. */
+/** Only present members are listed and counted, and only what they did is shown to others. */
 export function isPresent(user: string): string {
   return `(${user}.onboarded AND NOT ${user}.suspended AND ${user}.deleted_at IS NULL)`;
 }
 
-/** A suspended member still sees their own profile. */
+/** A suspended member still sees their own profile, and what they wrote. */
 export function seesMember(viewerId: string, user: string): string {
   return `(${isPresent(user)} OR (${user}.id = ${viewerId} AND ${user}.onboarded))`;
 }
 
 /** For a post or a comment. A comment also needs its post to be seen. */
 function seesWriting(viewerId: string, writing: string, author: string): string {
-  return `(${isPresent(author)} AND (${writing}.state = 'visible'
+  return `(${seesMember(viewerId, author)} AND (${writing}.state = 'visible'
     OR (${writing}.state = 'held' AND ${writing}.author_id = ${viewerId})))`;
 }
 
