@@ -13,11 +13,11 @@ export interface Page<Item> {
   nextCursor: string | null;
 }
 
-const ANY_ID = '00000000-0000-0000-0000-000000000000';
+export const LOWEST_ID = '00000000-0000-0000-0000-000000000000';
 
 export function positionOf(cursor: string | undefined, first: 'newest' | 'oldest'): Position {
-  if (!cursor) return [first === 'newest' ? 'infinity' : '-infinity', ANY_ID];
-  const [time, id = ANY_ID] = cursor.split('_');
+  if (!cursor) return [first === 'newest' ? 'infinity' : '-infinity', LOWEST_ID];
+  const [time, id = LOWEST_ID] = cursor.split('_');
   return [new Date(Number(time)), id];
 }
 

@@ -80,16 +80,17 @@ export async function unpublish(sql: Sql, id: string): Promise<void> {
   await sql.manager.update(Content, id, { published: null, publishedAt: null });
 }
 
-const claimDueNews = statement<[now: Date], { id: string; title: string }>(`
-  UPDATE content SET announced = true
-  WHERE NOT announced AND published_at <= $1 AND published ->> 'kind' = 'news'
-  RETURNING id, published ->> 'title' AS title`);
+const dueNews = statement<[now: Date], { id: string; title: string }>(`
+  SELECT id, published ->> 'title' AS title FROM content
+  WHERE NOT announced AND published_at <= $1 AND published ->> 'kind' = 'news'`);
 
 /** Notifies members of the news whose time has come. With the library off, the news waits. */
 export async function announceNews({ db, settings, clock }: Context): Promise<void> {
   if (!settings.flags.content) return;
   const now = clock();
-  await db.transaction(async (tx) => {
-    for (const news of await claimDueNews(tx, new Date(now))) await notifyNews(tx, news, now);
-  });
+  // Not in a transaction, which would keep every request from the embedded database meanwhile.
+  for (const news of await dueNews(db, new Date(now))) {
+    await notifyNews(db, news, now);
+    await db.manager.update(Content, news.id, { announced: true });
+  }
 }

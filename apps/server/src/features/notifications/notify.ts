@@ -1,5 +1,6 @@
 import type { Notification } from '@tidy/api';
 import { statement, type Sql } from '../../db/database.ts';
+import { LOWEST_ID } from '../../db/paging.ts';
 
 /** Apart from `kind`, each is an SQL expression over the rows of `from`. */
 interface Occasion {
@@ -40,17 +41,26 @@ export function notifySql(occasion: Occasion): string {
     }`;
 }
 
-const tellEveryone = statement<[id: string, title: string, now: Date]>(
-  notifySql({
+/** All members in one statement would take longer than the database allows one. */
+const READERS_AT_ONCE = 1000;
+
+const tellNextReaders = statement<
+  [id: string, title: string, now: Date, after: string],
+  { id: string }
+>(`
+  WITH reader AS (
+    SELECT id FROM users WHERE id > $4 AND onboarded AND deleted_at IS NULL
+    ORDER BY id LIMIT ${READERS_AT_ONCE}
+  ), told AS (${notifySql({
     kind: 'news',
-    from: '(SELECT id FROM users WHERE onboarded AND deleted_at IS NULL) reader',
+    from: 'reader',
     to: 'reader.id',
     topic: '$1::uuid::text',
     ref: '$1::uuid',
     payload: `jsonb_build_object('title', $2::text)`,
     at: '$3',
-  }),
-);
+  })})
+  SELECT id FROM reader ORDER BY id DESC LIMIT 1`);
 
 /** Tells each member of a piece of news once, however often it is called. */
 export async function notifyNews(
@@ -58,5 +68,6 @@ export async function notifyNews(
   { id, title }: { id: string; title: string },
   now: number,
 ): Promise<void> {
-  await tellEveryone(sql, id, title, new Date(now));
+  let last: { id: string } | undefined = { id: LOWEST_ID };
+  while (last) [last] = await tellNextReaders(sql, id, title, new Date(now), last.id);
 }
