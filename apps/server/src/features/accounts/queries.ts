@@ -1,3 +1,4 @@
+import { ApiError } from '@tidy/api';
 import type { Sql } from '../../db/database.ts';
 import { findOwnJourney, type OwnJourney } from '../journeys/index.ts';
 import { Users, type UserRow } from './entities.ts';
@@ -15,8 +16,11 @@ export async function getAccount(
   return { ...user, journey: await findOwnJourney(sql, user.id) };
 }
 
-/** Makes changes to one account take turns, until the transaction ends. */
+/** Makes changes to one account take turns. One whose turn comes after the deletion is refused. */
 export async function lockAccount(tx: Sql, id: string): Promise<Account> {
-  await tx.manager.findOne(Users, { where: { id }, lock: { mode: 'for_no_key_update' } });
-  return getAccount(tx, { id });
+  const lock = { mode: 'for_no_key_update' } as const;
+  const user = await tx.manager.findOne(Users, { where: { id }, lock });
+  if (!user || user.deletedAt)
+    throw new ApiError('account_deleted', 'This account has been deleted.');
+  return { ...user, journey: await findOwnJourney(tx, id) };
 }

@@ -62,3 +62,15 @@ it('refuses the present address, and a fifth code a day for one address', async 
     await askToMove(server, (await signIn(server)).token, email);
   expect((await ask(token, email).expect(429)).body.error.message).toContain('in 24 hours');
 });
+
+it('gives no address to an account that was deleted while the request was under way', async () => {
+  const { token, userId } = await signIn(server);
+  const email = newAddress();
+  const body = { code: await askToMove(server, token, email) };
+  await server.call('DELETE /api/me', { token }).expect(204);
+  // The tests' stand-in token outlives the account, as a request past the guard does.
+  const late = { token: `test-${userId}`, body };
+  const reply = await server.call('POST /api/me/address/confirmation', late);
+  expect(reply.body.error?.code).toBe('account_deleted');
+  expect((await signIn(server, email)).userId).not.toBe(userId);
+});
