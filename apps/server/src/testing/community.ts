@@ -1,29 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import type { Comment, Notification, Post, Profile } from '@tidy/api';
-import { routes, type Route } from '@tidy/api/routes';
-import { expect } from 'vitest';
 import { newTidier } from './people.ts';
+import { requestsOf } from './requests.ts';
 import type { TestServer } from './test-server.ts';
 
-const table: Record<string, Route> = routes;
-
-/** Someone who has accepted the rules. Each request comes a millisecond after the last. */
+/** Someone who has accepted the rules. */
 export async function newMember(server: TestServer, displayName = 'Robin') {
   const person = await newTidier(server, displayName);
-
-  function send(name: string, id = '', body?: object) {
-    server.advance(1);
-    return server.call(name, { token: person.token, params: { id }, body });
-  }
-
-  /** Also holds the reply to its schema, and to naming nobody's address. */
-  async function ok(name: string, id?: string, body?: object, query: object = {}) {
-    const reply = await send(name, id, body).query(query);
-    expect(reply.ok, reply.text).toBe(true);
-    expect(table[name]?.reply?.allows(reply.body) ?? true, reply.text).toBe(true);
-    if (!name.endsWith('/api/me')) expect(reply.text).not.toContain('@example.com');
-    return reply.body;
-  }
+  const { send, ok } = requestsOf(server, person.token);
 
   /** The items of all pages. */
   async function list<Item = { id: string }>(name: string, id?: string, query: object = {}) {

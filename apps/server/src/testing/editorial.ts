@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { expect } from 'vitest';
 import { signIn } from './people.ts';
+import { requestsOf } from './requests.ts';
 import type { TestServer } from './test-server.ts';
 
 export const EDITOR = 'editor@example.org';
@@ -11,20 +11,10 @@ export function draftOf(details: object = {}) {
   return { kind: 'article', categoryKind: null, imageId: null, ...words, ...details };
 }
 
-/** An editor who has never been through onboarding. Each request comes a millisecond after the last. */
+/** An editor who has never been through onboarding. */
 export async function newEditor(server: TestServer) {
   const { token, userId } = await signIn(server, EDITOR);
-
-  function send(name: string, id = '', body?: object) {
-    server.advance(1);
-    return server.call(name, { token, params: { id }, body });
-  }
-
-  async function ok(name: string, id?: string, body?: object, query: object = {}) {
-    const reply = await send(name, id, body).query(query);
-    expect(reply.ok, reply.text).toBe(true);
-    return reply.body;
-  }
+  const { send, ok } = requestsOf(server, token);
 
   const write = (
     details: object = {},

@@ -10,12 +10,9 @@ export interface SeenComment extends Omit<CommentRow, 'authorId'> {
   canDelete: boolean;
 }
 
-/** Of `comment`, `commenter` and `post`, as the viewer `$1` sees them. */
-export const COMMENT_COLUMNS = `comment.id, comment.post_id AS "postId", comment.text,
+const SEEN_COMMENTS = `SELECT comment.id, comment.post_id AS "postId", comment.text,
   comment.state, comment.created_at AS "createdAt", ${memberJson('commenter')} AS author,
-  $1 IN (comment.author_id, post.author_id) IS TRUE AS "canDelete"`;
-
-const SEEN_COMMENTS = `SELECT ${COMMENT_COLUMNS}
+  $1 IN (comment.author_id, post.author_id) AS "canDelete"
   FROM ${commentsSeenBy('$1')} JOIN ${postsSeenBy('$1')} ON post.id = comment.post_id`;
 
 export const seenComment = statement<[viewerId: string, id: string], SeenComment>(

@@ -1,6 +1,7 @@
 import type { Agenda, CategoryKind } from '@tidy/domain';
 import type { LedgerEntry } from '@tidy/sync/server';
 import { EntitySchema } from 'typeorm';
+import { belongsTo } from '../../db/columns.ts';
 
 interface JourneyRow {
   id: string;
@@ -18,11 +19,7 @@ export const Journeys = new EntitySchema<JourneyRow>({
   name: 'journeys',
   columns: {
     id: { type: 'uuid', primary: true },
-    ownerId: {
-      name: 'owner_id',
-      type: 'uuid',
-      foreignKey: { name: 'journeys_owner', target: 'users', onDelete: 'CASCADE' },
-    },
+    ownerId: belongsTo('users', 'owner_id', 'journeys_owner'),
     version: { type: 'integer' },
     completed: { type: 'text', array: true, default: '{}' },
     agenda: { type: 'jsonb', default: '[]' },

@@ -1,10 +1,11 @@
 import type { PhotoPhase, Size } from '@tidy/domain';
 import { EntitySchema } from 'typeorm';
+import { belongsTo } from '../../db/columns.ts';
 
 /** Where a photo of each purpose belongs. */
 export interface Targets {
   item: { journeyId: string; itemId: string; phase: PhotoPhase; takenAt: string };
-  post: { usedBy: string | null; phase: PhotoPhase | null };
+  post: { usedBy: string | null; phase: PhotoPhase | null; copyOf?: string };
   content: Record<string, never>;
   avatar: { usedBy: string | null };
 }
@@ -36,11 +37,7 @@ export const Photos = new EntitySchema<Photo>({
   name: 'photos',
   columns: {
     id: { type: 'uuid', primary: true },
-    ownerId: {
-      name: 'owner_id',
-      type: 'uuid',
-      foreignKey: { name: 'photos_owner', target: 'users', onDelete: 'CASCADE' },
-    },
+    ownerId: belongsTo('users', 'owner_id', 'photos_owner'),
     purpose: { type: 'text' },
     target: { type: 'jsonb' },
     key: { type: 'text' },

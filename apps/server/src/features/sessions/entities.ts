@@ -1,4 +1,5 @@
 import { EntitySchema } from 'typeorm';
+import { belongsTo } from '../../db/columns.ts';
 
 export interface SessionRow {
   id: string;
@@ -14,11 +15,7 @@ export const Sessions = new EntitySchema<SessionRow>({
   columns: {
     id: { type: 'uuid', primary: true },
     tokenHash: { name: 'token_hash', type: 'text' },
-    userId: {
-      name: 'user_id',
-      type: 'uuid',
-      foreignKey: { name: 'sessions_user', target: 'users', onDelete: 'CASCADE' },
-    },
+    userId: belongsTo('users', 'user_id', 'sessions_user'),
     label: { type: 'text', nullable: true },
     createdAt: { name: 'created_at', type: 'timestamptz' },
     expiresAt: { name: 'expires_at', type: 'timestamptz' },
