@@ -3,6 +3,7 @@ import { ApiError } from '@tidy/api';
 import type { Middleware } from 'koa';
 import { isOutage } from '../db/outage.ts';
 import type { Log } from '../log.ts';
+import { errorPage } from './error-page.ts';
 import { RateLimited } from './rate-limit.ts';
 
 /** Gives every failure the API's one error shape. What went wrong inside goes only to the log. */
@@ -18,7 +19,7 @@ export function errorReplies(log: Log): Middleware {
       if (refusal instanceof RateLimited) ctx.set('Retry-After', String(refusal.waitSeconds));
       ctx.set('Cache-Control', 'no-store');
       ctx.status = refusal.status;
-      ctx.body = refusal.body;
+      ctx.body = errorPage(ctx, refusal.message) ?? refusal.body;
     }
   };
 }

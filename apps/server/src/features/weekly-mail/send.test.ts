@@ -94,3 +94,14 @@ it('tells of progress and visible replies, as text, and unsubscribes only by POS
   await server.runJob('weekly-mail');
   expect(server.mailsTo(reader.email)).toEqual([]);
 });
+
+it.each([
+  ['/api/unsubscribe?token=cut', 403, 'Switch the mail off in Settings.'],
+  ['/api/unsubscribe', 400, 'That link did not work'],
+  ['/api/export?key=cut', 403, 'That link did not work'],
+])('shows a browser a page for the damaged link %s', async (path, status, words) => {
+  const reply = await server.http.get(path).accept('text/html,*/*;q=0.8').expect(status);
+  expect(reply.type).toBe('text/html');
+  expect(reply.text).toContain(words);
+  await server.http.get(path).expect('Content-Type', /json/).expect(status);
+});
