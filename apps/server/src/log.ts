@@ -10,7 +10,11 @@ export function createLog(level: string, destination: DestinationStream): Log {
 
 /** Database errors carry the statement's values in other properties, so only these are logged. */
 function describeError(error: unknown): object {
-  if (!(error instanceof Error)) return { message: withoutUrlSecrets(String(error)) };
+  if (!(error instanceof Error)) {
+    // The job queue reports plain objects.
+    const said = error instanceof Object && 'message' in error ? error.message : error;
+    return { message: withoutUrlSecrets(String(said)) };
+  }
   const [message, stack] = [error.message, error.stack ?? ''].map(withoutUrlSecrets);
   return { type: error.name, code: errorCode(error), message, stack };
 }

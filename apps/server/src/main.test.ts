@@ -47,7 +47,7 @@ describe('the shipped server', { timeout: 120_000 }, () => {
       const first = spawnServer({ DATA_DIR });
       const { call, url } = await first.ready();
       const modeOf = (path: string) => statSync(join(DATA_DIR, path)).mode & 0o777;
-      expect(['.', 'database', 'keys/sign-in-code.key'].map(modeOf)).toEqual([0o700, 0o700, 0o600]);
+      expect(['.', 'database', 'keys/secret.key'].map(modeOf)).toEqual([0o700, 0o700, 0o600]);
 
       expect(await spawnServer({ DATA_DIR }).ended).toEqual({
         code: 1,

@@ -44,7 +44,7 @@ export function databaseOver(source: DataSource, kind: Database['kind']): Databa
 
 function ignore(): void {}
 
-function poolOf({ driver }: DataSource): pg.Pool {
+export function poolOf({ driver }: DataSource): pg.Pool {
   if (!('master' in driver && driver.master instanceof pg.Pool)) {
     throw new Error('The data source is not connected to Postgres.');
   }

@@ -5,7 +5,7 @@ import { keepPolling } from './polling.ts';
 
 interface ScheduledJob {
   name: string;
-  /** In UTC. However many servers share the database, one of them runs the job. */
+  /** In UTC. One worker takes each run, but a slow run may overlap another worker's next. */
   cron: string;
   /** How soon a worker notices that the time has come. */
   pollingSeconds?: number;
@@ -49,7 +49,8 @@ export async function startJobQueue(db: Database, jobs: Job[], log: Log): Promis
       stops.push(keepPolling(job.every, (stopping) => job.run(stopping).catch(report)));
       continue;
     }
-    await boss.createQueue(job.name, { policy: 'stately' });
+    // Not `stately`, under which a run that died with its worker holds up the next until it expires.
+    await boss.createQueue(job.name, { policy: 'short' });
     await boss.schedule(job.name, job.cron);
     const pollingIntervalSeconds = job.pollingSeconds ?? POLLING_SECONDS;
     await boss.work(job.name, { pollingIntervalSeconds }, () =>

@@ -26,7 +26,7 @@ it.runIf(onPostgres)('outlives a connection that is cut during a transaction', a
     tx.manager.query('SELECT pg_terminate_backend(pg_backend_pid())'),
   );
   await expect(cut).rejects.toSatisfy(isOutage);
-  await server.call('GET /health').expect(200);
+  await server.call('GET /ready').expect(200);
 });
 
 it.runIf(onPostgres)('gives up on a stalled Postgres, and reuses no half transaction', async () => {

@@ -1,5 +1,5 @@
 import { ApiError } from '@tidy/api';
-import { RateLimiterMemory, RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { EntitySchema, LessThan, Like } from 'typeorm';
 import type { Database, Sql } from '../db/database.ts';
 import { HOUR, MINUTE, SECOND } from '../durations.ts';
@@ -34,7 +34,7 @@ export interface Limit {
   cause: string;
 }
 
-/** Counts in the database, so that a limit holds across restarts and servers. */
+/** Counts in the database, with one prepared statement, so that a limit holds across servers. */
 export function rateLimit(db: Database, limit: Limit): (key: string) => Promise<void> {
   const limiter = new RateLimiterPostgres({
     storeClient: db,
@@ -48,19 +48,6 @@ export function rateLimit(db: Database, limit: Limit): (key: string) => Promise<
     // Spares the database a flood that is already refused.
     inMemoryBlockOnConsumed: limit.count + 1,
   });
-  return counting(limiter, limit);
-}
-
-/** Costs no statement, for hot paths. Each server counts by itself, and anew after a restart. */
-export function localRateLimit(limit: Limit): (key: string) => Promise<void> {
-  const { name: keyPrefix, count: points, per } = limit;
-  return counting(new RateLimiterMemory({ keyPrefix, points, duration: per / SECOND }), limit);
-}
-
-function counting(
-  limiter: RateLimiterMemory | RateLimiterPostgres,
-  limit: Limit,
-): (key: string) => Promise<void> {
   return async (key) => {
     await limiter.consume(key).catch((refusal: unknown) => {
       throw refusal instanceof RateLimiterRes

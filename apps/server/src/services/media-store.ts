@@ -16,6 +16,9 @@ export interface MediaStore {
   removeFolder(folder: string): Promise<void>;
 }
 
+/** A store on another machine gave no answer, or refused this server. */
+export class MediaOutage extends Error {}
+
 const KEY = /^([\w-]+\/)+[\w-]+(\.\w+)+$/;
 const FOLDER = /^[\w-]+(\/[\w-]+)+$/;
 

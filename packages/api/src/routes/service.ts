@@ -3,7 +3,13 @@ import type { RouteTable } from './route.ts';
 
 export const serviceRoutes = {
   'GET /health': {
-    summary: 'Tell whether the server and its database answer',
+    summary: 'Tell whether the server is alive',
+    access: 'public',
+    reply: type({ status: "'ok'" }),
+  },
+  'GET /ready': {
+    summary:
+      'Tell whether to send this server requests: its database answers and it is not stopping',
     access: 'public',
     reply: type({ status: "'ok'" }),
   },

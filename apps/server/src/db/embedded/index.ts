@@ -33,7 +33,7 @@ export async function connectEmbedded(
     connectionTimeoutMillis: timeout,
   });
   const database = databaseOver(source, 'embedded');
-  poolOf(source).on('acquire', guardAgainstFullDisk(engine, folder, log));
+  poolOf(source).on('acquire', guardAgainstFullDisk(folder, log));
   return {
     ...database,
     async close() {

@@ -4,6 +4,7 @@ import { Community1799222400000 } from './1799222400000-community.ts';
 import { Editorial1799226000000 } from './1799226000000-editorial.ts';
 import { Push1799229700000 } from './1799229700000-push.ts';
 import { AccountsAndMail1799233200000 } from './1799233200000-accounts-and-mail.ts';
+import { ManyServers1799236900000 } from './1799236900000-many-servers.ts';
 
 export const migrations = [
   FirstTables1799215200000,
@@ -12,4 +13,5 @@ export const migrations = [
   Editorial1799226000000,
   Push1799229700000,
   AccountsAndMail1799233200000,
+  ManyServers1799236900000,
 ];

@@ -3,7 +3,7 @@ import type { Context } from '../../context.ts';
 import { pageOf, positionOf, type Page } from '../../db/paging.ts';
 import { HOUR } from '../../durations.ts';
 import type { Arrival, Handlers } from '../../http/handlers.ts';
-import { localRateLimit } from '../../http/rate-limit.ts';
+import { rateLimit } from '../../http/rate-limit.ts';
 import { presentMember, requireSeenMember } from '../members/index.ts';
 import { mediaLinks } from '../photos/index.ts';
 import { setFollowing } from './actions.ts';
@@ -24,7 +24,7 @@ export function followRoutes({
 }: Context): Handlers<
   `${'PUT' | 'DELETE'} /api/users/:id/follow` | ListRoute | 'GET /api/suggestions'
 > {
-  const countFollow = localRateLimit(FOLLOWS_PER_USER);
+  const countFollow = rateLimit(db, FOLLOWS_PER_USER);
 
   function present(rows: PersonRow[], arrival: Arrival): Page<Person> {
     const link = mediaLinks(urlSigningKey, arrival);

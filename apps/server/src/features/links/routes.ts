@@ -3,7 +3,15 @@ import type { Context } from '../../context.ts';
 import type { Handlers } from '../../http/handlers.ts';
 
 /** What the server answers by itself. Every other path is a screen of the app. */
-const BROWSER_ONLY = ['/api/*', '/console', '/console/*', '/health', '/config', '/.well-known/*'];
+const BROWSER_ONLY = [
+  '/api/*',
+  '/console',
+  '/console/*',
+  '/health',
+  '/ready',
+  '/config',
+  '/.well-known/*',
+];
 
 // Both systems take the first pattern that matches.
 const components = [...BROWSER_ONLY.map((path) => ({ '/': path, exclude: true })), { '/': '*' }];

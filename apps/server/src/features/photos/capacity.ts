@@ -1,7 +1,7 @@
 import { ApiError } from '@tidy/api';
 import type { Context } from '../../context.ts';
 import type { Sql } from '../../db/database.ts';
-import { errorCode } from '../../startup-error.ts';
+import { storageFull } from '../../http/errors.ts';
 import { bytesOwned } from './queries.ts';
 
 const MAX_UPLOADS_AT_ONCE = 256;
@@ -23,15 +23,11 @@ export async function withDiskSpace(
   { scratch, settings, log }: Context,
   write: () => Promise<void>,
 ): Promise<void> {
-  function refuse(): never {
+  if ((await scratch.freeBytes()) < settings.diskReserveBytes) {
     log.error('A photo was refused because the disk is full');
-    throw new ApiError('storage_full', "The server's disk is full. Try again later.");
+    throw storageFull();
   }
-  if ((await scratch.freeBytes()) < settings.diskReserveBytes) refuse();
-  await write().catch((error: unknown) => {
-    if (['ENOSPC', 'EDQUOT'].includes(errorCode(error) ?? '')) refuse();
-    throw error;
-  });
+  await write();
 }
 
 /** Bounds the uploads that are arriving or waiting for a decoder. No one owner can take them all. */

@@ -45,7 +45,10 @@ export async function resumeSession(
   if (!session) return (await isBuried(sql, token)) ? 'deleted' : null;
   const { sessionId, userId, expiresAt } = session;
   if (now + LIFETIME - expiresAt.getTime() >= RENEWAL_INTERVAL) {
-    await sql.manager.update(Sessions, { id: sessionId }, { expiresAt: new Date(now + LIFETIME) });
+    // On a full disk members can still read, and a later request renews the session.
+    await sql.manager
+      .update(Sessions, { id: sessionId }, { expiresAt: new Date(now + LIFETIME) })
+      .catch(() => {});
   }
   return { sessionId, userId };
 }

@@ -6,7 +6,7 @@ export interface WaitingMail {
   id: string;
   recipient: string;
   userId: string | null;
-  /** The letter, under a key that neither the database nor its backups hold. */
+  /** The letter, encrypted, since it may hold a sign-in link. */
   sealed: Buffer;
   attempts: number;
   dueAt: Date;
