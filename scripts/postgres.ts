@@ -1,19 +1,25 @@
-import { execFile, spawn } from 'node:child_process';
+import { execFile, spawn, type ChildProcess } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { globSync, realpathSync } from 'node:fs';
 import { chown, mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 import type { Readable } from 'node:stream';
 import { promisify } from 'node:util';
 import { findProgram, foldersOnPath } from './find-program.ts';
+import { freePort } from './free-port.ts';
 import { cacheDir } from './project-paths.ts';
 
 export interface ThrowAwayPostgres {
   /** Connects as the superuser. */
   url: string;
+  /** Of the process that all its others descend from. */
+  pid: () => number | undefined;
+  /** SIGINT stops it cleanly and SIGQUIT as a crash would. Its data stays. */
+  halt: (signal: 'SIGINT' | 'SIGQUIT') => Promise<void>;
+  /** Starts it again after `halt`, on the same port. */
+  restart: () => Promise<void>;
   /** Stops the server and deletes its data. */
   stop: () => Promise<void>;
 }
@@ -33,11 +39,17 @@ export function findPostgres(): string | undefined {
 }
 
 /** Starts an empty Postgres on a free loopback port. Unless `durable`, it never waits for the disk. */
-export async function startPostgres({ durable }: { durable: boolean }): Promise<ThrowAwayPostgres> {
+export async function startPostgres({
+  durable,
+  within = tmpdir(),
+}: {
+  durable: boolean;
+  within?: string;
+}): Promise<ThrowAwayPostgres> {
   const binaries = findPostgres();
   if (!binaries) throw new Error('Postgres was not found. Install it and put `initdb` on PATH.');
 
-  const folder = await mkdtemp(join(tmpdir(), 'tidy-postgres-'));
+  const folder = await mkdtemp(join(within, 'tidy-postgres-'));
   const removeFolder = (): Promise<void> => rm(folder, { recursive: true, force: true });
   try {
     // Postgres refuses to run as root.
@@ -50,18 +62,30 @@ export async function startPostgres({ durable }: { durable: boolean }): Promise<
     await promisify(execFile)(join(binaries, 'initdb'), initdbArguments, options);
 
     const port = await freePort();
-    const server = spawn(join(binaries, 'postgres'), serverArguments(port, durable), {
-      ...options,
-      stdio: ['ignore', 'ignore', 'pipe'],
-    });
-    const exited = once(server, 'exit');
-    await untilReady(server.stderr);
+    const launch = async (): Promise<{ server: ChildProcess; exited: Promise<unknown> }> => {
+      const server = spawn(join(binaries, 'postgres'), serverArguments(port, durable), {
+        ...options,
+        stdio: ['ignore', 'ignore', 'pipe'],
+      });
+      const exited = once(server, 'exit');
+      await untilReady(server.stderr);
+      return { server, exited };
+    };
+    let running = await launch();
+    const halt = async (signal: NodeJS.Signals): Promise<void> => {
+      running.server.kill(signal);
+      await running.exited;
+    };
 
     return {
       url: `postgres://postgres:${password}@${host}:${port}/postgres`,
+      pid: () => running.server.pid,
+      halt,
+      async restart() {
+        running = await launch();
+      },
       async stop() {
-        server.kill('SIGINT');
-        await exited;
+        await halt('SIGINT');
         await removeFolder();
       },
     };
@@ -85,15 +109,6 @@ function serverArguments(port: number, durable: boolean): string[] {
   const settings = [`listen_addresses=${host}`, `port=${port}`, 'unix_socket_directories='];
   if (!durable) settings.push('fsync=off', 'synchronous_commit=off', 'full_page_writes=off');
   return ['-D', 'data', ...settings.map((setting) => `--${setting}`)];
-}
-
-async function freePort(): Promise<number> {
-  const probe = createServer().listen(0, host);
-  await once(probe, 'listening');
-  const address = probe.address();
-  await once(probe.close(), 'close');
-  if (address === null || typeof address === 'string') throw new Error('No port is free.');
-  return address.port;
 }
 
 function untilReady(log: Readable): Promise<void> {

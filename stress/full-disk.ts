@@ -1,0 +1,37 @@
+import assert from 'node:assert/strict';
+import { appendFile, rm } from 'node:fs/promises';
+import { join } from 'node:path';
+import type { Scenario } from './scenario.ts';
+import type { DatabaseKind } from './stage.ts';
+import { writeThrough } from './trouble.ts';
+import { WriteLoad } from './write-load.ts';
+
+const DISK_MB = 160;
+const WRITERS = 4;
+
+async function fillUp(path: string): Promise<void> {
+  await assert.rejects(appendFile(path, Buffer.alloc(DISK_MB * 1024 * 1024)), { code: 'ENOSPC' });
+}
+
+/** The database and the photos share a disk, which something else fills to the last byte. */
+export const fullDisk =
+  (kind: DatabaseKind): Scenario =>
+  async ({ stage }) => {
+    const disk = await stage.smallDisk(DISK_MB);
+    const postgres = kind === 'Postgres' ? await stage.postgres(disk) : undefined;
+    const server = await stage.server({
+      DATA_DIR: join(disk, 'data'),
+      DATABASE_URL: postgres?.url ?? '',
+      // Without a reserve, the writes themselves meet the full disk.
+      DISK_RESERVE_MB: '0',
+    });
+    const load = await WriteLoad.prepare(server, WRITERS);
+    const filler = join(disk, 'filler');
+    const refusals = await writeThrough(server, load, {
+      begin: () => fillUp(filler),
+      meanwhile: () => load.verify(server),
+      end: () => rm(filler),
+      statuses: [507],
+    });
+    return `only 507s (${refusals}), reads went on, and none of ${load.changeCount} changes lost`;
+  };
