@@ -15,6 +15,9 @@ const SHIPPED_FOLDERS = {
   'apps/server/src/features/content/starter/pictures': 'server/src/pictures',
 };
 
+/** typeorm names every driver that it could use, and the phone app happens to install this one. */
+const UNUSED_DRIVER = 'expo-sqlite';
+
 // The CommonJS libraries in the bundle load Node's own modules with `require`.
 const REQUIRE = `import { createRequire as requireFrom } from 'node:module';
 const require = requireFrom(import.meta.url);`;
@@ -33,8 +36,8 @@ export async function bundleCommand(): Promise<void> {
     format: 'esm',
     platform: 'node',
     target: 'node22.18',
-    // These bring native code or WebAssembly, so npm installs them.
-    external: Object.keys(manifest.dependencies),
+    // The dependencies bring native code or WebAssembly, so npm installs them.
+    external: [...Object.keys(manifest.dependencies), UNUSED_DRIVER],
     banner: { js: REQUIRE },
     // The database knows each migration by the name of its class.
     keepNames: true,
