@@ -188,6 +188,7 @@ for (const { name, ...look } of LOOKS) {
 test('the community gets a covered photo only as its covered copy, with its label', async ({
   member,
   phone,
+  openDevice,
 }) => {
   const { path, item } = await addPair(member);
   await phone.goto(path);
@@ -211,8 +212,9 @@ test('the community gets a covered photo only as its covered copy, with its labe
   expect(await pixelsOf(posted, SECRET)).toBe(0);
   expect(await pixelsOf(posted, BEFORE)).toBeGreaterThan(1_500_000);
 
-  await phone.goto(`/items/${item.id}`);
-  await button(phone, 'Before photo 1').click();
-  await button(phone, 'Delete photo').click();
-  await expect(text(phone, 'The photo you deleted is still in a post')).toBeVisible();
+  const tablet = await openDevice(member);
+  await tablet.goto(`/items/${item.id}`);
+  await button(tablet, 'Before photo 1').click();
+  await button(tablet, 'Delete photo').click();
+  await expect(text(tablet, 'A photo you deleted is still in a post')).toBeVisible();
 });

@@ -12,7 +12,15 @@ const itemUpload = type({
   'journeyId?': id,
 });
 
-const postUpload = type({ '+': 'reject', id, purpose: "'post'", 'phase?': photoPhase.or('null') });
+const postUpload = type({
+  '+': 'reject',
+  id,
+  purpose: "'post'",
+  'phase?': photoPhase.or('null'),
+  /** The item photo that this was drawn from, which need not have been uploaded. */
+  'copyOf?': id,
+});
+
 const contentUpload = type({ '+': 'reject', id, purpose: "'content'" });
 const avatarUpload = type({ '+': 'reject', id, purpose: "'avatar'" });
 

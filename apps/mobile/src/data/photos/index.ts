@@ -11,3 +11,4 @@ export {
 export { itemPhotos, nextAttemptAt, type ItemPhoto } from './item-photos';
 export type { QueuedPhoto } from './queue';
 export { usePhotoUpkeep } from './use-photo-upkeep';
+export { useDeletedPhotos } from './deleted-photos';

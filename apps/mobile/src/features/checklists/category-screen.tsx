@@ -4,6 +4,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { memo, useState, type ReactElement } from 'react';
 import { useJourney } from '@/data/journey';
 import { categoryName, NoLongerAvailable, SyncPill } from '@/features/journey';
+import { DeletedItemsOffer } from '@/features/photos';
 import { IconButton, Screen, TopBar, useIsWide } from '@/ui';
 import { Checklist } from './checklist';
 import { ChecklistSheets, type OpenSheet } from './checklist-sheets';
@@ -29,6 +30,7 @@ export function CategoryChecklist({ kind }: { kind: string }): ReactElement {
         />
       }
     >
+      <DeletedItemsOffer pinned />
       <Checklist category={category} onOpen={setOpen} />
       {open && (
         <ChecklistSheets journey={journey} category={category} open={open} onOpen={setOpen} />

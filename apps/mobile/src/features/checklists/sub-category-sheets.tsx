@@ -10,6 +10,7 @@ import {
 } from '@tidy/domain';
 import type { Category, Journey, SubCategory } from '@tidy/domain';
 import type { ReactElement } from 'react';
+import { useDeletedPhotos } from '@/data/photos';
 import { NameSheet, subCategoryName, useChange } from '@/features/journey';
 import { newId } from '@/platform/ids';
 import { Menu, showToast } from '@/ui';
@@ -29,6 +30,7 @@ export function SubCategorySheets(props: SubCategorySheetsProps): ReactElement {
   const { journey, category, subCategory, sheet, onSheet } = props;
   const { t } = useLingui();
   const change = useChange();
+  const { noteItems } = useDeletedPhotos();
   const title = subCategoryName(subCategory);
   const close = () => onSheet(undefined);
 
@@ -77,6 +79,7 @@ export function SubCategorySheets(props: SubCategorySheetsProps): ReactElement {
       one: `${title} and its item deleted`,
       other: `${title} and its # items deleted`,
     })}`;
+    noteItems(subCategory.items);
     void change(deleteSubCategory(subCategory), deleted);
   }
 

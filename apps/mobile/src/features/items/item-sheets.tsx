@@ -9,6 +9,7 @@ import {
 } from '@tidy/domain';
 import type { PlacedItem } from '@tidy/domain';
 import type { ReactElement } from 'react';
+import { useDeletedPhotos } from '@/data/photos';
 import { DueDateSheet, itemTitle, NameSheet, subCategoryName, useChange } from '@/features/journey';
 import { Menu } from '@/ui';
 
@@ -29,6 +30,7 @@ export function ItemSheets(props: ItemSheetsProps): ReactElement {
   const { item, subCategory, category } = placed;
   const { t } = useLingui();
   const change = useChange();
+  const { noteItems } = useDeletedPhotos();
   const title = itemTitle(item);
   const close = () => onSheet(undefined);
 
@@ -116,6 +118,7 @@ export function ItemSheets(props: ItemSheetsProps): ReactElement {
           destructive: true,
           onPress: () => {
             onDelete?.();
+            noteItems([item]);
             void change(deleteItem(item), t`${title} deleted`);
           },
         },

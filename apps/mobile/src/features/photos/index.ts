@@ -8,3 +8,4 @@ export { Tag } from './tag';
 export { explainProblem, phaseName } from './photo-words';
 export { prepareImage } from './prepare-image';
 export { ImageSourceSheet } from './image-source-sheet';
+export { DeletedItemsOffer } from './posted-photo-offer';

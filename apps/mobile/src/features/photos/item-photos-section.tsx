@@ -2,8 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { PHOTO_PHASES, type Item, type PhotoPhase } from '@tidy/domain';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
-import { useJsonDraft } from '@/data/drafts';
-import { useItemPhotos } from '@/data/photos';
+import { useDeletedPhotos, useItemPhotos } from '@/data/photos';
 import type { ChosenImage } from '@/platform/chosen-image';
 import { onStrayImages } from '@/platform/image-drop';
 import { Button, Menu } from '@/ui';
@@ -34,8 +33,10 @@ export function ItemPhotosSection({
   const all = useItemPhotos(item).filter(({ state }) => state !== 'extra');
   const { additions, add, dismiss } = useAdditions(item.id);
   const [overlay, setOverlay] = useState<Overlay>();
-  // Kept on the device, because only the server knows of posts and it may be out of reach.
-  const [deleted, setDeleted] = useJsonDraft<string[]>(`deleted-photos.${item.id}`, []);
+  const deleted = useDeletedPhotos();
+  const gone = deleted.photos
+    .filter(({ id, itemId }) => itemId === item.id && !all.some((photo) => photo.id === id))
+    .map(({ id }) => id);
   const close = () => setOverlay(undefined);
   const view = ({ id }: { id: string }) => setOverlay({ is: 'viewer', id });
   const photos = {
@@ -58,15 +59,7 @@ export function ItemPhotosSection({
 
   return (
     <>
-      {deleted
-        .filter((id) => !all.some((photo) => photo.id === id))
-        .map((id) => (
-          <PostedPhotoOffer
-            key={id}
-            photoId={id}
-            onSettled={() => setDeleted(deleted.filter((other) => other !== id))}
-          />
-        ))}
+      {gone.length > 0 && <PostedPhotoOffer photoIds={gone} />}
       {PHOTO_PHASES.filter((phase) => !readOnly || photos[phase].length > 0).map((phase) => (
         <PhasePhotos
           key={phase}
@@ -115,7 +108,7 @@ export function ItemPhotosSection({
           photos={[...photos.before, ...photos.after]}
           readOnly={readOnly}
           onShow={view}
-          onDeleted={({ id }) => setDeleted([...new Set([...deleted, id])])}
+          onDeleted={({ id }) => deleted.note([{ id, itemId: item.id }])}
           onClose={close}
         />
       )}

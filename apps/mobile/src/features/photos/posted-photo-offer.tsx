@@ -1,51 +1,84 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
-import { useEffect, type ReactElement } from 'react';
-import { postedCopies } from '@/data/posted-copies';
-import { useOffline, useRemote, useRemoteClient } from '@/data/remote';
+import { useQuery } from '@tanstack/react-query';
+import type { Api } from '@tidy/api';
+import { findItem } from '@tidy/domain';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useJourney } from '@/data/journey';
+import { useDeletedPhotos } from '@/data/photos';
+import { useOffline, useRemoteClient } from '@/data/remote';
 import { useRequest } from '@/data/request';
-import { useUser } from '@/data/session';
 import { communityFailure, deleteWriting } from '@/features/community';
-import { Button, Notice, showToast } from '@/ui';
+import { Button, Column, Notice, showToast, space } from '@/ui';
 
-interface PostedPhotoOfferProps {
-  photoId: string;
-  /** Called once the user has chosen, or the server has said that there is no post. */
-  onSettled: () => void;
+interface OfferProps {
+  /** Stands above a list that scrolls, whose own top is out of view when a far row is deleted. */
+  pinned?: boolean;
+}
+
+async function postsShowing(api: Api, photoIds: readonly string[]): Promise<string[]> {
+  const postIds = new Set<string>();
+  for (const id of photoIds) {
+    const { items } = await api('GET /api/photos/:id/posts', { params: { id }, query: {} });
+    for (const post of items) postIds.add(post.id);
+  }
+  return [...postIds];
+}
+
+/** The offer for photos that went with their item, which has no screen left to make it on. */
+export function DeletedItemsOffer({ pinned }: OfferProps): ReactElement | null {
+  const journey = useJourney();
+  const gone = useDeletedPhotos().photos.filter(({ itemId }) => !findItem(journey, itemId));
+  return gone.length > 0 ? (
+    <PostedPhotoOffer photoIds={gone.map(({ id }) => id)} pinned={pinned} />
+  ) : null;
 }
 
 /** A post has its own copy of a photo, so deleting the original leaves it up unless asked. */
 export function PostedPhotoOffer({
-  photoId,
-  onSettled,
-}: PostedPhotoOfferProps): ReactElement | null {
+  photoIds,
+  pinned,
+}: OfferProps & { photoIds: string[] }): ReactElement | null {
   const { t } = useLingui();
   const client = useRemoteClient();
   const offline = useOffline();
   const request = useRequest();
-  const drawnHere = postedCopies(useUser().id, photoId).read() ?? [];
-  const known = useRemote('GET /api/photos/:id/posts', { params: { id: photoId }, query: {} });
-  const ids = [...(known.data?.items.map(({ id }) => id) ?? []), ...drawnHere];
+  const { settle } = useDeletedPhotos();
+  const known = useQuery(
+    {
+      queryKey: ['posts-showing', photoIds],
+      queryFn: () => postsShowing(client.api, photoIds),
+      enabled: useIsFocused(),
+      staleTime: 0,
+      gcTime: 0,
+    },
+    client.queries,
+  );
+  const ids = known.data ?? [];
   const count = ids.length;
   const neverPosted = known.isSuccess && known.isFetchedAfterMount && count === 0;
+  const onSettled = (): void => settle(photoIds);
+  const settleUnasked = useEffectEvent(onSettled);
 
   useEffect(() => {
-    if (neverPosted) onSettled();
-  }, [neverPosted, onSettled]);
+    if (neverPosted) settleUnasked();
+  }, [neverPosted]);
 
   async function deletePosts(): Promise<void> {
     for (const id of ids) await deleteWriting(client, 'post', id);
     onSettled();
-    showToast(t`Post deleted`);
+    showToast(plural(count, { one: 'Post deleted', other: 'Posts deleted' }));
   }
 
   if (count === 0) return null;
-  return (
+  const notice = (
     <Notice
       tone="late"
       title={plural(count, {
-        one: 'The photo you deleted is still in a post',
-        other: 'The photo you deleted is still in # posts',
+        one: 'A photo you deleted is still in a post',
+        other: 'What you deleted is still in # posts',
       })}
       body={
         request.error === undefined
@@ -63,4 +96,14 @@ export function PostedPhotoOffer({
       <Button variant="secondary" label={t`Leave it up`} onPress={onSettled} />
     </Notice>
   );
+  if (!pinned) return notice;
+  return (
+    <ScrollView style={styles.pinned}>
+      <Column>{notice}</Column>
+    </ScrollView>
+  );
 }
+
+const styles = StyleSheet.create({
+  pinned: { flexGrow: 0, maxHeight: '50%', marginBottom: space.lg },
+});

@@ -9,6 +9,8 @@ export interface OutgoingPhoto {
   readonly phase: PhotoPhase | null;
   /** Gives the JPEG to upload. Without it, the server copies its own item photo of this id. */
   readonly jpeg?: () => Promise<Bytes>;
+  /** The item photo that the JPEG shows, so that deleting it can find this post. */
+  readonly copyOf?: string;
   /** Whatever else decides how the JPEG looks, so that a changed one is never taken as sent. */
   readonly look?: unknown;
 }
@@ -65,10 +67,12 @@ export async function sendPost(
         };
   stored.write(attempt);
 
-  for (const [nth, { phase, jpeg }] of photos.entries()) {
+  for (const [nth, { phase, jpeg, copyOf }] of photos.entries()) {
     const id = attempt.photoIds[nth];
     if (!id || !jpeg || nth < attempt.uploaded) continue;
-    const { url } = await api('POST /api/uploads', { body: { id, purpose: 'post', phase } });
+    const { url } = await api('POST /api/uploads', {
+      body: { id, purpose: 'post', phase, copyOf },
+    });
     await sendImage(url, await jpeg());
     stored.write({ ...attempt, uploaded: nth + 1 });
   }

@@ -1,10 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
-import type { Post } from '@tidy/api';
 import type { PlacedItem } from '@tidy/domain';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { postedCopies } from '@/data/posted-copies';
-import { useUser } from '@/data/session';
 import { phaseName, Tag } from '@/features/photos';
 import { photoRows, PostButton, type OutgoingPhoto } from '@/features/posts';
 import { capturedBytes } from '@/platform/captured-bytes';
@@ -71,7 +68,6 @@ const needsCopy = ({ covers, state }: OfferedPhoto): boolean =>
 
 export function CommunityDestination(props: CommunityDestinationProps): ReactElement {
   const { placed, photos, copies, text, ready, onPosted } = props;
-  const userId = useUser().id;
 
   function outgoing(photo: OfferedPhoto): OutgoingPhoto {
     const { id, phase, covers } = photo;
@@ -81,15 +77,7 @@ export function CommunityDestination(props: CommunityDestinationProps): ReactEle
       if (!copy) throw new Error('The photo has not been drawn.');
       return capturedBytes(await copy.capture());
     }
-    return { id, phase, look: covers, jpeg };
-  }
-
-  function remember(post: Post): void {
-    onPosted();
-    for (const { id } of photos.filter(needsCopy)) {
-      const posts = postedCopies(userId, id);
-      posts.write([...(posts.read() ?? []), post.id]);
-    }
+    return { id, phase, copyOf: id, look: covers, jpeg };
   }
 
   return (
@@ -102,7 +90,7 @@ export function CommunityDestination(props: CommunityDestinationProps): ReactEle
         photos: photos.map(outgoing),
       }}
       ready={ready}
-      onPosted={remember}
+      onPosted={onPosted}
     />
   );
 }

@@ -99,6 +99,14 @@ describe("a post's photos", () => {
     expect(await download(urlOf(await ben.read(post.id)))).toEqual(original);
   });
 
+  it('are traced to the photo that an upload was drawn from, for its author alone', async () => {
+    const copyOf = randomUUID();
+    const post = await ada.post({ photoIds: [await upload(ada, { purpose: 'post', copyOf })] });
+    await ben.post({ photoIds: [await upload(ben, { purpose: 'post', copyOf })] });
+    expect(idsOf(await ada.list('GET /api/photos/:id/posts', copyOf))).toEqual([post.id]);
+    expect(JSON.stringify(await ben.read(post.id))).not.toContain(copyOf);
+  });
+
   it("are never another member's", async () => {
     const posted = await upload(ada, { purpose: 'post' });
     await ada.post({ photoIds: [posted] });
