@@ -9,10 +9,12 @@ const formatter = (options: Intl.DateTimeFormatOptions) =>
 const formats = {
   weekday: formatter({ weekday: 'long' }),
   date: formatter({ day: 'numeric', month: 'long' }),
+  short: formatter({ day: 'numeric', month: 'short' }),
+  month: formatter({ month: 'short', year: 'numeric' }),
   full: formatter({ day: 'numeric', month: 'long', year: 'numeric' }),
 };
 
-/** "Monday", "15 March" or "15 March 2027", in the device's locale. */
+/** "Monday", "15 March", "15 Mar", "Mar 2027" or "15 March 2027", in the device's locale. */
 export function formatDay(day: string, format: keyof typeof formats): string {
   return formats[format].format(new Date(day));
 }
@@ -20,6 +22,11 @@ export function formatDay(day: string, format: keyof typeof formats): string {
 /** "15 March", with the year only when it is not this one. */
 export function calendarDay(day: string, today: string): string {
   return formatDay(day, day.slice(0, 4) === today.slice(0, 4) ? 'date' : 'full');
+}
+
+/** For a narrow place: "15 Mar", or "Mar 2026" in another year. */
+export function briefDay(day: string, today: string): string {
+  return formatDay(day, day.slice(0, 4) === today.slice(0, 4) ? 'short' : 'month');
 }
 
 /** A day as one says it inside a sentence: "tomorrow", "Thursday", "15 March". */

@@ -4,7 +4,7 @@ import { createContext, memo, use, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { subCategoryName } from '@/features/journey';
 import { ListCell } from '@/platform/list-cell';
-import { size } from '@/ui';
+import { size, useWhileAwake } from '@/ui';
 import { CategoryHeader } from './category-header';
 import { checklistRows, sameRows } from './checklist-rows';
 import type { CardEnds, ChecklistRow, Position } from './checklist-rows';
@@ -21,9 +21,10 @@ interface ChecklistProps {
 const LiveCategory = createContext<Category | null>(null);
 
 export function Checklist(props: ChecklistProps): ReactElement {
+  const category = useWhileAwake(props.category);
   return (
-    <LiveCategory value={props.category}>
-      <Rows {...props} />
+    <LiveCategory value={category}>
+      <Rows category={category} onOpen={props.onOpen} />
     </LiveCategory>
   );
 }

@@ -11,8 +11,7 @@ import {
 import { ActivityIndicator, RefreshControl, StyleSheet, View } from 'react-native';
 import { useOffline, type Paged } from '@/data/remote';
 import { ListCell } from '@/platform/list-cell';
-import { Button, Column, IconButton, Notice, size, space, useColors } from '@/ui';
-import { useWhileAwake } from './use-while-awake';
+import { Button, Column, IconButton, Notice, size, space, useColors, useWhileAwake } from '@/ui';
 import { communityFailure } from './community-failure';
 import { OfflineNotice, Skeleton, Unloaded } from './remote-states';
 
@@ -45,6 +44,8 @@ interface PagedListProps<Item> {
   renderItem: (item: Item) => ReactElement;
   /** Scrolls with the rows. */
   header?: ReactNode;
+  /** Stands right above the rows, so that no notice comes between them. */
+  caption?: ReactNode;
   empty: ReactNode;
   /** Follows the last row, or the empty state. */
   footer?: ReactNode;
@@ -55,7 +56,7 @@ interface PagedListProps<Item> {
 
 /** Goes in a `Screen` with `scrolls={false}`. Rows are reused, so they keep no state of an item. */
 export function PagedList<Item extends { id: string }>(props: PagedListProps<Item>): ReactElement {
-  const { list, renderItem, header, empty, footer, onRefresh = list.refresh, ref } = props;
+  const { list, renderItem, header, caption, empty, footer, onRefresh = list.refresh, ref } = props;
   const { t } = useLingui();
   const { accent } = useColors();
   const offline = useOffline();
@@ -106,6 +107,7 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
               body={communityFailure(error)}
             />
           )}
+          {caption}
         </Column>
       }
       ListEmptyComponent={
