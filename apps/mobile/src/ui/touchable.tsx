@@ -19,9 +19,11 @@ interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
 export function Touchable({ role = 'button', style, ...props }: TouchableProps): ReactElement {
   const styles = useStyles();
 
-  // On the web, Pressable answers Space only as a button.
-  const pressOnSpace = (event: KeyDownEvent) => {
-    if (event.nativeEvent.key !== ' ' || role === 'button' || props.disabled) return;
+  // On the web, Pressable answers Space only as a button, and leaves a link's Enter to an `<a>`.
+  const pressOnKey = (event: KeyDownEvent) => {
+    const { key } = event.nativeEvent;
+    const unanswered = key === ' ' ? role !== 'button' : key === 'Enter' && role === 'link';
+    if (!unanswered || props.disabled) return;
     event.preventDefault();
     if (!event.nativeEvent.repeat) props.onPress();
   };
@@ -29,7 +31,7 @@ export function Touchable({ role = 'button', style, ...props }: TouchableProps):
   return (
     <Pressable
       role={role}
-      onKeyDown={pressOnSpace}
+      onKeyDown={pressOnKey}
       style={({ pressed }) => [styles.focus, style, pressed && styles.pressed]}
       {...props}
     />

@@ -26,6 +26,8 @@ export interface Paged<Item> {
   readonly hasMore: boolean;
   readonly hasEarlier: boolean;
   readonly loadMore: () => void;
+  /** Goes on to the last page, or as far as the server answers. */
+  readonly loadRest: () => Promise<void>;
   /** Brings back the pages that were let go on the way down. */
   readonly loadEarlier: () => void;
   /** Starts again from the top. */
@@ -85,6 +87,13 @@ export function usePaged(name: PagedName, request: { query: object }): Paged<{ i
     hasMore: list.hasNextPage,
     hasEarlier: list.hasPreviousPage,
     loadMore: () => void (list.hasNextPage && list.fetchNextPage({ cancelRefetch: false })),
+    async loadRest() {
+      let more = list.hasNextPage;
+      while (more) {
+        const { hasNextPage, isError } = await list.fetchNextPage({ cancelRefetch: false });
+        more = hasNextPage && !isError;
+      }
+    },
     loadEarlier: () =>
       void (list.hasPreviousPage && list.fetchPreviousPage({ cancelRefetch: false })),
     async refresh() {

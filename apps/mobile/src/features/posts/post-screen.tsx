@@ -56,9 +56,12 @@ export function PostScreen(): ReactElement {
     );
   }
 
-  function show(comment: Comment): void {
+  async function show(comment: Comment): Promise<void> {
+    // Pages that came later would push the comment out of view.
+    await comments.loadRest();
     comments.append(comment);
-    void refetch().then(() => list.current?.scrollToEnd());
+    await refetch();
+    list.current?.scrollToEnd();
   }
 
   return (
@@ -70,7 +73,10 @@ export function PostScreen(): ReactElement {
           <Text variant="heading" level={1}>{t`Post`}</Text>
         </TopBar>
       }
-      footer={!suspended && !post.held && <CommentForm postId={id} onSent={show} />}
+      footer={
+        !suspended &&
+        !post.held && <CommentForm postId={id} onSent={(comment) => void show(comment)} />
+      }
     >
       <PagedList
         ref={list}
@@ -81,12 +87,14 @@ export function PostScreen(): ReactElement {
           <>
             <SuspendedNotice />
             <PostCard post={post} whole />
-            {post.commentCount > 0 && (
-              <SectionTitle>
-                {plural(post.commentCount, { one: '# comment', other: '# comments' })}
-              </SectionTitle>
-            )}
           </>
+        }
+        caption={
+          post.commentCount > 0 && (
+            <SectionTitle>
+              {plural(post.commentCount, { one: '# comment', other: '# comments' })}
+            </SectionTitle>
+          )
         }
         empty={
           <Text color="soft" centered>{t`No comments yet. A kind word goes a long way.`}</Text>
