@@ -115,3 +115,17 @@ for (const { name, ...look } of LOOKS) {
     await expectAccessible(page, 'Edit profile');
   });
 }
+
+test('undoing the deletion of a goal puts it back in its place', async ({ phone, member }) => {
+  const order = ['Paint', 'Read', 'Host'];
+  for (const words of order) {
+    await member.api('POST /api/goals', { body: { id: randomUUID(), text: words } });
+  }
+  const goals = async () => (await profileOf(member, member)).goals.map((goal) => goal.text);
+  await openTab(phone, 'Profile');
+  await choose(phone, 'Read', 'Delete');
+  await expect.poll(goals).toEqual(['Paint', 'Host']);
+  await button(phone, 'Undo').click();
+  await expect.poll(goals).toEqual(order);
+  await expect(phone.getByRole('checkbox').nth(1)).toHaveAccessibleName('Read');
+});

@@ -71,9 +71,9 @@ export const memberRoutes = {
     reply: people,
   },
   'POST /api/goals': {
-    summary: "Add a goal to the caller's profile. Safe to repeat",
+    summary: "Add a goal to the caller's profile, last or before another. Safe to repeat",
     access: 'member',
-    body: type({ '+': 'reject', id, text: goalText }),
+    body: type({ '+': 'reject', id, text: goalText, 'before?': id }),
     reply: goal,
   },
   'PATCH /api/goals/:id': {

@@ -20,17 +20,19 @@ export function useGoalActions(): GoalActions {
   const { api, queries, patch, forget, refresh } = useRemoteClient();
   const profileKey = ['GET /api/users/:id', { params: { id: useUser().id } }];
 
-  async function add({ id, text, achieved }: Goal): Promise<void> {
-    let goal = await api('POST /api/goals', { body: { id, text } });
+  async function add({ id, text, achieved }: Goal, before?: string): Promise<void> {
+    let goal = await api('POST /api/goals', { body: { id, text, before } });
     // An earlier try may have arrived without its answer, and with other words.
     if (goal.text !== text || achieved) {
       goal = await api('PATCH /api/goals/:id', { params: { id }, body: { text, achieved } });
     }
-    queries.setQueryData<Profile>(
-      profileKey,
-      (profile) =>
-        profile && { ...profile, goals: [...profile.goals.filter((each) => each.id !== id), goal] },
-    );
+    queries.setQueryData<Profile>(profileKey, (profile) => {
+      if (!profile) return profile;
+      const goals = profile.goals.filter((each) => each.id !== id);
+      const place = goals.findIndex((each) => each.id === before);
+      goals.splice(place < 0 ? goals.length : place, 0, goal);
+      return { ...profile, goals };
+    });
     void refresh('GET /api/users/:id');
   }
 
@@ -57,9 +59,11 @@ export function useGoalActions(): GoalActions {
       });
     },
     remove(goal) {
+      const goals = queries.getQueryData<Profile>(profileKey)?.goals ?? [];
+      const next = goals[goals.findIndex(({ id }) => id === goal.id) + 1];
       const undo = {
         label: t`Undo`,
-        onPress: () => void add({ ...goal, id: newId() }).catch(report),
+        onPress: () => void add({ ...goal, id: newId() }, next?.id).catch(report),
       };
       api('DELETE /api/goals/:id', { params: { id: goal.id } }).then(() => {
         forget(goal.id);

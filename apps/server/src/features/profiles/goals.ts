@@ -5,8 +5,13 @@ import { idTaken } from '../../http/errors.ts';
 import { lockMembers } from '../members/index.ts';
 import { Goals } from './entities.ts';
 
-const insertGoal = statement<[id: string, userId: string, text: string, now: Date], Goal>(`
-  INSERT INTO goals (id, user_id, text, achieved, created_at) VALUES ($1, $2, $3, false, $4)
+const insertGoal = statement<
+  [id: string, userId: string, text: string, now: Date, before?: string],
+  Goal
+>(`
+  INSERT INTO goals (id, user_id, text, achieved, created_at) VALUES ($1, $2, $3, false, coalesce(
+    (SELECT created_at - interval '1 millisecond' FROM goals WHERE id = $5 AND user_id = $2), $4
+  ))
   ON CONFLICT (id) DO UPDATE SET id = goals.id WHERE goals.user_id = excluded.user_id
   RETURNING id, text, achieved`);
 
@@ -20,11 +25,11 @@ const updateGoal = statement<
 export async function addGoal(
   tx: Sql,
   userId: string,
-  { id, text }: RouteInput<'POST /api/goals'>['body'],
+  { id, text, before }: RouteInput<'POST /api/goals'>['body'],
   now: number,
 ): Promise<Goal> {
   await lockMembers(tx, [userId]);
-  const [goal] = await insertGoal(tx, id, userId, text, new Date(now));
+  const [goal] = await insertGoal(tx, id, userId, text, new Date(now), before);
   if (!goal) throw idTaken();
   if ((await tx.manager.countBy(Goals, { userId })) > MAX_GOALS) {
     throw new ApiError('no_room', `A profile holds up to ${MAX_GOALS} goals.`);
