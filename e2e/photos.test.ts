@@ -2,6 +2,7 @@ import { itemsOf } from '@tidy/domain';
 import { untilInstalled } from '../scripts/harness/browser.ts';
 import { expectAccessible, LOOKS } from './testing/accessibility.ts';
 import { expect, test } from './testing/fixtures.ts';
+import { linesOf } from './testing/layout.ts';
 import { aPhoto, choosePhotos, firstItem, shownWidth, uploadPhoto } from './testing/photos.ts';
 import { button, heading, text } from './testing/screens.ts';
 
@@ -49,7 +50,7 @@ test('check 7, offline photo: it is pending, outlives a restart, and uploads by 
 
   await phone.reload();
   await expect.poll(() => shownWidth(button(phone, 'After photo 1, Pending'))).toBe(480);
-  await expect(text(phone, "You're offline · 1 change saved here")).toBeVisible();
+  expect(await linesOf(text(phone, "You're offline · 1 to send"))).toBe(1);
 
   await phone.context().setOffline(false);
   await expect(button(phone, 'After photo 1')).toBeVisible();
@@ -124,6 +125,10 @@ test('a photo that another device left no room for can be saved, or replace one 
   await button(phone, 'Save').click();
   expect((await download).suggestedFilename()).toMatch(/\.jpg$/);
   await expectAccessible(phone, 'an extra');
+  await button(phone, 'Share').click();
+  await expect(phone.getByRole('checkbox', { name: 'Before photo 4' })).toBeVisible();
+  await expect(phone.getByRole('checkbox', { name: 'Before photo 5' })).toHaveCount(0);
+  await phone.goBack();
   await button(phone, 'Replace').click();
   await button(phone, 'Replace Before photo 1').click();
   await expect

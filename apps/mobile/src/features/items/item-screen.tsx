@@ -84,7 +84,7 @@ function ItemDetail({ placed }: { placed: PlacedItem }) {
       title={title}
       topBar={
         <TopBar onBack={leave} trailing={buttons}>
-          <SyncPill>
+          <SyncPill brief={hasPhotos}>
             <Text variant="small" color="soft" centered numberOfLines={2}>
               {place.join(' · ')}
             </Text>

@@ -1,29 +1,47 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useSyncStatus } from '@/data/journey';
 import { useUnsentPhotoCount } from '@/data/photos';
-import { Icon, radius, space, Text, themedStyles } from '@/ui';
+import { Icon, Notice, radius, space, Text, themedStyles } from '@/ui';
 
-/** Says that the device is offline and how many changes wait. Online, `children` show instead. */
+/** Says why changes wait: the device is offline, or the app too old. Else `children` show. */
 export function SyncPill({
   children = null,
+  brief = false,
 }: {
+  /** For a bar whose buttons leave little room. */
+  brief?: boolean;
   children?: ReactElement | null;
 }): ReactElement | null {
   const { t } = useLingui();
   const styles = useStyles();
-  const { offline, waiting: edits } = useSyncStatus();
+  const { offline, outdated, waiting: edits } = useSyncStatus();
   const waiting = edits + useUnsentPhotoCount();
+  if (outdated) {
+    return (
+      <Notice
+        tone="late"
+        icon="refresh-cw"
+        title={t`This app needs an update`}
+        body={
+          Platform.OS === 'web'
+            ? t`Close its other tabs and reload this one. Your changes are saved here until then.`
+            : t`Get the new version from your app store. Your changes are saved here until then.`
+        }
+      />
+    );
+  }
   if (!offline) return children;
+  const counted = brief
+    ? t`You're offline · ${waiting} to send`
+    : t`You're offline · ${plural(waiting, { one: '# change', other: '# changes' })} saved here`;
   return (
     <View aria-live="polite" style={styles.pill}>
       <Icon name="cloud-off" color="soft" size="small" />
       <Text variant="caption" color="soft" style={styles.words}>
-        {waiting === 0
-          ? t`You're offline`
-          : t`You're offline · ${plural(waiting, { one: '# change', other: '# changes' })} saved here`}
+        {waiting === 0 ? t`You're offline` : counted}
       </Text>
     </View>
   );

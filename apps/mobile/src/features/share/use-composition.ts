@@ -29,7 +29,7 @@ interface Composing {
 /** The words and covers are kept on the device. The choice of photos is not: it is made each time. */
 export function useComposition({ item, category: { kind } }: PlacedItem): Composing {
   const { t } = useLingui();
-  const photos = useItemPhotos(item);
+  const photos = useItemPhotos(item).filter(({ state }) => state !== 'extra');
   const [ids, setIds] = useState<readonly string[]>([]);
   const [shape, setShape] = useState<Shape>('square');
   const [text, setText] = useDraft(`share.${item.id}`);
