@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { radius, size, space, stroke, Text, themedStyles, Touchable } from '@/ui';
+import { radius, size, space, stroke, Text, themedStyles, Touchable, useHasLargeText } from '@/ui';
 
 interface ChoicesProps<Value> {
   /** Names the group for screen readers. */
@@ -48,8 +48,9 @@ export function Segmented<Value>({
   onChange,
 }: ChoicesProps<Value>): ReactElement {
   const styles = useStyles();
+  const stacked = useHasLargeText();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <View role="radiogroup" aria-label={label} style={[styles.track, !stacked && styles.across]}>
       {options.map((option) => {
         const chosen = option.value === value;
         return (
@@ -58,7 +59,7 @@ export function Segmented<Value>({
             role="radio"
             aria-checked={chosen}
             onPress={() => onChange(option.value)}
-            style={styles.segment}
+            style={[styles.segment, !stacked && styles.share]}
           >
             <View style={[styles.face, chosen && styles.chosenFace]}>
               <Text variant={chosen ? 'strong' : 'body'} color={chosen ? 'ink' : 'soft'} centered>
@@ -74,7 +75,12 @@ export function Segmented<Value>({
 
 const useStyles = themedStyles((colors) => ({
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
-  target: { minHeight: size.touch, minWidth: size.touch, justifyContent: 'center' },
+  target: {
+    minHeight: size.touch,
+    minWidth: size.touch,
+    paddingVertical: space.xs,
+    justifyContent: 'center',
+  },
   chip: {
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
@@ -83,8 +89,10 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.edge,
   },
   chosenChip: { backgroundColor: colors.accent, borderColor: colors.accent },
-  track: { flexDirection: 'row', borderRadius: radius.card, backgroundColor: colors.sunken },
-  segment: { flex: 1, minHeight: size.touch, padding: space.xs, borderRadius: radius.card },
+  across: { flexDirection: 'row' },
+  share: { flex: 1 },
+  track: { borderRadius: radius.card, backgroundColor: colors.sunken },
+  segment: { minHeight: size.touch, padding: space.xs, borderRadius: radius.card },
   face: { flexGrow: 1, justifyContent: 'center', padding: space.xs, borderRadius: radius.control },
   chosenFace: {
     backgroundColor: colors.card,

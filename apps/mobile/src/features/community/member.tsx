@@ -2,7 +2,7 @@ import type { Member } from '@tidy/api';
 import type { ReactElement, ReactNode } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { usePictureUri } from '@/data/remote';
-import { Avatar, radius, size as sizes, space, Text, Touchable } from '@/ui';
+import { Avatar, radius, size as sizes, space, Text, Touchable, useHasLargeText } from '@/ui';
 import { openProfile } from './community-links';
 
 interface MemberAvatarProps {
@@ -34,15 +34,16 @@ interface MemberLinkProps {
 
 /** A member's avatar and name, which open their profile. Takes the free width of a row. */
 export function MemberLink({ member, detail }: MemberLinkProps): ReactElement {
+  const large = useHasLargeText();
   return (
     <Touchable role="link" onPress={() => openProfile(member.id)} style={styles.link}>
       <MemberAvatar member={member} />
       <View style={styles.words}>
-        <Text variant="strong" numberOfLines={1}>
+        <Text variant="strong" numberOfLines={large ? 3 : 2}>
           {member.displayName}
         </Text>
         {Boolean(detail) && (
-          <Text variant="small" color="soft" numberOfLines={2}>
+          <Text variant="small" color="soft" numberOfLines={large ? 4 : 2}>
             {detail}
           </Text>
         )}

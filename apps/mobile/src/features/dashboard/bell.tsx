@@ -3,11 +3,12 @@ import { MAX_UNREAD_COUNT } from '@tidy/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { IconButton, radius, space, Text, themedStyles } from '@/ui';
+import { IconButton, radius, space, Text, themedStyles, useHasLargeText } from '@/ui';
 
 export function Bell({ unread }: { unread: number }): ReactElement {
   const { t, i18n } = useLingui();
   const styles = useStyles();
+  const beside = useHasLargeText();
   const number = Math.min(unread, MAX_UNREAD_COUNT - 1).toLocaleString(i18n.locales);
   const count = unread < MAX_UNREAD_COUNT ? number : `${number}+`;
   return (
@@ -18,7 +19,7 @@ export function Bell({ unread }: { unread: number }): ReactElement {
         onPress={() => router.navigate('/notifications')}
       />
       {unread > 0 && (
-        <View aria-hidden style={styles.count}>
+        <View aria-hidden style={[styles.count, !beside && styles.corner]}>
           <Text variant="caption" color="onAccent" centered numberOfLines={1} style={styles.digits}>
             {count}
           </Text>
@@ -29,11 +30,9 @@ export function Bell({ unread }: { unread: number }): ReactElement {
 }
 
 const useStyles = themedStyles((colors) => ({
-  bell: { alignSelf: 'flex-end' },
+  bell: { alignSelf: 'flex-end', flexDirection: 'row', alignItems: 'center' },
+  corner: { position: 'absolute', top: space.xs / 2, end: space.xs / 2 },
   count: {
-    position: 'absolute',
-    top: space.xs / 2,
-    end: space.xs / 2,
     minWidth: space.lg,
     paddingHorizontal: space.xs,
     borderRadius: radius.round,

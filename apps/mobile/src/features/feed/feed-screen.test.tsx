@@ -25,6 +25,12 @@ test('an empty feed points to Everyone, whose chips narrow it down', async () =>
   expect(screen.queryByText('Three boxes out')).toBeNull();
 });
 
+test('a chip that leaves Following empty says so', async () => {
+  await openFeed();
+  await press('Questions', 'radio');
+  expect(await screen.findByText('Nobody you follow has asked a question yet.')).toBeOnTheScreen();
+});
+
 test('with Everyone turned off by the server, nothing points to it', async () => {
   backend.flags = { everyoneFeed: false };
   await openFeed();

@@ -34,6 +34,10 @@ export function FeedScreen(): ReactElement {
       refreshRoutes('GET /api/notifications/highlights', 'GET /api/suggestions', 'GET /config'),
     ]);
 
+  const noneOfKind = {
+    progress: t`Nobody you follow has posted progress yet.`,
+    question: t`Nobody you follow has asked a question yet.`,
+  };
   const empty =
     scope === 'following' ? (
       <EmptyState
@@ -43,7 +47,7 @@ export function FeedScreen(): ReactElement {
             ? t`Follow people or switch to Everyone`
             : t`Follow people to see their posts`
         }
-        body={t`Your own posts appear here too.`}
+        body={type === '' ? t`Your own posts appear here too.` : noneOfKind[type]}
       >
         {everyoneFeed && (
           <Button

@@ -5,12 +5,23 @@ import { useRemote } from '@/data/remote';
 import { MemberAvatar } from '@/features/community';
 import { categoryLooks } from '@/features/journey';
 import { notificationText, useNotificationActions } from '@/features/notifications';
-import { Icon, radius, size, space, Text, themedStyles, Touchable, wash } from '@/ui';
+import {
+  Icon,
+  radius,
+  size,
+  space,
+  Text,
+  themedStyles,
+  Touchable,
+  useHasLargeText,
+  wash,
+} from '@/ui';
 
 /** The user's unread encouragements and milestones. Nothing when there are none. */
 export function Highlights(): ReactElement | null {
   const { t } = useLingui();
   const styles = useStyles();
+  const large = useHasLargeText();
   const { open } = useNotificationActions();
   const unread = useRemote('GET /api/notifications/highlights').data?.items.filter(
     ({ read }) => !read,
@@ -34,7 +45,11 @@ export function Highlights(): ReactElement | null {
           >
             {entry.actor && <MemberAvatar member={entry.actor} />}
             {kind && <Icon name={categoryLooks[kind].icon} color={kind} size="large" />}
-            <Text variant="small" numberOfLines={3} style={styles.words}>
+            <Text
+              variant="small"
+              numberOfLines={4}
+              style={large ? styles.largeWords : styles.words}
+            >
               {notificationText(entry)}
             </Text>
           </Touchable>
@@ -56,5 +71,6 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.card,
     backgroundColor: wash(colors.accent),
   },
+  largeWords: { maxWidth: size.photoSlot * 1.5 },
   words: { maxWidth: size.photoSlot },
 }));

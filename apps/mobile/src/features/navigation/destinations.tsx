@@ -4,7 +4,7 @@ import { usePathname } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { openTab } from '@/features/journey';
-import { Icon, size, space, Text, Touchable } from '@/ui';
+import { Icon, size, space, Text, Touchable, useHasLargeText } from '@/ui';
 
 /** `sections` are the first path segments of the screens that belong to a destination. */
 const destinations = [
@@ -26,6 +26,8 @@ const destinations = [
 
 export function Destinations({ vertical }: { vertical?: boolean }): ReactElement {
   const { t } = useLingui();
+  // Four large names do not fit side by side, so then only the open one shows.
+  const crowded = useHasLargeText() && !vertical;
   const [, section = ''] = usePathname().split('/');
   return (
     <View
@@ -40,14 +42,17 @@ export function Destinations({ vertical }: { vertical?: boolean }): ReactElement
           <Touchable
             key={href}
             role="tab"
+            aria-label={t(label)}
             aria-selected={selected}
             onPress={() => openTab(href)}
-            style={[styles.destination, !vertical && styles.share]}
+            style={[styles.destination, !vertical && styles.share, crowded && styles.narrow]}
           >
             <Icon name={icon} color={color} size="large" />
-            <Text variant="caption" color={color} style={selected && styles.selected}>
-              {t(label)}
-            </Text>
+            {(selected || !crowded) && (
+              <Text variant="caption" color={color} style={selected && styles.selected}>
+                {t(label)}
+              </Text>
+            )}
           </Touchable>
         );
       })}
@@ -65,5 +70,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.md,
   },
   share: { flexGrow: 1, flexBasis: 'auto', minWidth: '25%' },
+  narrow: { minWidth: size.touch },
   selected: { fontWeight: '600' },
 });

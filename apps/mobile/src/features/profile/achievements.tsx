@@ -21,7 +21,8 @@ interface AchievementsProps {
 export function Achievements({ percent, badges }: AchievementsProps): ReactElement {
   const { t } = useLingui();
   const { width } = useWindowDimensions();
-  const twoRows = useHasLargeText() || width < size.roomyPhone;
+  const large = useHasLargeText();
+  const twoRows = width < size.roomyPhone;
   return (
     <Card style={styles.card}>
       <Inline gap="lg" style={styles.overall}>
@@ -40,7 +41,7 @@ export function Achievements({ percent, badges }: AchievementsProps): ReactEleme
           const badge = badges.find((each) => each.kind === kind);
           const name = categoryName(kind);
           return (
-            <View key={kind} style={[styles.badge, twoRows && styles.third]}>
+            <View key={kind} style={[styles.badge, twoRows && styles.third, large && styles.half]}>
               {badge ? (
                 <CategoryBadge kind={kind} size="small" />
               ) : (
@@ -76,5 +77,6 @@ const styles = StyleSheet.create({
   badges: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', rowGap: space.sm },
   badge: { width: '20%', alignItems: 'center' },
   third: { width: '33%' },
+  half: { width: '50%' },
   name: { marginTop: space.sm },
 });

@@ -8,7 +8,7 @@ import { useRemote } from '@/data/remote';
 import { useUser } from '@/data/session';
 import { useToday } from '@/data/today';
 import { Skeleton } from '@/features/community';
-import { Button, calendarDay, Inline, SectionTitle, Stack, Text } from '@/ui';
+import { briefDay, Button, calendarDay, Inline, SectionTitle, Stack, Text } from '@/ui';
 import { Achievements } from './achievements';
 import { goalsAudience } from './goals-audience';
 import { IdealLife } from './ideal-life';
@@ -30,7 +30,7 @@ export function OwnProfile({ heading }: { heading: ReactNode }): ReactElement {
     .filter(({ status }) => status === 'completed')
     .map(({ kind, completedAt }) => ({
       kind,
-      day: completedAt ? calendarDay(localDay(new Date(completedAt)), today) : undefined,
+      day: completedAt ? briefDay(localDay(new Date(completedAt)), today) : undefined,
     }));
 
   return (

@@ -31,7 +31,7 @@ test('a badge and its date show for as long as the category is completed', async
 
   expect(await screen.findByLabelText('Clothing badge')).toBeOnTheScreen();
   expect(screen.getAllByLabelText(/badge$/)).toHaveLength(1);
-  expect(screen.getByText('1 March')).toBeOnTheScreen();
+  expect(screen.getByText('1 Mar')).toBeOnTheScreen();
   expect(screen.getByLabelText('20% overall')).toBeOnTheScreen();
 
   ada.server.edit(untickItem(itemsOf(clothing)[0]));

@@ -1,0 +1,48 @@
+import { markAllDone } from '@tidy/domain';
+import { createMember } from '../scripts/harness/member.ts';
+import { expectAccessible } from './testing/accessibility.ts';
+import { openFeed, writePost } from './testing/feed.ts';
+import { expect, test } from './testing/fixtures.ts';
+import { doubleTextSize, linesOf } from './testing/layout.ts';
+import { button, openTab, text } from './testing/screens.ts';
+
+test.use({ viewport: { width: 320, height: 900 } });
+
+const isCutShort = (words) =>
+  words.evaluate(
+    (element) =>
+      element.scrollWidth + element.scrollHeight > element.clientWidth + element.clientHeight + 1,
+  );
+
+test('at twice the text size, a small phone has every tab and whole words', async ({
+  server,
+  member,
+  phone,
+}) => {
+  const fan = await createMember(server, { displayName: 'Mina Okafor' });
+  const { id } = await writePost(member, 'The hall is clear');
+  await fan.api('PUT /api/posts/:id/encouragement', { params: { id } });
+  await writePost(fan, 'Keep the manuals?', { type: 'question' });
+  await member.edit(markAllDone(await member.category('clothing'), new Date()));
+  await doubleTextSize(phone);
+  await phone.goto('/');
+
+  for (const name of ['Home', 'Checklists', 'Community', 'Profile']) {
+    await expect(phone.getByRole('tab', { name })).toBeInViewport({ ratio: 0.99 });
+  }
+  const bell = button(phone, /^Notifications, \d unread/);
+  const count = await bell.locator('..').getByText(/^\d$/).boundingBox();
+  const { x, width } = await bell.locator('svg').boundingBox();
+  expect(count.x).toBeGreaterThanOrEqual(x + width);
+
+  await openFeed(phone);
+  expect(await linesOf(text(phone, /^Following$/))).toBe(1);
+  expect(await isCutShort(text(phone, 'Mina Okafor encouraged your post'))).toBe(false);
+  expect(await isCutShort(text(phone, /^Mina Okafor$/))).toBe(false);
+  await expectAccessible(phone, 'the feed in large text');
+
+  await openTab(phone, 'Profile');
+  for (const name of [/^Clothing$/, /^Sentimental$/]) {
+    expect(await linesOf(text(phone, name))).toBe(1);
+  }
+});
