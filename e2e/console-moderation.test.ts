@@ -89,6 +89,8 @@ test('a listed word holds a post until it is approved', async ({ desk, server, m
   await openSection(desk, 'Reports');
   const card = desk.getByRole('article', { name: 'Post by Mina' });
   await expect(card).toContainText('On the word list: crypto');
+  const waiting = await desk.getByRole('article').count();
+  await expect(desk.getByRole('link', { name: 'Reports' })).toHaveText(`Reports ${waiting}`);
   await card.getByRole('button', { name: 'Approve' }).click();
   await expect.poll(() => sees(member, post)).toBe(true);
 });

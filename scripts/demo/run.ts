@@ -5,21 +5,24 @@ import { announce, reportFailure } from '../progress.ts';
 import { EDITOR, TIDIER } from './cast.ts';
 import { seed } from './seed.ts';
 
-async function printWaysIn(server: RunningServer): Promise<void> {
-  await createClient({ baseUrl: server.url })('POST /api/sign-in', { body: { email: TIDIER } });
-  const { link } = await server.readMail(TIDIER);
-  console.log(`
-This is a SAMPLE. Its members are made up, and it is deleted when you press Ctrl-C.
+const WAYS_IN = [
+  { email: TIDIER, opens: 'app', name: 'The app, as Sample Tidier' },
+  { email: EDITOR, opens: 'console', name: 'The editor console' },
+] as const;
 
-The app, as Sample Tidier. The link works once, for 10 minutes; Enter prints a new one.
-  ${link}
-
-The editor console. Sign in as ${EDITOR}, and the code appears here.
-  ${server.url}/console/`);
+async function askForLinks({ url }: RunningServer): Promise<void> {
+  const api = createClient({ baseUrl: url });
+  for (const { email, opens } of WAYS_IN) {
+    await api('POST /api/sign-in', { body: { email, opens } }).catch(reportFailure);
+  }
 }
 
-async function printEditorCodes(server: RunningServer): Promise<void> {
-  for (;;) console.log(`\nThe code for ${EDITOR} is ${(await server.readMail(EDITOR)).code}`);
+/** Prints those asked for on a sign-in screen too. Throws once the server has ended. */
+async function printMails(server: RunningServer, email: string, name: string): Promise<void> {
+  for (;;) {
+    const { link, code } = await server.readMail(email);
+    console.log(`\n${name} (${email}, code ${code})\n  ${link}`);
+  }
 }
 
 announce('Starting a sample server, apart from your own data');
@@ -35,10 +38,12 @@ for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
 try {
   announce('Filling it with a sample community');
   await seed(server, new Date());
-  await printWaysIn(server);
-  createInterface(process.stdin).on('line', () => void printWaysIn(server).catch(reportFailure));
-  // Throws once the server has ended.
-  await printEditorCodes(server);
+  console.log(`
+This is a SAMPLE. Its members are made up, and it is deleted when you press Ctrl-C.
+Each link works once, for 10 minutes. Enter prints new ones.`);
+  await askForLinks(server);
+  createInterface(process.stdin).on('line', () => void askForLinks(server));
+  await Promise.all(WAYS_IN.map(({ email, name }) => printMails(server, email, name)));
 } catch (error) {
   if (!interruption.signal.aborted) reportFailure(error);
 }

@@ -37,7 +37,7 @@ export async function createSampleMember(
     startDate: addDays(localDay(now), -role.daysIn),
     timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
   });
-  const bio = `A made-up member of the sample community. ${role.about}`;
+  const bio = `${role.about} A made-up member of the sample community.`;
   const avatarPhotoId = randomUUID();
   await upload(member, { id: avatarPhotoId, purpose: 'avatar' }, await drawAvatar(role.color));
   await member.api('PATCH /api/me', {

@@ -4,12 +4,14 @@ import { useSession } from './data/session.ts';
 import { ContentList, ContentPage } from './features/content/index.ts';
 import { LogPage, QueuePage, WordsPage } from './features/moderation/index.ts';
 import { QuotesPage } from './features/quotes/index.ts';
-import { SignIn } from './features/sign-in/index.ts';
+import { LinkSignIn, SignIn, useLinkToken } from './features/sign-in/index.ts';
 import { Navigation } from './navigation.tsx';
 import { Toast } from './ui/toast.tsx';
 
 export function Console(): ReactNode {
   const editor = useSession((session) => session.editor);
+  const linkToken = useLinkToken();
+  if (linkToken) return <LinkSignIn key={linkToken} linkToken={linkToken} />;
   if (!editor) return <SignIn />;
   return (
     <div className="shell">

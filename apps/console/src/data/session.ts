@@ -1,5 +1,5 @@
 import { QueryClient } from '@tanstack/react-query';
-import { createClient, hasErrorCode, type Api } from '@tidy/api';
+import { createClient, hasErrorCode, type Api, type RouteRequest } from '@tidy/api';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 
@@ -49,8 +49,8 @@ export const api: Api = async (name, ...request) => {
   }
 };
 
-export async function signIn(email: string, code: string): Promise<void> {
-  const { token, user } = await api('POST /api/sessions', { body: { email, code } });
+export async function signIn(body: RouteRequest<'POST /api/sessions'>['body']): Promise<void> {
+  const { token, user } = await api('POST /api/sessions', { body });
   if (user.role === 'editor') {
     useSession.setState({ editor: { id: user.id, email: user.email, token }, exit: null });
     return;

@@ -34,7 +34,7 @@ export const signInRoutes = {
   'POST /api/sign-in': {
     summary: 'Mail a sign-in link and code. Known and unknown addresses get the same reply',
     access: 'public',
-    body: type({ '+': 'reject', email }),
+    body: type({ '+': 'reject', email, 'opens?': "'app' | 'console'" }),
   },
   'POST /api/sign-in/link': {
     summary: 'Tell whose a sign-in link is, without spending it',

@@ -111,6 +111,6 @@
   }
 }
 
-.choices {
+.row.choices {
   gap: var(--space-lg) var(--space-xxl);
 }

@@ -30,7 +30,6 @@ export function DraftForm({ saver: { store, edit } }: { saver: DraftSaver }): Re
         error={textError(textRules.contentTitle, draft.title)}
       />
       <div className="row choices">
-        {' '}
         <Chips<ContentDraft['kind']>
           label={t`Kind`}
           options={[
@@ -46,7 +45,7 @@ export function DraftForm({ saver: { store, edit } }: { saver: DraftSaver }): Re
           value={draft.categoryKind}
           onChange={(categoryKind) => edit({ categoryKind })}
         />
-      </div>{' '}
+      </div>
       <div className="row">
         <FileButton
           icon={ImagePlus}

@@ -1,8 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
-import { useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import type { CaseView, Decision } from '@tidy/api';
 import { CircleCheck } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
+import { useLocation } from 'wouter';
 import { api } from '../../data/session.ts';
 import { useAction } from '../../data/use-action.ts';
 import { usePages } from '../../data/use-pages.ts';
@@ -17,8 +18,11 @@ import './moderation.css';
 const COUNT_INTERVAL_MS = 60_000;
 
 export function useWaitingCount(): number | undefined {
+  // Counted again on each page, so that it agrees with the queue when that is opened.
+  const [page] = useLocation();
   return useQuery({
-    queryKey: ['waiting'],
+    queryKey: ['waiting', page],
+    placeholderData: keepPreviousData,
     queryFn: () => api('GET /api/editor/cases', { query: {} }),
     refetchInterval: COUNT_INTERVAL_MS,
   }).data?.total;

@@ -19,11 +19,11 @@ export function CodeStep({ email, mailError, onResend, onBack }: CodeStepProps):
   const { t } = useLingui();
   const [code, setCode] = useState('');
   const [resent, setResent] = useState(false);
-  const attempt = useAction(() => signIn(email, code), { inForm: true });
+  const attempt = useAction(() => signIn({ email, code }), { inForm: true });
   return (
     <Page
       title={t`Check your mail`}
-      lead={t`Enter the code that we sent to ${email}. The link in that mail opens the app instead.`}
+      lead={t`Enter the code that we sent to ${email}, or open the link in that mail.`}
     >
       <Form onSubmit={() => attempt.mutate()}>
         <Field

@@ -16,10 +16,13 @@ export function SignIn(): ReactNode {
   const [typed, setTyped] = useState('');
   const [tried, setTried] = useState(false);
   const [sentTo, setSentTo] = useState<string>();
-  const mail = useAction((email: string) => api('POST /api/sign-in', { body: { email } }), {
-    inForm: true,
-    onDone: (_, email) => setSentTo(email),
-  });
+  const mail = useAction(
+    (email: string) => api('POST /api/sign-in', { body: { email, opens: 'console' } }),
+    {
+      inForm: true,
+      onDone: (_, email) => setSentTo(email),
+    },
+  );
   const mailError = mail.error ? failureMessage(mail.error) : undefined;
 
   function startAgain(): void {
@@ -56,7 +59,7 @@ export function SignIn(): ReactNode {
       );
     }
     return (
-      <Page title={t`Sign in`} lead={t`We mail you a six-digit code.`}>
+      <Page title={t`Sign in`} lead={t`We mail you a six-digit code and a link.`}>
         {exit === 'ended' && (
           <Notice>
             <Trans>

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { RouteInput } from '@tidy/api';
 import { SIGN_IN_MINUTES } from '@tidy/domain';
 import type { Context } from '../../context.ts';
 import { RateLimited } from '../../http/rate-limit.ts';
@@ -8,6 +9,8 @@ import { hashCode, newCode } from './code.ts';
 import { SignIns } from './entities.ts';
 import { lockMails } from './queries.ts';
 import { CODE_LIFETIME, waitBeforeNextMail } from './rules.ts';
+
+const LINK_PATHS = { app: '/sign-in/link', console: '/console/' };
 
 function signInMail(id: string, to: string, code: string, link: string): Mail {
   return {
@@ -32,14 +35,14 @@ function signInMail(id: string, to: string, code: string, link: string): Mail {
 /** Never looks at the accounts, so nothing in the reply can tell whether the address has one. */
 export async function sendSignInMail(
   { db, mailer, publicUrl, signInCodeKey }: Context,
-  email: string,
+  { email, opens = 'app' }: RouteInput<'POST /api/sign-in'>['body'],
   now: number,
 ): Promise<void> {
   const id = randomUUID();
   const code = newCode();
   const linkToken = newToken();
   // A fragment is never sent to a server, so the token stays out of logs and referrers.
-  const link = `${publicUrl}/sign-in/link#token=${linkToken}`;
+  const link = `${publicUrl}${LINK_PATHS[opens]}#token=${linkToken}`;
 
   await db.transaction(async (tx) => {
     const wait = waitBeforeNextMail(await lockMails(tx, email, now), now);
