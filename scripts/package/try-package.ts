@@ -34,7 +34,7 @@ async function loadEveryPart(folder: string): Promise<void> {
   await execute(process.execPath, ['--input-type=module', '--eval', imports], { cwd: folder });
 }
 
-async function useServer(server: RunningServer): Promise<void> {
+async function visitAsMember(server: RunningServer): Promise<void> {
   for (const path of ['/', '/console/', '/api/docs']) {
     const reply = await fetch(server.url + path);
     assert.equal(reply.status, 200, `${path} is not served.`);
@@ -64,7 +64,7 @@ export async function tryPackage(): Promise<void> {
 
     const server = await startInstalledServer(bin, folder);
     try {
-      await useServer(server);
+      await visitAsMember(server);
       assert.match(await command(['check'], server.dataDir), /^ok +settings/);
       await command(['backup', 'tidy.tar.gz'], server.dataDir);
     } finally {
