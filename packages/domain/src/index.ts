@@ -1,3 +1,4 @@
+export * from './carry-over.ts';
 export * from './categories.ts';
 export * from './community.ts';
 export * from './days.ts';

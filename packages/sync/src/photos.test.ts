@@ -54,9 +54,18 @@ it('lets no device make an entry without a file', async () => {
   expect(refused.map(({ code }) => code)).toEqual(['invalid_input', 'not_found']);
 });
 
-it('drops the entries that a restored server no longer has', async () => {
-  const { server, phone, shown, backup } = await withFourPhotos();
+it('sets aside the entries that a restored server no longer has, unless deleted', async () => {
+  const { server, phone, shown, backup, ids } = await withFourPhotos();
   server.restore(backup);
+  await phone.edit(deletePhoto({ id: ids[0] }));
   await phone.sync();
   expect(shown()).toEqual([]);
+
+  await phone.replica().forgetLostPhoto(ids[1]);
+  expect(
+    phone
+      .replica()
+      .lostPhotos()
+      .map(({ id }) => id),
+  ).toEqual(ids.slice(2));
 });

@@ -4,6 +4,12 @@ import type { TextStore } from '@/platform/text-store';
 /** Stands for the account while nobody is signed in. */
 export const GUEST = 'guest';
 
+/** Whose things this device holds, signed in or not. */
+export function storedAccountIds(): string[] {
+  const ids = deviceStore.keys().flatMap((key) => /^account\.([^.]+)\./.exec(key)?.[1] ?? []);
+  return [...new Set(ids)];
+}
+
 /** One account's own corner of the device's store, which `clear` empties. */
 export function accountStore(userId: string): TextStore & { clear(): void } {
   const prefix = `account.${userId}.`;

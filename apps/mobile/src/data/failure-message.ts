@@ -4,6 +4,7 @@ import { ApiError, isOutage, type ErrorCode } from '@tidy/api';
 import { i18n } from '@/i18n';
 
 const MESSAGES: Partial<Record<ErrorCode, MessageDescriptor>> = {
+  app_too_old: msg`This version of the app is too old for the server. Update it, and try again.`,
   wrong_code: msg`That is not the code we sent. Check the newest e-mail and try again.`,
   code_expired: msg`That code has expired or was already used. Ask for a new one.`,
   link_expired: msg`This link has expired or was already used. Ask for a new one.`,

@@ -43,10 +43,20 @@ export function nextOutgoing(state: ReplicaState, most = MAX_CHANGES_PER_REQUEST
 // The reply's schema has checked the fields of every type that this build knows.
 const isKnown = (record: SentRecord): record is JourneyRecord => isRecordType(record.type);
 
-function recordWrites({ batch }: Outgoing, reply: SyncReply): Write[] {
-  const sent = new Set(reply.records.map(({ id }) => id));
+function lostPhotoWrites(state: ReplicaState, ids: readonly string[]): Write[] {
+  return ids.flatMap((key): Write[] => {
+    const value = project(state).find(key);
+    return value?.type === 'photo' && !value.fields.deleted
+      ? [{ table: 'lostPhotos', key, value }]
+      : [];
+  });
+}
+
+function recordWrites(state: ReplicaState, { batch }: Outgoing, reply: SyncReply): Write[] {
+  const sent = new Set([...reply.records.map(({ id }) => id), ...reply.erased]);
   const absent = batch.map(({ change }) => change.id).filter((id) => !sent.has(id));
   return [
+    ...lostPhotoWrites(state, absent),
     ...[...reply.erased, ...absent].map((key): Write => ({ table: 'records', key, value: null })),
     ...reply.records
       .filter(isKnown)
@@ -100,7 +110,7 @@ export function takeReply(
   const { state } = transaction;
   transaction.write([
     ...progressWrites(state, reply, receivedAt),
-    ...recordWrites(outgoing, reply),
+    ...recordWrites(state, outgoing, reply),
     ...outgoing.batch.map(({ key }): Write => ({ table: 'queue', key, value: null })),
     ...reply.refused.flatMap((refusal) => {
       const queued = outgoing.batch[refusal.index];

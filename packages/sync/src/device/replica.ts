@@ -1,4 +1,4 @@
-import type { Edit, Journey } from '@tidy/domain';
+import type { Edit, Journey, RecordOf } from '@tidy/domain';
 import { queueEdits, type Surroundings } from './editing.ts';
 import { project } from './projection.ts';
 import { progressOf, type ReplicaState, type ReplicaStorage, type Setback } from './state.ts';
@@ -30,6 +30,9 @@ export interface Replica {
   /** Takes in what another tab has stored. */
   readonly refresh: () => Promise<void>;
   readonly dismissSetback: (id: string) => Promise<void>;
+  /** Photos that a restored server turned out to lack. Only an upload can bring one back. */
+  readonly lostPhotos: () => RecordOf<'photo'>[];
+  readonly forgetLostPhoto: (id: string) => Promise<void>;
 }
 
 function countWaiting({ queue }: ReplicaState): number {
@@ -69,6 +72,9 @@ export async function openReplica({ storage, send, ...device }: ReplicaOptions):
     return last.snapshot;
   }
 
+  const dropFrom = (table: 'setbacks' | 'lostPhotos') => (key: string) =>
+    store.transact((transaction) => transaction.write([{ table, key, value: null }]));
+
   return {
     snapshot,
     subscribe: (listener) => {
@@ -81,7 +87,8 @@ export async function openReplica({ storage, send, ...device }: ReplicaOptions):
       return (running ??= syncWhileAsked());
     },
     refresh: store.reload,
-    dismissSetback: (key) =>
-      store.transact((transaction) => transaction.write([{ table: 'setbacks', key, value: null }])),
+    dismissSetback: dropFrom('setbacks'),
+    lostPhotos: () => [...store.state().lostPhotos.values()],
+    forgetLostPhoto: dropFrom('lostPhotos'),
   };
 }

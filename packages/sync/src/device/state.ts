@@ -1,4 +1,4 @@
-import type { JourneyRecord, RecordType } from '@tidy/domain';
+import type { JourneyRecord, RecordOf, RecordType } from '@tidy/domain';
 import type { Change } from '../merge.ts';
 
 export interface Progress {
@@ -47,6 +47,8 @@ interface Values {
   queue: QueuedChange;
   ownNotes: OwnNote;
   setbacks: Setback;
+  /** Entries that a restored server lacked, kept until the app has queued their files again. */
+  lostPhotos: RecordOf<'photo'>;
 }
 
 type Table = keyof Values;
@@ -74,6 +76,7 @@ export const emptyState: ReplicaState = {
   queue: new Map(),
   ownNotes: new Map(),
   setbacks: new Map(),
+  lostPhotos: new Map(),
 };
 
 /** Tables that no write touches keep their identity. */

@@ -1,4 +1,4 @@
-import { ApiError, isOutage, type Api } from '@tidy/api';
+import { ApiError, hasErrorCode, isOutage, type Api } from '@tidy/api';
 import { openReplica, type Replica, type Snapshot } from '@tidy/sync/device';
 import { createStore, type StoreApi } from 'zustand';
 import { onConnectivityChange } from '@/platform/connectivity';
@@ -8,8 +8,8 @@ import { onReplicaChangedElsewhere, openReplicaStorage } from '@/platform/replic
 import { isVisible, onVisibilityChange } from '@/platform/visibility';
 import { createSyncSchedule, type SyncSchedule } from './sync-schedule';
 
-/** Why the last attempt failed: no answer, an answer that was a refusal, or the device's storage. */
-export type Trouble = 'offline' | 'refused' | 'unreadable';
+/** Why the last attempt failed: no answer, a refusal, an app too old, or the device's storage. */
+export type Trouble = 'offline' | 'refused' | 'outdated' | 'unreadable';
 
 export interface ConnectionState extends Snapshot {
   /** Null until the device's storage has been read. */
@@ -35,6 +35,7 @@ export const UNOPENED: ConnectionState = {
 
 function troubleOf(error: unknown): Trouble {
   if (isOutage(error)) return 'offline';
+  if (hasErrorCode(error, 'app_too_old')) return 'outdated';
   return error instanceof ApiError ? 'refused' : 'unreadable';
 }
 

@@ -28,9 +28,10 @@ export function useEditJourney(): (edits: readonly Edit[]) => Promise<Edit[]> {
   return useReplica().edit;
 }
 
-export function useSyncStatus(): { offline: boolean; waiting: number } {
+export function useSyncStatus(): { offline: boolean; outdated: boolean; waiting: number } {
   const offline = useSelected(({ trouble }) => trouble === 'offline');
-  return { offline, waiting: useSelected(({ waiting }) => waiting) };
+  const outdated = useSelected(({ trouble }) => trouble === 'outdated');
+  return { offline, outdated, waiting: useSelected(({ waiting }) => waiting) };
 }
 
 /** What the user did that did not hold: a refused change, or a note that another device replaced. */

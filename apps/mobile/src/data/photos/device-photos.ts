@@ -9,6 +9,7 @@ import { openPhotoQueue, type PhotoQueue } from './queue';
 
 /** All that a device holds of one account's photos. */
 export interface DevicePhotos {
+  readonly userId: string;
   readonly api: Api;
   readonly store: TextStore;
   readonly files: FileStore;
@@ -24,7 +25,14 @@ export function devicePhotos({ token, user }: Session): DevicePhotos {
   const api = sessionApi(token);
   const store = accountStore(user.id);
   const files = openPhotoFiles(user.id);
-  const photos = { api, store, files, queue: openPhotoQueue(store), album: openAlbum(api, files) };
+  const photos = {
+    userId: user.id,
+    api,
+    store,
+    files,
+    queue: openPhotoQueue(store),
+    album: openAlbum(api, files),
+  };
   opened = { token, photos };
   return photos;
 }

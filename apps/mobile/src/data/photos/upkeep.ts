@@ -2,6 +2,7 @@ import { sendImage } from '@tidy/api';
 import { onConnectivityChange } from '@/platform/connectivity';
 import { onVisibilityChange } from '@/platform/visibility';
 import type { Connection } from '../journey';
+import { bringBack } from '../restore/bring-back';
 import { fileName } from './album';
 import type { DevicePhotos } from './device-photos';
 import type { QueuedPhoto } from './queue';
@@ -26,6 +27,7 @@ export function startPhotoUpkeep(photos: DevicePhotos, { state }: Connection): (
 
   const run = async (): Promise<void> => {
     phase = 'running';
+    await bringBack(photos, replica).catch(console.warn);
     const next = await runUploads({
       queue,
       journey: () => replica.snapshot().journey,
@@ -49,9 +51,11 @@ export function startPhotoUpkeep(photos: DevicePhotos, { state }: Connection): (
     timer = setTimeout(() => void run(), Math.max(0, delay));
   }
 
+  const hasWork = (): boolean => queue.state.getState().length + replica.lostPhotos().length > 0;
+
   function wake(): void {
     if (phase === 'running') phase = 'asked';
-    else if (phase === 'idle' && queue.state.getState().length > 0) runIn(0);
+    else if (phase === 'idle' && hasWork()) runIn(0);
   }
 
   function wakeAndSweep(): void {
@@ -73,6 +77,8 @@ export function startPhotoUpkeep(photos: DevicePhotos, { state }: Connection): (
     }),
   ];
   wakeAndSweep();
+  // An earlier journey may be waiting, of which the queue knows nothing yet.
+  runIn(0);
 
   return () => {
     phase = 'stopped';

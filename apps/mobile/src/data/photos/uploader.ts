@@ -51,7 +51,8 @@ async function attempt(needs: UploaderNeeds, photo: QueuedPhoto): Promise<void> 
     await send(photo);
     queue.update(photo.id, () => ({ sent: true }));
   } catch (error) {
-    if (error instanceof UnreachableError || hasErrorCode(error, 'unauthenticated')) throw error;
+    if (error instanceof UnreachableError || hasErrorCode(error, 'unauthenticated', 'app_too_old'))
+      throw error;
     if (hasErrorCode(error, 'no_room')) await sync();
     // An extra has not failed: it goes as soon as there is room.
     if (dueAt(needs, photo) === null) return;

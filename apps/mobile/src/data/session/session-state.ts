@@ -2,7 +2,7 @@ import type { User } from '@tidy/api';
 import { create } from 'zustand';
 import { secretStore } from '@/platform/device-store';
 import { endPushes } from '@/platform/push';
-import { accountStore } from '../account-store';
+import { accountStore, storedAccountIds } from '../account-store';
 import { storedJson } from '../stored-json';
 
 export interface Session {
@@ -20,6 +20,10 @@ interface SessionState {
 // The user is kept apart from the token, because keychain entries have to stay small.
 const credentials = storedJson<{ token: string; userId: string }>(secretStore, 'session');
 const cachedUser = (userId: string) => storedJson<User>(accountStore(userId), 'user');
+
+export function rememberedUsers(): User[] {
+  return storedAccountIds().flatMap((id) => cachedUser(id).read() ?? []);
+}
 
 function readSession(): Session | null {
   const stored = credentials.read();

@@ -6,6 +6,7 @@ import { useDraft } from '@/data/drafts';
 import { failureMessage } from '@/data/failure-message';
 import { pushOffer } from '@/data/push-offer';
 import { useRequest } from '@/data/request';
+import { earlierJourney } from '@/data/restore/earlier-journey';
 import { beginJourney, useUser } from '@/data/session';
 import { useToday } from '@/data/today';
 import { DeleteAccountSheet } from '@/features/account';
@@ -36,11 +37,18 @@ export function OnboardingScreen(): ReactElement {
   const request = useRequest();
   const nameField = useRef<TextInputInstance>(null);
   const goalField = useRef<TextInputInstance>(null);
-  const [name, setName] = useDraft('onboarding.name');
-  const [goal, setGoal] = useDraft('onboarding.goal');
+  const [earlier] = useState(() => earlierJourney(id).read());
+  const [name, setName] = useDraft('onboarding.name', earlier?.user.displayName ?? '');
+  const [goal, setGoal] = useDraft('onboarding.goal', earlier?.user.idealLifeGoal ?? '');
   // A goal that outlives a restart must not come back without its privacy.
-  const [audience, setAudience] = useDraft('onboarding.audience', 'members');
-  const [startDate, setStartDate] = useDraft('onboarding.start', today);
+  const [audience, setAudience] = useDraft(
+    'onboarding.audience',
+    earlier?.user.goalsPrivate ? 'private' : 'members',
+  );
+  const [startDate, setStartDate] = useDraft(
+    'onboarding.start',
+    earlier?.journey.startDate ?? today,
+  );
   const [tried, setTried] = useState(false);
   const [deleting, setDeleting] = useState(false);
 
@@ -88,6 +96,13 @@ export function OnboardingScreen(): ReactElement {
           title={t`Plan your journey`}
           below={t`Three questions, and your checklists are ready.`}
         />
+        {earlier && (
+          <Notice
+            icon="rotate-ccw"
+            title={t`Your work is still on this device`}
+            body={t`The server no longer has your journey. Start it again, and your ticks, notes and photos go back in.`}
+          />
+        )}
         <TextField
           ref={nameField}
           label={t`Your name`}

@@ -46,6 +46,10 @@ function Obstacle({ state, retry }: ObstacleProps): ReactElement {
       title: t`Your checklists did not arrive`,
       body: t`They are safe on the server. Try again shortly.`,
     },
+    outdated: {
+      title: t`This app needs an update`,
+      body: t`It is too old for the server. Your checklists will be here once you have updated it.`,
+    },
     unreadable: {
       title: t`This device’s storage cannot be opened`,
       body: t`Check that it has some free space and that it lets this app store data.`,

@@ -8,10 +8,15 @@ export function setDiskFull(isFull: boolean): void {
   full = isFull;
 }
 
-/** Stands in for expo-sqlite with Node's own SQLite, so the app's SQL really runs. */
-export async function openDatabaseAsync(name: string) {
+function fileNamed(name: string): DatabaseSync {
   const db = files.get(name) ?? new DatabaseSync(':memory:');
   files.set(name, db);
+  return db;
+}
+
+/** Stands in for expo-sqlite with Node's own SQLite, so the app's SQL really runs. */
+export async function openDatabaseAsync(name: string) {
+  const db = fileNamed(name);
   return {
     execAsync: async (sql) => db.exec(sql),
     getFirstAsync: async (sql, ...values) => db.prepare(sql).get(...values) ?? null,
@@ -38,5 +43,34 @@ export function emptyDatabases(): void {
   for (const db of files.values()) {
     const tables = db.prepare(`SELECT name FROM sqlite_schema WHERE type = 'table'`).all();
     for (const { name } of tables) db.exec(`DELETE FROM ${String(name)}`);
+  }
+}
+
+/** Each database's tables, with their SQL and their rows. */
+export function dumpDatabases() {
+  return [...files].map(([name, db]) => ({
+    name,
+    tables: db
+      .prepare(`SELECT name, sql FROM sqlite_schema WHERE type = 'table'`)
+      .all()
+      .map((table) => ({
+        ...table,
+        rows: db.prepare(`SELECT * FROM ${String(table.name)}`).all(),
+      })),
+  }));
+}
+
+/** In place, since the app may have its connection open already. */
+export function loadDatabases(dumped): void {
+  for (const { name, tables } of dumped) {
+    const db = fileNamed(name);
+    for (const table of tables) {
+      db.exec(`DROP TABLE IF EXISTS ${table.name}; ${table.sql}`);
+      for (const values of table.rows.map(Object.values)) {
+        db.prepare(`INSERT INTO ${table.name} VALUES (${values.map(() => '?').join()})`).run(
+          ...values,
+        );
+      }
+    }
   }
 }

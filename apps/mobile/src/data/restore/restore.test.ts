@@ -1,0 +1,99 @@
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
+import { screen, waitFor } from '@testing-library/react-native';
+import { itemsOf } from '@tidy/domain';
+import { memoryServer } from '@tidy/sync/testing';
+import {
+  addMember,
+  backend,
+  fill,
+  mockApi,
+  pass,
+  press,
+  refuse,
+  renderApp,
+  setOnline,
+  signInByLink,
+} from '@/testing';
+import { disk } from '@/testing/native/files';
+import { loadPhoneStore } from '@/testing/phone-store';
+import { currentSession } from '../session/session-state';
+
+const SAMPLES = join(__dirname, '../../../../../samples');
+const WORK = { notes: 'Two bags', photos: [{ phase: 'before' }] };
+
+const firstItem = ({ server }) => itemsOf(server.journey().categories[0])[0];
+
+async function tidy(account) {
+  await renderApp(`/items/${firstItem(account).id}`, { as: account });
+  await fill('Notes', WORK.notes);
+  await press('Add photo, before');
+  await press('Choose from library');
+  await waitFor(() => expect(firstItem(account)).toMatchObject(WORK));
+  await pass(1000);
+}
+
+async function afterRestoreSignIn({ user }) {
+  backend.sessions.clear();
+  await renderApp();
+  await waitFor(() => expect(currentSession()).toBeNull());
+  await signInByLink(user.email);
+}
+
+test('a photo that the restored server lacks is uploaded again', async () => {
+  const ada = addMember();
+  const backup = ada.server.ledger();
+  await tidy(ada);
+  const [{ id }] = firstItem(ada).photos;
+  ada.server.restore(backup);
+  await afterRestoreSignIn(ada);
+  await waitFor(() => expect(firstItem(ada)).toMatchObject({ ...WORK, photos: [{ id }] }));
+});
+
+test.each([
+  ['account', () => backend.accounts.clear()],
+  [
+    'journey',
+    (ada) => Object.assign(ada, { server: null, user: { ...ada.user, journeyId: null } }),
+  ],
+])('the work of any %s that the restored server lacks goes into the new one', async (_, lose) => {
+  const ada = addMember();
+  await tidy(ada);
+  lose(ada);
+  await afterRestoreSignIn(ada);
+  await screen.findByText('Your work is still on this device');
+  await press('Start my journey');
+  await press('Not now');
+
+  const again = backend.accounts.get(ada.user.email);
+  await waitFor(() => expect(firstItem(again)).toMatchObject(WORK));
+  expect([...disk.files.keys()].filter((uri) => !uri.includes(again.user.id))).toEqual([]);
+});
+
+test('an app too old for the server says so, and keeps its queue', async () => {
+  const ada = addMember();
+  await renderApp(`/items/${firstItem(ada).id}`, { as: ada });
+  await screen.findByLabelText('Notes');
+  refuse('POST /api/journeys/:id/sync', 'app_too_old');
+  await fill('Notes', 'Kept for later');
+  await screen.findByText(/Get the new version from your app store/);
+
+  mockApi.resetHandlers();
+  await renderApp();
+  await waitFor(() => expect(firstItem(ada).notes).toBe('Kept for later'));
+});
+
+test.each(readdirSync(SAMPLES))("the phone's store of %s opens whole", async (name) => {
+  loadPhoneStore(join(SAMPLES, name));
+  const { token, user } = currentSession();
+  const ada = { user, server: memoryServer({ journeyId: user.journeyId }) };
+  ada.server.restore(ada.server.ledger());
+  backend.sessions.set(token, ada);
+  await setOnline(false);
+  await renderApp(`/items/${firstItem(ada).id}`);
+  expect(await screen.findByLabelText('Notes')).toHaveDisplayValue('Written offline');
+
+  await setOnline(true);
+  const sent = { done: true, notes: 'Written offline', photos: [{ phase: 'before' }] };
+  await waitFor(() => expect(firstItem(ada)).toMatchObject(sent));
+});

@@ -1,0 +1,77 @@
+import { join } from 'node:path';
+import { itemsOf } from '@tidy/domain';
+import { signIn } from '../scripts/harness/browser.ts';
+import { createMember } from '../scripts/harness/member.ts';
+import { expectAccessible } from './testing/accessibility.ts';
+import { expect, test } from './testing/fixtures.ts';
+import { ownServer } from './testing/own-server.ts';
+import { aPhoto, choosePhotos, firstItem } from './testing/photos.ts';
+import {
+  button,
+  categoryCard,
+  checkbox,
+  field,
+  openTab,
+  signInWithCode,
+  text,
+} from './testing/screens.ts';
+
+test.use({ baseURL: undefined });
+test.slow();
+
+const WORK = {
+  done: true,
+  notes: 'Two bags by the door',
+  photos: [{ phase: 'after', width: 800 }],
+};
+
+async function tidy(page, server, member) {
+  const item = await firstItem(member);
+  await signIn(page, server, member.email);
+  await openTab(page, 'Checklists');
+  await categoryCard(page, 'Clothing').click();
+  await checkbox(page, item.title).click();
+  await expect.poll(() => firstItem(member)).toMatchObject({ done: true });
+  await page.goto(`${server.url}/items/${item.id}`);
+  await field(page, 'Notes').fill(WORK.notes);
+  await choosePhotos(page, 'after', await aPhoto());
+  await expect.poll(() => firstItem(member)).toMatchObject(WORK);
+}
+
+test('a tick, a note and a photo come back after a restore, also to an account that it lost', async ({
+  page: adasPhone,
+  browser,
+}) => {
+  await using site = await ownServer();
+  await using bosBrowser = await browser.newContext();
+  const bosPhone = await bosBrowser.newPage();
+  const archive = join(site.folder, 'tidy.tar.gz');
+  let server = await site.start();
+  const ada = await createMember(server);
+  await site.command('backup', archive);
+  const bo = await createMember(server, { displayName: 'Bo' });
+  await tidy(adasPhone, server, ada);
+  await tidy(bosPhone, server, bo);
+
+  await server.stop();
+  await site.command('restore', archive, '--replace');
+  server = await site.start();
+
+  const adaElsewhere = await createMember(server, { email: ada.email });
+  expect(await firstItem(adaElsewhere)).toMatchObject({ done: false, notes: '', photos: [] });
+  await adasPhone.reload();
+  await signInWithCode(adasPhone, server, ada.email);
+  await expect.poll(() => firstItem(adaElsewhere)).toMatchObject(WORK);
+
+  await bosPhone.reload();
+  await signInWithCode(bosPhone, server, bo.email);
+  await expect(text(bosPhone, 'Your work is still on this device')).toBeVisible();
+  await expectAccessible(bosPhone, 'onboarding after a restore');
+  await button(bosPhone, 'Start my journey').click();
+  await button(bosPhone, 'Not now').click();
+  await bosPhone.getByRole('progressbar', { name: 'Overall progress' }).waitFor();
+  const newBo = await createMember(server, { email: bo.email });
+  expect(newBo.id).not.toBe(bo.id);
+  await expect.poll(() => firstItem(newBo)).toMatchObject(WORK);
+  expect(itemsOf(await newBo.category('clothing')).filter(({ done }) => done)).toHaveLength(1);
+});

@@ -1,0 +1,69 @@
+import {
+  addItem,
+  addSubCategory,
+  carryOver,
+  deleteItem,
+  deleteSubCategory,
+  markAllDone,
+  renameItem,
+  tickItem,
+  writeNotes,
+  type Journey,
+} from '@tidy/domain';
+import { expect, it } from 'vitest';
+import { categoryOf, clothes, household, noon, wardrobe } from './testing/household.ts';
+
+const content = ({ categories }: Journey) =>
+  categories.map(({ status, subCategories }) => ({
+    status,
+    lists: subCategories.map(({ name, items }) => ({
+      name,
+      items: items.map(({ title, done, doneAt, notes }) => ({ title, done, doneAt, notes })),
+    })),
+  }));
+
+/** The test servers count their ids alike, whereas real journeys share none. */
+const withOtherIds = (journey: Journey): Journey =>
+  JSON.parse(JSON.stringify(journey).replaceAll(/"[\da-f]{4}([\da-f-]{32})"/g, '"ffff$1"'));
+
+it('brings all the work of a lost journey into a new one, and only once', async () => {
+  const [old, fresh] = [await household().addDevice(), await household().addDevice()];
+  const [first, second] = clothes(old.journey());
+  const books = categoryOf(old.journey(), 'books');
+  await old.edit([
+    ...writeNotes(first, 'Two bags'),
+    ...renameItem(first, 'Shirts of mine'),
+    ...deleteItem(second),
+    ...addItem(wardrobe(old.journey()), old.newId(), 'Costumes'),
+    ...addSubCategory(books, old.newId(), 'Attic'),
+    ...deleteSubCategory(books.subCategories[0]),
+  ]);
+  await old.edit(markAllDone(categoryOf(old.journey(), 'clothing'), noon));
+  const earlier = withOtherIds(old.journey());
+
+  const { edits, itemIds } = carryOver(earlier, fresh.journey());
+  await fresh.edit(edits);
+  await fresh.sync();
+
+  expect(content(fresh.journey())).toEqual(content(earlier));
+  expect(fresh.replica().snapshot().setbacks).toEqual([]);
+  expect(itemIds.get(clothes(earlier)[0].id)).toBe(clothes(fresh.journey())[0].id);
+  expect(carryOver(earlier, fresh.journey()).edits).toEqual([]);
+});
+
+it('undoes nothing that was done in the new journey meanwhile', async () => {
+  const [old, fresh] = [await household().addDevice(), await household().addDevice()];
+  const [was, now] = [clothes(old.journey()), clothes(fresh.journey())];
+  await old.edit([...writeNotes(was[0], 'Earlier'), ...deleteItem(was[1])]);
+  await fresh.edit([
+    ...writeNotes(now[0], 'Later'),
+    ...tickItem(now[0], noon),
+    ...tickItem(now[1], noon),
+  ]);
+
+  await fresh.edit(carryOver(withOtherIds(old.journey()), fresh.journey()).edits);
+  expect(clothes(fresh.journey()).slice(0, 2)).toMatchObject([
+    { done: true, notes: 'Later\n\nEarlier' },
+    { id: now[1].id, done: true },
+  ]);
+});
