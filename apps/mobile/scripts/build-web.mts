@@ -30,8 +30,8 @@ async function addServiceWorker(folder: string): Promise<void> {
     maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
     importScripts: ['/push-worker.js'],
     navigateFallback: '/index.html',
-    navigateFallbackDenylist: [/^\/(api|console|health|config|\.well-known)(\/|\?|$)/],
-    // A new version waits until the old one's tabs close: they may still need its lazy chunks.
+    navigateFallbackDenylist: [/^\/(api|console|health|ready|config|\.well-known)(\/|\?|$)/],
+    // A new version waits until a page calls it: open tabs may still need the old lazy chunks.
     skipWaiting: false,
     clientsClaim: true,
     cleanupOutdatedCaches: true,

@@ -1,3 +1,4 @@
+import { registerWithUpdates } from './app-updates.web';
 import { fetchEveryScreen } from './screen-code.web';
 
 /** Has the browser keep the app's files, so that it opens without a connection. */
@@ -6,5 +7,5 @@ export function installOfflineShell(): void {
   fetchEveryScreen();
   // Browsers offer service workers only on HTTPS and localhost.
   if (__DEV__ || !('serviceWorker' in navigator)) return;
-  navigator.serviceWorker.register('/sw.js').catch(console.warn);
+  registerWithUpdates('/sw.js').catch(console.warn);
 }

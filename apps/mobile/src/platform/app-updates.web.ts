@@ -1,0 +1,64 @@
+/** Longer than choosing a photo or fetching a code takes, either of which also hides the page. */
+const LONG_AWAY_MS = 10 * 60_000;
+const LOOK_EVERY_MS = 60 * 60_000;
+
+const OPEN_TABS = 'open-tabs';
+
+/** What a reload might lose. Edits and queued photos are stored, and need no care. */
+function holdsUnsavedState(): boolean {
+  const fields = document.querySelectorAll<HTMLInputElement | HTMLTextAreaElement>(
+    'input, textarea',
+  );
+  const isTyped = ({ type, value }: (typeof fields)[number]): boolean =>
+    value !== '' && !['checkbox', 'radio', 'range'].includes(type);
+  return (
+    location.pathname.startsWith('/sign-in') ||
+    document.querySelector('[role="dialog"]') !== null ||
+    [...fields].some(isTyped)
+  );
+}
+
+/** A new version removes the old one's files, which another tab may have yet to load. */
+async function isOnlyTab(): Promise<boolean> {
+  const { held = [] } = await navigator.locks.query();
+  return held.filter(({ name }) => name === OPEN_TABS).length <= 1;
+}
+
+/**
+ * Fetches a new version in the background. It takes over, with a reload, before the user has
+ * touched the page: on opening it, or on coming back after a long while.
+ */
+export async function registerWithUpdates(workerUrl: string): Promise<void> {
+  let untouched = true;
+  let hiddenAt = Date.now();
+  for (const event of ['pointerdown', 'keydown', 'wheel']) {
+    addEventListener(event, () => (untouched = false), { capture: true, passive: true });
+  }
+  void navigator.locks.request(OPEN_TABS, { mode: 'shared' }, () => new Promise(() => {}));
+  const registration = await navigator.serviceWorker.register(workerUrl);
+
+  async function takeOverIfSafe(): Promise<void> {
+    const { waiting, active } = registration;
+    if (!waiting || !active || !(await isOnlyTab()) || !untouched || holdsUnsavedState()) return;
+    navigator.serviceWorker.addEventListener('controllerchange', () => location.reload());
+    waiting.postMessage({ type: 'SKIP_WAITING' }, []);
+  }
+
+  const tryTakingOver = (): void => void takeOverIfSafe().catch(console.warn);
+  // Being offline is no fault, and the next look tries again.
+  const look = (): void => void registration.update().catch(() => {});
+  const watchDownload = (): void =>
+    registration.installing?.addEventListener('statechange', tryTakingOver);
+
+  document.addEventListener('visibilitychange', () => {
+    if (document.hidden) return void (hiddenAt = Date.now());
+    untouched ||= Date.now() - hiddenAt >= LONG_AWAY_MS;
+    look();
+    tryTakingOver();
+  });
+  registration.addEventListener('updatefound', watchDownload);
+  setInterval(look, LOOK_EVERY_MS);
+  watchDownload();
+  look();
+  tryTakingOver();
+}
