@@ -43,7 +43,7 @@ export async function* unpackEntries(bytes: Bytes): AsyncIterable<Entry> {
   const feeding = pipeline(bytes, createGunzip(), tar).catch(() => {});
   try {
     for await (const entry of tar) {
-      const { name, size = 0 } = entry.header;
+      const { name, size } = entry.header;
       if (size > MAX_ENTRY_BYTES) throw new RangeError(`${name} is too large.`);
       yield { name, content: await buffer(entry) };
     }

@@ -2,6 +2,7 @@ import { buffer } from 'node:stream/consumers';
 import { appliedMigrations } from '../db/data-source.ts';
 import type { Database, Sql } from '../db/database.ts';
 import { fileKeysOf } from '../features/photos/index.ts';
+import { SharedSecrets } from '../keys.ts';
 import type { MediaStore } from '../services/media-store.ts';
 import { packEntries, type Bytes, type Entry } from './archive.ts';
 import { dataTables, quoted, rowsOf } from './catalog.ts';
@@ -32,7 +33,9 @@ async function takeSnapshot(tx: Sql): Promise<Snapshot> {
   const migrations = await appliedMigrations(tx.manager);
   const tables = new Map<string, FrozenTable>();
   for (const table of await dataTables(tx)) {
-    tables.set(table, await freeze(tx, `TABLE ${quoted(table)}`));
+    // With the secret, whoever got hold of an archive could sign URLs for the running server.
+    const limit = table === SharedSecrets.options.name ? 0 : 'ALL';
+    tables.set(table, await freeze(tx, `TABLE ${quoted(table)} LIMIT ${limit}`));
   }
   const photos = await freeze(tx, tables.has('photos') ? STORED_PHOTOS : NO_PHOTOS);
   return { migrations, tables, photos };

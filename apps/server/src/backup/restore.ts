@@ -4,7 +4,9 @@ import type { Sql } from '../db/database.ts';
 import { entities } from '../features/index.ts';
 import { fileKeysOf } from '../features/photos/index.ts';
 import type { MediaStore } from '../services/media-store.ts';
+import { errorReason, StartupError } from '../startup-error.ts';
 import { catchUpSequences, dataTables, quoted, rowsOf, withoutForeignKeys } from './catalog.ts';
+import { noteChoices, repeatChoices } from './choices.ts';
 import type { Holdings } from './dump.ts';
 import {
   fromNewerRelease,
@@ -15,7 +17,7 @@ import {
   type Progress,
 } from './format.ts';
 import { startAfresh } from './fresh-start.ts';
-import { freeze, keysOf } from './frozen-table.ts';
+import { freeze, keysOf, type FrozenTable } from './frozen-table.ts';
 import { noteRemovals, repeatRemovals } from './removals.ts';
 
 export interface CheckedBackup extends Contents {
@@ -69,9 +71,10 @@ export async function restore(
   now: number,
   progress: Progress,
 ): Promise<void> {
-  const leftOver = await db.transaction(async (tx) => {
+  async function replaceAll(tx: Sql): Promise<FrozenTable> {
     await migrateWithin(tx.manager);
     await noteRemovals(tx);
+    await noteChoices(tx);
     await rowsOf(tx, 'CREATE TEMP TABLE former_photos ON COMMIT DROP AS SELECT key FROM photos');
     await rowsOf(tx, `DROP TABLE migrations, ${await listOfTables(tx)} CASCADE`);
 
@@ -80,8 +83,15 @@ export async function restore(
     await migrateWithin(tx.manager);
     await rowsOf(tx, `ANALYZE ${await listOfTables(tx)}`);
     await repeatRemovals(tx, now);
+    await repeatChoices(tx);
     await startAfresh(tx, now);
     return freeze(tx, 'TABLE former_photos EXCEPT SELECT key FROM photos');
+  }
+
+  const leftOver = await db.transaction(replaceAll).catch((error: unknown) => {
+    throw new StartupError(
+      `${path} was not restored, and the data is as it was: ${errorReason(error)}`,
+    );
   });
 
   // No row names these any more, so nothing else would ever erase them.

@@ -3,6 +3,7 @@ import { existsSync } from 'node:fs';
 import { cp, mkdir, rename } from 'node:fs/promises';
 import { join } from 'node:path';
 import pg from 'pg';
+import { onTestFinished } from 'vitest';
 import server from '../../package.json' with { type: 'json' };
 import { createCluster } from '../db/embedded/cluster.ts';
 import { newFolder, removeFolder } from './temp-folder.ts';
@@ -13,19 +14,26 @@ const templates = join(import.meta.dirname, '../../../../node_modules/.cache/tes
 export const onPostgres = Boolean(adminUrl);
 
 /** A data folder and an empty database of the kind under test, as the settings that name them. */
-export async function createStorage() {
+export async function createStorage(inPostgres = onPostgres) {
   const dataDir = newFolder();
   const name = `test_${randomUUID().replaceAll('-', '')}`;
-  if (adminUrl) await asAdmin(`CREATE DATABASE ${name}`);
+  if (inPostgres) await asAdmin(`CREATE DATABASE ${name}`);
   else await cp(await emptyCluster(), join(dataDir, 'database'), { recursive: true });
 
   return {
-    env: { DATA_DIR: dataDir, DATABASE_URL: adminUrl ? new URL(`/${name}`, adminUrl).href : '' },
+    env: { DATA_DIR: dataDir, DATABASE_URL: inPostgres ? new URL(`/${name}`, adminUrl).href : '' },
     async remove() {
-      if (adminUrl) await asAdmin(`DROP DATABASE ${name} WITH (FORCE)`);
+      if (inPostgres) await asAdmin(`DROP DATABASE ${name} WITH (FORCE)`);
       removeFolder(dataDir);
     },
   };
+}
+
+/** The same, for the running test. */
+export async function freshEnv() {
+  const storage = await createStorage();
+  onTestFinished(() => storage.remove());
+  return storage.env;
 }
 
 async function asAdmin(sql: string) {

@@ -1,0 +1,217 @@
+import { randomUUID } from 'node:crypto';
+import { describe, expect, it } from 'vitest';
+import type { Database } from '../db/database.ts';
+import { DAY } from '../durations.ts';
+import { newPhotographer } from '../features/photos/testing/photographer.ts';
+import { loadKeys } from '../keys.ts';
+import { idsOf, newMember, type TestMember } from '../testing/community.ts';
+import { newEditor, WITH_EDITOR } from '../testing/editorial.ts';
+import { askForMail, itemChange, newTidier } from '../testing/people.ts';
+import { onPostgres } from '../testing/storage.ts';
+import { startTestServer } from '../testing/test-server.ts';
+import { dump } from './dump.ts';
+import type { Progress } from './format.ts';
+import { checkBackup, restore } from './restore.ts';
+import { saveArchive } from './save.ts';
+import { allRows, newArchivePath, siteOf } from './testing/sites.ts';
+
+const server = await startTestServer(WITH_EDITOR);
+const { media, clock, rows } = server;
+const { dataDir, databaseUrl = '' } = server.settings;
+const quietly = () => {};
+
+const onOneConnection = (work: (db: Database) => Promise<unknown>) =>
+  onPostgres
+    ? siteOf({ DATA_DIR: dataDir, DATABASE_URL: databaseUrl }).open(work)
+    : work(server.db);
+
+async function backUp(store = media) {
+  const path = newArchivePath();
+  await onOneConnection((db) => saveArchive(dump({ db, media: store }, clock()), path, quietly));
+  return checkBackup(path, quietly);
+}
+
+const putBack = (backup: Awaited<ReturnType<typeof backUp>>, progress: Progress = quietly) =>
+  onOneConnection((db) => restore({ db, media }, backup, clock(), progress));
+
+const read = async (reader: { userId: string }, name: string, id = '') =>
+  (await server.call(name, { token: `test-${reader.userId}`, params: { id } })).body;
+
+const postsOf = async (author: TestMember) =>
+  idsOf((await read(author, 'GET /api/users/:id/posts', author.userId)).items);
+
+describe('a restore', () => {
+  it.runIf(onPostgres)('brings no generated secret back, since no archive holds it', async () => {
+    const before = await loadKeys(server.settings, server.db);
+    await putBack(await backUp());
+    expect(await rows('TABLE shared_secrets')).toEqual([]);
+    expect(await loadKeys(server.settings, server.db)).not.toEqual(before);
+    await rows('DELETE FROM shared_secrets');
+  });
+
+  it('ends all sessions and sign-in secrets, and tells devices by their cursor', async () => {
+    const ada = await newTidier(server);
+    const { cursor } = (await ada.sync([])).body;
+    const { email, code, linkToken } = await askForMail(server);
+    await putBack(await backUp());
+
+    await server.call('GET /api/me', ada).expect(401);
+    await server.call('POST /api/sessions', { body: { linkToken } }).expect(400);
+    await server.call('POST /api/sessions', { body: { email, code } }).expect(400);
+    const { body } = await ada.sync([], cursor).auth(`test-${ada.userId}`, { type: 'bearer' });
+    expect(body.error.code).toBe('stale_cursor');
+  });
+
+  it('revives nothing that was deleted, hidden or suspended since, and keeps the counts right', async () => {
+    const [ada, leaver, pest] = [
+      await newMember(server),
+      await newMember(server),
+      await newMember(server),
+    ];
+    const editor = await newEditor(server);
+    const [kept, deleted, hidden] = [await ada.post(), await ada.post(), await ada.post()];
+    const comments = [
+      await ada.comment(kept.id),
+      await ada.comment(kept.id),
+      await ada.comment(kept.id),
+    ];
+    for (const member of [leaver, pest]) {
+      await member.comment(kept.id);
+      await member.ok('PUT /api/users/:id/follow', ada.userId);
+    }
+    const backup = await backUp();
+
+    const decide = (action: string, targetType: string, targetId?: string) =>
+      editor.ok('POST /api/editor/decisions', '', { action, targetType, targetId });
+    await ada.ok('DELETE /api/posts/:id', deleted.id);
+    await ada.ok('DELETE /api/comments/:id', comments[1]?.id);
+    await decide('hide', 'post', hidden.id);
+    await decide('hide', 'comment', comments[2]?.id);
+    await decide('suspend', 'profile', pest.userId);
+    await leaver.ok('DELETE /api/me');
+    await server.runJob('purge-accounts');
+    await putBack(backup);
+
+    expect(await postsOf(ada)).toEqual([kept.id]);
+    const { items } = await read(ada, 'GET /api/posts/:id/comments', kept.id);
+    expect(idsOf(items)).toEqual([comments[0]?.id]);
+    expect(await read(ada, 'GET /api/posts/:id', kept.id)).toMatchObject({ commentCount: 1 });
+    const profile = await read(ada, 'GET /api/users/:id', ada.userId);
+    expect(profile).toMatchObject({ postCount: 1, followerCount: 0 });
+    expect(await leaver.refusal('GET /api/me')).toBe('401 account_deleted');
+
+    await server.runJob('purge-accounts');
+    expect(await rows('SELECT FROM users WHERE id = $1', leaver.userId)).toEqual([]);
+    expect(server.mailsTo(leaver.email)).toHaveLength(1);
+  });
+
+  it('keeps a newer address, a privacy choice and a switched-off notification', async () => {
+    const ada = await newMember(server);
+    const backup = await backUp();
+    await ada.ok('PATCH /api/me', '', {
+      goalsPrivate: true,
+      notifyPrefs: { news: false },
+      bio: 'Hi',
+    });
+    await rows(`UPDATE users SET email = 'moved@example.com' WHERE id = $1`, ada.userId);
+    await putBack(backup);
+    expect(await read(ada, 'GET /api/me')).toMatchObject({
+      email: 'moved@example.com',
+      goalsPrivate: true,
+      notifyPrefs: { news: false, social: true },
+      bio: null,
+    });
+  });
+
+  it('takes no post for deleted that an earlier restore merely lacked', async () => {
+    const ada = await newMember(server);
+    const older = await backUp();
+    const post = await ada.post();
+    const newer = await backUp();
+    await putBack(older);
+    expect(await postsOf(ada)).toEqual([]);
+    await putBack(newer);
+    expect(await postsOf(ada)).toEqual([post.id]);
+  });
+
+  it('sends nothing again that was waiting, or has fallen due since', async () => {
+    const [ada, bo] = [await newMember(server), await newMember(server)];
+    await ada.ok('PUT /api/device-token', '', { platform: 'ios', token: 'ab'.repeat(32) });
+    await ada.ok('PATCH /api/me', '', { notifyPrefs: { weeklyMail: true } });
+    await ada.sync([itemChange(server, ada.item.id, { dueDate: '2027-03-02' })]);
+    await bo.comment((await ada.post()).id);
+    const editor = await newEditor(server);
+    const later = new Date(clock() + DAY / 2).toISOString();
+    await editor.publish(await editor.write({ kind: 'news' }), later);
+    await rows(
+      `INSERT INTO mail_outbox VALUES ($1, 'a@example.com', NULL, '\\x00', 0, now(), now())`,
+      randomUUID(),
+    );
+    const backup = await backUp();
+
+    async function whatGoesOut() {
+      await server.runJob('send-reminders');
+      await server.runJob('announce-news');
+      const due = await rows(
+        `SELECT kind FROM notifications WHERE user_id = $1 AND (push_pending OR kind <> 'comment')
+        UNION SELECT 'mail' FROM mail_outbox ORDER BY kind`,
+        ada.userId,
+      );
+      return due.map(({ kind }) => kind);
+    }
+    server.advance(DAY);
+    expect(await whatGoesOut()).toEqual(['comment', 'mail', 'news', 'reminder']);
+    await putBack(backup);
+    expect(await whatGoesOut()).toEqual([]);
+    expect(await rows('SELECT weekly_mail_at FROM users WHERE id = $1', ada.userId)).toEqual([
+      { weekly_mail_at: new Date(clock()) },
+    ]);
+  });
+
+  it('loses nothing when it is cut off, and leaves no file without a row when it is not', async () => {
+    const ada = await newPhotographer(server);
+    const older = await ada.add();
+    const backup = await backUp();
+    const newer = await ada.add();
+    const before = await allRows(server.db);
+
+    const cutOff: Progress = (done, total) => {
+      if (done === total) throw new Error('The power went.');
+    };
+    await expect(putBack(backup, cutOff)).rejects.toThrow('The power went.');
+    expect(await allRows(server.db)).toEqual(before);
+    expect(await ada.files()).toEqual(ada.keys(older.id, newer.id));
+
+    await putBack(backup);
+    expect(await ada.files()).toEqual(ada.keys(older.id));
+  });
+});
+
+describe('a backup', () => {
+  it('holds the moment at which it began, while requests go on being answered', async () => {
+    const ada = await newPhotographer(server);
+    await ada.add();
+    const backup = await backUp({
+      ...media,
+      async open(key) {
+        await ada.sync([itemChange(server, ada.item.id, { done: true })]).expect(200);
+        return media.open(key);
+      },
+    });
+    expect((await ada.clothes())[0]?.done).toBe(true);
+    await putBack(backup);
+    const journey = await read(ada, 'GET /api/journeys/:id', ada.journeyId);
+    expect(journey.categories[0].doneCount).toBe(0);
+  });
+
+  it('counts the files that the store lacks, and fails when the store does', async () => {
+    await (await newPhotographer(server)).add();
+    const { files } = await backUp();
+    expect(await backUp({ ...media, open: async () => null })).toMatchObject({
+      files: 0,
+      missingFiles: files,
+    });
+    const broken = { ...media, open: () => Promise.reject(new Error('The disk is gone.')) };
+    await expect(backUp(broken)).rejects.toThrow('was not made: The disk is gone.');
+  });
+});
