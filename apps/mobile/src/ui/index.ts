@@ -14,6 +14,7 @@ export { characterCount, dayError, textError } from './input-errors';
 export { lazyPart } from './lazy-part';
 export { Menu } from './menu';
 export { Notice } from './notice';
+export { FullWindow } from './overlay';
 export { Ring, type RingProps } from './ring';
 export { Row, SwitchRow } from './row';
 export { Screen } from './screen';

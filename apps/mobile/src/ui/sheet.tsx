@@ -1,10 +1,11 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { KeyboardRoom } from '@/platform/keyboard';
 import { Appear } from './appear';
 import { IconButton } from './button';
+import { Overlay } from './overlay';
 import { Text } from './text';
 import { radius, size, space, stroke, themedStyles, useIsWide } from './theme';
 
@@ -24,14 +25,7 @@ export function Sheet({ title, onClose, onShow, children }: SheetProps): ReactEl
   const wide = useIsWide();
   const insets = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-      onShow={onShow}
-    >
+    <Overlay transparent title={title} onClose={onClose} onShow={onShow}>
       <KeyboardRoom style={[styles.scrim, wide && styles.middle, { paddingTop: insets.top }]}>
         <View
           aria-hidden
@@ -54,7 +48,7 @@ export function Sheet({ title, onClose, onShow, children }: SheetProps): ReactEl
           </ScrollView>
         </Appear>
       </KeyboardRoom>
-    </Modal>
+    </Overlay>
   );
 }
 

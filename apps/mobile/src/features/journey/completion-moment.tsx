@@ -1,13 +1,11 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { isFinished, type Category, type Item } from '@tidy/domain';
-
 import { useEffect, type ComponentType, type ReactElement } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useToday } from '@/data/today';
 import { dismissToast } from '@/platform/toasts';
-import { Appear, Button, Card, Column, Inline, size, space, Stack, Text, themedStyles } from '@/ui';
+import { Appear, Button, Card, Column, FullWindow, Inline, size, space, Stack, Text } from '@/ui';
 import { categoryLooks, categoryName } from './categories';
 import { CategoryBadge, CategoryRing } from './category-ring';
 import { closeCompletion, useCompletion, type Completion } from './completion';
@@ -35,8 +33,6 @@ export function CompletionMoment(props: MomentProps): ReactElement | undefined {
 
 function Moment({ category, journey, undo, Keepsake }: Completion & MomentProps) {
   const { t } = useLingui();
-  const styles = useStyles();
-  const { top, bottom } = useSafeAreaInsets();
   const name = categoryName(category.kind);
   const finished = isFinished(journey);
   const next = journey.categories.find(({ status }) => status === 'active');
@@ -48,58 +44,51 @@ function Moment({ category, journey, undo, Keepsake }: Completion & MomentProps)
   };
 
   return (
-    <Modal
-      aria-label={title}
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={closeCompletion}
-    >
-      <View style={[styles.moment, { paddingTop: top, paddingBottom: bottom }]}>
-        <ScrollView tabIndex={0} style={styles.scroll}>
-          <Column style={styles.column}>
-            <Appear pace="calm" style={styles.earned}>
-              <CategoryBadge kind={category.kind} size="hero" />
-              <Stack gap="sm">
-                <Text variant="title" level={1} centered>
-                  {title}
-                </Text>
-                <Text color="soft" centered>
-                  {finished
-                    ? t`${name} was the last category. What is around you now is what you chose.`
-                    : t`${plural(category.itemCount, { one: '# item', other: '# items' })} done, and the badge is on your profile.`}
-                </Text>
-              </Stack>
-              <Stack gap="sm" centered>
-                <Inline gap="sm" centered>
-                  {journey.categories.map((each) => (
-                    <CategoryRing key={each.kind} category={each} size="small" />
-                  ))}
-                </Inline>
-                <Text variant="small" color="soft" centered>
-                  {overallLabel(journey)}
-                </Text>
-              </Stack>
-            </Appear>
-            <Keepsake category={category} onShare={(item) => closeAnd(() => openShare(item))()} />
-            {next && <ComesNext category={next} />}
-          </Column>
-        </ScrollView>
-        <Column style={styles.actions}>
-          {next ? (
-            <Button
-              label={t`Go on to ${nextName}`}
-              onPress={closeAnd(() => openCategory(next.kind))}
-            />
-          ) : (
-            <Button label={t`See your badges`} onPress={closeAnd(() => openTab('/profile'))} />
-          )}
-          <Inline centered>
-            <Button variant="quiet" label={t`Not now`} onPress={closeCompletion} />
-            <Button variant="quiet" label={t`Undo`} onPress={closeAnd(undo)} />
-          </Inline>
+    <FullWindow title={title} onClose={closeCompletion} style={styles.moment}>
+      <ScrollView tabIndex={0} style={styles.scroll}>
+        <Column style={styles.column}>
+          <Appear pace="calm" style={styles.earned}>
+            <CategoryBadge kind={category.kind} size="hero" />
+            <Stack gap="sm">
+              <Text variant="title" level={1} centered>
+                {title}
+              </Text>
+              <Text color="soft" centered>
+                {finished
+                  ? t`${name} was the last category. What is around you now is what you chose.`
+                  : t`${plural(category.itemCount, { one: '# item', other: '# items' })} done, and the badge is on your profile.`}
+              </Text>
+            </Stack>
+            <Stack gap="sm" centered>
+              <Inline gap="sm" centered>
+                {journey.categories.map((each) => (
+                  <CategoryRing key={each.kind} category={each} size="small" />
+                ))}
+              </Inline>
+              <Text variant="small" color="soft" centered>
+                {overallLabel(journey)}
+              </Text>
+            </Stack>
+          </Appear>
+          <Keepsake category={category} onShare={(item) => closeAnd(() => openShare(item))()} />
+          {next && <ComesNext category={next} />}
         </Column>
-      </View>
-    </Modal>
+      </ScrollView>
+      <Column style={styles.actions}>
+        {next ? (
+          <Button
+            label={t`Go on to ${nextName}`}
+            onPress={closeAnd(() => openCategory(next.kind))}
+          />
+        ) : (
+          <Button label={t`See your badges`} onPress={closeAnd(() => openTab('/profile'))} />
+        )}
+        <Inline centered>
+          <Button variant="quiet" label={t`Not now`} onPress={closeCompletion} />
+          <Button variant="quiet" label={t`Undo`} onPress={closeAnd(undo)} />
+        </Inline>
+      </Column>
+    </FullWindow>
   );
 }
 
@@ -120,11 +109,11 @@ function ComesNext({ category: { kind, dueDate } }: { category: Category }) {
   );
 }
 
-const useStyles = themedStyles((colors) => ({
-  moment: { flex: 1, justifyContent: 'center', backgroundColor: colors.paper },
+const styles = StyleSheet.create({
+  moment: { justifyContent: 'center' },
   // Only this part gives way on a small phone, so the way out is always in view.
   scroll: { flexGrow: 0 },
   actions: { maxWidth: size.dialog, gap: space.xs, paddingVertical: space.sm },
   column: { maxWidth: size.dialog, gap: space.xl, paddingVertical: space.xl },
   earned: { alignItems: 'center', gap: space.xl },
-}));
+});

@@ -1,10 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
 import type { Size } from '@tidy/domain';
 import { useState, type ReactElement } from 'react';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Picture } from '@/features/photos';
-import { Button, Column, Inline, size, space, Text, themedStyles } from '@/ui';
+import { Button, Column, FullWindow, Inline, size, space, Text } from '@/ui';
 import { CoverBox } from './cover-box';
 import { CoverButtons } from './cover-buttons';
 import { newCover, type Cover } from './covers';
@@ -20,49 +19,37 @@ interface CoverEditorProps {
 /** Fills the screen, so that nothing around the photo scrolls while a box is dragged. */
 export function CoverEditor({ photos, onChange, onClose }: CoverEditorProps): ReactElement {
   const { t } = useLingui();
-  const styles = useStyles();
-  const { top, bottom } = useSafeAreaInsets();
   const [photoId, setPhotoId] = useState<string>();
   const photo = photos.find(({ id }) => id === photoId) ?? photos[0];
   const title = t`Cover private details`;
   return (
-    <Modal
-      aria-label={title}
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={onClose}
-    >
-      <View
-        onAccessibilityEscape={onClose}
-        style={[styles.editor, { paddingTop: top, paddingBottom: bottom }]}
-      >
-        <Column style={styles.head}>
-          <View style={styles.top}>
-            <Text variant="heading" level={1} style={styles.grows}>
-              {title}
-            </Text>
-            <Button label={t`Done`} onPress={onClose} />
-          </View>
-          {photos.length > 1 && (
-            <Inline role="radiogroup" aria-label={t`Photo`} gap="sm" centered>
-              {photos.map((each) => (
-                <View key={each.id} style={styles.tile}>
-                  <PhotoTile
-                    photo={each}
-                    role="radio"
-                    aria-checked={each === photo}
-                    onPress={() => setPhotoId(each.id)}
-                  />
-                </View>
-              ))}
-            </Inline>
-          )}
-        </Column>
-        {photo && (
-          <Workbench key={photo.id} photo={photo} onChange={(next) => onChange(photo.id, next)} />
+    <FullWindow title={title} onClose={onClose} style={styles.editor}>
+      <Column style={styles.head}>
+        <View style={styles.top}>
+          <Text variant="heading" level={1} style={styles.grows}>
+            {title}
+          </Text>
+          <Button label={t`Done`} onPress={onClose} />
+        </View>
+        {photos.length > 1 && (
+          <Inline role="radiogroup" aria-label={t`Photo`} gap="sm" centered>
+            {photos.map((each) => (
+              <View key={each.id} style={styles.tile}>
+                <PhotoTile
+                  photo={each}
+                  role="radio"
+                  aria-checked={each === photo}
+                  onPress={() => setPhotoId(each.id)}
+                />
+              </View>
+            ))}
+          </Inline>
         )}
-      </View>
-    </Modal>
+      </Column>
+      {photo && (
+        <Workbench key={photo.id} photo={photo} onChange={(next) => onChange(photo.id, next)} />
+      )}
+    </FullWindow>
   );
 }
 
@@ -73,7 +60,6 @@ interface WorkbenchProps {
 
 function Workbench({ photo, onChange }: WorkbenchProps) {
   const { t } = useLingui();
-  const styles = useStyles();
   const { covers } = photo;
   const [room, setRoom] = useState<Size>({ width: 0, height: 0 });
   const [selected, setSelected] = useState(covers.length - 1);
@@ -139,8 +125,8 @@ function Workbench({ photo, onChange }: WorkbenchProps) {
   );
 }
 
-const useStyles = themedStyles((colors) => ({
-  editor: { flex: 1, overflow: 'hidden', backgroundColor: colors.paper },
+const styles = StyleSheet.create({
+  editor: { overflow: 'hidden' },
   head: { gap: space.md, paddingTop: space.md },
   top: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   grows: { flex: 1 },
@@ -150,4 +136,4 @@ const useStyles = themedStyles((colors) => ({
   stage: { direction: 'ltr', position: 'absolute', userSelect: 'none' },
   tools: { flexGrow: 0, maxHeight: '45%' },
   toolList: { gap: space.md, paddingHorizontal: space.sm, paddingBottom: space.margin },
-}));
+});

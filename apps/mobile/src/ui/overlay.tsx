@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { Modal, View, type ModalProps, type ViewProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { themedStyles } from './theme';
+
+interface Closable {
+  title: string;
+  /** Called for Escape and Android's back button too. */
+  onClose: () => void;
+}
+
+/** Lies over the whole app for as long as it is rendered. */
+export function Overlay({
+  title,
+  onClose,
+  ...props
+}: Closable & Pick<ModalProps, 'transparent' | 'onShow' | 'children'>): ReactElement {
+  return (
+    <Modal
+      aria-label={title}
+      onRequestClose={onClose}
+      statusBarTranslucent
+      navigationBarTranslucent
+      // Otherwise an iPhone that is held sideways turns upright for it.
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      {...props}
+    />
+  );
+}
+
+/** An overlay that hides the app, with its content clear of the notch and the system's bars. */
+export function FullWindow({
+  title,
+  onClose,
+  style,
+  ...props
+}: Closable & ViewProps): ReactElement {
+  const styles = useStyles();
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const safeArea = {
+    paddingTop: top,
+    paddingBottom: bottom,
+    paddingLeft: left,
+    paddingRight: right,
+  };
+  return (
+    <Overlay title={title} onClose={onClose}>
+      <View onAccessibilityEscape={onClose} style={[styles.window, safeArea, style]} {...props} />
+    </Overlay>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  window: { flex: 1, backgroundColor: colors.paper },
+}));
