@@ -6,6 +6,9 @@ import type { ChosenImage, ImageSource, Picked } from './chosen-image';
 
 const CAMERA = Platform.OS === 'ios' ? PERMISSIONS.IOS.CAMERA : PERMISSIONS.ANDROID.CAMERA;
 
+/** iOS's library answers while it is still sliding away, when a sheet beneath it cannot close. */
+const SLIDE_AWAY_MS = 500;
+
 function toChosen({ uri, fileName = '' }: Asset): ChosenImage[] {
   if (uri === undefined) return [];
   const file = new File(uri);
@@ -22,6 +25,9 @@ export async function pickImages(source: ImageSource, most: number): Promise<Pic
     ? launchCamera({ mediaType: 'photo' })
     : launchImageLibrary({ mediaType: 'photo', selectionLimit: most }));
   if (errorCode) return errorCode === 'permission' ? 'denied' : 'unavailable';
+  if (Platform.OS === 'ios' && source === 'library' && assets.length > 0) {
+    await new Promise((resolve) => setTimeout(resolve, SLIDE_AWAY_MS));
+  }
   return assets.flatMap(toChosen);
 }
 

@@ -9,6 +9,8 @@ export interface MenuAction {
   icon: IconName;
   onPress: () => void;
   destructive?: boolean;
+  /** For one that opens a sheet of the system's, which iOS cannot show from a closing menu. */
+  staysOpen?: boolean;
 }
 
 interface MenuProps {
@@ -32,7 +34,7 @@ export function Menu({ title, actions, onClose }: MenuProps): ReactElement {
                 icon={action.icon}
                 color={action.destructive ? 'danger' : 'ink'}
                 onPress={() => {
-                  onClose();
+                  if (!action.staysOpen) onClose();
                   action.onPress();
                 }}
               />

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { Platform, Share } from 'react-native';
 import { addMember, addPost, backend, fill, mockApi, press, refuse, renderApp } from '@/testing';
 
@@ -81,6 +81,17 @@ test('another member’s post can be shared and reported, but not deleted', asyn
   await waitFor(() =>
     expect(backend.reports).toMatchObject([{ targetType: 'post', targetId: id, reason: 'unkind' }]),
   );
+});
+
+test('the menu stays beneath the share sheet until that has closed', async () => {
+  let closeSheet;
+  jest.spyOn(Share, 'share').mockReturnValueOnce(new Promise((done) => (closeSheet = done)));
+  await openPost();
+  await press('Options for Mina’s post');
+  await press('Share a link');
+  expect(screen.getByText('Share a link')).toBeOnTheScreen();
+  await act(async () => closeSheet({ action: 'dismissedAction' }));
+  expect(screen.queryByText('Share a link')).toBeNull();
 });
 
 test('a held post says why, takes no comments and can be deleted', async () => {

@@ -27,6 +27,7 @@ export function WritingOptions({ writing }: { writing: Writing }): ReactElement 
   async function share(): Promise<void> {
     const url = `${serverUrl}/posts/${target.id}`;
     const outcome = await shareLink(url).catch(() => 'failed' as const);
+    close();
     if (outcome === 'copied') showToast(t`Link copied. Only members can open it.`);
     if (outcome === 'failed') showToast(t`The link could not be shared. It is ${url}`);
   }
@@ -46,7 +47,12 @@ export function WritingOptions({ writing }: { writing: Writing }): ReactElement 
           onClose={close}
           actions={[
             isPost &&
-              !target.held && { label: t`Share a link`, icon: 'link', onPress: () => void share() },
+              !target.held && {
+                label: t`Share a link`,
+                icon: 'link',
+                staysOpen: true,
+                onPress: () => void share(),
+              },
             !offline &&
               target.author.id !== userId && {
                 label: t`Report`,
