@@ -6,6 +6,7 @@ import {
   KeyboardProvider,
   KeyboardStickyView,
 } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 export function KeyboardRoot({ children }: { children: ReactNode }): ReactElement {
   return <KeyboardProvider>{children}</KeyboardProvider>;
@@ -19,9 +20,10 @@ export function KeyboardScroll({
   return <KeyboardAwareScrollView bottomOffset={clearance} {...props} />;
 }
 
-/** Rides on top of the keyboard. */
+/** Rides on top of the keyboard, which covers the strip that a screen keeps free for the home bar. */
 export function KeyboardFooter(props: ViewProps): ReactElement {
-  return <KeyboardStickyView {...props} />;
+  const { bottom } = useSafeAreaInsets();
+  return <KeyboardStickyView offset={{ opened: bottom }} {...props} />;
 }
 
 /** Shrinks to the room that the keyboard leaves. */

@@ -14,12 +14,15 @@ const BestPair = lazyPart(
 /** What surrounds every member screen: the side rail of wide windows, and the completion moment. */
 export function MemberFrame({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
-  const { top } = useSafeAreaInsets();
+  const { top, left } = useSafeAreaInsets();
   usePhotoUpkeep();
   return (
     <View style={styles.frame}>
       {useIsWide() && (
-        <View role="navigation" style={[styles.rail, { paddingTop: top + space.lg }]}>
+        <View
+          role="navigation"
+          style={[styles.rail, { paddingTop: top + space.lg, paddingLeft: left + space.sm }]}
+        >
           <Destinations vertical />
         </View>
       )}
