@@ -1,11 +1,11 @@
 import { useLingui } from '@lingui/react/macro';
 import { cleanText, textRules } from '@tidy/domain';
-import { useRef, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import type { TextInputInstance } from 'react-native';
 import { useDraft } from '@/data/drafts';
 import { useOffline } from '@/data/remote';
 import { useRequest } from '@/data/request';
-import { useUser } from '@/data/session';
+import { currentSession, useUser } from '@/data/session';
 import { communityFailure, OfflineNotice } from '@/features/community';
 import { openTab } from '@/features/journey';
 import {
@@ -27,6 +27,8 @@ import { AvatarField } from './avatar-field';
 import { goalsAudience } from './goals-audience';
 import { useSaveProfile } from './use-save-profile';
 
+const leave = (): void => goBack('/profile');
+
 export function EditProfileScreen(): ReactElement {
   const { t } = useLingui();
   const user = useUser();
@@ -43,6 +45,7 @@ export function EditProfileScreen(): ReactElement {
     'profile.audience',
     user.goalsPrivate ? 'private' : 'members',
   );
+  const saved = useRef(false);
   const [tried, setTried] = useState(false);
 
   const goalsPrivate = audience === 'private';
@@ -69,21 +72,22 @@ export function EditProfileScreen(): ReactElement {
         idealLifeGoal: goal.trim() || null,
         goalsPrivate,
       });
+      saved.current = true;
       discard();
       showToast(t`Profile saved`);
       openTab('/profile');
     });
   }
 
-  // A privacy switch that looks set but was never saved would mislead, so leaving says so.
-  function leave(): void {
-    if (unsaved)
-      showToast(t`Not saved yet. Your changes are kept as a draft.`, {
-        label: t`Discard`,
-        onPress: discard,
-      });
-    goBack('/profile');
-  }
+  // A privacy switch that looks set but was never saved would mislead, so every way out says so.
+  const onLeft = useEffectEvent(() => {
+    if (!unsaved || saved.current || currentSession()?.user.id !== user.id) return;
+    showToast(t`Not saved yet. Your changes are kept as a draft.`, {
+      label: t`Discard`,
+      onPress: discard,
+    });
+  });
+  useEffect(() => () => onLeft(), []);
 
   return (
     <Screen
