@@ -58,12 +58,12 @@ export function DraftPhotos({
         await files.write(fileName(id, 'thumbnail'), image.thumbnail);
         all = [...all, { id, phase: null }];
         onChange(all);
-        releaseImage(chosen);
       }
     } catch {
       setProblem(explainProblem('device_full'));
     }
     onPreparing(false);
+    images.forEach(releaseImage);
   }
 
   const label = (photo: DraftPhoto, phase: PhotoPhase | null) => (): void =>

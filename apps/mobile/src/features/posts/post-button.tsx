@@ -4,7 +4,7 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import { accountStore } from '@/data/account-store';
 import { useOffline, useRemoteClient } from '@/data/remote';
 import { useRequest } from '@/data/request';
-import { useUser } from '@/data/session';
+import { currentSession, useUser } from '@/data/session';
 import { storedJson } from '@/data/stored-json';
 import { communityFailure, openPost } from '@/features/community';
 import { openTab } from '@/features/journey';
@@ -37,10 +37,21 @@ export function PostButton({ draft, post, ready, onPosted }: PostButtonProps): R
   async function send(): Promise<void> {
     if (!latest.current.ready) return;
     const attempts = storedJson<Attempt>(accountStore(userId), `attempt.${draft}`);
-    const posted = await sendPost(api, attempts, latest.current.post).catch((error: unknown) => {
-      showToast(t`Your post was not sent`, { label: t`Retry`, onPress: () => request.run(send) });
-      throw error;
-    });
+    // An upload can outlast a sign-out, and must then leave neither its words nor a Retry behind.
+    const isSignedIn = (): boolean => currentSession()?.user.id === userId;
+    function write(attempt: Attempt | null): void {
+      if (isSignedIn()) attempts.write(attempt);
+    }
+    const posted = await sendPost(api, { ...attempts, write }, latest.current.post).catch(
+      (error: unknown) => {
+        if (isSignedIn())
+          showToast(t`Your post was not sent`, {
+            label: t`Retry`,
+            onPress: () => request.run(send),
+          });
+        throw error;
+      },
+    );
     void refresh('GET /api/feed', 'GET /api/users/:id', 'GET /api/users/:id/posts');
     if (!posted)
       return showToast(t`Your earlier try was posted after all, without your latest changes.`);
