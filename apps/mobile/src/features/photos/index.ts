@@ -5,7 +5,7 @@ export { Picture } from './picture';
 export { PhotoPager } from './photo-pager';
 export { AddSlot, BusySlot, PhotoSlot, SlotGrid } from './slots';
 export { Tag } from './tag';
-export { explainProblem, phaseName } from './photo-words';
+export { explainProblem, numberedName, phaseName } from './photo-words';
 export { prepareImage } from './prepare-image';
 export { ImageSourceSheet } from './image-source-sheet';
 export { DeletedItemsOffer } from './posted-photo-offer';

@@ -3,7 +3,7 @@ import type { Post } from '@tidy/api';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ServerPicture } from '@/features/community';
-import { phaseName, PhotoPager, Tag } from '@/features/photos';
+import { numberedName, phaseName, PhotoPager, Tag } from '@/features/photos';
 import { radius, space, stroke, Touchable } from '@/ui';
 import { photoRows } from './photo-rows';
 
@@ -11,8 +11,7 @@ type PostPhoto = Post['photos'][number];
 
 function nameOf(photo: PostPhoto, photos: readonly PostPhoto[]): string {
   const number = photos.filter(({ phase }) => phase === photo.phase).indexOf(photo) + 1;
-  if (photo.phase === null) return t`Photo ${number}`;
-  return photo.phase === 'before' ? t`Before photo ${number}` : t`After photo ${number}`;
+  return photo.phase === null ? t`Photo ${number}` : numberedName(photo.phase, number);
 }
 
 /** Near the first photo's own shape, but never a sliver nor taller than a screen. */

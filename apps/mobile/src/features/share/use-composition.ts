@@ -1,9 +1,10 @@
 import { useLingui } from '@lingui/react/macro';
-import { PHOTO_PHASES, type PhotoPhase, type PlacedItem } from '@tidy/domain';
+import { PHOTO_PHASES, type PlacedItem } from '@tidy/domain';
 import { useState } from 'react';
 import { useDraft, useJsonDraft } from '@/data/drafts';
 import { useItemPhotos, type ItemPhoto } from '@/data/photos';
 import { categoryName, itemTitle } from '@/features/journey';
+import { numberedName, phaseName } from '@/features/photos';
 import type { Cover } from './covers';
 import type { Composition, Shape } from './image-layout';
 
@@ -38,14 +39,12 @@ export function useComposition({ item, category: { kind } }: PlacedItem): Compos
     {},
   );
 
-  const nameOf = (phase: PhotoPhase, number: number): string =>
-    phase === 'before' ? t`Before photo ${number}` : t`After photo ${number}`;
   const offered = PHOTO_PHASES.flatMap((phase) =>
     photos
       .filter((photo) => photo.phase === phase)
       .map((photo, index) => ({
         ...photo,
-        name: nameOf(phase, index + 1),
+        name: numberedName(phase, index + 1),
         covers: covers[photo.id] ?? [],
       })),
   );
@@ -58,7 +57,7 @@ export function useComposition({ item, category: { kind } }: PlacedItem): Compos
       photos: chosen,
       title: itemTitle(item),
       category: { kind, name: categoryName(kind) },
-      phaseNames: { before: t`Before`, after: t`After` },
+      phaseNames: { before: phaseName('before'), after: phaseName('after') },
       signature: t`Home Tidying Organizer`,
     },
     offered,
