@@ -14,7 +14,7 @@ import {
   createTidiers,
   type Tidier,
 } from './cast.ts';
-import { nearly, validValue, type Source } from './generated-values.ts';
+import { entriesOf, nearly, validValue, type Source } from './generated-values.ts';
 import { KnownIds } from './known-ids.ts';
 import type { Random } from './random.ts';
 import type { Scenario } from './scenario.ts';
@@ -58,9 +58,8 @@ function partsFor(name: string, route: Route, source: Source): Parts {
 }
 
 function textsOf(values: unknown): Record<string, string> {
-  const entries = values instanceof Object ? Object.entries<unknown>({ ...values }) : [];
   return Object.fromEntries(
-    entries.map(([key, value]) => [
+    entriesOf(values).map(([key, value]) => [
       key,
       typeof value === 'string' ? value.toWellFormed() : JSON.stringify(value),
     ]),

@@ -52,21 +52,12 @@ const HINTS: [RegExp, (random: Random) => string][] = [
   [/^auth$/, () => randomBytes(16).toString('base64url')],
 ];
 
-const ODDITIES: unknown[] = [
-  ...[null, true, 0, -1, 1.5, 2 ** 31, 2 ** 53, 1e300, [], [[]], {}, { toString: 1 }],
-  ...[
-    '',
-    ' ',
-    '\0',
-    'a\0b',
-    '\ud800',
-    'x'.repeat(3000),
-    '👍'.repeat(501),
-    `a${'\u0301'.repeat(900)}`,
-  ],
-  ...['__proto__', 'constructor', '0000-00-00', '2027-02-30', '275760-09-13T00:00:00Z', '%E0%A4%A'],
-  '00000000-0000-0000-0000-000000000000',
-];
+const ODD_VALUES = [null, true, 0, -1, 1.5, 2 ** 31, 2 ** 53, 1e300, [], [[]], {}, { toString: 1 }];
+const ODD_TEXTS = ['', ' ', '\0', 'a\0b', '\ud800', '__proto__', 'constructor', '%E0%A4%A'];
+const LONG_TEXTS = ['x'.repeat(3000), '👍'.repeat(501), `a${'\u0301'.repeat(900)}`];
+const ODD_DATES = ['0000-00-00', '2027-02-30', '275760-09-13T00:00:00Z'];
+const NIL_ID = '00000000-0000-0000-0000-000000000000';
+const ODDITIES = [...ODD_VALUES, ...ODD_TEXTS, ...LONG_TEXTS, ...ODD_DATES, NIL_ID];
 
 export interface Source {
   random: Random;
@@ -117,6 +108,10 @@ export function validValue(schema: Type, source: Source): unknown {
   }
 }
 
+export function entriesOf(value: unknown): [string, unknown][] {
+  return value instanceof Object ? Object.entries(value) : [];
+}
+
 /** The same value with one part replaced, left out, doubled or added. */
 export function nearly(value: unknown, random: Random): unknown {
   const odd = (): unknown => ODDITIES[random.below(ODDITIES.length)];
@@ -130,7 +125,7 @@ export function nearly(value: unknown, random: Random): unknown {
     ]);
   }
   if (!(value instanceof Object) || random.chance(0.05)) return odd();
-  const entries = Object.entries<unknown>({ ...value });
+  const entries = entriesOf(value);
   const chosen = random.below(entries.length);
   const changed = entries.map(
     ([key, part], index) => [key, index === chosen ? nearly(part, random) : part] as const,

@@ -1,6 +1,12 @@
 // By default V8 lets the heap grow freely and compiles hot WebAssembly a second time, which costs
 // up to 100 MB. These flags only take full effect at launch, so the process replaces itself once.
-const V8_FLAGS = ['--optimize-for-size', '--no-wasm-dynamic-tiering', '--no-wasm-tier-up'];
+const V8_FLAGS = [
+  '--optimize-for-size',
+  '--no-wasm-dynamic-tiering',
+  '--no-wasm-tier-up',
+  // Its machine code for lukewarm functions would stay. Hot ones are optimised all the same.
+  '--no-sparkplug',
+];
 // glibc keeps freed memory apart for each thread, which doubles what a burst of photos costs.
 const ALLOCATOR = { MALLOC_ARENA_MAX: '2' };
 

@@ -4,7 +4,7 @@ import { expect, it, onTestFinished } from 'vitest';
 import { itemChange, newTidier } from '../testing/people.ts';
 import { onPostgres } from '../testing/storage.ts';
 import { startTestServer } from '../testing/test-server.ts';
-import { isOutage } from './outage.ts';
+import { isConnectionFault, isOutage } from './outage.ts';
 import { openPostgres } from './postgres.ts';
 
 const timeout = 1500;
@@ -25,9 +25,22 @@ it.runIf(onPostgres)('outlives a connection that is cut during a transaction', a
   const cut = server.db.transaction((tx) =>
     tx.manager.query('SELECT pg_terminate_backend(pg_backend_pid())'),
   );
-  await expect(cut).rejects.toSatisfy(isOutage);
+  await expect(cut).rejects.toSatisfy(isConnectionFault);
   await server.call('GET /ready').expect(200);
 });
+
+it.runIf(onPostgres)(
+  'takes a connection that was cut between two statements for an outage',
+  async () => {
+    const cut = server.db.transaction(async (tx) => {
+      const [{ pid }] = await tx.manager.query('SELECT pg_backend_pid() AS pid');
+      await server.rows('SELECT pg_terminate_backend($1, 1000)', pid);
+      await server.rows('SELECT 1');
+      await tx.manager.query('SELECT 1');
+    });
+    await expect(cut).rejects.toSatisfy(isConnectionFault);
+  },
+);
 
 it.runIf(onPostgres)('gives up on a stalled Postgres, and reuses no half transaction', async () => {
   const url = new URL(String(server.settings.databaseUrl));

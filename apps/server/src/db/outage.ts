@@ -6,10 +6,10 @@ const SOCKET_CODE =
 // The SQLSTATEs with which Postgres ends a session.
 const SESSION_ENDED = /^(08\w{3}|57P0\d|25P03)$/;
 
-// The driver gives its own timeouts and lost connections no code. typeorm releases a transaction
-// whose connection broke between two statements, and tells the next one only that.
-const DRIVER_MESSAGE =
-  /^(Query read timeout|Connection terminated|Client .* is not queryable|Query runner already released)/;
+// The driver gives its own timeouts and lost connections no code.
+const DRIVER_MESSAGE = /^(Query read timeout|Connection terminated|Client .* is not queryable)/;
+// typeorm releases a transaction whose connection broke, and tells its next statement only that.
+const RELEASED = /^QueryRunner(Provider)?AlreadyReleasedError$/;
 const POOL_TIMEOUT_MESSAGE = 'timeout exceeded when trying to connect';
 
 // A lost deadlock (40), resources (53), timeouts (57), and a Postgres that is read-only (25006).
@@ -29,7 +29,10 @@ export function isConnectionFault(error: unknown): boolean {
   const code = errorCode(error) ?? '';
   return (
     error instanceof Error &&
-    (SOCKET_CODE.test(code) || SESSION_ENDED.test(code) || DRIVER_MESSAGE.test(error.message))
+    (SOCKET_CODE.test(code) ||
+      SESSION_ENDED.test(code) ||
+      DRIVER_MESSAGE.test(error.message) ||
+      RELEASED.test(error.name))
   );
 }
 
