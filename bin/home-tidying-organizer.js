@@ -6,7 +6,7 @@ if (major >= 24 || (major === 22 && minor >= 18)) {
   await import('../dist/server/src/main.js');
 } else {
   process.stderr.write(
-    `home-tidying-organizer needs Node 24 or later, or 22.18, and this is Node ${process.versions.node}. Install Node 24 from https://nodejs.org and try again.\n`,
+    `home-tidying-organizer needs Node 22.18 or later (not 23), and this is Node ${process.versions.node}. Install Node 24 from https://nodejs.org and try again.\n`,
   );
   process.exitCode = 1;
 }
