@@ -1,4 +1,3 @@
-export { Chips, Segmented } from './choices';
 export { communityFailure } from './community-failure';
 export { openPost, openProfile } from './community-links';
 export { FollowButton, PersonRow } from './follow';

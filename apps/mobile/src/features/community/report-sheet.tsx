@@ -7,7 +7,7 @@ import { useOffline, useRemoteClient } from '@/data/remote';
 import { useRequest } from '@/data/request';
 import { newId } from '@/platform/ids';
 import { Button, characterCount, Notice, Sheet, showToast, Text, textError, TextField } from '@/ui';
-import { Chips } from './choices';
+import { Chips } from '@/ui/choices';
 import { communityFailure } from './community-failure';
 import { OfflineNotice } from './remote-states';
 

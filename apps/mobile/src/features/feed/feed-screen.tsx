@@ -6,9 +6,10 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFlags, useOffline, usePaged, useRemoteClient } from '@/data/remote';
 import { useUser } from '@/data/session';
-import { Chips, PagedList, RefreshButton, Segmented } from '@/features/community';
+import { PagedList, RefreshButton } from '@/features/community';
 import { PostCard, SuspendedNotice } from '@/features/posts';
 import { Button, Column, EmptyState, Header, IconButton, Screen, space } from '@/ui';
+import { Chips, Segmented } from '@/ui/choices';
 import { Highlights } from './highlights';
 import { Suggestions } from './suggestions';
 

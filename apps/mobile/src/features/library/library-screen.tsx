@@ -2,8 +2,9 @@ import { useLingui } from '@lingui/react/macro';
 import type { ContentSummary } from '@tidy/api';
 import { useState, type ReactElement } from 'react';
 import { useFlags, usePaged } from '@/data/remote';
-import { Chips, PagedList, RefreshButton } from '@/features/community';
+import { PagedList, RefreshButton } from '@/features/community';
 import { EmptyState, goBack, Header, Screen, TopBar } from '@/ui';
+import { Chips } from '@/ui/choices';
 import { ContentCard } from './content-card';
 
 const leave = (): void => goBack('/');

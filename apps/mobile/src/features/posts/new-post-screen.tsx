@@ -9,7 +9,6 @@ import {
 import { useState, type ReactElement } from 'react';
 import { POST_PHOTOS_DRAFT, useJsonDraft } from '@/data/drafts';
 import { fileName, useDevicePhotos } from '@/data/photos';
-import { Chips, Segmented } from '@/features/community';
 import { categoryName } from '@/features/journey';
 import {
   characterCount,
@@ -22,6 +21,7 @@ import {
   TextField,
   TopBar,
 } from '@/ui';
+import { Chips, Segmented } from '@/ui/choices';
 import { DraftPhotos, type DraftPhoto } from './draft-photos';
 import { PostButton } from './post-button';
 import type { OutgoingPhoto } from './send-post';

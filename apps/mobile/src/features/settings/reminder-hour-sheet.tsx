@@ -1,9 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
 import { useUser } from '@/data/session';
-import { Segmented } from '@/features/community';
 import { formatHour } from '@/features/push';
 import { Sheet, Stack, Text } from '@/ui';
+import { Segmented } from '@/ui/choices';
 
 interface ReminderHourSheetProps {
   hour: number;

@@ -4,7 +4,6 @@ import { findItem, textRules, type PlacedItem } from '@tidy/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { useRef, useState, type ReactElement } from 'react';
 import { useJourney } from '@/data/journey';
-import { Segmented } from '@/features/community';
 import { NoLongerAvailable } from '@/features/journey';
 import type { CombinedImageHandle } from '@/platform/combined-image-scene';
 import {
@@ -21,6 +20,7 @@ import {
   TextField,
   TopBar,
 } from '@/ui';
+import { Segmented } from '@/ui/choices';
 import { CommunityDestination, CommunityPreview, type Copies } from './community-destination';
 import { CoverEditor } from './cover-editor';
 import { DeviceDestination } from './device-destination';

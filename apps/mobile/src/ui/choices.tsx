@@ -1,6 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { radius, size, space, stroke, Text, themedStyles, Touchable, useHasLargeText } from '@/ui';
+import { Text } from './text';
+import { radius, size, space, stroke, themedStyles, useHasLargeText } from './theme';
+import { Touchable } from './touchable';
+
+// Not in this folder's index, which is part of the web's first load.
 
 interface ChoicesProps<Value> {
   /** Names the group for screen readers. */
