@@ -66,7 +66,7 @@ export async function addPost(api: Api): Promise<string> {
   return (await api('POST /api/posts', { body })).id;
 }
 
-export async function upload(
+async function upload(
   api: Api,
   body: RouteRequest<'POST /api/uploads'>['body'],
   side: number,

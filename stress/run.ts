@@ -5,9 +5,9 @@ import { generatedRequests } from './generated-requests.ts';
 import { kills } from './kills.ts';
 import { postgresOutages } from './postgres-outages.ts';
 import { seededRandom } from './random.ts';
-import { Skipped, type Scenario, type Sizes } from './scenario.ts';
+import type { Scenario, Sizes } from './scenario.ts';
 import { soak } from './soak.ts';
-import { Stage, type DatabaseKind } from './stage.ts';
+import { Skipped, Stage, type DatabaseKind } from './stage.ts';
 import { twoServers } from './two-servers.ts';
 
 const FULL: Sizes = { kills: 100, reminded: 100, requests: 20_000, soakSeconds: 600 };
@@ -31,9 +31,11 @@ const lanes = [
 
 const { values: options, positionals: asked } = parseArgs({
   allowPositionals: true,
-  options: { short: { type: 'boolean' }, seed: { type: 'string' } },
+  options: { short: { type: 'boolean' }, seed: { type: 'string' }, kills: { type: 'string' } },
 });
-const sizes = options.short ? SHORT : FULL;
+const usual = options.short ? SHORT : FULL;
+const sizes = { ...usual, kills: Number(options.kills ?? usual.kills) };
+if (!(Number.isInteger(sizes.kills) && sizes.kills > 0)) throw new Error('--kills takes a count.');
 const seed = options.seed ?? (options.short ? 'short' : randomUUID().slice(0, 8));
 const names = lanes.flat().map(([name]) => name);
 if (!asked.every((start) => names.some((name) => name.startsWith(start)))) {

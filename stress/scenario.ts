@@ -16,6 +16,3 @@ export interface Run {
 
 /** Throws when the server fails it, and otherwise says what it saw. */
 export type Scenario = (run: Run) => Promise<string>;
-
-/** This machine lacks what the scenario needs. */
-export class Skipped extends Error {}

@@ -9,10 +9,12 @@ import {
   type RunningServer,
 } from '../scripts/harness/running-server.ts';
 import { findPostgres, startPostgres, type ThrowAwayPostgres } from '../scripts/postgres.ts';
-import { Skipped } from './scenario.ts';
 
 export type DatabaseKind = 'embedded' | 'Postgres';
 type Settings = Record<string, string>;
+
+/** This machine lacks what the scenario needs. */
+export class Skipped extends Error {}
 
 /** All that one scenario starts, so that it is all ended however the scenario ends. */
 export class Stage {
