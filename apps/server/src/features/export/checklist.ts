@@ -1,4 +1,11 @@
-import { itemsOf, type Category, type Item, type Journey, type Photo } from '@tidy/domain';
+import {
+  dayInZone,
+  itemsOf,
+  type Category,
+  type Item,
+  type Journey,
+  type Photo,
+} from '@tidy/domain';
 import { stringify } from 'csv-stringify/sync';
 
 const LONGEST_NAME = 40;
@@ -7,7 +14,7 @@ const COLUMNS = [
   'Sub-category',
   'Item',
   'Done',
-  'Done at',
+  'Done on',
   'Due date',
   'Notes',
   'Photos',
@@ -31,15 +38,21 @@ export function photoPaths({ categories }: Journey): Map<string, string> {
   );
 }
 
-export function checklistCsv({ categories }: Journey): string {
+function doneCell({ done, noneOwned }: Item): string {
+  if (noneOwned) return 'none owned';
+  return done ? 'yes' : 'no';
+}
+
+/** Days are the member's own, and bare, since spreadsheets read a UTC timestamp as mere text. */
+export function checklistCsv({ categories }: Journey, timeZone: string): string {
   const rows = categories.flatMap((category) =>
     category.subCategories.flatMap(({ name, items }) =>
       items.map((item) => [
         category.kind,
         name,
         item.title,
-        item.done ? 'yes' : 'no',
-        item.doneAt,
+        doneCell(item),
+        item.doneAt && dayInZone(new Date(item.doneAt), timeZone),
         item.dueDate,
         item.notes,
         item.photos.map((photo) => photoPath(category, item, photo)).join('\n'),

@@ -40,7 +40,7 @@ export async function* exportedFiles(
   const journey = membership && journeyOf(await ledgers.read(membership.journey));
   if (journey) {
     yield jsonFile('journey', journey);
-    yield textFile('checklist.csv', checklistCsv(journey));
+    yield textFile('checklist.csv', checklistCsv(journey, account.timeZone));
   }
   for (const [name, list] of Object.entries(exportedLists)) {
     yield jsonFile(name, await list(db, account.id));

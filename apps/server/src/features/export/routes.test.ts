@@ -54,6 +54,19 @@ it("holds all of the user's data, and nothing private of anyone else's", async (
   expect(paths.map(text).join()).not.toMatch(new RegExp(`${friend.email}|Words of another`));
 });
 
+it("gives the spreadsheet the member's own day of a tick, and what they never owned", async () => {
+  const robin = await newMember(server);
+  await robin.ok('PATCH /api/me', '', { timeZone: 'Pacific/Auckland' });
+  const doneAt = '2027-02-27T20:00:00.000Z';
+  await robin
+    .sync([itemChange(server, robin.item.id, { done: true, noneOwned: true, doneAt })])
+    .expect(200);
+  const files = unzipSync(await download(await urlFor(robin.token)));
+  expect(Buffer.from(files['checklist.csv'] ?? []).toString()).toContain(
+    `"${robin.item.title}","none owned","2027-02-28","2027-03-08"`,
+  );
+});
+
 it('serves someone who never finished onboarding', async () => {
   const files = unzipSync(await download(await urlFor((await signIn(server)).token)));
   expect(Object.keys(files)).toContain('account.json');
