@@ -23,12 +23,17 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactE
         <Row
           icon="trash"
           label={t`Within a day`}
-          detail={t`Your checklists, notes, photos, posts and comments are erased, and a mail to ${email} confirms it. A backup holds them until it expires.`}
+          detail={t`Your checklists, notes, photos, posts and comments are erased. A mail to ${email} confirms it.`}
+        />
+        <Row
+          icon="clock"
+          label={t`Within 28 days`}
+          detail={t`The last automatic backup of them expires.`}
         />
       </RowGroup>
       {journeyId !== null && (
         <Stack gap="sm">
-          <Text color="soft">{t`To keep your notes and photos, let this download finish first.`}</Text>
+          <Text color="soft">{t`To keep your notes and photos, download them first and wait for the file.`}</Text>
           <Download variant="secondary" />
         </Stack>
       )}

@@ -38,7 +38,7 @@ function confirmation(to: string): Mail {
         kind: 'text',
         text: 'Thank you for tidying with us. You are welcome to begin again any time.',
       },
-      { kind: 'small', text: 'A backup made before today holds them until that backup expires.' },
+      { kind: 'small', text: 'The last automatic backup of them expires within 28 days.' },
     ],
   };
 }

@@ -48,7 +48,7 @@ Your time zone and reminder settings. For each signed-in device, its name, when 
 
 ## What you can do
 
-In Settings you can download everything as one file, change your address, sign devices out and [delete your account](/pages/delete-account). An item or photo that you delete is erased from the server after 30 days.
+In Settings you can download everything as one file, change your address, sign devices out and [delete your account](/pages/delete-account). An item or photo that you delete is erased from the server after 30 days. Whatever is erased leaves the server’s automatic backups within 28 days more.
 
 For anything else, [get in touch](/pages/contact).`;
 
@@ -66,7 +66,7 @@ This cannot be undone. You can use the same address for a new account straight a
 
 ## What stays
 
-For a year, the server keeps scrambled codes that say only that an account was deleted, so that your other devices erase their copies when they next connect. The editors’ log keeps that a decision was made, but not about whom. A backup made earlier holds your data until that backup expires.
+For a year, the server keeps scrambled codes that say only that an account was deleted, so that your other devices erase their copies when they next connect. The editors’ log keeps that a decision was made, but not about whom. The server’s automatic backups expire within 28 days. Any other backup is up to the people who run it.
 
 If you can no longer sign in, [get in touch](/pages/contact).`;
 

@@ -15,6 +15,8 @@ it("gives anyone the built-in pages, and the operator's own in their place", asy
   for (const name of PAGE_NAMES) titles.push((await page(name)).title);
   expect(titles).toEqual(['Community rules', 'Privacy', 'Contact', 'Deleting your account']);
   expect((await page('contact')).markdown).toContain('(mailto:help@tidy.test)');
+  for (const name of ['privacy', 'delete-account'])
+    expect((await page(name)).markdown).toMatch(/automatic backups.* within 28 days/);
 
   await writeFile(join(PAGES_DIR, 'rules.md'), '\uFEFF# House rules\r\n\r\nShoes off.\r\n');
   await writeFile(join(PAGES_DIR, 'privacy.md'), '## Ours\n');
