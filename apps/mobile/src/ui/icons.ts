@@ -35,6 +35,7 @@ import Image from 'lucide-react-native/icons/image';
 import Images from 'lucide-react-native/icons/images';
 import Info from 'lucide-react-native/icons/info';
 import Lamp from 'lucide-react-native/icons/lamp';
+import Laptop from 'lucide-react-native/icons/laptop';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Lock from 'lucide-react-native/icons/lock';
 import Mail from 'lucide-react-native/icons/mail';
@@ -94,6 +95,7 @@ export const icons = {
   images: Images,
   info: Info,
   lamp: Lamp,
+  laptop: Laptop,
   'list-checks': ListChecks,
   lock: Lock,
   mail: Mail,

@@ -21,6 +21,7 @@ import {
   Text,
   TopBar,
 } from '@/ui';
+import { deviceIcon } from './device-icon';
 
 type Device = RouteReply<'GET /api/sessions'>['items'][number];
 
@@ -78,7 +79,7 @@ function Devices({ devices }: { devices: Device[] }): ReactElement {
         {devices.map((device) => (
           <Row
             key={device.id}
-            icon="smartphone"
+            icon={deviceIcon(device.label)}
             label={nameOf(device)}
             detail={device.current ? t`This device` : lastUse(device)}
             {...(!device.current && {
