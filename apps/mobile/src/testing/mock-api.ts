@@ -76,10 +76,10 @@ export const mockApi = setupServer(
 );
 
 /** Makes a route refuse until the test ends or calls `mockApi.resetHandlers()`. */
-export function refuse(name: RouteName, code: ErrorCode): void {
+export function refuse(name: RouteName, code: ErrorCode, field?: string): void {
   mockApi.use(
     handle(name, () => {
-      throw new ApiError(code, `Refused with ${code}.`);
+      throw new ApiError(code, `Refused with ${code}.`, field);
     }),
   );
 }

@@ -5,6 +5,7 @@ import {
   addMember,
   backend,
   fill,
+  pass,
   pickDay,
   press,
   refuse,
@@ -17,6 +18,7 @@ const keptOf = ({ user }) => [...preferences.keys()].filter((key) => key.include
 
 async function confirmDeletion() {
   await press('Delete account');
+  await screen.findByText('Within 28 days');
   await press('I know this cannot be undone', 'switch');
   await press('Delete my account');
 }
@@ -75,4 +77,38 @@ test('a change of address outlasts a restart and a wrong code', async () => {
   await waitFor(() => expect(ada.user.email).toBe('new@example.com'));
   await renderApp('/settings');
   expect(await screen.findByText('new@example.com')).toBeOnTheScreen();
+});
+
+test('coming back after the code has expired starts from the address that was typed', async () => {
+  await renderApp('/account/address', { as: addMember() });
+  await fill('New e-mail address', 'new@example.com');
+  await press('Send me a code');
+  await screen.findByLabelText('Six-digit code');
+  await pass(10 * 60 * 1000);
+  await renderApp('/account/address');
+  expect(await screen.findByLabelText('New e-mail address')).toHaveDisplayValue('new@example.com');
+});
+
+test('a refused address is marked in its field until it is edited', async () => {
+  await renderApp('/account/address', { as: addMember() });
+  refuse('POST /api/me/address', 'invalid_input', 'email');
+  await fill('New e-mail address', 'ada@example.com');
+  await press('Send me a code');
+  await screen.findByText('Refused with invalid_input.');
+  expect(screen.queryByText('A code goes there, to check that it is yours.')).toBeNull();
+  await fill('New e-mail address', 'new@example.com');
+  expect(screen.queryByText('Refused with invalid_input.')).toBeNull();
+});
+
+test('the day’s limit on codes says how long it lasts, on Resend too', async () => {
+  await renderApp('/account/address', { as: addMember() });
+  await fill('New e-mail address', 'new@example.com');
+  await press('Send me a code');
+  await screen.findByLabelText('Six-digit code');
+  refuse('POST /api/me/address', 'rate_limited');
+  await press('Resend');
+  await screen.findByText(/Try again in a day/);
+  await press('Change address');
+  await press('Send me a code');
+  expect(await screen.findByText(/Try again in a day/)).toBeOnTheScreen();
 });

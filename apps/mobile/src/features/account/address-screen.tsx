@@ -1,10 +1,15 @@
 import { useLingui } from '@lingui/react/macro';
-import type { ReactElement } from 'react';
-import { useDraft } from '@/data/drafts';
+import { hasErrorCode } from '@tidy/api';
+import { SIGN_IN_MINUTES } from '@tidy/domain';
+import { useState, type ReactElement } from 'react';
+import { useDraft, useJsonDraft } from '@/data/drafts';
+import { failureMessage } from '@/data/failure-message';
 import { useRemoteClient } from '@/data/remote';
 import { confirmNewAddress, useUser } from '@/data/session';
 import { AddressForm, CodeForm } from '@/features/sign-in';
 import { goBack, Header, Screen, showToast, Text, TopBar } from '@/ui';
+
+const CODE_LIFETIME_MS = SIGN_IN_MINUTES * 60 * 1000;
 
 const leave = (): void => goBack('/settings');
 
@@ -14,17 +19,24 @@ export function AddressScreen(): ReactElement {
   const { api } = useRemoteClient();
   const [typed, setTyped, discardTyped] = useDraft('address.typed');
   // Stored, because a phone may close the app while its user reads the mail.
-  const [sentTo, setSentTo, discardSentTo] = useDraft('address.sent');
+  const [sent, setSent, discardSent] = useJsonDraft('address.code', { to: '', at: 0 });
+  const [openedAt] = useState(Date.now);
+  const sentTo = openedAt - sent.at < CODE_LIFETIME_MS ? sent.to : '';
+
+  const explain = (error: unknown): string =>
+    hasErrorCode(error, 'rate_limited')
+      ? t`That is all the codes we can send for now. Try again in a day.`
+      : failureMessage(error);
 
   async function sendCode(address: string): Promise<void> {
     await api('POST /api/me/address', { body: { email: address } });
-    setSentTo(address);
+    setSent({ to: address, at: Date.now() });
   }
 
   async function confirm(code: string): Promise<void> {
     await confirmNewAddress(code);
     discardTyped();
-    discardSentTo();
+    discardSent();
     leave();
     showToast(t`Your address is changed`);
   }
@@ -43,7 +55,8 @@ export function AddressScreen(): ReactElement {
           action={t`Confirm`}
           submit={confirm}
           sendAgain={() => sendCode(sentTo)}
-          onChangeAddress={discardSentTo}
+          onChangeAddress={discardSent}
+          explain={explain}
         />
       ) : (
         <AddressForm
@@ -52,6 +65,7 @@ export function AddressScreen(): ReactElement {
           email={typed}
           onChange={setTyped}
           sendCode={sendCode}
+          explain={explain}
         />
       )}
     </Screen>

@@ -1,4 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
+import { ApiError } from '@tidy/api';
 import { cleanEmail, isEmail } from '@tidy/domain';
 import { useState, type ReactElement } from 'react';
 import { failureMessage } from '@/data/failure-message';
@@ -11,10 +12,12 @@ interface AddressFormProps {
   email: string;
   onChange: (email: string) => void;
   sendCode: (email: string) => Promise<void>;
+  /** Words for a failure to send. */
+  explain?: (error: unknown) => string;
 }
 
 export function AddressForm(props: AddressFormProps): ReactElement {
-  const { label, hint, email, onChange, sendCode } = props;
+  const { label, hint, email, onChange, sendCode, explain = failureMessage } = props;
   const { t } = useLingui();
   const [malformed, setMalformed] = useState(false);
   const request = useRequest();
@@ -24,16 +27,19 @@ export function AddressForm(props: AddressFormProps): ReactElement {
     else setMalformed(true);
   }
 
+  const { error } = request;
+  const refusal = error instanceof ApiError && error.field === 'email' ? error.message : undefined;
   return (
     <Stack gap="lg">
       <TextField
         label={label}
         hint={hint}
-        error={malformed ? t`Enter an address like name@example.com.` : undefined}
+        error={malformed ? t`Enter an address like name@example.com.` : refusal}
         value={email}
         onChangeText={(text) => {
           onChange(text);
           setMalformed(false);
+          request.reset();
         }}
         onSubmitEditing={send}
         inputMode="email"
@@ -42,8 +48,8 @@ export function AddressForm(props: AddressFormProps): ReactElement {
         autoCorrect={false}
         enterKeyHint="send"
       />
-      {request.error !== undefined && (
-        <Notice tone="danger" title={failureMessage(request.error)} />
+      {error !== undefined && refusal === undefined && (
+        <Notice tone="danger" title={explain(error)} />
       )}
       <Button label={t`Send me a code`} busy={request.busy} onPress={send} />
     </Stack>

@@ -13,11 +13,13 @@ interface CodeFormProps {
   submit: (code: string) => Promise<void>;
   sendAgain: () => Promise<void>;
   onChangeAddress: () => void;
+  /** Words for a failure to send again. */
+  explain?: (error: unknown) => string;
 }
 
 /** Takes a mailed code, and submits it as soon as it is whole. */
 export function CodeForm(props: CodeFormProps): ReactElement {
-  const { action, submit, sendAgain, onChangeAddress } = props;
+  const { action, submit, sendAgain, onChangeAddress, explain = failureMessage } = props;
   const { t } = useLingui();
   const [code, setCode] = useState('');
   const [incomplete, setIncomplete] = useState(false);
@@ -64,9 +66,7 @@ export function CodeForm(props: CodeFormProps): ReactElement {
         style={styles.digits}
       />
       <Button label={action} busy={entering.busy} onPress={() => enter(code)} />
-      {resending.error !== undefined && (
-        <Notice tone="danger" title={failureMessage(resending.error)} />
-      )}
+      {resending.error !== undefined && <Notice tone="danger" title={explain(resending.error)} />}
       <Inline centered>
         <Button label={t`Resend`} variant="quiet" busy={resending.busy} onPress={resend} />
         <Button label={t`Change address`} variant="quiet" onPress={onChangeAddress} />
