@@ -76,6 +76,8 @@ test('an app too old for the server says so, and keeps its queue', async () => {
   await screen.findByLabelText('Notes');
   refuse('POST /api/journeys/:id/sync', 'app_too_old');
   await fill('Notes', 'Kept for later');
+  await screen.findByText('This app needs an update');
+  await renderApp();
   await screen.findByText(/Get the new version from your app store/);
 
   mockApi.resetHandlers();

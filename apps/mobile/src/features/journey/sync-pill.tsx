@@ -19,7 +19,7 @@ export function SyncPill({
   const styles = useStyles();
   const { offline, outdated, waiting: edits } = useSyncStatus();
   const waiting = edits + useUnsentPhotoCount();
-  if (outdated) {
+  if (outdated && !brief) {
     return (
       <Notice
         tone="late"
@@ -33,15 +33,16 @@ export function SyncPill({
       />
     );
   }
-  if (!offline) return children;
+  if (!offline && !outdated) return children;
   const counted = brief
     ? t`You're offline · ${waiting} to send`
     : t`You're offline · ${plural(waiting, { one: '# change', other: '# changes' })} saved here`;
+  const whyOffline = waiting === 0 ? t`You're offline` : counted;
   return (
     <View aria-live="polite" style={styles.pill}>
-      <Icon name="cloud-off" color="soft" size="small" />
+      <Icon name={outdated ? 'refresh-cw' : 'cloud-off'} color="soft" size="small" />
       <Text variant="caption" color="soft" style={styles.words}>
-        {waiting === 0 ? t`You're offline` : counted}
+        {outdated ? t`This app needs an update` : whyOffline}
       </Text>
     </View>
   );
