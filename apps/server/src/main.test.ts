@@ -1,4 +1,4 @@
-import { statSync } from 'node:fs';
+import { readdirSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { listen } from './http/listen.ts';
@@ -56,6 +56,8 @@ describe('the shipped server', { timeout: 120_000 }, () => {
         ),
         stderr: '',
       });
+      const all = readdirSync(DATA_DIR, { recursive: true, encoding: 'utf8' });
+      expect(all.filter((path) => modeOf(path) & 0o077)).toEqual([]);
     },
   );
 
