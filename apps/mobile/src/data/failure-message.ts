@@ -10,7 +10,7 @@ const MESSAGES: Partial<Record<ErrorCode, MessageDescriptor>> = {
   link_expired: msg`This link has expired or was already used. Ask for a new one.`,
   too_many_tries: msg`That code has had too many tries. Ask for a new one.`,
   codes_paused: msg`Codes are paused for this address after many wrong tries. Use the link in the e-mail instead.`,
-  rate_limited: msg`That was a lot of tries in a short time. Wait a little, or use an e-mail we already sent.`,
+  rate_limited: msg`That was a lot in a short time. Try again in a little while.`,
 };
 
 /** What went wrong with a request and what to do about it, in the user's language. */

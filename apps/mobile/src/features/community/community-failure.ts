@@ -7,7 +7,5 @@ export function communityFailure(error: unknown): string {
   if (hasErrorCode(error, 'not_found')) return t`That is no longer available.`;
   if (hasErrorCode(error, 'suspended'))
     return t`The editors have paused your part in the community.`;
-  if (hasErrorCode(error, 'rate_limited'))
-    return t`That was a lot in a short time. Try again in a little while.`;
   return failureMessage(error);
 }

@@ -42,21 +42,21 @@ export function PostButton({ draft, post, ready, onPosted }: PostButtonProps): R
     function write(attempt: Attempt | null): void {
       if (isSignedIn()) attempts.write(attempt);
     }
-    const posted = await sendPost(api, { ...attempts, write }, latest.current.post).catch(
-      (error: unknown) => {
-        if (isSignedIn())
-          showToast(t`Your post was not sent`, {
-            label: t`Retry`,
-            onPress: () => request.run(send),
-          });
-        throw error;
-      },
-    );
+    const sent = latest.current.post;
+    const posted = await sendPost(api, { ...attempts, write }, sent).catch((error: unknown) => {
+      if (isSignedIn())
+        showToast(t`Your post was not sent`, {
+          label: t`Retry`,
+          onPress: () => request.run(send),
+        });
+      throw error;
+    });
     void refresh('GET /api/feed', 'GET /api/users/:id', 'GET /api/users/:id/posts');
     if (!posted)
       return showToast(t`Your earlier try was posted after all, without your latest changes.`);
     latest.current.ready = false;
-    onPosted(posted);
+    // Words typed while the photos were uploading are in no post yet, so their draft stays.
+    if (latest.current.post.text === sent.text) onPosted(posted);
     if (latest.current.shown) openTab('/community');
     showToast(posted.held ? t`Sent. An editor will read it before others see it.` : t`Posted`, {
       label: t`View`,

@@ -2,9 +2,9 @@ import { useLingui } from '@lingui/react/macro';
 import { ApiError } from '@tidy/api';
 import { cleanEmail, isEmail } from '@tidy/domain';
 import { useState, type ReactElement } from 'react';
-import { failureMessage } from '@/data/failure-message';
 import { useRequest } from '@/data/request';
 import { Button, Notice, Stack, TextField } from '@/ui';
+import { mailFailure } from './mail-failure';
 
 interface AddressFormProps {
   label: string;
@@ -17,7 +17,7 @@ interface AddressFormProps {
 }
 
 export function AddressForm(props: AddressFormProps): ReactElement {
-  const { label, hint, email, onChange, sendCode, explain = failureMessage } = props;
+  const { label, hint, email, onChange, sendCode, explain = mailFailure } = props;
   const { t } = useLingui();
   const [malformed, setMalformed] = useState(false);
   const request = useRequest();

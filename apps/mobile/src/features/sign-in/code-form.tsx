@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { failureMessage } from '@/data/failure-message';
 import { useRequest } from '@/data/request';
 import { Button, Inline, Notice, showToast, space, Stack, TextField } from '@/ui';
+import { mailFailure } from './mail-failure';
 import { readCode } from './read-code';
 
 interface CodeFormProps {
@@ -19,7 +20,7 @@ interface CodeFormProps {
 
 /** Takes a mailed code, and submits it as soon as it is whole. */
 export function CodeForm(props: CodeFormProps): ReactElement {
-  const { action, submit, sendAgain, onChangeAddress, explain = failureMessage } = props;
+  const { action, submit, sendAgain, onChangeAddress, explain = mailFailure } = props;
   const { t } = useLingui();
   const [code, setCode] = useState('');
   const [incomplete, setIncomplete] = useState(false);
