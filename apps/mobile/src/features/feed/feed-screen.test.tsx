@@ -31,6 +31,13 @@ test('a chip that leaves Following empty says so', async () => {
   expect(await screen.findByText('Nobody you follow has asked a question yet.')).toBeOnTheScreen();
 });
 
+test('offline, a post that is in the feed opens', async () => {
+  await openEveryone();
+  await setOnline(false);
+  await press('Three boxes out', 'link');
+  expect(await screen.findByLabelText('Add a comment')).toBeOnTheScreen();
+});
+
 test('with Everyone turned off by the server, nothing points to it', async () => {
   backend.flags = { everyoneFeed: false };
   await openFeed();

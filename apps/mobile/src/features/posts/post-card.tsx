@@ -2,12 +2,12 @@ import { useLingui } from '@lingui/react/macro';
 import type { Post } from '@tidy/api';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { openPost } from '@/features/community';
 import { categoryName } from '@/features/journey';
 import { space, Stack, Text, Touchable } from '@/ui';
 import { PostPhotos } from './post-photos';
 import { PostResponses } from './post-responses';
 import { WritingCard } from './writing-card';
+import { useOpenPost } from './use-open-post';
 
 interface PostCardProps {
   post: Post;
@@ -21,6 +21,7 @@ const SHORT_QUESTION = 140;
 
 export const PostCard = memo(function PostCard({ post, whole = false }: PostCardProps) {
   const { t } = useLingui();
+  const open = useOpenPost(post);
   const { type, text, categoryKind, photos } = post;
   const variant = type === 'question' && text.length <= SHORT_QUESTION ? 'heading' : 'body';
   const detail = (
@@ -43,7 +44,7 @@ export const PostCard = memo(function PostCard({ post, whole = false }: PostCard
           </Text>
         )}
         {text !== '' && !whole && (
-          <Touchable role="link" hitSlop={space.md} onPress={() => openPost(post.id)}>
+          <Touchable role="link" hitSlop={space.md} onPress={open}>
             <Text variant={variant} numberOfLines={LINES_IN_A_LIST}>
               {text}
             </Text>

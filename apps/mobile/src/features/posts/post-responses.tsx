@@ -4,11 +4,13 @@ import type { Post } from '@tidy/api';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useOffline, useToggle } from '@/data/remote';
-import { communityFailure, openPost } from '@/features/community';
+import { communityFailure } from '@/features/community';
 import { Icon, opacity, showToast, size, space, Text, Touchable } from '@/ui';
+import { useOpenPost } from './use-open-post';
 
 /** The heart with its count, and the way to the comments. */
 export function PostResponses({ post, opens }: { post: Post; opens: boolean }): ReactElement {
+  const open = useOpenPost(post);
   const { t } = useLingui();
   const disabled = useOffline() || post.held;
   const [encouraged, flip] = useToggle({
@@ -35,12 +37,7 @@ export function PostResponses({ post, opens }: { post: Post; opens: boolean }): 
         <Text color={color}>{count}</Text>
       </Touchable>
       {opens && (
-        <Touchable
-          role="link"
-          aria-label={comments}
-          onPress={() => openPost(post.id)}
-          style={styles.response}
-        >
+        <Touchable role="link" aria-label={comments} onPress={open} style={styles.response}>
           <Icon name="message-circle" color="soft" />
           <Text color="soft">{post.commentCount}</Text>
         </Touchable>
