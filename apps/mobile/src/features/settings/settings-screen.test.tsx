@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { itemsOf } from '@tidy/domain';
 import {
   addMember,
   backend,
@@ -32,6 +33,19 @@ test('a start date changed offline survives a restart and is sent on reconnectin
   await setOnline(true);
   await screen.findByText('All sent');
   expect(ada.server.journey().categories[2].dueDate).toBe('2027-04-22');
+});
+
+test('a photo that has not been uploaded counts as waiting', async () => {
+  const ada = addMember();
+  const [item] = itemsOf(ada.server.journey().categories[0]);
+  await renderApp(`/items/${item.id}`, { as: ada });
+  await screen.findByRole('heading', { name: item.title });
+  await setOnline(false);
+  await press('Add photo, before');
+  await press('Choose from library');
+  await screen.findByRole('button', { name: 'Before photo 1, Pending' });
+  await renderApp('/settings');
+  expect(await screen.findByText('1 waiting')).toBeOnTheScreen();
 });
 
 test('with everything sent, signing out asks nothing and ends the session', async () => {

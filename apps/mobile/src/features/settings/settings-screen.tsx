@@ -3,6 +3,7 @@ import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useJourney, useSyncStatus } from '@/data/journey';
+import { useUnsentPhotoCount } from '@/data/photos';
 import { useUser } from '@/data/session';
 import { DeleteAccountSheet, DownloadSheet } from '@/features/account';
 import { SyncPill } from '@/features/journey';
@@ -16,7 +17,7 @@ export function SettingsScreen(): ReactElement {
   const { t } = useLingui();
   const { email } = useUser();
   const journey = useJourney();
-  const { waiting } = useSyncStatus();
+  const waiting = useSyncStatus().waiting + useUnsentPhotoCount();
   const [sheet, setSheet] = useState<'start' | 'download' | 'delete'>();
   const close = (): void => setSheet(undefined);
 
