@@ -13,6 +13,9 @@ export type Bytes = AsyncIterable<Uint8Array>;
 /** Far above any photo or part of a table, so only a foreign archive reaches it. */
 const MAX_ENTRY_BYTES = 256 * 1024 * 1024;
 
+/** Each chunk is a trip to another thread, and zlib's own size would take 64 times as many. */
+const chunkSize = 1024 * 1024;
+
 /** A gzipped tar file. It takes the next entry only once the reader has taken the last. */
 export async function* packEntries(entries: AsyncIterable<Entry>): Bytes {
   const tar = pack();
@@ -26,7 +29,7 @@ export async function* packEntries(entries: AsyncIterable<Entry>): Bytes {
     tar.finalize();
   }
   // Most of the bytes are JPEG, on which more effort gains nothing.
-  const gzip = createGzip({ level: 1 });
+  const gzip = createGzip({ level: 1, chunkSize });
   const fail = (error: Error): void => void gzip.destroy(error);
   const work = [fill().catch(fail), pipeline(tar, gzip).catch(fail)];
   try {
@@ -40,7 +43,7 @@ export async function* packEntries(entries: AsyncIterable<Entry>): Bytes {
 export async function* unpackEntries(bytes: Bytes): AsyncIterable<Entry> {
   const tar = extract();
   // A failure reaches the loop below, through `tar`.
-  const feeding = pipeline(bytes, createGunzip(), tar).catch(() => {});
+  const feeding = pipeline(bytes, createGunzip({ chunkSize }), tar).catch(() => {});
   try {
     for await (const entry of tar) {
       const { name, size } = entry.header;

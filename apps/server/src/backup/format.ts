@@ -3,7 +3,7 @@ import { checkedKey } from '../services/media-store.ts';
 import { errorReason, StartupError } from '../startup-error.ts';
 import { unpackEntries, type Bytes, type Entry } from './archive.ts';
 
-export const PRODUCT = 'home-tidying-organizer';
+const PRODUCT = 'home-tidying-organizer';
 
 /** Raise it when the archive's layout changes. A change of tables is a migration, and needs none. */
 export const BACKUP_FORMAT = 1;

@@ -10,7 +10,7 @@ import { backupCommand } from '../backup-command.ts';
 import { dataTables } from '../catalog.ts';
 import { restoreCommand } from '../restore-command.ts';
 
-export const KIND_UNDER_TEST = onPostgres ? 'postgres' : 'embedded';
+const KIND_UNDER_TEST = onPostgres ? 'postgres' : 'embedded';
 
 export const newArchivePath = () => join(tempFolder(), 'tidy.tar.gz');
 
