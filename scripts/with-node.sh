@@ -7,14 +7,14 @@ own_node="$PWD/.cache/node"
 is_new_enough() {
   "$1" -e '
     const [major, minor] = process.versions.node.split(".").map(Number);
-    process.exit(major >= 24 || (major === 22 && minor >= 18) ? 0 : 1);
+    process.exit(major >= 24 || (major === 22 && minor >= 19) ? 0 : 1);
   ' 2>/dev/null
 }
 
 if ! is_new_enough node; then
   if ! is_new_enough "$own_node/bin/node"; then
     if ! command -v micromamba >/dev/null; then
-      echo 'This needs Node 22.18 or later. Install Node 24 from https://nodejs.org and try again.' >&2
+      echo 'This needs Node 22.19 or later. Install Node 24 from https://nodejs.org and try again.' >&2
       exit 1
     fi
     echo '> Fetching Node 24 into .cache/node'

@@ -35,7 +35,7 @@ export async function bundleCommand(): Promise<void> {
     splitting: true,
     format: 'esm',
     platform: 'node',
-    target: 'node22.18',
+    target: 'node22.19',
     // The dependencies bring native code or WebAssembly, so npm installs them.
     external: [...Object.keys(manifest.dependencies), UNUSED_DRIVER],
     banner: { js: REQUIRE },
