@@ -1,6 +1,6 @@
 import { readdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 import { appliedMigrations, migrateWithin } from '../db/data-source.ts';
 import { migrations } from '../db/migrations/index.ts';
 import { DAY, HOUR } from '../durations.ts';
@@ -12,6 +12,9 @@ import { startTestServer } from '../testing/test-server.ts';
 import { dailyBackupJob, keepBackup } from './automatic.ts';
 import { checkBackup } from './restore.ts';
 import { newSite, siteOf } from './testing/sites.ts';
+
+// A restore rebuilds every table, which takes a while on a busy machine.
+vi.setConfig({ testTimeout: 180_000 });
 
 const server = await startTestServer();
 

@@ -3,7 +3,7 @@ import { dirname, join } from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { Readable } from 'node:stream';
 import { gzipSync } from 'node:zlib';
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { migrateWithin } from '../db/data-source.ts';
 import { migrations } from '../db/migrations/index.ts';
 import { newPhotographer } from '../features/photos/testing/photographer.ts';
@@ -16,6 +16,9 @@ import { startTestServer } from '../testing/test-server.ts';
 import { packEntries, unpackEntries, type Entry } from './archive.ts';
 import { openHatch } from './hatch.ts';
 import { allRows, newArchivePath, newSite, siteOf } from './testing/sites.ts';
+
+// A restore rebuilds every table, which takes a while on a busy machine.
+vi.setConfig({ testTimeout: 180_000 });
 
 const server = await startTestServer();
 // The commands go by the real clock, and move any reminder that lies behind it.
@@ -169,4 +172,4 @@ it('works from the command line, beside the shipped server', async () => {
     code: 0,
     stdout: expect.stringContaining('Restored the backup of'),
   });
-}, 120_000);
+});

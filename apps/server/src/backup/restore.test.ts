@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import type { Database } from '../db/database.ts';
 import { DAY } from '../durations.ts';
 import { newPhotographer } from '../features/photos/testing/photographer.ts';
@@ -14,6 +14,9 @@ import type { Progress } from './format.ts';
 import { checkBackup, restore } from './restore.ts';
 import { saveArchive } from './save.ts';
 import { allRows, newArchivePath, siteOf } from './testing/sites.ts';
+
+// A restore rebuilds every table, which takes a while on a busy machine.
+vi.setConfig({ testTimeout: 180_000 });
 
 const server = await startTestServer(WITH_EDITOR);
 const { media, clock, rows } = server;

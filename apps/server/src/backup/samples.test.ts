@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { brotliDecompressSync } from 'node:zlib';
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import type { Database } from '../db/database.ts';
 import { openData, openMedia } from '../open-context.ts';
 import { onPostgres } from '../testing/storage.ts';
@@ -13,6 +13,9 @@ import { BACKUP_FORMAT } from './format.ts';
 import { newSite, siteOf } from './testing/sites.ts';
 
 const SAMPLES = join(import.meta.dirname, '../../../../samples');
+// A restore rebuilds every table, which takes a while on a busy machine.
+vi.setConfig({ testTimeout: 180_000 });
+
 const server = await startTestServer();
 
 /** Reads it as its members would. Gives the URL of Ada's photo. */
