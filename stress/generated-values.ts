@@ -52,7 +52,20 @@ const HINTS: [RegExp, (random: Random) => string][] = [
   [/^auth$/, () => randomBytes(16).toString('base64url')],
 ];
 
-const ODD_VALUES = [null, true, 0, -1, 1.5, 2 ** 31, 2 ** 53, 1e300, [], [[]], {}, { toString: 1 }];
+const ODD_VALUES: unknown[] = [
+  null,
+  true,
+  0,
+  -1,
+  1.5,
+  2 ** 31,
+  2 ** 53,
+  1e300,
+  [],
+  [[]],
+  {},
+  { toString: 1 },
+];
 const ODD_TEXTS = ['', ' ', '\0', 'a\0b', '\ud800', '__proto__', 'constructor', '%E0%A4%A'];
 const LONG_TEXTS = ['x'.repeat(3000), '👍'.repeat(501), `a${'\u0301'.repeat(900)}`];
 const ODD_DATES = ['0000-00-00', '2027-02-30', '275760-09-13T00:00:00Z'];
