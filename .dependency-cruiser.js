@@ -6,7 +6,8 @@ const FEATURE_INDEX = '/features/[^/]+/index\\.tsx?$';
 
 const rules = {
   'no-cycles': { from: {}, to: { circular: true } },
-  'no-unresolved-imports': { from: {}, to: { couldNotResolve: true } },
+  // The command starts the bundle, which exists only once it has been built.
+  'no-unresolved-imports': { from: { pathNot: '^bin/' }, to: { couldNotResolve: true } },
 
   'domain-imports-no-other-part': {
     from: { path: '^packages/domain/' },
