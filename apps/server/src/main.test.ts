@@ -7,6 +7,15 @@ import { freshEnv, onPostgres } from './testing/storage.ts';
 import { tempFolder } from './testing/temp-folder.ts';
 
 describe('the shipped server', { timeout: 120_000 }, () => {
+  it('starts while its photo store is away', async () => {
+    const gone = await listen('127.0.0.1', 0);
+    await gone.close();
+    const bucket = { S3_URL: `${gone.url}/a`, S3_ACCESS_KEY_ID: 'a', S3_SECRET_ACCESS_KEY: 'b' };
+    const server = spawnServer({ ...(await freshEnv()), ...bucket });
+    await (await server.ready()).call('GET /health').expect(200);
+    expect((await server.stop('SIGTERM')).stderr).toContain('added at the next start');
+  });
+
   it('refuses test tokens, and keeps sessions, codes and changes through a SIGKILL', async () => {
     const env = await freshEnv();
     const first = spawnServer({ ...env, NODE_ENV: 'test' });

@@ -9,6 +9,7 @@ import { listen, originOf } from './http/listen.ts';
 import { readLaunch } from './launch.ts';
 import { closeContext, openContext } from './open-context.ts';
 import { requireSafeAddress } from './public-address.ts';
+import { MediaOutage } from './services/media-store.ts';
 
 /** The listeners stay, because npm passes on a Ctrl+C that the terminal has already delivered. */
 function stopSignal(): Promise<unknown> {
@@ -27,7 +28,11 @@ export async function runServer(
   const context = await openContext(launch, settings.publicUrl ?? listener.url, clock);
   // With Postgres, an unfinished file may be another server's, so it is left to the clean-up job.
   if (context.db.kind === 'embedded') await context.scratch.clear(context.clock());
-  await seedStarterArticles(context);
+  // Checklists need no photo store, so one that is away must not keep the server from starting.
+  await seedStarterArticles(context).catch((err: unknown) => {
+    if (!(err instanceof MediaOutage)) throw err;
+    log.error({ err }, 'The starter articles will be added at the next start');
+  });
   const stopping = new AbortController();
   const features = createFeatures(context, stopping.signal);
   const metrics =
