@@ -1,6 +1,7 @@
 import { spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
+import { globSync } from 'node:fs';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -81,11 +82,14 @@ export async function startSeaweed(): Promise<ThrowAwayBucket> {
     accessKeyId: accessKey,
     secretAccessKey: secretKey,
   });
+  const volumeCount = (): number => globSync('photos_*.dat', { cwd: folder }).length;
   for (let tries = 1; ; tries += 1) {
     try {
       if (!(await bucket.bucketExists())) await bucket.createBucket();
       // The bucket exists a little before there is a volume to write to.
-      await bucket.putObject('ready', 'yes');
+      if (volumeCount() === 0) await bucket.putObject('ready', 'yes');
+      // A new server pauses for 15 s before the other volumes, and writes meanwhile can stall.
+      if (volumeCount() < 2) throw new Error('It is still warming up.');
       const settings = {
         S3_URL: endpoint,
         S3_ACCESS_KEY_ID: accessKey,

@@ -3,6 +3,7 @@ import { createApp } from './app.ts';
 import { dailyBackupJob } from './backup/automatic.ts';
 import { openHatch } from './backup/hatch.ts';
 import { startJobQueue, type JobQueue } from './db/job-queue.ts';
+import { isOutage } from './db/outage.ts';
 import { seedStarterArticles } from './features/content/index.ts';
 import { createFeatures } from './features/index.ts';
 import { listen, originOf } from './http/listen.ts';
@@ -29,8 +30,9 @@ export async function runServer(
   // With Postgres, an unfinished file may be another server's, so it is left to the clean-up job.
   if (context.db.kind === 'embedded') await context.scratch.clear(context.clock());
   // Checklists need no photo store, so one that is away must not keep the server from starting.
+  // Nor may another server that is waiting for it, and holds the seed's row meanwhile.
   await seedStarterArticles(context).catch((err: unknown) => {
-    if (!(err instanceof MediaOutage)) throw err;
+    if (!(err instanceof MediaOutage || isOutage(err))) throw err;
     log.error({ err }, 'The starter articles will be added at the next start');
   });
   const stopping = new AbortController();
