@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { openPhotoFiles } from '@/platform/photo-files';
 import { accountStore } from '../account-store';
 import { fileName, type PhotoVariant } from '../photos';
-import { seenPicturesFolder, useSession, type Session } from '../session';
+import { currentSession, seenPicturesFolder, useSession, type Session } from '../session';
 import { storedJson } from '../stored-json';
 import { useOffline } from './reachability';
 import { openSeenPictures, type PictureLedger, type SeenPictures } from './seen-pictures';
@@ -14,7 +14,13 @@ function seenPictures({ token, user }: Session): SeenPictures {
   if (opened?.token === token) return opened.pictures;
   const ledger = storedJson<PictureLedger>(accountStore(user.id), 'seen-pictures');
   const files = openPhotoFiles(seenPicturesFolder(user.id));
-  opened = { token, pictures: openSeenPictures(files, ledger, fetchImage) };
+  // A download can outlast the session, and must then not bring a wiped account's store back.
+  const download: typeof fetchImage = async (url) => {
+    const bytes = await fetchImage(url);
+    if (currentSession()?.user.id !== user.id) throw new Error('The session has ended.');
+    return bytes;
+  };
+  opened = { token, pictures: openSeenPictures(files, ledger, download) };
   return opened.pictures;
 }
 
