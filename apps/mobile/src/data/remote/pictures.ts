@@ -37,6 +37,8 @@ export function usePictureUri(
   const [outcome, setOutcome] = useState<{ name: string; uri?: string }>();
 
   useEffect(() => {
+    // An effect can run just after the wipe, and even a look-up would make the store again.
+    if (!currentSession()) return undefined;
     let wanted = true;
     pictures?.find(name, url).then(
       (uri) => wanted && setOutcome({ name, uri }),
