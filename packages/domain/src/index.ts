@@ -1,5 +1,6 @@
 export * from './carry-over.ts';
 export * from './categories.ts';
+export * from './choices.ts';
 export * from './community.ts';
 export * from './days.ts';
 export * from './edits.ts';

@@ -1,12 +1,15 @@
 import { CATEGORY_KINDS, categoryNumber, percentDone, suggestedDueDate } from './categories.ts';
 import type { Day } from './days.ts';
 import { compareOrder, sortRows } from './order.ts';
-import type { JourneyRecord, RecordOf } from './records.ts';
+import { addedFields, type JourneyRecord, type RecordOf } from './records.ts';
 import type {
+  bagView,
   categoryView,
+  checkUpView,
   itemView,
   journeyView,
   photoView,
+  sittingView,
   subCategoryView,
 } from './schemas/journey.ts';
 
@@ -15,6 +18,9 @@ export type Category = typeof categoryView.infer;
 export type SubCategory = typeof subCategoryView.infer;
 export type Item = typeof itemView.infer;
 export type Photo = typeof photoView.infer;
+export type Sitting = typeof sittingView.infer;
+export type Bag = typeof bagView.infer;
+export type CheckUp = typeof checkUpView.infer;
 export type CategoryStatus = Category['status'];
 
 /** The records that are not deleted, with the children listed under their parents' ids. */
@@ -24,6 +30,9 @@ interface Tree {
   readonly subCategories: Map<string, RecordOf<'subCategory'>[]>;
   readonly items: Map<string, RecordOf<'item'>[]>;
   readonly photos: Map<string, RecordOf<'photo'>[]>;
+  readonly sittings: Sitting[];
+  readonly bags: Bag[];
+  readonly checkUps: CheckUp[];
 }
 
 function append<T>(lists: Map<string, T[]>, key: string, value: T): void {
@@ -32,12 +41,32 @@ function append<T>(lists: Map<string, T[]>, key: string, value: T): void {
   else lists.set(key, [value]);
 }
 
+function viewPlain<Fields extends { deleted: boolean }>({
+  id,
+  fields: { deleted: _, ...fields },
+}: {
+  id: string;
+  fields: Fields;
+}): Omit<Fields, 'deleted'> & { id: string } {
+  return { id, ...fields };
+}
+
+function viewBag(record: RecordOf<'bag'>): Bag {
+  const { planId: _, ...bag } = viewPlain(record);
+  return bag;
+}
+
+const byId = (a: { id: string }, b: { id: string }): number => (a.id < b.id ? -1 : 1);
+
 function growTree(records: Iterable<JourneyRecord>): Tree {
   const tree: Tree = {
     categories: [],
     subCategories: new Map(),
     items: new Map(),
     photos: new Map(),
+    sittings: [],
+    bags: [],
+    checkUps: [],
   };
   for (const record of records) {
     if (record.type === 'plan') tree.plan = record;
@@ -45,6 +74,9 @@ function growTree(records: Iterable<JourneyRecord>): Tree {
     else if (record.fields.deleted) continue;
     else if (record.type === 'item') append(tree.items, record.fields.subCategoryId, record);
     else if (record.type === 'photo') append(tree.photos, record.fields.itemId, record);
+    else if (record.type === 'sitting') tree.sittings.push(viewPlain(record));
+    else if (record.type === 'bag') tree.bags.push(viewBag(record));
+    else if (record.type === 'checkUp') tree.checkUps.push(viewPlain(record));
     else append(tree.subCategories, record.fields.categoryId, record);
   }
   return tree;
@@ -55,8 +87,8 @@ const isoTime = (epochMs: number | undefined): string | null =>
 
 function viewPhotos(records: readonly RecordOf<'photo'>[]): Photo[] {
   return records
-    .map(({ id, fields: { deleted: _, ...fields } }) => ({ id, ...fields }))
-    .sort((a, b) => Date.parse(a.takenAt) - Date.parse(b.takenAt) || (a.id < b.id ? -1 : 1));
+    .map(viewPlain)
+    .sort((a, b) => Date.parse(a.takenAt) - Date.parse(b.takenAt) || byId(a, b));
 }
 
 // A photo's entry never changes, so its id stands for all of it.
@@ -83,6 +115,7 @@ function viewItem(record: RecordOf<'item'>, tree: Tree, categoryDue: Day): Item 
     isCustom: fields.templateKey === null,
     renamed: 'title' in stamps,
     notes: fields.notes,
+    home: fields.home ?? addedFields.item.home,
     done: fields.done,
     doneAt: fields.done ? (fields.doneAt ?? isoTime(stamps.done)) : null,
     noneOwned: fields.done && fields.noneOwned,
@@ -142,6 +175,13 @@ function viewCategory({ id, fields }: RecordOf<'category'>, tree: Tree, start: D
   };
 }
 
+function standingSittings({ sittings }: Tree, categories: readonly Category[]): Sitting[] {
+  if (sittings.length === 0) return sittings;
+  const lists = categories.flatMap(({ subCategories }) => subCategories);
+  const standing = new Set(lists.flatMap(({ items }) => items).map(({ id }) => id));
+  return sittings.filter(({ itemId }) => standing.has(itemId)).sort(byId);
+}
+
 /** Derives all that people see from a journey's records. Null while they hold no plan yet. */
 export function buildJourney(records: Iterable<JourneyRecord>): Journey | null {
   const tree = growTree(records);
@@ -153,9 +193,13 @@ export function buildJourney(records: Iterable<JourneyRecord>): Journey | null {
   const completedCount = categories.filter(({ status }) => status === 'completed').length;
   return {
     id: tree.plan.id,
-    startDate,
+    ...addedFields.plan,
+    ...tree.plan.fields,
     completedCount,
     overallPercent: percentDone(completedCount, CATEGORY_KINDS.length),
     categories,
+    sittings: standingSittings(tree, categories),
+    bags: tree.bags.sort(byId),
+    checkUps: tree.checkUps.sort(byId),
   };
 }

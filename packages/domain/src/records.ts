@@ -1,3 +1,5 @@
+import { EVERY_WEEKDAY } from './choices.ts';
+import { EARLIEST_DAY } from './days.ts';
 import { orderByTime } from './order.ts';
 import { MAX_PHOTOS_PER_PHASE } from './photos.ts';
 import type { recordFields, settableFields } from './schemas/records.ts';
@@ -41,6 +43,31 @@ export interface CreationRule<T extends RecordType = RecordType> {
 
 export const MAX_ITEMS = 5000;
 export const MAX_SUB_CATEGORIES = 500;
+const MAX_SITTINGS = 10_000;
+export const MAX_BAGS = 2000;
+const MAX_CHECK_UPS = 500;
+
+type Added<T extends RecordType> = Required<
+  Pick<
+    FieldsOf<T>,
+    {
+      [F in keyof FieldsOf<T>]-?: object extends Pick<FieldsOf<T>, F> ? F : never;
+    }[keyof FieldsOf<T>]
+  >
+>;
+
+/** The values of optional fields until someone sets them, so older stored records need no change. */
+export const addedFields: { readonly plan: Added<'plan'>; readonly item: Added<'item'> } = {
+  plan: {
+    pace: 'weekEach',
+    finishDate: null,
+    weekdays: EVERY_WEEKDAY,
+    pause: null,
+    komonoAsked: false,
+    checkUpsOn: true,
+  },
+  item: { home: '' },
+};
 
 export function blankSubCategory(id: string, createdAt: number): RecordOf<'subCategory'> {
   const order = orderByTime(createdAt);
@@ -67,6 +94,33 @@ export function blankItem(id: string, createdAt: number): RecordOf<'item'> {
   return { type: 'item', id, stamps: {}, fields };
 }
 
+function blankSitting(id: string, createdAt: number): RecordOf<'sitting'> {
+  const startedAt = new Date(createdAt).toISOString();
+  const fields = { itemId: '', startedAt, seconds: 0, kept: 0, letGo: 0, deleted: false };
+  return { type: 'sitting', id, stamps: {}, fields };
+}
+
+const blankBag = (id: string): RecordOf<'bag'> => ({
+  type: 'bag',
+  id,
+  stamps: {},
+  fields: {
+    planId: '',
+    label: '',
+    destination: 'donate',
+    leaveBy: EARLIEST_DAY,
+    goneAt: null,
+    deleted: false,
+  },
+});
+
+const blankCheckUp = (id: string): RecordOf<'checkUp'> => ({
+  type: 'checkUp',
+  id,
+  stamps: {},
+  fields: { categoryId: '', dueDate: EARLIEST_DAY, answer: 'skipped', deleted: false },
+});
+
 /** Null for the types that exist from the start of a journey and are never deleted. */
 export const creationRules: { readonly [T in RecordType]: CreationRule<T> | null } = {
   plan: null,
@@ -86,6 +140,21 @@ export const creationRules: { readonly [T in RecordType]: CreationRule<T> | null
     limit: { count: MAX_PHOTOS_PER_PHASE, per: ['itemId', 'phase'] },
     byDevice: null,
   },
+  sitting: {
+    parent: { type: 'item', field: 'itemId' },
+    limit: { count: MAX_SITTINGS, per: [] },
+    byDevice: { required: ['startedAt'], blank: blankSitting },
+  },
+  bag: {
+    parent: { type: 'plan', field: 'planId' },
+    limit: { count: MAX_BAGS, per: [] },
+    byDevice: { required: ['destination', 'leaveBy'], blank: blankBag },
+  },
+  checkUp: {
+    parent: { type: 'category', field: 'categoryId' },
+    limit: { count: MAX_CHECK_UPS, per: [] },
+    byDevice: { required: ['dueDate', 'answer'], blank: blankCheckUp },
+  },
 };
 
 /** The fields with which a device creates a record of this type. Null when it cannot. */
@@ -101,7 +170,9 @@ export function isRecordType(type: string): type is RecordType {
 /** A field by a name that is only known at run time. */
 export function fieldOf(record: JourneyRecord, name: string): unknown {
   const fields: Readonly<Record<string, unknown>> = record.fields;
-  return fields[name];
+  if (name in fields) return fields[name];
+  const added: Partial<Record<RecordType, Readonly<Record<string, unknown>>>> = addedFields;
+  return added[record.type]?.[name];
 }
 
 export function isDeleted(record: JourneyRecord): boolean {

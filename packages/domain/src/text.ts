@@ -17,6 +17,8 @@ export const textRules = {
   itemTitle: { min: 1, max: 80 },
   subCategoryName: { min: 1, max: 80 },
   notes: { min: 0, max: 1000, multiline: true },
+  home: { min: 0, max: 80 },
+  bagLabel: { min: 0, max: 80 },
   postText: { min: 0, max: 500, multiline: true },
   contentTitle: { min: 0, max: 120 },
   contentBody: { min: 0, max: 20_000, multiline: true },

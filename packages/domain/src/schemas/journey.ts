@@ -4,6 +4,10 @@ import { categoryKind } from './values.ts';
 
 export const photoView = recordFields.photo.omit('deleted').merge({ id: 'string' });
 
+export const sittingView = recordFields.sitting.omit('deleted').merge({ id: 'string' });
+export const bagView = recordFields.bag.omit('deleted', 'planId').merge({ id: 'string' });
+export const checkUpView = recordFields.checkUp.omit('deleted').merge({ id: 'string' });
+
 export const itemView = type({
   id: 'string',
   subCategoryId: 'string',
@@ -13,6 +17,7 @@ export const itemView = type({
   /** The stored title was written by a person, so no translation replaces it. */
   renamed: 'boolean',
   notes: 'string',
+  home: 'string',
   done: 'boolean',
   doneAt: 'string | null',
   noneOwned: 'boolean',
@@ -52,10 +57,13 @@ export const categoryView = type({
 });
 
 /** A journey as people see it, with every derived value filled in. */
-export const journeyView = type({
+export const journeyView = recordFields.plan.required().merge({
   id: 'string',
-  startDate: 'string',
   completedCount: 'number.integer',
   overallPercent: 'number.integer',
   categories: categoryView.array(),
+  /** These three are in the order of their ids. Sittings of deleted items are left out. */
+  sittings: sittingView.array(),
+  bags: bagView.array(),
+  checkUps: checkUpView.array(),
 });

@@ -1,4 +1,5 @@
 import { type } from 'arktype';
+import { CHECK_UP_ANSWERS, DESTINATIONS, PACES } from '../choices.ts';
 import { NOTE_LINEAGE_LENGTH, textRules } from '../text.ts';
 import { categoryKind, day, id, instant, orderKey, photoPhase, text } from './values.ts';
 
@@ -8,7 +9,19 @@ const dueDates = { dueDate: day.or('null'), plannedDate: day.or('null') } as con
 /** `templateKey` names the default checklist's entry, whose text follows the user's language. */
 const listed = { templateKey: 'string | null', order: orderKey, deleted: 'boolean' } as const;
 
-const plan = type({ startDate: day });
+const count = type('0 <= number.integer <= 1000000');
+
+// A field that came after the first release is optional, with its default in `addedFields`.
+const plan = type({
+  startDate: day,
+  'pace?': type.enumerated(...PACES),
+  'finishDate?': day.or('null'),
+  'weekdays?': type('0 <= number.integer <= 6').array().atLeastLength(1).atMostLength(7),
+  /** Both days are part of the pause. One field, so that a merge never mixes two pauses. */
+  'pause?': type({ '+': 'reject', from: day, until: day }).or('null'),
+  'komonoAsked?': 'boolean',
+  'checkUpsOn?': 'boolean',
+});
 
 const category = type({
   kind: categoryKind,
@@ -32,6 +45,8 @@ const item = type({
   /** Done by "I don't have any". */
   noneOwned: 'boolean',
   reminderOn: 'boolean',
+  /** Where what was kept now lives. */
+  'home?': text(textRules.home),
   ...dueDates,
   ...listed,
 });
@@ -48,6 +63,35 @@ const photo = type({
   deleted: 'boolean',
 });
 
+/** One stretch of tidying. Totals are sums, so two devices never overwrite each other's count. */
+const sitting = type({
+  itemId: id,
+  startedAt: instant,
+  seconds: count,
+  kept: count,
+  letGo: count,
+  deleted: 'boolean',
+});
+
+/** Things on their way out of the home. */
+const bag = type({
+  planId: id,
+  label: text(textRules.bagLabel),
+  destination: type.enumerated(...DESTINATIONS),
+  /** For the "not sure" box, the day of its review. */
+  leaveBy: day,
+  goneAt: instant.or('null'),
+  deleted: 'boolean',
+});
+
+/** The answer to "does it still look so?", some days after a category was completed. */
+const checkUp = type({
+  categoryId: id,
+  dueDate: day,
+  answer: type.enumerated(...CHECK_UP_ANSWERS),
+  deleted: 'boolean',
+});
+
 /**
  * The fields of each type of record in a journey. Limits on text apply only to changes: an app
  * that held a newer server's records to its own limits could never sync again.
@@ -56,8 +100,16 @@ export const recordFields = {
   plan,
   category,
   subCategory: subCategory.merge({ name: 'string' }),
-  item: item.merge({ title: 'string', notes: 'string', noteLineage: 'string[]' }),
+  item: item.merge({
+    title: 'string',
+    notes: 'string',
+    noteLineage: 'string[]',
+    'home?': 'string',
+  }),
   photo,
+  sitting,
+  bag: bag.merge({ label: 'string' }),
+  checkUp,
 };
 
 /** What a change may set. `unlocked` only ever turns on, so no merge can undo it. */
@@ -67,4 +119,7 @@ export const settableFields = {
   subCategory: subCategory.omit('templateKey').partial().onUndeclaredKey('reject'),
   item: item.omit('templateKey').partial().onUndeclaredKey('reject'),
   photo: photo.pick('deleted').partial().onUndeclaredKey('reject'),
+  sitting: sitting.partial().onUndeclaredKey('reject'),
+  bag: bag.partial().onUndeclaredKey('reject'),
+  checkUp: checkUp.partial().onUndeclaredKey('reject'),
 };

@@ -1,0 +1,12 @@
+export const PACES = ['weekEach', 'threeMonths', 'sixMonths', 'byDate'] as const;
+export type Pace = (typeof PACES)[number];
+
+/** 0 is Sunday, as in `Date`. */
+export const EVERY_WEEKDAY = [0, 1, 2, 3, 4, 5, 6];
+
+/** `notSure` is the box that comes back for review. */
+export const DESTINATIONS = ['donate', 'sell', 'give', 'recycle', 'bin', 'notSure'] as const;
+export type Destination = (typeof DESTINATIONS)[number];
+
+export const CHECK_UP_ANSWERS = ['stillTidy', 'creptBack', 'skipped'] as const;
+export type CheckUpAnswer = (typeof CHECK_UP_ANSWERS)[number];
