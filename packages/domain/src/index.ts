@@ -7,6 +7,7 @@ export * from './edits.ts';
 export * from './journey.ts';
 export * from './journey-queries.ts';
 export * from './pages.ts';
+export * from './pause.ts';
 export * from './photos.ts';
 export * from './quotes.ts';
 export * from './reading-time.ts';

@@ -1,6 +1,7 @@
 import type { Day } from './days.ts';
 import type { Journey } from './journey.ts';
 import { openItems } from './journey-queries.ts';
+import { isPaused, type Pause } from './pause.ts';
 
 interface Tally {
   count: number;
@@ -15,8 +16,8 @@ interface AgendaDay {
   readonly reminding: Tally | null;
 }
 
-/** All that reminders need to know of a journey: its open items by due day, earliest first. */
-export type Agenda = readonly AgendaDay[];
+/** All that reminders need to know of a journey: its pause, then its open items by due day. */
+export type Agenda = readonly (AgendaDay | { readonly pause: Pause })[];
 
 export interface Reminder extends Tally {
   reason: 'due' | 'overdue';
@@ -35,18 +36,21 @@ export function agendaOf(journey: Journey): Agenda {
     countIn(opens, dueDate, id);
     if (reminderOn) countIn(remindings, dueDate, id);
   }
-  return [...opens]
+  const days = [...opens]
     .map(([day, open]) => ({ day, open, reminding: remindings.get(day) ?? null }))
     .sort((a, b) => (a.day < b.day ? -1 : 1));
+  return journey.pause ? [{ pause: journey.pause }, ...days] : days;
 }
 
 /** One reminder for what is due on the day, and one summary of what is overdue by then. */
 export function remindersOn(agenda: Agenda, today: Day): Reminder[] {
+  if (agenda.some((entry) => 'pause' in entry && isPaused(entry, today))) return [];
+  const days = agenda.filter((entry) => 'day' in entry);
   const reminders: Reminder[] = [];
-  const due = agenda.find(({ day }) => day === today)?.reminding;
+  const due = days.find(({ day }) => day === today)?.reminding;
   if (due) reminders.push({ reason: 'due', ...due });
 
-  const past = agenda.filter(({ day }) => day < today);
+  const past = days.filter(({ day }) => day < today);
   if (past[0]) {
     const count = past.reduce((sum, { open }) => sum + open.count, 0);
     reminders.push({ reason: 'overdue', count, itemId: past[0].open.itemId });
