@@ -39,6 +39,7 @@ import Laptop from 'lucide-react-native/icons/laptop';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Lock from 'lucide-react-native/icons/lock';
 import Mail from 'lucide-react-native/icons/mail';
+import Package from 'lucide-react-native/icons/package';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
@@ -99,6 +100,7 @@ export const icons = {
   'list-checks': ListChecks,
   lock: Lock,
   mail: Mail,
+  package: Package,
   pencil: Pencil,
   plus: Plus,
   'refresh-cw': RefreshCw,

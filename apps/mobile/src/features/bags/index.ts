@@ -1,0 +1,1 @@
+export { NewBagSheet } from './new-bag-sheet';
