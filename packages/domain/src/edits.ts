@@ -55,6 +55,11 @@ export function writeNotes(item: Identified, notes: string): Edit[] {
   return ofItem(item, { notes });
 }
 
+/** Where what was kept now lives. Blank forgets it. */
+export function setHome(item: Identified, home: string): Edit[] {
+  return ofItem(item, { home: cleanText(textRules.home, home) });
+}
+
 export function setReminder(item: Identified, reminderOn: boolean): Edit[] {
   return ofItem(item, { reminderOn });
 }

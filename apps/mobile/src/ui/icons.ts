@@ -44,6 +44,8 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Search from 'lucide-react-native/icons/search';
+import Split from 'lucide-react-native/icons/split';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Settings from 'lucide-react-native/icons/settings';
 import Share from 'lucide-react-native/icons/share';
@@ -105,6 +107,8 @@ export const icons = {
   plus: Plus,
   'refresh-cw': RefreshCw,
   'rotate-ccw': RotateCcw,
+  search: Search,
+  split: Split,
   'search-x': SearchX,
   settings: Settings,
   share: Share,

@@ -1,2 +1,3 @@
+export { HomeField } from './home-field';
 export { ItemScreen } from './item-screen';
 export { ItemSheets, type ItemSheet } from './item-sheets';

@@ -25,6 +25,7 @@ import {
   SyncPill,
   useChange,
   useSetDone,
+  usePaused,
 } from '@/features/journey';
 import { ItemPhotosSection } from '@/features/photos';
 import {
@@ -43,6 +44,7 @@ import {
   Text,
   TopBar,
 } from '@/ui';
+import { HomeField } from './home-field';
 import { ItemSheets, type ItemSheet } from './item-sheets';
 import { NotesField } from './notes-field';
 
@@ -56,13 +58,14 @@ function ItemDetail({ placed }: { placed: PlacedItem }) {
   const { item, subCategory, category } = placed;
   const { t } = useLingui();
   const today = useToday();
+  const paused = usePaused(today);
   const change = useChange();
   const [sheet, setSheet] = useState<ItemSheet>();
   const hasPhotos = useItemPhotos(item).length > 0;
   const title = itemTitle(item);
   const tip = itemTip(item);
   const locked = category.status === 'locked';
-  const late = isLate(item, locked, today);
+  const late = isLate(item, locked || paused, today);
   const place = [categoryName(category.kind)];
   if (category.subCategories.length > 1) place.push(subCategoryName(subCategory));
   const leave = () => goBack(`/checklists/${category.kind}`);
@@ -116,6 +119,7 @@ function ItemDetail({ placed }: { placed: PlacedItem }) {
           onChange={(on) => void change(setReminder(item, on))}
         />
       </RowGroup>
+      {(!locked || item.home !== '') && <HomeField item={item} readOnly={locked} />}
       {(!locked || item.notes !== '') && <NotesField item={item} readOnly={locked} />}
       {!locked && !item.done && (
         <Button

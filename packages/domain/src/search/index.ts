@@ -1,0 +1,2 @@
+export { homesInUse, suggestHomes } from './homes.ts';
+export { noteExcerpt, search, searchIndex, type SearchEntry } from './items.ts';
