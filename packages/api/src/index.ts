@@ -4,3 +4,4 @@ export * from './errors.ts';
 export * from './protocol-version.ts';
 export * from './route-types.ts';
 export * from './image-transfer.ts';
+export * from './notification-subject.ts';

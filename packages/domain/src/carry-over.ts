@@ -57,6 +57,39 @@ function itemChanges(
   };
 }
 
+/** A plan that was made for the new journey stands. */
+function planChanges(
+  { pace, finishDate, weekdays, pause, schedule }: Journey,
+  present: Journey,
+  itemIds: ReadonlyMap<string, string>,
+): EditOf<'plan'>['set'] {
+  if (!schedule || present.schedule) return {};
+  const days = schedule.days.map(({ day, itemIds: ids }) => ({
+    day,
+    itemIds: ids.flatMap((id) => itemIds.get(id) ?? []),
+  }));
+  return { pace, finishDate, weekdays, pause, schedule: { ...schedule, days } };
+}
+
+function missingBags(earlier: Journey, present: Journey): Edit[] {
+  const there = new Set(present.bags.map(({ id }) => id));
+  return earlier.bags
+    .filter(({ id }) => !there.has(id))
+    .map(({ id, ...bag }) => ({ type: 'bag', id, set: { ...bag, planId: present.id } }));
+}
+
+function sittingEdits(
+  earlier: Journey,
+  present: Journey,
+  itemIds: ReadonlyMap<string, string>,
+): Edit[] {
+  const carried = new Set(present.sittings.map(({ id }) => id));
+  return earlier.sittings.flatMap(({ id, ...sitting }): Edit[] => {
+    const itemId = itemIds.get(sitting.itemId);
+    return itemId && !carried.has(id) ? [{ type: 'sitting', id, set: { ...sitting, itemId } }] : [];
+  });
+}
+
 /**
  * The edits that bring the work of a journey that the server has lost into a new one. They undo
  * no tick or text of the new journey, so a second device can do the same later.
@@ -86,6 +119,10 @@ export function carryOver(earlier: Journey, present: Journey): CarryOver {
       }
     }
   }
+
+  edits.push({ type: 'plan', id: present.id, set: planChanges(earlier, present, itemIds) });
+  edits.push(...missingBags(earlier, present));
+  edits.push(...sittingEdits(earlier, present, itemIds));
 
   // What is left over was deleted in the earlier journey, unless someone has used it since.
   const isUnused = ({ updatedAt, photos }: Item): boolean => !updatedAt && photos.length === 0;

@@ -10,6 +10,8 @@ import {
   writeNotes,
   type Journey,
 } from '@tidy/domain';
+import { adoptPlan, planFrom, takePause } from '@tidy/domain/planner';
+import { addBag } from '@tidy/domain/bags';
 import { expect, it } from 'vitest';
 import { categoryOf, clothes, household, noon, wardrobe } from './testing/household.ts';
 
@@ -34,6 +36,11 @@ it('brings all the work of a lost journey into a new one, and only once', async 
     ...writeNotes(first, 'Two bags'),
     ...renameItem(first, 'Shirts of mine'),
     ...deleteItem(second),
+    ...addBag(old.journey(), old.newId(), {
+      label: 'Skis',
+      destination: 'sell',
+      leaveBy: '2027-04-01',
+    }),
     ...addItem(wardrobe(old.journey()), old.newId(), 'Costumes'),
     ...addSubCategory(books, old.newId(), 'Attic'),
     ...deleteSubCategory(books.subCategories[0]),
@@ -46,6 +53,7 @@ it('brings all the work of a lost journey into a new one, and only once', async 
   await fresh.sync();
 
   expect(content(fresh.journey())).toEqual(content(earlier));
+  expect(fresh.journey().bags).toEqual([{ ...earlier.bags[0], label: 'Skis' }]);
   expect(fresh.replica().snapshot().setbacks).toEqual([]);
   expect(itemIds.get(clothes(earlier)[0].id)).toBe(clothes(fresh.journey())[0].id);
   expect(carryOver(earlier, fresh.journey()).edits).toEqual([]);
@@ -66,4 +74,17 @@ it('undoes nothing that was done in the new journey meanwhile', async () => {
     { done: true, notes: 'Later\n\nEarlier' },
     { id: now[1].id, done: true },
   ]);
+});
+
+it('brings the plan along, with its pause and the day of each item', async () => {
+  const [old, fresh] = [await household().addDevice(), await household().addDevice()];
+  const choice = { pace: 'sixMonths', finishDate: null, weekdays: [2, 6] };
+  await old.edit(adoptPlan(old.journey(), planFrom(old.journey(), choice, '2027-03-01').plan));
+  await old.edit(takePause(old.journey(), { from: '2027-03-05', until: '2027-03-12' }));
+
+  await fresh.edit(carryOver(withOtherIds(old.journey()), fresh.journey()).edits);
+  await fresh.sync();
+  const dates = (device) => clothes(device.journey()).map(({ dueDate }) => dueDate);
+  expect(dates(fresh)).toEqual(dates(old));
+  expect(fresh.journey()).toMatchObject({ ...choice, pause: old.journey().pause });
 });

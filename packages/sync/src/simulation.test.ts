@@ -1,4 +1,5 @@
 import * as domain from '@tidy/domain';
+import { addBag, changeBag, markBagGone } from '@tidy/domain/bags';
 import * as fc from 'fast-check';
 import { expect, it } from 'vitest';
 import {
@@ -14,6 +15,7 @@ import {
 const clockError = fc.constantFrom(0, 3000, -3000, 20 * MINUTE, -HOUR, YEAR, -YEAR);
 
 const EDITS = ['note', 'note', 'rename', 'rename', 'tick', 'add', 'move', 'markAll'];
+const FINISHING = ['addBag', 'labelBag', 'bagGone', 'sit', 'count'];
 const NETWORK = ['sync', 'sync', 'loseRequest', 'loseReply', 'repeat', 'delay', 'deliverLate'];
 
 const step = fc.record({
@@ -21,7 +23,7 @@ const step = fc.record({
   target: fc.nat(3),
   pause: fc.constantFrom(1, 40, 2000, 3 * MINUTE),
   clockError,
-  act: fc.constantFrom(...EDITS, ...NETWORK, 'restart', 'setClock'),
+  act: fc.constantFrom(...EDITS, ...FINISHING, ...NETWORK, 'restart', 'setClock'),
 });
 
 const lost = () => Promise.reject(Object.assign(new Error('Lost on the way'), { code: 'lost' }));
@@ -33,6 +35,7 @@ async function play(clocks, steps) {
   const devices = [];
   for (const error of clocks) devices.push(await addDevice(error));
   const log = { typed: [], typedOver: new Set(), added: [], ticked: new Set() };
+  const made = { bags: new Map(), gone: new Set(), sittings: new Map() };
   const late = [];
 
   const syncThrough = async (device, send) => {
@@ -60,6 +63,38 @@ async function play(clocks, steps) {
       return device.edit(domain.addItem(wardrobe(device.journey()), log.added.at(-1), 'New'));
     },
     move: (device, item) => device.edit(domain.moveItem(item, wardrobe(device.journey()), 99)),
+    addBag: (device) => {
+      const id = device.newId();
+      made.bags.set(id, ['']);
+      const details = { label: '', destination: 'sell', leaveBy: '2027-03-22' };
+      return device.edit(addBag(device.journey(), id, details));
+    },
+    labelBag: (device) => {
+      const bag = device.journey().bags.at(-1);
+      if (!bag) return acts.addBag(device);
+      const label = `<${time.now}>`;
+      // Whatever was knowingly typed over must not win.
+      made.bags.set(bag.id, [...made.bags.get(bag.id).filter((was) => was !== bag.label), label]);
+      return device.edit(changeBag(bag, { label }));
+    },
+    bagGone: (device) => {
+      const [bag] = device.journey().bags;
+      if (!bag) return acts.addBag(device);
+      made.gone.add(bag.id);
+      return device.edit(markBagGone(bag, new Date(time.now)));
+    },
+    sit: (device, item) => {
+      const id = device.newId();
+      made.sittings.set(id, { id, device, letGo: 0 });
+      const set = { itemId: item.id, startedAt: new Date(time.now).toISOString() };
+      return device.edit([{ type: 'sitting', id, set }]);
+    },
+    count: (device, item) => {
+      const sitting = [...made.sittings.values()].findLast((each) => each.device === device);
+      if (!sitting) return acts.sit(device, item);
+      sitting.letGo += 1;
+      return device.edit([{ type: 'sitting', id: sitting.id, set: { letGo: sitting.letGo } }]);
+    },
     sync: (device) => device.sync(),
     loseRequest: (device) => syncThrough(device, lost),
     loseReply: (device) => syncThrough(device, (request) => device.direct(request).then(lost)),
@@ -86,7 +121,7 @@ async function play(clocks, steps) {
   }
   time.now += 1;
   for (const device of [...devices, ...devices]) await device.sync();
-  return { server, devices, log };
+  return { server, devices, log, made };
 }
 
 it('three devices with wrong clocks and a bad network converge and lose nothing', async () => {
@@ -96,7 +131,7 @@ it('three devices with wrong clocks and a bad network converge and lose nothing'
   ];
   await fc.assert(
     fc.property(...scenario, async (clocks, steps) => {
-      const { server, devices, log } = await play(clocks, steps);
+      const { server, devices, log, made } = await play(clocks, steps);
       const journey = server.journey();
       for (const device of devices) {
         expect(device.replica().snapshot()).toMatchObject({ waiting: 0, journey });
@@ -122,6 +157,14 @@ it('three devices with wrong clocks and a bad network converge and lose nothing'
         const noteWasLost = field === 'notes' && text !== final && !log.typedOver.has(text);
         expect(noteWasLost && !offeredBack.some((each) => each.text === text)).toBe(false);
       }
+
+      expect(journey.bags).toHaveLength(made.bags.size);
+      for (const { id, label, goneAt } of journey.bags) {
+        expect(made.bags.get(id)).toContain(label);
+        expect(goneAt !== null).toBe(made.gone.has(id));
+      }
+      const counts = (sittings) => new Map(sittings.map(({ id, letGo }) => [id, letGo]));
+      expect(counts(journey.sittings)).toEqual(counts([...made.sittings.values()]));
 
       const finished = categoryOf(journey, 'clothing').status === 'completed';
       expect(finished && categoryOf(journey, 'books').status === 'locked').toBe(false);

@@ -1,4 +1,5 @@
 import { type } from 'arktype';
+import { DESTINATIONS } from '@tidy/domain';
 import { categoryKind } from '@tidy/domain/schemas';
 import { member } from './members.ts';
 import { nextCursor, pageQuery } from './paging.ts';
@@ -20,6 +21,8 @@ const reminder = type({
   count: 'number.integer',
   /** The item to start with, under the title that it had then. */
   next: { id: 'string', title: 'string' },
+  /** There when the reminder is about bags. `count` and `next` are then of bags too. */
+  'bag?': { label: 'string', destination: type.enumerated(...DESTINATIONS) },
 });
 
 const notification = entry.and(

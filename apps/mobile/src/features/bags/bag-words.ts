@@ -15,7 +15,7 @@ export function destinationName(destination: Destination): string {
 }
 
 /** What a bag is called while it has no label. */
-export function plainBagName(destination: Destination): string {
+function plainBagName(destination: Destination): string {
   return {
     donate: t`Things to donate`,
     sell: t`Things to sell`,

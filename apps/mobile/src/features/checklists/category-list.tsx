@@ -3,12 +3,14 @@ import type { Category, CategoryKind, Journey } from '@tidy/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useToday } from '@/data/today';
+import { BagsLine } from '@/features/bags';
 import {
   categoryName,
   CategoryRing,
   categoryStatusLabel,
   overallLabel,
   percentText,
+  usePaused,
 } from '@/features/journey';
 import {
   Header,
@@ -46,6 +48,7 @@ export function CategoryList({ journey, selected, onOpen }: CategoryListProps): 
           />
         ))}
       </Stack>
+      <BagsLine />
     </>
   );
 }
@@ -61,6 +64,7 @@ function CategoryCard({ category, outlined, onPress }: CategoryCardProps) {
   const styles = useStyles();
   const colors = useColors();
   const today = useToday();
+  const paused = usePaused(today);
   const stacked = useHasLargeText();
   return (
     // The ring says the name and the percentage, so screen readers skip them as text.
@@ -70,8 +74,11 @@ function CategoryCard({ category, outlined, onPress }: CategoryCardProps) {
         <Text variant="heading" aria-hidden>
           {categoryName(kind)}
         </Text>
-        <Text variant="small" color={status === 'active' && dueDate < today ? 'late' : 'soft'}>
-          {categoryStatusLabel(category, today)}
+        <Text
+          variant="small"
+          color={status === 'active' && !paused && dueDate < today ? 'late' : 'soft'}
+        >
+          {categoryStatusLabel(category, today, paused)}
         </Text>
       </View>
       <Text variant="strong" aria-hidden>

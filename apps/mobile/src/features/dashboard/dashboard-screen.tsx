@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import { dayOfJourney, isFinished, type Day, type Journey } from '@tidy/domain';
+import { dayOfJourney, isFinished, isPaused, type Day, type Journey } from '@tidy/domain';
 import { useState, useSyncExternalStore, type ReactElement } from 'react';
 import { useJourney } from '@/data/journey';
 import { useDeletedPhotos, useUnsentPhotoCount } from '@/data/photos';
@@ -21,6 +21,16 @@ const HeldPhotos = lazyPart(
 const DeletedItemsOffer = lazyPart(
   () => import('@/features/photos'),
   (photos) => photos.DeletedItemsOffer,
+);
+
+const BagsLine = lazyPart(
+  () => import('@/features/bags'),
+  (bags) => bags.BagsLine,
+);
+
+const PauseNotice = lazyPart(
+  () => import('@/features/plan'),
+  (plan) => plan.PauseNotice,
 );
 
 const UnreadCounter = lazyPart(
@@ -52,14 +62,21 @@ export function DashboardScreen(): ReactElement {
       <Setbacks />
       {hasUnsentPhotos && <HeldPhotos />}
       {hasDeletedPhotos && <DeletedItemsOffer />}
-      <ProgressCard journey={journey} />
+      {isPaused(journey, today) && <PauseNotice journey={journey} today={today} />}
+      <ProgressCard journey={journey} today={today} />
       <NextStep journey={journey} today={today} />
       <DailyQuote today={today} />
       <OverdueNotice />
+      {hasBagInSight(journey, today) && <BagsLine />}
       {drawn && <UnreadCounter onCount={setUnread} />}
       {drawn && <Latest />}
     </Screen>
   );
+}
+
+/** The "not sure" box is meant to be forgotten until its day. */
+function hasBagInSight({ bags }: Journey, today: Day): boolean {
+  return bags.some((bag) => !bag.goneAt && (bag.destination !== 'notSure' || bag.leaveBy <= today));
 }
 
 function whereYouAre(journey: Journey, today: Day): string {

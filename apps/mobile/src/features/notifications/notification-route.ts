@@ -1,7 +1,13 @@
-import type { Notification } from '@tidy/api';
+import type { NotificationSubject } from '@tidy/api';
 
 /** Where a notification leads. It takes only what a push carries too. */
-export function notificationRoute({ kind, refId }: Pick<Notification, 'kind' | 'refId'>): string {
+export function notificationRoute({
+  kind,
+  refId,
+}: {
+  kind: NotificationSubject;
+  refId: string | null;
+}): string {
   const to = (section: string, otherwise = '/notifications'): string =>
     refId === null ? otherwise : `${section}/${encodeURIComponent(refId)}`;
   switch (kind) {
@@ -14,6 +20,8 @@ export function notificationRoute({ kind, refId }: Pick<Notification, 'kind' | '
       return to('/library');
     case 'reminder':
       return to('/items', '/checklists');
+    case 'bags':
+      return '/bags';
     case 'milestone':
       return '/profile';
   }

@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import type { Notification } from '@tidy/api';
+import { subjectOf, type Notification } from '@tidy/api';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { MemberAvatar, openProfile, useTimeAgo } from '@/features/community';
@@ -76,7 +76,8 @@ export function NotificationRow({ notification, brief }: NotificationRowProps): 
 function Emblem({ notification }: Pick<NotificationRowProps, 'notification'>) {
   const styles = useStyles();
   const earned = notification.kind === 'milestone' ? notification.payload.categoryKind : undefined;
-  const plain = notification.kind === 'news' ? 'mail' : 'calendar';
+  const subject = subjectOf(notification);
+  const plain = subject === 'bags' ? 'package' : subject === 'news' ? 'mail' : 'calendar';
   const color = earned ?? 'accent';
   return (
     <View style={[styles.emblem, { backgroundColor: wash(useColors()[color]) }]}>

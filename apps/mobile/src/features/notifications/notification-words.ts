@@ -1,6 +1,14 @@
 import { plural, t } from '@lingui/core/macro';
 import type { Notification } from '@tidy/api';
+import type { Destination } from '@tidy/domain';
+import { bagName } from '@/features/bags';
 import { categoryName } from '@/features/journey';
+
+function bagsText(count: number, first: Destination): string {
+  if (count === 1 && first === 'notSure') return t`Time for another look`;
+  if (count === 1 && first === 'sell') return t`Not sold yet? You could donate it`;
+  return plural(count, { one: '# bag is ready to leave', other: '# bags are ready to leave' });
+}
 
 /** What happened, in a sentence. */
 export function notificationText(notification: Notification): string {
@@ -21,7 +29,8 @@ export function notificationText(notification: Notification): string {
       return t`News: ${title}`;
     }
     case 'reminder': {
-      const { reason, count } = notification.payload;
+      const { reason, count, bag } = notification.payload;
+      if (bag) return bagsText(count, bag.destination);
       return reason === 'due'
         ? plural(count, { one: '# item is due', other: '# items are due' })
         : plural(count, {
@@ -35,6 +44,7 @@ export function notificationText(notification: Notification): string {
 /** The line beneath: what was written, or a reminder's next small step. */
 export function notificationDetail(notification: Notification): string | null {
   if (notification.kind !== 'reminder') return notification.excerpt;
-  const { title } = notification.payload.next;
-  return notification.payload.count === 1 ? title : t`Start with: ${title}`;
+  const { count, next, bag } = notification.payload;
+  const title = bag ? bagName(bag) : next.title;
+  return count === 1 ? title : t`Start with: ${title}`;
 }

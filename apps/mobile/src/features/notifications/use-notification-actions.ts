@@ -1,4 +1,4 @@
-import type { Notification } from '@tidy/api';
+import { subjectOf, type Notification } from '@tidy/api';
 import { router } from 'expo-router';
 import { useRemoteClient } from '@/data/remote';
 import { openTab } from '@/features/journey';
@@ -28,7 +28,7 @@ export function useNotificationActions(): NotificationActions {
           patch(id, { read: false }),
         );
       }
-      const route = notificationRoute(notification);
+      const route = notificationRoute({ ...notification, kind: subjectOf(notification) });
       if (TABS.includes(route)) openTab(route);
       else router.navigate(route);
     },

@@ -1,11 +1,18 @@
-import type { Notification } from '@tidy/api';
+import type { NotificationSubject } from '@tidy/api';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect } from 'react';
 import { useRemoteClient } from '@/data/remote';
 import { notificationRoute } from '@/features/notifications';
 import { useRefreshBell } from './use-refresh-bell';
 
-const PUSHED: Notification['kind'][] = ['encourage', 'comment', 'follow', 'reminder', 'news'];
+const PUSHED: NotificationSubject[] = [
+  'encourage',
+  'comment',
+  'follow',
+  'reminder',
+  'bags',
+  'news',
+];
 
 /** `/push/<kind>/<entry>/<refId>`. Being a route, a tap outlasts sign-in as any link does. */
 export function TappedPushScreen(): null {

@@ -1,4 +1,4 @@
-import type { User } from '@tidy/api';
+import { subjectOf, type User } from '@tidy/api';
 import { MAX_REMINDER_DELAY_MS } from '@tidy/domain';
 import type { Context } from '../../context.ts';
 import type { Job } from '../../db/job-queue.ts';
@@ -40,7 +40,8 @@ async function attempt(
   const now = clock();
   const words = isWanted(push, now) && wordsFor(push);
   if (!words) return null;
-  const { to, kind, refId, notificationId } = push;
+  const { to, refId, notificationId } = push;
+  const kind = subjectOf(push);
   const outcome = await pusher.send({ to, ...words, data: { kind, refId, notificationId } });
   if (outcome.status === 'unregistered') await forgetDeadToken(db, to.token, outcome.since ?? now);
   return outcome;

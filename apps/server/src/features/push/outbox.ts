@@ -34,7 +34,7 @@ export type ClaimedPush = EntryRow & {
   standing: boolean;
 };
 
-// News may have been withdrawn since, and a reminder's item ticked or deleted.
+// News may have been withdrawn since, and a reminder's item or bag done with or deleted.
 const TARGET_STANDS = `CASE seen.kind
   WHEN 'news' THEN EXISTS (SELECT FROM content WHERE id = seen."refId" AND published_at <= $2)
   WHEN 'reminder' THEN EXISTS (

@@ -37,11 +37,39 @@ function reminderWords({ reason, count, next }: Reminder): Words {
   };
 }
 
+function bagWords({ reason, count }: Reminder, bag: NonNullable<Reminder['bag']>): Words {
+  if (count > 1) {
+    return {
+      title:
+        reason === 'due'
+          ? `${count} bags are ready to leave`
+          : `${count} bags are still by the door`,
+      body: 'Take one along on your next trip out.',
+    };
+  }
+  const name = bag.label && `“${bag.label}”`;
+  if (bag.destination === 'notSure') {
+    return {
+      title: 'Time for another look',
+      body: `${name || 'Your “not sure” box'} has had its time. Did you miss anything in it?`,
+    };
+  }
+  if (bag.destination === 'sell') {
+    return { title: 'Not sold yet?', body: `${name || 'What is left'} could be donated instead.` };
+  }
+  return {
+    title: reason === 'due' ? 'Ready to leave today' : 'Still by the door',
+    body: `${name || 'Your bag'} can go along on your next trip out.`,
+  };
+}
+
 function fullWords(entry: EntryRow): Words | null {
   const name = entry.actor?.displayName ?? 'Someone';
   switch (entry.kind) {
     case 'reminder':
-      return reminderWords(entry.payload);
+      return entry.payload.bag
+        ? bagWords(entry.payload, entry.payload.bag)
+        : reminderWords(entry.payload);
     case 'encourage':
       return {
         title: `${name} encouraged your post`,

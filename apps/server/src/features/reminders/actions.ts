@@ -27,7 +27,7 @@ function remindersFor(user: DueUser, { day, at }: ReminderTimes['last'], now: nu
     userId,
     journeyId,
     // A later hour reminds again. The same hour, met again in a zone further west, does not.
-    topic: `${reminder.reason} ${day} ${reminderHour}`,
+    topic: `${reminder.about ?? reminder.reason} ${day} ${reminderHour}`,
     at: new Date(at),
   }));
 }

@@ -31,14 +31,18 @@ export const addReminders = statement<[reminders: string]>(
   notifySql({
     kind: 'reminder',
     from: `jsonb_to_recordset($1) AS made ("userId" uuid, "journeyId" uuid, "itemId" uuid,
-      reason text, count integer, topic text, at timestamptz)`,
+      about text, reason text, count integer, topic text, at timestamptz)
+      LEFT JOIN LATERAL (SELECT record -> 'fields' AS fields FROM journey_records
+        WHERE journey_id = made."journeyId" AND id = made."itemId" LIMIT 1) subject ON true`,
     to: 'made."userId"',
     topic: 'made.topic',
-    ref: 'CASE made.count WHEN 1 THEN made."itemId" END',
-    payload: `jsonb_build_object('reason', made.reason, 'count', made.count,
-      'next', jsonb_build_object('id', made."itemId", 'title', (
-        SELECT record -> 'fields' ->> 'title' FROM journey_records
-        WHERE journey_id = made."journeyId" AND id = made."itemId")))`,
+    ref: 'CASE WHEN made.count = 1 AND made.about IS NULL THEN made."itemId" END',
+    // An app that knows no bags shows the title, so one without a label needs some.
+    payload: `jsonb_strip_nulls(jsonb_build_object('reason', made.reason, 'count', made.count,
+      'next', jsonb_build_object('id', made."itemId", 'title',
+        coalesce(fields ->> 'title', nullif(fields ->> 'label', ''), 'Out the door')),
+      'bag', CASE made.about WHEN 'bags' THEN
+        jsonb_build_object('label', fields -> 'label', 'destination', fields -> 'destination') END))`,
     at: 'made.at',
   }),
 );

@@ -55,6 +55,14 @@ it("reminds of the one item that is due at the user's hour, by name and without 
   expect(more).toEqual([]);
 });
 
+it('is silent during a pause, and speaks again the day after', async () => {
+  const ada = await tidier('2027-07-01T00:00Z', ['2027-07-01']);
+  const set = { pause: { from: '2027-07-01', until: '2027-07-02' } };
+  await ada.sync([{ type: 'plan', id: (await ada.view()).id, at: server.clock(), set }]);
+  for (const day of ['01', '02', '03']) await runAt(`2027-07-${day}T09:00Z`);
+  expect(await ada.reminders()).toEqual(['2027-07-03T09:00 overdue 1']);
+});
+
 it.each([
   ['a skipped hour', 'Australia/Sydney', 2, '2027-10-03', '2027-10-02T16:00'],
   ['a repeated hour', 'Europe/Paris', 2, '2027-10-31', '2027-10-31T00:00'],
