@@ -27,7 +27,17 @@ async function expectWhole(db: Database, parts = {}) {
 
   const journey = await read('GET /api/journeys/:id', (await read('GET /api/me')).journeyId);
   const [first, second] = journey.categories[0].subCategories[0].items;
-  expect(second).toMatchObject({ done: true, notes: 'Two bags 🧦' });
+  expect(second).toMatchObject({ done: true, notes: 'Two bags 🧦', home: '' });
+  expect(journey).toMatchObject({
+    pace: 'weekEach',
+    finishDate: null,
+    weekdays: [0, 1, 2, 3, 4, 5, 6],
+    pause: null,
+    checkUpsOn: true,
+    sittings: [],
+    bags: [],
+    checkUps: [],
+  });
   expect(await read('GET /api/users/:id', ada?.id)).toMatchObject({
     postCount: 1,
     followerCount: 1,

@@ -1,8 +1,9 @@
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { screen, waitFor } from '@testing-library/react-native';
-import { itemsOf } from '@tidy/domain';
+import { addedFields, buildJourney, itemsOf } from '@tidy/domain';
 import { memoryServer } from '@tidy/sync/testing';
+import { openReplicaStorage } from '@/platform/replica-storage';
 import {
   addMember,
   backend,
@@ -94,6 +95,12 @@ test.each(readdirSync(SAMPLES))("the phone's store of %s opens whole", async (na
   await setOnline(false);
   await renderApp(`/items/${firstItem(ada).id}`);
   expect(await screen.findByLabelText('Notes')).toHaveDisplayValue('Written offline');
+  const { rows } = await (await openReplicaStorage(user.id)).load();
+  const stored = buildJourney(
+    rows.filter(({ table }) => table === 'records').map(({ value }) => value),
+  );
+  expect(stored).toMatchObject({ ...addedFields.plan, sittings: [], bags: [], checkUps: [] });
+  expect(stored.categories[0].subCategories[0].items[0]).toMatchObject(addedFields.item);
 
   await setOnline(true);
   const sent = { done: true, notes: 'Written offline', photos: [{ phase: 'before' }] };

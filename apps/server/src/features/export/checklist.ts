@@ -6,7 +6,7 @@ import {
   type Journey,
   type Photo,
 } from '@tidy/domain';
-import { stringify } from 'csv-stringify/sync';
+import { csvOf } from './spreadsheet.ts';
 
 const LONGEST_NAME = 40;
 const COLUMNS = [
@@ -18,6 +18,7 @@ const COLUMNS = [
   'Due date',
   'Notes',
   'Photos',
+  'Home',
 ];
 
 /** Only letters and digits of a title reach the name, so it is a safe one on every system. */
@@ -56,15 +57,9 @@ export function checklistCsv({ categories }: Journey, timeZone: string): string 
         item.dueDate,
         item.notes,
         item.photos.map((photo) => photoPath(category, item, photo)).join('\n'),
+        item.home,
       ]),
     ),
   );
-  // Without the mark Excel guesses another encoding. Quoting every cell keeps a spreadsheet that
-  // splits at semicolons from finding a formula in the middle of one.
-  return stringify([COLUMNS, ...rows], {
-    bom: true,
-    quoted: true,
-    escape_formulas: true,
-    record_delimiter: 'windows',
-  });
+  return csvOf(COLUMNS, rows);
 }

@@ -4,6 +4,7 @@ import { journeyOf } from '@tidy/sync/server';
 import type { Context } from '../../context.ts';
 import { membershipsOf, type Ledgers } from '../journeys/index.ts';
 import { checklistCsv, photoPaths } from './checklist.ts';
+import { finishingCsvs } from './finishing.ts';
 import { exportedLists, storedPhotos } from './queries.ts';
 import type { ZippedFile } from './zip.ts';
 
@@ -11,6 +12,8 @@ const README = `Your data from Home Tidying Organizer
 
 checklist.csv   Every item with its notes, for a spreadsheet. A cell that would
                 read as a formula begins with an apostrophe.
+plan.csv, sittings.csv, bags.csv, check-ups.csv
+                Your plan, the time you spent, what left and how it held up.
 photos/         Your photos, by category. Those of your posts and your profile are
                 in "post" and "avatar". A name ends in the id that the JSON uses.
 journey.json    The whole checklist, exactly as you wrote it.
@@ -41,6 +44,9 @@ export async function* exportedFiles(
   if (journey) {
     yield jsonFile('journey', journey);
     yield textFile('checklist.csv', checklistCsv(journey, account.timeZone));
+    for (const [path, text] of Object.entries(finishingCsvs(journey, account.timeZone))) {
+      yield textFile(path, text);
+    }
   }
   for (const [name, list] of Object.entries(exportedLists)) {
     yield jsonFile(name, await list(db, account.id));

@@ -4,6 +4,7 @@ import { unzipSync } from 'fflate';
 import { expect, it } from 'vitest';
 import { MINUTE } from '../../durations.ts';
 import { newMember } from '../../testing/community.ts';
+import { addFinishingRecords } from '../../testing/finishing.ts';
 import { itemChange, signIn } from '../../testing/people.ts';
 import { startTestServer } from '../../testing/test-server.ts';
 import { download, outcome, photosOf } from '../photos/testing/uploading.ts';
@@ -50,7 +51,7 @@ it("holds all of the user's data, and nothing private of anyone else's", async (
   ]);
   expect(Buffer.from(files[path] ?? [])).toEqual(await download(photo.url));
   expect(text('checklist.csv')).toMatch(/^\uFEFF"Category","Sub-category","Item"/);
-  expect(text('checklist.csv')).toContain(`"2027-03-08","'=SUM(A1), ""ok""\n🧦","${path}"\r\n`);
+  expect(text('checklist.csv')).toContain(`"2027-03-08","'=SUM(A1), ""ok""\n🧦","${path}",\r\n`);
   expect(paths.map(text).join()).not.toMatch(new RegExp(`${friend.email}|Words of another`));
 });
 
@@ -65,6 +66,23 @@ it("gives the spreadsheet the member's own day of a tick, and what they never ow
   expect(Buffer.from(files['checklist.csv'] ?? []).toString()).toContain(
     `"${robin.item.title}","none owned","2027-02-28","2027-03-08"`,
   );
+});
+
+it('has a spreadsheet each for the plan, sittings, bags and check-ups', async () => {
+  const robin = await newMember(server);
+  await addFinishingRecords(server, robin, '=1+1');
+  const files = unzipSync(await download(await urlFor(robin.token)));
+  const text = (path: string) => Buffer.from(files[path] ?? []).toString();
+  const firstRow = (name: string) => text(`${name}.csv`).split('\r\n')[1];
+
+  expect(['plan', 'sittings', 'bags', 'check-ups'].map(firstRow)).toEqual([
+    '"2027-03-01","six months",,"Tuesday, Saturday","2027-04-01","2027-04-09","on"',
+    '"2027-02-28","clothing","Tops and shirts","25","12","30"',
+    `"'=1+1","donate","2027-03-22","2027-02-28"`,
+    '"clothing","2027-04-07","still tidy"',
+  ]);
+  expect(firstRow('checklist')).toMatch(/,"'=1\+1"$/);
+  expect(JSON.parse(text('journey.json'))).toEqual(await robin.view());
 });
 
 it('serves someone who never finished onboarding', async () => {

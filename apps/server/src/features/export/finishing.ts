@@ -1,0 +1,78 @@
+import { dayInZone, itemsOf, type Journey } from '@tidy/domain';
+import { csvOf } from './spreadsheet.ts';
+
+const WEEKDAYS = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'];
+
+/** "notSure" reads "not sure". */
+const spelledOut = (name: string): string => name.replaceAll(/(?=[A-Z])/g, ' ').toLowerCase();
+
+function planCsv({ startDate, pace, finishDate, weekdays, pause, checkUpsOn }: Journey): string {
+  return csvOf(
+    ['Start date', 'Pace', 'Finish date', 'Weekdays', 'Paused from', 'Paused until', 'Check-ups'],
+    [
+      [
+        startDate,
+        spelledOut(pace),
+        finishDate,
+        WEEKDAYS.filter((_, weekday) => weekdays.includes(weekday)).join(', '),
+        pause && pause.from,
+        pause && pause.until,
+        checkUpsOn ? 'on' : 'off',
+      ],
+    ],
+  );
+}
+
+function sittingsCsv({ categories, sittings }: Journey, timeZone: string): string {
+  const items = new Map(
+    categories.flatMap((category) =>
+      itemsOf(category).map(({ id, title }) => [id, { kind: category.kind, title }] as const),
+    ),
+  );
+  return csvOf(
+    ['Day', 'Category', 'Item', 'Minutes', 'Kept', 'Let go'],
+    sittings
+      .toSorted((a, b) => Date.parse(a.startedAt) - Date.parse(b.startedAt))
+      .map(({ startedAt, itemId, seconds, kept, letGo }) => [
+        dayInZone(new Date(startedAt), timeZone),
+        items.get(itemId)?.kind ?? null,
+        items.get(itemId)?.title ?? null,
+        Math.round(seconds / 60),
+        kept,
+        letGo,
+      ]),
+  );
+}
+
+function bagsCsv({ bags }: Journey, timeZone: string): string {
+  return csvOf(
+    ['Bag', 'Destination', 'Leave by', 'Gone on'],
+    bags.map(({ label, destination, leaveBy, goneAt }) => [
+      label,
+      spelledOut(destination),
+      leaveBy,
+      goneAt && dayInZone(new Date(goneAt), timeZone),
+    ]),
+  );
+}
+
+function checkUpsCsv({ categories, checkUps }: Journey): string {
+  return csvOf(
+    ['Category', 'Due date', 'Answer'],
+    checkUps.map(({ categoryId, dueDate, answer }) => [
+      categories.find(({ id }) => id === categoryId)?.kind ?? null,
+      dueDate,
+      spelledOut(answer),
+    ]),
+  );
+}
+
+/** The spreadsheets beside the checklist, by file name. */
+export function finishingCsvs(journey: Journey, timeZone: string): Record<string, string> {
+  return {
+    'plan.csv': planCsv(journey),
+    'sittings.csv': sittingsCsv(journey, timeZone),
+    'bags.csv': bagsCsv(journey, timeZone),
+    'check-ups.csv': checkUpsCsv(journey),
+  };
+}
