@@ -7,6 +7,7 @@ const FORGET = `
   DELETE FROM sessions;
   DELETE FROM sign_ins;
   DELETE FROM address_changes;
+  DELETE FROM calendar_feeds;
   DELETE FROM rate_limits;
   DELETE FROM mail_outbox;
   UPDATE notifications SET push_pending = false WHERE push_pending;

@@ -6,6 +6,7 @@ import { newPhotographer } from '../features/photos/testing/photographer.ts';
 import { loadKeys } from '../keys.ts';
 import { idsOf, newMember, type TestMember } from '../testing/community.ts';
 import { newEditor, WITH_EDITOR } from '../testing/editorial.ts';
+import { addFinishingRecords, write } from '../testing/finishing.ts';
 import { askForMail, itemChange, newTidier } from '../testing/people.ts';
 import { onPostgres } from '../testing/storage.ts';
 import { startTestServer } from '../testing/test-server.ts';
@@ -63,6 +64,27 @@ describe('a restore', () => {
     await server.call('POST /api/sessions', { body: { email, code } }).expect(400);
     const { body } = await ada.sync([], cursor).auth(`test-${ada.userId}`, { type: 'bearer' });
     expect(body.error.code).toBe('stale_cursor');
+  });
+
+  it('revives no calendar address that was ended since', async () => {
+    const { ok, journeyId } = await newMember(server);
+    const { url } = await ok('PUT /api/journeys/:id/calendar', journeyId);
+    const backup = await backUp();
+    await ok('DELETE /api/journeys/:id/calendar', journeyId);
+    await putBack(backup);
+    expect((await fetch(url)).status).toBe(404);
+  });
+
+  it('brings back plan settings, sittings, bags and check-ups', async () => {
+    const ada = await newTidier(server);
+    const [, bagId = ''] = await addFinishingRecords(server, ada, 'Coats');
+    const before = await ada.view();
+    const backup = await backUp();
+    await write(server, ada, 'bag', bagId, { label: 'Written over' });
+    await putBack(backup);
+
+    expect(before).toMatchObject({ pace: 'sixMonths', sittings: [{}], bags: [{}], checkUps: [{}] });
+    expect(await read(ada, 'GET /api/journeys/:id', ada.journeyId)).toEqual(before);
   });
 
   it('revives nothing that was deleted, hidden or suspended since, and keeps the counts right', async () => {

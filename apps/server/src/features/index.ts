@@ -14,6 +14,7 @@ import {
   purgeAddressChanges,
 } from './address-change/index.ts';
 import { apiReferenceRoutes } from './api-reference/index.ts';
+import { CalendarFeeds, calendarRoutes } from './calendar/index.ts';
 import { commentRoutes, Comments } from './comments/index.ts';
 import { announceNews, Content, contentRoutes, Seeds } from './content/index.ts';
 import { encouragementRoutes, Encouragements } from './encouragements/index.ts';
@@ -71,6 +72,7 @@ export const entities: EntitySchema[] = [
   Journeys,
   JourneyRecords,
   SyncEpoch,
+  CalendarFeeds,
   Photos,
   Goals,
   Follows,
@@ -114,6 +116,7 @@ export function createFeatures(context: Context, stopping?: AbortSignal): Featur
       ...linkRoutes(context),
       ...apiReferenceRoutes(),
       ...journeyRoutes(context, ledgers),
+      ...calendarRoutes(context, ledgers),
       ...photoRoutes(context, ledgers),
       ...feedRoutes(context),
       ...postRoutes(context, ledgers, wordScreen.screenText),

@@ -56,6 +56,10 @@ const aimedAtOwner: Partial<Record<RouteName, Call>> = {
     params: { id: owner.journeyId },
     body: { cursor: null, changes: [itemChange(server, owner.item.id, { done: true })] },
   },
+  'GET /api/journeys/:id/calendar': { params: { id: owner.journeyId } },
+  'PUT /api/journeys/:id/calendar': { params: { id: owner.journeyId } },
+  'POST /api/journeys/:id/calendar/renewal': { params: { id: owner.journeyId } },
+  'DELETE /api/journeys/:id/calendar': { params: { id: owner.journeyId } },
   'POST /api/uploads': {
     body: { id: randomUUID(), purpose: 'item', itemId: owner.item.id, phase: 'after' },
   },
@@ -131,7 +135,7 @@ async function ownersData() {
   ];
 }
 
-it('opens only the status, sign-in, unsubscribing, pages and link files to the public', () => {
+it('opens only the status, sign-in, unsubscribing, pages, link files and calendars to the public', () => {
   expect(table.filter(([, route]) => route.access === 'public').map(([name]) => name)).toEqual([
     'GET /health',
     'GET /ready',
@@ -146,6 +150,7 @@ it('opens only the status, sign-in, unsubscribing, pages and link files to the p
     'GET /.well-known/assetlinks.json',
     'GET /api/openapi.json',
     'GET /api/docs',
+    'GET /api/calendars/:token/tidying.ics',
   ]);
 });
 

@@ -73,11 +73,15 @@ function isDocument(reply: unknown): reply is DocumentReply {
 function sendDocument(
   ctx: RouterContext,
   mediaType: string,
-  { content, saveAs }: DocumentReply,
+  { content, saveAs, etag }: DocumentReply,
 ): void {
   if (saveAs) ctx.attachment(saveAs);
   ctx.type = mediaType;
   ctx.body = content;
+  if (!etag) return;
+  ctx.etag = etag;
+  ctx.set('Cache-Control', 'private, no-cache');
+  if (ctx.fresh) ctx.status = 304;
 }
 
 async function guard(ctx: RouterContext, authenticate: Authenticate, now: number): Promise<Caller> {

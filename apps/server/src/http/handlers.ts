@@ -35,6 +35,8 @@ export interface Arrival {
 export interface DocumentReply {
   content: string | Readable;
   saveAs?: string;
+  /** With one, a caller who has this content already gets 304. */
+  etag?: string;
 }
 
 /** A request that has passed its route's guard and schemas. */

@@ -1,5 +1,6 @@
 import { accountControlRoutes } from './account-control.ts';
 import { accountRoutes } from './account.ts';
+import { calendarRoutes } from './calendar.ts';
 import { contentRoutes } from './content.ts';
 import { journeyRoutes } from './journeys.ts';
 import { memberRoutes } from './members.ts';
@@ -24,6 +25,7 @@ export const routes = {
   ...accountControlRoutes,
   ...siteRoutes,
   ...journeyRoutes,
+  ...calendarRoutes,
   ...photoRoutes,
   ...postRoutes,
   ...memberRoutes,

@@ -13,7 +13,7 @@ export interface Route {
   /** The request's body (`in`) or the reply (`out`) is an image's bytes, not JSON. */
   readonly image?: 'in' | 'out';
   /** The reply is for a browser to show or save, not JSON. */
-  readonly document?: 'text/html' | 'application/zip';
+  readonly document?: 'text/html' | 'text/calendar' | 'application/zip';
 }
 
 /** Routes by `METHOD /path`. */

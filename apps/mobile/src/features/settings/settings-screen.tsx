@@ -6,7 +6,7 @@ import { useJourney, useSyncStatus } from '@/data/journey';
 import { useUnsentPhotoCount } from '@/data/photos';
 import { useUser } from '@/data/session';
 import { DeleteAccountSheet, DownloadSheet } from '@/features/account';
-import { SyncPill } from '@/features/journey';
+import { openPlan, SyncPill } from '@/features/journey';
 import { PageLinks, SignOutButton } from '@/features/sign-in';
 import { formatDay, goBack, Header, Row, RowGroup, Screen, TopBar } from '@/ui';
 import { NotificationSettings } from './notification-settings';
@@ -39,6 +39,12 @@ export function SettingsScreen(): ReactElement {
             label={t`Start date`}
             value={formatDay(journey.startDate, 'full')}
             onPress={() => setSheet('start')}
+          />
+          <OpeningRow icon="clock" label={t`Your plan`} onPress={openPlan} />
+          <OpeningRow
+            icon="link"
+            label={t`Calendar`}
+            onPress={() => router.navigate('/calendar')}
           />
           <Row
             icon="refresh-cw"

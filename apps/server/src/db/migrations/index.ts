@@ -5,6 +5,7 @@ import { Editorial1799226000000 } from './1799226000000-editorial.ts';
 import { Push1799229700000 } from './1799229700000-push.ts';
 import { AccountsAndMail1799233200000 } from './1799233200000-accounts-and-mail.ts';
 import { ManyServers1799236900000 } from './1799236900000-many-servers.ts';
+import { CalendarFeeds1799327924000 } from './1799327924000-calendar-feeds.ts';
 
 export const migrations = [
   FirstTables1799215200000,
@@ -14,4 +15,5 @@ export const migrations = [
   Push1799229700000,
   AccountsAndMail1799233200000,
   ManyServers1799236900000,
+  CalendarFeeds1799327924000,
 ];

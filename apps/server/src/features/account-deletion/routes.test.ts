@@ -5,6 +5,7 @@ import { expect, it } from 'vitest';
 import { startJobQueue } from '../../db/job-queue.ts';
 import { mailingServer } from '../../services/mail/testing/mailing-server.ts';
 import { newMember } from '../../testing/community.ts';
+import { addFinishingRecords } from '../../testing/finishing.ts';
 import { askForMail, itemChange, newAddress, signIn } from '../../testing/people.ts';
 import { startTestServer } from '../../testing/test-server.ts';
 import { createFeatures } from '../index.ts';
@@ -88,6 +89,8 @@ it('leaves nothing of the user in any table or media folder after the purge', as
   const nextAddress = newAddress();
 
   await leaver.sync([itemChange(server, leaver.item.id, { notes: text })]).expect(200);
+  const records = await addFinishingRecords(server, leaver, text);
+  await fetch((await leaver.ok('PUT /api/journeys/:id/calendar', leaver.journeyId)).url);
   await leaver.ok('PUT /api/device-token', '', { platform: 'android', token: text.repeat(4) });
   await leaver.ok('POST /api/goals', '', { id: randomUUID(), text });
   await leaver.ok('POST /api/me/export');
@@ -114,9 +117,10 @@ it('leaves nothing of the user in any table or media folder after the purge', as
     .expect(204);
 
   const traces = [text, userId, leaver.email, nextAddress, leaver.journeyId, photo.id, post.id];
+  traces.push(...records);
   expect(await placesHolding(traces)).toEqual(
     expect.arrayContaining(
-      `address_changes comments device_tokens encouragements follows goals journey_records journeys
+      `address_changes calendar_feeds comments device_tokens encouragements follows goals journey_records journeys
       mail_outbox media moderation_log notifications photos posts rate_limits reports sessions
       sign_ins timelines users`.split(/\s+/),
     ),

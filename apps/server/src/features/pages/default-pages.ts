@@ -41,6 +41,7 @@ Your name, picture and bio, the categories you have completed, who you follow an
 - The people who run this server can reach all that it stores. It is not encrypted end to end.
 - Mails go through this server’s mail provider.
 - If you allow notifications, they go through Apple, Google or your browser’s maker. They never hold your notes.
+- If you turn the calendar on, whoever has its address, such as your calendar’s maker, can read the names and dates of your open items and bags.
 
 ## What is kept to run the service
 

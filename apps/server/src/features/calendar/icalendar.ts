@@ -1,0 +1,41 @@
+import { addDays, type Journey } from '@tidy/domain';
+import ical, { ICalEventTransparency } from 'ical-generator';
+import { HOUR, SECOND } from '../../durations.ts';
+import { eventsOf } from './events.ts';
+import { feedWords } from './words.ts';
+
+interface Edition {
+  origin: string;
+  /** Fixed for a feed, so that its text changes only with the journey. */
+  stamp: Date;
+  /** Some calendars take a changed event only when this has grown. */
+  sequence: number;
+}
+
+/** The format allows no control characters, and its library lets them through. */
+const printable = (text: string): string => text.replaceAll(/\p{Cc}/gu, ' ');
+
+/** Several calendars show a description as HTML. */
+const withoutTags = (text: string): string => text.replaceAll('<', '‹').replaceAll('>', '›');
+
+export function icalendarOf(journey: Journey, { origin, stamp, sequence }: Edition): string {
+  const calendar = ical({
+    name: feedWords.calendarName,
+    prodId: { company: 'Home Tidying Organizer', product: 'Calendar' },
+    ttl: HOUR / SECOND,
+    events: eventsOf(journey).map(({ key, day, title, path, lines }) => ({
+      id: `${key}@${journey.id}`,
+      stamp,
+      sequence,
+      allDay: true,
+      start: day,
+      end: addDays(day, 1),
+      summary: printable(title),
+      // The link is here too, since not every calendar shows an event's URL.
+      description: [origin + path, ...lines.map(printable).map(withoutTags)].join('\n'),
+      url: origin + path,
+      transparency: ICalEventTransparency.TRANSPARENT,
+    })),
+  });
+  return `${calendar.toString()}\r\n`;
+}

@@ -1,0 +1,2 @@
+export { CalendarFeeds } from './entities.ts';
+export { calendarRoutes } from './routes.ts';

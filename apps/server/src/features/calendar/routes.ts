@@ -1,0 +1,88 @@
+import { hash, randomUUID } from 'node:crypto';
+import { ApiError, type RouteName } from '@tidy/api';
+import { journeyOf } from '@tidy/sync/server';
+import type { Context } from '../../context.ts';
+import { HOUR } from '../../durations.ts';
+import type { Arrival, Caller, Handlers } from '../../http/handlers.ts';
+import { rateLimit } from '../../http/rate-limit.ts';
+import { findMembership, requireMembership, type Ledgers } from '../journeys/index.ts';
+import { feedIdOf, feedUrl } from './address.ts';
+import { CalendarFeeds, type Feed } from './entities.ts';
+import { ensureFeed, liveFeed, renewFeed } from './queries.ts';
+
+type JourneyRequest = Arrival & { caller: Caller; params: { id: string } };
+
+const FETCHES = {
+  name: 'calendar',
+  count: 120,
+  per: HOUR,
+  cause: 'This calendar was fetched very often.',
+};
+
+function noSuchCalendar(): ApiError {
+  return new ApiError(
+    'not_found',
+    'That calendar address has ended. Settings has the current one.',
+  );
+}
+
+export function calendarRoutes(
+  { db, urlSigningKey }: Context,
+  ledgers: Ledgers,
+): Handlers<Extract<RouteName, `${string}/calendar${string}`>> {
+  const limitFetches = rateLimit(db, FETCHES);
+
+  async function holderOf({
+    caller: { userId },
+    params,
+  }: JourneyRequest): Promise<Pick<Feed, 'userId' | 'journeyId'>> {
+    await requireMembership(db, userId, params.id);
+    return { userId, journeyId: params.id };
+  }
+
+  const present = (feed: Pick<Feed, 'id'> | null | undefined, { origin }: Arrival) => ({
+    url: feed ? feedUrl(urlSigningKey, origin, feed.id) : null,
+  });
+
+  const storing = (store: typeof ensureFeed) => async (request: JourneyRequest) => {
+    const { userId, journeyId } = await holderOf(request);
+    const [feed] = await store(db, randomUUID(), userId, journeyId, new Date(request.now));
+    return present(feed, request);
+  };
+
+  return {
+    async 'GET /api/journeys/:id/calendar'(request) {
+      return present(await db.manager.findOneBy(CalendarFeeds, await holderOf(request)), request);
+    },
+
+    'PUT /api/journeys/:id/calendar': storing(ensureFeed),
+
+    'POST /api/journeys/:id/calendar/renewal': storing(renewFeed),
+
+    async 'DELETE /api/journeys/:id/calendar'(request) {
+      await db.manager.delete(CalendarFeeds, await holderOf(request));
+    },
+
+    async 'GET /api/calendars/:token/tidying.ics'({ params, origin }) {
+      const id = feedIdOf(urlSigningKey, params.token);
+      const [feed] = id ? await liveFeed(db, id) : [];
+      if (!feed) throw noSuchCalendar();
+      // Counted by address, so a leaked one cannot use up its successor's share. The purge finds
+      // the count by the user's id at its end.
+      await limitFetches(`${feed.id}:${feed.userId}`);
+      const membership = await findMembership(db, feed.userId, feed.journeyId);
+      const ledger = membership && (await ledgers.read(membership.journey));
+      const journey = ledger && journeyOf(ledger);
+      if (!journey) throw noSuchCalendar();
+
+      // Loaded now, with its library, since many servers have no subscriber.
+      const { icalendarOf } = await import('./icalendar.ts');
+      const content = icalendarOf(journey, {
+        origin,
+        stamp: feed.createdAt,
+        sequence: ledger.version,
+      });
+      return { content, etag: hash('sha256', content, 'base64url') };
+    },
+  };
+}
