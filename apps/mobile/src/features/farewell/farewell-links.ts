@@ -1,0 +1,5 @@
+import { router } from 'expo-router';
+
+export function openNewFarewell(): void {
+  router.navigate('/farewells/new');
+}

@@ -1,0 +1,1 @@
+export { openNewFarewell } from './farewell-links';
