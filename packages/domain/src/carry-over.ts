@@ -1,3 +1,4 @@
+import { addFarewell, findFarewell } from './farewells.ts';
 import type { Category, Item, Journey, SubCategory } from './journey.ts';
 import { findCategory, itemsOf } from './journey-queries.ts';
 import type { Edit, EditOf } from './records.ts';
@@ -44,7 +45,7 @@ function itemChanges(
   now: Item | undefined,
   subCategoryId: string,
 ): EditOf<'item'>['set'] {
-  const { title, order, done, doneAt, noneOwned, dueDate } = was;
+  const { title, order, done, doneAt, noneOwned, dueDate, home, templateKey } = was;
   const notes = now?.notes ?? '';
   return {
     ...((!now || (was.renamed && !now.renamed)) && { title }),
@@ -52,6 +53,8 @@ function itemChanges(
     ...(!now?.updatedAt && now?.order !== order && { order }),
     ...(done && !now?.done && { done, doneAt, noneOwned }),
     ...(!notes.includes(was.notes) && { notes: notes ? `${notes}\n\n${was.notes}` : was.notes }),
+    ...(!now && !was.renamed && templateKey !== null && { templateKey }),
+    ...(home !== '' && !now?.home && { home }),
     ...(was.dueDateEdited && !now?.dueDateEdited && { dueDate }),
     ...(!was.reminderOn && now?.reminderOn !== false && { reminderOn: false }),
   };
@@ -69,6 +72,26 @@ function planChanges(
     itemIds: ids.flatMap((id) => itemIds.get(id) ?? []),
   }));
   return { pace, finishDate, weekdays, pause, schedule: { ...schedule, days } };
+}
+
+function choiceChanges(
+  { komonoAnswers, checkUpsOn }: Journey,
+  now: Journey,
+): EditOf<'plan'>['set'] {
+  return {
+    ...(komonoAnswers && !now.komonoAnswers && { komonoAnswers }),
+    ...(!checkUpsOn && now.checkUpsOn && { checkUpsOn }),
+  };
+}
+
+function missingCheckUps(earlier: Journey, present: Journey): Edit[] {
+  const there = new Set(present.checkUps.map(({ id }) => id));
+  return earlier.checkUps.flatMap(({ id, ...checkUp }): Edit[] => {
+    const was = earlier.categories.find((category) => category.id === checkUp.categoryId);
+    const now = was && findCategory(present, was.kind);
+    if (!now || there.has(id)) return [];
+    return [{ type: 'checkUp', id, set: { ...checkUp, categoryId: now.id } }];
+  });
 }
 
 function missingBags(earlier: Journey, present: Journey): Edit[] {
@@ -121,7 +144,11 @@ export function carryOver(earlier: Journey, present: Journey): CarryOver {
   }
 
   edits.push({ type: 'plan', id: present.id, set: planChanges(earlier, present, itemIds) });
-  edits.push(...missingBags(earlier, present));
+  edits.push({ type: 'plan', id: present.id, set: choiceChanges(earlier, present) });
+  edits.push(...missingBags(earlier, present), ...missingCheckUps(earlier, present));
+  for (const farewell of earlier.farewells) {
+    if (!findFarewell(present, farewell.id)) edits.push(...addFarewell(present, farewell));
+  }
   edits.push(...sittingEdits(earlier, present, itemIds));
 
   // What is left over was deleted in the earlier journey, unless someone has used it since.

@@ -4,7 +4,7 @@ import { addDays, type Day } from './days.ts';
 export const CATEGORY_KINDS = ['clothing', 'books', 'papers', 'komono', 'sentimental'] as const;
 export type CategoryKind = (typeof CATEGORY_KINDS)[number];
 
-const DAYS_PER_CATEGORY = 7;
+export const DAYS_PER_CATEGORY = 7;
 
 export function isCategoryKind(value: unknown): value is CategoryKind {
   return CATEGORY_KINDS.some((kind) => kind === value);

@@ -24,6 +24,11 @@ export function daysBetween(from: Day, to: Day): number {
   return (startOf(to) - startOf(from)) / DAY_MS;
 }
 
+/** 0 for Sunday. */
+export function weekdayOf(day: Day): number {
+  return new Date(startOf(day)).getUTCDay();
+}
+
 /** 1 for 1 January. */
 export function dayOfYear(day: Day): number {
   return daysBetween(`${day.slice(0, 4)}-01-01`, day) + 1;

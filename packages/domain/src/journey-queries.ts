@@ -1,6 +1,8 @@
 import type { CategoryKind } from './categories.ts';
 import { daysBetween, type Day } from './days.ts';
 import type { Category, Item, Journey, SubCategory } from './journey.ts';
+import { isPaused } from './pause.ts';
+import { MAX_ITEMS } from './records.ts';
 
 export interface PlacedItem {
   readonly item: Item;
@@ -41,7 +43,15 @@ export function nextDueItem(journey: Journey): PlacedItem | undefined {
 }
 
 export function overdueItems(journey: Journey, today: Day): Item[] {
+  if (isPaused(journey, today)) return [];
   return openItems(journey).filter(({ dueDate }) => dueDate < today);
+}
+
+/** The day on which the last of the unfinished categories is due. Null once all are done. */
+export function plannedFinish({ categories }: Pick<Journey, 'categories'>): Day | null {
+  return categories
+    .filter(({ percent }) => percent < 100)
+    .reduce<Day | null>((last, { dueDate }) => (last && last > dueDate ? last : dueDate), null);
 }
 
 export function isFinished(journey: Journey): boolean {
@@ -59,4 +69,13 @@ export function newlyCompleted(before: Journey, after: Journey): Category[] {
     ({ kind, status }) =>
       status === 'completed' && findCategory(before, kind)?.status !== 'completed',
   );
+}
+
+/** How many more items the journey can take. */
+export function roomForItems({ categories }: Journey): number {
+  return Math.max(0, MAX_ITEMS - categories.reduce((sum, { itemCount }) => sum + itemCount, 0));
+}
+
+export function awaitsKomonoAnswers(journey: Journey): boolean {
+  return journey.komonoAnswers === null && findCategory(journey, 'komono')?.status === 'active';
 }

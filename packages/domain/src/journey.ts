@@ -1,11 +1,13 @@
-import { CATEGORY_KINDS, categoryNumber, percentDone, suggestedDueDate } from './categories.ts';
+import { CATEGORY_KINDS, categoryNumber, percentDone } from './categories.ts';
 import type { Day } from './days.ts';
+import { dueDatesOf, type DueDates } from './due-dates.ts';
 import { compareOrder, sortRows } from './order.ts';
 import { addedFields, type JourneyRecord, type RecordOf } from './records.ts';
 import type {
   bagView,
   categoryView,
   checkUpView,
+  farewellView,
   itemView,
   journeyView,
   photoView,
@@ -21,6 +23,7 @@ export type Photo = typeof photoView.infer;
 export type Sitting = typeof sittingView.infer;
 export type Bag = typeof bagView.infer;
 export type CheckUp = typeof checkUpView.infer;
+export type Farewell = typeof farewellView.infer;
 export type CategoryStatus = Category['status'];
 
 /** The records that are not deleted, with the children listed under their parents' ids. */
@@ -33,6 +36,8 @@ interface Tree {
   readonly sittings: Sitting[];
   readonly bags: Bag[];
   readonly checkUps: CheckUp[];
+  readonly farewells: RecordOf<'farewell'>[];
+  readonly farewellPhotos: Map<string, Farewell['photo']>;
 }
 
 function append<T>(lists: Map<string, T[]>, key: string, value: T): void {
@@ -67,6 +72,8 @@ function growTree(records: Iterable<JourneyRecord>): Tree {
     sittings: [],
     bags: [],
     checkUps: [],
+    farewells: [],
+    farewellPhotos: new Map(),
   };
   for (const record of records) {
     if (record.type === 'plan') tree.plan = record;
@@ -77,6 +84,9 @@ function growTree(records: Iterable<JourneyRecord>): Tree {
     else if (record.type === 'sitting') tree.sittings.push(viewPlain(record));
     else if (record.type === 'bag') tree.bags.push(viewBag(record));
     else if (record.type === 'checkUp') tree.checkUps.push(viewPlain(record));
+    else if (record.type === 'farewell') tree.farewells.push(record);
+    else if (record.type === 'farewellPhoto')
+      tree.farewellPhotos.set(record.fields.farewellId, viewPlain(record));
     else append(tree.subCategories, record.fields.categoryId, record);
   }
   return tree;
@@ -99,12 +109,17 @@ const showsPhotos = ({ photos }: Item, records: readonly RecordOf<'photo'>[]): b
 // An unchanged record keeps its view, so a tick redraws one row and not thousands.
 const itemViews = new WeakMap<RecordOf<'item'>, Item>();
 
-function viewItem(record: RecordOf<'item'>, tree: Tree, categoryDue: Day): Item {
+function viewItem(record: RecordOf<'item'>, tree: Tree, dueDate: Day): Item {
   const { id, fields, stamps } = record;
-  const dueDate = fields.dueDate ?? fields.plannedDate ?? categoryDue;
   const known = itemViews.get(record);
   const photos = tree.photos.get(id) ?? [];
-  if (known?.dueDate === dueDate && showsPhotos(known, photos)) return known;
+  if (known && showsPhotos(known, photos)) {
+    if (known.dueDate === dueDate) return known;
+    // A re-plan changes this one field of thousands of items.
+    const moved = { ...known, dueDate };
+    itemViews.set(record, moved);
+    return moved;
+  }
 
   const times = Object.values(stamps);
   const item: Item = {
@@ -113,7 +128,8 @@ function viewItem(record: RecordOf<'item'>, tree: Tree, categoryDue: Day): Item 
     title: fields.title,
     templateKey: fields.templateKey,
     isCustom: fields.templateKey === null,
-    renamed: 'title' in stamps,
+    // A piece that a device added got its title and its key in one change.
+    renamed: (stamps.title ?? -1) > (stamps.templateKey ?? -1),
     notes: fields.notes,
     home: fields.home ?? addedFields.item.home,
     done: fields.done,
@@ -130,8 +146,14 @@ function viewItem(record: RecordOf<'item'>, tree: Tree, categoryDue: Day): Item 
   return item;
 }
 
-function viewSubCategory(record: RecordOf<'subCategory'>, tree: Tree, due: Day): SubCategory {
+function viewSubCategory(
+  record: RecordOf<'subCategory'>,
+  tree: Tree,
+  datesIn: (list: readonly RecordOf<'item'>[]) => (item: RecordOf<'item'>) => Day,
+): SubCategory {
   const { id, fields, stamps } = record;
+  const items = tree.items.get(id) ?? [];
+  const dueDateOf = datesIn(items);
   return {
     id,
     categoryId: fields.categoryId,
@@ -142,15 +164,18 @@ function viewSubCategory(record: RecordOf<'subCategory'>, tree: Tree, due: Day):
     order: fields.order,
     items: sortRows(
       record,
-      (tree.items.get(id) ?? []).map((item) => viewItem(item, tree, due)),
+      items.map((item) => viewItem(item, tree, dueDateOf(item))),
     ),
   };
 }
 
-function viewCategory({ id, fields }: RecordOf<'category'>, tree: Tree, start: Day): Category {
-  const dueDate = fields.dueDate ?? fields.plannedDate ?? suggestedDueDate(start, fields.kind);
+function viewCategory(record: RecordOf<'category'>, tree: Tree, dates: DueDates): Category {
+  const { id, fields } = record;
+  const dueDate = dates.ofCategory(record);
   const subCategories = (tree.subCategories.get(id) ?? [])
-    .map((subCategory) => viewSubCategory(subCategory, tree, dueDate))
+    .map((subCategory) =>
+      viewSubCategory(subCategory, tree, (list) => dates.ofItemsIn(record, list)),
+    )
     .sort(compareOrder);
   let itemCount = 0;
   let doneCount = 0;
@@ -182,13 +207,24 @@ function standingSittings({ sittings }: Tree, categories: readonly Category[]): 
   return sittings.filter(({ itemId }) => standing.has(itemId)).sort(byId);
 }
 
+function viewFarewells({ farewells, farewellPhotos }: Tree): Farewell[] {
+  return farewells
+    .map(({ id, fields: { line, madeAt } }) => ({
+      id,
+      line,
+      madeAt,
+      photo: farewellPhotos.get(id) ?? null,
+    }))
+    .sort((a, b) => Date.parse(b.madeAt) - Date.parse(a.madeAt) || byId(a, b));
+}
+
 /** Derives all that people see from a journey's records. Null while they hold no plan yet. */
 export function buildJourney(records: Iterable<JourneyRecord>): Journey | null {
   const tree = growTree(records);
   if (!tree.plan) return null;
-  const { startDate } = tree.plan.fields;
+  const dates = dueDatesOf(tree.plan);
   const categories = tree.categories
-    .map((category) => viewCategory(category, tree, startDate))
+    .map((category) => viewCategory(category, tree, dates))
     .sort((a, b) => a.order - b.order);
   const completedCount = categories.filter(({ status }) => status === 'completed').length;
   return {
@@ -201,5 +237,6 @@ export function buildJourney(records: Iterable<JourneyRecord>): Journey | null {
     sittings: standingSittings(tree, categories),
     bags: tree.bags.sort(byId),
     checkUps: tree.checkUps.sort(byId),
+    farewells: viewFarewells(tree),
   };
 }

@@ -46,6 +46,7 @@ export const MAX_SUB_CATEGORIES = 500;
 const MAX_SITTINGS = 10_000;
 export const MAX_BAGS = 2000;
 const MAX_CHECK_UPS = 500;
+export const MAX_FAREWELLS = 1000;
 
 type Added<T extends RecordType> = Required<
   Pick<
@@ -63,7 +64,8 @@ export const addedFields: { readonly plan: Added<'plan'>; readonly item: Added<'
     finishDate: null,
     weekdays: EVERY_WEEKDAY,
     pause: null,
-    komonoAsked: false,
+    schedule: null,
+    komonoAnswers: null,
     checkUpsOn: true,
   },
   item: { home: '' },
@@ -121,6 +123,12 @@ const blankCheckUp = (id: string): RecordOf<'checkUp'> => ({
   fields: { categoryId: '', dueDate: EARLIEST_DAY, answer: 'skipped', deleted: false },
 });
 
+function blankFarewell(id: string, createdAt: number): RecordOf<'farewell'> {
+  const madeAt = new Date(createdAt).toISOString();
+  const fields = { planId: '', line: '', madeAt, deleted: false };
+  return { type: 'farewell', id, stamps: {}, fields };
+}
+
 /** Null for the types that exist from the start of a journey and are never deleted. */
 export const creationRules: { readonly [T in RecordType]: CreationRule<T> | null } = {
   plan: null,
@@ -155,7 +163,29 @@ export const creationRules: { readonly [T in RecordType]: CreationRule<T> | null
     limit: { count: MAX_CHECK_UPS, per: [] },
     byDevice: { required: ['dueDate', 'answer'], blank: blankCheckUp },
   },
+  farewell: {
+    parent: { type: 'plan', field: 'planId' },
+    limit: { count: MAX_FAREWELLS, per: [] },
+    byDevice: { required: ['madeAt'], blank: blankFarewell },
+  },
+  farewellPhoto: {
+    parent: { type: 'farewell', field: 'farewellId' },
+    limit: { count: 1, per: ['farewellId'] },
+    byDevice: null,
+  },
 };
+
+/** Records of these types are the journey's owner's alone: no other member may read or write one. */
+export function isPrivateType(type: string): boolean {
+  return type === 'farewell' || type === 'farewellPhoto';
+}
+
+/** The entry of a stored image, which only an upload creates. */
+export type PhotoRecord = RecordOf<'photo'> | RecordOf<'farewellPhoto'>;
+
+export function isPhotoRecord(record: JourneyRecord): record is PhotoRecord {
+  return record.type === 'photo' || record.type === 'farewellPhoto';
+}
 
 /** The fields with which a device creates a record of this type. Null when it cannot. */
 export function creationFields(type: RecordType): string[] | null {

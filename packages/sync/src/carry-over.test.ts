@@ -88,3 +88,17 @@ it('brings the plan along, with its pause and the day of each item', async () =>
   expect(dates(fresh)).toEqual(dates(old));
   expect(fresh.journey()).toMatchObject({ ...choice, pause: old.journey().pause });
 });
+
+it('brings each sitting along once, to its item’s new id', async () => {
+  const [old, fresh] = [await household().addDevice(), await household().addDevice()];
+  const figures = { startedAt: noon.toISOString(), seconds: 600, kept: 3, letGo: 5 };
+  const set = { ...figures, itemId: clothes(old.journey())[2].id };
+  await old.edit([{ type: 'sitting', id: old.newId(), set }]);
+  const earlier = withOtherIds(old.journey());
+
+  await fresh.edit(carryOver(earlier, fresh.journey()).edits);
+  await fresh.sync();
+  const itemId = clothes(fresh.journey())[2].id;
+  expect(fresh.journey().sittings).toMatchObject([{ ...figures, itemId }]);
+  expect(carryOver(earlier, fresh.journey()).edits).toEqual([]);
+});

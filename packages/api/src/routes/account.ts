@@ -1,6 +1,6 @@
 import { type } from 'arktype';
 import { textRules } from '@tidy/domain';
-import { day, id, text, timeZone } from '@tidy/domain/schemas';
+import { day, id, pace, text, timeZone, weekdays } from '@tidy/domain/schemas';
 import type { RouteTable } from './route.ts';
 
 /** The signed-in user. Name, start date and journey are null until onboarding. */
@@ -36,6 +36,9 @@ export const accountRoutes = {
       displayName,
       timeZone,
       'startDate?': day,
+      'pace?': pace,
+      'finishDate?': day.or('null'),
+      'weekdays?': weekdays,
       'idealLifeGoal?': idealLifeGoal,
       'goalsPrivate?': 'boolean',
     }),

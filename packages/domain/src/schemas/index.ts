@@ -2,4 +2,15 @@
 export { journeyView } from './journey.ts';
 export { firstProblem, type InputProblem } from './problem.ts';
 export { recordFields, settableFields } from './records.ts';
-export { categoryKind, day, email, id, instant, photoPhase, text, timeZone } from './values.ts';
+export {
+  categoryKind,
+  day,
+  email,
+  id,
+  instant,
+  pace,
+  photoPhase,
+  text,
+  timeZone,
+  weekdays,
+} from './values.ts';

@@ -1,25 +1,64 @@
 import { type } from 'arktype';
-import { CHECK_UP_ANSWERS, DESTINATIONS, PACES } from '../choices.ts';
+import { CHECK_UP_ANSWERS, DESTINATIONS, KOMONO_TOPICS } from '../choices.ts';
 import { NOTE_LINEAGE_LENGTH, textRules } from '../text.ts';
-import { categoryKind, day, id, instant, orderKey, photoPhase, text } from './values.ts';
+import {
+  categoryKind,
+  day,
+  id,
+  instant,
+  orderKey,
+  pace,
+  photoPhase,
+  text,
+  weekdays,
+} from './values.ts';
 
-/** The date that the user set, and the one that a re-plan gave. With neither, it is derived. */
+/** The date that the user set, and one that another program proposed. A schedule overrides that. */
 const dueDates = { dueDate: day.or('null'), plannedDate: day.or('null') } as const;
 
 /** `templateKey` names the default checklist's entry, whose text follows the user's language. */
 const listed = { templateKey: 'string | null', order: orderKey, deleted: 'boolean' } as const;
 
+/** Above a journey's limit, which items added on two devices at once can pass for a while. */
+const MAX_SCHEDULED = 6000;
+
 const count = type('0 <= number.integer <= 1000000');
+
+/** `startDate` is the one that the dates were made for, so that they can move with it. */
+const schedule = type({
+  '+': 'reject',
+  startDate: day,
+  categories: {
+    '+': 'reject',
+    clothing: day,
+    books: day,
+    papers: day,
+    komono: day,
+    sentimental: day,
+  },
+  days: type({ '+': 'reject', day, itemIds: id.array() }).array(),
+}).narrow(
+  ({ days }, context) =>
+    days.reduce((sum, { itemIds }) => sum + Math.max(itemIds.length, 1), 0) <= MAX_SCHEDULED ||
+    context.reject({ message: `must hold at most ${MAX_SCHEDULED} items` }),
+);
+
+const komonoAnswers = type
+  .Record(type.enumerated(...KOMONO_TOPICS), 'boolean')
+  .partial()
+  .onUndeclaredKey('reject');
 
 // A field that came after the first release is optional, with its default in `addedFields`.
 const plan = type({
   startDate: day,
-  'pace?': type.enumerated(...PACES),
+  'pace?': pace,
   'finishDate?': day.or('null'),
-  'weekdays?': type('0 <= number.integer <= 6').array().atLeastLength(1).atMostLength(7),
+  'weekdays?': weekdays.atLeastLength(1),
   /** Both days are part of the pause. One field, so that a merge never mixes two pauses. */
   'pause?': type({ '+': 'reject', from: day, until: day }).or('null'),
-  'komonoAsked?': 'boolean',
+  'schedule?': schedule.or('null'),
+  /** Null until the questions are answered or declined. */
+  'komonoAnswers?': komonoAnswers.or('null'),
   'checkUpsOn?': 'boolean',
 });
 
@@ -92,6 +131,16 @@ const checkUp = type({
   deleted: 'boolean',
 });
 
+/** A page of the farewell album. */
+const farewell = type({
+  planId: id,
+  line: text(textRules.farewellLine),
+  madeAt: instant,
+  deleted: 'boolean',
+});
+
+const farewellPhoto = photo.omit('itemId', 'phase').merge({ farewellId: id });
+
 /**
  * The fields of each type of record in a journey. Limits on text apply only to changes: an app
  * that held a newer server's records to its own limits could never sync again.
@@ -110,16 +159,25 @@ export const recordFields = {
   sitting,
   bag: bag.merge({ label: 'string' }),
   checkUp,
+  farewell: farewell.merge({ line: 'string' }),
+  farewellPhoto,
 };
+
+/** A device sets one together with the title, when it adds a piece of the default checklist. */
+const templateKey = type(/^[a-z-]{1,30}(\.[a-z-]{1,30}){1,2}$/).describe(
+  'a key of the default checklist, such as komono.pets.grooming',
+);
 
 /** What a change may set. `unlocked` only ever turns on, so no merge can undo it. */
 export const settableFields = {
   plan: plan.partial().onUndeclaredKey('reject'),
   category: category.omit('kind').merge({ unlocked: 'true' }).partial().onUndeclaredKey('reject'),
   subCategory: subCategory.omit('templateKey').partial().onUndeclaredKey('reject'),
-  item: item.omit('templateKey').partial().onUndeclaredKey('reject'),
+  item: item.merge({ templateKey }).partial().onUndeclaredKey('reject'),
   photo: photo.pick('deleted').partial().onUndeclaredKey('reject'),
   sitting: sitting.partial().onUndeclaredKey('reject'),
   bag: bag.partial().onUndeclaredKey('reject'),
   checkUp: checkUp.partial().onUndeclaredKey('reject'),
+  farewell: farewell.partial().onUndeclaredKey('reject'),
+  farewellPhoto: farewellPhoto.pick('deleted').partial().onUndeclaredKey('reject'),
 };

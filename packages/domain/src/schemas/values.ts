@@ -1,5 +1,6 @@
 import { type, type Out, type Type } from 'arktype';
 import { CATEGORY_KINDS } from '../categories.ts';
+import { PACES } from '../choices.ts';
 import { EARLIEST_DAY, isDay, LATEST_DAY } from '../days.ts';
 import { isOrderKey } from '../order.ts';
 import { PHOTO_PHASES } from '../photos.ts';
@@ -33,6 +34,11 @@ export const orderKey = stringThat(isOrderKey, 'must be a fractional index, such
 export const email = stringThat(isEmail, 'must be an e-mail address').pipe(cleanEmail);
 
 export const categoryKind = type.enumerated(...CATEGORY_KINDS);
+
+export const pace = type.enumerated(...PACES);
+
+/** 0 is Sunday. */
+export const weekdays = type('0 <= number.integer <= 6').array().atMostLength(7);
 
 export const photoPhase = type.enumerated(...PHOTO_PHASES);
 

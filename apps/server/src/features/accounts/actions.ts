@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { ApiError, type RouteInput } from '@tidy/api';
-import { dayInZone, setStartDate } from '@tidy/domain';
+import { dayInZone, EVERY_WEEKDAY, setStartDate } from '@tidy/domain';
 import { editLedger } from '@tidy/sync/server';
 import type { Sql } from '../../db/database.ts';
 import { createJourney, type Ledgers } from '../journeys/index.ts';
@@ -35,14 +35,23 @@ export async function findOrCreateAccount(sql: Sql, email: string, now: number):
 export async function onboard(
   tx: Sql,
   userId: string,
-  { startDate, ...profile }: RouteInput<'POST /api/onboarding'>['body'],
+  answers: RouteInput<'POST /api/onboarding'>['body'],
   now: number,
 ): Promise<string> {
+  const {
+    startDate,
+    pace = 'weekEach',
+    finishDate = null,
+    weekdays = EVERY_WEEKDAY,
+    ...profile
+  } = answers;
   const { journey, reminderHour } = await lockAccount(tx, userId);
   if (journey) return journey.id;
   await tx.manager.update(Users, { id: userId }, { ...profile, onboarded: true });
   await scheduleReminders(tx, userId, { timeZone: profile.timeZone, reminderHour }, now);
-  return createJourney(tx, userId, startDate ?? dayInZone(new Date(now), profile.timeZone), now);
+  const today = dayInZone(new Date(now), profile.timeZone);
+  const outset = { startDate: startDate ?? today, today, choice: { pace, finishDate, weekdays } };
+  return createJourney(tx, userId, outset, now);
 }
 
 export async function updateAccount(

@@ -23,6 +23,25 @@ describe('onboarding', () => {
     ]);
   });
 
+  it('spreads the items over the chosen weekdays, up to the finish date', async () => {
+    const { token } = await signIn(server);
+    const plan = { pace: 'byDate', finishDate: '2027-06-30', weekdays: [6] };
+    const { journeyId: id } = (await onboard(token, plan).expect(200)).body;
+    const journey = (await server.call('GET /api/journeys/:id', { token, params: { id } })).body;
+    expect(journey).toMatchObject(plan);
+    expect(journey.categories[0].subCategories[0].items[0].dueDate).toBe('2027-03-06');
+    expect(journey.categories[4].dueDate).toBe('2027-06-26');
+  });
+
+  it.each([
+    [{ pace: 'sixMonths', weekdays: [] }, 'weekdays must hold at least one day.'],
+    [{ pace: 'byDate', finishDate: '2027-02-01' }, 'finishDate must not be in the past.'],
+  ])('refuses the impossible plan %j and stores nothing', async (plan, message) => {
+    const { token } = await signIn(server);
+    expect((await onboard(token, plan).expect(400)).body.error.message).toBe(message);
+    expect(await me(token)).toMatchObject({ displayName: null, journeyId: null });
+  });
+
   it("starts today in the user's own time zone", async () => {
     const { token } = await signIn(server);
     await onboard(token, { timeZone: 'Pacific/Honolulu' }).expect(200);

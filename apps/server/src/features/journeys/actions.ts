@@ -2,11 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { ApiError } from '@tidy/api';
 import type { Day } from '@tidy/domain';
 import { startingRecords } from '@tidy/domain/default-checklist';
+import { withStartingPlan, type PlanChoice } from '@tidy/domain/planner';
 import type { SyncReply, SyncRequest } from '@tidy/sync/protocol';
 import { answerIfIdle, answerSync, emptyLedger, entriesFor, foldEntries } from '@tidy/sync/server';
 import type { Sql } from '../../db/database.ts';
 import { Journeys } from './entities.ts';
 import type { Ledgers } from './ledgers.ts';
+import { impossiblePlan } from './impossible-plan.ts';
 import type { Membership } from './policy.ts';
 import { appendEntries } from './queries.ts';
 
@@ -14,13 +16,19 @@ import { appendEntries } from './queries.ts';
 export async function createJourney(
   tx: Sql,
   ownerId: string,
-  startDate: Day,
+  { startDate, today, choice }: { startDate: Day; today: Day; choice: PlanChoice },
   now: number,
 ): Promise<string> {
   const id = randomUUID();
+  const { problem, records } = withStartingPlan(
+    startingRecords(id, startDate, randomUUID),
+    choice,
+    today,
+  );
+  if (problem) throw impossiblePlan(problem);
   const journey = { id, ownerId, version: emptyLedger.version, createdAt: new Date(now) };
   await tx.manager.insert(Journeys, journey);
-  const entries = entriesFor(emptyLedger, startingRecords(id, startDate, randomUUID));
+  const entries = entriesFor(emptyLedger, records);
   await appendEntries(tx, journey, { entries, ledger: foldEntries(emptyLedger, entries) }, now);
   return id;
 }

@@ -7,6 +7,8 @@ export interface Week {
   journey: Journey;
   /** Epoch milliseconds. */
   since: number;
+  /** The plan is on hold, so the letter asks for nothing. */
+  paused: boolean;
   replies: Reply[];
 }
 
@@ -18,12 +20,13 @@ const CATEGORY_NAMES: Record<CategoryKind, string> = {
   sentimental: 'Sentimental',
 };
 
-function opening({ displayName, journey, since }: Week): string {
+function opening({ displayName, journey, since, paused }: Week): string {
   const done = journey.categories
     .flatMap(itemsOf)
     .filter(({ doneAt }) => doneAt !== null && Date.parse(doneAt) > since).length;
   if (done > 0)
     return `Well done, ${displayName}. You finished ${done} ${done === 1 ? 'item' : 'items'} this week.`;
+  if (paused) return `Your plan is paused, ${displayName}. It will wait for you.`;
   return isFinished(journey)
     ? `Your whole home is done, ${displayName}. Enjoy it.`
     : `A quiet week, ${displayName}, and that is fine. One small step is enough to begin again.`;
@@ -70,7 +73,7 @@ export function weeklyLetter(week: Week, publicUrl: string): Omit<Letter, 'to'> 
     blocks: [
       { kind: 'text', text: opening(week) },
       { kind: 'progress', rows },
-      ...nextStep(week.journey, publicUrl),
+      ...(week.paused ? [] : nextStep(week.journey, publicUrl)),
       ...repliesSection(week.replies, publicUrl),
       { kind: 'small', text: 'You get this because you switched on the weekly mail in Settings.' },
     ],

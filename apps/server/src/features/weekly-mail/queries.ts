@@ -5,6 +5,7 @@ import { commentsSeenBy, postsSeenBy } from '../visibility/index.ts';
 export interface Reader {
   id: string;
   displayName: string;
+  timeZone: string;
   lastMailAt: Date | null;
 }
 
@@ -24,7 +25,7 @@ export const readersZones = statement<[], { zone: string }>(
 );
 
 export const owedReaders = statement<[zone: string, cutoff: Date], Reader>(`
-  SELECT id, display_name AS "displayName", weekly_mail_at AS "lastMailAt"
+  SELECT id, display_name AS "displayName", time_zone AS "timeZone", weekly_mail_at AS "lastMailAt"
   FROM users WHERE time_zone = $1 AND ${isOwed('$2')}`);
 
 /** Gives no row when another worker was first, or the reader has just unsubscribed. */

@@ -105,3 +105,14 @@ it.each([
   expect(reply.text).toContain(words);
   await server.http.get(path).expect('Content-Type', /json/).expect(status);
 });
+
+it('asks for no next step during a pause', async () => {
+  const reader = await newReader('UTC');
+  const set = { pause: { from: '2028-01-01', until: '2028-01-05' } };
+  await reader.sync([{ type: 'plan', id: (await reader.view()).id, at: server.clock(), set }]);
+  goTo('2028-01-02T11:00Z');
+  await server.runJob('weekly-mail');
+  const mail = JSON.stringify(server.mailsTo(reader.email));
+  expect(mail).toContain('Your plan is paused');
+  expect(mail).not.toContain('Your next small step');
+});

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { dayInZone, isPaused } from '@tidy/domain';
 import { journeyOf } from '@tidy/sync/server';
 import type { Context } from '../../context.ts';
 import { DAY } from '../../durations.ts';
@@ -31,7 +32,7 @@ function isMailTime(timeZone: string, now: number): boolean {
 async function sendTo(
   context: Context,
   ledgers: Ledgers,
-  { id, displayName, lastMailAt }: Reader,
+  { id, displayName, timeZone, lastMailAt }: Reader,
   now: number,
 ): Promise<void> {
   const { db, mailer, publicUrl } = context;
@@ -40,13 +41,14 @@ async function sendTo(
   if (!journey) return;
   const last = lastMailAt?.getTime() ?? 0;
   const since = now - last < LONGEST_WEEK ? last : now - 7 * DAY;
+  const paused = isPaused(journey, dayInZone(new Date(now), timeZone));
   const replies = await latestReplies(db, id, new Date(since), new Date(now));
 
   await db.transaction(async (tx) => {
     const [claimed] = await claimReader(tx, id, new Date(now - LEAST_GAP), new Date(now));
     if (!claimed) return;
     await mailer.send(tx, {
-      ...weeklyLetter({ displayName, journey, since, replies }, publicUrl),
+      ...weeklyLetter({ displayName, journey, since, paused, replies }, publicUrl),
       id: randomUUID(),
       to: claimed.email,
       userId: id,

@@ -1,0 +1,49 @@
+import { EVERY_WEEKDAY } from '../choices.ts';
+import { addDays, localDay, type Day } from '../days.ts';
+import { itemsOf } from '../journey-queries.ts';
+import type { Item, Journey } from '../journey.ts';
+import { MAX_PLAN_YEARS } from './choice.ts';
+import { tidyingDays } from './tidying-days.ts';
+
+export interface Forecast {
+  readonly itemsPerWeek: number;
+  /** Null when it lies further off than any plan. */
+  readonly finishDate: Day | null;
+}
+
+const DAYS_REMEMBERED = 56;
+const ENOUGH = { items: 5, daysWithWork: 3, daysWatched: 7 };
+
+/** Items that were marked in one go share an instant, and say nothing about anyone's pace. */
+function daysOfWork(items: readonly Item[]): Day[] {
+  const ticksAt = new Map<string, number>();
+  for (const { doneAt, noneOwned } of items) {
+    if (doneAt && !noneOwned) ticksAt.set(doneAt, (ticksAt.get(doneAt) ?? 0) + 1);
+  }
+  return [...ticksAt].filter(([, count]) => count === 1).map(([at]) => localDay(new Date(at)));
+}
+
+/** When the rest is done at the pace of the last eight weeks. Null until there is enough to go on. */
+export function forecast(journey: Journey, today: Day): Forecast | null {
+  const items = journey.categories.flatMap(itemsOf);
+  const openCount = items.filter(({ done }) => !done).length;
+  const worked = daysOfWork(items);
+  const began = worked.reduce((first, day) => (day < first ? day : first), today);
+  const remembered = addDays(today, 1 - DAYS_REMEMBERED);
+  const since = began > remembered ? began : remembered;
+  const recent = worked.filter((day) => since <= day && day <= today);
+  const calendar = { weekdays: EVERY_WEEKDAY, pause: journey.pause };
+  const daysWatched = tidyingDays(calendar, since).countUntil(today);
+  const isEnough =
+    recent.length >= ENOUGH.items &&
+    new Set(recent).size >= ENOUGH.daysWithWork &&
+    daysWatched >= ENOUGH.daysWatched;
+  if (openCount === 0 || !isEnough) return null;
+
+  const daysNeeded = Math.ceil((openCount * daysWatched) / recent.length);
+  const ahead = tidyingDays(calendar, addDays(today, 1));
+  return {
+    itemsPerWeek: (recent.length * 7) / daysWatched,
+    finishDate: daysNeeded > MAX_PLAN_YEARS * 365 ? null : ahead.at(daysNeeded - 1),
+  };
+}

@@ -1,0 +1,12 @@
+// A separate entry, because only planning needs it and the app's first screen does not.
+export {
+  firstDayOf,
+  MAX_PLAN_YEARS,
+  settledChoice,
+  type PlanChoice,
+  type PlanProblem,
+} from './choice.ts';
+export { forecast } from './forecast.ts';
+export { endPause, pauseProblem, takePause, type PauseProblem } from './pausing.ts';
+export { adoptPlan, isAdopted, planFrom, type Plan } from './plan.ts';
+export { withStartingPlan } from './starting-plan.ts';

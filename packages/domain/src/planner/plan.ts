@@ -1,0 +1,128 @@
+import { CATEGORY_KINDS, DAYS_PER_CATEGORY } from '../categories.ts';
+import type { Day } from '../days.ts';
+import { itemsOf } from '../journey-queries.ts';
+import type { Category, Journey } from '../journey.ts';
+import type { Edit } from '../records.ts';
+import { currentSchedule, type Schedule } from '../schedule.ts';
+import { firstDayOf, planProblem, settledChoice } from './choice.ts';
+import type { PlanChoice, PlanProblem } from './choice.ts';
+import { positionIn, spanStages, type Span, type Stage } from './spread.ts';
+import { tidyingDays, type TidyingDays } from './tidying-days.ts';
+
+/** The fields of the plan's record that planning sets. */
+export interface Plan extends PlanChoice {
+  readonly schedule: Schedule;
+}
+
+export type Planning = { problem: PlanProblem; plan?: never } | { problem?: never; plan: Plan };
+
+const WEEKS = { threeMonths: 13, sixMonths: 26 };
+
+interface Work extends Stage {
+  readonly category: Category;
+  /** Its own date has passed, so its items go on following that date. */
+  readonly stranded: boolean;
+}
+
+function workOf({ categories }: Journey, firstDay: Day): Work[] {
+  return categories
+    .filter(({ percent }) => percent < 100)
+    .map((category) => {
+      const stranded = category.dueDateEdited && category.dueDate < firstDay;
+      const open = itemsOf(category).filter(({ done }) => !done);
+      const fixedDate = category.dueDateEdited && !stranded ? category.dueDate : null;
+      return { category, stranded, fixedDate, openIds: open.map(({ id }) => id) };
+    });
+}
+
+/** A pace is for the whole list, so what is left of the list gets its share of the time. */
+function dayCountOf(journey: Journey, choice: PlanChoice, days: TidyingDays): number {
+  const { pace, finishDate, weekdays } = choice;
+  if (finishDate) return days.countUntil(finishDate);
+  const owned = journey.categories.flatMap(itemsOf).filter(({ noneOwned }) => !noneOwned);
+  const left = owned.filter(({ done }) => !done).length / Math.max(owned.length, 1);
+  const weeks = pace === 'threeMonths' ? WEEKS.threeMonths : WEEKS.sixMonths;
+  return Math.max(Math.ceil(weeks * weekdays.length * left), 1);
+}
+
+function weekEach(stages: readonly Stage[], positionOf: (day: Day) => number): Span[] {
+  const limits = stages.map(({ fixedDate }) => (fixedDate ? positionOf(fixedDate) : Infinity));
+  let previous = 0;
+  return stages.map(({ fixedDate }, nth) => {
+    previous = Math.min(fixedDate ? Infinity : previous + DAYS_PER_CATEGORY, ...limits.slice(nth));
+    return { first: previous, last: previous };
+  });
+}
+
+function scheduleFor(journey: Journey, choice: PlanChoice, today: Day): Schedule {
+  const days = tidyingDays({ ...journey, ...choice }, firstDayOf(journey, today));
+  const positionOf = (day: Day): number => days.countUntil(day) - 1;
+  const work = workOf(journey, days.at(0));
+  const spreads = choice.pace !== 'weekEach';
+  const spans = spreads
+    ? spanStages(work, dayCountOf(journey, choice, days), positionOf)
+    : weekEach(work, positionOf);
+
+  const categories = { ...currentSchedule(journey).categories };
+  const idsByDay = new Map<Day, string[]>();
+  function place(id: string, day: Day): void {
+    const ids = idsByDay.get(day);
+    if (ids) ids.push(id);
+    else idsByDay.set(day, [id]);
+  }
+
+  for (const [nth, { category, openIds, stranded }] of work.entries()) {
+    const span = spans[nth];
+    if (!span) continue;
+    categories[category.kind] = days.at(span.last);
+    if (!spreads || stranded) continue;
+    const spanDays = Array.from({ length: span.last - span.first + 1 }, (_, offset) =>
+      days.at(span.first + offset),
+    );
+    for (const [rank, id] of openIds.entries()) {
+      const day = spanDays[positionIn(span, rank, openIds.length) - span.first];
+      if (day) place(id, day);
+    }
+  }
+
+  // What is done keeps the date that it had, so that looking back compares like with like.
+  for (const category of journey.categories) {
+    const followed = category.dueDateEdited ? category.dueDate : categories[category.kind];
+    for (const { id, done, dueDate, dueDateEdited } of itemsOf(category)) {
+      if (done && !dueDateEdited && (spreads || dueDate !== followed)) place(id, dueDate);
+    }
+  }
+
+  return {
+    startDate: journey.startDate,
+    categories,
+    days: [...idsByDay]
+      .map(([day, itemIds]) => ({ day, itemIds }))
+      .sort((a, b) => (a.day < b.day ? -1 : 1)),
+  };
+}
+
+/** Gives all that is still open new dates from today on. It never touches a date the user set. */
+export function planFrom(journey: Journey, wanted: PlanChoice, today: Day): Planning {
+  const problem = planProblem(journey, wanted, today);
+  if (problem) return { problem };
+  const choice = settledChoice(wanted);
+  return { plan: { ...choice, schedule: scheduleFor(journey, choice, today) } };
+}
+
+const asText = ({ pace, finishDate, weekdays, schedule }: Plan): string =>
+  [
+    pace,
+    finishDate,
+    weekdays,
+    CATEGORY_KINDS.map((kind) => schedule.categories[kind]),
+    schedule.days.map(({ day, itemIds }) => `${day} ${itemIds.join()}`),
+  ].join(';');
+
+export function isAdopted(journey: Journey, plan: Plan): boolean {
+  return asText({ ...journey, schedule: currentSchedule(journey) }) === asText(plan);
+}
+
+export function adoptPlan({ id }: Pick<Journey, 'id'>, plan: Plan): Edit[] {
+  return [{ type: 'plan', id, set: plan }];
+}

@@ -1,0 +1,62 @@
+import type { Day } from '../days.ts';
+
+/** A category that still has work in it. */
+export interface Stage {
+  readonly openIds: readonly string[];
+  /** The date that the user gave it, unless that has passed. */
+  readonly fixedDate: Day | null;
+}
+
+/** The first and the last of a stage's days, as positions in a row of days. */
+export interface Span {
+  readonly first: number;
+  readonly last: number;
+}
+
+/** An empty category still needs a day on which to be filled. */
+const weightOf = ({ openIds }: Stage): number => Math.max(openIds.length, 1);
+
+const totalWeight = (stages: readonly Stage[]): number =>
+  stages.reduce((sum, stage) => sum + weightOf(stage), 0);
+
+/** Shares out the days after `after`, up to `last`, by weight. Short of days, stages share one. */
+function share(stages: readonly Stage[], after: number, last: number): Span[] {
+  const total = totalWeight(stages);
+  let weight = 0;
+  let previous = after;
+  return stages.map((stage) => {
+    weight += weightOf(stage);
+    const end = Math.min(after + Math.ceil(((last - after) * weight) / total), last);
+    const span = { first: Math.min(previous + 1, end), last: end };
+    previous = end;
+    return span;
+  });
+}
+
+/**
+ * Gives each stage its days out of `dayCount`. A fixed date ends its stage: the stages before it
+ * share the days up to it, and those after it share the rest.
+ */
+export function spanStages(
+  stages: readonly Stage[],
+  dayCount: number,
+  positionOf: (day: Day) => number,
+): Span[] {
+  const limits = stages.map(({ fixedDate }) => (fixedDate ? positionOf(fixedDate) : Infinity));
+  const spans: Span[] = [];
+  for (const [nth, { fixedDate }] of stages.entries()) {
+    if (!fixedDate && nth < stages.length - 1) continue;
+    const group = stages.slice(spans.length, nth + 1);
+    const after = spans.at(-1)?.last ?? -1;
+    // Once a fixed date has used up the plan's days, the rest go on at the plan's own pace.
+    const overrun = after + Math.ceil((dayCount * totalWeight(group)) / totalWeight(stages));
+    const end = after < dayCount - 1 ? dayCount - 1 : overrun;
+    spans.push(...share(group, after, fixedDate ? Math.min(...limits.slice(nth)) : end));
+  }
+  return spans;
+}
+
+/** The position of the `nth` of `count` items, when the last of them ends the span. */
+export function positionIn({ first, last }: Span, nth: number, count: number): number {
+  return first + Math.ceil(((nth + 1) * (last - first + 1)) / count) - 1;
+}
