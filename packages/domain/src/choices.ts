@@ -10,3 +10,6 @@ export type Destination = (typeof DESTINATIONS)[number];
 
 export const CHECK_UP_ANSWERS = ['stillTidy', 'creptBack', 'skipped'] as const;
 export type CheckUpAnswer = (typeof CHECK_UP_ANSWERS)[number];
+
+export const KOMONO_TOPICS = ['children', 'pets', 'garden', 'garage', 'hobbies', 'office'] as const;
+export type KomonoTopic = (typeof KOMONO_TOPICS)[number];

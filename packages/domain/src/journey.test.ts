@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { defaultChecklist, startingRecords } from './default-checklist/index.ts';
+import { defaultChecklist, komonoQuestions, startingRecords } from './default-checklist/index.ts';
 import * as domain from './index.ts';
 
 const now = new Date('2027-03-07T10:00:00Z');
@@ -124,12 +124,11 @@ describe('the default checklist', () => {
   });
 
   it('has a key of its own, a valid title and a tip for everything', () => {
-    const keys = [...lists, ...items].map(({ key }) => key);
+    const all = [...items, ...Object.values(komonoQuestions).flatMap(({ pieces }) => pieces)];
+    const keys = [...lists, ...all].map(({ key }) => key);
     expect(new Set(keys).size).toBe(keys.length);
     expect(
-      items.filter(
-        ({ title, tip }) => domain.textProblem(domain.textRules.itemTitle, title) || !tip,
-      ),
+      all.filter(({ title, tip }) => domain.textProblem(domain.textRules.itemTitle, title) || !tip),
     ).toEqual([]);
   });
 });

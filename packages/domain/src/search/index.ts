@@ -1,2 +1,2 @@
-export { homesInUse, suggestHomes } from './homes.ts';
+export { homesInUse, suggestHomes, type Home } from './homes.ts';
 export { noteExcerpt, search, searchIndex, type SearchEntry } from './items.ts';

@@ -1,6 +1,14 @@
 import { isDeleted, parentIdOf, type JourneyRecord } from '@tidy/domain';
 import { recordsOf, type Ledger, type LedgerEntry } from './ledger.ts';
 
+/** Its id is derived, so erasing it would keep it from ever being added again. */
+const isUnusedPiece = ({ type, fields, stamps }: JourneyRecord): boolean =>
+  type === 'item' &&
+  'templateKey' in stamps &&
+  stamps.title === stamps.templateKey &&
+  fields.notes === '' &&
+  !fields.home;
+
 /**
  * The entries that erase those of the `expired` records which are still deleted, and all beneath
  * them. The ids stay, so that a device which was away learns of it and cannot bring them back.
@@ -13,6 +21,6 @@ export function eraseExpired(ledger: Ledger, expired: ReadonlySet<string>): Ledg
     return parentId !== null && isDue(ledger.entries.get(parentId)?.record);
   };
   return recordsOf(ledger)
-    .filter(isDue)
+    .filter((record) => isDue(record) && !isUnusedPiece(record))
     .map(({ id }, nth) => ({ id, version: ledger.version + nth + 1, record: null }));
 }
