@@ -31,6 +31,7 @@ const ESM_PACKAGES = [
   'standard-navigation',
   'thumbhash',
   'until-async',
+  'uuid',
 ];
 
 // The presets set these, but Jest takes them only at the top level.

@@ -9,16 +9,18 @@ export const checklistExtractor: ExtractorType = {
 
   async extract(filename, _code, emit) {
     // Not at the top: every Metro worker loads this file, and none of them extracts.
-    const { defaultChecklist } = await import('@tidy/domain/default-checklist');
+    const { defaultChecklist, komonoQuestions } = await import('@tidy/domain/default-checklist');
     const add = (key: string, part: 'title' | 'tip', message: string): void =>
       emit({ id: `checklist.${key}.${part}`, message, origin: [filename, 1] });
 
-    for (const subCategory of Object.values(defaultChecklist).flat()) {
-      add(subCategory.key, 'title', subCategory.name);
-      for (const item of subCategory.items) {
-        add(item.key, 'title', item.title);
-        add(item.key, 'tip', item.tip);
-      }
+    const lists = Object.values(defaultChecklist).flat();
+    for (const { key, name } of lists) add(key, 'title', name);
+    for (const { key, title, tip } of [
+      ...lists.flatMap(({ items }) => items),
+      ...Object.values(komonoQuestions).flatMap(({ pieces }) => pieces),
+    ]) {
+      add(key, 'title', title);
+      add(key, 'tip', tip);
     }
   },
 };

@@ -1,7 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
-import type { Category } from '@tidy/domain';
+import { findCategory, type Category, type CategoryKind } from '@tidy/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { shallow } from 'zustand/shallow';
+import { useJourneyPart } from '@/data/journey';
 import { useToday } from '@/data/today';
 import {
   categoryName,
@@ -11,29 +13,66 @@ import {
   LockedNotice,
   OverdueNotice,
   Setbacks,
+  usePaused,
 } from '@/features/journey';
-import { Column, Header, space, Text } from '@/ui';
+import { KomonoOffer } from '@/features/komono';
+import { Column, Header, lazyPart, space, Text } from '@/ui';
 
-export function CategoryHeader({ category }: { category: Category }): ReactElement {
-  const { kind, status, doneCount, itemCount, dueDate, subCategories } = category;
-  const { t } = useLingui();
+const AlbumRow = lazyPart(
+  () => import('@/features/farewell'),
+  (farewell) => farewell.AlbumRow,
+);
+
+function useCategoryPart<Part>(kind: CategoryKind, select: (category: Category) => Part) {
+  return useJourneyPart((journey) => {
+    const category = findCategory(journey, kind);
+    return category && select(category);
+  }, shallow);
+}
+
+/** A tick changes only the count and the ring, so those two follow the journey by themselves. */
+export function CategoryHeader({ kind }: { kind: CategoryKind }): ReactElement | undefined {
   const today = useToday();
+  const paused = usePaused(today);
+  const category = useCategoryPart(kind, ({ status, dueDate, completedAt, subCategories }) => ({
+    status,
+    dueDate,
+    completedAt,
+    aboveCard: subCategories.length === 1,
+  }));
+  if (!category) return undefined;
+  const { status, dueDate, aboveCard } = category;
   const standing =
-    status === 'completed' ? categoryStatusLabel(category, today) : duePhrase(dueDate, today);
+    status === 'completed'
+      ? categoryStatusLabel(category, today)
+      : duePhrase(dueDate, today, paused);
   return (
-    <Column style={[styles.header, subCategories.length === 1 && styles.aboveCard]}>
+    <Column style={[styles.header, aboveCard && styles.aboveCard]}>
       <Header
         title={categoryName(kind)}
-        below={
-          <Text variant="small" color="soft">{t`${doneCount} of ${itemCount} · ${standing}`}</Text>
-        }
-        trailing={<CategoryRing category={category} />}
+        below={<Count kind={kind} standing={standing} />}
+        trailing={<Progress kind={kind} />}
       />
       {status === 'locked' && <LockedNotice />}
+      {kind === 'komono' && <KomonoOffer />}
       <Setbacks />
       <OverdueNotice only={kind} />
+      {kind === 'sentimental' && status !== 'locked' && <AlbumRow />}
     </Column>
   );
+}
+
+function Count({ kind, standing }: { kind: CategoryKind; standing: string }) {
+  const { t } = useLingui();
+  const counts = useCategoryPart(kind, ({ doneCount, itemCount }) => ({ doneCount, itemCount }));
+  if (!counts) return null;
+  const { doneCount, itemCount } = counts;
+  return <Text variant="small" color="soft">{t`${doneCount} of ${itemCount} · ${standing}`}</Text>;
+}
+
+function Progress({ kind }: { kind: CategoryKind }) {
+  const category = useCategoryPart(kind, ({ percent, status }) => ({ kind, percent, status }));
+  return category && <CategoryRing category={category} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import type { Category, CategoryKind, Journey } from '@tidy/domain';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useToday } from '@/data/today';
@@ -15,6 +16,7 @@ import {
 import {
   Header,
   Icon,
+  IconButton,
   radius,
   space,
   Stack,
@@ -37,7 +39,13 @@ export function CategoryList({ journey, selected, onOpen }: CategoryListProps): 
   const { t } = useLingui();
   return (
     <>
-      <Header above={overallLabel(journey)} title={t`Checklists`} />
+      <Header
+        above={overallLabel(journey)}
+        title={t`Checklists`}
+        trailing={
+          <IconButton label={t`Search`} icon="search" onPress={() => router.navigate('/search')} />
+        }
+      />
       <Stack>
         {journey.categories.map((category) => (
           <CategoryCard

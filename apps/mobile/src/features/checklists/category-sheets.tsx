@@ -16,11 +16,12 @@ import {
   subCategoryName,
   useChange,
 } from '@/features/journey';
+import { QuestionsSheet } from '@/features/komono';
 import { newId } from '@/platform/ids';
 import { Menu } from '@/ui';
 import { openReorder } from './reorder-screen';
 
-export type CategorySheet = 'menu' | 'dueDate' | 'addSubCategory' | 'reorder';
+export type CategorySheet = 'menu' | 'dueDate' | 'addSubCategory' | 'reorder' | 'questions';
 
 interface CategorySheetsProps {
   journey: Journey;
@@ -41,12 +42,18 @@ export function CategorySheets(props: CategorySheetsProps): ReactElement {
       <DueDateSheet
         title={title}
         subject={category}
-        hint={t`Its items follow this date, unless you gave them their own.`}
+        hint={
+          journey.pace === 'weekEach'
+            ? t`Its items follow this date, unless you gave them their own.`
+            : t`Its items are due by then. Re-plan to spread them up to it.`
+        }
         toEdits={(day) => setCategoryDueDate(category, day)}
         onClose={close}
       />
     );
   }
+
+  if (sheet === 'questions') return <QuestionsSheet onClose={close} />;
 
   if (sheet === 'addSubCategory') {
     const count = journey.categories.flatMap(({ subCategories }) => subCategories).length;
@@ -95,6 +102,11 @@ export function CategorySheets(props: CategorySheetsProps): ReactElement {
           onPress: () => (sortable.length > 1 ? onSheet('reorder') : openReorder(firstSortable)),
         },
         { label: t`Add a sub-category`, icon: 'plus', onPress: () => onSheet('addSubCategory') },
+        category.kind === 'komono' && {
+          label: t`Make it fit my home`,
+          icon: 'house',
+          onPress: () => onSheet('questions'),
+        },
         left > 0 && {
           label: t`Mark all done`,
           icon: 'check-check',

@@ -6,6 +6,7 @@ import {
   MAX_ITEMS,
   moveSubCategory,
   renameSubCategory,
+  roomForItems,
   textRules,
 } from '@tidy/domain';
 import type { Category, Journey, SubCategory } from '@tidy/domain';
@@ -35,7 +36,6 @@ export function SubCategorySheets(props: SubCategorySheetsProps): ReactElement {
   const close = () => onSheet(undefined);
 
   if (sheet === 'addItem') {
-    const total = journey.categories.reduce((sum, { itemCount }) => sum + itemCount, 0);
     const full = t`A journey holds up to ${MAX_ITEMS} items. Delete one to make room.`;
     return (
       <NameSheet
@@ -44,7 +44,7 @@ export function SubCategorySheets(props: SubCategorySheetsProps): ReactElement {
         submitLabel={t`Add`}
         rule={textRules.itemTitle}
         draftName={`new-item.${subCategory.id}`}
-        refusal={total >= MAX_ITEMS ? full : undefined}
+        refusal={roomForItems(journey) === 0 ? full : undefined}
         toEdits={(text) => addItem(subCategory, newId(), text)}
         confirmation={(name) => t`${name} added`}
         onClose={close}

@@ -1,5 +1,13 @@
 import { t } from '@lingui/core/macro';
-import { dayOfJourney, isFinished, isPaused, type Day, type Journey } from '@tidy/domain';
+import {
+  awaitsKomonoAnswers,
+  dayOfJourney,
+  dueCheckUp,
+  isFinished,
+  isPaused,
+  type Day,
+  type Journey,
+} from '@tidy/domain';
 import { useState, useSyncExternalStore, type ReactElement } from 'react';
 import { useJourney } from '@/data/journey';
 import { useDeletedPhotos, useUnsentPhotoCount } from '@/data/photos';
@@ -33,6 +41,15 @@ const PauseNotice = lazyPart(
   (plan) => plan.PauseNotice,
 );
 
+const KomonoOffer = lazyPart(
+  () => import('@/features/komono'),
+  (komono) => komono.KomonoOffer,
+);
+const CheckUpCard = lazyPart(
+  () => import('@/features/check-ups'),
+  (checkUps) => checkUps.CheckUpCard,
+);
+
 const UnreadCounter = lazyPart(
   () => import('./server-parts'),
   (parts) => parts.UnreadCounter,
@@ -50,6 +67,7 @@ export function DashboardScreen(): ReactElement {
   const hasUnsentPhotos = useUnsentPhotoCount() > 0;
   const hasDeletedPhotos = useDeletedPhotos().photos.length > 0;
   const [unread, setUnread] = useState(0);
+  const checkUp = dueCheckUp(journey, today);
   const drawn = useAfterFirstScreen();
   return (
     <Screen title={t`Home`}>
@@ -65,6 +83,8 @@ export function DashboardScreen(): ReactElement {
       {isPaused(journey, today) && <PauseNotice journey={journey} today={today} />}
       <ProgressCard journey={journey} today={today} />
       <NextStep journey={journey} today={today} />
+      {awaitsKomonoAnswers(journey) && <KomonoOffer />}
+      {checkUp && <CheckUpCard due={checkUp} today={today} />}
       <DailyQuote today={today} />
       <OverdueNotice />
       {hasBagInSight(journey, today) && <BagsLine />}

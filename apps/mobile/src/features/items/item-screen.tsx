@@ -12,6 +12,7 @@ import { useState, type ReactElement } from 'react';
 import { useJourney } from '@/data/journey';
 import { useItemPhotos } from '@/data/photos';
 import { useToday } from '@/data/today';
+import { AlbumRow } from '@/features/farewell';
 import {
   categoryName,
   isLate,
@@ -20,6 +21,7 @@ import {
   LockedNotice,
   NoLongerAvailable,
   openShare,
+  openSitting,
   Setbacks,
   subCategoryName,
   SyncPill,
@@ -99,9 +101,18 @@ function ItemDetail({ placed }: { placed: PlacedItem }) {
       <Header title={title} />
       {item.done && <DoneLine {...placed} />}
       {tip !== undefined && <Text color="soft">{tip}</Text>}
+      {!locked && !item.done && (
+        <Button
+          variant="secondary"
+          icon="play"
+          label={t`Start tidying`}
+          onPress={() => openSitting(item)}
+        />
+      )}
       {locked && <LockedNotice />}
       <Setbacks about={item.id} />
       <ItemPhotosSection item={item} readOnly={locked} />
+      {category.kind === 'sentimental' && !locked && <AlbumRow />}
       <RowGroup>
         <Row
           icon="calendar"

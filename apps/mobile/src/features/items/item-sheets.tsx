@@ -12,8 +12,9 @@ import type { ReactElement } from 'react';
 import { useDeletedPhotos } from '@/data/photos';
 import { DueDateSheet, itemTitle, NameSheet, subCategoryName, useChange } from '@/features/journey';
 import { Menu } from '@/ui';
+import { SplitSheet } from './split-sheet';
 
-export type ItemSheet = 'menu' | 'rename' | 'dueDate' | 'move';
+export type ItemSheet = 'menu' | 'rename' | 'dueDate' | 'move' | 'split';
 
 interface ItemSheetsProps {
   placed: PlacedItem;
@@ -44,6 +45,8 @@ export function ItemSheets(props: ItemSheetsProps): ReactElement {
       />
     );
   }
+
+  if (sheet === 'split') return <SplitSheet placed={placed} onClose={close} />;
 
   if (sheet === 'rename') {
     return (
@@ -92,6 +95,7 @@ export function ItemSheets(props: ItemSheetsProps): ReactElement {
           onPress: () => void change(markNoneOwned(item, new Date()), t`${title} done`),
         },
         { label: t`Change due date`, icon: 'calendar', onPress: () => onSheet('dueDate') },
+        { label: t`Split into smaller items`, icon: 'split', onPress: () => onSheet('split') },
         item.isCustom && { label: t`Rename`, icon: 'pencil', onPress: () => onSheet('rename') },
         inList &&
           index > 0 && {

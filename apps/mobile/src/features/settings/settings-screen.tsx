@@ -6,6 +6,7 @@ import { useJourney, useSyncStatus } from '@/data/journey';
 import { useUnsentPhotoCount } from '@/data/photos';
 import { useUser } from '@/data/session';
 import { DeleteAccountSheet, DownloadSheet } from '@/features/account';
+import { CheckUpsSwitch } from '@/features/check-ups';
 import { openPlan, SyncPill } from '@/features/journey';
 import { PageLinks, SignOutButton } from '@/features/sign-in';
 import { formatDay, goBack, Header, Row, RowGroup, Screen, TopBar } from '@/ui';
@@ -46,6 +47,7 @@ export function SettingsScreen(): ReactElement {
             label={t`Calendar`}
             onPress={() => router.navigate('/calendar')}
           />
+          <CheckUpsSwitch journey={journey} />
           <Row
             icon="refresh-cw"
             label={t`Your changes`}

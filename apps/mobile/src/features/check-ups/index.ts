@@ -1,0 +1,2 @@
+export { CheckUpCard } from './check-up-card';
+export { CheckUpsSwitch } from './check-ups-switch';

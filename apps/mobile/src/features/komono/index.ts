@@ -1,0 +1,2 @@
+export { KomonoOffer } from './komono-offer';
+export { QuestionsSheet } from './questions-sheet';
