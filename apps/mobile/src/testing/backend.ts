@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { ApiError, type User } from '@tidy/api';
+import { localDay } from '@tidy/domain';
+import { adoptPlan, planFrom } from '@tidy/domain/planner';
 import { memoryServer, type MemoryServer } from '@tidy/sync/testing';
 
 export interface Account {
@@ -79,13 +81,18 @@ export function accountOf(email: string): Account {
   return backend.accounts.get(email);
 }
 
-export function onboard(account: Account, { keep, ...answers }): void {
+export function onboard(account: Account, { keep, pace, finishDate, weekdays, ...answers }): void {
   account.server ??= memoryServer({
     journeyId: randomUUID(),
     startDate: answers.startDate,
     keep,
     now: () => Date.now(),
   });
+  if (pace) {
+    const journey = account.server.journey();
+    const { plan } = planFrom(journey, { pace, finishDate, weekdays }, localDay(new Date()));
+    account.server.edit(adoptPlan(journey, plan));
+  }
   account.user = { ...account.user, ...answers, journeyId: account.server.journeyId };
 }
 

@@ -14,6 +14,26 @@ interface ChoicesProps<Value> {
   onChange: (value: Value) => void;
 }
 
+interface ChipProps {
+  role: 'radio' | 'checkbox';
+  label: string;
+  chosen: boolean;
+  onPress: () => void;
+}
+
+function Chip({ role, label, chosen, onPress }: ChipProps) {
+  const styles = useStyles();
+  return (
+    <Touchable role={role} aria-checked={chosen} onPress={onPress} style={styles.target}>
+      <View style={[styles.chip, chosen && styles.chosenChip]}>
+        <Text variant={chosen ? 'label' : 'small'} color={chosen ? 'onAccent' : 'ink'}>
+          {label}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
 export function Chips<Value>({
   label,
   options,
@@ -23,24 +43,41 @@ export function Chips<Value>({
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={label} style={styles.chips}>
-      {options.map((option) => {
-        const chosen = option.value === value;
-        return (
-          <Touchable
-            key={option.label}
-            role="radio"
-            aria-checked={chosen}
-            onPress={() => onChange(option.value)}
-            style={styles.target}
-          >
-            <View style={[styles.chip, chosen && styles.chosenChip]}>
-              <Text variant={chosen ? 'label' : 'small'} color={chosen ? 'onAccent' : 'ink'}>
-                {option.label}
-              </Text>
-            </View>
-          </Touchable>
-        );
-      })}
+      {options.map((option) => (
+        <Chip
+          key={option.label}
+          role="radio"
+          label={option.label}
+          chosen={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </View>
+  );
+}
+
+interface ToggleChipsProps<Value> extends Pick<ChoicesProps<Value>, 'label' | 'options'> {
+  values: readonly Value[];
+  onChange: (values: Value[]) => void;
+}
+
+/** Any number of them can be on. */
+export function ToggleChips<Value>(props: ToggleChipsProps<Value>): ReactElement {
+  const { label, options, values, onChange } = props;
+  const styles = useStyles();
+  const toggled = (value: Value): Value[] =>
+    values.includes(value) ? values.filter((each) => each !== value) : [...values, value];
+  return (
+    <View role="group" aria-label={label} style={styles.chips}>
+      {options.map((option) => (
+        <Chip
+          key={option.label}
+          role="checkbox"
+          label={option.label}
+          chosen={values.includes(option.value)}
+          onPress={() => onChange(toggled(option.value))}
+        />
+      ))}
     </View>
   );
 }

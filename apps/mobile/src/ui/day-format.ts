@@ -8,13 +8,14 @@ const formatter = (options: Intl.DateTimeFormatOptions) =>
 
 const formats = {
   weekday: formatter({ weekday: 'long' }),
+  shortWeekday: formatter({ weekday: 'short' }),
   date: formatter({ day: 'numeric', month: 'long' }),
   short: formatter({ day: 'numeric', month: 'short' }),
   month: formatter({ month: 'short', year: 'numeric' }),
   full: formatter({ day: 'numeric', month: 'long', year: 'numeric' }),
 };
 
-/** "Monday", "15 March", "15 Mar", "Mar 2027" or "15 March 2027", in the device's locale. */
+/** "Monday", "Mon", "15 March", "15 Mar", "Mar 2027" or "15 March 2027", in the device's locale. */
 export function formatDay(day: string, format: keyof typeof formats): string {
   return formats[format].format(new Date(day));
 }

@@ -1,31 +1,50 @@
 import { plural, t } from '@lingui/core/macro';
-import type { CategoryKind, Item } from '@tidy/domain';
+import { findCategory, type CategoryKind, type Item } from '@tidy/domain';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useJourneyPart } from '@/data/journey';
 import { useItemPhotos } from '@/data/photos';
 import { useToday } from '@/data/today';
-import { dueLabel, isLate, itemTitle, openItem, useSetDone } from '@/features/journey';
-import { Checkbox, Column, Icon, IconButton, size, space, Text, Touchable } from '@/ui';
+import { dueLabel, isLate, itemTitle, openItem, usePaused } from '@/features/journey';
+import { Column, Icon, IconButton, size, space, Text, Touchable } from '@/ui';
 import { CardSlice } from './card-slice';
-import type { CardEnds } from './checklist-rows';
+import type { CardEnds, Position } from './checklist-rows';
 import type { OpenSheet } from './checklist-sheets';
+import { TickBox } from './tick-box';
 import { useFocusOnReturn } from './use-focus-on-return';
 
-interface ItemRowProps extends CardEnds {
-  item: Item;
+interface ControlsProps extends Position {
   kind: CategoryKind;
   locked: boolean;
   onOpen: (sheet: OpenSheet) => void;
 }
 
-export const ItemRow = memo(function ItemRow(props: ItemRowProps) {
-  const { item, kind, locked, first, last, onOpen } = props;
+export const ItemRow = memo(function ItemRow({ first, last, ...props }: ControlsProps & CardEnds) {
+  return (
+    <Column>
+      <CardSlice first={first} last={last}>
+        <LiveControls {...props} />
+        <View style={props.locked ? styles.wideEnd : styles.end} />
+      </CardSlice>
+    </Column>
+  );
+});
+
+function LiveControls(props: ControlsProps) {
+  const { kind, section, index } = props;
+  const item = useJourneyPart(
+    (journey) => findCategory(journey, kind)?.subCategories[section]?.items[index],
+  );
+  return item && <Controls item={item} {...props} />;
+}
+
+function Controls({ item, kind, locked, onOpen }: ControlsProps & { item: Item }) {
   const today = useToday();
-  const setDone = useSetDone();
+  const paused = usePaused(today);
   const { ref, leave } = useFocusOnReturn();
   const title = itemTitle(item);
   const photoCount = useItemPhotos(item).length;
-  const details = [item.done ? doneDetail(item) : dueLabel(item.dueDate, today)];
+  const details = [item.done ? doneDetail(item) : dueLabel(item.dueDate, today, paused)];
   if (photoCount > 0) details.push(plural(photoCount, { one: '# photo', other: '# photos' }));
   const detail = details.join(' · ');
 
@@ -35,35 +54,33 @@ export const ItemRow = memo(function ItemRow(props: ItemRowProps) {
   }
 
   return (
-    <Column>
-      <CardSlice first={first} last={last}>
-        <Checkbox
-          label={title}
-          color={kind}
-          checked={item.done}
-          disabled={locked}
-          onChange={(done) => setDone(item, done)}
-        />
-        <Touchable ref={ref} onPress={open} style={styles.body}>
-          <View style={styles.words}>
-            <Text color={item.done ? 'soft' : 'ink'}>{title}</Text>
-            <Text variant="small" color={isLate(item, locked, today) ? 'late' : 'soft'}>
-              {item.notes.trim() === '' ? detail : t`${detail} · has notes`}
-            </Text>
-          </View>
-          {locked && <Icon name="chevron-right" color="soft" />}
-        </Touchable>
-        {!locked && (
-          <IconButton
-            label={t`Options for ${title}`}
-            icon="ellipsis"
-            color="soft"
-            onPress={() => onOpen({ of: 'item', id: item.id, sheet: 'menu' })}
-          />
-        )}
-        <View style={locked ? styles.wideEnd : styles.end} />
-      </CardSlice>
-    </Column>
+    <>
+      <TickBox item={item} kind={kind} locked={locked} />
+      <Touchable ref={ref} onPress={open} style={styles.body}>
+        <View style={styles.words}>
+          <Text color={item.done ? 'soft' : 'ink'}>{title}</Text>
+          <Text variant="small" color={isLate(item, locked || paused, today) ? 'late' : 'soft'}>
+            {item.notes.trim() === '' ? detail : t`${detail} · has notes`}
+          </Text>
+        </View>
+        {locked && <Icon name="chevron-right" color="soft" />}
+      </Touchable>
+      {!locked && <Options id={item.id} title={title} onOpen={onOpen} />}
+    </>
+  );
+}
+
+const Options = memo(function Options(
+  props: Pick<Item, 'id' | 'title'> & Pick<ControlsProps, 'onOpen'>,
+) {
+  const { id, title, onOpen } = props;
+  return (
+    <IconButton
+      label={t`Options for ${title}`}
+      icon="ellipsis"
+      color="soft"
+      onPress={() => onOpen({ of: 'item', id, sheet: 'menu' })}
+    />
   );
 });
 

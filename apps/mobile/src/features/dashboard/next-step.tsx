@@ -1,6 +1,15 @@
 import { useLingui } from '@lingui/react/macro';
-import { isFinished, nextDueItem, type Day, type Journey, type PlacedItem } from '@tidy/domain';
+import {
+  findItem,
+  isFinished,
+  nextDueItem,
+  type Day,
+  type Journey,
+  type PlacedItem,
+} from '@tidy/domain';
 import { useRef, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStoredSitting } from '@/data/sitting';
 import {
   categoryName,
   duePhrase,
@@ -9,24 +18,55 @@ import {
   itemTitle,
   openCategory,
   openItem,
+  openSitting,
   openTab,
   useSetDone,
+  usePaused,
 } from '@/features/journey';
-import { Button, Card, Inline, Stack, Text, type ColorName } from '@/ui';
+import {
+  Button,
+  Card,
+  IconButton,
+  Inline,
+  lazyPart,
+  space,
+  Stack,
+  Text,
+  type ColorName,
+} from '@/ui';
 
 const DOUBLE_TAP_MS = 400;
 
-export function NextStep({
-  journey,
-  today,
-}: {
+const EndOfSitting = lazyPart(
+  () => import('@/features/sitting'),
+  (sitting) => sitting.EndOfSitting,
+);
+
+interface NextStepProps {
   journey: Journey;
   today: Day;
-}): ReactElement | null {
-  const { t } = useLingui();
-  const next = nextDueItem(journey);
-  if (next) return <NextItem {...next} today={today} />;
+}
 
+/** An unfinished sitting takes the place of what is due next, so there is still only one step. */
+export function NextStep({ journey, today }: NextStepProps): ReactElement {
+  const { sitting } = useStoredSitting();
+  const begun = sitting && findItem(journey, sitting.itemId);
+  const unfinished = begun?.item.done === false;
+  const next = unfinished ? begun : nextDueItem(journey);
+  return (
+    <>
+      {next ? (
+        <NextItem {...next} unfinished={unfinished} today={today} />
+      ) : (
+        <NoItem journey={journey} />
+      )}
+      {begun?.item.done && <EndOfSitting />}
+    </>
+  );
+}
+
+function NoItem({ journey }: { journey: Journey }) {
+  const { t } = useLingui();
   if (isFinished(journey)) {
     return (
       <StepCard
@@ -50,28 +90,47 @@ export function NextStep({
   );
 }
 
-function NextItem({ item, category, today }: PlacedItem & { today: Day }) {
+interface NextItemProps extends PlacedItem {
+  today: Day;
+  unfinished: boolean;
+}
+
+function NextItem({ item, category, today, unfinished }: NextItemProps) {
   const { t } = useLingui();
   const setDone = useSetDone();
   const name = categoryName(category.kind);
-  const due = duePhrase(item.dueDate, today);
+  const paused = usePaused(today);
+  const due = duePhrase(item.dueDate, today, paused);
+  const title = itemTitle(item);
   const markedAt = useRef(-Infinity);
 
   // The next item slides under the same button, where a double tap would tick it unseen.
   function markDone() {
     if (performance.now() - markedAt.current < DOUBLE_TAP_MS) return;
     markedAt.current = performance.now();
-    setDone(item, true);
+    void setDone(item, true);
   }
 
   return (
     <StepCard
-      above={t`Next up · ${name} · ${due}`}
-      color={isLate(item, false, today) ? 'late' : category.kind}
-      title={itemTitle(item)}
-      body={itemTip(item)}
+      above={unfinished ? t`Under way · ${name}` : t`Next up · ${name} · ${due}`}
+      color={!unfinished && isLate(item, paused, today) ? 'late' : category.kind}
+      title={title}
+      body={unfinished ? t`Your time and counts are as you left them.` : itemTip(item)}
+      corner={
+        <IconButton
+          label={t`Open ${title}`}
+          icon="chevron-right"
+          color="soft"
+          onPress={() => openItem(item)}
+        />
+      }
     >
-      <Button icon="arrow-right" label={t`Start tidying`} onPress={() => openItem(item)} />
+      <Button
+        icon="play"
+        label={unfinished ? t`Go on tidying` : t`Start tidying`}
+        onPress={() => openSitting()}
+      />
       <Button variant="secondary" label={t`Mark done`} onPress={markDone} />
     </StepCard>
   );
@@ -82,22 +141,29 @@ interface StepCardProps {
   color: ColorName;
   title: string;
   body?: string;
+  corner?: ReactNode;
   children: ReactNode;
 }
 
-function StepCard({ above, color, title, body, children }: StepCardProps) {
+function StepCard({ above, color, title, body, corner, children }: StepCardProps) {
   return (
     <Card>
       <Stack gap="xs">
-        <Text variant="label" color={color}>
+        <Text variant="label" color={color} style={styles.besideCorner}>
           {above}
         </Text>
-        <Text variant="heading" level={2}>
+        <Text variant="heading" level={2} style={styles.besideCorner}>
           {title}
         </Text>
         {body !== undefined && <Text color="soft">{body}</Text>}
       </Stack>
       <Inline>{children}</Inline>
+      <View style={styles.corner}>{corner}</View>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  corner: { position: 'absolute', top: space.xs, end: space.xs },
+  besideCorner: { marginEnd: space.xxl },
+});

@@ -1,17 +1,20 @@
 import { useLingui } from '@lingui/react/macro';
-import type { Journey } from '@tidy/domain';
+import { plannedFinish, type Day, type Journey } from '@tidy/domain';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import {
   categoryName,
   CategoryRing,
   openCategory,
+  openPlan,
   overallLabel,
   percentText,
   progressLabel,
 } from '@/features/journey';
 import {
+  calendarDay,
   Card,
+  Icon,
   Inline,
   radius,
   size,
@@ -23,12 +26,13 @@ import {
   useHasLargeText,
 } from '@/ui';
 
-export function ProgressCard({ journey }: { journey: Journey }): ReactElement {
+export function ProgressCard({ journey, today }: { journey: Journey; today: Day }): ReactElement {
   const { t } = useLingui();
   const styles = useStyles();
   const { width } = useWindowDimensions();
   const twoRows = useHasLargeText() || width < size.smallPhone;
   const ringSize = width < size.roomyPhone ? 'small' : 'medium';
+  const finish = plannedFinish(journey);
   const percent = journey.overallPercent;
   return (
     <Card style={styles.card}>
@@ -69,7 +73,23 @@ export function ProgressCard({ journey }: { journey: Journey }): ReactElement {
           <Text variant="label">{t`${percent}% overall`}</Text>
         </Inline>
       </Stack>
+      {finish && <PlanLink finish={finish} today={today} />}
     </Card>
+  );
+}
+
+function PlanLink({ finish, today }: { finish: Day; today: Day }) {
+  const { t } = useLingui();
+  const styles = useStyles();
+  const day = calendarDay(finish, today);
+  return (
+    <Touchable onPress={openPlan} style={styles.plan}>
+      <Inline gap="xs" style={[styles.legend, styles.planWords]}>
+        <Text variant="label" color="accent">{t`Your plan`}</Text>
+        {finish >= today && <Text variant="small" color="soft">{t`Ends ${day}`}</Text>}
+      </Inline>
+      <Icon name="chevron-right" color="soft" size="small" />
+    </Touchable>
   );
 }
 
@@ -87,5 +107,14 @@ const useStyles = themedStyles((colors) => ({
   overall: { paddingHorizontal: space.sm },
   track: { height: space.xs, borderRadius: radius.round, backgroundColor: colors.line },
   fill: { height: '100%', borderRadius: radius.round, backgroundColor: colors.accent },
+  plan: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    minHeight: size.touch,
+    marginVertical: -space.sm,
+    paddingHorizontal: space.sm,
+  },
+  planWords: { flex: 1 },
   legend: { justifyContent: 'space-between' },
 }));

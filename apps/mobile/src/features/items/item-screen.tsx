@@ -168,7 +168,7 @@ function DoneButton({ item }: { item: Item }) {
       variant={item.done ? 'secondary' : 'primary'}
       icon={item.done ? 'rotate-ccw' : 'check'}
       label={item.done ? t`Mark not done` : t`Mark done`}
-      onPress={() => setDone(item, !item.done)}
+      onPress={() => void setDone(item, !item.done)}
     />
   );
 }

@@ -15,6 +15,15 @@ export function openItem({ id }: Pick<Item, 'id'>): void {
   router.navigate(`/items/${id}`);
 }
 
+export function openPlan(): void {
+  router.navigate('/plan');
+}
+
+/** Without an item, the sitting goes on where it was, or begins with one that fits. */
+export function openSitting(item?: Pick<Item, 'id'>): void {
+  router.navigate(item ? `/sitting?item=${item.id}` : '/sitting');
+}
+
 export function openShare({ id }: Pick<Item, 'id'>): void {
   router.navigate(`/share/${id}`);
 }

@@ -2,10 +2,11 @@ import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { addDays, overdueItems, setCategoryDueDate, setItemDueDate } from '@tidy/domain';
 import type { Category, CategoryKind, Day, Edit, Journey } from '@tidy/domain';
-import { memo, useDeferredValue, type ReactElement } from 'react';
-import { useJourney } from '@/data/journey';
+import type { ReactElement } from 'react';
+import { useJourney, useJourneyPart } from '@/data/journey';
 import { useToday } from '@/data/today';
 import { Button, Notice, spokenDay } from '@/ui';
+import { openPlan } from './journey-links';
 import { useChange } from './use-change';
 
 const DAYS_OF_GRACE = 7;
@@ -15,27 +16,31 @@ interface OverdueNoticeProps {
   only?: CategoryKind;
 }
 
-export function OverdueNotice({ only }: OverdueNoticeProps): ReactElement {
-  // Counting reads every item, so it waits until a tick has been drawn.
-  return <LateItems journey={useDeferredValue(useJourney())} only={only} />;
+const narrowed = ({ categories }: Journey, only?: CategoryKind): Category[] =>
+  categories.filter(({ kind }) => !only || kind === only);
+
+export function OverdueNotice({ only }: OverdueNoticeProps): ReactElement | null {
+  const today = useToday();
+  const count = useJourneyPart(
+    (journey) => overdueItems({ ...journey, categories: narrowed(journey, only) }, today).length,
+  );
+  return count > 0 ? <LateItems only={only} count={count} today={today} /> : null;
 }
 
-const LateItems = memo(function LateItems(props: OverdueNoticeProps & { journey: Journey }) {
-  const { journey, only } = props;
+function LateItems({ only, count, today }: OverdueNoticeProps & { count: number; today: Day }) {
   const { t } = useLingui();
-  const today = useToday();
+  const journey = useJourney();
   const change = useChange();
-  const categories = journey.categories.filter(({ kind }) => !only || kind === only);
-  const count = overdueItems({ ...journey, categories }, today).length;
-  if (count === 0) return null;
-
   const newDate = addDays(today, DAYS_OF_GRACE);
   const day = spokenDay(newDate, today);
 
   // Items that follow their category's date move with it, and so go on following it.
   const postpone = (category: Category, to: Day): Edit[] => {
     const late = overdueItems({ ...journey, categories: [category] }, today);
-    const apart = late.filter((item) => item.dueDateEdited || item.dueDate !== category.dueDate);
+    const apart = late.filter(
+      (item) =>
+        journey.pace !== 'weekEach' || item.dueDateEdited || item.dueDate !== category.dueDate,
+    );
     return [
       ...(apart.length < late.length ? setCategoryDueDate(category, to) : []),
       ...apart.flatMap((item) => setItemDueDate(item, to)),
@@ -50,18 +55,19 @@ const LateItems = memo(function LateItems(props: OverdueNoticeProps & { journey:
         one: '# item slipped past its date',
         other: '# items slipped past their date',
       })}`}
-      body={t`That happens. Carry on, or give yourself another week.`}
+      body={t`That happens. Carry on, re-plan what is left, or give these another week.`}
     >
+      <Button variant="secondary" label={t`Re-plan from today`} onPress={openPlan} />
       <Button
-        variant="secondary"
+        variant="quiet"
         label={t`Move to ${day}`}
         onPress={() =>
           void change(
-            categories.flatMap((category) => postpone(category, newDate)),
+            narrowed(journey, only).flatMap((category) => postpone(category, newDate)),
             t`Now due ${day}`,
           )
         }
       />
     </Notice>
   );
-});
+}

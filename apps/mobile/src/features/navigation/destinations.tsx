@@ -8,7 +8,12 @@ import { Icon, size, space, Text, Touchable, useHasLargeText } from '@/ui';
 
 /** `sections` are the first path segments of the screens that belong to a destination. */
 const destinations = [
-  { href: '/', label: msg`Home`, icon: 'house', sections: ['', 'notifications', 'library'] },
+  {
+    href: '/',
+    label: msg`Home`,
+    icon: 'house',
+    sections: ['', 'plan', 'notifications', 'library'],
+  },
   {
     href: '/checklists',
     label: msg`Checklists`,

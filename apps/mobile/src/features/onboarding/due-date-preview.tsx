@@ -1,27 +1,35 @@
 import { useLingui } from '@lingui/react/macro';
-import { CATEGORY_KINDS, suggestedDueDate, type Day } from '@tidy/domain';
+import type { Category, Day, Pace } from '@tidy/domain';
 import type { ReactElement } from 'react';
 import { categoryLooks, categoryName } from '@/features/journey';
 import { calendarDay, Row, RowGroup, SectionTitle, Stack, Text } from '@/ui';
 
-export function DueDatePreview({ startDate, today }: { startDate: Day; today: Day }): ReactElement {
+interface DueDatePreviewProps {
+  categories: readonly Category[];
+  pace: Pace;
+  today: Day;
+}
+
+export function DueDatePreview({ categories, pace, today }: DueDatePreviewProps): ReactElement {
   const { t } = useLingui();
   return (
     <Stack gap="sm">
       <SectionTitle>{t`Your suggested due dates`}</SectionTitle>
       <RowGroup>
-        {CATEGORY_KINDS.map((kind) => (
+        {categories.map(({ kind, dueDate }) => (
           <Row
             key={kind}
             icon={categoryLooks[kind].icon}
             color={kind}
             label={categoryName(kind)}
-            value={calendarDay(suggestedDueDate(startDate, kind), today)}
+            value={calendarDay(dueDate, today)}
           />
         ))}
       </RowGroup>
       <Text variant="small" color="soft">
-        {t`A week for each. You can move any of them later.`}
+        {pace === 'weekEach'
+          ? t`A week for each. You can move any of them later.`
+          : t`Larger categories get more time, and each item gets a day. You can change this later.`}
       </Text>
     </Stack>
   );

@@ -65,3 +65,20 @@ test('offline, every answer survives the failure and a restart', async () => {
   expect(screen.getByLabelText('Your ideal life (optional)')).toHaveDisplayValue('A clear desk');
   expect(screen.getByRole('switch')).toBeChecked();
 });
+
+test('the preview follows the pace, and an impossible one is not sent', async () => {
+  const account = await open();
+  await fill('Your name', 'Mina');
+  await press('By a date', 'radio');
+  await pickDay('Finish date', '2027-02-01');
+  await press('Start my journey');
+  expect(screen.getByText(/That day has passed/)).toBeOnTheScreen();
+  expect(account.server).toBeNull();
+
+  await pickDay('Finish date', '2027-05-30');
+  await press('Sun', 'checkbox');
+  expect(previewed().at(-1)).toBe('29 May');
+  await press('Start my journey');
+  await press('Not now');
+  expect(await screen.findByText('Ends 29 May')).toBeOnTheScreen();
+});

@@ -1,34 +1,35 @@
 import { useLingui } from '@lingui/react/macro';
-import { cleanText, textRules } from '@tidy/domain';
+import { cleanText, EVERY_WEEKDAY, textRules } from '@tidy/domain';
+import { settledChoice, type PlanChoice } from '@tidy/domain/planner';
 import { useRef, useState, type ReactElement } from 'react';
 import type { TextInputInstance } from 'react-native';
-import { useDraft } from '@/data/drafts';
+import { useDraft, useJsonDraft } from '@/data/drafts';
 import { failureMessage } from '@/data/failure-message';
 import { pushOffer } from '@/data/push-offer';
 import { useRequest } from '@/data/request';
 import { earlierJourney } from '@/data/restore/earlier-journey';
 import { beginJourney, useUser } from '@/data/session';
 import { useToday } from '@/data/today';
-import { DeleteAccountSheet } from '@/features/account';
+import { DeleteAccountSheet, GoalField, NameField } from '@/features/account';
+import { PaceFields } from '@/features/plan';
 import { SignOutButton } from '@/features/sign-in';
 import { pushPermission } from '@/platform/push';
 import {
   Button,
-  characterCount,
   DateField,
   dayError,
   Header,
   Inline,
   Notice,
-  RowGroup,
   Screen,
   Stack,
-  SwitchRow,
   Text,
   textError,
-  TextField,
 } from '@/ui';
 import { DueDatePreview } from './due-date-preview';
+import { startingDates } from './starting-dates';
+
+const WEEK_EACH: PlanChoice = { pace: 'weekEach', finishDate: null, weekdays: EVERY_WEEKDAY };
 
 export function OnboardingScreen(): ReactElement {
   const { t } = useLingui();
@@ -49,6 +50,7 @@ export function OnboardingScreen(): ReactElement {
     'onboarding.start',
     earlier?.journey.startDate ?? today,
   );
+  const [choice, setChoice] = useJsonDraft('onboarding.plan', WEEK_EACH);
   const [tried, setTried] = useState(false);
   const [deleting, setDeleting] = useState(false);
 
@@ -56,12 +58,15 @@ export function OnboardingScreen(): ReactElement {
   const nameError = textError(textRules.displayName, name);
   const goalError = textError(textRules.idealLifeGoal, goal);
   const dateError = dayError(startDate);
+  // A plan that is still on this device goes back in with the rest of the work.
+  const plans = !dateError && !earlier?.journey.schedule;
+  const { problem, categories } = plans ? startingDates(startDate, choice, today) : {};
 
   function begin(): void {
     setTried(true);
     if (nameError) nameField.current?.focus();
     else if (goalError) goalField.current?.focus();
-    else if (!dateError) {
+    else if (!dateError && !problem) {
       const displayName = cleanText(textRules.displayName, name);
       const idealLifeGoal = goal.trim();
       request.run(async () => {
@@ -71,6 +76,7 @@ export function OnboardingScreen(): ReactElement {
           displayName,
           startDate,
           goalsPrivate,
+          ...(plans && choice.pace !== 'weekEach' && settledChoice(choice)),
           ...(idealLifeGoal && { idealLifeGoal }),
         });
       });
@@ -87,6 +93,7 @@ export function OnboardingScreen(): ReactElement {
           )}
           {/* On a small phone the date field lies out of view, below the other questions. */}
           {tried && dateError && <Notice tone="danger" title={t`Check the start date first.`} />}
+          {tried && problem && <Notice tone="danger" title={t`Check your pace first.`} />}
           <Button label={t`Start my journey`} busy={request.busy} onPress={begin} />
         </>
       }
@@ -94,7 +101,7 @@ export function OnboardingScreen(): ReactElement {
       <Stack gap="xl">
         <Header
           title={t`Plan your journey`}
-          below={t`Three questions, and your checklists are ready.`}
+          below={t`A few questions, and your checklists are ready.`}
         />
         {earlier && (
           <Notice
@@ -103,45 +110,26 @@ export function OnboardingScreen(): ReactElement {
             body={t`The server no longer has your journey. Start it again, and your ticks, notes and photos go back in.`}
           />
         )}
-        <TextField
+        <NameField
           ref={nameField}
-          label={t`Your name`}
-          hint={t`What other members will call you.`}
           error={tried ? nameError : undefined}
-          count={characterCount(textRules.displayName, name)}
           value={name}
           onChangeText={setName}
           onSubmitEditing={() => goalField.current?.focus()}
-          autoComplete="given-name"
-          autoCapitalize="words"
-          enterKeyHint="next"
-          submitBehavior="submit"
         />
-        <Stack>
-          <TextField
-            ref={goalField}
-            label={t`Your ideal life (optional)`}
-            placeholder={t`Slow breakfasts at a clear table, and friends who can drop by`}
-            hint={
-              goalsPrivate
-                ? t`Only you can see this.`
-                : t`Visible to other members on your profile.`
-            }
-            error={goalError}
-            count={characterCount(textRules.idealLifeGoal, goal)}
-            value={goal}
-            onChangeText={setGoal}
-            multiline
-          />
-          <RowGroup>
-            <SwitchRow
-              icon="lock"
-              label={t`Keep my goal private`}
-              on={goalsPrivate}
-              onChange={(on) => setAudience(on ? 'private' : 'members')}
-            />
-          </RowGroup>
-        </Stack>
+        <GoalField
+          ref={goalField}
+          label={t`Your ideal life (optional)`}
+          placeholder={t`Slow breakfasts at a clear table, and friends who can drop by`}
+          error={goalError}
+          value={goal}
+          onChangeText={setGoal}
+          privacy={{
+            label: t`Keep my goal private`,
+            on: goalsPrivate,
+            onChange: (on) => setAudience(on ? 'private' : 'members'),
+          }}
+        />
         <DateField
           label={t`Start date`}
           hint={t`Already begun? Pick a day in the past.`}
@@ -149,7 +137,15 @@ export function OnboardingScreen(): ReactElement {
           value={startDate}
           onChange={setStartDate}
         />
-        {!dateError && <DueDatePreview startDate={startDate} today={today} />}
+        {plans && (
+          <PaceFields
+            choice={choice}
+            problem={problem}
+            from={startDate > today ? startDate : today}
+            onChange={setChoice}
+          />
+        )}
+        {categories && <DueDatePreview categories={categories} pace={choice.pace} today={today} />}
         <Stack gap="xs" centered>
           <Text variant="small" color="soft" centered>{t`Signed in as ${email}`}</Text>
           <Inline centered>

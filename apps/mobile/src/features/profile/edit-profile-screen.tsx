@@ -6,6 +6,7 @@ import { useDraft } from '@/data/drafts';
 import { useOffline } from '@/data/remote';
 import { useRequest } from '@/data/request';
 import { currentSession, useUser } from '@/data/session';
+import { GoalField, NameField } from '@/features/account';
 import { communityFailure, OfflineNotice } from '@/features/community';
 import { openTab } from '@/features/journey';
 import {
@@ -14,17 +15,14 @@ import {
   goBack,
   Header,
   Notice,
-  RowGroup,
   Screen,
   showToast,
   Stack,
-  SwitchRow,
   textError,
   TextField,
   TopBar,
 } from '@/ui';
 import { AvatarField } from './avatar-field';
-import { goalsAudience } from './goals-audience';
 import { useSaveProfile } from './use-save-profile';
 
 const leave = (): void => goBack('/profile');
@@ -109,18 +107,12 @@ export function EditProfileScreen(): ReactElement {
       <Stack gap="xl">
         <Header title={t`Edit profile`} />
         <AvatarField />
-        <TextField
+        <NameField
           ref={nameField}
-          label={t`Your name`}
-          hint={t`What other members will call you.`}
           error={tried ? nameError : undefined}
-          count={characterCount(textRules.displayName, name)}
           value={name}
           onChangeText={setName}
           onSubmitEditing={() => bioField.current?.focus()}
-          autoCapitalize="words"
-          enterKeyHint="next"
-          submitBehavior="submit"
         />
         <TextField
           ref={bioField}
@@ -132,27 +124,19 @@ export function EditProfileScreen(): ReactElement {
           onChangeText={setBio}
           multiline
         />
-        <Stack>
-          <TextField
-            ref={goalField}
-            label={t`Your ideal life`}
-            hint={goalsAudience(goalsPrivate)}
-            error={goalError}
-            count={characterCount(textRules.idealLifeGoal, goal)}
-            value={goal}
-            onChangeText={setGoal}
-            multiline
-          />
-          <RowGroup>
-            <SwitchRow
-              icon="lock"
-              label={t`Keep my goals private`}
-              detail={t`Your ideal life and your list of goals`}
-              on={goalsPrivate}
-              onChange={(on) => setAudience(on ? 'private' : 'members')}
-            />
-          </RowGroup>
-        </Stack>
+        <GoalField
+          ref={goalField}
+          label={t`Your ideal life`}
+          error={goalError}
+          value={goal}
+          onChangeText={setGoal}
+          privacy={{
+            label: t`Keep my goals private`,
+            detail: t`Your ideal life and your list of goals`,
+            on: goalsPrivate,
+            onChange: (on) => setAudience(on ? 'private' : 'members'),
+          }}
+        />
       </Stack>
     </Screen>
   );

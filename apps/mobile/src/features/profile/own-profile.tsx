@@ -8,9 +8,11 @@ import { useRemote } from '@/data/remote';
 import { useUser } from '@/data/session';
 import { useToday } from '@/data/today';
 import { Skeleton } from '@/features/community';
+import { AlbumRow } from '@/features/farewell';
+import { LookingBack } from '@/features/looking-back';
 import { briefDay, Button, calendarDay, Inline, SectionTitle, Stack, Text } from '@/ui';
 import { Achievements } from './achievements';
-import { goalsAudience } from './goals-audience';
+import { goalsAudience } from '@/features/account';
 import { IdealLife } from './ideal-life';
 import { Identity } from './identity';
 import { MemberPosts } from './member-posts';
@@ -54,6 +56,8 @@ export function OwnProfile({ heading }: { heading: ReactNode }): ReactElement {
         />
       </Stack>
       <Achievements percent={overallPercent} badges={badges} />
+      <LookingBack />
+      <AlbumRow />
       <Stack gap="sm">
         <Inline gap="xs" style={styles.heading}>
           <SectionTitle>{t`Goals`}</SectionTitle>

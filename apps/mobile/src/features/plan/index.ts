@@ -1,0 +1,3 @@
+export { PaceFields } from './pace-fields';
+export { PauseNotice } from './pause-notice';
+export { PlanScreen } from './plan-screen';

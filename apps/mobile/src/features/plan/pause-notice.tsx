@@ -1,0 +1,38 @@
+import { useLingui } from '@lingui/react/macro';
+import { isPaused, type Day, type Journey } from '@tidy/domain';
+import { endPause } from '@tidy/domain/planner';
+import type { ReactElement } from 'react';
+import { useChange } from '@/features/journey';
+import { Button, calendarDay, Notice } from '@/ui';
+
+/** Shows a pause that is running or lies ahead. */
+export function PauseNotice({
+  journey,
+  today,
+}: {
+  journey: Journey;
+  today: Day;
+}): ReactElement | null {
+  const { t } = useLingui();
+  const change = useChange();
+  const { pause } = journey;
+  if (!pause || pause.until < today) return null;
+  const first = calendarDay(pause.from, today);
+  const last = calendarDay(pause.until, today);
+  const running = isPaused(journey, today);
+  return (
+    <Notice
+      icon="bell-off"
+      title={running ? t`Paused until ${last}` : t`A pause from ${first} to ${last}`}
+      body={t`Your plan has moved to make room, and no reminders come while it lasts.`}
+    >
+      <Button
+        variant="secondary"
+        label={running ? t`End the pause` : t`Call it off`}
+        onPress={() =>
+          void change(endPause(journey, today), running ? t`Welcome back` : t`Pause called off`)
+        }
+      />
+    </Notice>
+  );
+}

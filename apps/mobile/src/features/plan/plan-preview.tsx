@@ -1,0 +1,63 @@
+import { plural, t } from '@lingui/core/macro';
+import { itemsOf, type Category, type Day, type Journey } from '@tidy/domain';
+import type { Plan } from '@tidy/domain/planner';
+import type { ReactElement } from 'react';
+import { categoryLooks, categoryName } from '@/features/journey';
+import { calendarDay, Row, RowGroup, SectionTitle, Stack, Text } from '@/ui';
+
+interface PlanPreviewProps {
+  journey: Journey;
+  plan: Plan;
+  /** Whether the journey already follows this plan. */
+  adopted: boolean;
+  today: Day;
+}
+
+function detailOf(category: Category, newDate: Day, today: Day): string | undefined {
+  if (category.dueDateEdited) return t`Set by you`;
+  const day = calendarDay(category.dueDate, today);
+  return newDate === category.dueDate ? undefined : t`Instead of ${day}`;
+}
+
+export function PlanPreview({ journey, plan, adopted, today }: PlanPreviewProps): ReactElement {
+  const ahead = journey.categories.filter(({ percent }) => percent < 100);
+  const open = ahead.flatMap(itemsOf).filter(({ done }) => !done);
+  const keptCount = open.filter(({ dueDateEdited }) => dueDateEdited).length;
+  return (
+    <Stack gap="sm">
+      <SectionTitle>{adopted ? t`Your dates` : t`If you re-plan from today`}</SectionTitle>
+      <RowGroup>
+        {ahead.map((category) => {
+          const { kind, dueDate, dueDateEdited } = category;
+          const newDate = dueDateEdited ? dueDate : plan.schedule.categories[kind];
+          return (
+            <Row
+              key={kind}
+              icon={categoryLooks[kind].icon}
+              color={kind}
+              label={categoryName(kind)}
+              detail={detailOf(category, newDate, today)}
+              value={calendarDay(newDate, today)}
+            />
+          );
+        })}
+      </RowGroup>
+      {plan.pace !== 'weekEach' && (
+        <Text variant="small" color="soft">
+          {plural(open.length, {
+            one: '# item is left.',
+            other: '# items are left, spread over your tidying days.',
+          })}
+        </Text>
+      )}
+      {keptCount > 0 && (
+        <Text variant="small" color="soft">
+          {plural(keptCount, {
+            one: '# item keeps the date that you gave it.',
+            other: '# items keep the dates that you gave them.',
+          })}
+        </Text>
+      )}
+    </Stack>
+  );
+}
