@@ -17,6 +17,7 @@ export * from './records.ts';
 export * from './reminder-times.ts';
 export * from './reminders.ts';
 export * from './reports.ts';
+export * from './roles.ts';
 export * from './sign-in.ts';
 export * from './text.ts';
 export * from './time-zones.ts';

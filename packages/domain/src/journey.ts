@@ -134,6 +134,8 @@ function viewItem(record: RecordOf<'item'>, tree: Tree, dueDate: Day): Item {
     home: fields.home ?? addedFields.item.home,
     done: fields.done,
     doneAt: fields.done ? (fields.doneAt ?? isoTime(stamps.done)) : null,
+    doneBy: fields.done && stamps.doneBy === stamps.done ? (fields.doneBy ?? null) : null,
+    assigneeId: fields.assigneeId ?? null,
     noneOwned: fields.done && fields.noneOwned,
     dueDate,
     dueDateEdited: fields.dueDate !== null,

@@ -68,7 +68,7 @@ export const addedFields: { readonly plan: Added<'plan'>; readonly item: Added<'
     komonoAnswers: null,
     checkUpsOn: true,
   },
-  item: { home: '' },
+  item: { assigneeId: null, doneBy: null, home: '' },
 };
 
 export function blankSubCategory(id: string, createdAt: number): RecordOf<'subCategory'> {

@@ -73,6 +73,11 @@ export const size = {
   unreadDot: 10,
   photoSlot: 130,
   photoGuide: 320,
+  /** The greatest height of the photo on a farewell's page. */
+  farewellPhoto: 440,
+  /** The Keep and Let go buttons of a sitting. */
+  counter: 156,
+  chart: 132,
   rail: 104,
   listPane: 372,
   dialog: 440,
@@ -84,6 +89,7 @@ export const size = {
 
 /** Each style's size and line height, before the reader's own text size is applied. */
 export const textSizes = {
+  figure: [48, 56],
   title: [31, 38],
   section: [25, 31],
   heading: [21, 27],

@@ -8,8 +8,9 @@ type Draft<Value = string> = [value: Value, setValue: (value: Value) => void, di
 /** A draft's key in its account's store. */
 export const draftKey = (name: string): string => `draft.${name}`;
 
-/** The photos of a post that is still being written are named only in this draft. */
+/** The photos of a post or a farewell that is still being written are named only in these drafts. */
 export const POST_PHOTOS_DRAFT = 'post-photos';
+export const FAREWELL_PHOTO_DRAFT = 'farewell-photo';
 
 /**
  * Like `useState` for typed text, but the text survives leaving the screen and restarts. Until

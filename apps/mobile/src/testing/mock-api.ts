@@ -65,8 +65,10 @@ export const mockApi = setupServer(
   handle('PUT /api/media', async ({ request }) => {
     const upload = backend.uploads.get(new URL(request.url).searchParams.get('key'));
     const objection =
-      upload.purpose === 'item' &&
-      upload.account.server.addPhoto(upload.id, upload.itemId, upload.phase);
+      upload.purpose === 'farewell'
+        ? upload.account.server.addFarewellPhoto(upload.id, upload.farewellId)
+        : upload.purpose === 'item' &&
+          upload.account.server.addPhoto(upload.id, upload.itemId, upload.phase);
     if (objection) throw objection;
     upload.bytes = new Uint8Array(await request.arrayBuffer());
   }),

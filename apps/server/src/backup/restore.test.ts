@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, it, vi } from 'vitest';
 import type { Database } from '../db/database.ts';
 import { DAY } from '../durations.ts';
+import { addFarewell } from '../features/photos/testing/farewells.ts';
 import { newPhotographer } from '../features/photos/testing/photographer.ts';
 import { loadKeys } from '../keys.ts';
 import { idsOf, newMember, type TestMember } from '../testing/community.ts';
@@ -73,6 +74,22 @@ describe('a restore', () => {
     await ok('DELETE /api/journeys/:id/calendar', journeyId);
     await putBack(backup);
     expect((await fetch(url)).status).toBe(404);
+  });
+
+  it('brings back the farewell album with its files', async () => {
+    const ada = await newPhotographer(server);
+    const { id } = await addFarewell(server, ada);
+    const [{ farewells }, files] = [await ada.view(), await ada.files()];
+    const backup = await backUp();
+    await write(server, ada, 'farewell', id, { deleted: true });
+    server.advance(30 * DAY);
+    await server.runJob('erase-deleted');
+    await server.runJob('clean-up-photos');
+    expect(await ada.files()).toEqual([]);
+    await putBack(backup);
+
+    expect((await read(ada, 'GET /api/journeys/:id', ada.journeyId)).farewells).toEqual(farewells);
+    expect(await ada.files()).toEqual([files[0], files[1]]);
   });
 
   it('brings back plan settings, sittings, bags and check-ups', async () => {

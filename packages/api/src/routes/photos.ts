@@ -12,6 +12,15 @@ const itemUpload = type({
   'journeyId?': id,
 });
 
+const farewellUpload = type({
+  '+': 'reject',
+  id,
+  purpose: "'farewell'",
+  farewellId: id,
+  'takenAt?': instant,
+  'journeyId?': id,
+});
+
 const postUpload = type({
   '+': 'reject',
   id,
@@ -28,7 +37,7 @@ export const photoRoutes = {
   'POST /api/uploads': {
     summary: "Get a URL to PUT a photo's bytes to. Safe to repeat, also after the upload",
     access: 'member',
-    body: type.or(itemUpload, postUpload, avatarUpload, contentUpload),
+    body: type.or(itemUpload, farewellUpload, postUpload, avatarUpload, contentUpload),
     reply: type({ url: 'string' }),
   },
   'GET /api/photos/:id': {

@@ -8,6 +8,14 @@ export const sittingView = recordFields.sitting.omit('deleted').merge({ id: 'str
 export const bagView = recordFields.bag.omit('deleted', 'planId').merge({ id: 'string' });
 export const checkUpView = recordFields.checkUp.omit('deleted').merge({ id: 'string' });
 
+export const farewellView = type({
+  id: 'string',
+  line: 'string',
+  madeAt: 'string',
+  /** Null until the device that made the entry has uploaded it. */
+  photo: recordFields.farewellPhoto.omit('deleted').merge({ id: 'string' }).or('null'),
+});
+
 export const itemView = type({
   id: 'string',
   subCategoryId: 'string',
@@ -20,6 +28,9 @@ export const itemView = type({
   home: 'string',
   done: 'boolean',
   doneAt: 'string | null',
+  /** Null until the server has the tick. Like `assigneeId`, it may name someone who has left. */
+  doneBy: 'string | null',
+  assigneeId: 'string | null',
   noneOwned: 'boolean',
   dueDate: 'string',
   dueDateEdited: 'boolean',
@@ -66,4 +77,6 @@ export const journeyView = recordFields.plan.required().merge({
   sittings: sittingView.array(),
   bags: bagView.array(),
   checkUps: checkUpView.array(),
+  /** Newest first, and the owner's alone. */
+  farewells: farewellView.array(),
 });

@@ -84,6 +84,10 @@ const item = type({
   /** Done by "I don't have any". */
   noneOwned: 'boolean',
   reminderOn: 'boolean',
+  /** The user whose task it is. */
+  'assigneeId?': id.or('null'),
+  /** The server sets it with a tick. It holds only while it has the same stamp as `done`. */
+  'doneBy?': id.or('null'),
   /** Where what was kept now lives. */
   'home?': text(textRules.home),
   ...dueDates,

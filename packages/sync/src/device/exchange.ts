@@ -1,4 +1,4 @@
-import { creationRules, isRecordType, type JourneyRecord } from '@tidy/domain';
+import { creationRules, isPhotoRecord, isRecordType, type JourneyRecord } from '@tidy/domain';
 import { MAX_CHANGES_PER_REQUEST, MAX_REQUEST_LENGTH } from '../limits.ts';
 import type { Refusal, SentRecord, SyncReply, SyncRequest } from '../protocol.ts';
 import { queueFollowUps, type Surroundings } from './editing.ts';
@@ -46,7 +46,7 @@ const isKnown = (record: SentRecord): record is JourneyRecord => isRecordType(re
 function lostPhotoWrites(state: ReplicaState, ids: readonly string[]): Write[] {
   return ids.flatMap((key): Write[] => {
     const value = project(state).find(key);
-    return value?.type === 'photo' && !value.fields.deleted
+    return value && isPhotoRecord(value) && !value.fields.deleted
       ? [{ table: 'lostPhotos', key, value }]
       : [];
   });
@@ -70,9 +70,12 @@ function setbackWrites(
   refusal: Refusal,
 ): Write[] {
   const set: Readonly<Record<string, unknown>> = change.set;
-  const typed = [set.title, set.name, set.notes].filter((text) => typeof text === 'string');
+  const typed = [set.title, set.name, set.notes, set.line].filter(
+    (text) => typeof text === 'string',
+  );
   const text = typed.join('\n') || null;
-  if (implied && text === null) return [];
+  // After a restore a guest's device offers the owner's words too, and has lost nothing of its own.
+  if (implied && (text === null || refusal.code === 'forbidden')) return [];
   // Without text there is nothing to keep apart, so one line per reason is enough.
   const id = text === null ? refusal.code : key;
   const { type, id: recordId } = change;

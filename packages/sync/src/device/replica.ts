@@ -1,4 +1,4 @@
-import type { Edit, Journey, RecordOf } from '@tidy/domain';
+import type { Edit, Journey, PhotoRecord } from '@tidy/domain';
 import { queueEdits, type Surroundings } from './editing.ts';
 import { project } from './projection.ts';
 import { progressOf, type ReplicaState, type ReplicaStorage, type Setback } from './state.ts';
@@ -31,7 +31,7 @@ export interface Replica {
   readonly refresh: () => Promise<void>;
   readonly dismissSetback: (id: string) => Promise<void>;
   /** Photos that a restored server turned out to lack. Only an upload can bring one back. */
-  readonly lostPhotos: () => RecordOf<'photo'>[];
+  readonly lostPhotos: () => PhotoRecord[];
   readonly forgetLostPhoto: (id: string) => Promise<void>;
 }
 

@@ -1,4 +1,4 @@
-import type { JourneyRecord, RecordOf, RecordType } from '@tidy/domain';
+import type { JourneyRecord, PhotoRecord, RecordType } from '@tidy/domain';
 import type { Change } from '../merge.ts';
 
 export interface Progress {
@@ -48,7 +48,7 @@ interface Values {
   ownNotes: OwnNote;
   setbacks: Setback;
   /** Entries that a restored server lacked, kept until the app has queued their files again. */
-  lostPhotos: RecordOf<'photo'>;
+  lostPhotos: PhotoRecord;
 }
 
 type Table = keyof Values;

@@ -1,4 +1,4 @@
-import type { Edit, Journey, JourneyRecord, PhotoPhase } from '@tidy/domain';
+import type { Edit, Journey, JourneyRecord, PhotoPhase, PhotoRecord } from '@tidy/domain';
 import { startingRecords } from '@tidy/domain/default-checklist';
 import { syncReply, syncRequest, type SyncReply, type SyncRequest } from '../protocol.ts';
 import {
@@ -11,6 +11,7 @@ import {
   foldEntries,
   journeyOf,
   type Ledger,
+  type Sender,
 } from '../server/index.ts';
 import { countingIds } from './ids.ts';
 
@@ -32,6 +33,19 @@ export function memoryServer(options: Options = {}) {
   let ledger = foldEntries(emptyLedger, entriesFor(emptyLedger, records));
   let restores = 0;
 
+  function image() {
+    const takenAt = new Date(now()).toISOString();
+    return { takenAt, width: 4, height: 3, placeholder: '', deleted: false };
+  }
+
+  /** Gives the objection, if there is one. */
+  function upload(record: PhotoRecord) {
+    const entries = addRecord(ledger, record, now());
+    if ('code' in entries) return entries;
+    ledger = foldEntries(ledger, entries);
+    return null;
+  }
+
   return {
     journeyId,
     ledger: (): Ledger => ledger,
@@ -41,9 +55,9 @@ export function memoryServer(options: Options = {}) {
       return journey;
     },
     /** Throws an error with the `code` of a request that is turned back. */
-    sync(request: SyncRequest): SyncReply {
+    sync(request: SyncRequest, sender: Sender = { role: 'owner', userId: null }): SyncReply {
       const checked = syncRequest.assert(overTheWire(request));
-      const answer = answerSync(ledger, checked, { now: now(), epoch: `epoch${restores}` });
+      const answer = answerSync(ledger, checked, { now: now(), epoch: `epoch${restores}`, sender });
       if ('turnedBack' in answer) {
         throw Object.assign(new Error(answer.message), { code: answer.turnedBack });
       }
@@ -54,23 +68,10 @@ export function memoryServer(options: Options = {}) {
     edit(edits: readonly Edit[]): void {
       ledger = foldEntries(ledger, editLedger(ledger, edits, now()));
     },
-    /** As an upload does. Gives the objection, if there is one. */
-    addPhoto(id: string, itemId: string, phase: PhotoPhase = 'before') {
-      const takenAt = new Date(now()).toISOString();
-      const fields = {
-        itemId,
-        phase,
-        takenAt,
-        width: 4,
-        height: 3,
-        placeholder: '',
-        deleted: false,
-      };
-      const entries = addRecord(ledger, { type: 'photo', id, fields, stamps: {} }, now());
-      if ('code' in entries) return entries;
-      ledger = foldEntries(ledger, entries);
-      return null;
-    },
+    addPhoto: (id: string, itemId: string, phase: PhotoPhase = 'before') =>
+      upload({ type: 'photo', id, fields: { itemId, phase, ...image() }, stamps: {} }),
+    addFarewellPhoto: (id: string, farewellId: string) =>
+      upload({ type: 'farewellPhoto', id, fields: { farewellId, ...image() }, stamps: {} }),
     erase(...ids: string[]): void {
       ledger = foldEntries(ledger, eraseExpired(ledger, new Set(ids)));
     },

@@ -1,9 +1,17 @@
 import { fetchImage, type Api } from '@tidy/api';
+import type { RenderedImage } from '@/platform/chosen-image';
 import type { FileStore } from '@/platform/file-store';
 
 export type PhotoVariant = 'thumbnail' | 'full';
 
 export const fileName = (id: string, variant: PhotoVariant): string => `${id}.${variant}.jpg`;
+
+export async function keepImage(files: FileStore, id: string, image: RenderedImage): Promise<void> {
+  await Promise.all([
+    files.write(fileName(id, 'full'), image.full),
+    files.write(fileName(id, 'thumbnail'), image.thumbnail),
+  ]);
+}
 
 /** The photos that this device has seen, kept by id. */
 export interface Album {

@@ -1,6 +1,8 @@
-export { fileName, type PhotoVariant } from './album';
+export { fileName, keepImage, type PhotoVariant } from './album';
 export { findBestPair } from './best-pair';
 export type { DevicePhotos } from './device-photos';
+export { farewellPhoto, type FarewellPhoto } from './farewell-photo';
+export { photosAt } from './places';
 export {
   useDevicePhotos,
   useItemPhotos,

@@ -24,7 +24,7 @@ export function itemPhotos(
   queue: readonly QueuedPhoto[],
 ): ItemPhoto[] {
   const queued = queue
-    .filter(({ itemId }) => itemId === item.id)
+    .flatMap((photo) => (photo.farewellId === undefined && photo.itemId === item.id ? [photo] : []))
     .sort((a, b) => (b.chosenAt ?? 0) - (a.chosenAt ?? 0));
   const photos = item.photos
     .filter(({ id }) => !queued.some((photo) => photo.id === id && photo.deletedAt))

@@ -1,11 +1,13 @@
 import type { ErrorCode } from '@tidy/api';
-import type { Photo } from '@tidy/domain';
 import { createStore, type StoreApi } from 'zustand';
 import type { TextStore } from '@/platform/text-store';
 import { storedJson } from '../stored-json';
+import type { PlacedPhoto } from './places';
 
 /** A photo whose files are on this device, and whose entry has not come from the server yet. */
-export interface QueuedPhoto extends Omit<Photo, 'placeholder'> {
+export type QueuedPhoto = PlacedPhoto & Progress;
+
+interface Progress {
   /** Attempts that the server refused. Being offline is none. */
   readonly failures: number;
   readonly lastFailure?: { readonly at: number; readonly code: ErrorCode | 'unreadable' };
@@ -24,7 +26,7 @@ export interface PhotoQueue {
   readonly state: StoreApi<readonly QueuedPhoto[]>;
   readonly put: (photo: QueuedPhoto) => void;
   /** Works on what is stored now, and does nothing once another tab has dropped the photo. */
-  readonly update: (id: string, change: (photo: QueuedPhoto) => Partial<QueuedPhoto>) => void;
+  readonly update: (id: string, change: (photo: QueuedPhoto) => Partial<Progress>) => void;
   readonly drop: (id: string) => void;
   /** Takes in what another tab has stored. */
   readonly reload: () => void;

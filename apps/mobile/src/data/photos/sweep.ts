@@ -1,7 +1,8 @@
-import { itemsOf, type Journey } from '@tidy/domain';
-import { draftKey, POST_PHOTOS_DRAFT } from '../drafts';
+import type { Journey } from '@tidy/domain';
+import { draftKey, FAREWELL_PHOTO_DRAFT, POST_PHOTOS_DRAFT } from '../drafts';
 import { storedJson } from '../stored-json';
 import type { DevicePhotos } from './device-photos';
+import { uploadedPhotos } from './places';
 
 /** Far longer than Undo is offered, or than another tab takes between a file and its entry. */
 export const GRACE_MS = 24 * 3_600_000;
@@ -17,10 +18,12 @@ export async function sweepFiles(
     if (deletedAt && now - deletedAt >= GRACE_MS) queue.drop(id);
   }
 
-  const photos = journey.categories.flatMap(itemsOf).flatMap((item) => item.photos);
+  const photos = uploadedPhotos(journey);
   const claimed = new Set([...photos, ...queue.state.getState()].map(({ id }) => id));
-  const postDraft = store.get(draftKey(POST_PHOTOS_DRAFT)) ?? '';
-  const isClaimed = (id: string): boolean => claimed.has(id) || postDraft.includes(id);
+  const drafts = [POST_PHOTOS_DRAFT, FAREWELL_PHOTO_DRAFT]
+    .map((name) => store.get(draftKey(name)))
+    .join();
+  const isClaimed = (id: string): boolean => claimed.has(id) || drafts.includes(id);
   const marks = storedJson<Record<string, number>>(store, 'unclaimed-files');
   const earlier = marks.read();
   const unclaimed = names

@@ -10,10 +10,13 @@ import { sweepFiles } from './sweep';
 import { markOrphans, runUploads } from './uploader';
 
 async function upload({ api, files }: DevicePhotos, photo: QueuedPhoto): Promise<void> {
-  const { id, itemId, phase, takenAt } = photo;
+  const { id, itemId, phase, farewellId, takenAt } = photo;
   const jpeg = await files.read(fileName(id, 'full'));
   if (!jpeg) throw new Error("The photo's file is missing.");
-  const body = { id, purpose: 'item', itemId, phase, takenAt } as const;
+  const body =
+    farewellId === undefined
+      ? ({ id, purpose: 'item', itemId, phase, takenAt } as const)
+      : ({ id, purpose: 'farewell', farewellId, takenAt } as const);
   await sendImage((await api('POST /api/uploads', { body })).url, jpeg);
 }
 
@@ -71,7 +74,7 @@ export function startPhotoUpkeep(photos: DevicePhotos, { state }: Connection): (
     state.subscribe(({ journey, trouble, waiting }, before) => {
       if (journey && before.journey && journey !== before.journey) {
         // A pull leaves nothing waiting, while an edit made here does.
-        markOrphans(queue, before.journey, journey, waiting > 0);
+        markOrphans(queue, before.journey, journey, waiting > 0, Date.now());
       }
       if (journey !== before.journey || trouble !== before.trouble) wake();
     }),

@@ -222,7 +222,7 @@ test('a photo whose item was deleted here is kept and revives nothing, until Und
   async function edit(edits) {
     const before = journey();
     const undo = await replica.edit(edits);
-    markOrphans(queue, before, journey(), true);
+    markOrphans(queue, before, journey(), true, 0);
     await run();
     await replica.sync();
     return undo;

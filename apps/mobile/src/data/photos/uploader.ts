@@ -1,6 +1,7 @@
 import { ApiError, hasErrorCode, UnreachableError } from '@tidy/api';
 import { deletePhoto, findItem, type Edit, type Journey } from '@tidy/domain';
 import { itemPhotos, nextAttemptAt } from './item-photos';
+import { photosAt } from './places';
 import type { PhotoQueue, QueuedPhoto } from './queue';
 
 /** Catches a connection that came back without anything saying so. */
@@ -16,16 +17,15 @@ export interface UploaderNeeds {
   readonly now: () => number;
 }
 
-const itemOf = (journey: Journey | null, { itemId }: QueuedPhoto) =>
-  journey ? findItem(journey, itemId)?.item : undefined;
-
 const hasArrived = (journey: Journey | null, photo: QueuedPhoto): boolean =>
-  itemOf(journey, photo)?.photos.some(({ id }) => id === photo.id) ?? false;
+  (journey && photosAt(journey, photo))?.some(({ id }) => id === photo.id) ?? false;
 
 /** When a photo may next be sent. Null while it waits for the user, or needs no sending. */
 function dueAt({ queue, journey }: UploaderNeeds, photo: QueuedPhoto): number | null {
   if (photo.sent || photo.deletedAt) return null;
-  const item = itemOf(journey(), photo);
+  if (photo.farewellId !== undefined) return nextAttemptAt(photo);
+  const present = journey();
+  const item = present && findItem(present, photo.itemId)?.item;
   // An item that another device deleted comes back with its new photo.
   if (!item) return photo.orphaned ? null : nextAttemptAt(photo);
   const shown = itemPhotos(item, queue.state.getState()).find(({ id }) => id === photo.id);
@@ -39,7 +39,7 @@ function dueAt({ queue, journey }: UploaderNeeds, photo: QueuedPhoto): number | 
 async function settleArrivals({ queue, journey, edit }: UploaderNeeds): Promise<boolean> {
   const arrived = queue.state.getState().filter((photo) => hasArrived(journey(), photo));
   for (const photo of arrived) {
-    if (photo.deletedAt) await edit(deletePhoto(photo));
+    if (photo.deletedAt && photo.farewellId === undefined) await edit(deletePhoto(photo));
     queue.drop(photo.id);
   }
   return arrived.some(({ deletedAt }) => deletedAt);
@@ -93,16 +93,19 @@ export async function runUploads(needs: UploaderNeeds): Promise<number | null> {
   return times.length > 0 ? Math.min(...times) : null;
 }
 
-/** Notes which photos lost their item to an edit made on this device, and which got it back. */
+/** Notes which photos lost their place to an edit made on this device, and which got it back. */
 export function markOrphans(
   queue: PhotoQueue,
   before: Journey,
   after: Journey,
   local: boolean,
+  now: number,
 ): void {
   for (const photo of queue.state.getState()) {
-    const orphaned = !itemOf(after, photo);
-    const changed = orphaned ? local && itemOf(before, photo) : photo.orphaned;
-    if (changed) queue.update(photo.id, () => ({ orphaned }));
+    const orphaned = !photosAt(after, photo);
+    const changed = orphaned ? local && photosAt(before, photo) : photo.orphaned;
+    // Whoever deletes a farewell means its photo, so that goes and comes back without a question.
+    const along = photo.farewellId !== undefined && { deletedAt: orphaned ? now : undefined };
+    if (changed) queue.update(photo.id, () => ({ orphaned, ...along }));
   }
 }

@@ -1,16 +1,18 @@
-import { carryOver, itemsOf, type Photo } from '@tidy/domain';
+import { carryOver } from '@tidy/domain';
 import type { Replica } from '@tidy/sync/device';
 import { fileName } from '../photos/album';
 import type { DevicePhotos } from '../photos/device-photos';
-import { earlierJourney } from './earlier-journey';
+import { uploadedPhotos, type PlacedPhoto } from '../photos/places';
+import { earlierJourney, journeyOf } from './earlier-journey';
 
 /** A device that has only the thumbnail must not take the place of one that has the picture. */
 async function sendAgain(
   { files, queue }: DevicePhotos,
-  { id, itemId, phase, takenAt, width, height }: Omit<Photo, 'placeholder'>,
+  { id, itemId, phase, farewellId, takenAt, width, height }: PlacedPhoto,
 ): Promise<void> {
   if ((await files.uri(fileName(id, 'full'))) === null) return;
-  queue.put({ id, itemId, phase, takenAt, width, height, failures: 0 });
+  const place = farewellId === undefined ? { itemId, phase } : { farewellId };
+  queue.put({ id, ...place, takenAt, width, height, failures: 0 });
 }
 
 async function bringBackJourney(photos: DevicePhotos, replica: Replica): Promise<void> {
@@ -19,13 +21,17 @@ async function bringBackJourney(photos: DevicePhotos, replica: Replica): Promise
   const present = replica.snapshot().journey;
   if (!earlier || !present) return;
 
-  const { edits, itemIds } = carryOver(earlier.journey, present);
+  const { edits, itemIds } = carryOver(journeyOf(earlier), present);
   await replica.edit(edits);
-  const uploaded = earlier.journey.categories.flatMap(itemsOf).flatMap((item) => item.photos);
+  const uploaded = uploadedPhotos(journeyOf(earlier));
   const deleted = earlier.queuedPhotos.flatMap(({ id, deletedAt }) => (deletedAt ? [id] : []));
   for (const photo of [...uploaded, ...earlier.queuedPhotos]) {
     if (deleted.includes(photo.id)) continue;
-    await sendAgain(photos, { ...photo, itemId: itemIds.get(photo.itemId) ?? photo.itemId });
+    const moved =
+      photo.farewellId === undefined
+        ? { ...photo, itemId: itemIds.get(photo.itemId) ?? photo.itemId }
+        : photo;
+    await sendAgain(photos, moved);
   }
   stored.write(null);
 }

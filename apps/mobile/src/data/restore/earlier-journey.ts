@@ -14,3 +14,11 @@ export interface EarlierJourney {
 /** It waits in the account's store until that account has a journey again. */
 export const earlierJourney = (userId: string): StoredJson<EarlierJourney> =>
   storedJson(accountStore(userId), 'earlier-journey');
+
+const NO_LATER_LISTS: Partial<Journey> = { sittings: [], bags: [], checkUps: [], farewells: [] };
+
+/** The first release may have set it aside, whose journeys lacked some lists. */
+export const journeyOf = ({ journey }: EarlierJourney): Journey => ({
+  ...NO_LATER_LISTS,
+  ...journey,
+});

@@ -3,6 +3,7 @@ import {
   addItem,
   addSubCategory,
   findItem,
+  isPrivateType,
   textProblem,
   textRules,
   writeNotes,
@@ -41,6 +42,8 @@ export function explainSetback({ reason, recordId, message }: Setback, journey: 
 /** The ways to get the user's text back into their checklists. Each one keeps all of it. */
 export function remediesFor({ text, type, recordId, reason }: Setback, journey: Journey): Remedy[] {
   if (text === null || textProblem(textRules.notes, text)) return [];
+  // Private words are shown to be copied, and never moved into the checklist.
+  if (isPrivateType(type)) return [];
 
   const item = findItem(journey, recordId)?.item;
   if (item) {

@@ -1,6 +1,6 @@
 import { MAX_PHOTOS_PER_PHASE, type PhotoPhase } from '@tidy/domain';
 import { createStore, type StoreApi } from 'zustand';
-import { fileName, type DevicePhotos } from '@/data/photos';
+import { keepImage, type DevicePhotos } from '@/data/photos';
 import type { ChosenImage, RenderedImage } from '@/platform/chosen-image';
 import { newId } from '@/platform/ids';
 import { releaseImage } from '@/platform/image-picker';
@@ -50,11 +50,8 @@ function createAdditions({ files, queue }: DevicePhotos): Additions {
   }
 
   async function keep({ id, itemId, phase }: Addition, image: RenderedImage): Promise<void> {
-    const { width, height, full, thumbnail } = image;
-    await Promise.all([
-      files.write(fileName(id, 'full'), full),
-      files.write(fileName(id, 'thumbnail'), thumbnail),
-    ]);
+    const { width, height } = image;
+    await keepImage(files, id, image);
     lastTaken = Math.max(Date.now(), lastTaken + 1);
     const takenAt = new Date(lastTaken).toISOString();
     queue.put({ id, itemId, phase, width, height, takenAt, failures: 0 });

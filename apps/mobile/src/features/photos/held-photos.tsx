@@ -7,6 +7,7 @@ import { useJourney } from '@/data/journey';
 import {
   itemPhotos,
   nextAttemptAt,
+  photosAt,
   useItemPhotos,
   useQueuedPhotos,
   type QueuedPhoto,
@@ -20,32 +21,37 @@ import { usePhotoActions } from './use-photo-actions';
 
 type Hold = 'extra' | 'failed' | 'homeless';
 
+const itemOf = (journey: Journey, { itemId }: QueuedPhoto): Item | undefined =>
+  itemId === undefined ? undefined : findItem(journey, itemId)?.item;
+
 function holdOf(photo: QueuedPhoto, journey: Journey, queue: readonly QueuedPhoto[]): Hold | null {
   if (photo.deletedAt || photo.sent) return null;
-  const item = findItem(journey, photo.itemId)?.item;
-  if (!item) return photo.orphaned || photo.lastFailure ? 'homeless' : null;
+  if (!photosAt(journey, photo)) return photo.orphaned || photo.lastFailure ? 'homeless' : null;
+  const item = itemOf(journey, photo);
+  if (!item) return photo.lastFailure ? 'failed' : null;
   const state = itemPhotos(item, queue).find(({ id }) => id === photo.id)?.state;
   return state === 'extra' || state === 'failed' ? state : null;
 }
 
-/** Photos that the server does not have: those of one item, or all that wait for the user. */
-export function HeldPhotos({ itemId }: { itemId?: string }): ReactElement {
+/** Photos that the server does not have: those of one item or farewell, or all that wait for the user. */
+export function HeldPhotos(of: { itemId?: string; farewellId?: string }): ReactElement {
+  const only = of.itemId ?? of.farewellId;
   const journey = useJourney();
   const queue = useQueuedPhotos();
   const held = (...holds: (Hold | null)[]) =>
     queue.filter(
       (photo) =>
-        (itemId === undefined || photo.itemId === itemId) &&
+        (only === undefined || (photo.itemId ?? photo.farewellId) === only) &&
         holds.includes(holdOf(photo, journey, queue)),
     );
   const failed = held('failed').filter(
-    (photo) => itemId !== undefined || nextAttemptAt(photo) === null,
+    (photo) => only !== undefined || nextAttemptAt(photo) === null,
   );
   return (
     <>
       <FailedPhotos photos={failed} />
       {held('extra', 'homeless').map((photo) => (
-        <UnplacedPhoto key={photo.id} photo={photo} item={findItem(journey, photo.itemId)?.item} />
+        <UnplacedPhoto key={photo.id} photo={photo} item={itemOf(journey, photo)} />
       ))}
     </>
   );

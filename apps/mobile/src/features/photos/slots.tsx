@@ -13,6 +13,7 @@ import {
   themedStyles,
   Touchable,
   useColors,
+  useHasLargeText,
 } from '@/ui';
 import { PictureFrame } from '@/ui/picture-frame';
 import { stateName } from './photo-words';
@@ -95,6 +96,8 @@ interface AddSlotProps {
 }
 
 export function AddSlot({ label, disabled, inviting, onPress }: AddSlotProps): ReactElement {
+  // Large words would overfill the square, and the button's name says them anyway.
+  const iconOnly = useHasLargeText();
   const { t } = useLingui();
   const styles = useStyles();
   return (
@@ -111,10 +114,12 @@ export function AddSlot({ label, disabled, inviting, onPress }: AddSlotProps): R
           disabled && styles.disabled,
         ]}
       >
-        <Icon name="camera" color="accent" />
-        <Text variant="small" color="accent" centered>
-          {inviting && !disabled ? t`Drop here` : t`Add photo`}
-        </Text>
+        <Icon name="camera" color="accent" size={iconOnly ? 'large' : undefined} />
+        {!iconOnly && (
+          <Text variant="small" color="accent" centered>
+            {inviting && !disabled ? t`Drop here` : t`Add photo`}
+          </Text>
+        )}
       </Touchable>
     </View>
   );

@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { MAX_PHOTOS_PER_POST, type PhotoPhase } from '@tidy/domain';
 import { useState, type ReactElement } from 'react';
-import { fileName, useDevicePhotos } from '@/data/photos';
+import { keepImage, useDevicePhotos } from '@/data/photos';
 import {
   AddSlot,
   BusySlot,
@@ -54,8 +54,7 @@ export function DraftPhotos({
           continue;
         }
         const id = newId();
-        await files.write(fileName(id, 'full'), image.full);
-        await files.write(fileName(id, 'thumbnail'), image.thumbnail);
+        await keepImage(files, id, image);
         all = [...all, { id, phase: null }];
         onChange(all);
       }

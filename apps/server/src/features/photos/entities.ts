@@ -4,7 +4,9 @@ import { belongsTo } from '../../db/columns.ts';
 
 /** Where a photo of each purpose belongs. */
 export interface Targets {
-  item: { journeyId: string; itemId: string; phase: PhotoPhase; takenAt: string };
+  /** `guestId` is who sends it, if that is not the journey's owner. */
+  item: { journeyId: string; itemId: string; phase: PhotoPhase; takenAt: string; guestId?: string };
+  farewell: { journeyId: string; farewellId: string; takenAt: string; guestId?: never };
   post: { usedBy: string | null; phase: PhotoPhase | null; copyOf?: string };
   content: Record<string, never>;
   avatar: { usedBy: string | null };

@@ -37,6 +37,7 @@ export async function preparePostPhotos(
 
   async function prepare(source: Photo): Promise<PostedPhoto> {
     const { target, width, height, bytes, placeholder } = source;
+    // Only an item's photo or a post's has a phase, so the farewell album can never be posted.
     if (!('phase' in target)) throw notOwnPhoto('photoIds');
     const shown = { width, height, placeholder, phase: target.phase };
     if ('usedBy' in target && target.usedBy === null) {

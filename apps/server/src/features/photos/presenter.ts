@@ -15,13 +15,25 @@ export interface Owner {
 // A URL may say whom it was made for. No file's key begins so, and the signature covers it.
 const FOR_REVIEW = 'review/';
 const FOR_OWNER = 'own/';
+const FOR_GUEST = /^guest\/([\da-f-]{36})\/(.+)$/;
 
 /** A suspension ends the URLs that other members hold, so the member gets URLs of their own. */
 export function grantFor({ suspended }: Owner, key: string): string {
   return suspended ? FOR_OWNER + key : key;
 }
 
-export function readGrant(granted: string): { key: string; audience: 'editor' | 'owner' | 'any' } {
+/** Such a URL ends when its guest leaves the journey. */
+export function guestLinks(link: MediaLink, guestId: string): MediaLink {
+  return (key) => link(`guest/${guestId}/${key}`);
+}
+
+export function readGrant(granted: string): {
+  key: string;
+  audience: 'editor' | 'owner' | 'any';
+  guestId?: string;
+} {
+  const [, guestId, guestsKey] = FOR_GUEST.exec(granted) ?? [];
+  if (guestsKey) return { key: guestsKey, audience: 'any', guestId };
   const key = granted.replace(new RegExp(`^(${FOR_REVIEW}|${FOR_OWNER})+`), '');
   if (granted.startsWith(FOR_REVIEW)) return { key, audience: 'editor' };
   return { key, audience: granted.startsWith(FOR_OWNER) ? 'owner' : 'any' };

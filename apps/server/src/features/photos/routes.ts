@@ -8,7 +8,7 @@ import type { Ledgers } from '../journeys/index.ts';
 import { allPurposes } from './all-purposes.ts';
 import type { Photo } from './entities.ts';
 import { photoKeyOf } from './photo-files.ts';
-import { mediaLinks, presentPhoto, readGrant } from './presenter.ts';
+import { guestLinks, mediaLinks, presentPhoto, readGrant } from './presenter.ts';
 import { rulesOf } from './purposes.ts';
 import { photoById, photoByKey } from './queries.ts';
 import { createUploads } from './uploads.ts';
@@ -46,17 +46,24 @@ export function photoRoutes(
     async 'GET /api/photos/:id'(request) {
       const [photo] = await photoById(db, request.params.id);
       if (!photo || !(await isVisible(photo, request.caller.userId))) throw noSuchPhoto();
-      return presentPhoto(photo, mediaLinks(urlSigningKey, request));
+      const { userId } = request.caller;
+      const link = mediaLinks(urlSigningKey, request);
+      const isGuest = photo.purpose === 'item' && photo.ownerId !== userId;
+      return presentPhoto(photo, isGuest ? guestLinks(link, userId) : link);
     },
 
     async 'GET /api/media'({ grant }) {
-      // A URL names no viewer. It stops working as soon as even the owner would not see the photo.
-      const { key, audience } = readGrant(grant.key);
+      // Only a guest's URL names its viewer. Any other ends when even the owner would not see the photo.
+      const { key, audience, guestId } = readGrant(grant.key);
       const [photo] = await photoByKey(db, photoKeyOf(key));
       if (photo?.state !== 'stored') throw noSuchPhoto();
       const isServed =
         audience === 'editor' ||
-        (await rulesOf(purposes, photo).isVisible(photo, photo.ownerId, audience === 'owner'));
+        (await rulesOf(purposes, photo).isVisible(
+          photo,
+          guestId ?? photo.ownerId,
+          audience === 'owner',
+        ));
       if (!isServed) throw noSuchPhoto();
       const file = await media.open(key);
       if (file) return file;

@@ -1,0 +1,17 @@
+import type { Farewell } from '@tidy/domain';
+import type { ItemPhoto } from './item-photos';
+import type { QueuedPhoto } from './queue';
+
+export type FarewellPhoto = Pick<ItemPhoto, 'id' | 'width' | 'height' | 'placeholder' | 'state'>;
+
+/** A farewell's photo wherever it is on its way. None while only another device has it. */
+export function farewellPhoto(
+  { id, photo }: Farewell,
+  queue: readonly QueuedPhoto[],
+): FarewellPhoto | undefined {
+  if (photo) return { ...photo, state: 'uploaded' };
+  const queued = queue.find(({ farewellId }) => farewellId === id);
+  if (!queued) return undefined;
+  const unsent = queued.lastFailure ? 'failed' : 'pending';
+  return { ...queued, placeholder: '', state: queued.sent ? 'uploaded' : unsent };
+}

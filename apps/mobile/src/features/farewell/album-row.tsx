@@ -1,0 +1,30 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import type { ReactElement } from 'react';
+import { useJourneyPart } from '@/data/journey';
+import { Icon, Row, RowGroup } from '@/ui';
+import { openAlbum } from './farewell-links';
+
+/** The way into the album from other screens. */
+export function AlbumRow(): ReactElement {
+  const { t } = useLingui();
+  const count = useJourneyPart(({ farewells }) => farewells.length);
+  return (
+    <RowGroup>
+      <Row
+        icon="images"
+        label={t`Farewell album`}
+        detail={
+          count === 0
+            ? t`Keep the memory, and let the thing go`
+            : plural(count, {
+                one: '# farewell, for you alone',
+                other: '# farewells, for you alone',
+              })
+        }
+        trailing={<Icon name="chevron-right" color="soft" />}
+        onPress={openAlbum}
+      />
+    </RowGroup>
+  );
+}

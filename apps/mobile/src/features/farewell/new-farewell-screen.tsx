@@ -1,0 +1,147 @@
+import { useLingui } from '@lingui/react/macro';
+import { MAX_FAREWELLS, textRules } from '@tidy/domain';
+import { useState, type ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { useJourneyPart } from '@/data/journey';
+import { useRequest } from '@/data/request';
+import { notSavedMessage } from '@/features/journey';
+import { ImageSourceSheet, Picture } from '@/features/photos';
+import { DropZone } from '@/platform/image-drop';
+import {
+  Button,
+  characterCount,
+  goBack,
+  Header,
+  Icon,
+  Notice,
+  radius,
+  Screen,
+  showToast,
+  size,
+  space,
+  stroke,
+  Text,
+  textError,
+  TextField,
+  themedStyles,
+  TopBar,
+  Touchable,
+  useColors,
+} from '@/ui';
+import { useFarewellDraft } from './use-farewell-draft';
+
+const leave = (): void => goBack('/farewells');
+
+export function NewFarewellScreen(): ReactElement {
+  const { t, i18n } = useLingui();
+  const styles = useStyles();
+  const { soft } = useColors();
+  const { line, setLine, photo, preparing, problem, choose, save } = useFarewellDraft();
+  const full = useJourneyPart(({ farewells }) => farewells.length >= MAX_FAREWELLS);
+  const request = useRequest();
+  const [choosing, setChoosing] = useState(false);
+  const lineError = textError(textRules.farewellLine, line);
+  const most = MAX_FAREWELLS.toLocaleString(i18n.locales);
+
+  function submit(): void {
+    if (!photo) return setChoosing(true);
+    request.run(async () => {
+      await save(photo);
+      leave();
+      showToast(t`Kept in your farewell album`);
+    });
+  }
+
+  return (
+    <Screen
+      title={t`Say farewell`}
+      topBar={<TopBar onBack={leave} />}
+      footer={
+        <>
+          {request.error !== undefined && <Notice tone="danger" title={notSavedMessage()} />}
+          <Button
+            label={t`Keep in my album`}
+            busy={request.busy}
+            disabled={full || preparing || lineError !== undefined}
+            onPress={submit}
+          />
+        </>
+      }
+    >
+      <Header title={t`Say farewell`} below={t`A photo and one line, for you alone.`} />
+      {full && (
+        <Notice
+          tone="late"
+          title={t`Your album is full`}
+          body={t`It holds ${most} farewells. Delete one to add another.`}
+        />
+      )}
+      <DropZone onImages={choose}>
+        {(hovering) => (
+          <Touchable
+            aria-label={photo ? t`Change the photo` : t`Add photo`}
+            disabled={preparing}
+            onPress={() => setChoosing(true)}
+            style={[
+              styles.slot,
+              !photo && styles.dashed,
+              (photo !== null || hovering) && styles.sunken,
+            ]}
+          >
+            {preparing && <ActivityIndicator aria-label={t`Preparing a photo`} color={soft} />}
+            {!preparing && photo && (
+              <Picture
+                photo={{ id: photo.id, placeholder: '' }}
+                variant="full"
+                fit="contain"
+                style={styles.picture}
+              />
+            )}
+            {!preparing && !photo && (
+              <>
+                <Icon name="camera" color="accent" size="large" />
+                <Text color="accent">{t`Add photo`}</Text>
+              </>
+            )}
+          </Touchable>
+        )}
+      </DropZone>
+      {problem !== undefined && (
+        <Notice tone="danger" title={t`A photo was not added`} body={problem} />
+      )}
+      <TextField
+        label={t`One line`}
+        hint={t`What it meant to you, or what you thank it for.`}
+        error={lineError}
+        count={characterCount(textRules.farewellLine, line)}
+        value={line}
+        onChangeText={setLine}
+        enterKeyHint="done"
+      />
+      {choosing && (
+        <ImageSourceSheet
+          title={t`Add a photo of it`}
+          most={1}
+          onImages={choose}
+          onClose={() => setChoosing(false)}
+        >
+          <Text color="soft">{t`Only you see it. It cannot be posted.`}</Text>
+        </ImageSourceSheet>
+      )}
+    </Screen>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  slot: {
+    height: size.photoGuide,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    borderRadius: radius.control,
+    outlineOffset: stroke.focus,
+  },
+  dashed: { borderWidth: stroke.hairline, borderStyle: 'dashed', borderColor: colors.edge },
+  sunken: { backgroundColor: colors.sunken },
+  picture: { width: '100%', height: '100%', borderRadius: radius.control },
+}));

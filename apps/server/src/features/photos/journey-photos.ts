@@ -1,0 +1,160 @@
+import { ApiError } from '@tidy/api';
+import {
+  isDeleted,
+  maySee,
+  MAX_PHOTOS_PER_PHASE,
+  parentIdOf,
+  type PhotoRecord,
+  type Role,
+} from '@tidy/domain';
+import { addRecord, isSeenBy, type Ledger, type LedgerEntry } from '@tidy/sync/server';
+import type { Database } from '../../db/database.ts';
+import {
+  findMembership,
+  membershipsOf,
+  requireMembership,
+  type Ledgers,
+  type Membership,
+} from '../journeys/index.ts';
+import type { ImageFacts, Targets } from './entities.ts';
+import { requirePhotographer, sendersRole } from './photographers.ts';
+import type { Placement, PurposeRules } from './purposes.ts';
+
+type JourneyPurpose = 'item' | 'farewell';
+
+const NO_IMAGE_YET = { width: 0, height: 0, placeholder: '' };
+
+/** What a photo of a journey hangs on, and how a request names that. */
+const HOLDERS = {
+  item: { type: 'item', field: 'itemId', folder: 'items' },
+  farewell: { type: 'farewell', field: 'farewellId', folder: 'farewells' },
+} as const;
+
+interface Asked {
+  id: string;
+  takenAt?: string;
+  journeyId?: string;
+}
+
+/** Photos with an entry in a journey. They belong to its owner, and its members see an item's. */
+export function journeyPhotos(
+  db: Database,
+  ledgers: Ledgers,
+): { [Of in JourneyPurpose]: PurposeRules<Of> } {
+  async function ledgerFor(
+    purpose: JourneyPurpose,
+    userId: string,
+    journeyId: string,
+  ): Promise<Ledger | undefined> {
+    const membership = await findMembership(db, userId, journeyId);
+    if (!membership || !mayReach(purpose, membership)) return undefined;
+    return ledgers.read(membership.journey);
+  }
+
+  async function locate(
+    purpose: JourneyPurpose,
+    holderId: string,
+    userId: string,
+    asked: Asked,
+    now: number,
+  ) {
+    const { id, takenAt, journeyId } = asked;
+    const memberships = journeyId
+      ? [await requireMembership(db, userId, journeyId)]
+      : await membershipsOf(db, userId);
+    for (const membership of memberships.filter((each) => mayReach(purpose, each))) {
+      const { journey, ownerId } = membership;
+      const holder = (await ledgers.read(journey)).entries.get(holderId);
+      if (!holder || !isSeenBy(membership.role, holder)) continue;
+      requirePhotographer(membership);
+      const key = `u/${ownerId}/${HOLDERS[purpose].folder}/${holderId}/${id}.jpg`;
+      const target = { journeyId: journey.id, takenAt: new Date(takenAt ?? now).toISOString() };
+      return { id, ownerId, key, target };
+    }
+    throw noSuchHolder(purpose);
+  }
+
+  const shared: Omit<PurposeRules<JourneyPurpose>, 'place'> = {
+    async requireRoom(placement, now) {
+      const { id, purpose, ownerId, target } = placement;
+      const ledger = await ledgerFor(purpose, ownerId, target.journeyId);
+      if (!ledger) throw noSuchHolder(purpose);
+      // One that is there stays, whatever has become of the guest who sent it.
+      const role = ledger.entries.has(id) ? 'owner' : await sendersRole(db, placement);
+      entriesToAdd(ledger, placement, NO_IMAGE_YET, now, role);
+    },
+
+    async attach(tx, photo, now) {
+      await ledgers.writeLocked(tx, photo.target.journeyId, now, async (ledger) => ({
+        entries: entriesToAdd(ledger, photo, photo, now, await sendersRole(tx, photo)),
+      }));
+    },
+
+    async isVisible({ id, purpose, target }, userId) {
+      const ledger = await ledgerFor(purpose, userId, target.journeyId);
+      return ledger !== undefined && isStanding(ledger, id);
+    },
+  };
+
+  return {
+    item: {
+      ...shared,
+      async place(userId, { purpose, itemId, phase, ...asked }, now) {
+        const found = await locate(purpose, itemId, userId, asked, now);
+        const guestId = userId === found.ownerId ? undefined : userId;
+        return { ...found, purpose, target: { ...found.target, itemId, phase, guestId } };
+      },
+    },
+    farewell: {
+      ...shared,
+      async place(userId, { purpose, farewellId, ...asked }, now) {
+        const found = await locate(purpose, farewellId, userId, asked, now);
+        return { ...found, purpose, target: { ...found.target, farewellId } };
+      },
+    },
+  };
+}
+
+function mayReach(purpose: JourneyPurpose, { role }: Membership): boolean {
+  return maySee(role, HOLDERS[purpose].type);
+}
+
+function noSuchHolder(purpose: JourneyPurpose): ApiError {
+  const { type, field } = HOLDERS[purpose];
+  return new ApiError('not_found', `You have no ${type} with that id.`, field);
+}
+
+function recordOf(
+  id: string,
+  { journeyId: _, guestId: __, ...place }: Targets[JourneyPurpose],
+  { width, height, placeholder }: Omit<ImageFacts, 'bytes'>,
+): PhotoRecord {
+  const image = { width, height, placeholder, deleted: false };
+  return 'itemId' in place
+    ? { type: 'photo', id, fields: { ...place, ...image }, stamps: {} }
+    : { type: 'farewellPhoto', id, fields: { ...place, ...image }, stamps: {} };
+}
+
+function entriesToAdd(
+  ledger: Ledger,
+  { id, target }: Placement<JourneyPurpose>,
+  facts: Omit<ImageFacts, 'bytes'>,
+  now: number,
+  role: Role,
+): LedgerEntry[] {
+  const added = addRecord(ledger, recordOf(id, target, facts), now, role);
+  if (!('code' in added)) return added;
+  const full =
+    'phase' in target
+      ? `This item already has ${MAX_PHOTOS_PER_PHASE} ${target.phase} photos.`
+      : 'This farewell already has its photo.';
+  throw new ApiError(added.code, added.code === 'no_room' ? full : added.message, added.field);
+}
+
+/** Whether neither the record nor any above it is deleted. */
+function isStanding(ledger: Ledger, id: string): boolean {
+  const record = ledger.entries.get(id)?.record;
+  if (!record || isDeleted(record)) return false;
+  const parentId = parentIdOf(record);
+  return parentId === null || isStanding(ledger, parentId);
+}
