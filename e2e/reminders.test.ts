@@ -1,18 +1,9 @@
 import { addDays, dayInZone, itemsOf, setItemDueDate } from '@tidy/domain';
 import { signIn } from '../scripts/harness/browser.ts';
 import { createMember } from '../scripts/harness/member.ts';
-import { startClockedServer, type ClockedServer } from '../scripts/harness/running-server.ts';
-import { expect, test as base } from './testing/fixtures.ts';
+import { test } from './testing/clocked.ts';
+import { expect } from './testing/fixtures.ts';
 import { button } from './testing/screens.ts';
-
-const test = base.extend<{ clocked: ClockedServer }>({
-  clocked: async ({ browserName: _ }, provide) => {
-    const server = await startClockedServer();
-    await provide(server);
-    await server.stop();
-  },
-  baseURL: ({ clocked }, provide) => provide(clocked.url),
-});
 
 test('check 9, reminder: a push arrives at the coming hour for the item that is due today', async ({
   page,
