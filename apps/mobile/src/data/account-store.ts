@@ -1,5 +1,6 @@
 import { deviceStore } from '@/platform/device-store';
 import type { TextStore } from '@/platform/text-store';
+import { isWiped } from '@/platform/wiped-accounts';
 
 /** Stands for the account while nobody is signed in. */
 export const GUEST = 'guest';
@@ -10,7 +11,7 @@ export function storedAccountIds(): string[] {
   return [...new Set(ids)];
 }
 
-/** One account's own corner of the device's store, which `clear` empties. */
+/** One account's own corner of the device's store, which `clear` empties. Once wiped, it keeps nothing. */
 export function accountStore(userId: string): TextStore & { clear(): void } {
   const prefix = `account.${userId}.`;
   const keys = (): string[] =>
@@ -22,7 +23,9 @@ export function accountStore(userId: string): TextStore & { clear(): void } {
 
   return {
     get: (key) => deviceStore.get(prefix + key),
-    set: (key, text) => deviceStore.set(prefix + key, text),
+    set(key, text) {
+      if (!isWiped(userId)) deviceStore.set(prefix + key, text);
+    },
     remove,
     keys,
     clear: () => keys().forEach(remove),

@@ -10,3 +10,10 @@ export interface FileStore {
   remove(name: string): Promise<void>;
   names(): Promise<string[]>;
 }
+
+/** Other people's pictures are kept apart from the user's own, since they may be let go. */
+export const SHELVES = ['own', 'seen'] as const;
+export type Shelf = (typeof SHELVES)[number];
+
+export const shelfName = (userId: string, shelf: Shelf): string =>
+  shelf === 'own' ? userId : `${userId}.${shelf}`;

@@ -1,20 +1,22 @@
 import { Directory, File, Paths } from 'expo-file-system';
-import type { FileStore } from './file-store';
+import { shelfName, SHELVES, type FileStore, type Shelf } from './file-store';
+import { isWiped, unlessWiped } from './wiped-accounts';
 
-const folderOf = (account: string): Directory => new Directory(Paths.document, 'photos', account);
+const folderOf = (userId: string, shelf: Shelf): Directory =>
+  new Directory(Paths.document, 'photos', shelfName(userId, shelf));
 
-export function openPhotoFiles(account: string): FileStore {
-  const folder = folderOf(account);
+export function openPhotoFiles(userId: string, shelf: Shelf = 'own'): FileStore {
+  const folder = folderOf(userId, shelf);
   const file = (name: string): File => new File(folder, name);
   // Made only here, so that a write that comes after a wipe cannot bring the folder back.
   try {
-    folder.create({ intermediates: true, idempotent: true });
+    if (!isWiped(userId)) folder.create({ intermediates: true, idempotent: true });
   } catch (error) {
     // A full disk must not keep the app from opening. Adding a photo will report it.
     console.warn(error);
   }
 
-  return {
+  return unlessWiped(userId, {
     async write(name, bytes) {
       const partial = file(`${name}.part`);
       await partial.write(bytes);
@@ -24,10 +26,12 @@ export function openPhotoFiles(account: string): FileStore {
     uri: async (name) => (file(name).exists ? file(name).uri : null),
     remove: async (name) => file(name).delete(),
     names: async () => folder.list().map(({ name }) => name),
-  };
+  });
 }
 
-export async function erasePhotoFiles(account: string): Promise<void> {
-  const folder = folderOf(account);
-  if (folder.exists) folder.delete();
+export async function erasePhotoFiles(userId: string): Promise<void> {
+  for (const shelf of SHELVES) {
+    const folder = folderOf(userId, shelf);
+    if (folder.exists) folder.delete();
+  }
 }

@@ -1,19 +1,20 @@
 import { deleteDB, openDB, type DBSchema, type IDBPDatabase } from 'idb';
-import type { Bytes, FileStore } from './file-store';
+import { shelfName, SHELVES, type Bytes, type FileStore, type Shelf } from './file-store';
+import { unlessWiped } from './wiped-accounts';
 
 // Bytes and not blobs, which Safari's private windows refuse to store.
 interface Schema extends DBSchema {
   files: { key: string; value: Bytes };
 }
 
-const databaseName = (account: string): string => `photos.${account}`;
+const databaseName = (userId: string, shelf: Shelf): string => `photos.${shelfName(userId, shelf)}`;
 
-export function openPhotoFiles(account: string): FileStore {
+export function openPhotoFiles(userId: string, shelf: Shelf = 'own'): FileStore {
   const uris = new Map<string, string>();
   let database: Promise<IDBPDatabase<Schema>> | undefined;
 
   const connect = (): Promise<IDBPDatabase<Schema>> =>
-    (database ??= openDB<Schema>(databaseName(account), 1, {
+    (database ??= openDB<Schema>(databaseName(userId, shelf), 1, {
       upgrade: (db) => db.createObjectStore('files'),
       // The account is being erased. Staying closed keeps a late download from bringing it back.
       blocking() {
@@ -31,7 +32,7 @@ export function openPhotoFiles(account: string): FileStore {
       uris.set(name, URL.createObjectURL(new Blob([bytes], { type: 'image/jpeg' })));
   }
 
-  return {
+  return unlessWiped(userId, {
     read,
     async write(name, bytes) {
       const transaction = (await connect()).transaction('files', 'readwrite', {
@@ -52,9 +53,9 @@ export function openPhotoFiles(account: string): FileStore {
       uris.delete(name);
     },
     names: async () => (await connect()).getAllKeys('files'),
-  };
+  });
 }
 
-export function erasePhotoFiles(account: string): Promise<void> {
-  return deleteDB(databaseName(account));
+export async function erasePhotoFiles(userId: string): Promise<void> {
+  await Promise.all(SHELVES.map((shelf) => deleteDB(databaseName(userId, shelf))));
 }

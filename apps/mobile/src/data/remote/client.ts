@@ -1,7 +1,7 @@
 import { QueryCache, QueryClient, replaceEqualDeep } from '@tanstack/react-query';
 import { ApiError, hasErrorCode, type Api, type RouteName } from '@tidy/api';
 import { accountStore } from '../account-store';
-import { currentSession, sessionApi, type Session } from '../session';
+import { sessionApi, type Session } from '../session';
 import { changeThing, isRecord, withFields } from './cached-things';
 import { noticingReach } from './reachability';
 import { keepCacheStored } from './stored-cache';
@@ -66,7 +66,7 @@ function openClient({ token, user }: Session): RemoteClient {
     changeEverywhere((data) => changeThing(data, id, () => undefined));
   }
 
-  keepCacheStored(queries, accountStore(user.id), () => currentSession()?.token === token);
+  keepCacheStored(queries, accountStore(user.id));
   return {
     api: noticingReach(sessionApi(token)),
     queries,

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { openPhotoFiles } from '@/platform/photo-files';
 import { accountStore } from '../account-store';
 import { fileName, type PhotoVariant } from '../photos';
-import { currentSession, seenPicturesFolder, useSession, type Session } from '../session';
+import { useSession, type Session } from '../session';
 import { storedJson } from '../stored-json';
 import { useOffline } from './reachability';
 import { openSeenPictures, type PictureLedger, type SeenPictures } from './seen-pictures';
@@ -13,14 +13,8 @@ let opened: { token: string; pictures: SeenPictures } | undefined;
 function seenPictures({ token, user }: Session): SeenPictures {
   if (opened?.token === token) return opened.pictures;
   const ledger = storedJson<PictureLedger>(accountStore(user.id), 'seen-pictures');
-  const files = openPhotoFiles(seenPicturesFolder(user.id));
-  // A download can outlast the session, and must then not bring a wiped account's store back.
-  const download: typeof fetchImage = async (url) => {
-    const bytes = await fetchImage(url);
-    if (currentSession()?.user.id !== user.id) throw new Error('The session has ended.');
-    return bytes;
-  };
-  opened = { token, pictures: openSeenPictures(files, ledger, download) };
+  const files = openPhotoFiles(user.id, 'seen');
+  opened = { token, pictures: openSeenPictures(files, ledger, fetchImage) };
   return opened.pictures;
 }
 
@@ -37,8 +31,6 @@ export function usePictureUri(
   const [outcome, setOutcome] = useState<{ name: string; uri?: string }>();
 
   useEffect(() => {
-    // An effect can run just after the wipe, and even a look-up would make the store again.
-    if (!currentSession()) return undefined;
     let wanted = true;
     pictures?.find(name, url).then(
       (uri) => wanted && setOutcome({ name, uri }),

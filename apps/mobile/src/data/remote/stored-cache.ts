@@ -31,11 +31,7 @@ function storable(entry: Entry): Entry | undefined {
 }
 
 /** Fills the cache from the device, and from then on stores its newest replies there. */
-export function keepCacheStored(
-  client: QueryClient,
-  store: TextStore,
-  isSignedIn: () => boolean,
-): void {
+export function keepCacheStored(client: QueryClient, store: TextStore): void {
   const stored = storedJson<Entry[]>(store, 'server-replies');
   let saved = stored.read() ?? [];
   let timer: ReturnType<typeof setTimeout> | undefined;
@@ -44,7 +40,6 @@ export function keepCacheStored(
 
   function save(): void {
     timer = undefined;
-    if (!isSignedIn()) return;
     const newestFirst = dehydrate(client, {
       shouldDehydrateQuery: ({ state }) => state.data !== undefined,
     }).queries.sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt);

@@ -12,4 +12,3 @@ export { codeAddress, linkAddress, requestSignInMail, signIn, stopAwaitingCode }
 export { signOut } from './sign-out';
 export { useSessionUpkeep } from './upkeep';
 export { refreshUser, beginJourney, changeUser } from './user';
-export { seenPicturesFolder } from './wipe-account';

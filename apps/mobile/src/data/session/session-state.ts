@@ -2,6 +2,7 @@ import type { User } from '@tidy/api';
 import { create } from 'zustand';
 import { secretStore } from '@/platform/device-store';
 import { endPushes } from '@/platform/push';
+import { markWiped, readmit } from '@/platform/wiped-accounts';
 import { accountStore, storedAccountIds } from '../account-store';
 import { storedJson } from '../stored-json';
 
@@ -43,6 +44,7 @@ export function currentSession(): Session | null {
 }
 
 export function saveSession(session: Session): void {
+  readmit(session.user.id);
   cachedUser(session.user.id).write(session.user);
   credentials.write({ token: session.token, userId: session.user.id });
   useSessionState.setState({ session, ...NOTHING_TO_TELL });
@@ -57,8 +59,11 @@ export function forgetSession(why: Partial<Omit<SessionState, 'session'>> = {}):
 
 /** Takes up the session that is on the device now, which another tab may have changed. */
 export function reloadSession(): void {
-  const session = readSession();
-  if (JSON.stringify(session) === JSON.stringify(currentSession())) return;
+  const [session, former] = [readSession(), currentSession()];
+  if (JSON.stringify(session) === JSON.stringify(former)) return;
+  if (session) readmit(session.user.id);
+  // The tab that ended the session may still be wiping. One that only expired stores nothing more.
+  if (former && former.user.id !== session?.user.id) markWiped(former.user.id);
   useSessionState.setState({ session, ...NOTHING_TO_TELL });
 }
 

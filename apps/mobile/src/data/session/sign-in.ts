@@ -1,6 +1,7 @@
 import type { RouteRequest } from '@tidy/api';
 import { SIGN_IN_MINUTES } from '@tidy/domain';
 import { deviceLabel } from '@/platform/device-label';
+import { readmit } from '@/platform/wiped-accounts';
 import { accountStore, GUEST } from '../account-store';
 import { setAsideLostJourneys } from '../restore/set-aside';
 import { storedJson } from '../stored-json';
@@ -39,6 +40,7 @@ export async function signIn(proof: RouteRequest<'POST /api/sessions'>['body']):
   const label = deviceLabel();
   const body = { ...proof, ...(label && { deviceLabel: label }) };
   const session = await publicApi('POST /api/sessions', { body });
+  readmit(session.user.id);
   await setAsideLostJourneys(session.user, rememberedUsers());
   const previous = currentSession();
   forgetReportedTimeZone(session.user.id);

@@ -19,7 +19,7 @@ export async function reportTimeZone({ token, user }: Session): Promise<void> {
   const timeZone = deviceTimeZone();
   if (store.get(REPORTED_ZONE) === timeZone) return;
   await sessionApi(token)('PATCH /api/me', { body: { timeZone } });
-  if (currentSession()?.token === token) store.set(REPORTED_ZONE, timeZone);
+  store.set(REPORTED_ZONE, timeZone);
 }
 
 export async function refreshUser(session: Session): Promise<void> {

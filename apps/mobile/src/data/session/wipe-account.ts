@@ -1,16 +1,11 @@
 import { erasePhotoFiles } from '@/platform/photo-files';
 import { eraseReplicaStorage } from '@/platform/replica-storage';
+import { markWiped } from '@/platform/wiped-accounts';
 import { accountStore } from '../account-store';
 
-/** Other people's pictures are kept apart from the user's own, since they may be let go. */
-export const seenPicturesFolder = (userId: string): string => `${userId}.seen`;
-
-/** Removes all that the device holds of an account. */
+/** Removes all that the device holds of an account. Its stores stay shut until it signs in again. */
 export async function wipeAccount(userId: string): Promise<void> {
+  markWiped(userId);
   accountStore(userId).clear();
-  await Promise.all([
-    eraseReplicaStorage(userId),
-    erasePhotoFiles(userId),
-    erasePhotoFiles(seenPicturesFolder(userId)),
-  ]);
+  await Promise.all([eraseReplicaStorage(userId), erasePhotoFiles(userId)]);
 }

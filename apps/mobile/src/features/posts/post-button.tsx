@@ -37,14 +37,10 @@ export function PostButton({ draft, post, ready, onPosted }: PostButtonProps): R
   async function send(): Promise<void> {
     if (!latest.current.ready) return;
     const attempts = storedJson<Attempt>(accountStore(userId), `attempt.${draft}`);
-    // An upload can outlast a sign-out, and must then leave neither its words nor a Retry behind.
-    const isSignedIn = (): boolean => currentSession()?.user.id === userId;
-    function write(attempt: Attempt | null): void {
-      if (isSignedIn()) attempts.write(attempt);
-    }
     const sent = latest.current.post;
-    const posted = await sendPost(api, { ...attempts, write }, sent).catch((error: unknown) => {
-      if (isSignedIn())
+    const posted = await sendPost(api, attempts, sent).catch((error: unknown) => {
+      // An upload can outlast a sign-out, and the next person must not be offered its Retry.
+      if (currentSession()?.user.id === userId)
         showToast(t`Your post was not sent`, {
           label: t`Retry`,
           onPress: () => request.run(send),

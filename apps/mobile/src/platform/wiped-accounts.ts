@@ -1,0 +1,29 @@
+import type { FileStore } from './file-store';
+
+// Only work that began before a wipe can come after it, and a restart ends all of that.
+const wiped = new Set<string>();
+
+export const isWiped = (userId: string): boolean => wiped.has(userId);
+
+/** From now on the device's stores take nothing for this account. */
+export function markWiped(userId: string): void {
+  wiped.add(userId);
+}
+
+export function readmit(userId: string): void {
+  wiped.delete(userId);
+}
+
+/** Keeps even look-ups from the store, since a browser makes a database that it is asked about. */
+export function unlessWiped(userId: string, files: FileStore): FileStore {
+  return {
+    async write(name, bytes) {
+      if (isWiped(userId)) throw new Error('The account has been wiped from this device.');
+      await files.write(name, bytes);
+    },
+    read: async (name) => (isWiped(userId) ? null : files.read(name)),
+    uri: async (name) => (isWiped(userId) ? null : files.uri(name)),
+    remove: async (name) => (isWiped(userId) ? undefined : files.remove(name)),
+    names: async () => (isWiped(userId) ? [] : files.names()),
+  };
+}
