@@ -33,6 +33,5 @@ export function bagName({ label, destination }: Omit<BagDetails, 'leaveBy'>): st
 export function leaveByPhrase({ destination, leaveBy }: BagDetails, today: Day): string {
   const day = spokenDay(leaveBy, today);
   if (leaveBy < today) return t`Waiting since ${day}`;
-  if (destination === 'notSure') return t`Next look: ${day}`;
-  return destination === 'sell' ? t`Sell by ${day}` : t`Leaves by ${day}`;
+  return destination === 'notSure' ? t`Next look: ${day}` : t`Leaves by ${day}`;
 }

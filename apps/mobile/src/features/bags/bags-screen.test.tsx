@@ -1,7 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { addMember, addNotification, fill, pickDay, press, renderApp, setOnline } from '@/testing';
 
-async function addBag(label, destination = 'Donate', day = undefined) {
+async function addBag(label, destination = 'Donate', day = null) {
   await press('New bag');
   await userEvent.press(await screen.findByRole('radio', { name: destination }));
   await fill('What’s in it (optional)', label);
@@ -20,7 +20,7 @@ test('a bag made offline waits on the Dashboard until it is gone, which can be u
   const ada = addMember();
   await renderApp('/checklists', { as: ada });
   await press('Out the door');
-  setOnline(false);
+  await setOnline(false);
   await addBag('Coats');
   await screen.findByText('Donate · Leaves by 8 March');
 
@@ -31,7 +31,7 @@ test('a bag made offline waits on the Dashboard until it is gone, which can be u
   await press('Undo');
   await press('It’s gone');
   await screen.findByText('1 bag has gone');
-  setOnline(true);
+  await setOnline(true);
   await waitFor(() =>
     expect(ada.server.journey().bags).toMatchObject([
       { label: 'Coats', goneAt: expect.any(String) },
