@@ -76,8 +76,8 @@ export const size = {
   /** The greatest height of the photo on a farewell's page. */
   farewellPhoto: 440,
   /** The Keep and Let go buttons of a sitting. */
-  counter: 156,
-  chart: 132,
+  counter: 200,
+  chart: 160,
   rail: 104,
   listPane: 372,
   dialog: 440,

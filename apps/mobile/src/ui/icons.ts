@@ -41,7 +41,10 @@ import Lock from 'lucide-react-native/icons/lock';
 import Mail from 'lucide-react-native/icons/mail';
 import Package from 'lucide-react-native/icons/package';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
 import Plus from 'lucide-react-native/icons/plus';
+import Printer from 'lucide-react-native/icons/printer';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Search from 'lucide-react-native/icons/search';
@@ -104,7 +107,10 @@ export const icons = {
   mail: Mail,
   package: Package,
   pencil: Pencil,
+  pause: Pause,
+  play: Play,
   plus: Plus,
+  printer: Printer,
   'refresh-cw': RefreshCw,
   'rotate-ccw': RotateCcw,
   search: Search,

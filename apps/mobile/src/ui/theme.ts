@@ -17,6 +17,7 @@ const sized = ([fontSize, lineHeight]: readonly [number, number], maxScale = max
 });
 
 export const typography = {
+  figure: { ...sized(textSizes.figure, 1), fontFamily: 'Newsreader_500Medium' },
   title: { ...sized(textSizes.title, maxTitleScale), fontFamily: 'Newsreader_500Medium' },
   heading: { ...sized(textSizes.heading), fontFamily: 'Newsreader_500Medium' },
   quote: { ...sized(textSizes.heading), fontFamily: 'Newsreader_500Medium_Italic' },

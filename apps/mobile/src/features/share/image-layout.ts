@@ -1,6 +1,7 @@
 import type { CategoryKind, PhotoPhase, Size } from '@tidy/domain';
-import type { Mark, PhotoMark, Rect, Scene, TextMark } from '@/platform/combined-image-scene';
+import type { Mark, PhotoMark, Rect, Scene } from '@/platform/combined-image-scene';
 import { collage } from './collage';
+import { heightOf, layOutColumn, MARGIN, textBlock } from './column';
 import { coverOn, type Cover } from './covers';
 import { emWidth, fitParagraph, type Paragraph } from './line-breaks';
 
@@ -27,7 +28,6 @@ export const SHAPES = {
 };
 export type Shape = keyof typeof SHAPES;
 
-const MARGIN = 56;
 const CORNER = 24;
 const TYPE_SIZES = {
   square: { category: [27], title: [64, 54, 42], text: [42, 36, 31, 27, 25, 23], signature: [23] },
@@ -64,29 +64,6 @@ function labelMarks(text: string, phase: PhotoPhase, photo: Rect): Mark[] {
     { kind: 'text', frame, text, font: 'label', fontSize, color: after ? 'onAccent' : 'ink' },
   ];
 }
-
-/** Something in the image's one column, with the space above it. */
-interface Block {
-  readonly above: number;
-  readonly height: number;
-  readonly marks: (y: number) => Mark[];
-}
-
-function textBlock(
-  { lines, fontSize, lineHeight }: Paragraph,
-  look: Pick<TextMark, 'font' | 'color'>,
-  { width, above }: { width: number; above: number },
-): Block {
-  const marks = (top: number): Mark[] =>
-    lines.map((text, index) => {
-      const frame = { x: MARGIN, y: top + index * lineHeight, width, height: lineHeight };
-      return { kind: 'text', frame, text, fontSize, ...look };
-    });
-  return { above: lines.length > 0 ? above : 0, height: lines.length * lineHeight, marks };
-}
-
-const heightOf = (blocks: readonly Block[]): number =>
-  blocks.reduce((sum, { above, height }) => sum + above + height, 0);
 
 /** The combined image: a centred column of category, title, photos, words and signature. */
 export function layOutImage(composition: Composition): Scene {
@@ -132,9 +109,5 @@ export function layOutImage(composition: Composition): Scene {
     });
 
   const blocks = [...head, { above: gap, height: tiles.height, marks: photoMarks }, ...foot];
-  const top = Math.round((size.height - heightOf(blocks)) / 2);
-  const marks = blocks.flatMap((block, index) =>
-    block.marks(top + heightOf(blocks.slice(0, index)) + block.above),
-  );
-  return { ...size, marks };
+  return layOutColumn(size, blocks);
 }

@@ -1,1 +1,2 @@
 export { ShareScreen } from './share-screen';
+export { SummaryComposer } from './summary-composer';

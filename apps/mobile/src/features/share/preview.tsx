@@ -13,25 +13,32 @@ interface PreviewProps extends Pick<CombinedImageProps, 'uris' | 'ref'> {
 export function Preview({ composition, ...image }: PreviewProps): ReactElement {
   const { t } = useLingui();
   const styles = useStyles();
-  const [room, setRoom] = useState(size.dialog);
-  const scene = composition.photos.length > 0 ? layOutImage(composition) : undefined;
+  return composition.photos.length > 0 ? (
+    <ScenePreview scene={layOutImage(composition)} label={t`The image to be shared`} {...image} />
+  ) : (
+    <View style={styles.blank}>
+      <Icon name="image" color="soft" size="large" />
+      <Text color="soft" centered>{t`Choose a photo, and your image appears here.`}</Text>
+    </View>
+  );
+}
 
+interface ScenePreviewProps extends Omit<CombinedImageProps, 'width'> {
+  label: string;
+}
+
+export function ScenePreview({ scene, label, ...image }: ScenePreviewProps): ReactElement {
+  const styles = useStyles();
+  const [room, setRoom] = useState(size.photoGuide);
   return (
     <View onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width - 2 * stroke.hairline)}>
-      {scene ? (
-        <View accessible role="img" aria-label={t`The image to be shared`} style={styles.edge}>
-          <CombinedImage
-            scene={scene}
-            width={Math.max(1, Math.min(room, (size.dialog * scene.width) / scene.height))}
-            {...image}
-          />
-        </View>
-      ) : (
-        <View style={styles.blank}>
-          <Icon name="image" color="soft" size="large" />
-          <Text color="soft" centered>{t`Choose a photo, and your image appears here.`}</Text>
-        </View>
-      )}
+      <View accessible role="img" aria-label={label} style={styles.edge}>
+        <CombinedImage
+          scene={scene}
+          width={Math.max(1, Math.min(room, (size.dialog * scene.width) / scene.height))}
+          {...image}
+        />
+      </View>
     </View>
   );
 }

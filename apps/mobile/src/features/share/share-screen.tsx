@@ -24,9 +24,9 @@ import { Segmented } from '@/ui/choices';
 import { CommunityDestination, CommunityPreview, type Copies } from './community-destination';
 import { CoverEditor } from './cover-editor';
 import { DeviceDestination } from './device-destination';
-import type { Shape } from './image-layout';
 import { PhotoChoice } from './photo-choice';
 import { Preview } from './preview';
+import { ShapeChoice } from './shape-choice';
 import { useComposition } from './use-composition';
 import { useFullPhotos } from './use-full-photos';
 
@@ -111,15 +111,7 @@ function Composer({ placed }: { placed: PlacedItem }) {
         <CommunityPreview photos={chosen} uris={files.uris} copies={copies} />
       ) : (
         <>
-          <Segmented<Shape>
-            label={t`Shape`}
-            options={[
-              { value: 'square', label: t`Square` },
-              { value: 'story', label: t`Story` },
-            ]}
-            value={shape}
-            onChange={edit.setShape}
-          />
+          <ShapeChoice value={shape} onChange={edit.setShape} />
           <Preview ref={image} composition={composition} uris={files.uris} />
         </>
       )}

@@ -1,0 +1,2 @@
+export { LookingBack } from './looking-back';
+export { SummaryScreen } from './summary-screen';

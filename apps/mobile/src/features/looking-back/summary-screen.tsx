@@ -1,0 +1,35 @@
+import { useLingui } from '@lingui/react/macro';
+import { isFinished } from '@tidy/domain';
+import { progressAgainstPlan } from '@tidy/domain/looking-back';
+import type { ReactElement } from 'react';
+import { useJourney } from '@/data/journey';
+import { useToday } from '@/data/today';
+import { categoryName } from '@/features/journey';
+import { SummaryComposer } from '@/features/share';
+import { calendarDay, formatDay, goBack } from '@/ui';
+import { journeyFigures } from './journey-figures';
+
+export function SummaryScreen(): ReactElement {
+  const { t } = useLingui();
+  const journey = useJourney();
+  const today = useToday();
+  const { from, done } = progressAgainstPlan(journey, today);
+  const until = done.at(-1)?.day ?? today;
+  const [first, last] = [calendarDay(from, until), formatDay(until, 'full')];
+  return (
+    <SummaryComposer
+      onBack={() => goBack('/profile')}
+      summary={{
+        period: from === until ? last : t`${first} to ${last}`,
+        title: isFinished(journey) ? t`My home is in order` : t`My tidying so far`,
+        categories: journey.categories.map(({ kind, percent }) => ({
+          kind,
+          percent,
+          name: categoryName(kind),
+        })),
+        figures: journeyFigures(journey),
+        signature: t`Home Tidying Organizer`,
+      }}
+    />
+  );
+}

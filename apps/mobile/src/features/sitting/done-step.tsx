@@ -1,0 +1,55 @@
+import { useLingui } from '@lingui/react/macro';
+import { countDecisions } from '@tidy/domain/sitting';
+import { useState, type ReactElement } from 'react';
+import { NewBagSheet } from '@/features/bags';
+import { itemTitle } from '@/features/journey';
+import { Button, Card, Notice } from '@/ui';
+import { formatMinutes } from '@/ui/duration-format';
+import { Figures } from '@/ui/figures';
+import { StepFrame, type StepProps } from './step-frame';
+
+export interface DoneStepProps extends StepProps {
+  onEnd: (tick: boolean) => void;
+}
+
+export function DoneStep({ onEnd, ...props }: DoneStepProps): ReactElement {
+  const { t, i18n } = useLingui();
+  const [bagging, setBagging] = useState(false);
+  const { kept, letGo } = countDecisions(props.sitting);
+  const minutes = Math.round(props.sitting.countedMs / 60_000);
+  return (
+    <StepFrame
+      title={t`That was a good sitting`}
+      advice={t`If some is still left, stop here. The item will wait for you.`}
+      controls={
+        <>
+          <Button icon="check" label={t`Mark done`} onPress={() => onEnd(true)} />
+          <Button variant="secondary" label={t`Stop for today`} onPress={() => onEnd(false)} />
+        </>
+      }
+      {...props}
+    >
+      <Card>
+        <Figures
+          figures={[
+            { value: i18n.number(kept), label: t`Things kept` },
+            { value: i18n.number(letGo), label: t`Things let go` },
+            { value: formatMinutes(minutes), label: t`Time spent` },
+          ]}
+        />
+      </Card>
+      {letGo > 0 && (
+        <Notice
+          icon="package"
+          title={t`See it out of the door`}
+          body={t`Bag what you let go, and choose where it goes and by when.`}
+        >
+          <Button variant="secondary" label={t`Add a bag`} onPress={() => setBagging(true)} />
+        </Notice>
+      )}
+      {bagging && (
+        <NewBagSheet label={itemTitle(props.placed.item)} onClose={() => setBagging(false)} />
+      )}
+    </StepFrame>
+  );
+}

@@ -1,0 +1,2 @@
+export { EndOfSitting } from './end-of-sitting';
+export { SittingScreen } from './sitting-screen';

@@ -1,0 +1,118 @@
+import { useLingui } from '@lingui/react/macro';
+import type { Item } from '@tidy/domain';
+import { byFit, estimateOpenItems, lengthFor, SITTING_LENGTHS } from '@tidy/domain/sitting';
+import { useState, type ReactElement } from 'react';
+import { useJourney } from '@/data/journey';
+import { categoryName, itemTip, itemTitle, openTab } from '@/features/journey';
+import {
+  Button,
+  Card,
+  EmptyState,
+  goBack,
+  Header,
+  Notice,
+  Screen,
+  Stack,
+  Text,
+  TopBar,
+} from '@/ui';
+import { Chips } from '@/ui/choices';
+import { formatMinutes } from '@/ui/duration-format';
+import { ItemPicker } from './item-picker';
+
+interface SetUpProps {
+  /** The id of the item that the user came for. */
+  wanted: string | undefined;
+  /** The item of a sitting that a new one would end. */
+  unfinished: Item | undefined;
+  onBegin: (item: Item, minutes: number) => void;
+}
+
+export function SetUp({ wanted, unfinished, onBegin }: SetUpProps): ReactElement {
+  const { t } = useLingui();
+  const estimates = estimateOpenItems(useJourney());
+  const [pickedId, setPickedId] = useState(wanted);
+  const [length, setLength] = useState<number>();
+  const [picking, setPicking] = useState(false);
+  const picked = estimates.find(({ item }) => item.id === pickedId);
+  const first = picked ?? estimates[0];
+  const topBar = <TopBar onBack={() => goBack('/')} />;
+
+  if (!first) {
+    return (
+      <Screen title={t`Start tidying`} topBar={topBar} centered>
+        <EmptyState
+          icon="check-check"
+          title={t`Nothing is waiting`}
+          body={t`Add an item to a checklist, or untick one to give it another look.`}
+        >
+          <Button label={t`Open the checklists`} onPress={() => openTab('/checklists')} />
+        </EmptyState>
+      </Screen>
+    );
+  }
+
+  const available = length ?? lengthFor(first);
+  const offered = byFit(estimates, available);
+  const { item, kind, minutes } = picked ?? offered[0] ?? first;
+  const name = categoryName(kind);
+  const about = formatMinutes(minutes);
+  const tip = itemTip(item);
+  const earlier = unfinished && itemTitle(unfinished);
+  return (
+    <Screen
+      title={t`Start tidying`}
+      topBar={topBar}
+      centered
+      footer={
+        <>
+          <Text variant="strong">{t`How much time do you have?`}</Text>
+          <Chips<number>
+            label={t`How much time do you have?`}
+            options={SITTING_LENGTHS.map((value) => ({ value, label: formatMinutes(value) }))}
+            value={available}
+            onChange={setLength}
+          />
+          <Button icon="play" label={t`Begin`} onPress={() => onBegin(item, available)} />
+        </>
+      }
+    >
+      <Header title={t`Start tidying`} below={t`One item, a step at a time. Skip any you like.`} />
+      <Card>
+        <Stack gap="xs" aria-live="polite">
+          <Text variant="label" color={kind}>{t`${name} · about ${about}`}</Text>
+          <Text variant="heading" level={2}>
+            {itemTitle(item)}
+          </Text>
+          {tip !== undefined && <Text color="soft">{tip}</Text>}
+        </Stack>
+        {offered.length > 1 && (
+          <Button variant="secondary" label={t`Pick another`} onPress={() => setPicking(true)} />
+        )}
+      </Card>
+      {minutes > available && (
+        <Notice
+          icon="clock"
+          title={t`This may take more than one sitting`}
+          body={t`Take out only as much as you can put back today.`}
+        />
+      )}
+      {earlier !== undefined && (
+        <Notice
+          title={t`This ends your sitting with ${earlier}`}
+          body={t`Its time and counts are kept.`}
+        />
+      )}
+      {picking && (
+        <ItemPicker
+          offered={offered}
+          onPick={({ id }) => {
+            setLength(available);
+            setPickedId(id);
+          }}
+          onClose={() => setPicking(false)}
+        />
+      )}
+    </Screen>
+  );
+}

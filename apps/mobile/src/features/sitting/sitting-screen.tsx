@@ -1,0 +1,46 @@
+import { findItem } from '@tidy/domain';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useJourney } from '@/data/journey';
+import { useStoredSitting } from '@/data/sitting';
+import { useSetDone } from '@/features/journey';
+import { goBack } from '@/ui';
+import { Guide } from './guide';
+import { SetUp } from './set-up';
+import { useSittingActions } from './use-sitting-actions';
+
+export function SittingScreen(): ReactElement | null {
+  const { item: wanted } = useLocalSearchParams<{ item?: string }>();
+  const journey = useJourney();
+  const { sitting } = useStoredSitting();
+  const actions = useSittingActions();
+  const setDone = useSetDone();
+  const [ending, setEnding] = useState(false);
+  const placed = sitting ? findItem(journey, sitting.itemId) : undefined;
+  const unfinished = placed && !placed.item.done ? placed.item : undefined;
+
+  if (sitting && placed && sitting.itemId === (wanted ?? unfinished?.id)) {
+    const { item } = placed;
+    const end = async (tick: boolean) => {
+      if (ending) return;
+      setEnding(true);
+      if (!(await actions.end())) return setEnding(false);
+      goBack('/');
+      if (tick && !item.done) void setDone(item, true);
+    };
+    return <Guide sitting={sitting} placed={placed} onEnd={(tick) => void end(tick)} />;
+  }
+
+  // The screen is sliding away, and must not offer a new sitting meanwhile.
+  if (ending) return null;
+  return (
+    <SetUp
+      wanted={wanted}
+      unfinished={unfinished}
+      onBegin={(item, minutes) => {
+        router.setParams({ item: item.id });
+        void actions.begin(item, minutes);
+      }}
+    />
+  );
+}

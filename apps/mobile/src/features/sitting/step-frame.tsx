@@ -1,0 +1,123 @@
+import { useLingui } from '@lingui/react/macro';
+import type { PlacedItem } from '@tidy/domain';
+import {
+  pauseTimer,
+  SITTING_STEPS,
+  type SittingStep,
+  type SittingUnderWay,
+} from '@tidy/domain/sitting';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { itemTitle } from '@/features/journey';
+import {
+  Button,
+  goBack,
+  Icon,
+  Ring,
+  Screen,
+  space,
+  Stack,
+  Text,
+  TopBar,
+  type IconName,
+} from '@/ui';
+import { Timer } from './timer';
+import { useSittingActions } from './use-sitting-actions';
+
+const ICONS: Record<SittingStep, IconName> = {
+  before: 'camera',
+  gather: 'package',
+  decide: 'heart',
+  home: 'house',
+  after: 'camera',
+  done: 'check',
+};
+
+export interface StepProps {
+  sitting: SittingUnderWay;
+  placed: PlacedItem;
+}
+
+interface StepFrameProps extends StepProps {
+  title: string;
+  advice: string;
+  /** The step's own controls. They stand at the bottom, under the thumb. */
+  controls?: ReactNode;
+  /** Whether the controls are what to press now, so that moving on is a skip. */
+  pending?: boolean;
+  children?: ReactNode;
+}
+
+export function StepFrame(props: StepFrameProps): ReactElement {
+  const { sitting, placed, title, advice, controls, pending, children } = props;
+  const { t } = useLingui();
+  const { goTo, update } = useSittingActions();
+  const index = SITTING_STEPS.indexOf(sitting.step);
+  const [previous, next] = [SITTING_STEPS[index - 1], SITTING_STEPS[index + 1]];
+  const [number, count] = [index + 1, SITTING_STEPS.length];
+  const { kind } = placed.category;
+
+  function leave() {
+    update(pauseTimer);
+    goBack('/');
+  }
+
+  return (
+    <Screen
+      title={title}
+      centered
+      topBar={
+        <TopBar onBack={leave}>
+          <Timer sitting={sitting} />
+        </TopBar>
+      }
+      footer={
+        <>
+          {controls}
+          <View style={styles.row}>
+            {previous && (
+              <View style={styles.share}>
+                <Button variant="quiet" label={t`Previous`} onPress={() => goTo(previous)} />
+              </View>
+            )}
+            {next && (
+              <View style={styles.share}>
+                <Button
+                  variant={pending ? 'secondary' : 'primary'}
+                  label={pending ? t`Skip` : t`Next`}
+                  onPress={() => goTo(next)}
+                />
+              </View>
+            )}
+          </View>
+        </>
+      }
+    >
+      <Stack gap="sm" centered>
+        <Ring
+          percent={(100 * number) / count}
+          size="medium"
+          color={kind}
+          label={t`Step ${number} of ${count}`}
+        >
+          <Icon name={ICONS[sitting.step]} color={kind} />
+        </Ring>
+        <Text variant="label" color={kind} centered>
+          {itemTitle(placed.item)}
+        </Text>
+        <Text variant="title" level={1} centered aria-live="polite">
+          {title}
+        </Text>
+        <Text color="soft" centered>
+          {advice}
+        </Text>
+      </Stack>
+      {children}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  share: { flex: 1 },
+});

@@ -1,0 +1,68 @@
+import { findItem, type Edit, type Item } from '@tidy/domain';
+import {
+  beginSitting,
+  goToStep,
+  recordSitting,
+  type SittingStep,
+  type SittingUnderWay,
+} from '@tidy/domain/sitting';
+import { useReadJourney } from '@/data/journey';
+import { useStoredSitting } from '@/data/sitting';
+import { notSavedMessage, useChange } from '@/features/journey';
+import { newId } from '@/platform/ids';
+import { showToast } from '@/ui';
+
+interface SittingActions {
+  /** Ends the unfinished sitting first, if there is one. */
+  begin: (item: Item, minutes: number) => Promise<void>;
+  update: (next: (sitting: SittingUnderWay, now: number) => SittingUnderWay) => void;
+  goTo: (step: SittingStep) => void;
+  /** Gives whether it has ended. One that could not be recorded stays under way. */
+  end: () => Promise<boolean>;
+}
+
+/** Taps are kept on the device alone. The journey's record is written at each step and at the end. */
+export function useSittingActions(): SittingActions {
+  const { read, write } = useStoredSitting();
+  const readJourney = useReadJourney();
+  const change = useChange();
+
+  function keep(sitting: SittingUnderWay | null): boolean {
+    try {
+      write(sitting);
+      return true;
+    } catch {
+      showToast(notSavedMessage());
+      return false;
+    }
+  }
+
+  function edits(): Edit[] {
+    const sitting = read();
+    const { journey } = readJourney();
+    const stands = sitting && journey && findItem(journey, sitting.itemId);
+    return stands ? recordSitting(sitting, Date.now()) : [];
+  }
+
+  async function record(): Promise<boolean> {
+    const wanted = edits();
+    return wanted.length === 0 || change(wanted);
+  }
+
+  const update: SittingActions['update'] = (next) => {
+    const sitting = read();
+    if (sitting) keep(next(sitting, Date.now()));
+  };
+
+  return {
+    update,
+    async begin({ id: itemId }, minutes) {
+      if (await record()) keep(beginSitting({ id: newId(), itemId, minutes }, Date.now()));
+    },
+    goTo(step) {
+      update((sitting, now) => goToStep(sitting, step, now));
+      void record();
+    },
+    end: async () => (await record()) && keep(null),
+  };
+}

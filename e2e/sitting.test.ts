@@ -1,0 +1,47 @@
+import sharp from 'sharp';
+import { untilInstalled } from '../scripts/harness/browser.ts';
+import { expectAccessible } from './testing/accessibility.ts';
+import { expect, test } from './testing/fixtures.ts';
+import { aPhoto, choosePhotos } from './testing/photos.ts';
+import { button, heading, openTab } from './testing/screens.ts';
+
+test('a sitting outlives a reload offline, and becomes part of the story', async ({
+  phone,
+  member,
+}) => {
+  await untilInstalled(phone);
+  await phone.context().setOffline(true);
+  await button(phone, 'Start tidying').click();
+  await button(phone, 'Begin').click();
+  await choosePhotos(phone, 'before', await aPhoto());
+  await button(phone, 'Next').click();
+  await heading(phone, 'Gather everything').waitFor();
+  await button(phone, 'Next').click();
+  await button(phone, /^Let go/).click({ clickCount: 3 });
+  await button(phone, /^Keep/).click();
+
+  await phone.reload();
+  await expect(button(phone, 'Let go 3')).toBeInViewport();
+  await expectAccessible(phone, 'the counters');
+  await button(phone, 'Back').click();
+  await button(phone, 'Go on tidying').click();
+  await button(phone, 'Next').click();
+  await heading(phone, 'Give what stays a home').waitFor();
+  await button(phone, 'Next').click();
+  await choosePhotos(phone, 'after', await aPhoto());
+  await button(phone, 'Next').click();
+  await button(phone, 'Mark done').click();
+
+  await openTab(phone, 'Profile');
+  await expect(button(phone, 'Tops and shirts, before and after')).toBeVisible();
+  await expect(phone.getByRole('img', { name: /Done: 1 of/ })).toBeVisible();
+  await expectAccessible(phone, 'looking back');
+  await button(phone, 'Share your story').click();
+  const download = phone.waitForEvent('download');
+  await button(phone, 'Save image').click();
+  const image = await sharp(await (await download).path()).metadata();
+  expect(image).toMatchObject({ format: 'jpeg', width: 1080, height: 1080 });
+
+  await phone.context().setOffline(false);
+  await expect.poll(member.journey).toMatchObject({ sittings: [{ kept: 1, letGo: 3 }] });
+});

@@ -1,0 +1,2 @@
+export * from './fitting.ts';
+export * from './under-way.ts';

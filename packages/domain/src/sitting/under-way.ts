@@ -1,0 +1,88 @@
+import type { Edit } from '../records.ts';
+
+export const SITTING_STEPS = ['before', 'gather', 'decide', 'home', 'after', 'done'] as const;
+export type SittingStep = (typeof SITTING_STEPS)[number];
+
+export type Decision = 'keep' | 'letGo';
+
+/** A sitting that has not ended. Times are epoch milliseconds, so nothing has to keep running. */
+export interface SittingUnderWay {
+  readonly id: string;
+  readonly itemId: string;
+  readonly startedAt: number;
+  /** How long the user said they have. */
+  readonly minutes: number;
+  readonly step: SittingStep;
+  readonly decisions: readonly Decision[];
+  /** The time that had counted at the last touch. */
+  readonly countedMs: number;
+  /** Null while paused. */
+  readonly touchedAt: number | null;
+}
+
+const MINUTE_MS = 60_000;
+const QUIET_MS = 30 * MINUTE_MS;
+
+export function beginSitting(
+  choice: Pick<SittingUnderWay, 'id' | 'itemId' | 'minutes'>,
+  now: number,
+): SittingUnderWay {
+  return { ...choice, startedAt: now, step: 'before', decisions: [], countedMs: 0, touchedAt: now };
+}
+
+/**
+ * Left alone, the timer runs to the end of the user's time, or for half an hour if that is longer.
+ * Then it stops by itself, so a sitting forgotten overnight does not count the night.
+ */
+export function readTimer(
+  { minutes, countedMs, touchedAt }: SittingUnderWay,
+  now: number,
+): { ms: number; running: boolean; timeIsUp: boolean } {
+  const available = minutes * MINUTE_MS;
+  const limit = Math.max(available - countedMs, QUIET_MS);
+  // The device's clock may have been put back.
+  const quiet = touchedAt === null ? 0 : Math.max(0, now - touchedAt);
+  const ms = countedMs + Math.min(quiet, limit);
+  return { ms, running: touchedAt !== null && quiet < limit, timeIsUp: ms >= available };
+}
+
+/** Any sign that the user is at it. It starts a stopped timer again. */
+export function touch(sitting: SittingUnderWay, now: number): SittingUnderWay {
+  return { ...sitting, countedMs: readTimer(sitting, now).ms, touchedAt: now };
+}
+
+export function pauseTimer(sitting: SittingUnderWay, now: number): SittingUnderWay {
+  return { ...touch(sitting, now), touchedAt: null };
+}
+
+export function decide(sitting: SittingUnderWay, decision: Decision, now: number): SittingUnderWay {
+  return { ...touch(sitting, now), decisions: [...sitting.decisions, decision] };
+}
+
+export function takeBack(sitting: SittingUnderWay, now: number): SittingUnderWay {
+  return { ...touch(sitting, now), decisions: sitting.decisions.slice(0, -1) };
+}
+
+export function goToStep(
+  sitting: SittingUnderWay,
+  step: SittingStep,
+  now: number,
+): SittingUnderWay {
+  return { ...touch(sitting, now), step };
+}
+
+export function countDecisions({ decisions }: SittingUnderWay): { kept: number; letGo: number } {
+  const kept = decisions.filter((decision) => decision === 'keep').length;
+  return { kept, letGo: decisions.length - kept };
+}
+
+/** The sitting's record as it stands. Writing it again later replaces the figures. */
+export function recordSitting(sitting: SittingUnderWay, now: number): Edit[] {
+  const set = {
+    itemId: sitting.itemId,
+    startedAt: new Date(sitting.startedAt).toISOString(),
+    seconds: Math.floor(readTimer(sitting, now).ms / 1000),
+    ...countDecisions(sitting),
+  };
+  return [{ type: 'sitting', id: sitting.id, set }];
+}
