@@ -1,2 +1,2 @@
 export { homesInUse, suggestHomes, type Home } from './homes.ts';
-export { noteExcerpt, search, searchIndex, type SearchEntry } from './items.ts';
+export { noteExcerpt, searchIn, searchIndex, type Search, type SearchEntry } from './items.ts';

@@ -29,14 +29,18 @@ export function searchIndex(journey: Journey, titleOf: (item: Item) => string): 
   );
 }
 
-/** The items that hold every word. Titles come first, then homes, then notes, each in list order. */
-export function search(index: readonly SearchEntry[], query: string): SearchEntry[] {
-  const words = searchWords(query);
-  if (words.length === 0) return [];
+interface Step {
+  readonly typed: string;
+  readonly inListOrder: readonly SearchEntry[];
+  readonly ranked: readonly SearchEntry[];
+}
+
+function narrow(candidates: readonly SearchEntry[], words: readonly string[]): Omit<Step, 'typed'> {
+  const inListOrder: SearchEntry[] = [];
   const byTitle: SearchEntry[] = [];
   const byHome: SearchEntry[] = [];
   const byNotes: SearchEntry[] = [];
-  for (const entry of index) {
+  for (const entry of candidates) {
     const { title, home, notes } = entry.folded;
     let found: SearchEntry[] | null = byTitle;
     for (const word of words) {
@@ -46,8 +50,28 @@ export function search(index: readonly SearchEntry[], query: string): SearchEntr
       if (!found) break;
     }
     found?.push(entry);
+    if (found) inListOrder.push(entry);
   }
-  return byTitle.concat(byHome, byNotes);
+  return { inListOrder, ranked: byTitle.concat(byHome, byNotes) };
+}
+
+/** Gives the items that hold every word: by title first, then by home, then by notes. */
+export type Search = (query: string) => readonly SearchEntry[];
+
+/** A further letter looks only through the last results, and a deleted one looks through none. */
+export function searchIn(index: readonly SearchEntry[]): Search {
+  let trail: Step[] = [];
+  return (query) => {
+    const words = searchWords(query);
+    if (words.length === 0) return [];
+    const typed = words.join(' ');
+    trail = trail.filter((step) => typed.startsWith(step.typed));
+    const last = trail.at(-1);
+    if (last?.typed === typed) return last.ranked;
+    const step = { typed, ...narrow(last?.inListOrder ?? index, words) };
+    trail.push(step);
+    return step.ranked;
+  };
 }
 
 const LEAD_IN = 24;

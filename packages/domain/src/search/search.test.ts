@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { homesInUse, noteExcerpt, search, searchIndex, suggestHomes } from './index.ts';
+import { homesInUse, noteExcerpt, searchIn, searchIndex, suggestHomes } from './index.ts';
 
 function journeyOf(...items) {
   const filled = items.map((item, nth) => ({
@@ -13,7 +13,7 @@ function journeyOf(...items) {
 }
 
 const find = (journey, query, titleOf = ({ title }) => title) =>
-  search(searchIndex(journey, titleOf), query);
+  searchIn(searchIndex(journey, titleOf))(query);
 const idsOf = (found) => found.map(({ item }) => item.id);
 
 it.each([
@@ -49,6 +49,18 @@ it('puts titles before homes and homes before notes, and takes words from all th
   );
   expect(idsOf(find(journey, 'hall'))).toEqual(['2', '1', '0']);
   expect(idsOf(find(journey, 'hall box hats'))).toEqual(['0']);
+});
+
+it('gives the same results whatever was typed before', () => {
+  const journey = journeyOf(
+    { notes: 'hall かぎ' },
+    { title: 'Hat', notes: 'hall' },
+    { home: 'かき' },
+  );
+  const search = searchIn(searchIndex(journey, ({ title }) => title));
+  for (const query of ['h', 'ha', 'hal', 'hall か', 'hat', 'ha', '', 'ｶ', 'ｶｷ', 'ｶｷﾞ', 'か']) {
+    expect(idsOf(search(query))).toEqual(idsOf(find(journey, query)));
+  }
 });
 
 it('searches the title that is shown, also after the language has changed', () => {

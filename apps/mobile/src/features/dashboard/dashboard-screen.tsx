@@ -83,7 +83,7 @@ export function DashboardScreen(): ReactElement {
       {isPaused(journey, today) && <PauseNotice journey={journey} today={today} />}
       <ProgressCard journey={journey} today={today} />
       <NextStep journey={journey} today={today} />
-      {awaitsKomonoAnswers(journey) && <KomonoOffer />}
+      {!checkUp && awaitsKomonoAnswers(journey) && <KomonoOffer />}
       {checkUp && <CheckUpCard due={checkUp} today={today} />}
       <DailyQuote today={today} />
       <OverdueNotice />

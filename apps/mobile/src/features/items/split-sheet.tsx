@@ -48,7 +48,7 @@ export function SplitSheet({ placed, onClose }: SplitSheetProps): ReactElement {
   }
 
   return (
-    <Sheet title={t`Split ${title}`} onClose={onClose} onShow={() => field.current?.focus()}>
+    <Sheet title={t`Split “${title}”`} onClose={onClose} onShow={() => field.current?.focus()}>
       <TextField
         ref={field}
         label={t`Smaller items, one on each line`}

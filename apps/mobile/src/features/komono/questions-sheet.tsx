@@ -29,7 +29,7 @@ export function QuestionsSheet({ onClose }: { onClose: () => void }): ReactEleme
   const journey = useJourney();
   const change = useChange();
   const [answers, setAnswers] = useState(journey.komonoAnswers ?? {});
-  const withUnsentPhotos = useQueuedPhotos().map(({ itemId }) => itemId);
+  const withUnsentPhotos = useQueuedPhotos().flatMap(({ itemId }) => itemId ?? []);
   const changes = komonoChanges(journey, answers, withUnsentPhotos);
 
   function save() {

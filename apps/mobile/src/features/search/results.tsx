@@ -1,6 +1,6 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
-import { noteExcerpt, search, type SearchEntry } from '@tidy/domain/search';
+import { noteExcerpt, type Search, type SearchEntry } from '@tidy/domain/search';
 import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { categoryName, openItem } from '@/features/journey';
@@ -11,15 +11,15 @@ const FIRST_ROWS = 6;
 const MORE_ROWS = 30;
 
 interface ResultsProps {
-  index: readonly SearchEntry[];
+  search: Search;
   query: string;
 }
 
-export function Results({ index, query }: ResultsProps): ReactElement {
+export function Results({ search, query }: ResultsProps): ReactElement {
   const { t } = useLingui();
   const [more, setMore] = useState({ query, rows: FIRST_ROWS });
   const rows = more.query === query ? more.rows : FIRST_ROWS;
-  const found = search(index, query);
+  const found = search(query);
   return (
     <Stack gap="sm">
       <Text variant="label" color="soft" role="status" aria-live="polite">
@@ -30,7 +30,7 @@ export function Results({ index, query }: ResultsProps): ReactElement {
       ) : (
         <RowGroup>
           {found.slice(0, rows).map((entry, place) => (
-            // oxlint-disable-next-line react/no-array-index-key -- a row that stays only changes its words
+            // Keyed by place, so that a row which stays only changes its words.
             <Result key={place} entry={entry} excerpt={noteExcerpt(entry, query)} />
           ))}
         </RowGroup>

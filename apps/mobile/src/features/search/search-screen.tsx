@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
-import { homesInUse, searchIndex } from '@tidy/domain/search';
+import { homesInUse, searchIn, searchIndex } from '@tidy/domain/search';
 import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useJourney } from '@/data/journey';
 import { itemTitle } from '@/features/journey';
 import { goBack, Header, Screen, TextField, TopBar } from '@/ui';
@@ -23,26 +24,29 @@ function Finder() {
   const journey = useJourney();
   const [query, setQuery] = useState('');
   // oxlint-disable-next-line react/exhaustive-deps -- titles follow the language
-  const index = useMemo(() => searchIndex(journey, itemTitle), [journey, i18n.locale]);
-  const homes = useMemo(() => homesInUse(journey), [journey]);
+  const search = useMemo(() => searchIn(searchIndex(journey, itemTitle)), [journey, i18n.locale]);
+  const homeList = useMemo(
+    () => <HomeList homes={homesInUse(journey)} onChoose={setQuery} />,
+    [journey],
+  );
+  const searching = query.trim() !== '';
   return (
     <>
       <TextField
         label={t`Items, notes and homes`}
         value={query}
         onChangeText={setQuery}
-        // oxlint-disable-next-line jsx-a11y/no-autofocus -- typing is all that this screen is for
         autoFocus
         autoCapitalize="none"
         autoCorrect={false}
         clearButtonMode="while-editing"
         enterKeyHint="search"
       />
-      {query.trim() === '' ? (
-        <HomeList homes={homes} onChoose={setQuery} />
-      ) : (
-        <Results index={index} query={query} />
-      )}
+      {/* Only hidden, as drawing it anew would make the last Backspace the slowest key. */}
+      <View style={searching && styles.hidden}>{homeList}</View>
+      {searching && <Results search={search} query={query} />}
     </>
   );
 }
+
+const styles = StyleSheet.create({ hidden: { display: 'none' } });
