@@ -134,6 +134,7 @@ export function NewFarewellScreen(): ReactElement {
 
 const useStyles = themedStyles((colors) => ({
   slot: {
+    width: '100%',
     height: size.photoGuide,
     alignItems: 'center',
     justifyContent: 'center',
