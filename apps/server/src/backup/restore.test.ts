@@ -11,6 +11,7 @@ import { addFinishingRecords, write } from '../testing/finishing.ts';
 import { askForMail, itemChange, newTidier } from '../testing/people.ts';
 import { onPostgres } from '../testing/storage.ts';
 import { startTestServer } from '../testing/test-server.ts';
+import { accept, invite, joined } from '../testing/together.ts';
 import { dump } from './dump.ts';
 import type { Progress } from './format.ts';
 import { checkBackup, restore } from './restore.ts';
@@ -74,6 +75,40 @@ describe('a restore', () => {
     await ok('DELETE /api/journeys/:id/calendar', journeyId);
     await putBack(backup);
     expect((await fetch(url)).status).toBe(404);
+  });
+
+  it('gives no guest back what was taken from them since, and revives no invitation', async () => {
+    const ada = await newMember(server);
+    const [kept, removed, demoted] = [
+      await joined(server, ada),
+      await joined(server, ada),
+      await joined(server, ada),
+    ];
+    const invitation = await invite(ada);
+    const backup = await backUp();
+    const newcomer = await newMember(server);
+    await accept(newcomer, invitation).expect(200);
+    await removed.beRemoved();
+    await demoted.beMade('watcher');
+    await putBack(backup);
+
+    const roles = await rows(
+      'SELECT user_id, role FROM guests WHERE journey_id = $1 ORDER BY role',
+      ada.journeyId,
+    );
+    expect(roles).toEqual([
+      { user_id: kept.userId, role: 'helper' },
+      { user_id: demoted.userId, role: 'watcher' },
+    ]);
+    expect((await read(removed, 'GET /api/journeys/:id', ada.journeyId)).error.code).toBe(
+      'journey_left',
+    );
+    expect((await read(newcomer, 'GET /api/journeys/:id', ada.journeyId)).error.code).toBe(
+      'not_found',
+    );
+    await server
+      .call('POST /api/invitations/preview', { body: { token: invitation.token } })
+      .expect(400);
   });
 
   it('brings back the farewell album with its files', async () => {
@@ -179,7 +214,7 @@ describe('a restore', () => {
   it('sends nothing again that was waiting, or has fallen due since', async () => {
     const [ada, bo] = [await newMember(server), await newMember(server)];
     await ada.ok('PUT /api/device-token', '', { platform: 'ios', token: 'ab'.repeat(32) });
-    await ada.ok('PATCH /api/me', '', { notifyPrefs: { weeklyMail: true } });
+    await ada.ok('PATCH /api/me', '', { timeZone: 'UTC', notifyPrefs: { weeklyMail: true } });
     await ada.sync([itemChange(server, ada.item.id, { dueDate: '2027-03-02' })]);
     await bo.comment((await ada.post()).id);
     const editor = await newEditor(server);
