@@ -46,7 +46,7 @@ export async function runServer(
   if (jobQueue) onStart?.(jobQueue);
   const closeHatch = await openHatch(context);
   const stopped = stopSignal();
-  listener.serve(createApp(context, features, metrics?.timeRequests));
+  listener.serve(createApp(context, features, metrics?.timeRequests), features.upgrades);
   print(`Open ${context.publicUrl}`);
 
   await stopped;

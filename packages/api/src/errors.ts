@@ -28,6 +28,7 @@ export const errorStatuses = {
   journey_full: 409,
   quota_exceeded: 409,
   erased: 410,
+  journey_left: 410,
   too_large: 413,
   unsupported_type: 415,
   app_too_old: 426,

@@ -23,6 +23,7 @@ export type RouteReply<Name extends RouteName> =
 
 export type User = RouteReply<'GET /api/me'>;
 export type SignedInDevice = RouteReply<'GET /api/sessions'>['items'][number];
+export type JourneySummary = RouteReply<'GET /api/journeys'>['items'][number];
 export type Post = RouteReply<'GET /api/posts/:id'>;
 export type Comment = RouteReply<'POST /api/posts/:id/comments'>;
 export type Member = Post['author'];

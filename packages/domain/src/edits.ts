@@ -60,6 +60,11 @@ export function setHome(item: Identified, home: string): Edit[] {
   return ofItem(item, { home: cleanText(textRules.home, home) });
 }
 
+/** Null leaves it to the owner. */
+export function assignItem(item: Identified, assigneeId: string | null): Edit[] {
+  return ofItem(item, { assigneeId });
+}
+
 export function setReminder(item: Identified, reminderOn: boolean): Edit[] {
   return ofItem(item, { reminderOn });
 }

@@ -11,6 +11,8 @@ interface Tally {
 
 interface AgendaDay {
   readonly day: Day;
+  /** A day has one entry for each assignee. Without one, the items are nobody's in particular. */
+  readonly assigneeId?: string;
   readonly open: Tally;
   /** Those of the open items whose reminder is on. */
   readonly reminding: Tally | null;
@@ -29,10 +31,10 @@ export interface Reminder extends Tally {
   about?: 'bags';
 }
 
-function countIn(tallies: Map<Day, Tally>, day: Day, itemId: string): void {
-  const tally = tallies.get(day);
+function countIn(tallies: Map<string, Tally>, key: string, itemId: string): void {
+  const tally = tallies.get(key);
   if (tally) tally.count += 1;
-  else tallies.set(day, { count: 1, itemId });
+  else tallies.set(key, { count: 1, itemId });
 }
 
 function bagDaysOf(journey: Journey): BagDay[] {
@@ -56,16 +58,32 @@ function bagReminders(days: readonly BagDay[], today: Day): Reminder[] {
 }
 
 export function agendaOf(journey: Journey): Agenda {
-  const opens = new Map<Day, Tally>();
-  const remindings = new Map<Day, Tally>();
-  for (const { id, dueDate, reminderOn } of openItems(journey)) {
-    countIn(opens, dueDate, id);
-    if (reminderOn) countIn(remindings, dueDate, id);
+  const shares = new Map<string, Omit<AgendaDay, 'open' | 'reminding'>>();
+  const opens = new Map<string, Tally>();
+  const remindings = new Map<string, Tally>();
+  for (const { id, dueDate: day, reminderOn, assigneeId } of openItems(journey)) {
+    const key = day + (assigneeId ?? '');
+    if (!shares.has(key)) shares.set(key, assigneeId ? { day, assigneeId } : { day });
+    countIn(opens, key, id);
+    if (reminderOn) countIn(remindings, key, id);
   }
-  const days = [...opens]
-    .map(([day, open]) => ({ day, open, reminding: remindings.get(day) ?? null }))
-    .sort((a, b) => (a.day < b.day ? -1 : 1));
+  const days = [...shares]
+    .flatMap(([key, share]) => {
+      const open = opens.get(key);
+      return open ? { ...share, open, reminding: remindings.get(key) ?? null } : [];
+    })
+    .sort((a, b) => Date.parse(a.day) - Date.parse(b.day));
   return [...(journey.pause ? [{ pause: journey.pause }] : []), ...days, ...bagDaysOf(journey)];
+}
+
+/** A helper's share is what is assigned to them. All the rest, bags too, is the owner's. */
+export function agendaFor(agenda: Agenda, userId: string, helperIds: readonly string[]): Agenda {
+  const isHelper = helperIds.includes(userId);
+  return agenda.filter((entry) => {
+    const assigneeId = 'assigneeId' in entry ? entry.assigneeId : undefined;
+    if (assigneeId && helperIds.includes(assigneeId)) return assigneeId === userId;
+    return !isHelper || 'pause' in entry;
+  });
 }
 
 /** One reminder for what is due on the day, a summary of what is overdue, and one for bags. */
@@ -73,8 +91,11 @@ export function remindersOn(agenda: Agenda, today: Day): Reminder[] {
   if (agenda.some((entry) => 'pause' in entry && isPaused(entry, today))) return [];
   const days = agenda.filter((entry) => 'day' in entry);
   const reminders: Reminder[] = [];
-  const due = days.find(({ day }) => day === today)?.reminding;
-  if (due) reminders.push({ reason: 'due', ...due });
+  const due = days.flatMap(({ day, reminding }) => (day === today && reminding) || []);
+  if (due[0]) {
+    const count = due.reduce((sum, tally) => sum + tally.count, 0);
+    reminders.push({ reason: 'due', count, itemId: due[0].itemId });
+  }
 
   const past = days.filter(({ day }) => day < today);
   if (past[0]) {

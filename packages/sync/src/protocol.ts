@@ -57,7 +57,8 @@ export type SyncRequest = typeof syncRequest.infer;
 export type SyncReply = typeof syncReply.infer;
 export type Refusal = typeof refusal.infer;
 
-export type RefusalCode = 'invalid_input' | 'not_found' | 'erased' | 'journey_full' | 'no_room';
+export type RefusalCode =
+  'invalid_input' | 'not_found' | 'erased' | 'journey_full' | 'no_room' | 'forbidden';
 
 /** Why a whole request was turned back, with none of its changes applied. */
 export type TurnBackCode = 'clock_ahead' | 'stale_cursor';

@@ -11,15 +11,24 @@ import {
   wardrobe,
   YEAR,
 } from './testing/household.ts';
+import { countingIds } from './testing/index.ts';
 
 const clockError = fc.constantFrom(0, 3000, -3000, 20 * MINUTE, -HOUR, YEAR, -YEAR);
 
 const EDITS = ['note', 'note', 'rename', 'rename', 'tick', 'add', 'move', 'markAll'];
-const FINISHING = ['addBag', 'labelBag', 'bagGone', 'sit', 'count'];
+const FINISHING = ['addBag', 'labelBag', 'bagGone', 'sit', 'count', 'farewell'];
 const NETWORK = ['sync', 'sync', 'loseRequest', 'loseReply', 'repeat', 'delay', 'deliverLate'];
 
+const OWNERS_ACTS = ['rename', 'add', 'move', 'farewell'];
+
+const memberId = countingIds(99);
+const [owner, helper, watcher] = ['owner', 'helper', 'watcher'].map((role) => ({
+  role,
+  userId: memberId(),
+}));
+
 const step = fc.record({
-  device: fc.nat(2),
+  device: fc.nat(11),
   target: fc.nat(3),
   pause: fc.constantFrom(1, 40, 2000, 3 * MINUTE),
   clockError,
@@ -30,11 +39,13 @@ const lost = () => Promise.reject(Object.assign(new Error('Lost on the way'), { 
 const tolerate = (code) => (error) => (error.code === code ? null : Promise.reject(error));
 
 /** Plays the steps, and notes each text that was typed and each that was knowingly typed over. */
-async function play(clocks, steps) {
+async function play(senders, clocks, steps) {
   const { time, server, addDevice } = household();
   const devices = [];
-  for (const error of clocks) devices.push(await addDevice(error));
-  const log = { typed: [], typedOver: new Set(), added: [], ticked: new Set() };
+  for (const [nth, sender] of senders.entries()) {
+    devices.push({ ...(await addDevice(clocks[nth], undefined, sender)), ...sender });
+  }
+  const log = { typed: [], typedOver: new Set(), added: [], ticked: new Set(), ticks: new Set() };
   const made = { bags: new Map(), gone: new Set(), sittings: new Map() };
   const late = [];
 
@@ -50,7 +61,10 @@ async function play(clocks, steps) {
     return device.edit(build(item, text));
   };
   const tick = (device, items) => {
-    for (const { id } of items) log.ticked.add(id);
+    for (const { id } of items) {
+      log.ticked.add(id);
+      log.ticks.add(`${id} ${device.userId}`);
+    }
     return device.edit(items.flatMap((item) => domain.tickItem(item, new Date(time.now))));
   };
   const acts = {
@@ -95,18 +109,29 @@ async function play(clocks, steps) {
       sitting.letGo += 1;
       return device.edit([{ type: 'sitting', id: sitting.id, set: { letGo: sitting.letGo } }]);
     },
+    farewell: (device) => {
+      const set = { planId: server.journeyId, madeAt: new Date(time.now).toISOString() };
+      return device.edit([{ type: 'farewell', id: device.newId(), set }]);
+    },
+    trespass: (device, item) =>
+      device.edit(
+        device.role === 'watcher'
+          ? domain.tickItem(item, new Date(time.now))
+          : domain.deleteItem(item),
+      ),
     sync: (device) => device.sync(),
     loseRequest: (device) => syncThrough(device, lost),
     loseReply: (device) => syncThrough(device, (request) => device.direct(request).then(lost)),
     repeat: (device) =>
       syncThrough(device, (request) => {
-        late.push(request);
+        late.push(() => device.direct(request));
         return device.direct(request);
       }),
-    delay: (device) => syncThrough(device, (request) => (late.push(request), lost())),
-    deliverLate: async (device) => {
-      for (const request of late.splice(0).reverse()) {
-        await device.direct(request).catch(tolerate('clock_ahead'));
+    delay: (device) =>
+      syncThrough(device, (request) => (late.push(() => device.direct(request)), lost())),
+    deliverLate: async () => {
+      for (const deliver of late.splice(0).reverse()) {
+        await deliver().catch(tolerate('clock_ahead'));
       }
     },
     restart: (device) => device.restart(),
@@ -115,60 +140,79 @@ async function play(clocks, steps) {
 
   for (const { device: nth, target, pause, act, clockError: error } of steps) {
     time.now += pause;
-    const device = devices[nth];
+    const device = devices[nth % devices.length];
+    const barred = { helper: OWNERS_ACTS, watcher: [...EDITS, ...FINISHING] }[device.role];
     // The first and last few rows, so that devices often meet on one item.
-    await acts[act](device, clothes(device.journey()).at(target - 2), error);
+    await acts[barred?.includes(act) ? 'trespass' : act](
+      device,
+      clothes(device.journey()).at(target - 2),
+      error,
+    );
   }
   time.now += 1;
   for (const device of [...devices, ...devices]) await device.sync();
   return { server, devices, log, made };
 }
 
-it('three devices with wrong clocks and a bad network converge and lose nothing', async () => {
-  const scenario = [
-    fc.tuple(clockError, clockError, clockError),
-    fc.array(step, { minLength: 10, maxLength: 60, size: 'max' }),
-  ];
-  await fc.assert(
-    fc.property(...scenario, async (clocks, steps) => {
-      const { server, devices, log, made } = await play(clocks, steps);
-      const journey = server.journey();
-      for (const device of devices) {
-        expect(device.replica().snapshot()).toMatchObject({ waiting: 0, journey });
-      }
+it.each([
+  ['three devices of one person', [owner, owner, owner]],
+  ['an owner with two devices, a helper and a watcher', [owner, owner, helper, watcher]],
+])(
+  '%s converge and lose nothing, with wrong clocks and a bad network',
+  async (_, senders) => {
+    const scenario = [
+      fc.tuple(...senders.map(() => clockError)),
+      fc.array(step, { minLength: 10, maxLength: 60, size: 'max' }),
+    ];
+    await fc.assert(
+      fc.property(...scenario, async (clocks, steps) => {
+        const { server, devices, log, made } = await play(senders, clocks, steps);
+        const journey = server.journey();
+        for (const device of devices) {
+          const seen = device.role === 'owner' ? journey : { ...journey, farewells: [] };
+          expect(device.replica().snapshot()).toMatchObject({ waiting: 0, journey: seen });
+        }
 
-      const items = new Map(clothes(journey).map((item) => [item.id, item]));
-      expect(items.size).toBe(10 + log.added.length);
-      expect(
-        new Set(
-          clothes(journey)
-            .filter(({ done }) => done)
-            .map(({ id }) => id),
-        ),
-      ).toEqual(log.ticked);
+        const items = new Map(clothes(journey).map((item) => [item.id, item]));
+        expect(items.size).toBe(10 + log.added.length);
+        expect(
+          new Set(
+            clothes(journey)
+              .filter(({ done }) => done)
+              .map(({ id }) => id),
+          ),
+        ).toEqual(log.ticked);
 
-      const offeredBack = devices.flatMap((device) => device.replica().snapshot().setbacks);
-      expect(offeredBack.filter(({ reason }) => reason !== 'note_overwritten')).toEqual([]);
-      for (const { id, field, text } of log.typed) {
-        const final = items.get(id)[field];
-        const rivals = log.typed.filter((each) => each.id === id && each.field === field);
-        expect(rivals.map((each) => each.text)).toContain(final);
-        expect(log.typedOver).not.toContain(final);
-        const noteWasLost = field === 'notes' && text !== final && !log.typedOver.has(text);
-        expect(noteWasLost && !offeredBack.some((each) => each.text === text)).toBe(false);
-      }
+        for (const id of log.ticked) expect(log.ticks).toContain(`${id} ${items.get(id).doneBy}`);
 
-      expect(journey.bags).toHaveLength(made.bags.size);
-      for (const { id, label, goneAt } of journey.bags) {
-        expect(made.bags.get(id)).toContain(label);
-        expect(goneAt !== null).toBe(made.gone.has(id));
-      }
-      const counts = (sittings) => new Map(sittings.map(({ id, letGo }) => [id, letGo]));
-      expect(counts(journey.sittings)).toEqual(counts([...made.sittings.values()]));
+        const offeredBack = devices.flatMap(({ role, replica }) =>
+          replica()
+            .snapshot()
+            .setbacks.filter(({ reason }) => role === 'owner' || reason !== 'forbidden'),
+        );
+        expect(offeredBack.filter(({ reason }) => reason !== 'note_overwritten')).toEqual([]);
+        for (const { id, field, text } of log.typed) {
+          const final = items.get(id)[field];
+          const rivals = log.typed.filter((each) => each.id === id && each.field === field);
+          expect(rivals.map((each) => each.text)).toContain(final);
+          expect(log.typedOver).not.toContain(final);
+          const noteWasLost = field === 'notes' && text !== final && !log.typedOver.has(text);
+          expect(noteWasLost && !offeredBack.some((each) => each.text === text)).toBe(false);
+        }
 
-      const finished = categoryOf(journey, 'clothing').status === 'completed';
-      expect(finished && categoryOf(journey, 'books').status === 'locked').toBe(false);
-    }),
-    { seed: 20270301, numRuns: Number(process.env.SIMULATION_RUNS ?? 100) },
-  );
-}, 600_000);
+        expect(journey.bags).toHaveLength(made.bags.size);
+        for (const { id, label, goneAt } of journey.bags) {
+          expect(made.bags.get(id)).toContain(label);
+          expect(goneAt !== null).toBe(made.gone.has(id));
+        }
+        const counts = (sittings) => new Map(sittings.map(({ id, letGo }) => [id, letGo]));
+        expect(counts(journey.sittings)).toEqual(counts([...made.sittings.values()]));
+
+        const finished = categoryOf(journey, 'clothing').status === 'completed';
+        expect(finished && categoryOf(journey, 'books').status === 'locked').toBe(false);
+      }),
+      { seed: 20270301, numRuns: Number(process.env.SIMULATION_RUNS ?? 100) },
+    );
+  },
+  600_000,
+);

@@ -8,6 +8,7 @@ const FORGET = `
   DELETE FROM sign_ins;
   DELETE FROM address_changes;
   DELETE FROM calendar_feeds;
+  DELETE FROM invitations;
   DELETE FROM rate_limits;
   DELETE FROM mail_outbox;
   UPDATE notifications SET push_pending = false WHERE push_pending;

@@ -4,13 +4,16 @@ import { removeComment, setCommentState } from '../features/comments/index.ts';
 import { setPresence } from '../features/members/index.ts';
 import { removePost, setPostState } from '../features/posts/index.ts';
 import { isBuriedSql } from '../features/sessions/index.ts';
+import { endVisit, type Guest } from '../features/together/index.ts';
 import { rowsOf } from './catalog.ts';
 
-/** Sets aside what the data that is about to be replaced shows as deleted, hidden or suspended. */
+/** Sets aside what the outgoing data shows as deleted, hidden, suspended or only watching. */
 export async function noteRemovals(tx: Sql): Promise<void> {
   await rowsOf(
     tx,
     `CREATE TEMP TABLE former_tombstones ON COMMIT DROP AS SELECT hash, created_at FROM tombstones;
+    CREATE TEMP TABLE former_watchers ON COMMIT DROP AS
+      SELECT journey_id, user_id FROM guests WHERE role = 'watcher';
     CREATE TEMP TABLE formerly_hidden ON COMMIT DROP AS
       SELECT 'posts' AS kind, id FROM posts WHERE state = 'hidden'
       UNION ALL SELECT 'comments', id FROM comments WHERE state = 'hidden'
@@ -35,6 +38,13 @@ export async function repeatRemovals(tx: Sql, now: number): Promise<void> {
     tx,
     'INSERT INTO tombstones (hash, created_at) TABLE former_tombstones ON CONFLICT DO NOTHING',
   );
+  await rowsOf(
+    tx,
+    `UPDATE guests SET role = 'watcher' WHERE (journey_id, user_id) IN (TABLE former_watchers)`,
+  );
+  const gone = `SELECT journey_id AS "journeyId", user_id AS "userId" FROM guests
+    WHERE ${isBuriedSql('guest')}`;
+  for (const guest of await rowsOf<Guest>(tx, gone)) await endVisit(tx, guest, now);
   await hide('comments', (id) => setCommentState(tx, id, 'hidden', now));
   await hide('posts', (id) => setPostState(tx, id, 'hidden'));
   await hide('users', (id) => setPresence(tx, id, { suspended: true }));

@@ -2,6 +2,7 @@ import type { EntitySchema } from 'typeorm';
 import type { Context } from '../context.ts';
 import type { Job } from '../db/job-queue.ts';
 import type { Authenticate, Handlers } from '../http/handlers.ts';
+import type { Upgrades } from '../http/listen.ts';
 import { purgeRateLimits, RateLimits } from '../http/rate-limit.ts';
 import { SharedSecrets } from '../keys.ts';
 import { MAIL_POLLING } from '../services/mail/outbox-mailer.ts';
@@ -24,6 +25,7 @@ import { followRoutes, Follows } from './follows/index.ts';
 import { inboxRoutes } from './inbox/index.ts';
 import {
   eraseLongDeleted,
+  Guests,
   JourneyRecords,
   journeyRoutes,
   Journeys,
@@ -31,6 +33,7 @@ import {
   SyncEpoch,
 } from './journeys/index.ts';
 import { linkRoutes } from './links/index.ts';
+import { liveUpgrades } from './live/index.ts';
 import {
   closeReportsOfDeleted,
   createWordScreen,
@@ -58,6 +61,7 @@ import {
 import { cancelSignIn, purgeSignIns, signInRoutes, SignIns } from './sign-in/index.ts';
 import { statusRoutes } from './status/index.ts';
 import { Timelines } from './timelines/index.ts';
+import { Invitations, purgeInvitations, togetherRoutes } from './together/index.ts';
 import { sendWeeklyMails, weeklyMailRoutes } from './weekly-mail/index.ts';
 
 export const entities: EntitySchema[] = [
@@ -72,6 +76,8 @@ export const entities: EntitySchema[] = [
   Journeys,
   JourneyRecords,
   SyncEpoch,
+  Guests,
+  Invitations,
   CalendarFeeds,
   Photos,
   Goals,
@@ -95,6 +101,7 @@ export const entities: EntitySchema[] = [
 export interface Features {
   handlers: Handlers;
   authenticate: Authenticate;
+  upgrades: Upgrades;
   jobs: Job[];
 }
 
@@ -102,6 +109,7 @@ export function createFeatures(context: Context, stopping?: AbortSignal): Featur
   const { db, clock } = context;
   const ledgers = new Ledgers(db);
   const wordScreen = createWordScreen(context);
+  const authenticate: Authenticate = (token, now) => resumeSession(db, token, now);
   return {
     handlers: {
       ...statusRoutes(context, stopping),
@@ -117,6 +125,7 @@ export function createFeatures(context: Context, stopping?: AbortSignal): Featur
       ...apiReferenceRoutes(),
       ...journeyRoutes(context, ledgers),
       ...calendarRoutes(context, ledgers),
+      ...togetherRoutes(context),
       ...photoRoutes(context, ledgers),
       ...feedRoutes(context),
       ...postRoutes(context, ledgers, wordScreen.screenText),
@@ -130,7 +139,8 @@ export function createFeatures(context: Context, stopping?: AbortSignal): Featur
       ...quoteRoutes(context),
       ...moderationRoutes(context, wordScreen),
     },
-    authenticate: (token, now) => resumeSession(db, token, now),
+    authenticate,
+    upgrades: liveUpgrades(context, authenticate),
     jobs: [
       {
         name: 'purge-expired',
@@ -141,6 +151,7 @@ export function createFeatures(context: Context, stopping?: AbortSignal): Featur
             purgeSessions,
             purgeTombstones,
             purgeAddressChanges,
+            purgeInvitations,
             purgeMails,
             purgeRateLimits,
           ]) {

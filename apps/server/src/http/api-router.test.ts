@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { RouteName } from '@tidy/api';
 import { routes, type Route } from '@tidy/api/routes';
-import { describe, expect, it } from 'vitest';
+import { beforeAll, describe, expect, it } from 'vitest';
 import { askToMove } from '../features/address-change/testing/codes.ts';
 import { setPostState } from '../features/posts/index.ts';
 import { photosOf } from '../features/photos/testing/uploading.ts';
@@ -9,6 +9,7 @@ import { newMember, postBody } from '../testing/community.ts';
 import { newEditor, WITH_EDITOR } from '../testing/editorial.ts';
 import { itemChange, newAddress, signIn } from '../testing/people.ts';
 import { startTestServer, type Call } from '../testing/test-server.ts';
+import { invite, joined } from '../testing/together.ts';
 
 const server = await startTestServer(WITH_EDITOR);
 const owner = await newMember(server, 'Owner of secrets');
@@ -31,6 +32,9 @@ await neighbour.ok('PUT /api/users/:id/follow', owner.userId);
 await signIn(server, owner.email);
 const [, spareDevice] = (await owner.ok('GET /api/sessions')).items;
 const [notification] = await owner.notifications();
+const guest = await joined(server, owner, 'helper');
+const leavingGuest = await joined(server, owner, 'helper');
+const [invitation, invitationToRevoke] = [await invite(owner), await invite(owner)];
 const editor = await newEditor(server);
 const article = await editor.publish(await editor.write());
 
@@ -60,6 +64,24 @@ const aimedAtOwner: Partial<Record<RouteName, Call>> = {
   'PUT /api/journeys/:id/calendar': { params: { id: owner.journeyId } },
   'POST /api/journeys/:id/calendar/renewal': { params: { id: owner.journeyId } },
   'DELETE /api/journeys/:id/calendar': { params: { id: owner.journeyId } },
+  'GET /api/journeys': {},
+  'POST /api/journeys': { body: { id: owner.journeyId } },
+  'PATCH /api/journeys/:id': { params: { id: owner.journeyId }, body: { name: 'The flat' } },
+  'PATCH /api/journeys/:id/guests/:userId': {
+    params: { id: owner.journeyId, userId: guest.userId },
+    body: { role: 'watcher' },
+  },
+  'DELETE /api/journeys/:id/guests/:userId': {
+    params: { id: owner.journeyId, userId: leavingGuest.userId },
+  },
+  'POST /api/journeys/:id/invitations': {
+    params: { id: owner.journeyId },
+    body: { role: 'helper' },
+  },
+  'GET /api/journeys/:id/invitations': { params: { id: owner.journeyId } },
+  'DELETE /api/invitations/:id': { params: { id: invitationToRevoke.id } },
+  // All that a stranger could have learnt of it.
+  'POST /api/invitations/acceptance': { body: { token: invitation.id } },
   'POST /api/uploads': {
     body: { id: randomUUID(), purpose: 'item', itemId: owner.item.id, phase: 'after' },
   },
@@ -113,6 +135,8 @@ const strangersStatus: Partial<Record<string, number>> = {
   'POST /api/me/address/confirmation': 400,
   'POST /api/posts': 404,
   'POST /api/goals': 409,
+  'POST /api/journeys': 409,
+  'POST /api/invitations/acceptance': 400,
   'GET /api/content/:id': 200,
   'GET /api/photos/:id/posts': 200,
   'GET /api/users/:id': 200,
@@ -123,19 +147,28 @@ const strangersStatus: Partial<Record<string, number>> = {
   'DELETE /api/users/:id/follow': 200,
 };
 
+function namesOwnersThing(name: string, { params }: Route): boolean {
+  return (
+    params !== undefined ||
+    JSON.stringify(aimedAtOwner[name as RouteName] ?? {}).includes(owner.item.id)
+  );
+}
+
 async function ownersData() {
   const me = await server.call('GET /api/me', { token: owner.token }).expect(200);
   return [
     me.body,
     await owner.ok('GET /api/sessions').then(({ items }) => items.length),
     await owner.view(),
+    await owner.ok('GET /api/journeys'),
+    await owner.ok('GET /api/journeys/:id/invitations', owner.journeyId),
     await owner.profile(),
     await owner.notifications(),
     (await owner.feed()).map(({ photos, ...rest }) => rest),
   ];
 }
 
-it('opens only the status, sign-in, unsubscribing, pages, link files and calendars to the public', () => {
+it('opens only the status, sign-in, unsubscribing, pages, link files, invitations and calendars to the public', () => {
   expect(table.filter(([, route]) => route.access === 'public').map(([name]) => name)).toEqual([
     'GET /health',
     'GET /ready',
@@ -150,6 +183,7 @@ it('opens only the status, sign-in, unsubscribing, pages, link files and calenda
     'GET /.well-known/assetlinks.json',
     'GET /api/openapi.json',
     'GET /api/docs',
+    'POST /api/invitations/preview',
     'GET /api/calendars/:token/tidying.ics',
   ]);
 });
@@ -173,12 +207,57 @@ describe.each(guarded)('%s', (name, route) => {
     const reply = await server.call(name, { ...request, token });
 
     const ownStatus = route.reply ? 200 : 204;
-    const namesOwnersThing = route.params ?? JSON.stringify(request).includes(owner.item.id);
-    expect(reply.status).toBe(strangersStatus[name] ?? (namesOwnersThing ? 404 : ownStatus));
+    expect(reply.status).toBe(
+      strangersStatus[name] ?? (namesOwnersThing(name, route) ? 404 : ownStatus),
+    );
     for (const secret of [owner.email, owner.journeyId, 'A private note']) {
       expect(reply.text).not.toContain(secret);
     }
     expect(reply.text.includes('Owner of secrets')).toBe(name === 'GET /api/users/:id');
+    expect(await ownersData()).toEqual(before);
+  });
+});
+
+/** What a guest may do with the owner's things beyond what a stranger may. */
+const openToGuests = [
+  'GET /api/journeys/:id',
+  'POST /api/journeys/:id/sync',
+  'GET /api/journeys/:id/calendar',
+  'PUT /api/journeys/:id/calendar',
+  'POST /api/journeys/:id/calendar/renewal',
+  'DELETE /api/journeys/:id/calendar',
+  'GET /api/photos/:id',
+];
+
+function guestsStatus(role: string, name: string, route: Route): number | undefined {
+  if (role === 'former helper') return name.includes('/api/journeys/:id') ? 410 : undefined;
+  if (name === 'POST /api/uploads') return role === 'helper' ? 200 : 403;
+  if (openToGuests.includes(name)) return route.reply ? 200 : 204;
+  return name.includes('/api/journeys/:id') ? 403 : undefined;
+}
+
+describe.each(['helper', 'watcher', 'former helper'] as const)('a %s', (role) => {
+  const aimed = guarded.filter(
+    ([name, route]) => namesOwnersThing(name, route) || name in strangersStatus,
+  );
+  let visitor = guest;
+  beforeAll(async () => {
+    visitor = await joined(server, owner, role === 'watcher' ? role : 'helper');
+    if (role === 'former helper') await visitor.beRemoved();
+  });
+
+  it.each(aimed)('gets no more from %s than the role allows', async (name, route) => {
+    const before = await ownersData();
+    const request = aimedAtOwner[name as RouteName];
+    const deletion = {
+      cursor: null,
+      changes: [itemChange(server, owner.item.id, { deleted: true })],
+    };
+    const body = name === 'POST /api/journeys/:id/sync' ? deletion : request?.body;
+    const reply = await server.call(name, { ...request, body, token: visitor.token });
+
+    expect(reply.status).toBe(guestsStatus(role, name, route) ?? strangersStatus[name] ?? 404);
+    expect(reply.text).not.toContain(owner.email);
     expect(await ownersData()).toEqual(before);
   });
 });
@@ -194,6 +273,9 @@ it.each(signed)("%s takes no session, not even the owner's, for a signature", as
 /** What would take the owner away from the other tests is tried on an account of its own. */
 async function ownRequest(name: string): Promise<Call> {
   if (name === 'DELETE /api/me' || name === 'DELETE /api/sessions/others') return signIn(server);
+  if (name === 'POST /api/invitations/acceptance') {
+    return { token: neighbour.token, body: { token: invitation.token } };
+  }
   if (name === 'POST /api/me/address/confirmation') {
     const { token } = await signIn(server);
     return { token, body: { code: await askToMove(server, token, newAddress()) } };
@@ -211,15 +293,16 @@ const publicBodies: Record<string, object> = {
   'POST /api/sign-in': { email: owner.email },
   'POST /api/sign-in/link': { linkToken: 'a' },
   'POST /api/sessions': { linkToken: 'a' },
+  'POST /api/invitations/preview': { token: 'a' },
 };
 
 it.each(table.filter(([, route]) => route.body && route.access !== 'editor'))(
   '%s refuses an unknown key',
   async (name) => {
     const request = aimedAtOwner[name as RouteName] ?? { body: publicBodies[name] };
-    const body = { ...request.body, role: 'editor' };
+    const body = { ...request.body, isEditor: true };
     const reply = await server.call(name, { ...request, body, token: owner.token }).expect(400);
-    expect(reply.body.error).toMatchObject({ code: 'invalid_input', field: 'role' });
+    expect(reply.body.error).toMatchObject({ code: 'invalid_input', field: 'isEditor' });
   },
 );
 

@@ -1,5 +1,5 @@
 import Router, { type RouterContext } from '@koa/router';
-import { ApiError, splitRouteName } from '@tidy/api';
+import { ApiError, PROTOCOL_HEADER, PROTOCOL_VERSION, splitRouteName } from '@tidy/api';
 import { needsSession, routes, type Route } from '@tidy/api/routes';
 import { firstProblem } from '@tidy/domain/schemas';
 import { type, type Type } from 'arktype';
@@ -49,6 +49,7 @@ export function apiRouter(
         image: route.image === 'in' && readImageBody(ctx),
         network: () => clientNetwork(ctx.ip),
         userAgent: ctx.get('User-Agent'),
+        protocol: Number(ctx.get(PROTOCOL_HEADER) || PROTOCOL_VERSION),
         origin: settings.publicUrl ?? `${ctx.protocol}://${ctx.host}`,
         now: clock(),
       };

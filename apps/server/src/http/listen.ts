@@ -1,6 +1,13 @@
 import { once } from 'node:events';
-import { createServer, type RequestListener, type ServerResponse } from 'node:http';
+import {
+  createServer,
+  type IncomingMessage,
+  type RequestListener,
+  type Server,
+  type ServerResponse,
+} from 'node:http';
 import { isIPv6 } from 'node:net';
+import type { Duplex } from 'node:stream';
 import { SECOND } from '../durations.ts';
 import { errorCode, errorReason, StartupError } from '../startup-error.ts';
 import { SILENCE_TIMEOUT, TIME_LIMITS } from './time-limits.ts';
@@ -8,10 +15,17 @@ import { SILENCE_TIMEOUT, TIME_LIMITS } from './time-limits.ts';
 const SHUTDOWN_GRACE = 20 * SECOND;
 const LOCAL_HOSTS = ['127.0.0.1', '0.0.0.0', '::'];
 
+/** Takes over the connections that ask for another protocol than HTTP. */
+export interface Upgrades {
+  wants(request: IncomingMessage): boolean;
+  accept(request: IncomingMessage, socket: Duplex, head: Buffer): void;
+  close(): Promise<void>;
+}
+
 export interface Listener {
   url: string;
   /** Requests that arrive before this call wait for it. */
-  serve(handler: RequestListener): void;
+  serve(handler: RequestListener, upgrades?: Upgrades): void;
   /** Lets running requests finish, within a grace period. */
   close(): Promise<void>;
 }
@@ -24,7 +38,12 @@ export async function listen(
 ): Promise<Listener> {
   const ready = Promise.withResolvers<RequestListener>();
   const underWay = new Set<ServerResponse>();
-  const server = createServer(TIME_LIMITS, (request, response) => {
+  let upgrades: Upgrades | undefined;
+  const isWanted = (request: IncomingMessage): boolean =>
+    server.listening && upgrades?.wants(request) === true;
+  // Any other offer to upgrade, such as the h2c of Java's client, is an ordinary request.
+  const options = { ...TIME_LIMITS, shouldUpgradeCallback: isWanted };
+  const server: Server = createServer(options, (request, response) => {
     underWay.add(response);
     response.on('close', () => {
       underWay.delete(response);
@@ -32,6 +51,11 @@ export async function listen(
       if (!server.listening) server.closeIdleConnections();
     });
     void ready.promise.then((handler) => handler(request, response));
+  });
+  server.on('upgrade', (request, socket, head) => {
+    socket.on('error', () => socket.destroy());
+    if (isWanted(request)) upgrades?.accept(request, socket, head);
+    else socket.destroy();
   });
   server.setTimeout(SILENCE_TIMEOUT);
   await once(server.listen(port, host), 'listening').catch((error: unknown) => {
@@ -46,11 +70,14 @@ export async function listen(
   const boundPort = typeof address === 'object' && address ? address.port : port;
   return {
     url: originOf(host, boundPort),
-    serve: ready.resolve,
+    serve(handler, given) {
+      upgrades = given;
+      ready.resolve(handler);
+    },
     async close() {
       for (const response of underWay) response.shouldKeepAlive = false;
       const deadline = setTimeout(() => server.closeAllConnections(), SHUTDOWN_GRACE);
-      await once(server.close(), 'close');
+      await Promise.all([once(server.close(), 'close'), upgrades?.close()]);
       clearTimeout(deadline);
     },
   };

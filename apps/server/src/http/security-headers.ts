@@ -13,7 +13,8 @@ export function securityHeaders(publicUrl: string): Middleware {
           // The decoder for HEIC photos is WebAssembly, and runs in a worker.
           scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
           workerSrc: ["'self'", 'blob:'],
-          connectSrc: ["'self'", 'data:', 'blob:'],
+          // Not every browser takes 'self' to cover a WebSocket.
+          connectSrc: ["'self'", publicUrl.replace(/^http/, 'ws'), 'data:', 'blob:'],
           // react-native-web writes its styles into the page.
           styleSrc: ["'self'", "'unsafe-inline'"],
           imgSrc: ["'self'", 'data:', 'blob:'],

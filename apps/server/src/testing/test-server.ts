@@ -50,6 +50,7 @@ async function serve(base: Context, env: Record<string, string>) {
           ? { userId: token.slice('test-'.length), sessionId: randomUUID() }
           : features.authenticate(token, now),
     }),
+    features.upgrades,
   );
   const url = listener.url.replace('localhost', '127.0.0.1');
   return {

@@ -13,9 +13,10 @@ import { quoteRoutes } from './quotes.ts';
 import { serviceRoutes } from './service.ts';
 import { signInRoutes } from './sign-in.ts';
 import { siteRoutes } from './site.ts';
+import { togetherRoutes } from './together.ts';
 
 export { errorReply, needsSession, type Route } from './route.ts';
-export type { contentRoutes, moderationRoutes, quoteRoutes };
+export type { contentRoutes, moderationRoutes, quoteRoutes, togetherRoutes };
 
 /** Every route. The server's guards, the client's types and the OpenAPI text all derive from it. */
 export const routes = {
@@ -25,6 +26,7 @@ export const routes = {
   ...accountControlRoutes,
   ...siteRoutes,
   ...journeyRoutes,
+  ...togetherRoutes,
   ...calendarRoutes,
   ...photoRoutes,
   ...postRoutes,

@@ -1,5 +1,5 @@
 import { type } from 'arktype';
-import { DESTINATIONS } from '@tidy/domain';
+import { DESTINATIONS, GUEST_ROLES } from '@tidy/domain';
 import { categoryKind } from '@tidy/domain/schemas';
 import { member } from './members.ts';
 import { nextCursor, pageQuery } from './paging.ts';
@@ -19,17 +19,25 @@ const entry = type({
 const reminder = type({
   reason: "'due' | 'overdue'",
   count: 'number.integer',
+  'journeyId?': 'string',
   /** The item to start with, under the title that it had then. */
   next: { id: 'string', title: 'string' },
   /** There when the reminder is about bags. `count` and `next` are then of bags too. */
   'bag?': { label: 'string', destination: type.enumerated(...DESTINATIONS) },
 });
 
+/** With `joinedAs`, the news is that its actor has joined the reader's journey. */
+const news = type({
+  title: 'string',
+  'journeyId?': 'string',
+  'joinedAs?': type.enumerated(...GUEST_ROLES),
+});
+
 const notification = entry.and(
   type.or(
     { kind: "'encourage' | 'comment' | 'follow'", payload: 'null' },
-    { kind: "'milestone'", payload: { categoryKind } },
-    { kind: "'news'", payload: { title: 'string' } },
+    { kind: "'milestone'", payload: { categoryKind, 'journeyId?': 'string' } },
+    { kind: "'news'", payload: news },
     { kind: "'reminder'", payload: reminder },
   ),
 );

@@ -4,11 +4,13 @@ import {
   creationRules,
   isDeleted,
   isRecordType,
+  maySee,
   parentIdOf,
   type JourneyRecord,
   type Edit,
   type EditOf,
   type RecordType,
+  type Role,
 } from '@tidy/domain';
 import { firstProblem, id, settableFields, type InputProblem } from '@tidy/domain/schemas';
 import { MAX_RECORDS, MAX_TEXT_LENGTH } from '../limits.ts';
@@ -16,6 +18,7 @@ import { applyChange, type Change } from '../merge.ts';
 import type { RefusalCode, SentChange } from '../protocol.ts';
 import { Draft } from './draft.ts';
 import { textLengthOf, type Ledger, type LedgerEntry } from './ledger.ts';
+import { attributed, permitFor, type Sender } from './senders.ts';
 
 export interface Objection extends InputProblem {
   readonly code: RefusalCode;
@@ -92,15 +95,30 @@ function noTarget(draft: Draft, { type: kind, id: recordId }: Change): Objection
     : objection;
 }
 
-/** Applies a device's change to the draft, or says why not. */
-export function admit(draft: Draft, sent: SentChange): Objection | null {
-  const change = parse(sent);
-  if ('code' in change) return change;
-  const after = applyChange(draft.find, change).at(-1) ?? draft.find(change.id);
-  if (after?.type !== change.type || draft.isErased(change.id)) return noTarget(draft, change);
-  const objection = objectionTo(draft, after);
-  if (!objection) draft.apply(change);
-  return objection;
+function forbidden(role: Role): Objection {
+  const message =
+    role === 'watcher'
+      ? 'You only watch this journey, and cannot change it.'
+      : "Only the journey's owner can make that change.";
+  return { code: 'forbidden', message };
+}
+
+/** For one request: applies each of a device's changes to the draft, or says why not. */
+export function admission(draft: Draft, sender: Sender): (sent: SentChange) => Objection | null {
+  const permits = permitFor(draft);
+  return (sent) => {
+    const parsed = parse(sent);
+    if ('code' in parsed) return parsed;
+    if (!maySee(sender.role, parsed.type)) return forbidden(sender.role);
+    const change = attributed(draft, parsed, sender);
+    const after = applyChange(draft.find, change).at(-1) ?? draft.find(change.id);
+    if (after?.type !== change.type || draft.isErased(change.id) || draft.isHidden(change.id)) {
+      return noTarget(draft, change);
+    }
+    const objection = permits(after) ? objectionTo(draft, after) : forbidden(sender.role);
+    if (!objection) draft.apply(change);
+    return objection;
+  };
 }
 
 /** The entries that add a record of the server's making. None if it is there already. */
@@ -108,8 +126,10 @@ export function addRecord(
   ledger: Ledger,
   record: JourneyRecord,
   now: number,
+  role: Role = 'owner',
 ): LedgerEntry[] | Objection {
-  const draft = new Draft(ledger);
+  const draft = new Draft(ledger, role);
+  if (draft.isHidden(record.id)) return invalid({ message: 'id is in use.', field: 'id' });
   const existing = draft.find(record.id);
   if (existing)
     return existing.type === record.type ? [] : invalid({ message: 'id is in use.', field: 'id' });

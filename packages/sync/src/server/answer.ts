@@ -1,9 +1,11 @@
+import type { Role } from '@tidy/domain';
 import { CLOCK_TOLERANCE_MS, MAX_RECORDS_PER_REPLY } from '../limits.ts';
 import type { Refusal, SyncReply, SyncRequest, TurnBackCode } from '../protocol.ts';
-import { admit } from './admission.ts';
+import { admission } from './admission.ts';
 import { cursorAt, versionAt, type Position } from './cursor.ts';
 import { Draft } from './draft.ts';
-import type { Ledger, LedgerEntry } from './ledger.ts';
+import { isSeenBy, type Ledger, type LedgerEntry } from './ledger.ts';
+import type { Sender } from './senders.ts';
 
 export interface TurnedBack {
   readonly turnedBack: TurnBackCode;
@@ -25,10 +27,11 @@ export function answerIfIdle(request: SyncRequest, head: Position, now: number):
   return { cursor, now, more: false, records: [], erased: [], refused: [] };
 }
 
-function pageAfter(ledger: Ledger, version: number): LedgerEntry[] {
+function pageAfter(ledger: Ledger, version: number, role: Role): LedgerEntry[] {
   const page: LedgerEntry[] = [];
   for (const entry of ledger.entries.values()) {
-    if (entry.version > version && page.push(entry) === MAX_RECORDS_PER_REPLY) break;
+    if (entry.version <= version || !isSeenBy(role, entry)) continue;
+    if (page.push(entry) === MAX_RECORDS_PER_REPLY) break;
   }
   return page;
 }
@@ -37,7 +40,7 @@ function pageAfter(ledger: Ledger, version: number): LedgerEntry[] {
 export function answerSync(
   before: Ledger,
   request: SyncRequest,
-  { now, epoch }: { now: number; epoch: string },
+  { now, epoch, sender }: { now: number; epoch: string; sender: Sender },
 ): Answered | TurnedBack {
   const seen = versionAt(request.cursor, { epoch, version: before.version });
   if (seen === null) {
@@ -51,17 +54,18 @@ export function answerSync(
     return { turnedBack: 'clock_ahead', message };
   }
 
-  const draft = new Draft(before);
+  const draft = new Draft(before, sender.role);
+  const admit = admission(draft, sender);
   const refused = request.changes.flatMap((change, index): Refusal[] => {
-    const objection = admit(draft, change);
+    const objection = admit(change);
     return objection ? [{ index, type: change.type, id: change.id, ...objection }] : [];
   });
   const { entries, ledger } = draft.finish();
 
-  const page = pageAfter(ledger, request.fromStart ? 0 : seen);
-  const version = page.at(-1)?.version ?? ledger.version;
+  const page = pageAfter(ledger, request.fromStart ? 0 : seen, sender.role);
+  const version = page[MAX_RECORDS_PER_REPLY - 1]?.version ?? ledger.version;
   const named = request.changes.flatMap(({ id }) => ledger.entries.get(id) ?? []);
-  const sent = [...new Set([...page, ...named])];
+  const sent = [...new Set([...page, ...named.filter((entry) => isSeenBy(sender.role, entry))])];
   const reply: SyncReply = {
     cursor: cursorAt({ epoch, version }),
     now,

@@ -5,11 +5,13 @@ import {
   isDeleted,
   type Edit,
   type JourneyRecord,
+  type Role,
 } from '@tidy/domain';
 import { applyChange, revivedAncestors, stampSeen, type Change } from '../merge.ts';
 import {
   entriesFor,
   foldEntries,
+  isSeenBy,
   journeyOf,
   recordsOf,
   textLengthOf,
@@ -35,17 +37,19 @@ interface Finished {
   readonly ledger: Ledger;
 }
 
-/** The writes of one request, gathered on top of a ledger that stays as it is. */
+/** The writes of one request by someone of `role`, gathered on top of a ledger that stays as it is. */
 export class Draft {
   readonly #ledger: Ledger;
+  readonly role: Role;
   readonly #written = new Map<string, JourneyRecord>();
   #standing: Map<string, number> | undefined;
   #created = 0;
   #textAdded = 0;
   #latest = 0;
 
-  constructor(ledger: Ledger) {
+  constructor(ledger: Ledger, role: Role = 'owner') {
     this.#ledger = ledger;
+    this.role = role;
   }
 
   readonly find = (id: string): JourneyRecord | undefined =>
@@ -60,7 +64,14 @@ export class Draft {
   }
 
   isErased(id: string): boolean {
-    return this.#ledger.entries.get(id)?.record === null;
+    const entry = this.#ledger.entries.get(id);
+    return entry?.record === null && isSeenBy(this.role, entry);
+  }
+
+  /** Whether the id belongs to something that this role must not see, erased or not. */
+  isHidden(id: string): boolean {
+    const entry = this.#ledger.entries.get(id);
+    return entry !== undefined && !isSeenBy(this.role, entry);
   }
 
   records(): JourneyRecord[] {
@@ -77,8 +88,9 @@ export class Draft {
     return this.#standing.get(limitKey(record)) ?? 0;
   }
 
+  /** Parents come first. Only the owner brings them back: a guest's record waits under them. */
   #write(records: readonly JourneyRecord[], at: number): void {
-    for (const record of records) {
+    for (const record of this.role === 'owner' ? records : records.slice(-1)) {
       const before = this.find(record.id);
       if (this.#standing) {
         tally(this.#standing, before, -1);

@@ -1,4 +1,4 @@
-import { isDeleted, parentIdOf, type JourneyRecord } from '@tidy/domain';
+import { isDeleted, isPrivateType, parentIdOf, type JourneyRecord } from '@tidy/domain';
 import { recordsOf, type Ledger, type LedgerEntry } from './ledger.ts';
 
 /** Its id is derived, so erasing it would keep it from ever being added again. */
@@ -22,5 +22,10 @@ export function eraseExpired(ledger: Ledger, expired: ReadonlySet<string>): Ledg
   };
   return recordsOf(ledger)
     .filter((record) => isDue(record) && !isUnusedPiece(record))
-    .map(({ id }, nth) => ({ id, version: ledger.version + nth + 1, record: null }));
+    .map(({ id, type }, nth) => ({
+      id,
+      version: ledger.version + nth + 1,
+      record: null,
+      wasPrivate: isPrivateType(type),
+    }));
 }

@@ -4,3 +4,4 @@ export { answerIfIdle, answerSync, type Answered, type TurnedBack } from './answ
 export { editLedger } from './draft.ts';
 export { eraseExpired } from './erasure.ts';
 export * from './ledger.ts';
+export type { Sender } from './senders.ts';

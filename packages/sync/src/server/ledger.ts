@@ -1,4 +1,4 @@
-import { buildJourney, type Journey, type JourneyRecord } from '@tidy/domain';
+import { buildJourney, maySee, type Journey, type JourneyRecord, type Role } from '@tidy/domain';
 
 export interface LedgerEntry {
   readonly id: string;
@@ -6,6 +6,8 @@ export interface LedgerEntry {
   readonly version: number;
   /** Null once erased. */
   readonly record: JourneyRecord | null;
+  /** Of an erased record: only the owner ever saw it, so nobody else is told its id. */
+  readonly wasPrivate?: boolean;
 }
 
 /** All that the server holds of one journey. Never changed in place, so it is safe to cache. */
@@ -68,4 +70,13 @@ export function journeyOf(ledger: Ledger): Journey | null {
   const journey = journeys.get(ledger) ?? buildJourney(recordsOf(ledger));
   journeys.set(ledger, journey);
   return journey;
+}
+
+export function isSeenBy(role: Role, { record, wasPrivate }: LedgerEntry): boolean {
+  return record ? maySee(role, record.type) : role === 'owner' || !wasPrivate;
+}
+
+export function journeySeenBy(role: Role, ledger: Ledger): Journey | null {
+  if (role === 'owner') return journeyOf(ledger);
+  return buildJourney(recordsOf(ledger).filter(({ type }) => maySee(role, type)));
 }

@@ -1,5 +1,6 @@
 import { findCategory, findItem, itemsOf, type CategoryKind, type Journey } from '@tidy/domain';
 import { openReplica, type ReplicaStorage, type Send } from '../device/index.ts';
+import type { Sender } from '../server/index.ts';
 import { countingIds } from './ids.ts';
 import { memoryServer } from './memory-server.ts';
 import { memoryStorage } from './memory-storage.ts';
@@ -20,16 +21,20 @@ export const clothes = (journey: Journey) => itemsOf(categoryOf(journey, 'clothi
 export const wardrobe = (journey: Journey) =>
   found(categoryOf(journey, 'clothing').subCategories[0]);
 
-/** A server and the devices of one person, on a clock that only the test moves. */
+/** A server and the devices of its members, on a clock that only the test moves. */
 export function household() {
   const time = { now: Date.parse('2027-03-01T09:00:00Z') };
   const server = memoryServer({ now: () => time.now });
   let devices = 0;
 
-  async function addDevice(clockError = 0, storage: ReplicaStorage = memoryStorage()) {
+  async function addDevice(
+    clockError = 0,
+    storage: ReplicaStorage = memoryStorage(),
+    sender?: Sender,
+  ) {
     devices += 1;
     const newId = countingIds(devices);
-    const direct: Send = async (request) => server.sync(request);
+    const direct: Send = async (request) => server.sync(request, sender);
     const link = { clockError, send: direct };
     const open = () =>
       openReplica({

@@ -22,6 +22,8 @@ export function notificationRoute({
       return to('/items', '/checklists');
     case 'bags':
       return '/bags';
+    case 'joined':
+      return '/notifications';
     case 'milestone':
       return '/profile';
   }

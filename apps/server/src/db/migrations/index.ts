@@ -6,6 +6,7 @@ import { Push1799229700000 } from './1799229700000-push.ts';
 import { AccountsAndMail1799233200000 } from './1799233200000-accounts-and-mail.ts';
 import { ManyServers1799236900000 } from './1799236900000-many-servers.ts';
 import { CalendarFeeds1799327924000 } from './1799327924000-calendar-feeds.ts';
+import { Together1799328066000 } from './1799328066000-together.ts';
 
 export const migrations = [
   FirstTables1799215200000,
@@ -16,4 +17,5 @@ export const migrations = [
   AccountsAndMail1799233200000,
   ManyServers1799236900000,
   CalendarFeeds1799327924000,
+  Together1799328066000,
 ];

@@ -5,6 +5,7 @@ import { setPresence } from '../members/index.ts';
 import { discardPhotos, Photos } from '../photos/index.ts';
 import { buryAccount } from '../sessions/index.ts';
 import { forgetSignIns } from '../sign-in/index.ts';
+import { partWithEveryone } from '../together/index.ts';
 
 // An id is unique and is no address, so nobody can sign in to it.
 const freeAddress = statement<[userId: string]>(`
@@ -26,6 +27,7 @@ export async function closeAccount(tx: Sql, userId: string, now: number): Promis
     tx,
     photos.map(({ id }) => id),
   );
+  await partWithEveryone(tx, userId, now);
   await buryAccount(tx, userId, now);
   await withdrawMails(tx, email, userId);
   await freeAddress(tx, userId);

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { ApiError, type RouteInput } from '@tidy/api';
-import { dayInZone, EVERY_WEEKDAY, setStartDate } from '@tidy/domain';
+import { setStartDate } from '@tidy/domain';
 import { editLedger } from '@tidy/sync/server';
 import type { Sql } from '../../db/database.ts';
 import { createJourney, type Ledgers } from '../journeys/index.ts';
@@ -38,20 +38,13 @@ export async function onboard(
   answers: RouteInput<'POST /api/onboarding'>['body'],
   now: number,
 ): Promise<string> {
-  const {
-    startDate,
-    pace = 'weekEach',
-    finishDate = null,
-    weekdays = EVERY_WEEKDAY,
-    ...profile
-  } = answers;
+  const { startDate, pace, finishDate, weekdays, ...profile } = answers;
   const { journey, reminderHour } = await lockAccount(tx, userId);
   if (journey) return journey.id;
   await tx.manager.update(Users, { id: userId }, { ...profile, onboarded: true });
   await scheduleReminders(tx, userId, { timeZone: profile.timeZone, reminderHour }, now);
-  const today = dayInZone(new Date(now), profile.timeZone);
-  const outset = { startDate: startDate ?? today, today, choice: { pace, finishDate, weekdays } };
-  return createJourney(tx, userId, outset, now);
+  const owner = { id: userId, timeZone: profile.timeZone };
+  return createJourney(tx, owner, { startDate, pace, finishDate, weekdays }, now);
 }
 
 export async function updateAccount(

@@ -1,6 +1,6 @@
 import { hash, randomUUID } from 'node:crypto';
 import { ApiError, type RouteName } from '@tidy/api';
-import { journeyOf } from '@tidy/sync/server';
+import { journeySeenBy } from '@tidy/sync/server';
 import type { Context } from '../../context.ts';
 import { HOUR } from '../../durations.ts';
 import type { Arrival, Caller, Handlers } from '../../http/handlers.ts';
@@ -72,7 +72,7 @@ export function calendarRoutes(
       await limitFetches(`${feed.id}:${feed.userId}`);
       const membership = await findMembership(db, feed.userId, feed.journeyId);
       const ledger = membership && (await ledgers.read(membership.journey));
-      const journey = ledger && journeyOf(ledger);
+      const journey = ledger && journeySeenBy(membership.role, ledger);
       if (!journey) throw noSuchCalendar();
 
       // Loaded now, with its library, since many servers have no subscriber.

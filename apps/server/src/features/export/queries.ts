@@ -1,4 +1,5 @@
 import { statement } from '../../db/database.ts';
+import { journeysOfSql } from '../journeys/index.ts';
 import { isPresent } from '../visibility/index.ts';
 
 const own = (text: string) => statement<[userId: string], Record<string, unknown>>(text);
@@ -11,6 +12,10 @@ const tiedMembers = (mine: string, theirs: string) =>
 
 /** The lists of an export, by file name. Of other members they hold only ids and names. */
 export const exportedLists = {
+  journeys: own(`
+    SELECT id, name, role, (SELECT display_name FROM users WHERE id = owner_id) AS owner,
+      created_at AS "createdAt", ended_at AS "endedAt"
+    FROM ${journeysOfSql('$1')} journey ORDER BY created_at, id`),
   goals: own(`
     SELECT id, text, achieved, created_at AS "createdAt"
     FROM goals WHERE user_id = $1 ORDER BY created_at`),

@@ -35,7 +35,7 @@ export const entriesPage = statement<[userId: string, ...Position], EntryRow>(
 );
 
 export const latestInteractions = statement<[userId: string], EntryRow>(
-  latest('entry.actor_id IS NOT NULL', 5),
+  latest(`entry.kind IN ('encourage', 'comment', 'follow')`, 5),
 );
 
 export const unreadHighlights = statement<[userId: string], EntryRow>(

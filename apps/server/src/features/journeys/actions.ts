@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { ApiError } from '@tidy/api';
-import type { Day } from '@tidy/domain';
+import { ApiError, type RouteInput } from '@tidy/api';
+import { dayInZone, EVERY_WEEKDAY } from '@tidy/domain';
 import { startingRecords } from '@tidy/domain/default-checklist';
-import { withStartingPlan, type PlanChoice } from '@tidy/domain/planner';
+import { withStartingPlan } from '@tidy/domain/planner';
 import type { SyncReply, SyncRequest } from '@tidy/sync/protocol';
 import { answerIfIdle, answerSync, emptyLedger, entriesFor, foldEntries } from '@tidy/sync/server';
 import type { Sql } from '../../db/database.ts';
@@ -12,21 +12,22 @@ import { impossiblePlan } from './impossible-plan.ts';
 import type { Membership } from './policy.ts';
 import { appendEntries } from './queries.ts';
 
+type Outset = Partial<RouteInput<'POST /api/journeys'>['body']>;
+
 /** Returns the id of a new journey that holds the default checklist. */
 export async function createJourney(
   tx: Sql,
-  ownerId: string,
-  { startDate, today, choice }: { startDate: Day; today: Day; choice: PlanChoice },
+  { id: ownerId, timeZone }: { id: string; timeZone: string },
+  outset: Outset,
   now: number,
 ): Promise<string> {
-  const id = randomUUID();
-  const { problem, records } = withStartingPlan(
-    startingRecords(id, startDate, randomUUID),
-    choice,
-    today,
-  );
+  const today = dayInZone(new Date(now), timeZone);
+  const { id = randomUUID(), name = null, startDate = today } = outset;
+  const { pace = 'weekEach', finishDate = null, weekdays = EVERY_WEEKDAY } = outset;
+  const checklist = startingRecords(id, startDate, randomUUID);
+  const { problem, records } = withStartingPlan(checklist, { pace, finishDate, weekdays }, today);
   if (problem) throw impossiblePlan(problem);
-  const journey = { id, ownerId, version: emptyLedger.version, createdAt: new Date(now) };
+  const journey = { id, ownerId, name, version: emptyLedger.version, createdAt: new Date(now) };
   await tx.manager.insert(Journeys, journey);
   const entries = entriesFor(emptyLedger, records);
   await appendEntries(tx, journey, { entries, ledger: foldEntries(emptyLedger, entries) }, now);
@@ -35,14 +36,14 @@ export async function createJourney(
 
 export async function syncJourney(
   ledgers: Ledgers,
-  { journey }: Membership,
+  { journey, role, userId }: Membership,
   request: SyncRequest,
   now: number,
 ): Promise<SyncReply> {
   const idle = answerIfIdle(request, journey, now);
   if (idle) return idle;
   const { reply } = await ledgers.write(journey, now, (ledger, { epoch }) => {
-    const answer = answerSync(ledger, request, { now, epoch });
+    const answer = answerSync(ledger, request, { now, epoch, sender: { role, userId } });
     if ('turnedBack' in answer) throw new ApiError(answer.turnedBack, answer.message);
     return answer;
   });

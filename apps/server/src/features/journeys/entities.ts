@@ -1,11 +1,12 @@
-import type { Agenda, CategoryKind } from '@tidy/domain';
+import type { Agenda, CategoryKind, GuestRole } from '@tidy/domain';
 import type { LedgerEntry } from '@tidy/sync/server';
 import { EntitySchema } from 'typeorm';
-import { belongsTo } from '../../db/columns.ts';
+import { belongsTo, createdAt } from '../../db/columns.ts';
 
 interface JourneyRow {
   id: string;
   ownerId: string;
+  name: string | null;
   /** Counts the journey's writes. It moves only under this row's lock. */
   version: number;
   /** Follows every write, so that a profile never has to load a journey. */
@@ -13,6 +14,8 @@ interface JourneyRow {
   /** Likewise, for reminders. */
   agenda: Agenda;
   createdAt: Date;
+  /** When its owner began the next one. */
+  endedAt: Date | null;
 }
 
 export const Journeys = new EntitySchema<JourneyRow>({
@@ -20,12 +23,34 @@ export const Journeys = new EntitySchema<JourneyRow>({
   columns: {
     id: { type: 'uuid', primary: true },
     ownerId: belongsTo('users', 'owner_id', 'journeys_owner'),
+    name: { type: 'text', nullable: true },
     version: { type: 'integer' },
     completed: { type: 'text', array: true, default: '{}' },
     agenda: { type: 'jsonb', default: '[]' },
     createdAt: { name: 'created_at', type: 'timestamptz' },
+    endedAt: { name: 'ended_at', type: 'timestamptz', nullable: true },
   },
-  uniques: [{ name: 'journeys_one_per_owner', columns: ['ownerId'] }],
+  indices: [
+    { name: 'journeys_by_owner', columns: ['ownerId'] },
+    { name: 'journeys_one_current', columns: ['ownerId'], unique: true, where: 'ended_at IS NULL' },
+  ],
+});
+
+/** Everyone who belongs to a journey, apart from its owner. */
+export const Guests = new EntitySchema<{
+  journeyId: string;
+  userId: string;
+  role: GuestRole;
+  createdAt: Date;
+}>({
+  name: 'guests',
+  columns: {
+    journeyId: { ...belongsTo('journeys', 'journey_id', 'guests_journey'), primary: true },
+    userId: { ...belongsTo('users', 'user_id', 'guests_user'), primary: true },
+    role: { type: 'text' },
+    createdAt,
+  },
+  indices: [{ name: 'guests_by_user', columns: ['userId'] }],
 });
 
 /** The condition of a partial index. A query must repeat it word for word to use that index. */
@@ -45,6 +70,7 @@ export const JourneyRecords = new EntitySchema<
     id: { type: 'uuid', primary: true },
     version: { type: 'integer' },
     record: { type: 'jsonb', nullable: true },
+    wasPrivate: { name: 'was_private', type: 'boolean', default: false },
     writtenAt: { name: 'written_at', type: 'timestamptz' },
   },
   indices: [

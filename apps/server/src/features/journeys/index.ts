@@ -1,7 +1,16 @@
 export { createJourney } from './actions.ts';
-export { JourneyRecords, Journeys, SyncEpoch } from './entities.ts';
+export { Guests, JourneyRecords, Journeys, SyncEpoch } from './entities.ts';
 export { eraseLongDeleted } from './erasure.ts';
 export { Ledgers } from './ledgers.ts';
-export { findMembership, membershipsOf, requireMembership } from './policy.ts';
-export { findOwnJourney, type OwnJourney } from './queries.ts';
+export {
+  findMembership,
+  journeysOfSql,
+  membershipsOf,
+  noSuchJourney,
+  remindingJourneysSql,
+  requireMembership,
+  requireOwner,
+  type Membership,
+} from './policy.ts';
+export { findOwnJourney, lockHead, type OwnJourney } from './queries.ts';
 export { journeyRoutes } from './routes.ts';

@@ -1,21 +1,44 @@
 import { ApiError } from '@tidy/api';
+import type { Role } from '@tidy/domain';
 import { statement, type Sql } from '../../db/database.ts';
+import { isGuestBuried } from '../sessions/index.ts';
 import { HEAD_COLUMNS, type Head } from './queries.ts';
 
+/** What a role may see and do is for `@tidy/domain` to say, so that the app says the same. */
 export interface Membership {
-  role: 'owner';
+  role: Role;
+  userId: string;
   ownerId: string;
+  /** Whether its owner has begun another since. */
+  ended: boolean;
   journey: Head;
 }
 
-const ownedHeads = statement<[userId: string], Head>(
-  `SELECT ${HEAD_COLUMNS} FROM journeys WHERE owner_id = $1`,
+type Row = Head & Omit<Membership, 'journey' | 'userId'>;
+
+/** The one way to a journey's data: the rows of `journeys` that a user belongs to, with their role. */
+export function journeysOfSql(user: string): string {
+  return `(SELECT journeys.*, 'owner' AS role FROM journeys WHERE owner_id = ${user}
+    UNION ALL SELECT journeys.*, role
+    FROM guests JOIN journeys ON id = journey_id WHERE user_id = ${user})`;
+}
+
+const ROWS = `SELECT ${HEAD_COLUMNS}, role, owner_id AS "ownerId", ended_at IS NOT NULL AS ended
+  FROM ${journeysOfSql('$1')} journey`;
+
+const allRows = statement<[userId: string], Row>(
+  `${ROWS} ORDER BY role <> 'owner', ended_at DESC NULLS FIRST`,
 );
 
-/** The one way to a journey's data. To everyone but its members, a journey does not exist. */
+const oneRow = statement<[userId: string, journeyId: string], Row>(`${ROWS} WHERE id = $2`);
+
+function membershipOf(userId: string, { role, ownerId, ended, ...journey }: Row): Membership {
+  return { role, userId, ownerId, ended, journey };
+}
+
+/** The user's own come first, from the current one back. */
 export async function membershipsOf(sql: Sql, userId: string): Promise<Membership[]> {
-  const heads = await ownedHeads(sql, userId);
-  return heads.map((journey) => ({ role: 'owner', ownerId: userId, journey }));
+  return (await allRows(sql, userId)).map((row) => membershipOf(userId, row));
 }
 
 export async function findMembership(
@@ -23,19 +46,33 @@ export async function findMembership(
   userId: string,
   journeyId: string,
 ): Promise<Membership | undefined> {
-  return (await membershipsOf(sql, userId)).find(({ journey }) => journey.id === journeyId);
+  const [row] = await oneRow(sql, userId, journeyId);
+  return row && membershipOf(userId, row);
 }
 
+/** To a stranger a journey does not exist. A former guest is told, so that devices can clear it. */
 export async function requireMembership(
   sql: Sql,
   userId: string,
   journeyId: string,
 ): Promise<Membership> {
   const membership = await findMembership(sql, userId, journeyId);
-  if (!membership) throw noSuchJourney();
-  return membership;
+  if (membership) return membership;
+  if (!(await isGuestBuried(sql, { journeyId, userId }))) throw noSuchJourney();
+  throw new ApiError('journey_left', 'You no longer belong to that journey.');
+}
+
+export async function requireOwner(sql: Sql, userId: string, journeyId: string): Promise<void> {
+  const { role } = await requireMembership(sql, userId, journeyId);
+  if (role !== 'owner') throw new ApiError('forbidden', "Only the journey's owner can do that.");
 }
 
 export function noSuchJourney(): ApiError {
   return new ApiError('not_found', 'You have no journey with that id.');
+}
+
+/** Those of a user's journeys that remind them, under the name `journey`. */
+export function remindingJourneysSql(user: string): string {
+  return `(SELECT * FROM ${journeysOfSql(user)} joined
+    WHERE ended_at IS NULL AND role <> 'watcher') journey`;
 }

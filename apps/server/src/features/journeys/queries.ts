@@ -17,7 +17,7 @@ export const lockHead = statement<[journeyId: string], Head>(
 );
 
 export const entriesAfter = statement<[journeyId: string, version: number], LedgerEntry>(`
-  SELECT id, version, record FROM journey_records
+  SELECT id, version, record, was_private AS "wasPrivate" FROM journey_records
   WHERE journey_id = $1 AND version > $2 ORDER BY version`);
 
 const append = statement<
@@ -40,16 +40,18 @@ const append = statement<
     from: `moved, (SELECT unnest($6::text[])
       EXCEPT SELECT unnest(completed) FROM journeys WHERE id = $1) reached (category)`,
     to: 'moved.owner_id',
-    topic: 'reached.category',
-    payload: `jsonb_build_object('categoryKind', reached.category)`,
+    topic: `reached.category || ' ' || moved.id`,
+    payload: `jsonb_build_object('categoryKind', reached.category, 'journeyId', moved.id)`,
     at: '$5',
   })}),
   written AS (
-    INSERT INTO journey_records (journey_id, id, version, record, written_at)
-    SELECT moved.id, entry.id, entry.version, entry.record, $5
-    FROM moved, jsonb_to_recordset($4) AS entry (id uuid, version integer, record jsonb)
+    INSERT INTO journey_records (journey_id, id, version, record, was_private, written_at)
+    SELECT moved.id, entry.id, entry.version, entry.record, entry."wasPrivate" IS TRUE, $5
+    FROM moved,
+      jsonb_to_recordset($4) AS entry (id uuid, version integer, record jsonb, "wasPrivate" boolean)
     ON CONFLICT (journey_id, id) DO UPDATE
-    SET version = excluded.version, record = excluded.record, written_at = excluded.written_at
+    SET version = excluded.version, record = excluded.record, written_at = excluded.written_at,
+      was_private = excluded.was_private
   )
   SELECT FROM moved`);
 
@@ -94,8 +96,17 @@ const ownJourney = statement<[ownerId: string], OwnJourney>(`
   SELECT journey.id, plan.record -> 'fields' ->> 'startDate' AS "startDate"
   FROM journeys journey
   JOIN journey_records plan ON plan.journey_id = journey.id AND plan.id = journey.id
-  WHERE journey.owner_id = $1`);
+  WHERE journey.owner_id = $1 AND journey.ended_at IS NULL`);
 
+/** The current one. */
 export async function findOwnJourney(sql: Sql, ownerId: string): Promise<OwnJourney | null> {
   return (await ownJourney(sql, ownerId))[0] ?? null;
+}
+
+const endedJourneys = statement<[ownerId: string]>(
+  'SELECT FROM journeys WHERE owner_id = $1 AND ended_at IS NOT NULL',
+);
+
+export async function hasBegunAnew(sql: Sql, ownerId: string): Promise<boolean> {
+  return (await endedJourneys(sql, ownerId)).length > 0;
 }

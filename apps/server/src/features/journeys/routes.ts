@@ -1,9 +1,11 @@
-import { journeyOf } from '@tidy/sync/server';
+import { ApiError, SEVERAL_JOURNEYS_PROTOCOL } from '@tidy/api';
+import { journeySeenBy } from '@tidy/sync/server';
 import type { Context } from '../../context.ts';
 import type { Handlers } from '../../http/handlers.ts';
 import { syncJourney } from './actions.ts';
 import type { Ledgers } from './ledgers.ts';
 import { noSuchJourney, requireMembership } from './policy.ts';
+import { hasBegunAnew } from './queries.ts';
 
 export function journeyRoutes(
   { db }: Context,
@@ -11,14 +13,17 @@ export function journeyRoutes(
 ): Handlers<'GET /api/journeys/:id' | 'POST /api/journeys/:id/sync'> {
   return {
     async 'GET /api/journeys/:id'({ caller, params }) {
-      const { journey } = await requireMembership(db, caller.userId, params.id);
-      const view = journeyOf(await ledgers.read(journey));
+      const { journey, role } = await requireMembership(db, caller.userId, params.id);
+      const view = journeySeenBy(role, await ledgers.read(journey));
       if (!view) throw noSuchJourney();
       return view;
     },
 
-    async 'POST /api/journeys/:id/sync'({ caller, params, body, now }) {
+    async 'POST /api/journeys/:id/sync'({ caller, params, body, now, protocol }) {
       const membership = await requireMembership(db, caller.userId, params.id);
+      if (protocol < SEVERAL_JOURNEYS_PROTOCOL && (await hasBegunAnew(db, caller.userId))) {
+        throw new ApiError('app_too_old', 'Update the app to go on with your new journey.');
+      }
       return syncJourney(ledgers, membership, body, now);
     },
   };

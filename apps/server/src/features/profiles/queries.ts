@@ -6,12 +6,16 @@ import { seesMember } from '../visibility/index.ts';
 
 type ProfileRow = Omit<Profile, keyof MemberRow | 'avatarUrl' | 'overallPercent'> & {
   member: MemberRow;
+  /** Of the current journey. A badge stays, whichever journey earned it. */
+  completedCount: number;
 };
 
 const SEES_GOALS = '(users.id = $1 OR NOT users.goals_private)';
 
 export const profileOf = statement<[viewerId: string, userId: string], ProfileRow>(`
-  SELECT ${PERSON_COLUMNS}, users.goals_private AS "goalsPrivate", journey.completed AS badges,
+  SELECT ${PERSON_COLUMNS}, users.goals_private AS "goalsPrivate", 
+    cardinality(journey.completed) AS "completedCount",
+    ARRAY(SELECT unnest(completed) FROM journeys WHERE owner_id = users.id) AS badges,
     users.follower_count AS "followerCount", users.following_count AS "followingCount",
     CASE WHEN ${SEES_GOALS} THEN users.ideal_life_goal END AS "idealLifeGoal",
     ARRAY(
@@ -21,5 +25,5 @@ export const profileOf = statement<[viewerId: string, userId: string], ProfileRo
     users.post_count + (
       SELECT count(*)::int FROM posts WHERE users.id = $1 AND author_id = $1 AND state = 'held'
     ) AS "postCount"
-  FROM users JOIN journeys journey ON journey.owner_id = users.id
+  FROM users JOIN journeys journey ON journey.owner_id = users.id AND journey.ended_at IS NULL
   WHERE users.id = $2 AND ${seesMember('$1', 'users')}`);

@@ -16,11 +16,12 @@ export function profileRoutes({
     async 'GET /api/users/:id'(request) {
       const [row] = await profileOf(db, request.caller.userId, request.params.id);
       if (!row) throw noSuchMember();
-      const { member, ...profile } = row;
+      const { member, badges, completedCount, ...profile } = row;
       return {
         ...presentMember(member, mediaLinks(urlSigningKey, request)),
         ...profile,
-        overallPercent: percentDone(profile.badges.length, CATEGORY_KINDS.length),
+        badges: CATEGORY_KINDS.filter((kind) => badges.includes(kind)),
+        overallPercent: percentDone(completedCount, CATEGORY_KINDS.length),
       };
     },
 

@@ -1,4 +1,4 @@
-import { subjectOf, type User } from '@tidy/api';
+import { journeyIdOf, subjectOf, type User } from '@tidy/api';
 import { MAX_REMINDER_DELAY_MS } from '@tidy/domain';
 import type { Context } from '../../context.ts';
 import type { Job } from '../../db/job-queue.ts';
@@ -13,8 +13,8 @@ const LEASE = 2 * MINUTE;
 const FIRST_WAIT = 10 * SECOND;
 const LONGEST_WAIT = 15 * MINUTE;
 
-function switchFor({ kind }: ClaimedPush): keyof User['notifyPrefs'] {
-  return kind === 'reminder' ? 'reminders' : kind === 'news' ? 'news' : 'social';
+function switchFor(push: ClaimedPush): keyof User['notifyPrefs'] {
+  return push.kind === 'reminder' ? 'reminders' : subjectOf(push) === 'news' ? 'news' : 'social';
 }
 
 function isWanted(push: ClaimedPush, now: number): boolean {
@@ -42,7 +42,9 @@ async function attempt(
   if (!words) return null;
   const { to, refId, notificationId } = push;
   const kind = subjectOf(push);
-  const outcome = await pusher.send({ to, ...words, data: { kind, refId, notificationId } });
+  const journeyId = journeyIdOf(push);
+  const data = { kind, refId, notificationId, ...(journeyId && { journeyId }) };
+  const outcome = await pusher.send({ to, ...words, data });
   if (outcome.status === 'unregistered') await forgetDeadToken(db, to.token, outcome.since ?? now);
   return outcome;
 }

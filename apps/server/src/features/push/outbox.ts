@@ -2,6 +2,7 @@ import type { User } from '@tidy/api';
 import { statement } from '../../db/database.ts';
 import type { Device, Platform } from '../../services/push/pusher.ts';
 import { entriesSeenBy, type EntryRow } from '../inbox/index.ts';
+import { remindingJourneysSql } from '../journeys/index.ts';
 
 /** How many pushes are on their way to one gateway at a time. */
 const BATCH_SIZE = 100;
@@ -36,9 +37,10 @@ export type ClaimedPush = EntryRow & {
 
 // News may have been withdrawn since, and a reminder's item or bag done with or deleted.
 const TARGET_STANDS = `CASE seen.kind
-  WHEN 'news' THEN EXISTS (SELECT FROM content WHERE id = seen."refId" AND published_at <= $2)
+  WHEN 'news' THEN seen.payload ? 'joinedAs'
+    OR EXISTS (SELECT FROM content WHERE id = seen."refId" AND published_at <= $2)
   WHEN 'reminder' THEN EXISTS (
-    SELECT FROM journeys WHERE owner_id = reader.id AND jsonb_path_exists(
+    SELECT FROM ${remindingJourneysSql('reader.id')} WHERE jsonb_path_exists(
       agenda, '$.*.itemId ? (@ == $id)', seen.payload -> 'next'))
   ELSE seen.kind IS NOT NULL END`;
 

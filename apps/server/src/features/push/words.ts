@@ -80,6 +80,13 @@ function fullWords(entry: EntryRow): Words | null {
     case 'follow':
       return { title: `${name} started following you`, body: 'See how their tidying is going.' };
     case 'news':
+      if (entry.payload.joinedAs) {
+        const body =
+          entry.payload.joinedAs === 'helper'
+            ? 'You can now tidy together.'
+            : 'They can now follow along.';
+        return { title: `${name} joined your journey`, body };
+      }
       return { title: 'New in the library', body: entry.payload.title };
     case 'milestone':
       return null;

@@ -1,4 +1,5 @@
 import {
+  agendaFor,
   MAX_REMINDER_DELAY_MS,
   remindersOn,
   reminderTimes,
@@ -19,17 +20,19 @@ export async function scheduleReminders(
 }
 
 function remindersFor(user: DueUser, { day, at }: ReminderTimes['last'], now: number): object[] {
-  const { userId, journeyId, agenda, wanted, remindAt, reminderHour } = user;
+  const { userId, journeys, wanted, remindAt, reminderHour } = user;
   const inTime = at >= remindAt.getTime() && now - at <= MAX_REMINDER_DELAY_MS;
-  if (!agenda || !wanted || !inTime) return [];
-  return remindersOn(agenda, day).map((reminder) => ({
-    ...reminder,
-    userId,
-    journeyId,
-    // A later hour reminds again. The same hour, met again in a zone further west, does not.
-    topic: `${reminder.about ?? reminder.reason} ${day} ${reminderHour}`,
-    at: new Date(at),
-  }));
+  if (!wanted || !inTime) return [];
+  return journeys.flatMap(({ id: journeyId, agenda, helperIds }) =>
+    remindersOn(agendaFor(agenda, userId, helperIds), day).map((reminder) => ({
+      ...reminder,
+      userId,
+      journeyId,
+      // A later hour reminds again. The same hour, met again in a zone further west, does not.
+      topic: `${reminder.about ?? reminder.reason} ${day} ${reminderHour}${helperIds.includes(userId) ? ` ${journeyId}` : ''}`,
+      at: new Date(at),
+    })),
+  );
 }
 
 /** Working with a zone is slow, and thousands of users share one. */

@@ -1,5 +1,6 @@
 import type { Agenda, ReminderSettings } from '@tidy/domain';
 import { statement } from '../../db/database.ts';
+import { remindingJourneysSql } from '../journeys/index.ts';
 import { notifySql } from '../notifications/index.ts';
 
 const BATCH_SIZE = 500;
@@ -8,21 +9,22 @@ export interface DueUser extends ReminderSettings {
   userId: string;
   remindAt: Date;
   wanted: boolean;
-  journeyId: string | null;
-  agenda: Agenda | null;
+  /** Their current journey, and those in which they help. */
+  journeys: { id: string; agenda: Agenda; helperIds: string[] }[];
 }
 
 /** Another worker, or a request, may hold some. They are left to it, or to the next run. */
 export const lockDueUsers = statement<[now: Date], DueUser>(`
-  SELECT due.*, journey.id AS "journeyId", journey.agenda FROM (
+  SELECT due.*, (
+    SELECT coalesce(jsonb_agg(jsonb_build_object('id', id, 'agenda', agenda, 'helperIds', ARRAY(
+      SELECT user_id FROM guests WHERE journey_id = journey.id AND role = 'helper'))), '[]')
+    FROM ${remindingJourneysSql('due."userId"')}
+  ) AS journeys FROM (
     SELECT id AS "userId", time_zone AS "timeZone", reminder_hour AS "reminderHour",
       remind_at AS "remindAt", deleted_at IS NULL AND notify_prefs @> '{"reminders": true}' AS wanted
     FROM users WHERE remind_at <= $1
     ORDER BY remind_at LIMIT ${BATCH_SIZE} FOR NO KEY UPDATE SKIP LOCKED
-  ) due
-  LEFT JOIN LATERAL (
-    SELECT id, agenda FROM journeys WHERE owner_id = due."userId" LIMIT 1
-  ) journey ON true`);
+  ) due`);
 
 export const setNextLooks = statement<[userIds: string[], times: Date[]]>(`
   UPDATE users SET remind_at = ($2::timestamptz[])[array_position($1::uuid[], id)] WHERE id = ANY ($1::uuid[])`);
@@ -39,6 +41,7 @@ export const addReminders = statement<[reminders: string]>(
     ref: 'CASE WHEN made.count = 1 AND made.about IS NULL THEN made."itemId" END',
     // An app that knows no bags shows the title, so one without a label needs some.
     payload: `jsonb_strip_nulls(jsonb_build_object('reason', made.reason, 'count', made.count,
+      'journeyId', made."journeyId",
       'next', jsonb_build_object('id', made."itemId", 'title',
         coalesce(fields ->> 'title', nullif(fields ->> 'label', ''), 'Out the door')),
       'bag', CASE made.about WHEN 'bags' THEN

@@ -50,7 +50,12 @@ it("reminds of the one item that is due at the user's hour, by name and without 
     to: { platform: 'ios', token: ada.phone.token, keys: null },
     title: 'One small step today',
     body: '“Tops and shirts” is next. Start by gathering it in one spot.',
-    data: { kind: 'reminder', refId: next.id, notificationId: entries[0].id },
+    data: {
+      kind: 'reminder',
+      journeyId: ada.journeyId,
+      refId: next.id,
+      notificationId: entries[0].id,
+    },
   });
   expect(more).toEqual([]);
 });

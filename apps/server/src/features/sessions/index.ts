@@ -4,8 +4,11 @@ export { sessionRoutes } from './routes.ts';
 export { purgeSessions, resumeSession, startSession } from './sessions.ts';
 export {
   buryAccount,
+  buryGuest,
   buryWriting,
   isBuriedSql,
+  isGuestBuried,
   purgeTombstones,
   Tombstones,
+  unburyGuest,
 } from './tombstones.ts';

@@ -6,7 +6,7 @@ import { hashToken } from '../../secrets.ts';
 
 const KEPT_FOR = 365 * DAY;
 
-/** All that stays of a deleted account, post or comment: hashes of its id, and of its tokens. */
+/** All that stays of a deleted account, post or comment, or of a guest who has gone: hashes. */
 export const Tombstones = new EntitySchema<{ hash: string; createdAt: Date }>({
   name: 'tombstones',
   columns: { hash: { type: 'text', primary: true }, createdAt },
@@ -34,9 +34,30 @@ export async function buryWriting(sql: Sql, kind: Writing, id: string, now: numb
   await buryHash(sql, hashToken(`${kind} ${id}`), new Date(now));
 }
 
-/** A condition on a row's `id`. It hashes as `hashToken` does. */
-export function isBuriedSql(kind: Writing | 'account'): string {
-  const text = kind === 'account' ? 'id::text' : `'${kind} ' || id`;
+interface Visit {
+  journeyId: string;
+  userId: string;
+}
+
+const visitHash = ({ journeyId, userId }: Visit): string =>
+  hashToken(`guest ${journeyId} ${userId}`);
+
+export async function buryGuest(sql: Sql, visit: Visit, now: number): Promise<void> {
+  await buryHash(sql, visitHash(visit), new Date(now));
+}
+
+export async function unburyGuest(sql: Sql, visit: Visit): Promise<void> {
+  await sql.manager.delete(Tombstones, { hash: visitHash(visit) });
+}
+
+export function isGuestBuried(sql: Sql, visit: Visit): Promise<boolean> {
+  return sql.manager.existsBy(Tombstones, { hash: visitHash(visit) });
+}
+
+/** A condition on a row's key. It hashes as `hashToken` does. */
+export function isBuriedSql(kind: Writing | 'account' | 'guest'): string {
+  const key = kind === 'guest' ? `journey_id || ' ' || user_id` : 'id';
+  const text = kind === 'account' ? 'id::text' : `'${kind} ' || ${key}`;
   const base64 = `encode(sha256(convert_to(${text}, 'UTF8')), 'base64')`;
   return `translate(${base64}, '+/=', '-_') IN (SELECT hash FROM tombstones)`;
 }

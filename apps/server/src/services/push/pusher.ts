@@ -23,7 +23,12 @@ export interface PushMessage {
   title: string;
   body: string;
   /** `notificationId` is also the collapse id, so a push that is sent again shows only once. */
-  data: { kind: NotificationSubject; refId: string | null; notificationId: string };
+  data: {
+    kind: NotificationSubject;
+    refId: string | null;
+    notificationId: string;
+    journeyId?: string;
+  };
 }
 
 export type PushOutcome =

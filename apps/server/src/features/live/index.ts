@@ -1,0 +1,1 @@
+export { liveUpgrades } from './upgrades.ts';

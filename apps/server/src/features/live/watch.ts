@@ -1,0 +1,85 @@
+import type { LiveMessage } from '@tidy/api/live';
+import type { Context } from '../../context.ts';
+import { keepPolling } from '../../db/polling.ts';
+import { movedJourneys, standingsOf, type Standing } from './queries.ts';
+
+const REST_MS = 400;
+
+/** Sessions and guests change seldom and cost more to check, so most rounds leave them out. */
+const ROUNDS_PER_FULL_CHECK = 5;
+
+export interface Watcher {
+  readonly sessionId: string;
+  tell(message: LiveMessage): void;
+  signOut(): void;
+}
+
+export interface Watch {
+  /** Gives what ends it. */
+  add(watcher: Watcher): () => void;
+  stop(): Promise<void>;
+}
+
+function newsSince(before: Standing | null, { roster, versions }: Standing): LiveMessage[] {
+  if (!before) return [{ type: 'ready' }];
+  const moved = Object.keys(versions)
+    .filter((journeyId) => versions[journeyId] !== before.versions[journeyId])
+    .map((journeyId): LiveMessage => ({ type: 'moved', journeyId }));
+  return roster === before.roster ? moved : [{ type: 'journeys' }, ...moved];
+}
+
+/**
+ * Polls the counters of all watched journeys in one statement. Unlike NOTIFY it adds nothing to a
+ * write, needs no connection of its own, and misses nothing while the database is away.
+ */
+export function startWatch({ db, clock, log }: Context): Watch {
+  const known = new Map<Watcher, Standing | null>();
+  let round = 0;
+
+  async function withNews(): Promise<Watcher[]> {
+    const versions = [...known.values()].flatMap((seen) => Object.entries(seen?.versions ?? {}));
+    const rows = await movedJourneys(
+      db,
+      versions.map(([id]) => id),
+      versions.map(([, version]) => version),
+    );
+    const moved = new Set(rows.map(({ id }) => id));
+    return [...known]
+      .filter(([, seen]) => !seen || Object.keys(seen.versions).some((id) => moved.has(id)))
+      .map(([watcher]) => watcher);
+  }
+
+  // Even for a mere tick the standing is read anew, so nobody hears of a journey after leaving it.
+  async function inform(watchers: Watcher[]): Promise<void> {
+    if (watchers.length === 0) return;
+    const sessionIds = watchers.map(({ sessionId }) => sessionId);
+    const rows = await standingsOf(db, sessionIds, new Date(clock()));
+    const standings = new Map(rows.map((row) => [row.sessionId, row]));
+    for (const watcher of watchers) {
+      const [before, after] = [known.get(watcher), standings.get(watcher.sessionId)];
+      if (before === undefined) continue;
+      if (after) {
+        known.set(watcher, after);
+        for (const message of newsSince(before, after)) watcher.tell(message);
+      } else watcher.signOut();
+    }
+  }
+
+  const stop = keepPolling(REST_MS, async () => {
+    if (known.size === 0) return;
+    round += 1;
+    try {
+      await inform(round % ROUNDS_PER_FULL_CHECK === 0 ? [...known.keys()] : await withNews());
+    } catch (err) {
+      log.debug({ err }, 'Connected devices wait for the database');
+    }
+  });
+
+  return {
+    add(watcher) {
+      known.set(watcher, null);
+      return () => known.delete(watcher);
+    },
+    stop,
+  };
+}

@@ -1,0 +1,137 @@
+import { randomUUID } from 'node:crypto';
+import { ApiError, type RouteReply } from '@tidy/api';
+import {
+  INVITATION_DAYS,
+  MAX_GUESTS,
+  MAX_JOINED_JOURNEYS,
+  MAX_OPEN_INVITATIONS,
+  type GuestRole,
+} from '@tidy/domain';
+import { LessThanOrEqual, MoreThan } from 'typeorm';
+import { statement, type Sql } from '../../db/database.ts';
+import { DAY } from '../../durations.ts';
+import { hashToken, newToken } from '../../secrets.ts';
+import { lockAccount } from '../accounts/index.ts';
+import { findMembership, Guests, lockHead, requireOwner } from '../journeys/index.ts';
+import { notifySql } from '../notifications/index.ts';
+import { unburyGuest } from '../sessions/index.ts';
+import { Invitations, type Invitation } from './entities.ts';
+
+type Preview = RouteReply<'POST /api/invitations/preview'>;
+
+const previewOf = statement<
+  [tokenHash: string, now: Date],
+  Omit<Preview, 'expiresAt'> & { expiresAt: Date }
+>(`
+  SELECT display_name AS "ownerName", name AS "journeyName", role, expires_at AS "expiresAt"
+  FROM invitations JOIN journeys ON journeys.id = journey_id JOIN users ON users.id = owner_id
+  WHERE token_hash = $1 AND expires_at > $2 AND NOT spent`);
+
+const deleteOwn = statement<[id: string, ownerId: string]>(`
+  DELETE FROM invitations USING journeys
+  WHERE invitations.id = $1 AND NOT spent AND journeys.id = journey_id AND owner_id = $2
+  RETURNING journey_id`);
+
+// Released apps refuse any new kind, so it is news, and they show its title.
+const tellOwner = statement<[journeyId: string, guestId: string, role: GuestRole, now: Date]>(
+  notifySql({
+    kind: 'news',
+    from: '(SELECT id, owner_id FROM journeys WHERE id = $1) journey',
+    to: 'journey.owner_id',
+    topic: `'joined ' || journey.id || ' ' || $2::uuid`,
+    actor: '$2::uuid',
+    payload: `jsonb_build_object('title', 'Someone has joined your journey',
+      'journeyId', journey.id, 'joinedAs', $3::text)`,
+    at: '$4',
+  }),
+);
+
+function linkExpired(): ApiError {
+  const message = 'This invitation has expired, or was used or withdrawn. Ask for a new one.';
+  return new ApiError('link_expired', message, 'token');
+}
+
+async function requireRoomForGuest(tx: Sql, journeyId: string): Promise<void> {
+  if ((await tx.manager.countBy(Guests, { journeyId })) < MAX_GUESTS) return;
+  throw new ApiError('no_room', `A journey has up to ${MAX_GUESTS} people beside its owner.`);
+}
+
+export function openInvitations(sql: Sql, journeyId: string, now: number): Promise<Invitation[]> {
+  return sql.manager.find(Invitations, {
+    where: { journeyId, spent: false, expiresAt: MoreThan(new Date(now)) },
+    order: { expiresAt: 'DESC', id: 'ASC' },
+  });
+}
+
+/** Gives the token, of which only the hash is kept. */
+export async function invite(
+  tx: Sql,
+  ownerId: string,
+  { journeyId, role }: Pick<Invitation, 'journeyId' | 'role'>,
+  now: number,
+): Promise<{ invitation: Invitation; token: string }> {
+  await lockAccount(tx, ownerId);
+  await requireOwner(tx, ownerId, journeyId);
+  await requireRoomForGuest(tx, journeyId);
+  if ((await openInvitations(tx, journeyId, now)).length >= MAX_OPEN_INVITATIONS) {
+    const message = `A journey has up to ${MAX_OPEN_INVITATIONS} open invitations. Revoke one first.`;
+    throw new ApiError('no_room', message);
+  }
+  const token = newToken();
+  const invitation = {
+    id: randomUUID(),
+    journeyId,
+    role,
+    tokenHash: hashToken(token),
+    spent: false,
+    expiresAt: new Date(now + INVITATION_DAYS * DAY),
+  };
+  await tx.manager.insert(Invitations, invitation);
+  return { invitation, token };
+}
+
+export async function revokeInvitation(sql: Sql, ownerId: string, id: string): Promise<void> {
+  if ((await deleteOwn(sql, id, ownerId)).length > 0) return;
+  throw new ApiError('not_found', 'You have no open invitation with that id.');
+}
+
+export async function previewInvitation(sql: Sql, token: string, now: number): Promise<Preview> {
+  const [preview] = await previewOf(sql, hashToken(token), new Date(now));
+  if (!preview) throw linkExpired();
+  return { ...preview, expiresAt: preview.expiresAt.toISOString() };
+}
+
+/** Gives the journey's id. A refusal rolls `tx` back, so it leaves the invitation unspent. */
+export async function acceptInvitation(
+  tx: Sql,
+  userId: string,
+  token: string,
+  now: number,
+): Promise<string> {
+  const { onboarded } = await lockAccount(tx, userId);
+  const invitation = await tx.manager.findOneBy(Invitations, {
+    tokenHash: hashToken(token),
+    expiresAt: MoreThan(new Date(now)),
+  });
+  if (!invitation) throw linkExpired();
+  const { id, journeyId, role } = invitation;
+  if (await findMembership(tx, userId, journeyId)) return journeyId;
+
+  await lockHead(tx, journeyId);
+  const { affected } = await tx.manager.update(Invitations, { id, spent: false }, { spent: true });
+  if (!affected) throw linkExpired();
+  if (!onboarded) throw new ApiError('not_onboarded', 'Choose a name before you join a journey.');
+  await requireRoomForGuest(tx, journeyId);
+  if ((await tx.manager.countBy(Guests, { userId })) >= MAX_JOINED_JOURNEYS) {
+    const message = `You can join up to ${MAX_JOINED_JOURNEYS} journeys. Leave one first.`;
+    throw new ApiError('quota_exceeded', message);
+  }
+  await tx.manager.insert(Guests, { journeyId, userId, role, createdAt: new Date(now) });
+  await unburyGuest(tx, { journeyId, userId });
+  await tellOwner(tx, journeyId, userId, role, new Date(now));
+  return journeyId;
+}
+
+export async function purgeInvitations(sql: Sql, now: number): Promise<void> {
+  await sql.manager.delete(Invitations, { expiresAt: LessThanOrEqual(new Date(now)) });
+}

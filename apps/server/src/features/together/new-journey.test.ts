@@ -1,0 +1,86 @@
+import { randomUUID } from 'node:crypto';
+import { PROTOCOL_HEADER } from '@tidy/api';
+import { itemsOf, MAX_OWN_JOURNEYS } from '@tidy/domain';
+import { unzipSync } from 'fflate';
+import { expect, it } from 'vitest';
+import { newMember, type TestMember } from '../../testing/community.ts';
+import { itemChange } from '../../testing/people.ts';
+import { startTestServer } from '../../testing/test-server.ts';
+import { joined, journeysOf } from '../../testing/together.ts';
+import { download, photosOf } from '../photos/testing/uploading.ts';
+
+const server = await startTestServer();
+
+async function beginAnew(member: TestMember, details: object = {}) {
+  const id = randomUUID();
+  await member.ok('POST /api/journeys', '', { id, ...details });
+  return id;
+}
+
+async function finishClothing(member: TestMember, journeyId: string) {
+  const { categories } = await member.ok('GET /api/journeys/:id', journeyId);
+  const changes = itemsOf(categories[0]).map(({ id }) => itemChange(server, id, { done: true }));
+  await member.ok('POST /api/journeys/:id/sync', journeyId, { cursor: null, changes });
+}
+
+it('begins one journey however often it is asked, and keeps the old with its guests', async () => {
+  const ada = await newMember(server);
+  const sam = await joined(server, ada);
+  const body = { id: randomUUID(), name: ' The new flat ', startDate: '2027-05-01' };
+  await Promise.all([1, 2, 3].map(() => ada.ok('POST /api/journeys', '', body)));
+
+  expect(await journeysOf(ada)).toMatchObject([
+    { id: body.id, name: 'The new flat', endedAt: null, guests: [] },
+    { id: ada.journeyId, endedAt: expect.stringMatching(/^2027-03-01T/), guests: [{}] },
+  ]);
+  expect(await ada.ok('GET /api/me')).toMatchObject({
+    journeyId: body.id,
+    startDate: '2027-05-01',
+  });
+  await sam.syncShared().expect(200);
+  expect(await sam.refusal('GET /api/journeys/:id', body.id)).toBe('404 not_found');
+});
+
+it('keeps badges, counts progress afresh, and marks a milestone in each journey', async () => {
+  const ada = await newMember(server);
+  await finishClothing(ada, ada.journeyId);
+  const id = await beginAnew(ada);
+  expect(await ada.profile()).toMatchObject({ badges: ['clothing'], overallPercent: 0 });
+
+  server.advance(1);
+  await finishClothing(ada, id);
+  expect(await ada.profile()).toMatchObject({ badges: ['clothing'], overallPercent: 20 });
+  expect((await ada.notifications()).map(({ payload }) => payload?.journeyId)).toEqual([
+    id,
+    ada.journeyId,
+  ]);
+});
+
+it('exports the old journey with its photos beside the new', async () => {
+  const ada = await newMember(server);
+  const photo = await photosOf(server, ada).add();
+  await beginAnew(ada);
+  const files = unzipSync(await download((await ada.ok('POST /api/me/export')).url));
+  expect(Object.keys(files)).toEqual(
+    expect.arrayContaining([
+      'checklist.csv',
+      `earlier/${ada.journeyId}/checklist.csv`,
+      `earlier/${ada.journeyId}/photos/clothing/Tops-and-shirts-before-${photo.id}.jpg`,
+    ]),
+  );
+});
+
+it('asks an app that knows only one journey to update, before it mixes the two', async () => {
+  const ada = await newMember(server);
+  const request = { cursor: null, changes: [] };
+  const sync = ada.send('POST /api/journeys/:id/sync', await beginAnew(ada), request);
+  expect((await sync.set(PROTOCOL_HEADER, '1')).body.error.code).toBe('app_too_old');
+});
+
+it('limits the journeys of an account', async () => {
+  const ada = await newMember(server);
+  for (let count = 1; count < MAX_OWN_JOURNEYS; count += 1) await beginAnew(ada);
+  expect(await ada.refusal('POST /api/journeys', '', { id: randomUUID() })).toBe(
+    '409 quota_exceeded',
+  );
+});

@@ -1,0 +1,59 @@
+import type { JourneySummary } from '@tidy/api';
+import { CATEGORY_KINDS, percentDone, type GuestRole, type Role } from '@tidy/domain';
+import { statement, type Sql } from '../../db/database.ts';
+import { journeysOfSql, noSuchJourney } from '../journeys/index.ts';
+import { memberJson, presentMember, type MemberRow } from '../members/index.ts';
+import type { MediaLink } from '../photos/index.ts';
+
+interface SummaryRow {
+  id: string;
+  name: string | null;
+  role: Role;
+  owner: MemberRow;
+  guests: { member: MemberRow; role: GuestRole; joinedAt: string }[];
+  completedCount: number;
+  createdAt: Date;
+  endedAt: Date | null;
+}
+
+const summaryRows = statement<[userId: string], SummaryRow>(`
+  SELECT journey.id, journey.name, journey.role, journey.created_at AS "createdAt",
+    journey.ended_at AS "endedAt", cardinality(journey.completed) AS "completedCount",
+    (SELECT ${memberJson('users')} FROM users WHERE id = journey.owner_id) AS owner,
+    (SELECT coalesce(json_agg(json_build_object('member', ${memberJson('users')},
+        'role', guests.role, 'joinedAt', guests.created_at) ORDER BY guests.created_at, users.id), '[]')
+      FROM guests JOIN users ON users.id = user_id WHERE journey_id = journey.id) AS guests
+  FROM ${journeysOfSql('$1')} journey
+  ORDER BY journey.ended_at DESC NULLS FIRST, journey.role <> 'owner', journey.created_at, journey.id`);
+
+export async function summariesFor(
+  sql: Sql,
+  userId: string,
+  link: MediaLink,
+): Promise<JourneySummary[]> {
+  return (await summaryRows(sql, userId)).map((row) => ({
+    id: row.id,
+    name: row.name,
+    role: row.role,
+    owner: presentMember(row.owner, link),
+    guests: row.guests.map(({ member, role, joinedAt }) => ({
+      ...presentMember(member, link),
+      role,
+      joinedAt: new Date(joinedAt).toISOString(),
+    })),
+    overallPercent: percentDone(row.completedCount, CATEGORY_KINDS.length),
+    createdAt: row.createdAt.toISOString(),
+    endedAt: row.endedAt?.toISOString() ?? null,
+  }));
+}
+
+export async function summaryFor(
+  sql: Sql,
+  userId: string,
+  journeyId: string,
+  link: MediaLink,
+): Promise<JourneySummary> {
+  const summary = (await summariesFor(sql, userId, link)).find(({ id }) => id === journeyId);
+  if (!summary) throw noSuchJourney();
+  return summary;
+}

@@ -1,0 +1,104 @@
+import { type } from 'arktype';
+import { GUEST_ROLES, textRules } from '@tidy/domain';
+import { day, id, pace, text, weekdays } from '@tidy/domain/schemas';
+import { member } from './members.ts';
+import { idParams, type RouteTable } from './route.ts';
+
+const guestRole = type.enumerated(...GUEST_ROLES);
+const role = guestRole.or("'owner'");
+const name = text(textRules.journeyName).or('null');
+
+const journeySummary = type({
+  id: 'string',
+  name: 'string | null',
+  /** The caller's. */
+  role,
+  owner: member,
+  /** Everyone but the owner, in the order in which they joined. */
+  guests: member.and({ role: guestRole, joinedAt: 'string' }).array(),
+  overallPercent: 'number.integer',
+  createdAt: 'string',
+  /** When its owner began the next one. */
+  endedAt: 'string | null',
+});
+
+const invitation = type({ id: 'string', role: guestRole, expiresAt: 'string' });
+const invitationToken = type({ '+': 'reject', token: 'string <= 100' });
+const roleChoice = type({ '+': 'reject', role: guestRole });
+const guestParams = type({ id, userId: id });
+
+export const togetherRoutes = {
+  'GET /api/journeys': {
+    summary: 'List the journeys that the caller owns or has joined, their current one first',
+    access: 'member',
+    reply: type({ items: journeySummary.array() }),
+  },
+  'POST /api/journeys': {
+    summary: 'Begin a new journey and keep the old one. Repeating it changes nothing',
+    access: 'member',
+    body: type({
+      '+': 'reject',
+      id,
+      'name?': name,
+      'startDate?': day,
+      'pace?': pace,
+      'finishDate?': day.or('null'),
+      'weekdays?': weekdays,
+    }),
+    reply: journeySummary,
+  },
+  'PATCH /api/journeys/:id': {
+    summary: "Name one of the caller's own journeys",
+    access: 'member',
+    params: idParams,
+    body: type({ '+': 'reject', name }),
+    reply: journeySummary,
+  },
+  'PATCH /api/journeys/:id/guests/:userId': {
+    summary: "Change a guest's role",
+    access: 'member',
+    params: guestParams,
+    body: roleChoice,
+    reply: journeySummary,
+  },
+  'DELETE /api/journeys/:id/guests/:userId': {
+    summary: "Remove a guest, or leave with the caller's own id",
+    access: 'member',
+    params: guestParams,
+  },
+  'POST /api/journeys/:id/invitations': {
+    summary: 'Make a link that lets one person join. It is shown only this once',
+    access: 'member',
+    params: idParams,
+    body: roleChoice,
+    reply: invitation.and({ url: 'string' }),
+  },
+  'GET /api/journeys/:id/invitations': {
+    summary: 'List the invitations that are still open',
+    access: 'member',
+    params: idParams,
+    reply: type({ items: invitation.array() }),
+  },
+  'DELETE /api/invitations/:id': {
+    summary: 'Revoke an invitation',
+    access: 'member',
+    params: idParams,
+  },
+  'POST /api/invitations/preview': {
+    summary: 'Tell who invites, and to what, without spending the invitation',
+    access: 'public',
+    body: invitationToken,
+    reply: type({
+      ownerName: 'string',
+      journeyName: 'string | null',
+      role: guestRole,
+      expiresAt: 'string',
+    }),
+  },
+  'POST /api/invitations/acceptance': {
+    summary: 'Join a journey. For someone who already belongs to it, nothing changes',
+    access: 'member',
+    body: invitationToken,
+    reply: journeySummary,
+  },
+} satisfies RouteTable;

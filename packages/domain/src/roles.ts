@@ -1,0 +1,69 @@
+import type { Journey } from './journey.ts';
+import { isPrivateType, type EditOf, type RecordType } from './records.ts';
+
+/** What an owner can let someone else be. */
+export const GUEST_ROLES = ['helper', 'watcher'] as const;
+
+export type GuestRole = (typeof GUEST_ROLES)[number];
+export type Role = 'owner' | GuestRole;
+
+/** Beside the owner. */
+export const MAX_GUESTS = 10;
+export const MAX_OPEN_INVITATIONS = 10;
+export const INVITATION_DAYS = 7;
+export const MAX_OWN_JOURNEYS = 20;
+export const MAX_JOINED_JOURNEYS = 50;
+
+type FieldOf<T extends RecordType> = keyof EditOf<T>['set'] & string;
+
+interface HelperRights<Field extends string = string> {
+  readonly sets: readonly Field[];
+  /** The further fields that a new record may have. Without them, a helper adds none. */
+  readonly adds?: readonly Field[];
+}
+
+/** A helper leaves alone whatever is not named here. */
+const HELPER_RIGHTS: { readonly [T in RecordType]?: HelperRights<FieldOf<T>> } = {
+  item: { sets: ['done', 'doneAt', 'doneBy', 'noneOwned', 'notes', 'noteLineage', 'home'] },
+  sitting: { sets: ['startedAt', 'seconds', 'kept', 'letGo'], adds: ['itemId', 'deleted'] },
+  bag: { sets: ['label', 'destination', 'leaveBy', 'goneAt'], adds: ['planId', 'deleted'] },
+};
+
+export function maySee(role: Role, type: string): boolean {
+  return role === 'owner' || !isPrivateType(type);
+}
+
+export function mayPhotograph(role: Role): boolean {
+  return role !== 'watcher';
+}
+
+export function mayAdd(role: Role, type: RecordType): boolean {
+  return role === 'owner' || (role === 'helper' && HELPER_RIGHTS[type]?.adds !== undefined);
+}
+
+export function maySet<T extends RecordType>(role: Role, type: T, field: FieldOf<T>): boolean {
+  return mayEdit(role, { type, set: { [field]: null } }, false);
+}
+
+/** The one rule of app and server. `isNew` says that the edit creates its record. */
+export function mayEdit(
+  role: Role,
+  { type, set }: { type: RecordType; set: object },
+  isNew: boolean,
+): boolean {
+  if (role !== 'helper') return role === 'owner';
+  const rights: HelperRights | undefined = HELPER_RIGHTS[type];
+  if (!rights || (isNew && !rights.adds)) return false;
+  const allowed = isNew ? [...rights.sets, ...(rights.adds ?? [])] : rights.sets;
+  return Object.keys(set).every((field) => allowed.includes(field));
+}
+
+/** Whether the ticks so far call for this edit of a category, so that a helper may make it too. */
+export function followsFromTicks({ categories }: Journey, id: string, set: object): boolean {
+  const nth = categories.findIndex((category) => category.id === id);
+  return Object.entries(set).every(([field, value]) =>
+    field === 'unlocked'
+      ? categories[nth - 1]?.status === 'completed'
+      : field === 'completedAt' && value !== null && categories[nth]?.status === 'completed',
+  );
+}

@@ -1,0 +1,60 @@
+import {
+  buildJourney,
+  fieldOf,
+  followsFromTicks,
+  mayEdit,
+  type JourneyRecord,
+  type Role,
+} from '@tidy/domain';
+import { mergeFields, type Change } from '../merge.ts';
+import type { Draft } from './draft.ts';
+
+/** Who a request is from. */
+export interface Sender {
+  readonly role: Role;
+  /** Without one, ticks name nobody. */
+  readonly userId: string | null;
+}
+
+/** Judging one costs a pass over the journey. Any that are refused, `Draft.finish` makes up for. */
+const MAX_FOLLOW_UPS = 30;
+
+/**
+ * Names the sender on a tick that wins. Only the owner can name someone else, as their devices
+ * do after a restore. A guest's tick that tries to stays without a name.
+ */
+export function attributed(draft: Draft, change: Change, { role, userId }: Sender): Change {
+  if (change.type !== 'item' || userId === null) return change;
+  if (role === 'owner' && 'doneBy' in change.set) return change;
+  const { doneBy = userId, ...set } = change.set;
+  const before = draft.find(change.id);
+  const ticks = set.done && (!before || mergeFields(before, { done: true }, change.at) !== before);
+  return { ...change, set: ticks && doneBy === userId ? { ...set, doneBy } : set };
+}
+
+/** The fields that a change has won. What it repeats or loses harms nobody, and needs no right. */
+function wonFields(before: JourneyRecord | undefined, after: JourneyRecord): object {
+  const won = Object.keys(after.stamps).filter(
+    (field) =>
+      !before ||
+      after.stamps[field] !== before.stamps[field] ||
+      fieldOf(after, field) !== fieldOf(before, field),
+  );
+  return Object.fromEntries(won.map((field) => [field, fieldOf(after, field)]));
+}
+
+/** For one request: whether its sender may turn a record of the draft into `after`. */
+export function permitFor(draft: Draft): (after: JourneyRecord) => boolean {
+  const { role } = draft;
+  let followUps = 0;
+  return (after) => {
+    const before = draft.find(after.id);
+    if (role === 'owner' || after === before) return true;
+    const set = wonFields(before, after);
+    if (mayEdit(role, { type: after.type, set }, !before)) return true;
+    if (role !== 'helper' || after.type !== 'category') return false;
+    followUps += 1;
+    const journey = followUps <= MAX_FOLLOW_UPS && buildJourney(draft.records());
+    return journey ? followsFromTicks(journey, after.id, set) : false;
+  };
+}
