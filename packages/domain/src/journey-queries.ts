@@ -25,7 +25,8 @@ export function findItem(journey: Journey, id: string): PlacedItem | undefined {
 }
 
 export function itemsOf(category: Category): Item[] {
-  return category.subCategories.flatMap(({ items }) => items);
+  // `flatMap` copies one element at a time, which tells with thousands of items.
+  return new Array<Item>().concat(...category.subCategories.map(({ items }) => items));
 }
 
 /** What the user can work on now, in list order. Nothing in a locked category counts. */

@@ -15,16 +15,16 @@ interface ChoicesProps<Value> {
 }
 
 interface ChipProps {
-  role: 'radio' | 'checkbox';
+  kind: 'radio' | 'checkbox';
   label: string;
   chosen: boolean;
   onPress: () => void;
 }
 
-function Chip({ role, label, chosen, onPress }: ChipProps) {
+function Chip({ kind, label, chosen, onPress }: ChipProps) {
   const styles = useStyles();
   return (
-    <Touchable role={role} aria-checked={chosen} onPress={onPress} style={styles.target}>
+    <Touchable role={kind} aria-checked={chosen} onPress={onPress} style={styles.target}>
       <View style={[styles.chip, chosen && styles.chosenChip]}>
         <Text variant={chosen ? 'label' : 'small'} color={chosen ? 'onAccent' : 'ink'}>
           {label}
@@ -46,7 +46,7 @@ export function Chips<Value>({
       {options.map((option) => (
         <Chip
           key={option.label}
-          role="radio"
+          kind="radio"
           label={option.label}
           chosen={option.value === value}
           onPress={() => onChange(option.value)}
@@ -72,7 +72,7 @@ export function ToggleChips<Value>(props: ToggleChipsProps<Value>): ReactElement
       {options.map((option) => (
         <Chip
           key={option.label}
-          role="checkbox"
+          kind="checkbox"
           label={option.label}
           chosen={values.includes(option.value)}
           onPress={() => onChange(toggled(option.value))}

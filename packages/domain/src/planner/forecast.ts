@@ -1,8 +1,8 @@
 import { EVERY_WEEKDAY } from '../choices.ts';
 import { addDays, localDay, type Day } from '../days.ts';
-import { itemsOf } from '../journey-queries.ts';
 import type { Item, Journey } from '../journey.ts';
 import { MAX_PLAN_YEARS } from './choice.ts';
+import { doneItemsOf, openCount } from './progress.ts';
 import { tidyingDays } from './tidying-days.ts';
 
 export interface Forecast {
@@ -25,9 +25,8 @@ function daysOfWork(items: readonly Item[]): Day[] {
 
 /** When the rest is done at the pace of the last eight weeks. Null until there is enough to go on. */
 export function forecast(journey: Journey, today: Day): Forecast | null {
-  const items = journey.categories.flatMap(itemsOf);
-  const openCount = items.filter(({ done }) => !done).length;
-  const worked = daysOfWork(items);
+  const open = openCount(journey);
+  const worked = daysOfWork(journey.categories.flatMap(doneItemsOf));
   const began = worked.reduce((first, day) => (day < first ? day : first), today);
   const remembered = addDays(today, 1 - DAYS_REMEMBERED);
   const since = began > remembered ? began : remembered;
@@ -38,9 +37,9 @@ export function forecast(journey: Journey, today: Day): Forecast | null {
     recent.length >= ENOUGH.items &&
     new Set(recent).size >= ENOUGH.daysWithWork &&
     daysWatched >= ENOUGH.daysWatched;
-  if (openCount === 0 || !isEnough) return null;
+  if (open === 0 || !isEnough) return null;
 
-  const daysNeeded = Math.ceil((openCount * daysWatched) / recent.length);
+  const daysNeeded = Math.ceil((open * daysWatched) / recent.length);
   const ahead = tidyingDays(calendar, addDays(today, 1));
   return {
     itemsPerWeek: (recent.length * 7) / daysWatched,

@@ -9,4 +9,5 @@ export {
 export { forecast } from './forecast.ts';
 export { endPause, pauseProblem, takePause, type PauseProblem } from './pausing.ts';
 export { adoptPlan, isAdopted, planFrom, type Plan } from './plan.ts';
+export { openCount } from './progress.ts';
 export { withStartingPlan } from './starting-plan.ts';

@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 import { expect, it } from 'vitest';
 import * as domain from '../index.ts';
+import { isAdopted } from './index.ts';
 import { newHome } from './testing/home.ts';
 
 const dayFrom = (min: number, max: number) =>
@@ -77,7 +78,7 @@ it('gives no date before today or the start, on a day off or in a pause', () =>
 it('keeps the order of the method, and of each list', () =>
   holds(({ after, plan }) => {
     const dates = plannedDates(after, plan);
-    expect(dates).toEqual([...dates].sort());
+    expect(dates).toEqual([...dates].sort((a, b) => a.localeCompare(b)));
   }));
 
 it('leaves hand-set dates, and those of what is done, as they are', () =>
@@ -91,7 +92,7 @@ it('leaves hand-set dates, and those of what is done, as they are', () =>
 
 it('changes nothing when it plans a second time', () =>
   holds(({ home, after, choice, today }) => {
-    home.plan(choice, today);
+    expect(isAdopted(after, home.plan(choice, today).plan)).toBe(true);
     expect(home.journey()).toEqual(after);
   }));
 

@@ -1,12 +1,12 @@
 import { CATEGORY_KINDS, DAYS_PER_CATEGORY } from '../categories.ts';
 import type { Day } from '../days.ts';
-import { itemsOf } from '../journey-queries.ts';
 import type { Category, Journey } from '../journey.ts';
 import type { Edit } from '../records.ts';
 import { currentSchedule, type Schedule } from '../schedule.ts';
 import { firstDayOf, planProblem, settledChoice } from './choice.ts';
 import type { PlanChoice, PlanProblem } from './choice.ts';
-import { positionIn, spanStages, type Span, type Stage } from './spread.ts';
+import { doneItemsOf, openCount } from './progress.ts';
+import { dealOut, spanStages, type Span, type Stage } from './spread.ts';
 import { tidyingDays, type TidyingDays } from './tidying-days.ts';
 
 /** The fields of the plan's record that planning sets. */
@@ -24,14 +24,19 @@ interface Work extends Stage {
   readonly stranded: boolean;
 }
 
+function openIdsOf({ subCategories }: Category): string[] {
+  const ids: string[] = [];
+  for (const { items } of subCategories) for (const { id, done } of items) if (!done) ids.push(id);
+  return ids;
+}
+
 function workOf({ categories }: Journey, firstDay: Day): Work[] {
   return categories
     .filter(({ percent }) => percent < 100)
     .map((category) => {
       const stranded = category.dueDateEdited && category.dueDate < firstDay;
-      const open = itemsOf(category).filter(({ done }) => !done);
       const fixedDate = category.dueDateEdited && !stranded ? category.dueDate : null;
-      return { category, stranded, fixedDate, openIds: open.map(({ id }) => id) };
+      return { category, stranded, fixedDate, openIds: openIdsOf(category) };
     });
 }
 
@@ -39,8 +44,9 @@ function workOf({ categories }: Journey, firstDay: Day): Work[] {
 function dayCountOf(journey: Journey, choice: PlanChoice, days: TidyingDays): number {
   const { pace, finishDate, weekdays } = choice;
   if (finishDate) return days.countUntil(finishDate);
-  const owned = journey.categories.flatMap(itemsOf).filter(({ noneOwned }) => !noneOwned);
-  const left = owned.filter(({ done }) => !done).length / Math.max(owned.length, 1);
+  const open = openCount(journey);
+  const tidied = journey.categories.flatMap(doneItemsOf).filter(({ noneOwned }) => !noneOwned);
+  const left = open / Math.max(open + tidied.length, 1);
   const weeks = pace === 'threeMonths' ? WEEKS.threeMonths : WEEKS.sixMonths;
   return Math.max(Math.ceil(weeks * weekdays.length * left), 1);
 }
@@ -65,10 +71,10 @@ function scheduleFor(journey: Journey, choice: PlanChoice, today: Day): Schedule
 
   const categories = { ...currentSchedule(journey).categories };
   const idsByDay = new Map<Day, string[]>();
-  function place(id: string, day: Day): void {
-    const ids = idsByDay.get(day);
-    if (ids) ids.push(id);
-    else idsByDay.set(day, [id]);
+  function place(day: Day, ids: string[]): void {
+    const known = idsByDay.get(day);
+    if (known) known.push(...ids);
+    else idsByDay.set(day, ids);
   }
 
   for (const [nth, { category, openIds, stranded }] of work.entries()) {
@@ -76,20 +82,14 @@ function scheduleFor(journey: Journey, choice: PlanChoice, today: Day): Schedule
     if (!span) continue;
     categories[category.kind] = days.at(span.last);
     if (!spreads || stranded) continue;
-    const spanDays = Array.from({ length: span.last - span.first + 1 }, (_, offset) =>
-      days.at(span.first + offset),
-    );
-    for (const [rank, id] of openIds.entries()) {
-      const day = spanDays[positionIn(span, rank, openIds.length) - span.first];
-      if (day) place(id, day);
-    }
+    for (const { position, ids } of dealOut(openIds, span)) place(days.at(position), ids);
   }
 
   // What is done keeps the date that it had, so that looking back compares like with like.
   for (const category of journey.categories) {
     const followed = category.dueDateEdited ? category.dueDate : categories[category.kind];
-    for (const { id, done, dueDate, dueDateEdited } of itemsOf(category)) {
-      if (done && !dueDateEdited && (spreads || dueDate !== followed)) place(id, dueDate);
+    for (const { id, dueDate, dueDateEdited } of doneItemsOf(category)) {
+      if (!dueDateEdited && (spreads || dueDate !== followed)) place(dueDate, [id]);
     }
   }
 
@@ -110,17 +110,24 @@ export function planFrom(journey: Journey, wanted: PlanChoice, today: Day): Plan
   return { plan: { ...choice, schedule: scheduleFor(journey, choice, today) } };
 }
 
-const asText = ({ pace, finishDate, weekdays, schedule }: Plan): string =>
-  [
-    pace,
-    finishDate,
-    weekdays,
-    CATEGORY_KINDS.map((kind) => schedule.categories[kind]),
-    schedule.days.map(({ day, itemIds }) => `${day} ${itemIds.join()}`),
-  ].join(';');
+const isSameList = <T>(
+  a: readonly T[],
+  b: readonly T[],
+  same: (a: T, b?: T) => boolean = Object.is,
+): boolean => a.length === b.length && a.every((each, nth) => same(each, b[nth]));
 
-export function isAdopted(journey: Journey, plan: Plan): boolean {
-  return asText({ ...journey, schedule: currentSchedule(journey) }) === asText(plan);
+export function isAdopted(
+  journey: Journey,
+  { pace, finishDate, weekdays, schedule }: Plan,
+): boolean {
+  const { categories, days } = currentSchedule(journey);
+  return (
+    pace === journey.pace &&
+    finishDate === journey.finishDate &&
+    isSameList(weekdays, journey.weekdays) &&
+    CATEGORY_KINDS.every((kind) => categories[kind] === schedule.categories[kind]) &&
+    isSameList(days, schedule.days, (a, b) => a.day === b?.day && isSameList(a.itemIds, b.itemIds))
+  );
 }
 
 export function adoptPlan({ id }: Pick<Journey, 'id'>, plan: Plan): Edit[] {

@@ -56,7 +56,15 @@ export function spanStages(
   return spans;
 }
 
-/** The position of the `nth` of `count` items, when the last of them ends the span. */
-export function positionIn({ first, last }: Span, nth: number, count: number): number {
-  return first + Math.ceil(((nth + 1) * (last - first + 1)) / count) - 1;
+/** Spreads ids evenly and in order over a span, so that the last of them ends it. */
+export function dealOut(
+  ids: readonly string[],
+  { first, last }: Span,
+): { position: number; ids: string[] }[] {
+  const length = last - first + 1;
+  const dealtBefore = (offset: number): number => Math.floor((offset * ids.length) / length);
+  return Array.from({ length }, (_, offset) => ({
+    position: first + offset,
+    ids: ids.slice(dealtBefore(offset), dealtBefore(offset + 1)),
+  })).filter((hand) => hand.ids.length > 0);
 }

@@ -2,7 +2,7 @@ import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { Day, Journey } from '@tidy/domain';
 import { forecast } from '@tidy/domain/planner';
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { calendarDay, Notice } from '@/ui';
 
 export function ForecastNote({
@@ -13,7 +13,7 @@ export function ForecastNote({
   today: Day;
 }): ReactElement | null {
   const { t } = useLingui();
-  const outlook = forecast(journey, today);
+  const outlook = useMemo(() => forecast(journey, today), [journey, today]);
   if (!outlook?.finishDate) return null;
   const day = calendarDay(outlook.finishDate, today);
   const perWeek = Math.round(outlook.itemsPerWeek);

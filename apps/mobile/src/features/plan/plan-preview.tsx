@@ -1,7 +1,7 @@
 import { plural, t } from '@lingui/core/macro';
 import { itemsOf, type Category, type Day, type Journey } from '@tidy/domain';
-import type { Plan } from '@tidy/domain/planner';
-import type { ReactElement } from 'react';
+import { openCount, type Plan } from '@tidy/domain/planner';
+import { useMemo, type ReactElement } from 'react';
 import { categoryLooks, categoryName } from '@/features/journey';
 import { calendarDay, Row, RowGroup, SectionTitle, Stack, Text } from '@/ui';
 
@@ -19,10 +19,14 @@ function detailOf(category: Category, newDate: Day, today: Day): string | undefi
   return newDate === category.dueDate ? undefined : t`Instead of ${day}`;
 }
 
+const countHandSet = ({ categories }: Journey): number =>
+  categories.flatMap((category) =>
+    itemsOf(category).filter(({ done, dueDateEdited }) => dueDateEdited && !done),
+  ).length;
+
 export function PlanPreview({ journey, plan, adopted, today }: PlanPreviewProps): ReactElement {
   const ahead = journey.categories.filter(({ percent }) => percent < 100);
-  const open = ahead.flatMap(itemsOf).filter(({ done }) => !done);
-  const keptCount = open.filter(({ dueDateEdited }) => dueDateEdited).length;
+  const keptCount = useMemo(() => countHandSet(journey), [journey]);
   return (
     <Stack gap="sm">
       <SectionTitle>{adopted ? t`Your dates` : t`If you re-plan from today`}</SectionTitle>
@@ -44,7 +48,7 @@ export function PlanPreview({ journey, plan, adopted, today }: PlanPreviewProps)
       </RowGroup>
       {plan.pace !== 'weekEach' && (
         <Text variant="small" color="soft">
-          {plural(open.length, {
+          {plural(openCount(journey), {
             one: '# item is left.',
             other: '# items are left, spread over your tidying days.',
           })}

@@ -27,10 +27,8 @@ export function PlanScreen(): ReactElement {
   const finish = plannedFinish(journey);
   const day = finish && calendarDay(finish, today);
 
-  async function replan(): Promise<void> {
-    if (plan && (await change(adoptPlan(journey, plan), t`Your plan has new dates`))) {
-      setPicked(undefined);
-    }
+  function replan(): void {
+    if (plan) void change(adoptPlan(journey, plan), t`Your plan has new dates`);
   }
 
   return (
@@ -43,7 +41,7 @@ export function PlanScreen(): ReactElement {
       }
       footer={
         finish && !adopted ? (
-          <Button label={t`Use these dates`} disabled={!plan} onPress={() => void replan()} />
+          <Button label={t`Use these dates`} disabled={!plan} onPress={replan} />
         ) : undefined
       }
     >
