@@ -2,7 +2,7 @@ import type { Farewell } from '@tidy/domain';
 import type { ItemPhoto } from './item-photos';
 import type { QueuedPhoto } from './queue';
 
-export type FarewellPhoto = Pick<ItemPhoto, 'id' | 'width' | 'height' | 'placeholder' | 'state'>;
+type FarewellPhoto = Pick<ItemPhoto, 'id' | 'width' | 'height' | 'placeholder' | 'state'>;
 
 /** A farewell's photo wherever it is on its way. None while only another device has it. */
 export function farewellPhoto(

@@ -1,7 +1,7 @@
 export { fileName, keepImage, type PhotoVariant } from './album';
 export { findBestPair } from './best-pair';
 export type { DevicePhotos } from './device-photos';
-export { farewellPhoto, type FarewellPhoto } from './farewell-photo';
+export { farewellPhoto } from './farewell-photo';
 export { photosAt } from './places';
 export {
   useDevicePhotos,

@@ -1,7 +1,7 @@
 import { findFarewell, findItem, itemsOf, type Journey, type Photo } from '@tidy/domain';
 
 /** Where a photo belongs: before or after an item, or on a page of the farewell album. */
-export type PhotoPlace =
+type PhotoPlace =
   | (Readonly<Pick<Photo, 'itemId' | 'phase'>> & { readonly farewellId?: undefined })
   | { readonly farewellId: string; readonly itemId?: undefined; readonly phase?: undefined };
 
