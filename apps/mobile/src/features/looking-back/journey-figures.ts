@@ -1,8 +1,7 @@
-import { i18n } from '@lingui/core';
 import { t } from '@lingui/core/macro';
 import type { Journey } from '@tidy/domain';
 import { totalsOf } from '@tidy/domain/looking-back';
-import { formatMinutes } from '@/ui/duration-format';
+import { formatCount, formatMinutes } from '@/ui/number-format';
 import type { Figure } from '@/ui/figures';
 
 /** From here on, the minutes only make the figure harder to read. */
@@ -11,7 +10,7 @@ const LONG_MINUTES = 600;
 /** Only what has happened: a zero would read as a reproach. */
 export function journeyFigures(journey: Journey): Figure[] {
   const { itemsDone, letGo, minutes, bagsGone } = totalsOf(journey);
-  const figure = (amount: number, label: string, value = i18n.number(amount)): Figure[] =>
+  const figure = (amount: number, label: string, value = formatCount(amount)): Figure[] =>
     amount > 0 ? [{ value, label }] : [];
   const spent = minutes < LONG_MINUTES ? minutes : Math.round(minutes / 60) * 60;
   return [

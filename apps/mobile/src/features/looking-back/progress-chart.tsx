@@ -4,18 +4,7 @@ import type { ProgressAgainstPlan } from '@tidy/domain/looking-back';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
-import {
-  briefDay,
-  calendarDay,
-  Inline,
-  size,
-  space,
-  Stack,
-  stroke,
-  Text,
-  useColors,
-  wash,
-} from '@/ui';
+import { calendarDay, Inline, size, space, Stack, stroke, Text, useColors, wash } from '@/ui';
 import { stepLine } from './step-line';
 
 /** The dot at the end of the line, for which the plot leaves room on every side. */
@@ -49,6 +38,16 @@ export function ProgressChart({ progress, today }: ProgressChartProps): ReactEle
         aria-label={describe(progress, today)}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       >
+        <Inline>
+          {legend.map(({ name, pen }) => (
+            <Inline key={name} gap="xs">
+              <Svg width={space.margin} height={DOT}>
+                <Path d={`M0 ${DOT / 2}H${space.margin}`} {...pen} />
+              </Svg>
+              <Caption>{name}</Caption>
+            </Inline>
+          ))}
+        </Inline>
         <Svg width={width} height={size.chart}>
           <G transform={`translate(${DOT} ${DOT})`} fill="none" strokeLinejoin="round">
             <Path d={`M0 ${plot.height}H${plot.width}`} stroke={colors.line} />
@@ -59,18 +58,8 @@ export function ProgressChart({ progress, today }: ProgressChartProps): ReactEle
           </G>
         </Svg>
         <Inline style={styles.axis}>
-          <Caption>{briefDay(progress.from, today)}</Caption>
-          <Inline>
-            {legend.map(({ name, pen }) => (
-              <Inline key={name} gap="xs">
-                <Svg width={space.margin} height={DOT}>
-                  <Path d={`M0 ${DOT / 2}H${space.margin}`} {...pen} />
-                </Svg>
-                <Caption>{name}</Caption>
-              </Inline>
-            ))}
-          </Inline>
-          <Caption>{briefDay(progress.to, today)}</Caption>
+          <Caption>{calendarDay(progress.from, today)}</Caption>
+          <Caption>{calendarDay(progress.to, today)}</Caption>
         </Inline>
       </View>
       <Text color="soft">{standing(progress)}</Text>

@@ -16,6 +16,7 @@ import {
   Touchable,
   wash,
 } from '@/ui';
+import { formatCount } from '@/ui/number-format';
 import { StepFrame, type StepProps } from './step-frame';
 import { useSittingActions } from './use-sitting-actions';
 
@@ -80,7 +81,6 @@ interface CounterProps {
 }
 
 function Counter({ decision, name, count, onPress }: CounterProps) {
-  const { i18n } = useLingui();
   const styles = useStyles();
   const minHeight = Math.min(size.counter, useWindowDimensions().height * MOST_OF_WINDOW);
   const color = decision === 'keep' ? 'accent' : 'ink';
@@ -90,7 +90,7 @@ function Counter({ decision, name, count, onPress }: CounterProps) {
         {name}
       </Text>
       <Text variant="figure" color={color} allowFontScaling={false} selectable={false}>
-        {i18n.number(count)}
+        {formatCount(count)}
       </Text>
     </Touchable>
   );

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { NewBagSheet } from '@/features/bags';
 import { itemTitle } from '@/features/journey';
 import { Button, Card, Notice } from '@/ui';
-import { formatMinutes } from '@/ui/duration-format';
+import { formatCount, formatMinutes } from '@/ui/number-format';
 import { Figures } from '@/ui/figures';
 import { StepFrame, type StepProps } from './step-frame';
 
@@ -13,7 +13,7 @@ export interface DoneStepProps extends StepProps {
 }
 
 export function DoneStep({ onEnd, ...props }: DoneStepProps): ReactElement {
-  const { t, i18n } = useLingui();
+  const { t } = useLingui();
   const [bagging, setBagging] = useState(false);
   const { kept, letGo } = countDecisions(props.sitting);
   const minutes = Math.round(props.sitting.countedMs / 60_000);
@@ -32,8 +32,8 @@ export function DoneStep({ onEnd, ...props }: DoneStepProps): ReactElement {
       <Card>
         <Figures
           figures={[
-            { value: i18n.number(kept), label: t`Things kept` },
-            { value: i18n.number(letGo), label: t`Things let go` },
+            { value: formatCount(kept), label: t`Things kept` },
+            { value: formatCount(letGo), label: t`Things let go` },
             { value: formatMinutes(minutes), label: t`Time spent` },
           ]}
         />

@@ -17,7 +17,7 @@ import {
   TopBar,
 } from '@/ui';
 import { Chips } from '@/ui/choices';
-import { formatMinutes } from '@/ui/duration-format';
+import { formatMinutes } from '@/ui/number-format';
 import { ItemPicker } from './item-picker';
 
 interface SetUpProps {
