@@ -157,7 +157,7 @@ for (const { name, viewport, colorScheme } of LOOKS) {
       await check('quote-form');
       await page.keyboard.press('Escape');
       await button(page, 'Cancel').click();
-      await button(page, 'Import CSV').click();
+      await button(page, 'Import a file').click();
       const buffer = Buffer.from(
         `Quote,Book,Active\nA ${colorScheme} room can be a calm one.,Home,no\nNo book,,`,
       );

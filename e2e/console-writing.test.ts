@@ -131,7 +131,7 @@ test("quotes come in from Excel's CSV with a preview, and only once", async ({ d
     );
   const choose = (chosen) => desk.locator('input[type=file]').setInputFiles(chosen);
   await openSection(desk, 'Quotes');
-  await button(desk, 'Import CSV').click();
+  await button(desk, 'Import a file').click();
   await choose({ ...file, buffer: Buffer.from('a,b') });
   await expect(desk.getByRole('alert')).toContainText('No row has the headings');
   await choose(file);
@@ -146,12 +146,12 @@ test("quotes come in from Excel's CSV with a preview, and only once", async ({ d
   await desk.getByRole('group', { name: '<b>Resting</b>' }).getByRole('switch').click();
   await expect.poll(active).toEqual(['Less, but loved / Café', '<b>Resting</b> / Home']);
 
-  await button(desk, 'Import CSV').click();
+  await button(desk, 'Import a file').click();
   await choose(file);
   await expect(desk.getByRole('dialog')).toContainText('New: 0. Already there: 3.');
   await expect(button(desk, 'Import')).toBeDisabled();
   await desk.keyboard.press('Escape');
-  await expect(button(desk, 'Import CSV')).toBeFocused();
+  await expect(button(desk, 'Import a file')).toBeFocused();
 
   await desk
     .getByRole('group', { name: 'Less, but loved' })

@@ -9,7 +9,8 @@ export function fileProblem(table: TableProblem): string {
   const row = 'row' in table ? table.row : 0;
   return {
     too_large: t`The file is larger than ${megabytes} MB.`,
-    not_text: t`This is not a CSV file. In your spreadsheet, choose Save As or Download, then CSV.`,
+    unpacks_too_large: t`This workbook holds far more than a list. Copy the quotes into a new one.`,
+    unknown_format: t`Only CSV and Excel’s .xlsx are read, without a password. In your spreadsheet, choose Save As or Download, then one of those.`,
     no_header: t`No row has the headings Quote and Book. Put them above those two columns.`,
     repeated_column: t`Row ${row} has two headings for the same thing. Remove or rename one.`,
     broken_quotes: t`A quotation mark in row ${row} is out of place, so the rows after it cannot be told apart. Correct it, or save the file again from a spreadsheet.`,

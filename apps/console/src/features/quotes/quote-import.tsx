@@ -27,7 +27,7 @@ export function QuoteImport({
 }): ReactNode {
   const { t } = useLingui();
   const read = useAction(
-    async (file: File): Promise<{ rows: QuoteRow[]; problem?: string }> => {
+    async (file: File): Promise<{ rows: QuoteRow[]; problem?: string; otherSheets?: string }> => {
       const bytes = await file.slice(0, MAX_TABLE_BYTES + 1).arrayBuffer();
       const table = await readTable(new Uint8Array(bytes), QUOTE_COLUMNS);
       if ('problem' in table) return { rows: [], problem: fileProblem(table) };
@@ -35,7 +35,7 @@ export function QuoteImport({
         return { rows: [], problem: t`There are no rows under the headings.` };
       if (table.rows.length > MAX_QUOTES)
         return { rows: [], problem: t`The file has more than ${MAX_QUOTES} rows.` };
-      return { rows: judgeRows(table.rows, existing) };
+      return { rows: judgeRows(table.rows, existing), otherSheets: table.unread.sheets.join(', ') };
     },
     { inForm: true },
   );
@@ -51,19 +51,20 @@ export function QuoteImport({
   const failure = read.error ?? add.error;
   const problem = failure ? failureMessage(failure) : read.data?.problem;
   const count = quotes.length;
+  const otherSheets = read.data?.otherSheets;
 
   return (
     <Dialog wide title={t`Import quotes`} onClose={onClose}>
       <p className="soft">
         <Trans>
-          Choose a CSV file with the headings Quote and Book, and Active if you like. You see every
-          row before anything is added.
+          Choose a CSV or Excel file with the headings Quote and Book, and Active if you like. You
+          see every row before anything is added.
         </Trans>
       </p>
       <div className="row">
         <FileButton
           icon={FileUp}
-          accept=".csv,.tsv,.txt,text/csv"
+          accept=".csv,.tsv,.txt,.xlsx,text/csv"
           busy={read.isPending}
           onFile={read.mutate}
         >
@@ -72,6 +73,7 @@ export function QuoteImport({
         <span className="small">{read.variables?.name}</span>
       </div>
       {problem && <Notice>{problem}</Notice>}
+      {otherSheets && <p className="soft">{t`Sheets that are not read: ${otherSheets}`}</p>}
       {rows.length > 0 && <RowPreview rows={rows} newCount={count} />}
       <div className="sticky-end">
         <DialogActions onClose={onClose}>

@@ -69,7 +69,7 @@ export function QuotesPage(): ReactNode {
       actions={
         <>
           <Button icon={FileUp} onClick={() => setImporting(true)}>
-            <Trans>Import CSV</Trans>
+            <Trans>Import a file</Trans>
           </Button>
           <Button
             look="primary"
