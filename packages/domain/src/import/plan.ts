@@ -1,0 +1,133 @@
+import { generateKeyBetween } from 'fractional-indexing';
+import type { CategoryKind } from '../categories.ts';
+import { deleteItem, deleteSubCategory } from '../edits.ts';
+import type { Journey, SubCategory } from '../journey.ts';
+import { orderAfter } from '../order.ts';
+import { MAX_ITEMS, MAX_SUB_CATEGORIES, type Edit } from '../records.ts';
+import { missingFrom, newItemFields } from './fields.ts';
+import { idFrom, stemFor } from './ids.ts';
+import type { Entry } from './list.ts';
+import { matcherFor, type Wording } from './matching.ts';
+import { sameness } from './words.ts';
+
+export interface ImportOptions extends Wording {
+  /** Where the entries go that name no category, and no sub-category. */
+  readonly kind: CategoryKind;
+  readonly subCategory: string;
+  readonly now: Date;
+}
+
+/** The new items of one sub-category. */
+export interface Planned {
+  readonly kind: CategoryKind;
+  readonly name: string;
+  readonly existing: SubCategory | undefined;
+  readonly items: { readonly id: string; readonly entry: Entry }[];
+}
+
+/** The ids of the items and sub-categories that an import added. */
+export type Added = readonly string[];
+
+export interface ImportPlan {
+  readonly groups: readonly Planned[];
+  readonly newCount: number;
+  /** Entries that the journey has already, or that repeat an earlier one. */
+  readonly knownCount: number;
+  readonly additions: readonly Edit[];
+  /** Ticks, notes and homes for items that are already there, one edit for each. */
+  readonly fillings: readonly Edit[];
+  /** The limit that the additions would pass, and how many still fit under it. */
+  readonly overflow: { readonly of: 'items' | 'subCategories'; readonly room: number } | null;
+}
+
+function sortOut(journey: Journey, entries: readonly Entry[], options: ImportOptions) {
+  const find = matcherFor(journey, options);
+  const groups = new Map<string, Planned>();
+  const fillings: Edit[] = [];
+  const seen = new Set<string>();
+  for (const entry of entries) {
+    const { subCategory, title, notes, home, done, dueDate } = entry;
+    const kind = entry.kind ?? options.kind;
+    const place = [journey.id, kind, sameness(subCategory)];
+    const stem = stemFor([...place, sameness(title), notes, home, done, dueDate]);
+    if (seen.has(stem)) continue;
+    seen.add(stem);
+
+    const name = subCategory || options.subCategory;
+    const existing = find.subCategory(kind, name);
+    const within = subCategory ? existing?.id : kind;
+    const namesakes = within ? find.titled(within, title) : [];
+    const known = find.imported(stem) ?? namesakes.find(({ id }) => !seen.has(id));
+    if (known) {
+      seen.add(known.id);
+      const set = missingFrom(known, entry, options.now);
+      if (Object.keys(set).length > 0) fillings.push({ type: 'item', id: known.id, set });
+    } else {
+      const key = existing?.id ?? `${kind} ${sameness(name)}`;
+      const group = groups.get(key) ?? { kind, name, existing, items: [] };
+      group.items.push({ id: idFrom(stem, options.now), entry });
+      groups.set(key, group);
+    }
+  }
+  return { groups: [...groups.values()], fillings };
+}
+
+function additionsOf(journey: Journey, groups: readonly Planned[], now: Date): Edit[] {
+  const edits: Edit[] = [];
+  for (const { id: categoryId, kind, subCategories } of journey.categories) {
+    let listOrder = orderAfter(subCategories);
+    for (const { name, existing, items } of groups.filter((group) => group.kind === kind)) {
+      // By its items and not its name, or a deleted namesake would come back with all it held.
+      const subCategoryId = existing?.id ?? idFrom(stemFor(items.map(({ id }) => id)), now);
+      if (!existing) {
+        const set = { categoryId, name, order: listOrder, deleted: false };
+        edits.push({ type: 'subCategory', id: subCategoryId, set });
+        listOrder = generateKeyBetween(listOrder, null);
+      }
+      let order = orderAfter(existing?.items ?? []);
+      for (const { id, entry } of items) {
+        edits.push({
+          type: 'item',
+          id,
+          set: { subCategoryId, order, ...newItemFields(entry, now) },
+        });
+        order = generateKeyBetween(order, null);
+      }
+    }
+  }
+  return edits;
+}
+
+const listsOf = ({ categories }: Journey): SubCategory[] =>
+  categories.flatMap(({ subCategories }) => subCategories);
+
+function overflowOf(journey: Journey, items: number, lists: number): ImportPlan['overflow'] {
+  const held = journey.categories.reduce((sum, { itemCount }) => sum + itemCount, 0);
+  const room = Math.max(0, MAX_ITEMS - held);
+  if (items > room) return { of: 'items', room };
+  const listRoom = Math.max(0, MAX_SUB_CATEGORIES - listsOf(journey).length);
+  return lists > listRoom ? { of: 'subCategories', room: listRoom } : null;
+}
+
+/** What importing would do, for the preview, and the edits that do it. */
+export function planImport(
+  journey: Journey,
+  entries: readonly Entry[],
+  options: ImportOptions,
+): ImportPlan {
+  const { groups, fillings } = sortOut(journey, entries, options);
+  const newCount = groups.reduce((sum, { items }) => sum + items.length, 0);
+  const overflow = overflowOf(journey, newCount, groups.filter(({ existing }) => !existing).length);
+  const additions = overflow ? [] : additionsOf(journey, groups, options.now);
+  return { groups, newCount, knownCount: entries.length - newCount, additions, fillings, overflow };
+}
+
+/** Deletes what still stands of an import. A sub-category stays if other items have joined it. */
+export function takeOut(journey: Journey, added: Added): Edit[] {
+  const ids = new Set(added);
+  return listsOf(journey).flatMap((list) => {
+    const items = list.items.filter(({ id }) => ids.has(id));
+    const isEmptied = ids.has(list.id) && items.length === list.items.length;
+    return [...items.flatMap(deleteItem), ...(isEmptied ? deleteSubCategory(list) : [])];
+  });
+}

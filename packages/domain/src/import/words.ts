@@ -1,0 +1,128 @@
+import { CATEGORY_KINDS, type CategoryKind } from '../categories.ts';
+import type { Entry } from './list.ts';
+
+// What lists say in English, German, Spanish and Japanese, whichever language the app is in.
+
+const words = (...lines: string[]): string[] => lines.flatMap((line) => line.split(', '));
+const optional = (...lines: string[]) => ({ headings: words(...lines), optional: true });
+
+export const LIST_COLUMNS = {
+  title: {
+    alone: true,
+    headings: words(
+      'item, items, item name, title, task, tasks, task name, name, to do, what',
+      'Gegenstand, Eintrag, Aufgabe, Titel, Artikel, Bezeichnung',
+      'artículo, elemento, tarea, título, nombre, objeto',
+      '項目, 項目名, アイテム, タイトル, タスク, 品名, 品目, 名前, やること',
+    ),
+  },
+  category: optional('category, Kategorie, categoría, カテゴリー, カテゴリ, 分類, 大分類'),
+  subCategory: optional(
+    'sub-category, section, group, room',
+    'Unterkategorie, Abschnitt, Gruppe, Raum',
+    'subcategoría, sección, grupo, habitación',
+    'サブカテゴリー, サブカテゴリ, 小分類, グループ, 部屋',
+  ),
+  done: optional(
+    'done, completed, complete, status, checked',
+    'erledigt, fertig',
+    'hecho, completado, estado',
+    '完了, 済み, 済, 状態, ステータス',
+  ),
+  doneOn: optional(
+    'done on, completed on, date completed, completed date',
+    'erledigt am, hecho el, completado el, 完了日',
+  ),
+  dueDate: optional(
+    'due date, due, due on, deadline, date',
+    'fällig, fällig am, Fälligkeit, Fälligkeitsdatum, Frist, Termin, Datum',
+    'fecha, fecha límite, vencimiento, fecha de vencimiento, plazo',
+    '期限, 期日, 締切, 締め切り, 日付, 予定日',
+  ),
+  notes: optional(
+    'notes, note, comment, comments, description',
+    'Notizen, Notiz, Bemerkung, Kommentar, Beschreibung',
+    'notas, nota, comentarios, descripción',
+    'メモ, 備考, ノート, 説明',
+  ),
+  home: optional(
+    'home, place, location',
+    'Platz, Ort, Aufbewahrungsort',
+    'lugar, sitio, ubicación',
+    '定位置, 場所, 収納場所, 置き場所',
+  ),
+};
+
+/** Texts that differ only in case, width, spacing or the shape of an apostrophe count as one. */
+export function sameness(text: string): string {
+  return text.normalize('NFKC').toLowerCase().replace(/[‘’]/g, "'").replace(/\s+/g, ' ').trim();
+}
+
+/** For the words that we know, which people also type without their accents. */
+export const plain = (text: string): string =>
+  sameness(text)
+    .normalize('NFD')
+    .replace(/[\u0300-\u036F\uFE0F]/g, '');
+
+function meanings<Meaning>(entries: [Meaning, string[]][]): (text: string) => Meaning | undefined {
+  const known = new Map(
+    entries.flatMap(([meaning, texts]) => texts.map((text) => [plain(text), meaning] as const)),
+  );
+  return (text) => known.get(plain(text));
+}
+
+const CATEGORY_NAMES: Record<CategoryKind, string> = {
+  clothing: 'clothes, Kleidung, Kleider, ropa, 衣類, 衣服, 洋服, 服',
+  books: 'book, Bücher, Buecher, libros, 本, 本類, 書籍',
+  papers: 'paper, paperwork, Papiere, Unterlagen, Dokumente, papeles, documentos, 書類',
+  komono: 'miscellaneous, misc, Kleinkram, Verschiedenes, varios, objetos varios, 小物, 小物類',
+  sentimental:
+    'sentimental items, keepsakes, Erinnerungsstücke, Erinnerungen, Andenken, Sentimentales, recuerdos, sentimentales, objetos sentimentales, 思い出, 思い出の品, 思い出品',
+};
+
+export const kindNamed = meanings(
+  CATEGORY_KINDS.map((kind) => [kind, words(kind, CATEGORY_NAMES[kind])]),
+);
+
+export const doneMeaning = meanings<Entry['done']>([
+  [
+    'yes',
+    words(
+      'yes, y, x, 1, true, done, completed, complete, ✓, ✔, ☑, ☒, ✅, [x]',
+      'ja, j, wahr, erledigt, fertig',
+      'sí, s, verdadero, hecho, completado, listo',
+      'はい, 済, 済み, 完了, ○, 〇, ◯',
+    ),
+  ],
+  [
+    'no',
+    words(
+      '',
+      'no, n, 0, false, open, to do, todo, not done, not started, in progress, pending, -, ☐, [ ]',
+      'nein, falsch, offen',
+      'falso, pendiente',
+      'いいえ, 未, 未完了, 未着手, まだ, ×',
+    ),
+  ],
+  ['noneOwned', ['none owned']],
+]);
+
+const MONTHS = [
+  'january, januar, jänner, enero',
+  'february, februar, febrero',
+  'march, märz, maerz, mrz, marzo',
+  'april, abril',
+  'may, mai, mayo',
+  'june, juni, junio',
+  'july, juli, julio',
+  'august, agosto',
+  'september, sept, septiembre',
+  'october, oktober, octubre',
+  'november, noviembre',
+  'december, dezember, diciembre',
+];
+
+/** 1 for January, by its name or its first three letters. */
+export const monthNamed = meanings(
+  MONTHS.map((names, at) => [at + 1, words(names).flatMap((name) => [name, name.slice(0, 3)])]),
+);

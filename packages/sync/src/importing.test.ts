@@ -1,0 +1,129 @@
+import { addItem, deleteSubCategory, DAY_MS, renameItem, tickItem, writeNotes } from '@tidy/domain';
+import { listFromLines, planImport, takeOut } from '@tidy/domain/import';
+import { expect, it } from 'vitest';
+import { categoryOf, clothes, household, wardrobe } from './testing/household.ts';
+
+const LIST = '# Loft\n- Ski suit\n- [x] Wetsuit\n- ski  SUIT';
+const now = new Date('2027-03-01T09:00:00Z');
+
+const plan = (device, text, options = {}) =>
+  planImport(device.journey(), listFromLines(text).entries, {
+    kind: 'clothing',
+    subCategory: 'My list',
+    now,
+    itemTitle: ({ title }) => title,
+    subCategoryName: ({ name }) => name,
+    ...options,
+  });
+const bring = (device, text, options?) => device.edit(plan(device, text, options).additions);
+const ownLists = (device) =>
+  categoryOf(device.journey(), 'clothing').subCategories.filter(({ isCustom }) => isCustom);
+const own = (device) =>
+  ownLists(device).map(({ name, items }) => [name, ...items.map(({ title }) => title)]);
+
+it('adds one list once from two offline devices, and keeps a tick made meanwhile', async () => {
+  const home = household();
+  const [phone, laptop] = [await home.addDevice(), await home.addDevice()];
+  await bring(phone, LIST);
+  await phone.edit(tickItem(ownLists(phone)[0].items[0], now));
+  home.time.now += 60_000;
+  await bring(laptop, LIST);
+  for (const device of [phone, laptop, phone]) await device.sync();
+
+  expect(own(phone)).toEqual([['Loft', 'Ski suit', 'Wetsuit']]);
+  expect(ownLists(laptop)[0].items).toMatchObject([{ done: true }, { done: true }]);
+});
+
+it('knows an imported item again months later, though it was renamed', async () => {
+  const phone = await household().addDevice();
+  await bring(phone, LIST);
+  await phone.edit(renameItem(ownLists(phone)[0].items[0], 'Red ski suit'));
+  const later = { now: new Date('2027-09-01') };
+  expect(plan(phone, LIST, later)).toMatchObject({ additions: [], knownCount: 3 });
+});
+
+it('imports again after an undo, under new ids once the old ones may be erased', async () => {
+  const phone = await household().addDevice();
+  await phone.edit(await bring(phone, LIST));
+  await phone.sync();
+  expect(own(phone)).toEqual([]);
+  const idsAt = (time) => plan(phone, LIST, { now: new Date(time) }).additions.map(({ id }) => id);
+  expect(new Set([...idsAt(now), ...idsAt(now.getTime() + 30 * DAY_MS)]).size).toBe(6);
+  await bring(phone, LIST);
+  await phone.sync();
+  expect(own(phone)).toEqual([['Loft', 'Ski suit', 'Wetsuit']]);
+});
+
+it('does not bring back what a deleted sub-category of the same name held', async () => {
+  const phone = await household().addDevice();
+  await bring(phone, 'Kimono');
+  await phone.edit(deleteSubCategory(ownLists(phone)[0]));
+  await bring(phone, 'Sari');
+  expect(own(phone)).toEqual([['My list', 'Sari']]);
+});
+
+it('finds a default item by its translation, and fills in only what it lacks', async () => {
+  const phone = await household().addDevice();
+  const [first] = clothes(phone.journey());
+  await phone.edit(writeNotes(first, 'Mine'));
+  const [entry] = listFromLines('[x] Oberteile').entries;
+  const { additions, fillings } = planImport(
+    phone.journey(),
+    [{ ...entry, notes: 'Theirs', home: 'Attic' }],
+    {
+      kind: 'clothing',
+      subCategory: 'Meine Liste',
+      now,
+      itemTitle: ({ id, title }) => (id === first.id ? 'Oberteile' : title),
+      subCategoryName: ({ name }) => name,
+    },
+  );
+  await phone.edit([...additions, ...fillings]);
+  expect(own(phone)).toEqual([]);
+  expect(wardrobe(phone.journey()).items[0]).toMatchObject({
+    done: true,
+    notes: 'Mine',
+    home: 'Attic',
+  });
+});
+
+it('takes an import out later, and leaves what has joined it', async () => {
+  const phone = await household().addDevice();
+  const { additions } = plan(phone, `${LIST}\n# Hall\n- Capes`);
+  await phone.edit(additions);
+  await phone.edit(addItem(ownLists(phone)[0], phone.newId(), 'Waders'));
+  await phone.edit(
+    takeOut(
+      phone.journey(),
+      additions.map(({ id }) => id),
+    ),
+  );
+  expect(own(phone)).toEqual([['Loft', 'Waders']]);
+});
+
+it('fills a journey to its limits and no further', async () => {
+  const phone = await household().addDevice();
+  const room = phone.journey().categories.reduce((left, each) => left - each.itemCount, 5000);
+  const lines = (count, line) => Array.from({ length: count }, (_, n) => line(n)).join('\n');
+  expect(
+    plan(
+      phone,
+      lines(room, (n) => `Box ${n}`),
+    ).overflow,
+  ).toBeNull();
+  expect(
+    plan(
+      phone,
+      lines(room + 1, (n) => `Box ${n}`),
+    ),
+  ).toMatchObject({
+    overflow: { of: 'items', room },
+    additions: [],
+  });
+  expect(
+    plan(
+      phone,
+      lines(500, (n) => `# ${n}\n- Box`),
+    ).overflow.of,
+  ).toBe('subCategories');
+});
