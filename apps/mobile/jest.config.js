@@ -4,6 +4,7 @@ process.env.EXPO_PUBLIC_SERVER_URL = 'http://localhost:3000';
 
 const ESM_PACKAGES = [
   '@ark',
+  '@exodus',
   '@expo',
   '@formatjs',
   '@lingui',
@@ -31,6 +32,7 @@ const ESM_PACKAGES = [
   'standard-navigation',
   'thumbhash',
   'until-async',
+  'uuid',
   'uuid',
 ];
 

@@ -1,4 +1,5 @@
 import type { ChosenImage, ImageSource, Picked } from './chosen-image';
+import { chooseFiles } from './file-dialog.web';
 
 export function toChosen(files: FileList | null | undefined): ChosenImage[] {
   return Array.from(files ?? [], (file) => ({
@@ -17,21 +18,9 @@ async function isCameraDenied(): Promise<boolean> {
 export async function pickImages(source: ImageSource, most: number): Promise<Picked> {
   if (source === 'camera' && (await isCameraDenied())) return 'denied';
 
-  const input = document.createElement('input');
-  input.type = 'file';
-  input.hidden = true;
-  input.accept = source === 'camera' ? 'image/*' : 'image/*,.heic,.heif';
-  if (source === 'camera') input.setAttribute('capture', 'environment');
-  else input.multiple = most > 1;
-  // Safari reports nothing from an input that is not in the page.
-  document.body.append(input);
-  await new Promise((resolve) => {
-    input.addEventListener('change', resolve);
-    input.addEventListener('cancel', resolve);
-    input.click();
-  });
-  input.remove();
-  return toChosen(input.files);
+  const camera = { accept: 'image/*', capture: 'environment' };
+  const library = { accept: 'image/*,.heic,.heif', ...(most > 1 && { multiple: '' }) };
+  return toChosen(await chooseFiles(source === 'camera' ? camera : library));
 }
 
 /** The file is the user's own, and stays. */

@@ -27,6 +27,7 @@ import {
   useColors,
   useHasLargeText,
 } from '@/ui';
+import { ListLinks } from './list-links';
 
 interface CategoryListProps {
   journey: Journey;
@@ -57,6 +58,7 @@ export function CategoryList({ journey, selected, onOpen }: CategoryListProps): 
         ))}
       </Stack>
       <BagsLine />
+      <ListLinks />
     </>
   );
 }

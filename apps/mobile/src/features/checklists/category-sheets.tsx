@@ -19,6 +19,7 @@ import {
 import { QuestionsSheet } from '@/features/komono';
 import { newId } from '@/platform/ids';
 import { Menu } from '@/ui';
+import { listLinks } from './list-links';
 import { openReorder } from './reorder-screen';
 
 export type CategorySheet = 'menu' | 'dueDate' | 'addSubCategory' | 'reorder' | 'questions';
@@ -107,6 +108,7 @@ export function CategorySheets(props: CategorySheetsProps): ReactElement {
           icon: 'house',
           onPress: () => onSheet('questions'),
         },
+        ...listLinks(category.kind),
         left > 0 && {
           label: t`Mark all done`,
           icon: 'check-check',

@@ -27,6 +27,9 @@ export class File {
     if (!this.exists) throw new Error(`There is no ${this.uri}.`);
     return disk.files.get(this.uri);
   }
+  async base64() {
+    return Buffer.from(await this.bytes()).toString('base64');
+  }
   async write(bytes) {
     if (disk.full) throw new Error('No space left on device');
     const folder = this.uri.slice(0, this.uri.lastIndexOf('/'));

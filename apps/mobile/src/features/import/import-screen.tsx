@@ -1,0 +1,103 @@
+import { useLingui } from '@lingui/react/macro';
+import { CATEGORY_KINDS, isCategoryKind } from '@tidy/domain';
+import type { Added } from '@tidy/domain/import';
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useDraft, useJsonDraft } from '@/data/drafts';
+import { useJourney } from '@/data/journey';
+import { pickFile } from '@/platform/file-picker';
+import { Button, goBack, Header, Notice, Screen, size, Stack, Text, TextField, TopBar } from '@/ui';
+import { refusalWords } from './import-words';
+import { LastImport } from './last-import';
+import { Preview } from './preview';
+import { readFile, readPasted, type Refusal, type Source } from './source';
+
+type Origin = 'pasted' | 'file';
+
+async function readChosenFile(): Promise<Source | Refusal | null> {
+  const file = await pickFile('.csv,.tsv,.txt,.md,.xlsx');
+  return file && readFile(file);
+}
+
+export function ImportScreen(): ReactElement {
+  const { t } = useLingui();
+  const { into } = useLocalSearchParams<{ into?: string }>();
+  const journey = useJourney();
+  const [text, setText, discardText] = useDraft('pasted-list');
+  const [lastAdded, setLastAdded] = useJsonDraft<Added>(`last-import.${journey.id}`, []);
+  const [read, setRead] = useState<{ from: Origin; result: Source | Refusal | 'busy' | null }>();
+  const { from, result } = read ?? {};
+  const title = t`Bring your list`;
+
+  async function begin(origin: Origin, reading: Promise<Source | Refusal | null>): Promise<void> {
+    setRead({ from: origin, result: 'busy' });
+    setRead({
+      from: origin,
+      result: await reading.catch(() => ({ problem: 'unreadable' }) as const),
+    });
+  }
+
+  if (result && result !== 'busy' && 'list' in result) {
+    const active = journey.categories.find(({ status }) => status === 'active');
+    return (
+      <Preview
+        source={result}
+        firstKind={isCategoryKind(into) ? into : (active?.kind ?? CATEGORY_KINDS[0])}
+        onBack={() => setRead(undefined)}
+        onAdded={(added) => {
+          if (added.length > 0) setLastAdded(added);
+          if (from === 'pasted') discardText();
+        }}
+      />
+    );
+  }
+
+  const busy = result === 'busy';
+  const refusal = result && !busy ? refusalWords(result) : undefined;
+  return (
+    <Screen
+      title={title}
+      topBar={<TopBar onBack={() => goBack('/checklists')} />}
+      footer={
+        <Button
+          label={t`Preview`}
+          busy={busy && from === 'pasted'}
+          onPress={() => void begin('pasted', readPasted(text))}
+        />
+      }
+    >
+      <Header title={title} below={t`You’ll see it all before anything is added.`} />
+      <TextField
+        multiline
+        label={t`Paste from your notes`}
+        hint={t`One item on each line. Headings become sub-categories, and ticks are kept.`}
+        placeholder={t`Hall cupboard:\n- Winter coats\n- Scarves and gloves`}
+        error={from === 'pasted' ? refusal : undefined}
+        autoCorrect={false}
+        value={text}
+        onChangeText={setText}
+        style={styles.list}
+      />
+      <Stack gap="sm">
+        <Button
+          variant="secondary"
+          icon="file-text"
+          label={t`Choose a CSV or Excel file`}
+          busy={busy && from === 'file'}
+          onPress={() => void begin('file', readChosenFile())}
+        />
+        {from === 'file' && refusal && (
+          <Notice tone="danger" title={t`This file wasn’t read`} body={refusal} />
+        )}
+        <Text variant="small" color="soft">
+          {t`It needs a column headed Item. Category, Sub-category, Done, Due date, Notes and Home are read too.`}
+        </Text>
+      </Stack>
+      <LastImport added={lastAdded} />
+    </Screen>
+  );
+}
+
+// A fixed height, so that a long list scrolls in its field and the buttons stay in reach.
+const styles = StyleSheet.create({ list: { height: size.textArea * 2 } });

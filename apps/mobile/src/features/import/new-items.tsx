@@ -1,0 +1,58 @@
+import { useLingui } from '@lingui/react/macro';
+import type { Day } from '@tidy/domain';
+import type { Planned } from '@tidy/domain/import';
+import { useState, type ReactElement } from 'react';
+import { categoryName, subCategoryName } from '@/features/journey';
+import { Button, calendarDay, Row, RowGroup, SectionTitle, Stack } from '@/ui';
+
+const FIRST_ITEMS = 30;
+const MORE_ITEMS = 200;
+
+interface NewItemsProps {
+  groups: readonly Planned[];
+  today: Day;
+  showsDates: boolean;
+}
+
+function firstOf(groups: readonly Planned[], count: number): Planned[] {
+  let left = count;
+  return groups.flatMap((group) => {
+    const items = group.items.slice(0, left);
+    left -= items.length;
+    return items.length > 0 ? [{ ...group, items }] : [];
+  });
+}
+
+export function NewItems({ groups, today, showsDates }: NewItemsProps): ReactElement {
+  const { t } = useLingui();
+  const [shown, setShown] = useState(FIRST_ITEMS);
+  const count = groups.reduce((sum, { items }) => sum + items.length, 0);
+  return (
+    <>
+      {firstOf(groups, shown).map(({ kind, name, existing, items }) => (
+        <Stack key={`${kind} ${name}`} gap="sm">
+          <SectionTitle>
+            {`${categoryName(kind)} · ${existing ? subCategoryName(existing) : name}`}
+          </SectionTitle>
+          <RowGroup>
+            {items.map(({ id, entry: { title, notes, home, done, dueDate } }) => {
+              const due = showsDates && dueDate ? calendarDay(dueDate, today) : undefined;
+              return (
+                <Row
+                  key={id}
+                  label={title}
+                  detail={[notes, home].filter(Boolean).join(' · ') || undefined}
+                  value={done === 'no' ? due : t`Done`}
+                  valueColor={done === 'no' ? 'soft' : 'accent'}
+                />
+              );
+            })}
+          </RowGroup>
+        </Stack>
+      ))}
+      {count > shown && (
+        <Button variant="quiet" label={t`Show more`} onPress={() => setShown(shown + MORE_ITEMS)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,123 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import { CATEGORY_KINDS, type CategoryKind } from '@tidy/domain';
+import { planImport, type Added, type DateOrder } from '@tidy/domain/import';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useJourney } from '@/data/journey';
+import { useToday } from '@/data/today';
+import {
+  categoryName,
+  itemTitle,
+  openCategory,
+  subCategoryName,
+  useChange,
+} from '@/features/journey';
+import { Button, Header, RowGroup, Screen, SectionTitle, Stack, SwitchRow, TopBar } from '@/ui';
+import { Chips } from '@/ui/choices';
+import { NewItems } from './new-items';
+import { DateChoice, Faults, Remarks } from './remarks';
+import type { Source } from './source';
+
+interface PreviewProps {
+  source: Source;
+  firstKind: CategoryKind;
+  onBack: () => void;
+  onAdded: (added: Added) => void;
+}
+
+export function Preview({ source, firstKind, onBack, onAdded }: PreviewProps): ReactElement {
+  const { t } = useLingui();
+  const today = useToday();
+  const change = useChange();
+  const current = useJourney();
+  // Held still while saving, or the preview would turn into "nothing new" on its way out.
+  const [savedOnto, setSavedOnto] = useState<typeof current>();
+  const journey = savedOnto ?? current;
+  const [kind, setKind] = useState(firstKind);
+  const [order, setOrder] = useState<DateOrder>();
+  const [fills, setFills] = useState(true);
+  const subCategory = t`My list`;
+
+  const { entries, faults, question } = useMemo(
+    () => source.list(today, order),
+    [source, today, order],
+  );
+  const plan = useMemo(
+    () =>
+      planImport(journey, entries, {
+        kind,
+        subCategory,
+        itemTitle,
+        subCategoryName,
+        now: new Date(),
+      }),
+    [journey, entries, kind, subCategory],
+  );
+  const { newCount, knownCount, additions } = plan;
+  const fillCount = plan.fillings.length;
+  const edits = fills ? [...additions, ...plan.fillings] : additions;
+  const undecided = question !== null && order === undefined;
+
+  async function add(): Promise<void> {
+    setSavedOnto(journey);
+    const confirmation =
+      newCount > 0
+        ? plural(newCount, { one: '# item added', other: '# items added' })
+        : plural(fillCount, { one: '# item filled in', other: '# items filled in' });
+    if (!(await change(edits, confirmation))) return setSavedOnto(undefined);
+    onAdded(additions.map(({ id }) => id));
+    openCategory(plan.groups[0]?.kind ?? kind);
+  }
+
+  const title = t`Check your list`;
+  const fresh = plural(newCount, { 0: 'Nothing new', one: '# new item', other: '# new items' });
+  const known = plural(knownCount, { one: '# is already there', other: '# are already there' });
+  const action =
+    newCount > 0
+      ? plural(newCount, { one: 'Add # item', other: 'Add # items' })
+      : plural(fillCount, { 0: 'Nothing to add', one: 'Fill in # item', other: 'Fill in # items' });
+  return (
+    <Screen
+      title={title}
+      topBar={<TopBar onBack={onBack} />}
+      footer={
+        <Button
+          label={undecided ? t`Choose the date first` : action}
+          disabled={undecided || edits.length === 0 || plan.overflow !== null}
+          busy={savedOnto !== undefined}
+          onPress={() => void add()}
+        />
+      }
+    >
+      <Header title={title} below={knownCount > 0 ? `${fresh} · ${known}` : fresh} />
+      {question && <DateChoice question={question} order={order} onChange={setOrder} />}
+      {entries.some((entry) => entry.kind === null) && (
+        <Stack gap="xs">
+          <SectionTitle>{t`Add to`}</SectionTitle>
+          <Chips
+            label={t`Add to`}
+            options={CATEGORY_KINDS.map((value) => ({ value, label: categoryName(value) }))}
+            value={kind}
+            onChange={setKind}
+          />
+        </Stack>
+      )}
+      <Remarks journey={journey} plan={plan} unread={source.unread} />
+      {fillCount > 0 && (
+        <RowGroup>
+          <SwitchRow
+            label={plural(fillCount, {
+              one: 'Fill in # item that you already have',
+              other: 'Fill in # items that you already have',
+            })}
+            detail={t`Adds the list’s ticks, notes and homes. Nothing of yours is replaced.`}
+            on={fills}
+            onChange={setFills}
+          />
+        </RowGroup>
+      )}
+      <Faults faults={faults} counts={source.counts} />
+      <NewItems groups={plan.groups} today={today} showsDates={!undecided} />
+    </Screen>
+  );
+}

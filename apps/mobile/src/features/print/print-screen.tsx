@@ -1,0 +1,105 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import { CATEGORY_KINDS, isCategoryKind, itemsOf } from '@tidy/domain';
+import { getLocales } from 'expo-localization';
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useJsonDraft } from '@/data/drafts';
+import { useJourney } from '@/data/journey';
+import { useToday } from '@/data/today';
+import { categoryName } from '@/features/journey';
+import { print } from '@/platform/printer';
+import {
+  Button,
+  goBack,
+  Header,
+  Notice,
+  RowGroup,
+  Screen,
+  SectionTitle,
+  Stack,
+  SwitchRow,
+  TopBar,
+} from '@/ui';
+import { Chips, Segmented } from '@/ui/choices';
+import { checklistPage } from './page';
+import { PAPERS, usualPaper, type Paper } from './papers';
+
+export function PrintScreen(): ReactElement {
+  const { t } = useLingui();
+  const { of } = useLocalSearchParams<{ of?: string }>();
+  const journey = useJourney();
+  const today = useToday();
+  const [kind, setKind] = useState(isCategoryKind(of) ? of : null);
+  const [paper, setPaper] = useJsonDraft<Paper>('paper', usualPaper(getLocales()[0].regionCode));
+  const [withDone, setWithDone] = useState(true);
+  const [withBlanks, setWithBlanks] = useState(kind !== null);
+  const [state, setState] = useState<'busy' | 'failed'>();
+  const count = journey.categories
+    .filter((category) => kind === null || category.kind === kind)
+    .flatMap(itemsOf)
+    .filter(({ done }) => withDone || !done).length;
+
+  function start(): void {
+    const options = { kind, paper, withDone, withBlanks, today };
+    setState('busy');
+    print({ ...PAPERS[paper], html: (fontUrl) => checklistPage(journey, options, fontUrl) }).then(
+      () => setState(undefined),
+      () => setState('failed'),
+    );
+  }
+
+  const title = t`Print a checklist`;
+  return (
+    <Screen
+      title={title}
+      topBar={<TopBar onBack={() => goBack('/checklists')} />}
+      footer={
+        <>
+          {state === 'failed' && (
+            <Notice tone="danger" title={t`Printing didn’t start. Try again.`} />
+          )}
+          <Button
+            icon="printer"
+            label={plural(count, { 0: 'Print', one: 'Print # item', other: 'Print # items' })}
+            busy={state === 'busy'}
+            onPress={start}
+          />
+        </>
+      }
+    >
+      <Header
+        title={title}
+        below={t`For the fridge door. Your notes and photos stay off it, and you can also save it as a PDF.`}
+      />
+      <Stack gap="xs">
+        <SectionTitle>{t`What to print`}</SectionTitle>
+        <Chips
+          label={t`What to print`}
+          options={[
+            { value: null, label: t`The whole journey` },
+            ...CATEGORY_KINDS.map((value) => ({ value, label: categoryName(value) })),
+          ]}
+          value={kind}
+          onChange={setKind}
+        />
+      </Stack>
+      <Stack gap="sm">
+        <SectionTitle>{t`Paper size`}</SectionTitle>
+        <Segmented<Paper>
+          label={t`Paper size`}
+          options={[
+            { value: 'A4', label: t`A4` },
+            { value: 'Letter', label: t`US Letter` },
+          ]}
+          value={paper}
+          onChange={setPaper}
+        />
+      </Stack>
+      <RowGroup>
+        <SwitchRow label={t`Include what’s done`} on={withDone} onChange={setWithDone} />
+        <SwitchRow label={t`Blank lines to write on`} on={withBlanks} onChange={setWithBlanks} />
+      </RowGroup>
+    </Screen>
+  );
+}

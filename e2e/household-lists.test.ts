@@ -1,0 +1,36 @@
+import { workbook } from '../packages/table/src/testing/workbook.ts';
+import { untilInstalled } from '../scripts/harness/browser.ts';
+import { expectAccessible } from './testing/accessibility.ts';
+import { expect, test } from './testing/fixtures.ts';
+import { button, choose, heading, openTab, text } from './testing/screens.ts';
+
+test('offline, a workbook comes in and goes out on paper', async ({ phone, context }) => {
+  await untilInstalled(phone);
+  await context.setOffline(true);
+  await openTab(phone, 'Checklists');
+  await button(phone, 'Bring your list').click();
+  await heading(phone, 'Bring your list').waitFor();
+  await expectAccessible(phone, 'Bring your list');
+
+  const chooser = phone.waitForEvent('filechooser');
+  await button(phone, 'Choose a CSV or Excel file').click();
+  const rows = [
+    ['Room', 'Item', 'Due'],
+    ['Loft', '<b>Ski suit</b>', new Date('2031-03-04')],
+  ];
+  const buffer = Buffer.from(workbook({ List: rows }));
+  await (await chooser).setFiles({ name: 'list.xlsx', mimeType: 'application/zip', buffer });
+  await expect(text(phone, /(4 March|March 4,) 2031/)).toBeVisible();
+  await expectAccessible(phone, 'Check your list');
+  await button(phone, 'Add 1 item').click();
+
+  await choose(phone, 'Clothing', 'Print a checklist');
+  await heading(phone, 'Print a checklist').waitFor();
+  await expectAccessible(phone, 'Print a checklist');
+  await button(phone, /^Print \d+ items$/).click();
+  const paper = phone.frameLocator('#printed');
+  await expect(paper.locator('.item', { hasText: '<b>Ski suit</b>' })).toContainText('Mar 2031');
+  const fonts = () =>
+    paper.locator('body').evaluate(() => [...document.fonts].map(({ status }) => status));
+  await expect.poll(fonts).toEqual(['loaded']);
+});
