@@ -2,7 +2,7 @@ import sharp from 'sharp';
 import { untilInstalled } from '../scripts/harness/browser.ts';
 import { expectAccessible } from './testing/accessibility.ts';
 import { expect, test } from './testing/fixtures.ts';
-import { aPhoto, choosePhotos } from './testing/photos.ts';
+import { aPhoto, chooseFromLibrary } from './testing/photos.ts';
 import { button, heading, openTab } from './testing/screens.ts';
 
 test('a sitting outlives a reload offline, and becomes part of the story', async ({
@@ -13,7 +13,8 @@ test('a sitting outlives a reload offline, and becomes part of the story', async
   await phone.context().setOffline(true);
   await button(phone, 'Start tidying').click();
   await button(phone, 'Begin').click();
-  await choosePhotos(phone, 'before', await aPhoto());
+  await button(phone, 'Add a photo').click();
+  await chooseFromLibrary(phone, await aPhoto());
   await button(phone, 'Next').click();
   await heading(phone, 'Gather everything').waitFor();
   await button(phone, 'Next').click();
@@ -28,7 +29,8 @@ test('a sitting outlives a reload offline, and becomes part of the story', async
   await button(phone, 'Next').click();
   await heading(phone, 'Give what stays a home').waitFor();
   await button(phone, 'Next').click();
-  await choosePhotos(phone, 'after', await aPhoto());
+  await button(phone, 'Add a photo').click();
+  await chooseFromLibrary(phone, await aPhoto());
   await button(phone, 'Next').click();
   await button(phone, 'Mark done').click();
 

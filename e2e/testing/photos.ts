@@ -45,6 +45,10 @@ export async function uploadPhoto(member, itemId: string, phase: string) {
 
 export async function choosePhotos(page: Page, phase: string, files) {
   await button(page, `Add photo, ${phase}`).click();
+  await chooseFromLibrary(page, files);
+}
+
+export async function chooseFromLibrary(page: Page, files) {
   const chooser = page.waitForEvent('filechooser');
   await button(page, 'Choose from library').click();
   await (await chooser).setFiles(files);
