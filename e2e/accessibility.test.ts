@@ -98,3 +98,28 @@ test('Enter saves a typed date', async ({ phone, member }) => {
   await field(phone, 'Due date').press('Enter');
   await expect.poll(async () => (await member.category('clothing')).dueDate).toBe('2099-05-04');
 });
+
+test('the keyboard cannot reach a tab that lies behind the open one', async ({ phone }) => {
+  const behind = await button(phone, 'Clothing, 0% done').elementHandle();
+  const takesFocus = () =>
+    behind.evaluate((ring) => {
+      ring.focus();
+      return ring === document.activeElement;
+    });
+  await phone.getByRole('tab', { name: 'Profile' }).click();
+  await expect.poll(takesFocus).toBe(false);
+  await phone.getByRole('tab', { name: 'Home' }).click();
+  await expect.poll(takesFocus).toBe(true);
+});
+
+test('a checkbox is dimmed while it is pressed, and ticked on release', async ({ phone }) => {
+  await button(phone, 'Clothing, 0% done').click();
+  const box = phone.getByRole('checkbox').first();
+  await box.hover();
+  await phone.mouse.down();
+  await expect(box).not.toHaveCSS('opacity', '1');
+  await expect(box).not.toBeChecked();
+  await phone.mouse.up();
+  await expect(box).toHaveCSS('opacity', '1');
+  await expect(box).toBeChecked();
+});

@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { TabScene } from '@/platform/tab-scene';
 import { stroke, themedStyles, useIsWide } from '@/ui';
 import { Destinations } from './destinations';
 
@@ -20,6 +21,7 @@ export function MemberTabs(): ReactElement {
           activityEnabled
           backBehavior="fullHistory"
           tabBar={() => null}
+          screenLayout={({ children }) => <TabScene>{children}</TabScene>}
           screenOptions={{ headerShown: false, sceneStyle: styles.tabs }}
         >
           <Tabs.Screen name="index" />

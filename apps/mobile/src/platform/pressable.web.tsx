@@ -1,0 +1,45 @@
+import { opacity } from '@tidy/tokens';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { GestureResponderEvent, KeyDownEvent } from 'react-native';
+import type { PressableProps } from './pressable';
+
+// React Native's own keeps hover, focus and press in state, and so renders between a press and
+// its answer. A browser shows all three by itself.
+const pressedLook = document.createElement('style');
+pressedLook.textContent = `[data-pressable]:active { opacity: ${opacity.pressed} }`;
+document.head.append(pressedLook);
+
+const PRESSABLE = { dataSet: { pressable: '' } };
+
+export function Pressable({ onPress, disabled, style, ...props }: PressableProps): ReactElement {
+  function pressOnClick(event: GestureResponderEvent): void {
+    // React passes a sheet's clicks on to whatever control the sheet was rendered in.
+    event.stopPropagation();
+    if (!disabled) onPress();
+  }
+
+  // Only a `<button>` turns these keys into a click.
+  function pressOnKey(event: KeyDownEvent): void {
+    const { key, repeat } = event.nativeEvent;
+    if (disabled || props.role === 'button' || (key !== ' ' && key !== 'Enter')) return;
+    event.preventDefault();
+    if (!repeat) onPress();
+  }
+
+  return (
+    <View
+      aria-disabled={disabled}
+      tabIndex={disabled ? -1 : 0}
+      onClick={pressOnClick}
+      onKeyDown={pressOnKey}
+      style={[!disabled && styles.enabled, style]}
+      {...(!disabled && PRESSABLE)}
+      {...props}
+    />
+  );
+}
+
+// Without `touchAction`, a browser may hold a tap back to see whether a second one follows.
+const enabled = { cursor: 'pointer', touchAction: 'manipulation' } as const;
+const styles = StyleSheet.create({ enabled });
