@@ -46,22 +46,29 @@ export async function openReplicaStorage(account: string): Promise<ReplicaStorag
       const rows = transaction.objectStore('rows');
       const counters = transaction.objectStore('counters');
 
-      async function writeIfCurrent(): Promise<boolean> {
-        if (((await counters.get('revision')) ?? 0) !== expected) return false;
-        await Promise.all([
-          ...writes.map((write) =>
-            write.value === null
-              ? rows.delete([write.table, write.key])
-              : rows.put(write, [write.table, write.key]),
-          ),
-          counters.put(expected + 1, 'revision'),
-        ]);
-        return true;
-      }
+      // Each round trip waits until the screen has been drawn, so the writes do not wait for the
+      // revision. They are taken back if it turns out to be another.
+      const revision = counters.get('revision');
+      const written = Promise.all([
+        ...writes.map((write) =>
+          write.value === null
+            ? rows.delete([write.table, write.key])
+            : rows.put(write, [write.table, write.key]),
+        ),
+        counters.put(expected + 1, 'revision'),
+        transaction.done,
+      ]);
+      // Its failure is awaited below, unless the revision fails first or this is taken back.
+      written.catch(() => undefined);
 
-      const [written] = await Promise.all([writeIfCurrent(), transaction.done]);
-      if (written) commits.postMessage(null);
-      return written;
+      if (((await revision) ?? 0) !== expected) {
+        transaction.abort();
+        return false;
+      }
+      transaction.commit();
+      await written;
+      commits.postMessage(null);
+      return true;
     },
   };
 }

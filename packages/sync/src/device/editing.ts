@@ -1,4 +1,4 @@
-import { fieldOf, followUpEdits, type Edit, type Journey } from '@tidy/domain';
+import { fieldOf, followUpEdits, type Category, type Edit, type Journey } from '@tidy/domain';
 import { MAX_REQUEST_LENGTH } from '../limits.ts';
 import { stampSeen, type FindRecord } from '../merge.ts';
 import { traceNote } from './notes.ts';
@@ -88,6 +88,13 @@ function undoOf(edit: Edit, find: FindRecord): Edit[] {
   return [{ type: edit.type, id: edit.id, set: { deleted: true } }];
 }
 
+/** An edit of an item takes at most one open item out of a category. */
+function mayComplete(journey: Journey | null, edits: readonly Edit[]): boolean {
+  const isNear = ({ status, itemCount, doneCount }: Category): boolean =>
+    status === 'active' && itemCount - doneCount <= edits.length;
+  return !journey || edits.some(({ type }) => type !== 'item') || journey.categories.some(isNear);
+}
+
 /** Queues the user's edits, and gives the edits that would undo them. */
 export function queueEdits(
   transaction: Transaction,
@@ -100,6 +107,7 @@ export function queueEdits(
   }
   const { find, journey } = project(transaction.state);
   enqueue(transaction, edits, surroundings, false);
-  queueFollowUps(transaction, journey, surroundings);
+  // Looking for follow-ups derives the whole journey, which most ticks need not wait for.
+  if (mayComplete(journey, edits)) queueFollowUps(transaction, journey, surroundings);
   return edits.flatMap((edit) => undoOf(edit, find));
 }
