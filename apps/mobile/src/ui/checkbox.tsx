@@ -27,7 +27,10 @@ export function Checkbox(props: CheckboxProps): ReactElement {
       style={[styles.target, disabled && styles.disabled]}
     >
       <View style={[styles.box, checked && { backgroundColor: fill, borderColor: fill }]}>
-        {checked && <Icon name="check" color="card" size="small" bold />}
+        {/* Always there, so that a tick needs no new layout. */}
+        <View style={!checked && styles.unseen}>
+          <Icon name="check" color="card" size="small" bold />
+        </View>
       </View>
     </Touchable>
   );
@@ -36,6 +39,7 @@ export function Checkbox(props: CheckboxProps): ReactElement {
 const useStyles = themedStyles((colors) => ({
   target: { width: size.row, minHeight: size.row, alignItems: 'center', justifyContent: 'center' },
   disabled: { opacity: opacity.disabled },
+  unseen: { opacity: 0 },
   box: {
     width: size.checkbox,
     height: size.checkbox,

@@ -23,6 +23,8 @@ export interface Connection {
   /** Nothing is read or sent before this. Gives the function that stops it. */
   readonly start: () => () => void;
   readonly retry: () => void;
+  /** Keeps the journey's changes from the screens until `work` has ended. */
+  readonly quietly: <Result>(work: () => Promise<Result>) => Promise<Result>;
 }
 
 export const UNOPENED: ConnectionState = {
@@ -42,6 +44,20 @@ function troubleOf(error: unknown): Trouble {
 export function createConnection(api: Api, userId: string, journeyId: string): Connection {
   const state = createStore(() => UNOPENED);
   let schedule: SyncSchedule | undefined;
+  let quietWorks = 0;
+
+  function publish(): void {
+    const { replica } = state.getState();
+    if (replica && quietWorks === 0) state.setState(replica.snapshot());
+  }
+
+  function quietly<Result>(work: () => Promise<Result>): Promise<Result> {
+    quietWorks += 1;
+    return work().finally(() => {
+      quietWorks -= 1;
+      publish();
+    });
+  }
 
   async function open(): Promise<Replica> {
     const opened = await openReplica({
@@ -54,7 +70,7 @@ export function createConnection(api: Api, userId: string, journeyId: string): C
       ...opened,
       edit: (edits) => opened.edit(edits).finally(() => schedule?.soon()),
     };
-    opened.subscribe(() => state.setState(opened.snapshot()));
+    opened.subscribe(publish);
     state.setState({ ...opened.snapshot(), replica });
     return replica;
   }
@@ -96,5 +112,5 @@ export function createConnection(api: Api, userId: string, journeyId: string): C
     schedule?.now();
   }
 
-  return { state, start, retry };
+  return { state, start, quietly, retry };
 }

@@ -1,6 +1,7 @@
 import type { Edit, Journey } from '@tidy/domain';
 import type { Replica, Setback } from '@tidy/sync/device';
 import { useStore } from 'zustand';
+import { useStoreWithEqualityFn } from 'zustand/traditional';
 import type { ConnectionState, Trouble } from './connection';
 import { NO_JOURNEY, useConnection } from './provider';
 
@@ -8,16 +9,28 @@ function useSelected<Value>(select: (state: ConnectionState) => Value): Value {
   return useStore(useConnection().state, select);
 }
 
-function useLoaded<Value>(select: (state: ConnectionState) => Value | null): Value {
-  const value = useSelected(select);
+function loaded<Value>(value: Value | null): Value {
   if (value === null) throw new Error('The journey can be used only beneath JourneyGate.');
   return value;
 }
 
-const useReplica = (): Replica => useLoaded(({ replica }) => replica);
+const useReplica = (): Replica => loaded(useSelected(({ replica }) => replica));
 
+/** Renders again with every change. Whatever shows beside a checklist takes `useJourneyPart`. */
 export function useJourney(): Journey {
-  return useLoaded(({ journey }) => journey);
+  return loaded(useSelected(({ journey }) => journey));
+}
+
+/** Renders again only when the selected part is no longer the `same`. */
+export function useJourneyPart<Part>(
+  select: (journey: Journey) => Part,
+  same?: (before: Part, after: Part) => boolean,
+): Part {
+  return useStoreWithEqualityFn(
+    useConnection().state,
+    ({ journey }) => select(loaded(journey)),
+    same,
+  );
 }
 
 /**
@@ -28,10 +41,15 @@ export function useEditJourney(): (edits: readonly Edit[]) => Promise<Edit[]> {
   return useReplica().edit;
 }
 
-export function useSyncStatus(): { offline: boolean; outdated: boolean; waiting: number } {
-  const offline = useSelected(({ trouble }) => trouble === 'offline');
-  const outdated = useSelected(({ trouble }) => trouble === 'outdated');
-  return { offline, outdated, waiting: useSelected(({ waiting }) => waiting) };
+export function useSyncStatus(): { waiting: number } {
+  return { waiting: useSelected(({ waiting }) => waiting) };
+}
+
+/** Why changes cannot be sent for now, if the user should know. */
+export function useSyncObstacle(): 'offline' | 'outdated' | null {
+  return useSelected(({ trouble }) =>
+    trouble === 'offline' || trouble === 'outdated' ? trouble : null,
+  );
 }
 
 /** What the user did that did not hold: a refused change, or a note that another device replaced. */

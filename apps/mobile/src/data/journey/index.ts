@@ -3,8 +3,10 @@ export {
   useEditJourney,
   useJourney,
   useJourneyArrival,
+  useJourneyPart,
   useReadJourney,
   useSetbacks,
+  useSyncObstacle,
   useSyncStatus,
 } from './hooks';
 export { JourneyProvider, useConnection } from './provider';

@@ -8,6 +8,7 @@ export const NO_JOURNEY: Connection = {
   state: createStore(() => UNOPENED),
   start: () => () => {},
   retry: () => {},
+  quietly: (work) => work(),
 };
 
 const ConnectionContext = createContext(NO_JOURNEY);

@@ -1,12 +1,13 @@
 import { useLingui } from '@lingui/react/macro';
 import type { CategoryKind } from '@tidy/domain';
 import { router, useLocalSearchParams } from 'expo-router';
-import { memo, useState, type ReactElement } from 'react';
-import { useJourney } from '@/data/journey';
+import { useState, type ReactElement } from 'react';
+import { useJourneyPart } from '@/data/journey';
 import { categoryName, NoLongerAvailable, SyncPill } from '@/features/journey';
 import { DeletedItemsOffer } from '@/features/photos';
 import { IconButton, Screen, TopBar, useIsWide } from '@/ui';
 import { Checklist } from './checklist';
+import { sameRows } from './checklist-rows';
 import { ChecklistSheets, type OpenSheet } from './checklist-sheets';
 
 export function CategoryScreen(): ReactElement {
@@ -15,9 +16,12 @@ export function CategoryScreen(): ReactElement {
 }
 
 export function CategoryChecklist({ kind }: { kind: string }): ReactElement {
-  const journey = useJourney();
   const [open, setOpen] = useState<OpenSheet>();
-  const category = journey.categories.find((each) => each.kind === kind);
+  // Only its rows are current here. A tick goes straight to its own row and to the header.
+  const category = useJourneyPart(
+    ({ categories }) => categories.find((each) => each.kind === kind),
+    (before, after) => before !== undefined && after !== undefined && sameRows(before, after),
+  );
   if (!category) return <NoLongerAvailable />;
   return (
     <Screen
@@ -32,9 +36,7 @@ export function CategoryChecklist({ kind }: { kind: string }): ReactElement {
     >
       <DeletedItemsOffer pinned />
       <Checklist category={category} onOpen={setOpen} />
-      {open && (
-        <ChecklistSheets journey={journey} category={category} open={open} onOpen={setOpen} />
-      )}
+      {open && <ChecklistSheets kind={category.kind} open={open} onOpen={setOpen} />}
     </Screen>
   );
 }
@@ -44,7 +46,7 @@ interface CategoryBarProps {
   onOpen?: (sheet: OpenSheet) => void;
 }
 
-const CategoryBar = memo(function CategoryBar({ kind, onOpen }: CategoryBarProps) {
+function CategoryBar({ kind, onOpen }: CategoryBarProps) {
   const { t } = useLingui();
   const name = categoryName(kind);
   return (
@@ -63,4 +65,4 @@ const CategoryBar = memo(function CategoryBar({ kind, onOpen }: CategoryBarProps
       <SyncPill />
     </TopBar>
   );
-});
+}

@@ -51,7 +51,7 @@ export function sameRows(a: Category, b: Category): boolean {
       (one, other) =>
         one.id === other.id &&
         one.name === other.name &&
-        sameList(one.items, other.items, (item, twin) => item.id === twin.id),
+        sameList(one.items, other.items, (item, twin) => item === twin || item.id === twin.id),
     )
   );
 }

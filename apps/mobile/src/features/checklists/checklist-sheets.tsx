@@ -1,5 +1,6 @@
-import { findItem, type Category, type Journey } from '@tidy/domain';
+import { findCategory, findItem, type CategoryKind } from '@tidy/domain';
 import type { ReactElement } from 'react';
+import { useJourney } from '@/data/journey';
 import { ItemSheets, type ItemSheet } from '@/features/items';
 import { CategorySheets, type CategorySheet } from './category-sheets';
 import { SubCategorySheets, type SubCategorySheet } from './sub-category-sheets';
@@ -11,14 +12,16 @@ export type OpenSheet =
   | { of: 'item'; id: string; sheet: ItemSheet };
 
 interface ChecklistSheetsProps {
-  journey: Journey;
-  category: Category;
+  kind: CategoryKind;
   open: OpenSheet;
   onOpen: (open: OpenSheet | undefined) => void;
 }
 
 export function ChecklistSheets(props: ChecklistSheetsProps): ReactElement | undefined {
-  const { journey, category, open, onOpen } = props;
+  const { kind, open, onOpen } = props;
+  const journey = useJourney();
+  const category = findCategory(journey, kind);
+  if (!category) return undefined;
   switch (open.of) {
     case 'category':
       return (

@@ -2,7 +2,7 @@ import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
 import { Platform, View } from 'react-native';
-import { useSyncStatus } from '@/data/journey';
+import { useSyncObstacle, useSyncStatus } from '@/data/journey';
 import { useUnsentPhotoCount } from '@/data/photos';
 import { Icon, Notice, radius, space, Text, themedStyles } from '@/ui';
 
@@ -15,10 +15,14 @@ export function SyncPill({
   brief?: boolean;
   children?: ReactElement | null;
 }): ReactElement | null {
+  const obstacle = useSyncObstacle();
+  return obstacle ? <Waiting outdated={obstacle === 'outdated'} brief={brief} /> : children;
+}
+
+function Waiting({ outdated, brief }: { outdated: boolean; brief: boolean }) {
   const { t } = useLingui();
   const styles = useStyles();
-  const { offline, outdated, waiting: edits } = useSyncStatus();
-  const waiting = edits + useUnsentPhotoCount();
+  const waiting = useSyncStatus().waiting + useUnsentPhotoCount();
   if (outdated && !brief) {
     return (
       <Notice
@@ -33,7 +37,6 @@ export function SyncPill({
       />
     );
   }
-  if (!offline && !outdated) return children;
   const counted = brief
     ? t`You're offline · ${waiting} to send`
     : t`You're offline · ${plural(waiting, { one: '# change', other: '# changes' })} saved here`;

@@ -4,13 +4,14 @@ import { tapHaptic } from '@/platform/haptics';
 import { itemTitle } from './checklist-text';
 import { useChange } from './use-change';
 
-export function useSetDone(): (item: Item, done: boolean) => void {
+/** Its function gives whether the change was saved. */
+export function useSetDone(): (item: Item, done: boolean) => Promise<boolean> {
   const change = useChange();
   return (item, done) => {
     const title = itemTitle(item);
     tapHaptic();
-    void (done
+    return done
       ? change(tickItem(item, new Date()), t`${title} done`)
-      : change(untickItem(item), t`${title} reopened`));
+      : change(untickItem(item), t`${title} reopened`);
   };
 }

@@ -6,7 +6,8 @@ import { findItem } from '@tidy/domain';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { useJourney } from '@/data/journey';
+import { shallow } from 'zustand/shallow';
+import { useJourneyPart } from '@/data/journey';
 import { useDeletedPhotos } from '@/data/photos';
 import { useOffline, useRemoteClient } from '@/data/remote';
 import { useRequest } from '@/data/request';
@@ -29,11 +30,12 @@ async function postsShowing(api: Api, photoIds: readonly string[]): Promise<stri
 
 /** The offer for photos that went with their item, which has no screen left to make it on. */
 export function DeletedItemsOffer({ pinned }: OfferProps): ReactElement | null {
-  const journey = useJourney();
-  const gone = useDeletedPhotos().photos.filter(({ itemId }) => !findItem(journey, itemId));
-  return gone.length > 0 ? (
-    <PostedPhotoOffer photoIds={gone.map(({ id }) => id)} pinned={pinned} />
-  ) : null;
+  const { photos } = useDeletedPhotos();
+  const gone = useJourneyPart(
+    (journey) => photos.filter(({ itemId }) => !findItem(journey, itemId)).map(({ id }) => id),
+    shallow,
+  );
+  return gone.length > 0 ? <PostedPhotoOffer photoIds={gone} pinned={pinned} /> : null;
 }
 
 /** A post has its own copy of a photo, so deleting the original leaves it up unless asked. */
