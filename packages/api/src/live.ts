@@ -29,7 +29,10 @@ const SILENCE_MS = 2 * LIVE_BEAT_MS + 5000;
 
 function eventIn(data: unknown): LiveEvent | null {
   try {
-    const { type, journeyId }: Record<string, unknown> = JSON.parse(String(data));
+    const message: unknown = JSON.parse(String(data));
+    if (!(message instanceof Object && 'type' in message)) return null;
+    const { type } = message;
+    const journeyId = 'journeyId' in message && message.journeyId;
     if (type === 'moved' && typeof journeyId === 'string') return { type, journeyId };
     return type === 'ready' || type === 'journeys' ? { type } : null;
   } catch {

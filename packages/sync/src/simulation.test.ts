@@ -63,7 +63,7 @@ async function play(senders, clocks, steps) {
   const tick = (device, items) => {
     for (const { id } of items) {
       log.ticked.add(id);
-      log.ticks.add(`${id} ${device.userId}`);
+      log.ticks.add([id, device.userId].join());
     }
     return device.edit(items.flatMap((item) => domain.tickItem(item, new Date(time.now))));
   };
@@ -183,7 +183,7 @@ it.each([
           ),
         ).toEqual(log.ticked);
 
-        for (const id of log.ticked) expect(log.ticks).toContain(`${id} ${items.get(id).doneBy}`);
+        for (const id of log.ticked) expect(log.ticks).toContain([id, items.get(id).doneBy].join());
 
         const offeredBack = devices.flatMap(({ role, replica }) =>
           replica()

@@ -16,13 +16,13 @@ const server = await startTestServer();
 async function listening({ token }: { token: string }, baseUrl = server.url) {
   const events: LiveEvent[] = [];
   onTestFinished(openLive({ baseUrl, token, onEvent: (event) => events.push(event) }));
-  /** Expects just these since the last call. */
-  async function hears(...expected: LiveEvent[]) {
-    await vi.waitFor(() => expect(events).toEqual(expected), { timeout: 15_000 });
-    events.length = 0;
+  /** Waits for news, and gives all since the last call. */
+  async function hear() {
+    await vi.waitUntil(() => events.length > 0, { timeout: 15_000 });
+    return events.splice(0);
   }
-  await hears({ type: 'ready' });
-  return hears;
+  expect(await hear()).toEqual([{ type: 'ready' }]);
+  return hear;
 }
 
 function greet(text: string, url = server.url) {
@@ -41,9 +41,9 @@ it('tells the members on another server of a tick, and nobody else', async () =>
   const { url } = await server.another();
   const [samHears, strangerHears] = [await listening(sam, url), await listening(stranger, url)];
   await write(server, ada, 'item', ada.item.id, { done: true });
-  await samHears({ type: 'moved', journeyId: ada.journeyId });
+  expect(await samHears()).toEqual([{ type: 'moved', journeyId: ada.journeyId }]);
   await write(server, stranger, 'item', stranger.item.id, { done: true });
-  await strangerHears({ type: 'moved', journeyId: stranger.journeyId });
+  expect(await strangerHears()).toEqual([{ type: 'moved', journeyId: stranger.journeyId }]);
 });
 
 it('tells of a new role and of a removal, and then no more of that journey', async () => {
@@ -51,20 +51,20 @@ it('tells of a new role and of a removal, and then no more of that journey', asy
   const sam = await joined(server, ada);
   const hears = await listening(sam);
   await sam.beMade('watcher');
-  await hears({ type: 'journeys' });
+  expect(await hears()).toEqual([{ type: 'journeys' }]);
   await sam.beRemoved();
   await write(server, ada, 'item', ada.item.id, { done: true });
-  await hears({ type: 'journeys' });
+  expect(await hears()).toEqual([{ type: 'journeys' }]);
   await write(server, ada, 'item', ada.item.id, { done: false });
   await write(server, sam, 'item', sam.item.id, { done: true });
-  await hears({ type: 'moved', journeyId: sam.journeyId });
+  expect(await hears()).toEqual([{ type: 'moved', journeyId: sam.journeyId }]);
 });
 
 it('closes when its session ends', async () => {
   const ada = await newMember(server);
   const hears = await listening(ada);
   await ada.ok('DELETE /api/sessions/current');
-  await hears({ type: 'signedOut' });
+  expect(await hears()).toEqual([{ type: 'signedOut' }]);
 });
 
 it.each([
@@ -105,7 +105,7 @@ it.runIf(onPostgres)(
     const { ready, closed } = greet(JSON.stringify({ token: ada.token }), url);
     await ready;
     await sam.syncShared([itemChange(server, ada.item.id, { done: true })]).expect(200);
-    await hears({ type: 'moved', journeyId: ada.journeyId });
+    expect(await hears()).toEqual([{ type: 'moved', journeyId: ada.journeyId }]);
 
     expect((await other.stop('SIGTERM')).code).toBe(0);
     expect(await closed).toBe(liveCloseCodes.stopping);

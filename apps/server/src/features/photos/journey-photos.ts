@@ -9,13 +9,7 @@ import {
 } from '@tidy/domain';
 import { addRecord, isSeenBy, type Ledger, type LedgerEntry } from '@tidy/sync/server';
 import type { Database } from '../../db/database.ts';
-import {
-  findMembership,
-  membershipsOf,
-  requireMembership,
-  type Ledgers,
-  type Membership,
-} from '../journeys/index.ts';
+import { findMembership, membershipsOf, type Ledgers, type Membership } from '../journeys/index.ts';
 import type { ImageFacts, Targets } from './entities.ts';
 import { requirePhotographer, sendersRole } from './photographers.ts';
 import type { Placement, PurposeRules } from './purposes.ts';
@@ -59,11 +53,9 @@ export function journeyPhotos(
     now: number,
   ) {
     const { id, takenAt, journeyId } = asked;
-    const memberships = journeyId
-      ? [await requireMembership(db, userId, journeyId)]
-      : await membershipsOf(db, userId);
-    for (const membership of memberships.filter((each) => mayReach(purpose, each))) {
+    for (const membership of await membershipsOf(db, userId)) {
       const { journey, ownerId } = membership;
+      if ((journeyId && journeyId !== journey.id) || !mayReach(purpose, membership)) continue;
       const holder = (await ledgers.read(journey)).entries.get(holderId);
       if (!holder || !isSeenBy(membership.role, holder)) continue;
       requirePhotographer(membership);
