@@ -1,9 +1,9 @@
 import type { Day } from './days.ts';
-import type { Journey } from './journey.ts';
+import type { PlanFields } from './records.ts';
 
 /** Both days are part of it. */
-export type Pause = NonNullable<Journey['pause']>;
+export type Pause = NonNullable<PlanFields['pause']>;
 
-export function isPaused({ pause }: Pick<Journey, 'pause'>, day: Day): boolean {
+export function isPaused({ pause }: Pick<PlanFields, 'pause'>, day: Day): boolean {
   return pause !== null && pause.from <= day && day <= pause.until;
 }

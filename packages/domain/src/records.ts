@@ -6,6 +6,7 @@ import type { recordFields, settableFields } from './schemas/records.ts';
 
 export type RecordType = keyof typeof recordFields;
 export type FieldsOf<T extends RecordType> = (typeof recordFields)[T]['infer'];
+export type PlanFields = Required<FieldsOf<'plan'>>;
 
 /** When each field was last set, in epoch milliseconds. A field at its default has no stamp. */
 export type Stamps = Readonly<Record<string, number>>;

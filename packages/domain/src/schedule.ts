@@ -1,13 +1,13 @@
 import { suggestedDueDate, type CategoryKind } from './categories.ts';
 import { addDays, daysBetween, EARLIEST_DAY, LATEST_DAY, weekdayOf, type Day } from './days.ts';
-import type { Journey } from './journey.ts';
+import type { PlanFields } from './records.ts';
 import { isPaused } from './pause.ts';
 
 /** The dates that a plan gave. As one field, it is stored, undone and merged in one piece. */
-export type Schedule = NonNullable<Journey['schedule']>;
+export type Schedule = NonNullable<PlanFields['schedule']>;
 
-export type Calendar = Pick<Journey, 'weekdays' | 'pause'>;
-type Plan = Calendar & Pick<Journey, 'startDate' | 'schedule'>;
+export type Calendar = Pick<PlanFields, 'weekdays' | 'pause'>;
+type Plan = Calendar & Pick<PlanFields, 'startDate' | 'schedule'>;
 
 export function withinCalendar(day: Day): Day {
   if (day < EARLIEST_DAY) return EARLIEST_DAY;
