@@ -10,8 +10,9 @@ export const checklistExtractor: ExtractorType = {
   async extract(filename, _code, emit) {
     // Not at the top: every Metro worker loads this file, and none of them extracts.
     const { defaultChecklist, komonoQuestions } = await import('@tidy/domain/default-checklist');
+    // An entry with an id of its own shows translators its English only as a comment.
     const add = (key: string, part: 'title' | 'tip', message: string): void =>
-      emit({ id: `checklist.${key}.${part}`, message, origin: [filename, 1] });
+      emit({ id: `checklist.${key}.${part}`, message, comment: message, origin: [filename, 1] });
 
     const lists = Object.values(defaultChecklist).flat();
     for (const { key, name } of lists) add(key, 'title', name);
