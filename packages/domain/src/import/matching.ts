@@ -30,11 +30,11 @@ export function matcherFor({ categories }: Journey, wording: Wording): Matcher {
       }
       for (const item of list.items) {
         stems.set(stemOf(item.id), item);
-        for (const title of new Set([item.title, wording.itemTitle(item)])) {
-          for (const key of [keyOf(kind, title), keyOf(list.id, title)]) {
-            titles.set(key, [...(titles.get(key) ?? []), item]);
-          }
-        }
+        const keys = [item.title, wording.itemTitle(item)].flatMap((title) => [
+          keyOf(kind, title),
+          keyOf(list.id, title),
+        ]);
+        for (const key of new Set(keys)) titles.set(key, [...(titles.get(key) ?? []), item]);
       }
     }
   }

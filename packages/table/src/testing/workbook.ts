@@ -8,7 +8,7 @@ function cellXml(value, address) {
   }
   if (typeof value === 'boolean') return `<c r="${address}" t="b"><v>${Number(value)}</v></c>`;
   if (typeof value === 'number') return `<c r="${address}"><v>${value}</v></c>`;
-  return `<c r="${address}" t="inlineStr"><is><t>${value}</t></is></c>`;
+  return `<c r="${address}" t="inlineStr"><is><t>${value.replaceAll('&', '&amp;').replaceAll('<', '&lt;')}</t></is></c>`;
 }
 
 function rowXml(cells, index) {

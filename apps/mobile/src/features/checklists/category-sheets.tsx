@@ -19,7 +19,7 @@ import {
 import { QuestionsSheet } from '@/features/komono';
 import { newId } from '@/platform/ids';
 import { Menu } from '@/ui';
-import { listLinks } from './list-links';
+import { useListLinks } from './list-links';
 import { openReorder } from './reorder-screen';
 
 export type CategorySheet = 'menu' | 'dueDate' | 'addSubCategory' | 'reorder' | 'questions';
@@ -35,6 +35,7 @@ export function CategorySheets(props: CategorySheetsProps): ReactElement {
   const { journey, category, sheet, onSheet } = props;
   const { t } = useLingui();
   const change = useChange();
+  const listLinks = useListLinks(category.kind);
   const title = categoryName(category.kind);
   const close = () => onSheet(undefined);
 
@@ -108,7 +109,7 @@ export function CategorySheets(props: CategorySheetsProps): ReactElement {
           icon: 'house',
           onPress: () => onSheet('questions'),
         },
-        ...listLinks(category.kind),
+        ...listLinks,
         left > 0 && {
           label: t`Mark all done`,
           icon: 'check-check',

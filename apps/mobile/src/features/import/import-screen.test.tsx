@@ -13,10 +13,10 @@ const ownItems = (member) =>
       ),
     );
 
-async function chooseFile(content, size = undefined) {
+async function chooseFile(content, size?) {
   const bytes = new Uint8Array(Buffer.from(content));
   const result = { size: size ?? bytes.length, bytes: async () => bytes };
-  File.pickFileAsync = async () => ({ canceled: false, result });
+  Object.assign(File, { pickFileAsync: async () => ({ canceled: false, result }) });
   await press('Choose a CSV or Excel file');
 }
 

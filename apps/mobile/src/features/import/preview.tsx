@@ -36,6 +36,7 @@ export function Preview({ source, firstKind, onBack, onAdded }: PreviewProps): R
   const [kind, setKind] = useState(firstKind);
   const [order, setOrder] = useState<DateOrder>();
   const [fills, setFills] = useState(true);
+  const [now] = useState(() => new Date());
   const subCategory = t`My list`;
 
   const { entries, faults, question } = useMemo(
@@ -49,9 +50,9 @@ export function Preview({ source, firstKind, onBack, onAdded }: PreviewProps): R
         subCategory,
         itemTitle,
         subCategoryName,
-        now: new Date(),
+        now,
       }),
-    [journey, entries, kind, subCategory],
+    [journey, entries, kind, subCategory, now],
   );
   const { newCount, knownCount, additions } = plan;
   const fillCount = plan.fillings.length;

@@ -40,7 +40,7 @@ section header { margin-top: 20pt; }
 .row { display: flex; gap: 12pt; }
 .item { flex: 0 0 calc((100% - 24pt) / 3); min-width: 0; display: flex; gap: 6pt; padding: 4.5pt 0; border-bottom: 0.5pt solid ${line}; }
 .item p { flex: 1; min-width: 0; }
-.item > small { flex: none; max-width: 35%; padding-top: 0.15em; text-align: right; }
+.day { float: right; padding: 0.12em 0 0 6pt; }
 .box { width: 1.3em; height: 1.3em; stroke: ${edge}; stroke-width: 1.3; }
 .done { color: ${soft}; }
 .done .box { stroke: var(--color); }

@@ -44,7 +44,6 @@ export const PARTS = {
 </svg>`,
   row: `<div class="row">{{#items}}<div class="item{{#done}} done{{/done}}">
 <svg class="box" viewBox="0 0 20 20"><rect x="1" y="1" width="18" height="18" rx="5"/>{{#done}}<path d="M5.5 10.5l3 3 6-7"/>{{/done}}</svg>
-<p dir="auto">{{text}}{{#home}}<small>{{home}}</small>{{/home}}</p>
-{{#day}}<small>{{day}}</small>{{/day}}
+<p>{{#day}}<small class="day">{{day}}</small>{{/day}}{{text}}{{#home}}<small>{{home}}</small>{{/home}}</p>
 </div>{{/items}}</div>`,
 };

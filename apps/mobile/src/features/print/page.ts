@@ -82,7 +82,8 @@ function printedCategory(category: Category, options: PageOptions) {
 function journeySummary(journey: Journey, today: Day): string {
   const finish = plannedFinish(journey);
   if (!finish) return t`Every category is done.`;
-  const [first, last] = [journey.startDate, finish].map((day) => calendarDay(day, today));
+  const first = calendarDay(journey.startDate, today);
+  const last = calendarDay(finish, today);
   return t`From ${first} to ${last}`;
 }
 
