@@ -2,6 +2,7 @@ import type { CategoryKind } from '../categories.ts';
 import type { Day } from '../days.ts';
 import { cleanText, textProblem, textRules } from '../text.ts';
 import type { DateQuestion } from './dates.ts';
+import type { Done } from './words.ts';
 
 /** One item as a list gives it. */
 export interface Entry {
@@ -13,7 +14,7 @@ export interface Entry {
   readonly title: string;
   readonly notes: string;
   readonly home: string;
-  readonly done: 'yes' | 'no' | 'noneOwned';
+  readonly done: Done;
   readonly doneOn: Day | null;
   readonly dueDate: Day | null;
 }

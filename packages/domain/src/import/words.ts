@@ -1,5 +1,4 @@
 import { CATEGORY_KINDS, type CategoryKind } from '../categories.ts';
-import type { Entry } from './list.ts';
 
 // What lists say in English, German, Spanish and Japanese, whichever language the app is in.
 
@@ -84,7 +83,9 @@ export const kindNamed = meanings(
   CATEGORY_KINDS.map((kind) => [kind, words(kind, CATEGORY_NAMES[kind])]),
 );
 
-export const doneMeaning = meanings<Entry['done']>([
+export type Done = 'yes' | 'no' | 'noneOwned';
+
+export const doneMeaning = meanings<Done>([
   [
     'yes',
     words(
