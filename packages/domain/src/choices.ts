@@ -4,6 +4,9 @@ export type Pace = (typeof PACES)[number];
 /** 0 is Sunday, as in `Date`. */
 export const EVERY_WEEKDAY = [0, 1, 2, 3, 4, 5, 6];
 
+/** How far back the forecast looks. */
+export const FORECAST_DAYS = 56;
+
 /** `notSure` is the box that comes back for review. */
 export const DESTINATIONS = ['donate', 'sell', 'give', 'recycle', 'bin', 'notSure'] as const;
 export type Destination = (typeof DESTINATIONS)[number];

@@ -11,23 +11,6 @@ export function compareOrder(a: Ordered, b: Ordered): number {
   return a.id < b.id ? -1 : 1;
 }
 
-const lastSorts = new WeakMap<object, { rows: readonly Ordered[]; places: readonly number[] }>();
-
-const isUnmoved = (row: Ordered, was: Ordered | undefined): boolean =>
-  row === was || (row.id === was?.id && row.order === was.order);
-
-/** Sorts the rows of a list. Most edits move no row, and then its last sort is used again. */
-export function sortRows<Row extends Ordered>(list: object, rows: readonly Row[]): Row[] {
-  let last = lastSorts.get(list);
-  const known = last?.rows;
-  if (!last || known?.length !== rows.length || !rows.every((row, n) => isUnmoved(row, known[n]))) {
-    const numbered = rows.map(({ id, order }, place) => ({ id, order, place }));
-    last = { rows, places: numbered.sort(compareOrder).map(({ place }) => place) };
-    lastSorts.set(list, last);
-  }
-  return last.places.map((place) => rows[place]).filter((row) => row !== undefined);
-}
-
 export function isOrderKey(key: string): boolean {
   if (!/^[0-9A-Za-z]{2,1000}$/.test(key)) return false;
   try {

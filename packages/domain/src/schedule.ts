@@ -1,7 +1,7 @@
 import { suggestedDueDate, type CategoryKind } from './categories.ts';
 import { addDays, daysBetween, EARLIEST_DAY, LATEST_DAY, weekdayOf, type Day } from './days.ts';
-import type { PlanFields } from './records.ts';
 import { isPaused } from './pause.ts';
+import type { PlanFields } from './records.ts';
 
 /** The dates that a plan gave. As one field, it is stored, undone and merged in one piece. */
 export type Schedule = NonNullable<PlanFields['schedule']>;
@@ -14,14 +14,14 @@ export function withinCalendar(day: Day): Day {
   return day > LATEST_DAY ? LATEST_DAY : day;
 }
 
-function isTidyingDay(calendar: Calendar, day: Day): boolean {
-  return calendar.weekdays.includes(weekdayOf(day)) && !isPaused(calendar, day);
-}
-
 export function firstTidyingDay(calendar: Calendar, from: Day): Day {
+  const { weekdays, pause } = calendar;
   let day = from;
-  while (!isTidyingDay(calendar, day)) day = addDays(day, 1);
-  return day;
+  while (!weekdays.includes(weekdayOf(day))) day = addDays(day, 1);
+  // In one step, since a program may have stored a pause of centuries.
+  return pause && isPaused(calendar, day)
+    ? firstTidyingDay(calendar, addDays(pause.until, 1))
+    : day;
 }
 
 function byKind(dayOf: (kind: CategoryKind) => Day): Schedule['categories'] {
@@ -42,14 +42,34 @@ export function moveSchedule(schedule: Schedule, move: (day: Day) => Day): Sched
   };
 }
 
+// The journey is built anew for each tick, and must not go through thousands of ids each time.
+const lastMoves = new WeakMap<Schedule, { basis: string; moved: Schedule }>();
+const indexes = new WeakMap<Schedule, ReadonlyMap<string, Day>>();
+
 /** The schedule as it stands for the journey's start date, which may have moved since. */
 export function currentSchedule(plan: Plan): Schedule {
-  const { startDate, schedule } = plan;
+  const { startDate, schedule, weekdays, pause } = plan;
   if (!schedule) {
     return { startDate, categories: byKind((kind) => suggestedDueDate(startDate, kind)), days: [] };
   }
+  if (schedule.startDate === startDate) return schedule;
+
+  const basis = JSON.stringify([startDate, weekdays, pause]);
+  const last = lastMoves.get(schedule);
+  if (last?.basis === basis) return last.moved;
   const shift = daysBetween(schedule.startDate, startDate);
-  if (shift === 0) return schedule;
-  const moved = moveSchedule(schedule, (day) => firstTidyingDay(plan, addDays(day, shift)));
-  return { ...moved, startDate };
+  const move = (day: Day): Day => firstTidyingDay(plan, addDays(day, shift));
+  const moved = { ...moveSchedule(schedule, move), startDate };
+  lastMoves.set(schedule, { basis, moved });
+  return moved;
+}
+
+/** The day of each scheduled item, by its id. */
+export function daysOfItems(schedule: Schedule): ReadonlyMap<string, Day> {
+  const known = indexes.get(schedule);
+  if (known) return known;
+  const index = new Map<string, Day>();
+  for (const { day, itemIds } of schedule.days) for (const id of itemIds) index.set(id, day);
+  indexes.set(schedule, index);
+  return index;
 }

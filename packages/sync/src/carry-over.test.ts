@@ -7,6 +7,7 @@ import {
   markAllDone,
   renameItem,
   tickItem,
+  withAddedFields,
   writeNotes,
   type Journey,
 } from '@tidy/domain';
@@ -100,5 +101,31 @@ it('brings each sitting along once, to its item’s new id', async () => {
   await fresh.sync();
   const itemId = clothes(fresh.journey())[2].id;
   expect(fresh.journey().sittings).toMatchObject([{ ...figures, itemId }]);
+  expect(carryOver(earlier, fresh.journey()).edits).toEqual([]);
+});
+
+it('brings along what the first release set aside, and sets nothing that it lacked', async () => {
+  const [old, fresh] = [await household().addDevice(), await household().addDevice()];
+  await old.edit(writeNotes(clothes(old.journey())[0], 'Two bags'));
+  const { id, startDate, completedCount, overallPercent, categories } = withOtherIds(old.journey());
+  const stored = JSON.stringify(
+    { id, startDate, completedCount, overallPercent, categories },
+    (key, value) => (['home', 'doneBy', 'assigneeId'].includes(key) ? undefined : value),
+  );
+
+  expect(carryOver(withAddedFields(JSON.parse(stored)), fresh.journey()).edits).toStrictEqual([
+    { type: 'item', id: clothes(fresh.journey())[0].id, set: { notes: 'Two bags' } },
+  ]);
+});
+
+it('keeps apart two items with the same key, however often it is asked', async () => {
+  const [old, fresh] = [await household().addDevice(), await household().addDevice()];
+  const [{ subCategoryId, title, templateKey, id }] = clothes(old.journey());
+  const set = { subCategoryId, title, templateKey, notes: 'The twin' };
+  await old.edit([...writeNotes({ id }, 'The first'), { type: 'item', id: old.newId(), set }]);
+  const earlier = withOtherIds(old.journey());
+
+  await fresh.edit(carryOver(earlier, fresh.journey()).edits);
+  expect(content(fresh.journey())).toEqual(content(earlier));
   expect(carryOver(earlier, fresh.journey()).edits).toEqual([]);
 });

@@ -1,7 +1,8 @@
 import { CATEGORY_KINDS, type CategoryKind } from '../categories.ts';
+import { blankItem, blankSubCategory } from '../creation-rules.ts';
 import type { Day } from '../days.ts';
 import { withOrderKeys } from '../order.ts';
-import { blankItem, blankSubCategory, type JourneyRecord } from '../records.ts';
+import type { JourneyRecord } from '../records.ts';
 import { defaultChecklist } from './checklist.ts';
 import type { SubCategoryTemplate } from './template.ts';
 

@@ -1,6 +1,7 @@
-import { EVERY_WEEKDAY } from '../choices.ts';
-import { addDays, localDay, type Day } from '../days.ts';
+import { EVERY_WEEKDAY, FORECAST_DAYS } from '../choices.ts';
+import { addDays, daysBetween, localDay, type Day } from '../days.ts';
 import type { Item, Journey } from '../journey.ts';
+import { isPaused, pausesOf } from '../pause.ts';
 import { MAX_PLAN_YEARS } from './choice.ts';
 import { doneItemsOf, openCount } from './progress.ts';
 import { tidyingDays } from './tidying-days.ts';
@@ -11,7 +12,6 @@ export interface Forecast {
   readonly finishDate: Day | null;
 }
 
-const DAYS_REMEMBERED = 56;
 const ENOUGH = { items: 5, daysWithWork: 3, daysWatched: 7 };
 
 /** Items that were marked in one go share an instant, and say nothing about anyone's pace. */
@@ -23,16 +23,21 @@ function daysOfWork(items: readonly Item[]): Day[] {
   return [...ticksAt].filter(([, count]) => count === 1).map(([at]) => localDay(new Date(at)));
 }
 
+function countUnpaused(journey: Journey, first: Day, last: Day): number {
+  const pauses = pausesOf(journey);
+  const days = Array.from({ length: daysBetween(first, last) + 1 }, (_, n) => addDays(first, n));
+  return days.filter((day) => !pauses.some((pause) => isPaused({ pause }, day))).length;
+}
+
 /** When the rest is done at the pace of the last eight weeks. Null until there is enough to go on. */
 export function forecast(journey: Journey, today: Day): Forecast | null {
   const open = openCount(journey);
   const worked = daysOfWork(journey.categories.flatMap(doneItemsOf));
   const began = worked.reduce((first, day) => (day < first ? day : first), today);
-  const remembered = addDays(today, 1 - DAYS_REMEMBERED);
+  const remembered = addDays(today, 1 - FORECAST_DAYS);
   const since = began > remembered ? began : remembered;
   const recent = worked.filter((day) => since <= day && day <= today);
-  const calendar = { weekdays: EVERY_WEEKDAY, pause: journey.pause };
-  const daysWatched = tidyingDays(calendar, since).countUntil(today);
+  const daysWatched = countUnpaused(journey, since, today);
   const isEnough =
     recent.length >= ENOUGH.items &&
     new Set(recent).size >= ENOUGH.daysWithWork &&
@@ -40,7 +45,7 @@ export function forecast(journey: Journey, today: Day): Forecast | null {
   if (open === 0 || !isEnough) return null;
 
   const daysNeeded = Math.ceil((open * daysWatched) / recent.length);
-  const ahead = tidyingDays(calendar, addDays(today, 1));
+  const ahead = tidyingDays({ weekdays: EVERY_WEEKDAY, pause: journey.pause }, addDays(today, 1));
   return {
     itemsPerWeek: (recent.length * 7) / daysWatched,
     finishDate: daysNeeded > MAX_PLAN_YEARS * 365 ? null : ahead.at(daysNeeded - 1),

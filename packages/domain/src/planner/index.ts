@@ -7,7 +7,7 @@ export {
   type PlanProblem,
 } from './choice.ts';
 export { forecast } from './forecast.ts';
-export { endPause, pauseProblem, takePause, type PauseProblem } from './pausing.ts';
+export { comingPause, endPause, pauseProblem, takePause, type PauseProblem } from './pausing.ts';
 export { adoptPlan, isAdopted, planFrom, type Plan } from './plan.ts';
-export { openCount } from './progress.ts';
+export { handSetCount, openCount } from './progress.ts';
 export { withStartingPlan } from './starting-plan.ts';

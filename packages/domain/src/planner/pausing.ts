@@ -1,8 +1,10 @@
+import { FORECAST_DAYS } from '../choices.ts';
 import { addDays, daysBetween, type Day } from '../days.ts';
 import type { Journey } from '../journey.ts';
-import type { Pause } from '../pause.ts';
+import { pausesOf, type Pause } from '../pause.ts';
 import type { Edit } from '../records.ts';
-import { currentSchedule, moveSchedule } from '../schedule.ts';
+import { moveSchedule } from '../schedule.ts';
+import { standingSchedule } from './standing-dates.ts';
 import { tidyingDays } from './tidying-days.ts';
 
 export type PauseProblem = 'beginsInPast' | 'endsBeforeItBegins' | 'tooLong';
@@ -15,25 +17,35 @@ export function pauseProblem({ from, until }: Pause, today: Day): PauseProblem |
   return daysBetween(from, until) >= MAX_PAUSE_DAYS ? 'tooLong' : null;
 }
 
+/** The pause that is running or lies ahead. */
+export function comingPause({ pause }: Journey, today: Day): Pause | null {
+  return pause && pause.until >= today ? pause : null;
+}
+
 /** Whatever was due on the nth tidying day from `from` on is due on the nth one again. */
 function withPause(journey: Journey, pause: Pause | null, from: Day): Edit[] {
   const before = tidyingDays(journey, from);
   const after = tidyingDays({ ...journey, pause }, from);
-  const schedule = moveSchedule(currentSchedule(journey), (day) =>
+  const schedule = moveSchedule(standingSchedule(journey), (day) =>
     day < from ? day : after.at(Math.max(before.countUntil(day) - 1, 0)),
   );
-  return [{ type: 'plan', id: journey.id, set: { pause, schedule } }];
+  // The pace goes with its dates, so that a merge with a re-plan never mixes the two.
+  const { id, pace, finishDate, weekdays } = journey;
+  return [{ type: 'plan', id, set: { pause, pace, finishDate, weekdays, schedule } }];
 }
 
 /** For a journey with no pause running or ahead. */
 export function takePause(journey: Journey, pause: Pause): Edit[] {
-  return withPause(journey, pause, pause.from);
+  const moved = withPause(journey, pause, pause.from);
+  if (!journey.pause) return moved;
+  const earlierPauses = pausesOf(journey).slice(-FORECAST_DAYS);
+  return [{ type: 'plan', id: journey.id, set: { earlierPauses } }, ...moved];
 }
 
 /** Gives the rest of the pause back to the plan. One that has not begun is called off. */
 export function endPause(journey: Journey, today: Day): Edit[] {
-  const { pause } = journey;
-  if (!pause || pause.until < today) return [];
+  const pause = comingPause(journey, today);
+  if (!pause) return [];
   return pause.from < today
     ? withPause(journey, { from: pause.from, until: addDays(today, -1) }, today)
     : withPause(journey, null, pause.from);

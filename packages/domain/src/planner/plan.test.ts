@@ -80,6 +80,23 @@ describe('a pause', () => {
     ]);
   });
 
+  it('adds its length to that of an earlier one, which stays when it is called off', () => {
+    const home = newHome();
+    home.edit(takePause(home.journey(), holiday));
+    home.edit(takePause(home.journey(), { from: '2027-03-25', until: '2027-03-27' }));
+    expect(home.categoryDates().slice(0, 3)).toEqual(['2027-03-08', '2027-04-01', '2027-04-08']);
+    home.edit(endPause(home.journey(), '2027-03-24'));
+    expect(home.categoryDates().slice(0, 3)).toEqual(['2027-03-08', '2027-03-29', '2027-04-05']);
+  });
+
+  it('of centuries, as only another program could store, puts every date after it', () => {
+    const home = newHome();
+    home.plan({ pace: 'sixMonths' });
+    const set = { startDate: '1900-01-01', pause: { from: '1900-01-01', until: '2199-12-30' } };
+    home.edit([{ type: 'plan', id: 'journey', set }]);
+    expect(new Set(home.itemDates())).toEqual(new Set(['2199-12-31']));
+  });
+
   it('gives back the days that it did not use', () => {
     const home = newHome();
     home.plan({ pace: 'sixMonths', weekdays: [2, 6] });
@@ -140,5 +157,7 @@ describe('the forecast', () => {
     expect(forecast(home.journey(), '2027-03-14').itemsPerWeek).toBe(3.5);
     home.edit(takePause(home.journey(), { from: '2027-03-08', until: '2027-03-14' }));
     expect(forecast(home.journey(), '2027-03-14').itemsPerWeek).toBe(7);
+    home.edit(takePause(home.journey(), { from: '2027-03-22', until: '2027-03-28' }));
+    expect(forecast(home.journey(), '2027-03-28').itemsPerWeek).toBe(3.5);
   });
 });

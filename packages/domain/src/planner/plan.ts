@@ -1,4 +1,4 @@
-import { CATEGORY_KINDS, DAYS_PER_CATEGORY } from '../categories.ts';
+import { CATEGORY_KINDS } from '../categories.ts';
 import type { Day } from '../days.ts';
 import type { Category, Journey } from '../journey.ts';
 import type { Edit } from '../records.ts';
@@ -6,7 +6,8 @@ import { currentSchedule, type Schedule } from '../schedule.ts';
 import { firstDayOf, planProblem, settledChoice } from './choice.ts';
 import type { PlanChoice, PlanProblem } from './choice.ts';
 import { doneItemsOf, openCount } from './progress.ts';
-import { dealOut, spanStages, type Span, type Stage } from './spread.ts';
+import { dealOut, spanStages, weekEach, type Stage } from './spread.ts';
+import { dayBook, standingCategoryDates } from './standing-dates.ts';
 import { tidyingDays, type TidyingDays } from './tidying-days.ts';
 
 /** The fields of the plan's record that planning sets. */
@@ -51,15 +52,6 @@ function dayCountOf(journey: Journey, choice: PlanChoice, days: TidyingDays): nu
   return Math.max(Math.ceil(weeks * weekdays.length * left), 1);
 }
 
-function weekEach(stages: readonly Stage[], positionOf: (day: Day) => number): Span[] {
-  const limits = stages.map(({ fixedDate }) => (fixedDate ? positionOf(fixedDate) : Infinity));
-  let previous = 0;
-  return stages.map(({ fixedDate }, nth) => {
-    previous = Math.min(fixedDate ? Infinity : previous + DAYS_PER_CATEGORY, ...limits.slice(nth));
-    return { first: previous, last: previous };
-  });
-}
-
 function scheduleFor(journey: Journey, choice: PlanChoice, today: Day): Schedule {
   const days = tidyingDays({ ...journey, ...choice }, firstDayOf(journey, today));
   const positionOf = (day: Day): number => days.countUntil(day) - 1;
@@ -69,14 +61,8 @@ function scheduleFor(journey: Journey, choice: PlanChoice, today: Day): Schedule
     ? spanStages(work, dayCountOf(journey, choice, days), positionOf)
     : weekEach(work, positionOf);
 
-  const categories = { ...currentSchedule(journey).categories };
-  const idsByDay = new Map<Day, string[]>();
-  function place(day: Day, ids: string[]): void {
-    const known = idsByDay.get(day);
-    if (known) known.push(...ids);
-    else idsByDay.set(day, ids);
-  }
-
+  const categories = standingCategoryDates(journey);
+  const { place, days: placed } = dayBook();
   for (const [nth, { category, openIds, stranded }] of work.entries()) {
     const span = spans[nth];
     if (!span) continue;
@@ -93,13 +79,7 @@ function scheduleFor(journey: Journey, choice: PlanChoice, today: Day): Schedule
     }
   }
 
-  return {
-    startDate: journey.startDate,
-    categories,
-    days: [...idsByDay]
-      .map(([day, itemIds]) => ({ day, itemIds }))
-      .sort((a, b) => (a.day < b.day ? -1 : 1)),
-  };
+  return { startDate: journey.startDate, categories, days: placed() };
 }
 
 /** Gives all that is still open new dates from today on. It never touches a date the user set. */
@@ -120,7 +100,8 @@ export function isAdopted(
   journey: Journey,
   { pace, finishDate, weekdays, schedule }: Plan,
 ): boolean {
-  const { categories, days } = currentSchedule(journey);
+  const { days } = currentSchedule(journey);
+  const categories = standingCategoryDates(journey);
   return (
     pace === journey.pace &&
     finishDate === journey.finishDate &&

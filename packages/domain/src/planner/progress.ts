@@ -9,3 +9,12 @@ export function openCount({ categories }: Journey): number {
 export function doneItemsOf(category: Category): Item[] {
   return category.doneCount === 0 ? [] : itemsOf(category).filter(({ done }) => done);
 }
+
+/** The open items whose date the user set, which no plan moves. */
+export function handSetCount({ categories }: Journey): number {
+  let count = 0;
+  for (const { items } of categories.flatMap(({ subCategories }) => subCategories)) {
+    for (const { done, dueDateEdited } of items) if (dueDateEdited && !done) count += 1;
+  }
+  return count;
+}

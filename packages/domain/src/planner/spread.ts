@@ -1,3 +1,4 @@
+import { DAYS_PER_CATEGORY } from '../categories.ts';
 import type { Day } from '../days.ts';
 
 /** A category that still has work in it. */
@@ -8,7 +9,7 @@ export interface Stage {
 }
 
 /** The first and the last of a stage's days, as positions in a row of days. */
-export interface Span {
+interface Span {
   readonly first: number;
   readonly last: number;
 }
@@ -18,6 +19,9 @@ const weightOf = ({ openIds }: Stage): number => Math.max(openIds.length, 1);
 
 const totalWeight = (stages: readonly Stage[]): number =>
   stages.reduce((sum, stage) => sum + weightOf(stage), 0);
+
+const limitsOf = (stages: readonly Stage[], positionOf: (day: Day) => number): number[] =>
+  stages.map(({ fixedDate }) => (fixedDate ? positionOf(fixedDate) : Infinity));
 
 /** Shares out the days after `after`, up to `last`, by weight. Short of days, stages share one. */
 function share(stages: readonly Stage[], after: number, last: number): Span[] {
@@ -42,7 +46,7 @@ export function spanStages(
   dayCount: number,
   positionOf: (day: Day) => number,
 ): Span[] {
-  const limits = stages.map(({ fixedDate }) => (fixedDate ? positionOf(fixedDate) : Infinity));
+  const limits = limitsOf(stages, positionOf);
   const spans: Span[] = [];
   for (const [nth, { fixedDate }] of stages.entries()) {
     if (!fixedDate && nth < stages.length - 1) continue;
@@ -54,6 +58,16 @@ export function spanStages(
     spans.push(...share(group, after, fixedDate ? Math.min(...limits.slice(nth)) : end));
   }
   return spans;
+}
+
+/** A week for each stage, unless a fixed date ends it sooner or later. */
+export function weekEach(stages: readonly Stage[], positionOf: (day: Day) => number): Span[] {
+  const limits = limitsOf(stages, positionOf);
+  let previous = 0;
+  return stages.map(({ fixedDate }, nth) => {
+    previous = Math.min(fixedDate ? Infinity : previous + DAYS_PER_CATEGORY, ...limits.slice(nth));
+    return { first: previous, last: previous };
+  });
 }
 
 /** Spreads ids evenly and in order over a span, so that the last of them ends it. */

@@ -1,6 +1,6 @@
 import type { Day } from '../days.ts';
-import { buildJourney } from '../journey.ts';
 import type { JourneyRecord } from '../records.ts';
+import { buildJourney } from '../views/build-journey.ts';
 import type { PlanChoice, PlanProblem } from './choice.ts';
 import { planFrom } from './plan.ts';
 

@@ -11,6 +11,7 @@ export interface TidyingDays {
 export function tidyingDays(calendar: Calendar, from: Day): TidyingDays {
   let latest = firstTidyingDay(calendar, from);
   const days = [latest];
+  const counted = { until: from, count: 0 };
 
   function dayAt(position: number): Day {
     while (days.length <= position) {
@@ -21,9 +22,11 @@ export function tidyingDays(calendar: Calendar, from: Day): TidyingDays {
   }
 
   function countUntil(day: Day): number {
-    let count = 0;
-    while (dayAt(count) <= day) count += 1;
-    return count;
+    // A schedule asks in rising order, so going on from the last answer keeps a pause linear.
+    if (day < counted.until) counted.count = 0;
+    while (dayAt(counted.count) <= day) counted.count += 1;
+    counted.until = day;
+    return counted.count;
   }
 
   return { at: (position) => withinCalendar(dayAt(position)), countUntil };

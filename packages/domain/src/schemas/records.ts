@@ -1,5 +1,5 @@
 import { type } from 'arktype';
-import { CHECK_UP_ANSWERS, DESTINATIONS, KOMONO_TOPICS } from '../choices.ts';
+import { CHECK_UP_ANSWERS, DESTINATIONS, FORECAST_DAYS, KOMONO_TOPICS } from '../choices.ts';
 import { NOTE_LINEAGE_LENGTH, textRules } from '../text.ts';
 import {
   categoryKind,
@@ -13,7 +13,7 @@ import {
   weekdays,
 } from './values.ts';
 
-/** The date that the user set, and one that another program proposed. A schedule overrides that. */
+/** The date that the user set, and one that another program proposed, until the next schedule. */
 const dueDates = { dueDate: day.or('null'), plannedDate: day.or('null') } as const;
 
 /** `templateKey` names the default checklist's entry, whose text follows the user's language. */
@@ -43,6 +43,9 @@ const schedule = type({
     context.reject({ message: `must hold at most ${MAX_SCHEDULED} items` }),
 );
 
+/** Both days are part of it. */
+const pause = type({ '+': 'reject', from: day, until: day });
+
 const komonoAnswers = type
   .Record(type.enumerated(...KOMONO_TOPICS), 'boolean')
   .partial()
@@ -54,8 +57,10 @@ const plan = type({
   'pace?': pace,
   'finishDate?': day.or('null'),
   'weekdays?': weekdays.atLeastLength(1),
-  /** Both days are part of the pause. One field, so that a merge never mixes two pauses. */
-  'pause?': type({ '+': 'reject', from: day, until: day }).or('null'),
+  /** The latest. One field, so that a merge never mixes two pauses. */
+  'pause?': pause.or('null'),
+  /** Those before it that the forecast still looks back on. */
+  'earlierPauses?': pause.array().atMostLength(FORECAST_DAYS),
   'schedule?': schedule.or('null'),
   /** Null until the questions are answered or declined. */
   'komonoAnswers?': komonoAnswers.or('null'),
@@ -168,7 +173,7 @@ export const recordFields = {
 };
 
 /** A device sets one together with the title, when it adds a piece of the default checklist. */
-const templateKey = type(/^[a-z-]{1,30}(\.[a-z-]{1,30}){1,2}$/).describe(
+const templateKey = type(/^[a-z-]{1,30}(\.[a-z-]{1,30}){2}$/).describe(
   'a key of the default checklist, such as komono.pets.grooming',
 );
 

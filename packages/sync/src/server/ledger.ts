@@ -28,7 +28,7 @@ const SHORT_VALUE_LENGTH = 40;
 export function textLengthOf(record: JourneyRecord | null | undefined): number {
   let total = 0;
   for (const value of Object.values<unknown>(record?.fields ?? {})) {
-    const { length } = String(value);
+    const { length } = value && typeof value === 'object' ? JSON.stringify(value) : String(value);
     if (length > SHORT_VALUE_LENGTH) total += length;
   }
   return total;

@@ -1,5 +1,5 @@
 import type { User } from '@tidy/api';
-import type { Journey } from '@tidy/domain';
+import { withAddedFields, type Journey } from '@tidy/domain';
 import { accountStore } from '../account-store';
 import type { QueuedPhoto } from '../photos/queue';
 import { storedJson, type StoredJson } from '../stored-json';
@@ -9,16 +9,13 @@ export interface EarlierJourney {
   readonly user: User;
   readonly journey: Journey;
   readonly queuedPhotos: readonly QueuedPhoto[];
+  /** The storage that has its photo files. Without it, the account's own. */
+  readonly filesIn?: string;
 }
 
 /** It waits in the account's store until that account has a journey again. */
 export const earlierJourney = (userId: string): StoredJson<EarlierJourney> =>
   storedJson(accountStore(userId), 'earlier-journey');
 
-const NO_LATER_LISTS: Partial<Journey> = { sittings: [], bags: [], checkUps: [], farewells: [] };
-
-/** The first release may have set it aside, whose journeys lacked some lists. */
-export const journeyOf = ({ journey }: EarlierJourney): Journey => ({
-  ...NO_LATER_LISTS,
-  ...journey,
-});
+/** An earlier release may have set it aside. */
+export const journeyOf = ({ journey }: EarlierJourney): Journey => withAddedFields(journey);

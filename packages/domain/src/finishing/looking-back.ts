@@ -1,7 +1,7 @@
 import { goneBags } from './bags.ts';
-import { localDay, type Day } from './days.ts';
-import type { Journey } from './journey.ts';
-import { isFinished, itemsOf } from './journey-queries.ts';
+import { localDay, type Day } from '../days.ts';
+import type { Journey } from '../journey.ts';
+import { isFinished, itemsOf } from '../journey-queries.ts';
 
 export interface Totals {
   readonly itemsDone: number;

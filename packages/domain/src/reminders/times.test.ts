@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
-import { addDays } from './days.ts';
-import { reminderTimes } from './reminder-times.ts';
-import { hourInZone } from './time-zones.ts';
+import { addDays } from '../days.ts';
+import { reminderTimes } from './times.ts';
+import { hourInZone } from '../time-zones.ts';
 
 it.each([
   ['an ordinary day', 'Pacific/Auckland', '2027-06-24', 9, '2027-06-23T21:00Z'],

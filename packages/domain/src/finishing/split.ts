@@ -1,7 +1,7 @@
-import type { PlacedItem } from './journey-queries.ts';
-import { compareOrder, placeAt, type Ordered } from './order.ts';
-import type { Edit } from './records.ts';
-import { cleanText, textProblem, textRules } from './text.ts';
+import type { PlacedItem } from '../journey-queries.ts';
+import { compareOrder, placeAt, type Ordered } from '../order.ts';
+import type { Edit } from '../records.ts';
+import { cleanText, textProblem, textRules } from '../text.ts';
 
 export const MAX_PIECES = 20;
 

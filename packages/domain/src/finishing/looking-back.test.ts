@@ -1,8 +1,8 @@
 import { expect, it } from 'vitest';
-import { localNoon } from './days.ts';
-import { tickItem } from './edits.ts';
+import { localNoon } from '../days.ts';
+import { tickItem } from '../edits.ts';
 import { progressAgainstPlan, totalsOf } from './looking-back.ts';
-import { newHome } from './planner/testing/home.ts';
+import { newHome } from '../planner/testing/home.ts';
 
 function tickedOn(days) {
   const home = newHome('2027-03-01');

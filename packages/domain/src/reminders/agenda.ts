@@ -1,7 +1,7 @@
-import { daysBetween, type Day } from './days.ts';
-import type { Journey } from './journey.ts';
-import { openItems } from './journey-queries.ts';
-import { isPaused, type Pause } from './pause.ts';
+import { daysBetween, type Day } from '../days.ts';
+import type { Journey } from '../journey.ts';
+import { openItems } from '../journey-queries.ts';
+import { isPaused, type Pause } from '../pause.ts';
 
 interface Tally {
   count: number;

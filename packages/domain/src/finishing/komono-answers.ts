@@ -1,12 +1,12 @@
 import { v5 } from 'uuid';
-import { KOMONO_TOPICS } from './choices.ts';
-import { komonoQuestions } from './default-checklist/komono-questions.ts';
-import type { ItemTemplate } from './default-checklist/template.ts';
-import { markNoneOwned, untickItem } from './edits.ts';
-import type { Category, Item, Journey } from './journey.ts';
-import { findCategory, itemsOf, roomForItems } from './journey-queries.ts';
-import { orderAfter, type Ordered } from './order.ts';
-import type { Edit } from './records.ts';
+import { KOMONO_TOPICS } from '../choices.ts';
+import { komonoQuestions } from '../default-checklist/komono-questions.ts';
+import type { ItemTemplate } from '../default-checklist/template.ts';
+import { markNoneOwned, untickItem } from '../edits.ts';
+import type { Category, Item, Journey } from '../journey.ts';
+import { findCategory, itemsOf, roomForItems } from '../journey-queries.ts';
+import { orderAfter, type Ordered } from '../order.ts';
+import type { Edit } from '../records.ts';
 
 export type KomonoAnswers = NonNullable<Journey['komonoAnswers']>;
 

@@ -1,8 +1,8 @@
-import type { Destination } from './choices.ts';
-import { addDays, type Day } from './days.ts';
-import type { Bag, Journey } from './journey.ts';
-import type { Edit } from './records.ts';
-import { cleanText, textRules } from './text.ts';
+import type { Destination } from '../choices.ts';
+import { addDays, type Day } from '../days.ts';
+import type { Bag, Journey } from '../journey.ts';
+import type { Edit } from '../records.ts';
+import { cleanText, textRules } from '../text.ts';
 
 /** What the user chooses about a bag. */
 export type BagDetails = Pick<Bag, 'label' | 'destination' | 'leaveBy'>;

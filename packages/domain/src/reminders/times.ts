@@ -1,5 +1,5 @@
-import { addDays, DAY_MS, type Day } from './days.ts';
-import { dayInZone, hourInZone } from './time-zones.ts';
+import { addDays, DAY_MS, type Day } from '../days.ts';
+import { dayInZone, hourInZone } from '../time-zones.ts';
 
 /** After an outage, a reminder may go this long after its hour. */
 export const MAX_REMINDER_DELAY_MS = DAY_MS / 12;

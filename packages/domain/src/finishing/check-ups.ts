@@ -1,8 +1,8 @@
-import type { CheckUpAnswer } from './choices.ts';
-import { addDays, daysBetween, localDay, type Day } from './days.ts';
-import type { Category, Journey } from './journey.ts';
-import { isPaused } from './pause.ts';
-import type { Edit } from './records.ts';
+import type { CheckUpAnswer } from '../choices.ts';
+import { addDays, daysBetween, localDay, type Day } from '../days.ts';
+import type { Category, Journey } from '../journey.ts';
+import { isPaused } from '../pause.ts';
+import type { Edit } from '../records.ts';
 
 const DAYS_LATEST_FIRST = [180, 90, 30];
 

@@ -1,6 +1,6 @@
-import type { Farewell, Journey } from './journey.ts';
-import type { Edit } from './records.ts';
-import { cleanText, textRules } from './text.ts';
+import type { Farewell, Journey } from '../journey.ts';
+import type { Edit } from '../records.ts';
+import { cleanText, textRules } from '../text.ts';
 
 type Identified = Pick<Farewell, 'id'>;
 

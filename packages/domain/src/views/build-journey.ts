@@ -1,0 +1,105 @@
+import { CATEGORY_KINDS, categoryNumber, percentDone } from '../categories.ts';
+import type { Day } from '../days.ts';
+import type { Category, Farewell, Journey, Sitting, SubCategory } from '../journey.ts';
+import { itemsOf } from '../journey-queries.ts';
+import { compareOrder } from '../order.ts';
+import { addedFields, type JourneyRecord, type RecordOf } from '../records.ts';
+import { dueDatesOf, type DueDates } from './due-dates.ts';
+import { viewItem } from './item-view.ts';
+import { sortedItems } from './sorted-items.ts';
+import { byId, growTree, type Tree } from './tree.ts';
+
+function viewSubCategory(
+  record: RecordOf<'subCategory'>,
+  tree: Tree,
+  datesIn: (list: readonly RecordOf<'item'>[]) => (item: RecordOf<'item'>) => Day,
+): SubCategory {
+  const { id, fields, stamps } = record;
+  const items = sortedItems(record, tree.items.get(id) ?? []);
+  const dueDateOf = datesIn(items);
+  return {
+    id,
+    categoryId: fields.categoryId,
+    name: fields.name,
+    templateKey: fields.templateKey,
+    isCustom: fields.templateKey === null,
+    renamed: 'name' in stamps,
+    order: fields.order,
+    items: items.map((item) => viewItem(item, dueDateOf(item), tree.photos.get(item.id))),
+  };
+}
+
+function viewCategory(record: RecordOf<'category'>, tree: Tree, dates: DueDates): Category {
+  const { id, fields } = record;
+  const dueDate = dates.ofCategory(record);
+  const subCategories = (tree.subCategories.get(id) ?? [])
+    .map((subCategory) =>
+      viewSubCategory(subCategory, tree, (list) => dates.ofItemsIn(record, list)),
+    )
+    .sort(compareOrder);
+  let itemCount = 0;
+  let doneCount = 0;
+  for (const { items } of subCategories) {
+    itemCount += items.length;
+    for (const item of items) if (item.done) doneCount += 1;
+  }
+  const percent = percentDone(doneCount, itemCount);
+  const unlockedStatus = percent === 100 ? 'completed' : 'active';
+  return {
+    id,
+    kind: fields.kind,
+    order: categoryNumber(fields.kind),
+    status: fields.unlocked ? unlockedStatus : 'locked',
+    percent,
+    doneCount,
+    itemCount,
+    dueDate,
+    dueDateEdited: fields.dueDate !== null,
+    completedAt: fields.completedAt,
+    subCategories,
+  };
+}
+
+function standingSittings({ sittings }: Tree, categories: readonly Category[]): Sitting[] {
+  if (sittings.length === 0) return sittings;
+  const sat = new Set(sittings.map(({ itemId }) => itemId));
+  const standing = new Set<string>();
+  for (const category of categories) {
+    for (const { id } of itemsOf(category)) if (sat.has(id)) standing.add(id);
+  }
+  return sittings.filter(({ itemId }) => standing.has(itemId)).sort(byId);
+}
+
+function viewFarewells({ farewells, farewellPhotos }: Tree): Farewell[] {
+  return farewells
+    .map(({ id, fields: { line, madeAt } }) => ({
+      id,
+      line,
+      madeAt,
+      photo: farewellPhotos.get(id) ?? null,
+    }))
+    .sort((a, b) => Date.parse(b.madeAt) - Date.parse(a.madeAt) || byId(a, b));
+}
+
+/** Derives all that people see from a journey's records. Null while they hold no plan yet. */
+export function buildJourney(records: Iterable<JourneyRecord>): Journey | null {
+  const tree = growTree(records);
+  if (!tree.plan) return null;
+  const dates = dueDatesOf(tree.plan);
+  const categories = tree.categories
+    .map((category) => viewCategory(category, tree, dates))
+    .sort((a, b) => a.order - b.order);
+  const completedCount = categories.filter(({ status }) => status === 'completed').length;
+  return {
+    id: tree.plan.id,
+    ...addedFields.plan,
+    ...tree.plan.fields,
+    completedCount,
+    overallPercent: percentDone(completedCount, CATEGORY_KINDS.length),
+    categories,
+    sittings: standingSittings(tree, categories),
+    bags: tree.bags.sort(byId),
+    checkUps: tree.checkUps.sort(byId),
+    farewells: viewFarewells(tree),
+  };
+}

@@ -1,0 +1,68 @@
+import type { Bag, CheckUp, Farewell, Sitting } from '../journey.ts';
+import type { JourneyRecord, RecordOf } from '../records.ts';
+
+/** The records that are not deleted, with the children listed under their parents' ids. */
+export interface Tree {
+  plan?: RecordOf<'plan'>;
+  readonly categories: RecordOf<'category'>[];
+  readonly subCategories: Map<string, RecordOf<'subCategory'>[]>;
+  readonly items: Map<string, RecordOf<'item'>[]>;
+  readonly photos: Map<string, RecordOf<'photo'>[]>;
+  readonly sittings: Sitting[];
+  readonly bags: Bag[];
+  readonly checkUps: CheckUp[];
+  readonly farewells: RecordOf<'farewell'>[];
+  readonly farewellPhotos: Map<string, Farewell['photo']>;
+}
+
+function append<T>(lists: Map<string, T[]>, key: string, value: T): void {
+  const list = lists.get(key);
+  if (list) list.push(value);
+  else lists.set(key, [value]);
+}
+
+export function viewPlain<Fields extends { deleted: boolean }>({
+  id,
+  fields: { deleted: _, ...fields },
+}: {
+  id: string;
+  fields: Fields;
+}): Omit<Fields, 'deleted'> & { id: string } {
+  return { id, ...fields };
+}
+
+function viewBag(record: RecordOf<'bag'>): Bag {
+  const { planId: _, ...bag } = viewPlain(record);
+  return bag;
+}
+
+export const byId = (a: { id: string }, b: { id: string }): number => (a.id < b.id ? -1 : 1);
+
+export function growTree(records: Iterable<JourneyRecord>): Tree {
+  const tree: Tree = {
+    categories: [],
+    subCategories: new Map(),
+    items: new Map(),
+    photos: new Map(),
+    sittings: [],
+    bags: [],
+    checkUps: [],
+    farewells: [],
+    farewellPhotos: new Map(),
+  };
+  for (const record of records) {
+    if (record.type === 'plan') tree.plan = record;
+    else if (record.type === 'category') tree.categories.push(record);
+    else if (record.fields.deleted) continue;
+    else if (record.type === 'item') append(tree.items, record.fields.subCategoryId, record);
+    else if (record.type === 'photo') append(tree.photos, record.fields.itemId, record);
+    else if (record.type === 'sitting') tree.sittings.push(viewPlain(record));
+    else if (record.type === 'bag') tree.bags.push(viewBag(record));
+    else if (record.type === 'checkUp') tree.checkUps.push(viewPlain(record));
+    else if (record.type === 'farewell') tree.farewells.push(record);
+    else if (record.type === 'farewellPhoto')
+      tree.farewellPhotos.set(record.fields.farewellId, viewPlain(record));
+    else append(tree.subCategories, record.fields.categoryId, record);
+  }
+  return tree;
+}
