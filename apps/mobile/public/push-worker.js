@@ -27,7 +27,8 @@ async function show({ title = 'Home Tidying Organizer', body, data }) {
 
 async function follow(data) {
   const parts = [data?.kind, data?.notificationId, data?.refId].filter(Boolean);
-  const path = parts.length > 0 ? `/push/${parts.map(encodeURIComponent).join('/')}` : '/';
+  const query = data?.journeyId ? `?journey=${encodeURIComponent(data.journeyId)}` : '';
+  const path = parts.length > 0 ? `/push/${parts.map(encodeURIComponent).join('/')}${query}` : '/';
   const [app] = await appWindows();
   if (!app) return self.clients.openWindow(path);
   app.postMessage({ push: 'tapped', path });

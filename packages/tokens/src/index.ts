@@ -64,7 +64,7 @@ export const size = {
   switchThumb: 22,
   icon: { small: 16, medium: 20, large: 24, hero: 56 },
   ring: { small: 48, medium: 54, large: 72, hero: 144 },
-  avatar: { small: 36, medium: 44, large: 80 },
+  avatar: { tiny: 28, small: 36, medium: 44, large: 80 },
   /** Toasts float this far above the bottom edge, clear of the tab bar and of a screen's footer. */
   toastOffset: 88,
   /** The picture beside an article's title. */
@@ -100,3 +100,7 @@ export const textSizes = {
   small: [13, 18],
   caption: [12, 16],
 } as const;
+
+/** In CSS, what follows Newsreader: for the time until it arrives, and for Japanese, which it lacks. */
+export const SERIF_FALLBACKS =
+  "Georgia, 'Hiragino Mincho ProN', 'Yu Mincho', 'Noto Serif CJK JP', 'Noto Serif JP', serif";

@@ -11,9 +11,14 @@ export function storedAccountIds(): string[] {
   return [...new Set(ids)];
 }
 
-/** One account's own corner of the device's store, which `clear` empties. Once wiped, it keeps nothing. */
-export function accountStore(userId: string): TextStore & { clear(): void } {
-  const prefix = `account.${userId}.`;
+export type AccountStore = TextStore & { clear(): void };
+
+/** One account's own corner of the device's store, which `clear` empties. */
+export const accountStore = (userId: string): AccountStore =>
+  subStore(userId, `account.${userId}.`);
+
+/** The keys under a prefix. Once its `owner` is wiped, it keeps nothing. */
+export function subStore(owner: string, prefix: string): AccountStore {
   const keys = (): string[] =>
     deviceStore
       .keys()
@@ -24,7 +29,7 @@ export function accountStore(userId: string): TextStore & { clear(): void } {
   return {
     get: (key) => deviceStore.get(prefix + key),
     set(key, text) {
-      if (!isWiped(userId)) deviceStore.set(prefix + key, text);
+      if (!isWiped(owner)) deviceStore.set(prefix + key, text);
     },
     remove,
     keys,

@@ -1,11 +1,15 @@
 import { useState } from 'react';
 import { parseOwnJson } from '@/platform/own-json';
 import { accountStore, GUEST } from './account-store';
+import { NO_JOURNEY, useConnection } from './journey';
 import { useSession } from './session';
 
 type Draft<Value = string> = [value: Value, setValue: (value: Value) => void, discard: () => void];
 
-/** A draft's key in its account's store. */
+/** These follow the user from journey to journey. Any other stays, and goes, with its journey. */
+const PERSONAL = /^(address|comment|goal|paper|profile|report)\b/;
+
+/** A draft's key in its store. */
 export const draftKey = (name: string): string => `draft.${name}`;
 
 /** The photos of a post or a farewell that is still being written are named only in these drafts. */
@@ -17,13 +21,17 @@ export const FAREWELL_PHOTO_DRAFT = 'farewell-photo';
  * something is typed, and again after `discard`, it is `initial`.
  */
 export function useDraft(name: string, initial = ''): Draft {
-  const store = accountStore(useSession()?.user.id ?? GUEST);
+  const userId = useSession()?.user.id ?? GUEST;
+  const connection = useConnection();
+  const personal = connection === NO_JOURNEY || PERSONAL.test(name);
+  const store = personal ? accountStore(userId) : connection.storage.store;
   const key = draftKey(name);
-  const [draft, setDraft] = useState(() => ({ key, text: store.get(key) }));
-  if (draft.key !== key) setDraft({ key, text: store.get(key) });
+  const id = personal ? key : `${connection.journeyId} ${key}`;
+  const [draft, setDraft] = useState(() => ({ id, text: store.get(key) }));
+  if (draft.id !== id) setDraft({ id, text: store.get(key) });
 
   function keep(text: string | null): void {
-    setDraft({ key, text });
+    setDraft({ id, text });
     try {
       if (text === null || text === initial) store.remove(key);
       else store.set(key, text);

@@ -1,7 +1,6 @@
 import type { SittingUnderWay } from '@tidy/domain/sitting';
 import { useSyncExternalStore } from 'react';
-import { accountStore } from './account-store';
-import { useUser } from './session';
+import { useConnection } from './journey';
 import { storedJson } from './stored-json';
 
 const KEY = 'sitting';
@@ -22,7 +21,7 @@ interface StoredSitting {
 
 /** The unfinished sitting, which belongs to this device and outlives a restart. */
 export function useStoredSitting(): StoredSitting {
-  const store = accountStore(useUser().id);
+  const { store } = useConnection().storage;
   const text = useSyncExternalStore(onWrite, () => store.get(KEY));
   const stored = storedJson<SittingUnderWay>(store, KEY);
   return {

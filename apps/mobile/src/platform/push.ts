@@ -65,7 +65,9 @@ export function onPushTapped(listener: (path: string) => void): () => void {
     const parts = [data?.kind, data?.notificationId, data?.refId].filter(
       (part) => typeof part === 'string',
     );
-    if (parts.length > 0) listener(`/push/${parts.map(encodeURIComponent).join('/')}`);
+    const query =
+      typeof data?.journeyId === 'string' ? `?journey=${encodeURIComponent(data.journeyId)}` : '';
+    if (parts.length > 0) listener(`/push/${parts.map(encodeURIComponent).join('/')}${query}`);
   }
   follow(Notifications.getLastNotificationResponse());
   const subscription = Notifications.addNotificationResponseReceivedListener(follow);

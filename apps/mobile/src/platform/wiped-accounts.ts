@@ -3,7 +3,9 @@ import type { FileStore } from './file-store';
 // Only work that began before a wipe can come after it, and a restart ends all of that.
 const wiped = new Set<string>();
 
-export const isWiped = (userId: string): boolean => wiped.has(userId);
+/** Takes an account's id or `<account>.<journey>`, which is wiped alone or with its account. */
+export const isWiped = (name: string): boolean =>
+  wiped.has(name) || wiped.has(name.replace(/\..*/, ''));
 
 /** From now on the device's stores take nothing for this account. */
 export function markWiped(userId: string): void {

@@ -8,6 +8,7 @@ export interface Account {
   user: User;
   /** The real sync protocol, in memory. Null until onboarding. */
   server: MemoryServer | null;
+  earlier?: MemoryServer[];
 }
 
 interface Mail {
@@ -36,6 +37,9 @@ export const backend = {
   notifications: [],
   content: [],
   quotes: [],
+  visits: [],
+  invitations: [],
+  journeyNames: new Map(),
 };
 
 export function resetBackend(): void {
@@ -54,6 +58,9 @@ export function resetBackend(): void {
     notifications: [],
     content: [],
     quotes: [],
+    visits: [],
+    invitations: [],
+    journeyNames: new Map(),
   });
 }
 
@@ -81,9 +88,12 @@ export function accountOf(email: string): Account {
   return backend.accounts.get(email);
 }
 
-export function onboard(account: Account, { keep, pace, finishDate, weekdays, ...answers }): void {
+export function onboard(
+  account: Account,
+  { id = randomUUID(), keep, pace, finishDate, weekdays, ...answers },
+): void {
   account.server ??= memoryServer({
-    journeyId: randomUUID(),
+    journeyId: id,
     startDate: answers.startDate,
     keep,
     now: () => Date.now(),

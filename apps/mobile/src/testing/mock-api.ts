@@ -1,5 +1,6 @@
 import { ApiError, splitRouteName, type ErrorCode, type RouteName } from '@tidy/api';
 import { routes } from '@tidy/api/routes';
+import { findItem } from '@tidy/domain';
 import { http, HttpResponse } from 'msw';
 import { setupServer } from 'msw/node';
 import { serverUrl } from '@/platform/server-url';
@@ -8,6 +9,7 @@ import { accountOf, backend, findMail, onboard, openSession, sendMail } from './
 import { memberRoutes } from './member-routes';
 import { surroundings } from './native/surroundings';
 import { postRoutes } from './post-routes';
+import { reachJourney, togetherRoutes } from './together-routes';
 
 /** Answers a route as the real server would: the session first, then the route's own schema. */
 function handle(name: RouteName, answer) {
@@ -34,8 +36,8 @@ function handle(name: RouteName, answer) {
 }
 
 export const mockApi = setupServer(
-  ...Object.entries({ ...postRoutes, ...memberRoutes, ...accountRoutes }).map(([name, answer]) =>
-    handle(name, answer),
+  ...Object.entries({ ...postRoutes, ...memberRoutes, ...accountRoutes, ...togetherRoutes }).map(
+    ([name, answer]) => handle(name, answer),
   ),
   handle('POST /api/sign-in', ({ body }) => void sendMail(body.email)),
   handle('POST /api/sign-in/link', ({ body }) => ({ email: findMail(body).email })),
@@ -55,11 +57,15 @@ export const mockApi = setupServer(
     return { journeyId: account.user.journeyId };
   }),
   handle('POST /api/journeys/:id/sync', ({ account, params, body }) => {
-    if (params.id !== account.user.journeyId) throw new ApiError('not_found', 'No such journey.');
-    return account.server.sync(body);
+    const { server, role } = reachJourney(account, params.id);
+    return server.sync(body, { userId: account.user.id, role });
   }),
   handle('POST /api/uploads', ({ account, body }) => {
-    backend.uploads.set(body.id, { ...body, account });
+    const hosts = backend.visits.filter((visit) => visit.account === account && visit.role);
+    const host = hosts
+      .map(({ journeyId }) => reachJourney(account, journeyId).owner)
+      .find(({ server }) => findItem(server.journey(), body.itemId));
+    backend.uploads.set(body.id, { ...body, account: host ?? account });
     return { url: `${serverUrl}/api/media?key=${body.id}` };
   }),
   handle('PUT /api/media', async ({ request }) => {

@@ -8,6 +8,8 @@ interface AvatarProps {
   size?: keyof typeof sizes.avatar;
 }
 
+const INITIALS = { tiny: 'label', small: 'strong', medium: 'strong', large: 'title' } as const;
+
 /** A person's initial. Decorative: their name always stands beside it. */
 export function Avatar({ name, size = 'medium' }: AvatarProps): ReactElement {
   const [initial = ''] = name.trim();
@@ -15,7 +17,7 @@ export function Avatar({ name, size = 'medium' }: AvatarProps): ReactElement {
   const backgroundColor = wash(useColors().accent);
   return (
     <View aria-hidden style={[styles.avatar, { width, height: width, backgroundColor }]}>
-      <Text variant={size === 'large' ? 'title' : 'strong'} color="accent" allowFontScaling={false}>
+      <Text variant={INITIALS[size]} color="accent" allowFontScaling={false}>
         {initial.toUpperCase()}
       </Text>
     </View>

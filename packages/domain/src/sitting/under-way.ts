@@ -77,9 +77,10 @@ export function countDecisions({ decisions }: SittingUnderWay): { kept: number; 
 }
 
 /** The sitting's record as it stands. Writing it again later replaces the figures. */
-export function recordSitting(sitting: SittingUnderWay, now: number): Edit[] {
+export function recordSitting(sitting: SittingUnderWay, now: number, isNew = true): Edit[] {
   const set = {
-    itemId: sitting.itemId,
+    // A helper may name the item only in the edit that makes the record.
+    ...(isNew && { itemId: sitting.itemId }),
     startedAt: new Date(sitting.startedAt).toISOString(),
     seconds: Math.floor(readTimer(sitting, now).ms / 1000),
     ...countDecisions(sitting),

@@ -1,3 +1,6 @@
-import { lazyScreen } from '@/features/shell';
+import { lazyScreen, needing } from '@/features/shell';
 
-export default lazyScreen(() => import('@/features/import'), 'ImportScreen');
+export default needing(
+  'arrange',
+  lazyScreen(() => import('@/features/import'), 'ImportScreen'),
+);

@@ -1,3 +1,6 @@
-import { lazyScreen } from '@/features/shell';
+import { lazyScreen, needing } from '@/features/shell';
 
-export default lazyScreen(() => import('@/features/plan'), 'PlanScreen');
+export default needing(
+  'plan',
+  lazyScreen(() => import('@/features/plan'), 'PlanScreen'),
+);

@@ -1,3 +1,6 @@
-import { lazyScreen } from '@/features/shell';
+import { lazyScreen, needing } from '@/features/shell';
 
-export default lazyScreen(() => import('@/features/sitting'), 'SittingScreen');
+export default needing(
+  'sit',
+  lazyScreen(() => import('@/features/sitting'), 'SittingScreen'),
+);

@@ -1,11 +1,12 @@
 import { ApiError, hasErrorCode, isOutage, type Api } from '@tidy/api';
-import { openReplica, type Replica, type Snapshot } from '@tidy/sync/device';
+import { openReplica, type Replica, type Send, type Snapshot } from '@tidy/sync/device';
 import { createStore, type StoreApi } from 'zustand';
 import { onConnectivityChange } from '@/platform/connectivity';
 import { afterFirstScreen } from '@/platform/first-screen';
 import { newId } from '@/platform/ids';
 import { onReplicaChangedElsewhere, openReplicaStorage } from '@/platform/replica-storage';
 import { isVisible, onVisibilityChange } from '@/platform/visibility';
+import type { JourneyStorage } from '../journey-storage';
 import { createSyncSchedule, type SyncSchedule } from './sync-schedule';
 
 /** Why the last attempt failed: no answer, a refusal, an app too old, or the device's storage. */
@@ -15,13 +16,20 @@ export interface ConnectionState extends Snapshot {
   /** Null until the device's storage has been read. */
   readonly replica: Replica | null;
   readonly trouble: Trouble | null;
+  /** The server has said that the user no longer belongs to this journey. */
+  readonly left: boolean;
 }
 
-/** One account's replica, and what keeps it in step with the server. */
+/** One journey's replica, and what keeps it in step with the server. */
 export interface Connection {
+  readonly journeyId: string;
+  readonly storage: JourneyStorage;
   readonly state: StoreApi<ConnectionState>;
-  /** Nothing is read or sent before this. Gives the function that stops it. */
+  /** It syncs by itself until every caller has called the function that this gives. */
   readonly start: () => () => void;
+  /** Reads the journey from the device, or fetches it if the device lacks it. */
+  readonly load: () => Promise<Replica>;
+  readonly syncNow: () => void;
   readonly retry: () => void;
   /** Keeps the journey's changes from the screens until `work` has ended. */
   readonly quietly: <Result>(work: () => Promise<Result>) => Promise<Result>;
@@ -33,6 +41,7 @@ export const UNOPENED: ConnectionState = {
   waiting: 0,
   setbacks: [],
   trouble: null,
+  left: false,
 };
 
 function troubleOf(error: unknown): Trouble {
@@ -41,10 +50,18 @@ function troubleOf(error: unknown): Trouble {
   return error instanceof ApiError ? 'refused' : 'unreadable';
 }
 
-export function createConnection(api: Api, userId: string, journeyId: string): Connection {
+export function createConnection(
+  api: Api,
+  journeyId: string,
+  storage: JourneyStorage,
+  beforeStoring: () => void,
+): Connection {
   const state = createStore(() => UNOPENED);
   let schedule: SyncSchedule | undefined;
   let quietWorks = 0;
+  let opening: Promise<Replica> | undefined;
+  let users = 0;
+  let stop: (() => void) | undefined;
 
   function publish(): void {
     const { replica } = state.getState();
@@ -59,10 +76,19 @@ export function createConnection(api: Api, userId: string, journeyId: string): C
     });
   }
 
-  async function open(): Promise<Replica> {
+  const send: Send = (body) =>
+    api('POST /api/journeys/:id/sync', { params: { id: journeyId }, body }).catch(
+      (error: unknown) => {
+        if (hasErrorCode(error, 'journey_left')) state.setState({ left: true });
+        throw error;
+      },
+    );
+
+  async function read(): Promise<Replica> {
+    beforeStoring();
     const opened = await openReplica({
-      storage: await openReplicaStorage(userId),
-      send: (body) => api('POST /api/journeys/:id/sync', { params: { id: journeyId }, body }),
+      storage: await openReplicaStorage(storage.name),
+      send,
       now: Date.now,
       newId,
     });
@@ -75,20 +101,30 @@ export function createConnection(api: Api, userId: string, journeyId: string): C
     return replica;
   }
 
+  async function open(): Promise<Replica> {
+    return state.getState().replica ?? (opening ??= read().finally(() => (opening = undefined)));
+  }
+
+  async function load(): Promise<Replica> {
+    const replica = await open();
+    if (!replica.snapshot().journey) await replica.sync();
+    return replica;
+  }
+
   async function attempt(work: () => Promise<unknown>): Promise<boolean> {
     const trouble = await work().then(() => null, troubleOf);
     state.setState({ trouble });
     return trouble === null;
   }
 
-  const sync = (): Promise<boolean> =>
-    attempt(async () => (state.getState().replica ?? (await open())).sync());
+  const sync = (): Promise<boolean> => attempt(async () => (await open()).sync());
 
-  function start(): () => void {
+  function run(): () => void {
     const own = createSyncSchedule({ sync, isVisible, random: Math.random });
     schedule = own;
     const stops = [own.stop];
-    void attempt(open).then(() => {
+    // While it rested, another tab may have stored something.
+    void attempt(() => state.getState().replica?.refresh() ?? open()).then(() => {
       if (schedule !== own) return;
       stops.push(
         onConnectivityChange(own.now),
@@ -103,14 +139,25 @@ export function createConnection(api: Api, userId: string, journeyId: string): C
     });
     return () => {
       schedule = undefined;
-      stops.forEach((stop) => stop());
+      stops.forEach((each) => each());
     };
   }
 
-  function retry(): void {
-    state.setState({ trouble: null });
-    schedule?.now();
+  function start(): () => void {
+    users += 1;
+    if (users === 1) stop = run();
+    return () => {
+      users -= 1;
+      if (users === 0) stop?.();
+    };
   }
 
-  return { state, start, quietly, retry };
+  const syncNow = (): void => schedule?.now();
+
+  function retry(): void {
+    state.setState({ trouble: null });
+    syncNow();
+  }
+
+  return { journeyId, storage, state, start, load, syncNow, quietly, retry };
 }

@@ -1,9 +1,12 @@
 import type { Edit, Journey } from '@tidy/domain';
 import type { Replica, Setback } from '@tidy/sync/device';
+import { useCallback } from 'react';
 import { useStore } from 'zustand';
 import { useStoreWithEqualityFn } from 'zustand/traditional';
 import type { ConnectionState, Trouble } from './connection';
+import { useRole } from './membership';
 import { NO_JOURNEY, useConnection } from './provider';
+import { mayMake, NotAllowedError } from './rights';
 
 function useSelected<Value>(select: (state: ConnectionState) => Value): Value {
   return useStore(useConnection().state, select);
@@ -35,10 +38,15 @@ export function useJourneyPart<Part>(
 
 /**
  * The edits show at once. The promise gives the edits that undo them, or rejects if the device
- * could not store them, and then they are taken back.
+ * could not store them, and then they are taken back. Edits beyond the user's role are never made.
  */
 export function useEditJourney(): (edits: readonly Edit[]) => Promise<Edit[]> {
-  return useReplica().edit;
+  const { edit } = useReplica();
+  const role = useRole();
+  return useCallback(
+    (edits) => (mayMake(role, edits) ? edit(edits) : Promise.reject(new NotAllowedError())),
+    [edit, role],
+  );
 }
 
 export function useSyncStatus(): { waiting: number } {

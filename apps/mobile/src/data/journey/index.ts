@@ -9,4 +9,15 @@ export {
   useSyncObstacle,
   useSyncStatus,
 } from './hooks';
-export { JourneyProvider, useConnection } from './provider';
+export type { Journeys } from './journeys';
+export { useJourneySummary, useMay, usePeople, useRole } from './membership';
+export {
+  JourneyProvider,
+  JourneyScope,
+  NO_JOURNEY,
+  useConnection,
+  useJourneyList,
+  useJourneys,
+  useSessionJourneys,
+} from './provider';
+export { mayMake, NotAllowedError, type Rights } from './rights';

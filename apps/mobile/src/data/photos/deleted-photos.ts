@@ -1,8 +1,7 @@
 import type { Item, Photo } from '@tidy/domain';
 import { useSyncExternalStore } from 'react';
 import { createStore } from 'zustand';
-import { accountStore } from '../account-store';
-import { useUser } from '../session';
+import { useConnection } from '../journey';
 import { storedJson } from '../stored-json';
 import { useQueuedPhotos } from './hooks';
 import { itemPhotos } from './item-photos';
@@ -25,7 +24,7 @@ const writes = createStore(() => 0);
  * because only the server knows of posts and it may be out of reach.
  */
 export function useDeletedPhotos(): DeletedPhotos {
-  const store = accountStore(useUser().id);
+  const { store } = useConnection().storage;
   const queued = useQueuedPhotos();
   const text = useSyncExternalStore(writes.subscribe, () => store.get(KEY));
   const stored = storedJson<readonly DeletedPhoto[]>(store, KEY);

@@ -2,14 +2,15 @@ import type { Api } from '@tidy/api';
 import type { FileStore } from '@/platform/file-store';
 import { openPhotoFiles } from '@/platform/photo-files';
 import type { TextStore } from '@/platform/text-store';
-import { accountStore } from '../account-store';
+import type { Connection } from '../journey';
 import { sessionApi, type Session } from '../session';
 import { openAlbum, type Album } from './album';
 import { openPhotoQueue, type PhotoQueue } from './queue';
 
-/** All that a device holds of one account's photos. */
+/** All that a device holds of one journey's photos. */
 export interface DevicePhotos {
   readonly userId: string;
+  readonly storageName: string;
   readonly api: Api;
   readonly store: TextStore;
   readonly files: FileStore;
@@ -17,22 +18,24 @@ export interface DevicePhotos {
   readonly album: Album;
 }
 
-let opened: { token: string; photos: DevicePhotos } | undefined;
+const opened = new WeakMap<Connection, DevicePhotos>();
 
-/** The same for as long as the session lasts. */
-export function devicePhotos({ token, user }: Session): DevicePhotos {
-  if (opened?.token === token) return opened.photos;
+/** The same for as long as the connection lasts. */
+export function devicePhotos({ token, user }: Session, connection: Connection): DevicePhotos {
+  const known = opened.get(connection);
+  if (known) return known;
   const api = sessionApi(token);
-  const store = accountStore(user.id);
-  const files = openPhotoFiles(user.id);
+  const { name, store } = connection.storage;
+  const files = openPhotoFiles(name);
   const photos = {
     userId: user.id,
+    storageName: name,
     api,
     store,
     files,
     queue: openPhotoQueue(store),
     album: openAlbum(api, files),
   };
-  opened = { token, photos };
+  opened.set(connection, photos);
   return photos;
 }

@@ -2,29 +2,33 @@ import type { Item } from '@tidy/domain';
 import { useEffect, useMemo, useState } from 'react';
 import { createStore, useStore } from 'zustand';
 import { onConnectivityChange } from '@/platform/connectivity';
+import { NO_JOURNEY, useConnection } from '../journey';
 import { useSession } from '../session';
 import type { PhotoVariant } from './album';
 import { devicePhotos, type DevicePhotos } from './device-photos';
 import { itemPhotos, type ItemPhoto } from './item-photos';
-import type { QueuedPhoto } from './queue';
+import { isUnsent, type QueuedPhoto } from './queue';
 
 /** For screens behind the sign-in guard. */
 export function useDevicePhotos(): DevicePhotos {
   const session = useSession();
+  const connection = useConnection();
   if (!session) throw new Error('Photos need a signed-in user.');
-  return devicePhotos(session);
+  return devicePhotos(session, connection);
 }
 
 const NO_QUEUE = createStore<readonly QueuedPhoto[]>(() => []);
 
 export function useQueuedPhotos(): readonly QueuedPhoto[] {
   const session = useSession();
-  return useStore(session ? devicePhotos(session).queue.state : NO_QUEUE);
+  const connection = useConnection();
+  const held = session && connection !== NO_JOURNEY;
+  return useStore(held ? devicePhotos(session, connection).queue.state : NO_QUEUE);
 }
 
 /** How many photos exist only on this device. */
 export function useUnsentPhotoCount(): number {
-  return useQueuedPhotos().filter(({ sent, deletedAt }) => !sent && !deletedAt).length;
+  return useQueuedPhotos().filter(isUnsent).length;
 }
 
 /** Uploaded and queued photos together, oldest first. */

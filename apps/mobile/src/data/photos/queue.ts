@@ -34,6 +34,8 @@ export interface PhotoQueue {
 
 const PREFIX = 'photo.';
 
+export const isUnsent = ({ sent, deletedAt }: QueuedPhoto): boolean => !sent && !deletedAt;
+
 export const byTimeTaken = (a: { takenAt: string }, b: { takenAt: string }): number =>
   Date.parse(a.takenAt) - Date.parse(b.takenAt);
 

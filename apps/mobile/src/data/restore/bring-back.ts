@@ -3,6 +3,8 @@ import type { Replica } from '@tidy/sync/device';
 import { fileName } from '../photos/album';
 import type { DevicePhotos } from '../photos/device-photos';
 import { uploadedPhotos, type PlacedPhoto } from '../photos/places';
+import { currentSession } from '../session';
+import { copyPhotoFiles } from './copy-photo-files';
 import { earlierJourney, journeyOf } from './earlier-journey';
 
 /** A device that has only the thumbnail must not take the place of one that has the picture. */
@@ -19,8 +21,9 @@ async function bringBackJourney(photos: DevicePhotos, replica: Replica): Promise
   const stored = earlierJourney(photos.userId);
   const earlier = stored.read();
   const present = replica.snapshot().journey;
-  if (!earlier || !present) return;
+  if (!earlier || !present || present.id !== currentSession()?.user.journeyId) return;
 
+  await copyPhotoFiles(earlier.filesIn ?? photos.userId, photos.storageName);
   const { edits, itemIds } = carryOver(journeyOf(earlier), present);
   await replica.edit(edits);
   const uploaded = uploadedPhotos(journeyOf(earlier));

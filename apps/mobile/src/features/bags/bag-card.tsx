@@ -1,9 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
-import { addDays, type Bag, type Day } from '@tidy/domain';
+import { addDays, type Bag, type Day, type Edit } from '@tidy/domain';
 import { bagStep, changeBag, deleteBag, markBagGone, suggestedLeaveBy } from '@tidy/domain/bags';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useChange } from '@/features/journey';
+import { useMay } from '@/data/journey';
 import { Button, Card, IconButton, Inline, space, spokenDay, Text } from '@/ui';
 import type { BagSheet } from './bag-sheets';
 import { bagName, destinationName, leaveByPhrase } from './bag-words';
@@ -13,6 +13,9 @@ const DAYS_TO_THINK = 30;
 interface BagCardProps {
   bag: Bag;
   today: Day;
+  /** Only the first bag's step stands out, however many are due. */
+  first: boolean;
+  onChange: (edits: Edit[], confirmation: string) => void;
   onSheet: (sheet: BagSheet) => void;
 }
 
@@ -20,6 +23,7 @@ export function BagCard(props: BagCardProps): ReactElement {
   const { bag, today, onSheet } = props;
   const { t } = useLingui();
   const name = bagName(bag);
+  const may = useMay();
   const when = leaveByPhrase(bag, today);
   return (
     <Card role="group" aria-label={name}>
@@ -30,32 +34,34 @@ export function BagCard(props: BagCardProps): ReactElement {
             {bag.label ? `${destinationName(bag.destination)} · ${when}` : when}
           </Text>
         </View>
-        <IconButton
-          label={t`Options for ${name}`}
-          icon="ellipsis"
-          color="soft"
-          onPress={() => onSheet('menu')}
-        />
+        {may.bag && (
+          <IconButton
+            label={t`Options for ${name}`}
+            icon="ellipsis"
+            color="soft"
+            onPress={() => onSheet('menu')}
+          />
+        )}
       </View>
-      {bag.destination === 'notSure' ? (
-        bagStep(bag, today) === 'review' && <Review {...props} />
-      ) : (
-        <Departure {...props} />
-      )}
+      {may.bag &&
+        (bag.destination === 'notSure' ? (
+          bagStep(bag, today) === 'review' && <Review {...props} />
+        ) : (
+          <Departure {...props} />
+        ))}
     </Card>
   );
 }
 
-function Departure({ bag, today }: BagCardProps) {
+function Departure({ bag, today, first, onChange }: BagCardProps) {
   const { t } = useLingui();
-  const change = useChange();
   const name = bagName(bag);
   const step = bagStep(bag, today);
 
   function donate() {
     const leaveBy = suggestedLeaveBy('donate', today);
     const day = spokenDay(leaveBy, today);
-    void change(changeBag(bag, { destination: 'donate', leaveBy }), t`To be donated by ${day}`);
+    onChange(changeBag(bag, { destination: 'donate', leaveBy }), t`To be donated by ${day}`);
   }
 
   return (
@@ -64,37 +70,49 @@ function Departure({ bag, today }: BagCardProps) {
         <Text color="soft">{t`Not sold? Someone will be glad of it, and you get the space back.`}</Text>
       )}
       <Inline gap="sm">
-        {step === 'donateUnsold' && <Button label={t`Donate it instead`} onPress={donate} />}
+        {step === 'donateUnsold' && (
+          <Button
+            variant={first ? 'primary' : 'secondary'}
+            label={t`Donate it instead`}
+            onPress={donate}
+          />
+        )}
         <Button
-          variant={step === 'leave' ? 'primary' : 'secondary'}
+          variant={first && step === 'leave' ? 'primary' : 'secondary'}
           icon="check"
           label={bag.destination === 'sell' ? t`It’s sold` : t`It’s gone`}
-          onPress={() => void change(markBagGone(bag, new Date()), t`Out the door: ${name}`)}
+          onPress={() => onChange(markBagGone(bag, new Date()), t`Out the door: ${name}`)}
         />
       </Inline>
     </>
   );
 }
 
-function Review({ bag, today, onSheet }: BagCardProps) {
+function Review({ bag, today, first, onChange, onSheet }: BagCardProps) {
   const { t } = useLingui();
-  const change = useChange();
+  const may = useMay();
   const leaveBy = addDays(today, DAYS_TO_THINK);
   const day = spokenDay(leaveBy, today);
   return (
     <>
       <Text color="soft">{t`Time for another look. Did you miss anything in it?`}</Text>
       <Inline gap="sm">
-        <Button label={t`Let it go`} onPress={() => onSheet('letGo')} />
         <Button
-          variant="secondary"
-          label={t`Keep it`}
-          onPress={() => void change(deleteBag(bag), t`Kept. Give it a home.`)}
+          variant={first ? 'primary' : 'secondary'}
+          label={t`Let it go`}
+          onPress={() => onSheet('letGo')}
         />
+        {may.deleteBags && (
+          <Button
+            variant="secondary"
+            label={t`Keep it`}
+            onPress={() => onChange(deleteBag(bag), t`Kept. Give it a home.`)}
+          />
+        )}
         <Button
           variant="quiet"
           label={t`More time`}
-          onPress={() => void change(changeBag(bag, { leaveBy }), t`Next look: ${day}`)}
+          onPress={() => onChange(changeBag(bag, { leaveBy }), t`Next look: ${day}`)}
         />
       </Inline>
     </>

@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { DESTINATIONS, type Bag, type Day } from '@tidy/domain';
 import { changeBag, deleteBag, markBagGone, suggestedLeaveBy } from '@tidy/domain/bags';
 import type { ReactElement } from 'react';
+import { useMay } from '@/data/journey';
 import { useChange } from '@/features/journey';
 import { Menu, Sheet } from '@/ui';
 import { BagForm } from './bag-form';
@@ -21,6 +22,7 @@ interface BagSheetsProps {
 export function BagSheets({ bag, today, sheet, onSheet }: BagSheetsProps): ReactElement {
   const { t } = useLingui();
   const change = useChange();
+  const may = useMay();
   const name = bagName(bag);
   const close = () => onSheet(undefined);
 
@@ -53,7 +55,7 @@ export function BagSheets({ bag, today, sheet, onSheet }: BagSheetsProps): React
               icon: 'rotate-ccw',
               onPress: () => void change(markBagGone(bag, null), t`Waiting again: ${name}`),
             },
-        {
+        may.deleteBags && {
           label: t`Delete`,
           icon: 'trash',
           destructive: true,

@@ -3,9 +3,9 @@ import { useLingui } from '@lingui/react/macro';
 import { localDay } from '@tidy/domain';
 import { goneBags, waitingBags } from '@tidy/domain/bags';
 import { useState, type ReactElement } from 'react';
-import { useJourney } from '@/data/journey';
+import { useJourney, useMay } from '@/data/journey';
 import { useToday } from '@/data/today';
-import { Setbacks, SyncPill } from '@/features/journey';
+import { JourneySwitch, Setbacks, SyncPill, useChange } from '@/features/journey';
 import {
   briefDay,
   Button,
@@ -18,6 +18,7 @@ import {
   SectionTitle,
   Stack,
   TopBar,
+  useSingleTap,
 } from '@/ui';
 import { BagCard } from './bag-card';
 import { BagSheets, type BagSheet } from './bag-sheets';
@@ -30,7 +31,10 @@ const AT_ONCE = 20;
 export function BagsScreen(): ReactElement {
   const { t } = useLingui();
   const journey = useJourney();
+  const may = useMay();
   const today = useToday();
+  const change = useChange();
+  const once = useSingleTap();
   const [adding, setAdding] = useState(false);
   const [open, setOpen] = useState<{ id: string; sheet: BagSheet }>();
   const [shown, setShown] = useState(AT_ONCE);
@@ -49,12 +53,14 @@ export function BagsScreen(): ReactElement {
         </TopBar>
       }
       footer={
-        <Button
-          variant={waiting.length > 0 ? 'secondary' : 'primary'}
-          icon="plus"
-          label={t`New bag`}
-          onPress={() => setAdding(true)}
-        />
+        may.bag && (
+          <Button
+            variant={waiting.length > 0 ? 'secondary' : 'primary'}
+            icon="plus"
+            label={t`New bag`}
+            onPress={() => setAdding(true)}
+          />
+        )
       }
     >
       {journey.bags.length === 0 ? (
@@ -73,12 +79,15 @@ export function BagsScreen(): ReactElement {
           })}
         />
       )}
+      <JourneySwitch />
       <Setbacks />
-      {waiting.slice(0, shown).map((bag) => (
+      {waiting.slice(0, shown).map((bag, place) => (
         <BagCard
           key={bag.id}
           bag={bag}
           today={today}
+          first={place === 0}
+          onChange={(edits, confirmation) => once(() => change(edits, confirmation))}
           onSheet={(sheet) => setOpen({ id: bag.id, sheet })}
         />
       ))}
@@ -95,7 +104,7 @@ export function BagsScreen(): ReactElement {
                 color="soft"
                 label={bagName(bag)}
                 value={briefDay(localDay(new Date(bag.goneAt)), today)}
-                onPress={() => setOpen({ id: bag.id, sheet: 'menu' })}
+                onPress={may.bag ? () => setOpen({ id: bag.id, sheet: 'menu' }) : undefined}
               />
             ))}
           </RowGroup>

@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import { findCategory, type Category, type CategoryKind } from '@tidy/domain';
+import { awaitsKomonoAnswers, findCategory, type Category, type CategoryKind } from '@tidy/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { shallow } from 'zustand/shallow';
@@ -10,13 +10,14 @@ import {
   CategoryRing,
   categoryStatusLabel,
   duePhrase,
+  JourneySwitch,
   LockedNotice,
   OverdueNotice,
   Setbacks,
   usePaused,
 } from '@/features/journey';
 import { KomonoOffer } from '@/features/komono';
-import { Column, Header, lazyPart, space, Text } from '@/ui';
+import { Column, Header, lazyPart, space, Text, useIsWide } from '@/ui';
 
 const AlbumRow = lazyPart(
   () => import('@/features/farewell'),
@@ -34,12 +35,14 @@ function useCategoryPart<Part>(kind: CategoryKind, select: (category: Category) 
 export function CategoryHeader({ kind }: { kind: CategoryKind }): ReactElement | undefined {
   const today = useToday();
   const paused = usePaused(today);
+  const wide = useIsWide();
   const category = useCategoryPart(kind, ({ status, dueDate, completedAt, subCategories }) => ({
     status,
     dueDate,
     completedAt,
     aboveCard: subCategories.length === 1,
   }));
+  const asking = useJourneyPart((journey) => kind === 'komono' && awaitsKomonoAnswers(journey));
   if (!category) return undefined;
   const { status, dueDate, aboveCard } = category;
   const standing =
@@ -53,10 +56,11 @@ export function CategoryHeader({ kind }: { kind: CategoryKind }): ReactElement |
         below={<Count kind={kind} standing={standing} />}
         trailing={<Progress kind={kind} />}
       />
+      {!wide && <JourneySwitch />}
       {status === 'locked' && <LockedNotice />}
-      {kind === 'komono' && <KomonoOffer />}
+      {asking && <KomonoOffer />}
       <Setbacks />
-      <OverdueNotice only={kind} />
+      <OverdueNotice only={kind} brief={asking} />
       {kind === 'sentimental' && status !== 'locked' && <AlbumRow />}
     </Column>
   );

@@ -9,6 +9,7 @@ import {
   categoryName,
   CategoryRing,
   categoryStatusLabel,
+  JourneySwitch,
   overallLabel,
   percentText,
   usePaused,
@@ -47,6 +48,7 @@ export function CategoryList({ journey, selected, onOpen }: CategoryListProps): 
           <IconButton label={t`Search`} icon="search" onPress={() => router.navigate('/search')} />
         }
       />
+      <JourneySwitch />
       <Stack>
         {journey.categories.map((category) => (
           <CategoryCard

@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import type { CategoryKind } from '@tidy/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useJourneyPart } from '@/data/journey';
+import { useJourneyPart, useMay } from '@/data/journey';
 import { categoryName, NoLongerAvailable, SyncPill } from '@/features/journey';
 import { DeletedItemsOffer } from '@/features/photos';
 import { IconButton, Screen, TopBar, useIsWide } from '@/ui';
@@ -16,6 +16,7 @@ export function CategoryScreen(): ReactElement {
 }
 
 export function CategoryChecklist({ kind }: { kind: string }): ReactElement {
+  const may = useMay();
   const [open, setOpen] = useState<OpenSheet>();
   // Only its rows are current here. A tick goes straight to its own row and to the header.
   const category = useJourneyPart(
@@ -30,13 +31,13 @@ export function CategoryChecklist({ kind }: { kind: string }): ReactElement {
       topBar={
         <CategoryBar
           kind={category.kind}
-          onOpen={category.status === 'locked' ? undefined : setOpen}
+          onOpen={category.status === 'locked' || !may.arrange ? undefined : setOpen}
         />
       }
     >
       <DeletedItemsOffer pinned />
       <Checklist category={category} onOpen={setOpen} />
-      {open && <ChecklistSheets kind={category.kind} open={open} onOpen={setOpen} />}
+      {open && may.arrange && <ChecklistSheets kind={category.kind} open={open} onOpen={setOpen} />}
     </Screen>
   );
 }

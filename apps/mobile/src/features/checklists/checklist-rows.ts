@@ -16,17 +16,20 @@ export type ChecklistRow =
   | { type: 'heading' | 'add'; key: string; subCategory: SubCategory }
   | ({ type: 'item'; key: string } & Position & CardEnds);
 
-export function checklistRows({ subCategories, status }: Category): ChecklistRow[] {
-  const locked = status === 'locked';
+export function checklistRows(
+  { subCategories, status }: Category,
+  mayAdd: boolean,
+): ChecklistRow[] {
+  const fixed = status === 'locked' || !mayAdd;
   const rows: ChecklistRow[] = [];
   subCategories.forEach((subCategory, section) => {
     const { id, items, isCustom } = subCategory;
     if (subCategories.length > 1 || isCustom) rows.push({ type: 'heading', key: id, subCategory });
     items.forEach((item, index) => {
-      const last = locked && index === items.length - 1;
+      const last = fixed && index === items.length - 1;
       rows.push({ type: 'item', key: item.id, section, index, first: index === 0, last });
     });
-    if (!locked) rows.push({ type: 'add', key: `add.${id}`, subCategory });
+    if (!fixed) rows.push({ type: 'add', key: `add.${id}`, subCategory });
   });
   return rows;
 }

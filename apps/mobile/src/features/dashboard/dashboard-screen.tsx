@@ -9,11 +9,11 @@ import {
   type Journey,
 } from '@tidy/domain';
 import { useState, useSyncExternalStore, type ReactElement } from 'react';
-import { useJourney } from '@/data/journey';
+import { useJourney, useJourneyList, useMay, useRole } from '@/data/journey';
 import { useDeletedPhotos, useUnsentPhotoCount } from '@/data/photos';
 import { useUser } from '@/data/session';
 import { useToday } from '@/data/today';
-import { OverdueNotice, Setbacks, SyncPill } from '@/features/journey';
+import { JourneySwitch, OverdueNotice, Setbacks, SyncPill } from '@/features/journey';
 import { useAfterFirstScreen } from '@/platform/first-screen';
 import { onVisibilityChange } from '@/platform/visibility';
 import { Header, lazyPart, Screen, spokenDay } from '@/ui';
@@ -50,6 +50,11 @@ const CheckUpCard = lazyPart(
   (checkUps) => checkUps.CheckUpCard,
 );
 
+const LeftNotice = lazyPart(
+  () => import('@/features/together'),
+  (together) => together.LeftNotice,
+);
+
 const UnreadCounter = lazyPart(
   () => import('./server-parts'),
   (parts) => parts.UnreadCounter,
@@ -67,26 +72,34 @@ export function DashboardScreen(): ReactElement {
   const hasUnsentPhotos = useUnsentPhotoCount() > 0;
   const hasDeletedPhotos = useDeletedPhotos().photos.length > 0;
   const [unread, setUnread] = useState(0);
-  const checkUp = dueCheckUp(journey, today);
+  const may = useMay();
+  const own = useRole() === 'owner';
+  const hasLeftOne = useJourneyList(({ lostHosts }) => lostHosts.length > 0);
+  const checkUp = may.checkUp && dueCheckUp(journey, today);
+  const paused = isPaused(journey, today);
+  const asksKomono = !checkUp && !paused && awaitsKomonoAnswers(journey);
   const drawn = useAfterFirstScreen();
   return (
     <Screen title={t`Home`}>
       <Header
-        above={whereYouAre(journey, today)}
+        above={own ? whereYouAre(journey, today) : undefined}
         title={greeting(displayName ?? '', hour)}
         trailing={<Bell unread={unread} />}
       />
+      <JourneySwitch />
+      {hasLeftOne && <LeftNotice />}
       <SyncPill />
       <Setbacks />
       {hasUnsentPhotos && <HeldPhotos />}
       {hasDeletedPhotos && <DeletedItemsOffer />}
-      {isPaused(journey, today) && <PauseNotice journey={journey} today={today} />}
+      {paused && <PauseNotice journey={journey} today={today} />}
       <ProgressCard journey={journey} today={today} />
       <NextStep journey={journey} today={today} />
-      {!checkUp && awaitsKomonoAnswers(journey) && <KomonoOffer />}
+      {/* Only one thing asks at a time. Beside a question, what slipped is a single line. */}
+      <OverdueNotice brief={checkUp !== null || asksKomono} />
+      {asksKomono && <KomonoOffer />}
       {checkUp && <CheckUpCard due={checkUp} today={today} />}
       <DailyQuote today={today} />
-      <OverdueNotice />
       {hasBagInSight(journey, today) && <BagsLine />}
       {drawn && <UnreadCounter onCount={setUnread} />}
       {drawn && <Latest />}

@@ -3,12 +3,16 @@ import {
   findItem,
   isFinished,
   nextDueItem,
+  openItems,
   type Day,
   type Journey,
   type PlacedItem,
 } from '@tidy/domain';
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { router } from 'expo-router';
+import { type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useMay, type Rights } from '@/data/journey';
+import { useUser } from '@/data/session';
 import { useStoredSitting } from '@/data/sitting';
 import {
   categoryName,
@@ -32,10 +36,9 @@ import {
   space,
   Stack,
   Text,
+  useSingleTap,
   type ColorName,
 } from '@/ui';
-
-const DOUBLE_TAP_MS = 400;
 
 const EndOfSitting = lazyPart(
   () => import('@/features/sitting'),
@@ -50,9 +53,11 @@ interface NextStepProps {
 /** An unfinished sitting takes the place of what is due next, so there is still only one step. */
 export function NextStep({ journey, today }: NextStepProps): ReactElement {
   const { sitting } = useStoredSitting();
-  const begun = sitting && findItem(journey, sitting.itemId);
+  const may = useMay();
+  const me = useUser().id;
+  const begun = may.sit && sitting ? findItem(journey, sitting.itemId) : undefined;
   const unfinished = begun?.item.done === false;
-  const next = unfinished ? begun : nextDueItem(journey);
+  const next = unfinished ? begun : (nextAssigned(journey, may, me) ?? nextDueItem(journey));
   return (
     <>
       {next ? (
@@ -65,8 +70,22 @@ export function NextStep({ journey, today }: NextStepProps): ReactElement {
   );
 }
 
+/** A helper's own items come before the rest. */
+function nextAssigned(journey: Journey, may: Rights, userId: string): PlacedItem | undefined {
+  if (may.assign || !may.tick) return undefined;
+  const [first] = openItems(journey)
+    .filter(({ assigneeId }) => assigneeId === userId)
+    .sort((a, b) => a.dueDate.localeCompare(b.dueDate));
+  return first && findItem(journey, first.id);
+}
+
 function NoItem({ journey }: { journey: Journey }) {
   const { t } = useLingui();
+  const may = useMay();
+  const current = useUser().journeyId === journey.id;
+  if (isFinished(journey) && !may.arrange) {
+    return <StepCard above={t`All five categories`} color="accent" title={t`Journey complete`} />;
+  }
   if (isFinished(journey)) {
     return (
       <StepCard
@@ -76,6 +95,13 @@ function NoItem({ journey }: { journey: Journey }) {
         body={t`Everything you kept has a place. If a corner fills up again, untick its item and give it another look.`}
       >
         <Button label={t`See your badges`} onPress={() => openTab('/profile')} />
+        {current && (
+          <Button
+            variant="quiet"
+            label={t`Begin a new journey`}
+            onPress={() => router.navigate('/journeys?begin=1')}
+          />
+        )}
       </StepCard>
     );
   }
@@ -85,7 +111,7 @@ function NoItem({ journey }: { journey: Journey }) {
   const name = categoryName(empty.kind);
   return (
     <StepCard above={t`Next up · ${name}`} color={empty.kind} title={t`This checklist is empty`}>
-      <Button label={t`Add an item`} onPress={() => openCategory(empty.kind)} />
+      {may.arrange && <Button label={t`Add an item`} onPress={() => openCategory(empty.kind)} />}
     </StepCard>
   );
 }
@@ -98,18 +124,13 @@ interface NextItemProps extends PlacedItem {
 function NextItem({ item, category, today, unfinished }: NextItemProps) {
   const { t } = useLingui();
   const setDone = useSetDone();
+  const may = useMay();
   const name = categoryName(category.kind);
   const paused = usePaused(today);
   const due = duePhrase(item.dueDate, today, paused);
   const title = itemTitle(item);
-  const markedAt = useRef(-Infinity);
-
-  // The next item slides under the same button, where a double tap would tick it unseen.
-  function markDone() {
-    if (performance.now() - markedAt.current < DOUBLE_TAP_MS) return;
-    markedAt.current = performance.now();
-    void setDone(item, true);
-  }
+  const once = useSingleTap();
+  const markDone = () => once(() => setDone(item, true));
 
   return (
     <StepCard
@@ -126,12 +147,14 @@ function NextItem({ item, category, today, unfinished }: NextItemProps) {
         />
       }
     >
-      <Button
-        icon="play"
-        label={unfinished ? t`Go on tidying` : t`Start tidying`}
-        onPress={() => openSitting()}
-      />
-      <Button variant="secondary" label={t`Mark done`} onPress={markDone} />
+      {may.sit && (
+        <Button
+          icon="play"
+          label={unfinished ? t`Go on tidying` : t`Start tidying`}
+          onPress={() => openSitting()}
+        />
+      )}
+      {may.tick && <Button variant="secondary" label={t`Mark done`} onPress={markDone} />}
     </StepCard>
   );
 }
@@ -142,7 +165,7 @@ interface StepCardProps {
   title: string;
   body?: string;
   corner?: ReactNode;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 function StepCard({ above, color, title, body, corner, children }: StepCardProps) {
@@ -157,7 +180,7 @@ function StepCard({ above, color, title, body, corner, children }: StepCardProps
         </Text>
         {body !== undefined && <Text color="soft">{body}</Text>}
       </Stack>
-      <Inline>{children}</Inline>
+      {[children].flat().some(Boolean) && <Inline>{children}</Inline>}
       <View style={styles.corner}>{corner}</View>
     </Card>
   );

@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { plannedFinish, type Day, type Journey } from '@tidy/domain';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { useMay } from '@/data/journey';
 import {
   categoryName,
   CategoryRing,
@@ -32,7 +33,7 @@ export function ProgressCard({ journey, today }: { journey: Journey; today: Day 
   const { width } = useWindowDimensions();
   const twoRows = useHasLargeText() || width < size.smallPhone;
   const ringSize = width < size.roomyPhone ? 'small' : 'medium';
-  const finish = plannedFinish(journey);
+  const finish = useMay().plan && plannedFinish(journey);
   const percent = journey.overallPercent;
   return (
     <Card style={styles.card}>

@@ -1,14 +1,15 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
-import { useJourneyPart } from '@/data/journey';
+import { useJourneyPart, useMay } from '@/data/journey';
 import { Icon, Row, RowGroup } from '@/ui';
 import { openAlbum } from './farewell-links';
 
 /** The way into the album from other screens. */
-export function AlbumRow(): ReactElement {
+export function AlbumRow(): ReactElement | null {
   const { t } = useLingui();
   const count = useJourneyPart(({ farewells }) => farewells.length);
+  if (!useMay().seeAlbum) return null;
   return (
     <RowGroup>
       <Row

@@ -9,8 +9,9 @@ import {
 } from '@tidy/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useJourney } from '@/data/journey';
+import { useJourney, useJourneySummary, useMay, usePeople } from '@/data/journey';
 import { useItemPhotos } from '@/data/photos';
+import { useStoredSitting } from '@/data/sitting';
 import { useToday } from '@/data/today';
 import { AlbumRow } from '@/features/farewell';
 import {
@@ -18,6 +19,7 @@ import {
   isLate,
   itemTip,
   itemTitle,
+  JourneySwitch,
   LockedNotice,
   NoLongerAvailable,
   openShare,
@@ -26,8 +28,8 @@ import {
   subCategoryName,
   SyncPill,
   useChange,
-  useSetDone,
   usePaused,
+  useSetDone,
 } from '@/features/journey';
 import { ItemPhotosSection } from '@/features/photos';
 import {
@@ -46,14 +48,19 @@ import {
   Text,
   TopBar,
 } from '@/ui';
+import { AssigneeRow } from './assignee-row';
 import { HomeField } from './home-field';
+import { ItemElsewhere } from './item-elsewhere';
 import { ItemSheets, type ItemSheet } from './item-sheets';
 import { NotesField } from './notes-field';
 
 export function ItemScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const placed = findItem(useJourney(), id);
-  return placed ? <ItemDetail key={id} placed={placed} /> : <NoLongerAvailable />;
+  const [seenId, setSeenId] = useState<string>();
+  if (placed && seenId !== id) setSeenId(id);
+  if (placed) return <ItemDetail key={id} placed={placed} />;
+  return seenId === id ? <NoLongerAvailable /> : <ItemElsewhere key={id} id={id} />;
 }
 
 function ItemDetail({ placed }: { placed: PlacedItem }) {
@@ -62,11 +69,17 @@ function ItemDetail({ placed }: { placed: PlacedItem }) {
   const today = useToday();
   const paused = usePaused(today);
   const change = useChange();
+  const may = useMay();
+  const summary = useJourneySummary();
   const [sheet, setSheet] = useState<ItemSheet>();
+  const underWay = useStoredSitting().sitting?.itemId === item.id;
   const hasPhotos = useItemPhotos(item).length > 0;
   const title = itemTitle(item);
   const tip = itemTip(item);
   const locked = category.status === 'locked';
+  const ticks = may.tick && !locked;
+  const notes = may.note && !locked;
+  const plans = may.plan && !locked;
   const late = isLate(item, locked || paused, today);
   const place = [categoryName(category.kind)];
   if (category.subCategories.length > 1) place.push(subCategoryName(subCategory));
@@ -74,8 +87,10 @@ function ItemDetail({ placed }: { placed: PlacedItem }) {
 
   const buttons = (
     <Inline gap="xs">
-      {hasPhotos && <IconButton label={t`Share`} icon="share" onPress={() => openShare(item)} />}
-      {!locked && (
+      {hasPhotos && may.share && (
+        <IconButton label={t`Share`} icon="share" onPress={() => openShare(item)} />
+      )}
+      {!locked && may.arrange && (
         <IconButton
           label={t`Options for ${title}`}
           icon="ellipsis"
@@ -96,43 +111,49 @@ function ItemDetail({ placed }: { placed: PlacedItem }) {
           </SyncPill>
         </TopBar>
       }
-      footer={!locked && <DoneButton item={item} />}
+      footer={ticks && <DoneButton item={item} />}
     >
       <Header title={title} />
+      {summary && summary.role !== 'owner' && <JourneySwitch />}
       {item.done && <DoneLine {...placed} />}
       {tip !== undefined && <Text color="soft">{tip}</Text>}
-      {!locked && !item.done && (
+      {!locked && may.sit && !item.done && (
         <Button
           variant="secondary"
           icon="play"
-          label={t`Start tidying`}
+          label={underWay ? t`Go on tidying` : t`Start tidying`}
           onPress={() => openSitting(item)}
         />
       )}
       {locked && <LockedNotice />}
       <Setbacks about={item.id} />
-      <ItemPhotosSection item={item} readOnly={locked} />
+      <ItemPhotosSection item={item} readOnly={locked || !may.photograph} />
       {category.kind === 'sentimental' && !locked && <AlbumRow />}
       <RowGroup>
         <Row
           icon="calendar"
           label={t`Due date`}
-          detail={late ? t`Past its date. Pick a new day.` : undefined}
+          detail={late && plans ? t`Past its date. Pick a new day.` : undefined}
           value={calendarDay(item.dueDate, today)}
           valueColor={late ? 'late' : 'soft'}
-          onPress={locked ? undefined : () => setSheet('dueDate')}
+          onPress={plans ? () => setSheet('dueDate') : undefined}
         />
-        <SwitchRow
-          icon="bell"
-          label={t`Remind me`}
-          on={item.reminderOn}
-          disabled={locked}
-          onChange={(on) => void change(setReminder(item, on))}
-        />
+        {summary && summary.guests.length > 0 && (
+          <AssigneeRow item={item} summary={summary} readOnly={locked} />
+        )}
+        {may.plan && (
+          <SwitchRow
+            icon="bell"
+            label={t`Remind me`}
+            on={item.reminderOn}
+            disabled={locked}
+            onChange={(on) => void change(setReminder(item, on))}
+          />
+        )}
       </RowGroup>
-      {(!locked || item.home !== '') && <HomeField item={item} readOnly={locked} />}
-      {(!locked || item.notes !== '') && <NotesField item={item} readOnly={locked} />}
-      {!locked && !item.done && (
+      {(notes || item.home !== '') && <HomeField item={item} readOnly={!notes} />}
+      {(notes || item.notes !== '') && <NotesField item={item} readOnly={!notes} />}
+      {ticks && !item.done && (
         <Button
           variant="quiet"
           icon="circle-slash"
@@ -149,7 +170,9 @@ function DoneLine({ item, category }: PlacedItem) {
   const { t } = useLingui();
   const today = useToday();
   const day = item.doneAt && spokenDay(localDay(new Date(item.doneAt)), today);
-  const done = day ? t`Done ${day}` : t`Done`;
+  const name = usePeople()?.find(({ id }) => id === item.doneBy)?.displayName;
+  const unnamed = day ? t`Done ${day}` : t`Done`;
+  const done = day && name ? t`Done ${day} by ${name}` : unnamed;
   return (
     <Inline gap="sm">
       <Icon name="check" color={category.kind} bold />

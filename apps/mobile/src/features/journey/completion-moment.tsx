@@ -3,6 +3,7 @@ import { useLingui } from '@lingui/react/macro';
 import { isFinished, type Category, type Item } from '@tidy/domain';
 import { useEffect, type ComponentType, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useRole } from '@/data/journey';
 import { useToday } from '@/data/today';
 import { dismissToast } from '@/platform/toasts';
 import { Appear, Button, Card, Column, FullWindow, Inline, size, space, Stack, Text } from '@/ui';
@@ -33,11 +34,12 @@ export function CompletionMoment(props: MomentProps): ReactElement | undefined {
 
 function Moment({ category, journey, undo, Keepsake }: Completion & MomentProps) {
   const { t } = useLingui();
+  const own = useRole() === 'owner';
   const name = categoryName(category.kind);
   const finished = isFinished(journey);
   const next = journey.categories.find(({ status }) => status === 'active');
   const nextName = next && categoryName(next.kind);
-  const title = finished ? t`Your home is in order` : t`${name} complete`;
+  const title = finished && own ? t`Your home is in order` : t`${name} complete`;
   const closeAnd = (act: () => void) => () => {
     closeCompletion();
     act();
@@ -54,9 +56,11 @@ function Moment({ category, journey, undo, Keepsake }: Completion & MomentProps)
                 {title}
               </Text>
               <Text color="soft" centered>
-                {finished
-                  ? t`${name} was the last category. What is around you now is what you chose.`
-                  : t`${plural(category.itemCount, { one: '# item', other: '# items' })} done, and the badge is on your profile.`}
+                {!own
+                  ? t`Every item in it is done. Thank you for helping.`
+                  : finished
+                    ? t`${name} was the last category. What is around you now is what you chose.`
+                    : t`${plural(category.itemCount, { one: '# item', other: '# items' })} done, and the badge is on your profile.`}
               </Text>
             </Stack>
             <Stack gap="sm" centered>
@@ -81,7 +85,7 @@ function Moment({ category, journey, undo, Keepsake }: Completion & MomentProps)
             onPress={closeAnd(() => openCategory(next.kind))}
           />
         ) : (
-          <Button label={t`See your badges`} onPress={closeAnd(() => openTab('/profile'))} />
+          own && <Button label={t`See your badges`} onPress={closeAnd(() => openTab('/profile'))} />
         )}
         <Inline centered>
           <Button variant="quiet" label={t`Not now`} onPress={closeCompletion} />

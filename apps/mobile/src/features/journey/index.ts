@@ -1,9 +1,12 @@
 export { categoryLooks, categoryName, percentText, progressLabel } from './categories';
 export { CategoryBadge, CategoryRing } from './category-ring';
 export { itemTip, itemTitle, subCategoryName } from './checklist-text';
+export { closeCompletion } from './completion';
 export { CompletionMoment } from './completion-moment';
 export { DueDateSheet } from './due-date-sheet';
 export { openCategory, openItem, openPlan, openShare, openSitting, openTab } from './journey-links';
+export { JourneySwitch } from './journey-switch';
+export { journeyTitle, standingIn } from './journey-words';
 export { LockedNotice } from './locked-notice';
 export { NameSheet } from './name-sheet';
 export { NoLongerAvailable } from './no-longer-available';

@@ -3,9 +3,9 @@ import { useLingui } from '@lingui/react/macro';
 import { addDays, overdueItems, setCategoryDueDate, setItemDueDate } from '@tidy/domain';
 import type { Category, CategoryKind, Day, Edit, Journey } from '@tidy/domain';
 import type { ReactElement } from 'react';
-import { useJourney, useJourneyPart } from '@/data/journey';
+import { useJourney, useJourneyPart, useMay } from '@/data/journey';
 import { useToday } from '@/data/today';
-import { Button, Notice, spokenDay } from '@/ui';
+import { Button, Icon, Notice, Row, RowGroup, spokenDay } from '@/ui';
 import { openPlan } from './journey-links';
 import { useChange } from './use-change';
 
@@ -14,17 +14,38 @@ const DAYS_OF_GRACE = 7;
 interface OverdueNoticeProps {
   /** Narrows the notice to one category. */
   only?: CategoryKind;
+  /** One line, for where something else has the user's attention. */
+  brief?: boolean;
 }
 
 const narrowed = ({ categories }: Journey, only?: CategoryKind): Category[] =>
   categories.filter(({ kind }) => !only || kind === only);
 
-export function OverdueNotice({ only }: OverdueNoticeProps): ReactElement | null {
+export function OverdueNotice({ only, brief }: OverdueNoticeProps): ReactElement | null {
   const today = useToday();
   const count = useJourneyPart(
     (journey) => overdueItems({ ...journey, categories: narrowed(journey, only) }, today).length,
   );
-  return count > 0 ? <LateItems only={only} count={count} today={today} /> : null;
+  if (!useMay().plan || count === 0) return null;
+  return brief ? <LateLine count={count} /> : <LateItems only={only} count={count} today={today} />;
+}
+
+const slipped = (count: number): string =>
+  plural(count, { one: '# item slipped past its date', other: '# items slipped past their date' });
+
+function LateLine({ count }: { count: number }) {
+  const { t } = useLingui();
+  return (
+    <RowGroup>
+      <Row
+        icon="calendar"
+        label={t`Re-plan from today`}
+        detail={slipped(count)}
+        trailing={<Icon name="chevron-right" color="soft" />}
+        onPress={openPlan}
+      />
+    </RowGroup>
+  );
 }
 
 function LateItems({ only, count, today }: OverdueNoticeProps & { count: number; today: Day }) {
@@ -51,10 +72,7 @@ function LateItems({ only, count, today }: OverdueNoticeProps & { count: number;
     <Notice
       tone="late"
       icon="calendar"
-      title={t`${plural(count, {
-        one: '# item slipped past its date',
-        other: '# items slipped past their date',
-      })}`}
+      title={slipped(count)}
       body={t`That happens. Carry on, re-plan what is left, or give these another week.`}
     >
       <Button variant="secondary" label={t`Re-plan from today`} onPress={openPlan} />

@@ -12,6 +12,7 @@ import type { Edit, Journey } from '@tidy/domain';
 import type { Setback } from '@tidy/sync/device';
 import { categoryName } from './categories';
 import { itemTitle } from './checklist-text';
+import { notAllowedMessage } from './use-change';
 
 export interface Remedy {
   label: string;
@@ -31,6 +32,8 @@ export function explainSetback({ reason, recordId, message }: Setback, journey: 
       return t`Not saved: your checklists are full`;
     case 'no_room':
       return t`A deleted photo could not come back: another has taken its place`;
+    case 'forbidden':
+      return notAllowedMessage();
     case 'not_found':
     case 'erased':
       return t`Not saved: what you changed is no longer available`;

@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import type { Setback } from '@tidy/sync/device';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useJourney, useSetbacks } from '@/data/journey';
+import { mayMake, useJourney, useRole, useSetbacks } from '@/data/journey';
 import { newId } from '@/platform/ids';
 import { Button, Card, ConfirmDialog, Notice, showToast, Text } from '@/ui';
 import { explainSetback, remediesFor, type Remedy } from './setback-remedies';
@@ -23,7 +23,11 @@ function SetbackNotice({ setback }: { setback: Setback }) {
   const change = useChange();
   const { dismiss } = useSetbacks();
   const [asking, setAsking] = useState(false);
+  const role = useRole();
   const { id, text } = setback;
+  const remedies = remediesFor(setback, journey).filter(({ toEdits }) =>
+    mayMake(role, toEdits(id)),
+  );
   const letGo = () => void dismiss(id).catch(() => showToast(notSavedMessage()));
 
   async function apply({ toEdits }: Remedy) {
@@ -42,7 +46,7 @@ function SetbackNotice({ setback }: { setback: Setback }) {
       <Card style={styles.text}>
         <Text selectable>{text}</Text>
       </Card>
-      {remediesFor(setback, journey).map((remedy) => (
+      {remedies.map((remedy) => (
         <Button
           key={remedy.label}
           variant="secondary"

@@ -1,12 +1,16 @@
 import { t } from '@lingui/core/macro';
-import { newlyCompleted, type Edit } from '@tidy/domain';
+import { newlyCompleted, restoreCompletions, type Edit } from '@tidy/domain';
 import { useCallback } from 'react';
-import { useEditJourney, useReadJourney } from '@/data/journey';
+import { mayMake, NotAllowedError, useEditJourney, useReadJourney, useRole } from '@/data/journey';
 import { showToast } from '@/ui';
 import { showCompletion } from './completion';
 
 export function notSavedMessage(): string {
   return t`This device couldn’t save that. Free up some space and try again.`;
+}
+
+export function notAllowedMessage(): string {
+  return t`Not saved: your role in this journey doesn’t allow that`;
 }
 
 /**
@@ -16,22 +20,31 @@ export function notSavedMessage(): string {
 export function useChange(): (edits: readonly Edit[], confirmation?: string) => Promise<boolean> {
   const editJourney = useEditJourney();
   const read = useReadJourney();
+  const role = useRole();
   return useCallback(
     async (edits, confirmation) => {
       const save = (these: readonly Edit[]) =>
-        editJourney(these).catch(() => showToast(notSavedMessage()));
+        editJourney(these).catch((error: unknown) =>
+          showToast(error instanceof NotAllowedError ? notAllowedMessage() : notSavedMessage()),
+        );
 
       const before = read().journey;
       const undoEdits = await save(edits);
       if (!undoEdits) return false;
 
-      const undo = () => void save(undoEdits);
       const { journey } = read();
+      const completions = before && journey ? restoreCompletions(before, journey) : [];
+      const undo = () =>
+        void save(mayMake(role, completions) ? [...undoEdits, ...completions] : undoEdits);
       const [category] = before && journey ? newlyCompleted(before, journey) : [];
       if (journey && category) showCompletion({ category, journey, undo });
-      else if (confirmation) showToast(confirmation, { label: t`Undo`, onPress: undo });
+      else if (confirmation) {
+        // A helper can add a bag, but not take it away again.
+        const offer = mayMake(role, undoEdits) ? { label: t`Undo`, onPress: undo } : undefined;
+        showToast(confirmation, offer);
+      }
       return true;
     },
-    [editJourney, read],
+    [editJourney, read, role],
   );
 }

@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { awaitsKomonoAnswers } from '@tidy/domain';
 import { saveKomonoAnswers } from '@tidy/domain/komono';
 import { useState, type ReactElement } from 'react';
-import { useJourneyPart, useReadJourney } from '@/data/journey';
+import { useJourneyPart, useMay, useReadJourney } from '@/data/journey';
 import { useChange } from '@/features/journey';
 import { Button, Notice } from '@/ui';
 import { QuestionsSheet } from './questions-sheet';
@@ -11,6 +11,7 @@ import { QuestionsSheet } from './questions-sheet';
 export function KomonoOffer(): ReactElement | null {
   const { t } = useLingui();
   const change = useChange();
+  const may = useMay();
   const read = useReadJourney();
   const [asking, setAsking] = useState(false);
 
@@ -20,7 +21,7 @@ export function KomonoOffer(): ReactElement | null {
     void change(saveKomonoAnswers(journey, {}), t`The questions stay in Komono’s options`);
   }
 
-  if (!useJourneyPart(awaitsKomonoAnswers)) return null;
+  if (!useJourneyPart(awaitsKomonoAnswers) || !may.arrange) return null;
   return (
     <>
       <Notice

@@ -5,6 +5,7 @@ import { usePhotoUpkeep } from '@/data/photos';
 import { CompletionMoment } from '@/features/journey';
 import { lazyPart, size, space, stroke, themedStyles, useIsWide } from '@/ui';
 import { Destinations } from './destinations';
+import { useHomeAfterLeaving } from './use-home-after-leaving';
 
 const BestPair = lazyPart(
   () => import('@/features/photos'),
@@ -16,6 +17,7 @@ export function MemberFrame({ children }: { children: ReactNode }): ReactElement
   const styles = useStyles();
   const { top, left } = useSafeAreaInsets();
   usePhotoUpkeep();
+  useHomeAfterLeaving();
   return (
     <View style={styles.frame}>
       {useIsWide() && (

@@ -23,7 +23,7 @@ export function notificationRoute({
     case 'bags':
       return '/bags';
     case 'joined':
-      return '/notifications';
+      return '/together';
     case 'milestone':
       return '/profile';
   }

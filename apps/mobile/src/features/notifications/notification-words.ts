@@ -2,7 +2,7 @@ import { plural, t } from '@lingui/core/macro';
 import type { Notification } from '@tidy/api';
 import type { Destination } from '@tidy/domain';
 import { bagName } from '@/features/bags';
-import { categoryName } from '@/features/journey';
+import { categoryName, itemTitle } from '@/features/journey';
 
 function bagsText(count: number, first: Destination): string {
   if (count === 1 && first === 'notSure') return t`Time for another look`;
@@ -25,6 +25,7 @@ export function notificationText(notification: Notification): string {
       return t`You completed ${category}`;
     }
     case 'news': {
+      if (notification.payload.joinedAs) return t`${name} joined your journey`;
       const { title } = notification.payload;
       return t`News: ${title}`;
     }
@@ -45,6 +46,6 @@ export function notificationText(notification: Notification): string {
 export function notificationDetail(notification: Notification): string | null {
   if (notification.kind !== 'reminder') return notification.excerpt;
   const { count, next, bag } = notification.payload;
-  const title = bag ? bagName(bag) : next.title;
+  const title = bag ? bagName(bag) : itemTitle({ templateKey: null, ...next, renamed: false });
   return count === 1 ? title : t`Start with: ${title}`;
 }

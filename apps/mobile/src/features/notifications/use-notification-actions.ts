@@ -1,8 +1,9 @@
-import { subjectOf, type Notification } from '@tidy/api';
+import { journeyIdOf, subjectOf, type Notification } from '@tidy/api';
 import { router } from 'expo-router';
 import { useRemoteClient } from '@/data/remote';
 import { openTab } from '@/features/journey';
 import { notificationRoute } from './notification-route';
+import { useOpenInJourney } from './use-open-in-journey';
 
 interface NotificationActions {
   open: (notification: Notification) => void;
@@ -13,6 +14,7 @@ const TABS = ['/profile', '/checklists'];
 
 export function useNotificationActions(): NotificationActions {
   const { api, patch, refresh } = useRemoteClient();
+  const openInJourney = useOpenInJourney();
   const recount = (): Promise<void> =>
     refresh('GET /api/notifications/unread', 'GET /api/notifications/highlights');
   const reload = (): Promise<void> =>
@@ -29,8 +31,9 @@ export function useNotificationActions(): NotificationActions {
         );
       }
       const route = notificationRoute({ ...notification, kind: subjectOf(notification) });
-      if (TABS.includes(route)) openTab(route);
-      else router.navigate(route);
+      openInJourney(journeyIdOf(notification), () =>
+        TABS.includes(route) ? openTab(route) : router.navigate(route),
+      );
     },
     async readAll() {
       await api('PUT /api/notifications/read');

@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { PHOTO_PHASES, type Category, type Item } from '@tidy/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useMay } from '@/data/journey';
 import { findBestPair, useQueuedPhotos } from '@/data/photos';
 import { itemTitle } from '@/features/journey';
 import { Button, radius, space, Stack, stroke, Text } from '@/ui';
@@ -17,6 +18,7 @@ interface BestPairProps {
 export function BestPair({ category, onShare }: BestPairProps): ReactElement | undefined {
   const { t } = useLingui();
   const pair = findBestPair(category, useQueuedPhotos());
+  const may = useMay();
   if (!pair) return undefined;
   const title = itemTitle(pair.item);
   return (
@@ -32,7 +34,9 @@ export function BestPair({ category, onShare }: BestPairProps): ReactElement | u
       <Text variant="small" color="soft" centered>
         {title}
       </Text>
-      <Button variant="quiet" icon="share" label={t`Share`} onPress={() => onShare(pair.item)} />
+      {may.share && (
+        <Button variant="quiet" icon="share" label={t`Share`} onPress={() => onShare(pair.item)} />
+      )}
     </Stack>
   );
 }

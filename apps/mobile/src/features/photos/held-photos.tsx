@@ -3,7 +3,7 @@ import { useLingui } from '@lingui/react/macro';
 import { findItem, type Item, type Journey } from '@tidy/domain';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useJourney } from '@/data/journey';
+import { useJourney, useMay } from '@/data/journey';
 import {
   itemPhotos,
   nextAttemptAt,
@@ -84,6 +84,7 @@ function UnplacedPhoto({ photo, item }: { photo: QueuedPhoto; item?: Item }) {
   const { t } = useLingui();
   const { remove, retry, save } = usePhotoActions();
   const [replacing, setReplacing] = useState(false);
+  const may = useMay();
   const name = item && itemTitle(item);
   const gone = photo.lastFailure?.code === 'erased' || photo.lastFailure?.code === 'not_found';
   const words = name
@@ -102,8 +103,10 @@ function UnplacedPhoto({ photo, item }: { photo: QueuedPhoto; item?: Item }) {
           style={styles.picture}
         />
       </View>
-      {item && <Button variant="secondary" label={t`Replace`} onPress={() => setReplacing(true)} />}
-      {!item && !gone && (
+      {item && may.deletePhotos && (
+        <Button variant="secondary" label={t`Replace`} onPress={() => setReplacing(true)} />
+      )}
+      {!item && !gone && may.arrange && (
         <Button variant="secondary" label={t`Bring the item back`} onPress={() => retry(photo)} />
       )}
       <Button variant="secondary" label={t`Save`} onPress={() => save(photo)} />

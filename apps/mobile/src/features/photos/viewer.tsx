@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useMay } from '@/data/journey';
 import { usePhotoUri, type ItemPhoto } from '@/data/photos';
 import { Button, IconButton, Text } from '@/ui';
 import { PhotoPager } from './photo-pager';
@@ -21,6 +22,7 @@ export function Viewer(props: ViewerProps): ReactElement {
   const { photo, photos, readOnly, onShow, onDeleted, onClose } = props;
   const { t } = useLingui();
   const { remove, save } = usePhotoActions();
+  const may = useMay();
   const title = photoName(photo, photos);
   const onlySmall = usePhotoUri(photo.id, 'full').state === 'unavailable';
   const note = onlySmall ? t`The full photo needs a connection.` : stateName(photo);
@@ -40,7 +42,10 @@ export function Viewer(props: ViewerProps): ReactElement {
       onShow={onShow}
       onClose={onClose}
       trailing={
-        !readOnly && <IconButton label={t`Delete photo`} icon="trash" onPress={deleteShown} />
+        !readOnly &&
+        (may.deletePhotos || photo.state === 'failed') && (
+          <IconButton label={t`Delete photo`} icon="trash" onPress={deleteShown} />
+        )
       }
       notes={
         <>

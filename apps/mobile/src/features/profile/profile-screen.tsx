@@ -2,12 +2,14 @@ import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { SyncPill } from '@/features/journey';
+import { useJourneySummary } from '@/data/journey';
+import { JourneySwitch, SyncPill } from '@/features/journey';
 import { Header, IconButton, Screen, space, Stack } from '@/ui';
 import { OwnProfile } from './own-profile';
 
 export function ProfileScreen(): ReactElement {
   const { t } = useLingui();
+  const earlier = Boolean(useJourneySummary()?.endedAt);
   const settings = (
     <IconButton label={t`Settings`} icon="settings" onPress={() => router.navigate('/settings')} />
   );
@@ -17,6 +19,7 @@ export function ProfileScreen(): ReactElement {
         heading={
           <Stack style={styles.headroom}>
             <Header title={t`Profile`} trailing={settings} />
+            {earlier && <JourneySwitch />}
             <SyncPill />
           </Stack>
         }

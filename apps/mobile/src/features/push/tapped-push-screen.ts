@@ -1,8 +1,8 @@
 import type { NotificationSubject } from '@tidy/api';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useRemoteClient } from '@/data/remote';
-import { notificationRoute } from '@/features/notifications';
+import { notificationRoute, useOpenInJourney } from '@/features/notifications';
 import { useRefreshBell } from './use-refresh-bell';
 
 const PUSHED: NotificationSubject[] = [
@@ -12,20 +12,25 @@ const PUSHED: NotificationSubject[] = [
   'reminder',
   'bags',
   'news',
+  'joined',
 ];
 
-/** `/push/<kind>/<entry>/<refId>`. Being a route, a tap outlasts sign-in as any link does. */
+/** `/push/<kind>/<entry>/<refId>?journey=<id>`. Being a route, a tap outlasts sign-in as any link does. */
 export function TappedPushScreen(): null {
-  const { parts = [] } = useLocalSearchParams<{ parts?: string[] }>();
+  const { parts = [], journey } = useLocalSearchParams<{ parts?: string[]; journey?: string }>();
   const [named, id, refId = null] = parts;
   const kind = PUSHED.find((each) => each === named);
   const { api } = useRemoteClient();
   const refreshBell = useRefreshBell();
+  const openInJourney = useOpenInJourney();
+  const follow = useEffectEvent((route: string) =>
+    openInJourney(journey, () => router.dismissTo(route)),
+  );
 
   useEffect(() => {
     // If this fails the entry stays unread, which loses nothing.
     if (id) api('PUT /api/notifications/:id/read', { params: { id } }).then(refreshBell, () => {});
-    router.dismissTo(kind ? notificationRoute({ kind, refId }) : '/notifications');
+    follow(kind ? notificationRoute({ kind, refId }) : '/notifications');
   }, [api, refreshBell, kind, id, refId]);
   return null;
 }

@@ -13,7 +13,9 @@ function visitorOf(session: Session | null): Visitor {
 
 function placeOf(visitor: Visitor): string {
   if (visitor === 'guest') return codeAddress() === null ? '/sign-in' : '/sign-in/code';
-  return visitor === 'newcomer' ? '/onboarding' : rememberedTarget(Date.now());
+  const target = rememberedTarget(Date.now());
+  // Someone who came only to join a journey is asked there for no more than a name.
+  return visitor === 'newcomer' && !target.startsWith('/join#') ? '/onboarding' : target;
 }
 
 function SendOn({ visitor }: { visitor: Visitor }): ReactElement {

@@ -1,12 +1,20 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { useJourneyArrival, type Trouble } from '@/data/journey';
+import { useConnection, useJourneyArrival, useJourneys, type Trouble } from '@/data/journey';
+import { useUser } from '@/data/session';
+import { useJourneysUpkeep } from '@/data/together/use-journeys-upkeep';
 import { SignOutButton } from '@/features/sign-in';
 import { Button, EmptyState, Screen, Stack, Text, useColors } from '@/ui';
 
+/** Goes once, around all of a member's screens. */
+export function JourneyGate({ children }: { children: ReactNode }): ReactElement {
+  useJourneysUpkeep();
+  return <UntilArrived>{children}</UntilArrived>;
+}
+
 /** Holds its screens back until the journey is on this device. */
-export function JourneyGate({ children }: { children: ReactNode }): ReactNode {
+export function UntilArrived({ children }: { children: ReactNode }): ReactNode {
   const { state, retry } = useJourneyArrival();
 
   if (state === 'ready') return children;
@@ -37,6 +45,8 @@ interface ObstacleProps {
 
 function Obstacle({ state, retry }: ObstacleProps): ReactElement {
   const { t } = useLingui();
+  const journeys = useJourneys();
+  const elsewhere = useConnection().journeyId !== useUser().journeyId;
   const { title, body } = {
     offline: {
       title: t`You're offline`,
@@ -63,6 +73,13 @@ function Obstacle({ state, retry }: ObstacleProps): ReactElement {
         body={body}
       >
         <Button label={t`Try again`} icon="refresh-cw" onPress={retry} />
+        {elsewhere && (
+          <Button
+            variant="secondary"
+            label={t`Go to your own journey`}
+            onPress={() => journeys.change({ shownId: null })}
+          />
+        )}
         <SignOutButton variant="quiet" />
       </EmptyState>
     </Screen>

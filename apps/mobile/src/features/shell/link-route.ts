@@ -1,6 +1,7 @@
 import linkRoutes from './link-routes.json';
 
 const NOWHERE = '/unknown-link';
+const WITH_TOKEN = ['/sign-in/link', '/join'];
 const LINKED = linkRoutes.map((route) => new RegExp(`^${route.replace('*', '[\\w-]+')}$`));
 
 // What follows "https://" is a host, but what follows the app's own scheme is already the path.
@@ -15,5 +16,5 @@ export function linkRoute(link: string): string {
   // A development build is started through a link of its own.
   if (path === '/expo-development-client') return '/';
   if (!LINKED.some((route) => route.test(path))) return NOWHERE;
-  return path === '/sign-in/link' && /^#token=[\w-]+$/.test(fragment) ? path + fragment : path;
+  return WITH_TOKEN.includes(path) && /^#token=[\w-]+$/.test(fragment) ? path + fragment : path;
 }

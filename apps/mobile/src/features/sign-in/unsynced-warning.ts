@@ -1,11 +1,9 @@
 import { plural } from '@lingui/core/macro';
-import { useSyncStatus } from '@/data/journey';
-import { useUnsentPhotoCount } from '@/data/photos';
+import { useUnsentWork } from '@/data/together/unsent-work';
 
 /** What signing out would lose, or null when the server has everything. */
 export function useUnsyncedWarning(): string | null {
-  const { waiting } = useSyncStatus();
-  const photos = useUnsentPhotoCount();
+  const { changes: waiting, photos } = useUnsentWork();
   const losses = [
     waiting > 0 &&
       plural(waiting, {

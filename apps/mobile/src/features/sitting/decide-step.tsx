@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { countDecisions, decide, takeBack, type Decision } from '@tidy/domain/sitting';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { useMay } from '@/data/journey';
 import { openNewFarewell } from '@/features/farewell';
 import { tapHaptic } from '@/platform/haptics';
 import {
@@ -26,6 +27,7 @@ const MOST_OF_WINDOW = 0.24;
 export function DecideStep(props: StepProps): ReactElement {
   const { t } = useLingui();
   const styles = useStyles();
+  const may = useMay();
   const { update } = useSittingActions();
   const { kept, letGo } = countDecisions(props.sitting);
   const last = props.sitting.decisions.at(-1);
@@ -60,7 +62,7 @@ export function DecideStep(props: StepProps): ReactElement {
       }
       {...props}
     >
-      {props.placed.category.kind === 'sentimental' && (
+      {may.seeAlbum && props.placed.category.kind === 'sentimental' && (
         <Notice
           icon="heart"
           title={t`Hard to part with?`}

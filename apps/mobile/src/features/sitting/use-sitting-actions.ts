@@ -41,7 +41,9 @@ export function useSittingActions(): SittingActions {
     const sitting = read();
     const { journey } = readJourney();
     const stands = sitting && journey && findItem(journey, sitting.itemId);
-    return stands ? recordSitting(sitting, Date.now()) : [];
+    if (!stands) return [];
+    const isNew = !journey.sittings.some(({ id }) => id === sitting.id);
+    return recordSitting(sitting, Date.now(), isNew);
   }
 
   async function record(): Promise<boolean> {

@@ -1,3 +1,3 @@
-import { lazyScreen } from '@/features/shell';
+import { lazyScreen, onOwnJourney } from '@/features/shell';
 
-export default lazyScreen(() => import('@/features/posts'), 'NewPostScreen');
+export default onOwnJourney(lazyScreen(() => import('@/features/posts'), 'NewPostScreen'));

@@ -1,3 +1,3 @@
-import { lazyScreen } from '@/features/shell';
+import { lazyScreen, onOwnJourney } from '@/features/shell';
 
-export default lazyScreen(() => import('@/features/looking-back'), 'SummaryScreen');
+export default onOwnJourney(lazyScreen(() => import('@/features/looking-back'), 'SummaryScreen'));

@@ -1,3 +1,6 @@
-import { lazyScreen } from '@/features/shell';
+import { lazyScreen, needing } from '@/features/shell';
 
-export default lazyScreen(() => import('@/features/share'), 'ShareScreen');
+export default needing(
+  'share',
+  lazyScreen(() => import('@/features/share'), 'ShareScreen'),
+);

@@ -1,0 +1,82 @@
+import type { Api, JourneySummary } from '@tidy/api';
+import { createStore, type StoreApi } from 'zustand';
+import { readmit } from '@/platform/wiped-accounts';
+import { NO_LIST, storedJourneyList, type JourneyList } from '../journey-list';
+import { heldJourneyIds, journeyStorage, noteHeld } from '../journey-storage';
+import { sessionApi, type Session } from '../session';
+import { createConnection, type Connection } from './connection';
+
+/** All the journeys that one session belongs to. */
+export interface Journeys {
+  readonly session: Session;
+  readonly api: Api;
+  readonly list: StoreApi<JourneyList>;
+  readonly change: (change: Partial<JourneyList>) => void;
+  /** Takes in the server's word on one journey. */
+  readonly put: (summary: JourneySummary) => void;
+  /** The same for as long as the journey is on this device. */
+  readonly connection: (journeyId: string) => Connection;
+  /** Those of all journeys that this device holds. */
+  readonly held: () => Connection[];
+  readonly drop: (journeyId: string) => void;
+  /** Shows the journey once it is on this device, and rejects if it cannot be fetched. */
+  readonly show: (journeyId: string) => Promise<void>;
+}
+
+export function openJourneys(session: Session): Journeys {
+  const { user } = session;
+  const api = sessionApi(session.token);
+  const stored = storedJourneyList(user.id);
+  const list = createStore(() => stored.read() ?? NO_LIST);
+  const connections = new Map<string, Connection>();
+
+  function change(part: Partial<JourneyList>): void {
+    const next = { ...list.getState(), ...part };
+    if (JSON.stringify(next) === JSON.stringify(list.getState())) return;
+    list.setState(next);
+    try {
+      stored.write(next);
+    } catch (error) {
+      // A full disk must not keep anyone from switching, or a role from changing.
+      console.warn(error);
+    }
+  }
+
+  function put(summary: JourneySummary): void {
+    const { items } = list.getState();
+    change({
+      items: items.some(({ id }) => id === summary.id)
+        ? items.map((each) => (each.id === summary.id ? summary : each))
+        : [...items, summary],
+    });
+  }
+
+  function connection(journeyId: string): Connection {
+    const storage = journeyStorage(user, journeyId);
+    const known =
+      connections.get(journeyId) ??
+      createConnection(api, journeyId, storage, () => noteHeld(user, journeyId));
+    connections.set(journeyId, known);
+    return known;
+  }
+
+  async function show(journeyId: string): Promise<void> {
+    const { storage, load } = connection(journeyId);
+    // Someone who was removed may have been invited again.
+    if (storage.name !== user.id) readmit(storage.name);
+    await load();
+    change({ shownId: journeyId });
+  }
+
+  return {
+    session,
+    api,
+    list,
+    change,
+    put,
+    connection,
+    held: () => heldJourneyIds(user).map(connection),
+    drop: (journeyId) => connections.delete(journeyId),
+    show,
+  };
+}

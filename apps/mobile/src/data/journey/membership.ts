@@ -1,0 +1,29 @@
+import type { JourneySummary, Member } from '@tidy/api';
+import type { Role } from '@tidy/domain';
+import { useMemo } from 'react';
+import { useSession } from '../session';
+import { useConnection, useJourneyList } from './provider';
+import { RIGHTS, type Rights } from './rights';
+
+/** Missing until the server has listed the journey to this device. */
+export function useJourneySummary(): JourneySummary | undefined {
+  const { journeyId } = useConnection();
+  return useJourneyList(({ items }) => items.find(({ id }) => id === journeyId));
+}
+
+export function useRole(): Role {
+  const { journeyId } = useConnection();
+  const listed = useJourneyList(({ items }) => items.find(({ id }) => id === journeyId)?.role);
+  return useSession()?.user.journeyId === journeyId ? 'owner' : (listed ?? 'watcher');
+}
+
+export const useMay = (): Rights => RIGHTS[useRole()];
+
+/** The owner and the guests. Undefined for someone who tidies alone. */
+export function usePeople(): readonly Member[] | undefined {
+  const { journeyId } = useConnection();
+  const shared = useJourneyList(({ items }) =>
+    items.find(({ id, guests }) => id === journeyId && guests.length > 0),
+  );
+  return useMemo(() => shared && [shared.owner, ...shared.guests], [shared]);
+}

@@ -1,0 +1,48 @@
+import { openLive, type LiveEvent } from '@tidy/api/live';
+import { onConnectivityChange } from '@/platform/connectivity';
+import { serverUrl } from '@/platform/server-url';
+import { isVisible, onVisibilityChange } from '@/platform/visibility';
+import type { Journeys } from '../journey';
+import type { JourneyList } from '../journey-list';
+
+const hasCompany = ({ items, invitedUntil }: JourneyList): boolean =>
+  items.some(({ guests }) => guests.length > 0) || Date.parse(invitedUntil ?? '') > Date.now();
+
+/** Keeps a live connection while the app is in view and there is someone to hear from. */
+export function listen(journeys: Journeys, onListChanged: () => void): () => void {
+  let hangUp: (() => void) | undefined;
+  let lost = false;
+
+  function onEvent(event: LiveEvent): void {
+    lost = event.type === 'lost';
+    if (lost) return;
+    if (event.type !== 'moved') onListChanged();
+    for (const { journeyId, syncNow } of journeys.held()) {
+      if (event.type === 'moved' ? event.journeyId === journeyId : event.type === 'ready')
+        syncNow();
+    }
+  }
+
+  function close(): void {
+    hangUp?.();
+    hangUp = undefined;
+  }
+
+  function adjust(): void {
+    if (!isVisible() || !hasCompany(journeys.list.getState())) close();
+    else hangUp ??= openLive({ baseUrl: serverUrl, token: journeys.session.token, onEvent });
+  }
+
+  const stops = [
+    close,
+    journeys.list.subscribe(adjust),
+    onVisibilityChange(adjust),
+    // Its own next try may be a minute away.
+    onConnectivityChange(() => {
+      if (lost) close();
+      adjust();
+    }),
+  ];
+  adjust();
+  return () => stops.forEach((stop) => stop());
+}

@@ -1,0 +1,29 @@
+import type { Journeys } from '../journey';
+import { currentSession, refreshUser } from '../session';
+
+/**
+ * A journey that the device holds stays listed until the server says that the user has left it:
+ * one that is merely unknown may have been lost in a restore.
+ */
+export async function refreshList(journeys: Journeys): Promise<void> {
+  const before = journeys.list.getState().items;
+  const { items } = await journeys.api('GET /api/journeys');
+  // A slow reply must not undo a join or a removal that overtook it.
+  if (journeys.list.getState().items !== before) return refreshList(journeys);
+
+  const unlisted = journeys
+    .held()
+    .filter(({ journeyId }) => !items.some(({ id }) => id === journeyId));
+  const kept = before.filter(({ id }) => unlisted.some(({ journeyId }) => journeyId === id));
+  journeys.change({ items: [...items, ...kept] });
+  // The answer, if it is that they have left, reaches whoever watches the connection.
+  for (const { load } of unlisted) {
+    load()
+      .then(({ sync }) => sync())
+      .catch(() => {});
+  }
+
+  const session = currentSession();
+  const current = items.find(({ role, endedAt }) => role === 'owner' && endedAt === null);
+  if (session && current && current.id !== session.user.journeyId) await refreshUser(session);
+}

@@ -1,0 +1,78 @@
+import { onConnectivityChange } from '@/platform/connectivity';
+import { isVisible, onVisibilityChange } from '@/platform/visibility';
+import type { Connection, Journeys } from '../journey';
+import { devicePhotos } from '../photos/device-photos';
+import { startPhotoUpkeep } from '../photos/upkeep';
+import { clearJourney } from './clear-journey';
+import { listen } from './listen';
+import { refreshList } from './refresh-list';
+
+function noticeRemoval(journeys: Journeys, { journeyId, state }: Connection): () => void {
+  function clear(): void {
+    const { items, lostHosts } = journeys.list.getState();
+    const host = items.find(({ id }) => id === journeyId)?.owner.displayName;
+    if (host !== undefined) journeys.change({ lostHosts: [...lostHosts, host] });
+    clearJourney(journeys, journeyId).catch(console.warn);
+  }
+  if (state.getState().left) clear();
+  return state.subscribe(({ left }, before) => left && !before.left && clear());
+}
+
+/** A journey that is not shown syncs and uploads only for as long as it has something to send. */
+function sendUnsent(journeys: Journeys, connection: Connection): () => void {
+  const photos = devicePhotos(journeys.session, connection);
+  let stopSync: (() => void) | undefined;
+  let stopUploads: (() => void) | undefined;
+
+  function rest(): void {
+    stopSync?.();
+    stopUploads?.();
+    stopSync = stopUploads = undefined;
+  }
+
+  function adjust(): void {
+    const { replica, waiting, left } = connection.state.getState();
+    if (left || (replica && waiting + photos.queue.state.getState().length === 0)) return rest();
+    stopSync ??= connection.start();
+    if (replica) stopUploads ??= startPhotoUpkeep(photos, connection);
+  }
+
+  const stops = [connection.state.subscribe(adjust), photos.queue.state.subscribe(adjust), rest];
+  adjust();
+  return () => stops.forEach((stop) => stop());
+}
+
+/** Looks after the list of journeys and those that are not shown. Gives the function that stops it. */
+export function startJourneysUpkeep(journeys: Journeys, shown: Connection): () => void {
+  const watched = new Map<Connection, (() => void)[]>();
+
+  function watchHeld(): void {
+    for (const connection of journeys.held()) {
+      if (watched.has(connection)) continue;
+      const stops: (() => void)[] = [];
+      // Noted first, because a removal changes the list, which leads here again.
+      watched.set(connection, stops);
+      stops.push(noticeRemoval(journeys, connection));
+      if (connection !== shown) stops.push(sendUnsent(journeys, connection));
+    }
+  }
+
+  // It is asked again at the next chance, so a failure needs no telling.
+  function refresh(): void {
+    if (isVisible()) refreshList(journeys).catch(() => {});
+    watchHeld();
+  }
+
+  const stops = [
+    journeys.list.subscribe(watchHeld),
+    listen(journeys, refresh),
+    onVisibilityChange(refresh),
+    onConnectivityChange(refresh),
+    // A refused change may mean that the user's role is no longer the one known here.
+    shown.state.subscribe(({ setbacks }, before) => {
+      if (setbacks.length > before.setbacks.length) refresh();
+    }),
+  ];
+  refresh();
+  return () => [...stops, ...[...watched.values()].flat()].forEach((stop) => stop());
+}

@@ -1,0 +1,15 @@
+import { useEffect } from 'react';
+import { useConnection, useJourneys } from '../journey';
+import { startLater } from '../start-later';
+
+const loadUpkeep = () => import('./upkeep');
+
+/** Goes once, around all of a member's screens. */
+export function useJourneysUpkeep(): void {
+  const journeys = useJourneys();
+  const shown = useConnection();
+  useEffect(
+    () => startLater(loadUpkeep, ({ startJourneysUpkeep }) => startJourneysUpkeep(journeys, shown)),
+    [journeys, shown],
+  );
+}

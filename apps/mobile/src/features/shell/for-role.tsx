@@ -1,0 +1,45 @@
+import { useLingui } from '@lingui/react/macro';
+import { router } from 'expo-router';
+import type { ComponentType, ReactElement } from 'react';
+import { JourneyScope, useConnection, useMay, useRole, type Rights } from '@/data/journey';
+import { useUser } from '@/data/session';
+import { Button, EmptyState, Screen } from '@/ui';
+import { UntilArrived } from './journey-gate';
+
+/** No control leads a role to a screen that it may not use, but a link or a new role can. */
+export function needing(right: keyof Rights, Allowed: ComponentType): ComponentType {
+  return function Needing() {
+    return useMay()[right] ? <Allowed /> : <NotForRole />;
+  };
+}
+
+/** A screen about the user themselves: it shows their own journey while they visit another. */
+export function onOwnJourney(Own: ComponentType): ComponentType {
+  return function OnOwnJourney() {
+    const shownId = useConnection().journeyId;
+    const ownId = useUser().journeyId;
+    return (
+      <JourneyScope id={useRole() === 'owner' ? shownId : ownId}>
+        <UntilArrived>
+          <Own />
+        </UntilArrived>
+      </JourneyScope>
+    );
+  };
+}
+
+function NotForRole(): ReactElement {
+  const { t } = useLingui();
+  const title = t`Not part of your role`;
+  return (
+    <Screen title={title} centered>
+      <EmptyState
+        icon="lock"
+        title={title}
+        body={t`You are a guest in this journey, and its owner decides what you can do.`}
+      >
+        <Button label={t`Go to Home`} onPress={() => router.dismissTo('/')} />
+      </EmptyState>
+    </Screen>
+  );
+}

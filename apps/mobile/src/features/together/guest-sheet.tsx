@@ -1,0 +1,63 @@
+import { useLingui } from '@lingui/react/macro';
+import type { JourneySummary } from '@tidy/api';
+import type { GuestRole } from '@tidy/domain';
+import { useState, type ReactElement } from 'react';
+import { useJourneys } from '@/data/journey';
+import { useRequest } from '@/data/request';
+import { Button, Sheet, showToast, Stack, Text } from '@/ui';
+import { Failure } from './failure';
+import { RoleChoice } from './role-choice';
+
+interface GuestSheetProps {
+  summary: JourneySummary;
+  guest: JourneySummary['guests'][number];
+  onClose: () => void;
+}
+
+export function GuestSheet({ summary, guest, onClose }: GuestSheetProps): ReactElement {
+  const { t } = useLingui();
+  const { api, put } = useJourneys();
+  const request = useRequest();
+  const [removing, setRemoving] = useState(false);
+  const name = guest.displayName;
+  const params = { id: summary.id, userId: guest.id };
+
+  async function changeRole(role: GuestRole): Promise<void> {
+    put(await api('PATCH /api/journeys/:id/guests/:userId', { params, body: { role } }));
+  }
+
+  async function remove(): Promise<void> {
+    await api('DELETE /api/journeys/:id/guests/:userId', { params });
+    put({ ...summary, guests: summary.guests.filter(({ id }) => id !== guest.id) });
+    onClose();
+    showToast(t`${name} was removed`);
+  }
+
+  return (
+    <Sheet title={removing ? t`Remove ${name}?` : name} onClose={onClose}>
+      {removing ? (
+        <Text color="soft">{t`Their access ends at once, and this journey leaves their devices. Their ticks, notes and photos stay with you.`}</Text>
+      ) : (
+        <RoleChoice role={guest.role} onChange={(role) => request.run(() => changeRole(role))} />
+      )}
+      <Failure error={request.error} />
+      {removing ? (
+        <Stack gap="sm">
+          <Button
+            variant="danger"
+            label={t`Remove`}
+            busy={request.busy}
+            onPress={() => request.run(remove)}
+          />
+          <Button variant="secondary" label={t`Cancel`} onPress={() => setRemoving(false)} />
+        </Stack>
+      ) : (
+        <Button
+          variant="secondary"
+          label={t`Remove from this journey`}
+          onPress={() => setRemoving(true)}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,4 @@
+export { JoinScreen } from './join-screen';
+export { JourneysScreen } from './journeys-screen';
+export { LeftNotice } from './left-notice';
+export { TogetherScreen } from './together-screen';

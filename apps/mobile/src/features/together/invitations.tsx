@@ -1,0 +1,60 @@
+import { useLingui } from '@lingui/react/macro';
+import { localDay } from '@tidy/domain';
+import { useEffect, type ReactElement } from 'react';
+import { useRemote, useRemoteClient } from '@/data/remote';
+import { useRequest } from '@/data/request';
+import { useToday } from '@/data/today';
+import { Button, calendarDay, Row, RowGroup, SectionTitle, showToast, Stack } from '@/ui';
+import { Failure } from './failure';
+
+const OPEN = 'GET /api/journeys/:id/invitations';
+
+interface InvitationsProps {
+  journeyId: string;
+  guestCount: number;
+}
+
+export function Invitations({ journeyId, guestCount }: InvitationsProps): ReactElement | null {
+  const { t } = useLingui();
+  const today = useToday();
+  const { api, refresh } = useRemoteClient();
+  const request = useRequest();
+  const items = useRemote(OPEN, { params: { id: journeyId } }).data?.items ?? [];
+  // Whoever joins has spent one.
+  useEffect(() => {
+    if (guestCount > 0) void refresh(OPEN);
+  }, [refresh, guestCount]);
+
+  async function revoke(id: string): Promise<void> {
+    await api('DELETE /api/invitations/:id', { params: { id } }).finally(() => refresh(OPEN));
+    showToast(t`That link no longer works`);
+  }
+
+  if (items.length === 0) return null;
+  return (
+    <Stack gap="sm">
+      <SectionTitle>{t`Open invitations`}</SectionTitle>
+      <RowGroup>
+        {items.map(({ id, role, expiresAt }) => {
+          const day = calendarDay(localDay(new Date(expiresAt)), today);
+          return (
+            <Row
+              key={id}
+              icon="link"
+              label={role === 'helper' ? t`Link for a helper` : t`Link for a watcher`}
+              detail={t`Works until ${day}`}
+              trailing={
+                <Button
+                  variant="quiet"
+                  label={t`Revoke`}
+                  onPress={() => request.run(() => revoke(id))}
+                />
+              }
+            />
+          );
+        })}
+      </RowGroup>
+      <Failure error={request.error} />
+    </Stack>
+  );
+}

@@ -1,0 +1,151 @@
+import { useLingui } from '@lingui/react/macro';
+import { hasErrorCode, type RouteReply } from '@tidy/api';
+import { cleanText, textRules } from '@tidy/domain';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import type { TextInputInstance } from 'react-native';
+import { useSessionJourneys, type Journeys } from '@/data/journey';
+import { useRequest } from '@/data/request';
+import { beginJourney, publicApi, useSession } from '@/data/session';
+import { useToday } from '@/data/today';
+import { NameField } from '@/features/account';
+import { Skeleton } from '@/features/community';
+import { forgetTarget, rememberTarget } from '@/features/shell';
+import { Button, EmptyState, Header, Screen, Text, textError } from '@/ui';
+import { Failure } from './failure';
+import { InvitationTerms } from './invitation-terms';
+import { togetherFailure } from './together-failure';
+
+type Preview = RouteReply<'POST /api/invitations/preview'>;
+
+function moveOn(): void {
+  forgetTarget();
+  router.replace('/');
+}
+
+export function JoinScreen(): ReactElement {
+  // The token travels in the fragment, which browsers send to no server.
+  const { '#': fragment } = useLocalSearchParams<{ '#'?: string }>();
+  const token = new URLSearchParams(fragment).get('token') ?? '';
+  return <Link key={token} token={token} />;
+}
+
+function Link({ token }: { token: string }) {
+  const { t } = useLingui();
+  const [preview, setPreview] = useState<Preview>();
+  const [error, setError] = useState<unknown>();
+  useEffect(() => {
+    if (error !== undefined) return;
+    publicApi('POST /api/invitations/preview', { body: { token } }).then(setPreview, setError);
+  }, [token, error]);
+
+  if (error === undefined) {
+    if (preview) return <Invitation token={token} preview={preview} onSpent={setError} />;
+    return (
+      <Screen title={t`An invitation`}>
+        <Header title={t`An invitation`} />
+        <Skeleton />
+      </Screen>
+    );
+  }
+  const spent = hasErrorCode(error, 'link_expired', 'invalid_input');
+  const title = spent ? t`This invitation no longer works` : t`This did not load`;
+  return (
+    <Screen title={title} centered>
+      <EmptyState
+        icon={spent ? 'link' : 'cloud-off'}
+        title={title}
+        body={
+          spent
+            ? t`It has expired, or was already used or withdrawn. Ask whoever sent it for a new link.`
+            : togetherFailure(error)
+        }
+      >
+        {!spent && <Button label={t`Try again`} onPress={() => setError(undefined)} />}
+        <Button variant={spent ? 'primary' : 'quiet'} label={t`Go to Home`} onPress={moveOn} />
+      </EmptyState>
+    </Screen>
+  );
+}
+
+interface InvitationProps {
+  token: string;
+  preview: Preview;
+  onSpent: (error: unknown) => void;
+}
+
+function Invitation({ token, preview, onSpent }: InvitationProps) {
+  const { t } = useLingui();
+  const { ownerName: name, journeyName, role } = preview;
+  const user = useSession()?.user;
+  const journeys = useSessionJourneys();
+  const today = useToday();
+  const request = useRequest();
+  const nameField = useRef<TextInputInstance>(null);
+  const [typed, setTyped] = useState('');
+  const [tried, setTried] = useState(false);
+  const newcomer = user?.journeyId === null;
+  const nameError = newcomer ? textError(textRules.displayName, typed) : undefined;
+  const email = user?.email;
+
+  async function accept({ api, put, show }: Journeys): Promise<void> {
+    if (newcomer) {
+      const displayName = cleanText(textRules.displayName, typed);
+      await beginJourney({ displayName, startDate: today });
+    }
+    try {
+      const summary = await api('POST /api/invitations/acceptance', { body: { token } });
+      put(summary);
+      await show(summary.id);
+      moveOn();
+    } catch (error) {
+      if (!hasErrorCode(error, 'link_expired')) throw error;
+      onSpent(error);
+    }
+  }
+
+  function join(): void {
+    setTried(true);
+    if (nameError) return nameField.current?.focus();
+    if (journeys) return request.run(() => accept(journeys));
+    rememberTarget(`/join#token=${token}`, Date.now());
+    router.replace('/sign-in');
+  }
+
+  const title =
+    role === 'helper'
+      ? t`${name} invites you to help tidy`
+      : t`${name} invites you to follow along`;
+  return (
+    <Screen
+      title={title}
+      footer={
+        <>
+          <Failure error={request.error} />
+          <Button
+            label={user ? t`Join this journey` : t`Sign in to join`}
+            busy={request.busy}
+            onPress={join}
+          />
+          <Button variant="quiet" label={t`Not now`} onPress={moveOn} />
+        </>
+      }
+    >
+      <Header above={journeyName ?? t`Tidy together`} title={title} />
+      {newcomer && (
+        <NameField
+          ref={nameField}
+          value={typed}
+          error={tried ? nameError : undefined}
+          onChangeText={setTyped}
+          onSubmitEditing={join}
+        />
+      )}
+      <InvitationTerms name={name} role={role} />
+      <Text variant="small" color="soft">
+        {t`You keep a journey of your own as well, and can leave this one whenever you like.`}
+      </Text>
+      {email !== undefined && <Text variant="small" color="soft">{t`Signed in as ${email}`}</Text>}
+    </Screen>
+  );
+}

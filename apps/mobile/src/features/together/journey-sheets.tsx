@@ -1,0 +1,79 @@
+import { useLingui } from '@lingui/react/macro';
+import type { JourneySummary } from '@tidy/api';
+import { useState, type ReactElement } from 'react';
+import { useJourneys } from '@/data/journey';
+import { useRequest } from '@/data/request';
+import { useToday } from '@/data/today';
+import { refreshList } from '@/data/together/refresh-list';
+import { openTab } from '@/features/journey';
+import { newId } from '@/platform/ids';
+import { Button, DateField, dayError, Sheet, Text } from '@/ui';
+import { Failure } from './failure';
+import { JourneyNameField, nameError, nameFrom } from './journey-name-field';
+
+export function NewJourneySheet({ onClose }: { onClose: () => void }): ReactElement {
+  const { t } = useLingui();
+  const journeys = useJourneys();
+  const request = useRequest();
+  // The same for every try, so that a lost reply does not begin two.
+  const [id] = useState(newId);
+  const [name, setName] = useState('');
+  const [startDate, setStartDate] = useState(useToday());
+  const dateError = dayError(startDate);
+
+  function begin(): void {
+    if (nameError(name) ?? dateError) return;
+    request.run(async () => {
+      const body = { id, name: nameFrom(name), startDate };
+      journeys.put(await journeys.api('POST /api/journeys', { body }));
+      await journeys.show(id);
+      await refreshList(journeys);
+      onClose();
+      openTab('/');
+    });
+  }
+
+  return (
+    <Sheet title={t`Begin a new journey`} onClose={onClose}>
+      <Text color="soft">{t`For a new home, or a fresh round. Your present journey stays to look back on, with its people, but no longer reminds anyone. Your badges stay too.`}</Text>
+      <JourneyNameField value={name} onChangeText={setName} onSubmitEditing={begin} />
+      <DateField
+        label={t`Start date`}
+        error={dateError}
+        value={startDate}
+        onChange={setStartDate}
+      />
+      <Failure error={request.error} />
+      <Button label={t`Start the new journey`} busy={request.busy} onPress={begin} />
+    </Sheet>
+  );
+}
+
+interface RenameSheetProps {
+  summary: JourneySummary;
+  onClose: () => void;
+}
+
+export function RenameSheet({ summary, onClose }: RenameSheetProps): ReactElement {
+  const { t } = useLingui();
+  const { api, put } = useJourneys();
+  const request = useRequest();
+  const [name, setName] = useState(summary.name ?? '');
+
+  function save(): void {
+    if (nameError(name)) return;
+    request.run(async () => {
+      const params = { id: summary.id };
+      put(await api('PATCH /api/journeys/:id', { params, body: { name: nameFrom(name) } }));
+      onClose();
+    });
+  }
+
+  return (
+    <Sheet title={t`Name this journey`} onClose={onClose}>
+      <JourneyNameField value={name} onChangeText={setName} onSubmitEditing={save} />
+      <Failure error={request.error} />
+      <Button label={t`Save`} busy={request.busy} onPress={save} />
+    </Sheet>
+  );
+}

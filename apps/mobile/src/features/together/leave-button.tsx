@@ -1,0 +1,57 @@
+import { useLingui } from '@lingui/react/macro';
+import { hasErrorCode } from '@tidy/api';
+import { useState, type ReactElement } from 'react';
+import { useConnection, useJourneys } from '@/data/journey';
+import { useRequest } from '@/data/request';
+import { clearJourney } from '@/data/together/clear-journey';
+import { unsentIn } from '@/data/together/unsent-work';
+import { Button, ConfirmDialog, showToast } from '@/ui';
+import { Failure } from './failure';
+
+export function LeaveButton(): ReactElement {
+  const { t } = useLingui();
+  const journeys = useJourneys();
+  const connection = useConnection();
+  const request = useRequest();
+  const [asking, setAsking] = useState<{ unsent: boolean }>();
+
+  function ask(): void {
+    const { changes, photos } = unsentIn(journeys, connection);
+    setAsking({ unsent: changes + photos > 0 });
+  }
+
+  async function leave(): Promise<void> {
+    const params = { id: connection.journeyId, userId: journeys.session.user.id };
+    try {
+      await journeys.api('DELETE /api/journeys/:id/guests/:userId', { params });
+    } catch (error) {
+      if (!hasErrorCode(error, 'not_found', 'journey_left')) throw error;
+    } finally {
+      setAsking(undefined);
+    }
+    await clearJourney(journeys, params.id);
+    showToast(t`You have left that journey`);
+  }
+
+  return (
+    <>
+      <Failure error={request.error} />
+      <Button variant="secondary" label={t`Leave this journey`} onPress={ask} />
+      {asking && (
+        <ConfirmDialog
+          destructive
+          title={t`Leave this journey?`}
+          body={
+            asking.unsent
+              ? t`Some of your work here has not reached the server yet, and would be lost. To come back, you need a new link.`
+              : t`It leaves your devices. Your ticks, notes and photos stay with its owner. To come back, you need a new link.`
+          }
+          confirmLabel={t`Leave`}
+          busy={request.busy}
+          onConfirm={() => request.run(leave)}
+          onCancel={() => setAsking(undefined)}
+        />
+      )}
+    </>
+  );
+}

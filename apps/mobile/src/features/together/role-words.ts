@@ -1,0 +1,10 @@
+import { t } from '@lingui/core/macro';
+import type { GuestRole } from '@tidy/domain';
+
+export const roleName = (role: GuestRole): string => (role === 'helper' ? t`Helper` : t`Watcher`);
+
+export function roleDetail(role: GuestRole): string {
+  return role === 'helper'
+    ? t`Can tick items, write notes and add photos, but cannot delete or re-plan.`
+    : t`Can look at everything a helper sees, but cannot change anything.`;
+}

@@ -1,0 +1,98 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { accountStore } from '@/data/account-store';
+import { openReplicaStorage } from '@/platform/replica-storage';
+import { backend, fill, pass, press, renderApp, setOnline, signInByLink } from '@/testing';
+import { disk } from '@/testing/native/files';
+import { household, serverSays, SKIS, skisOf, visitAda } from './testing/household';
+
+jest.mock('@tidy/api/live', () => ({ openLive: jest.fn(() => () => {}) }));
+
+async function tracesOf({ user: { journeyId } }, { user: { id } }) {
+  const { rows } = await (await openReplicaStorage(`${id}.${journeyId}`)).load();
+  const names = [...accountStore(id).keys(), ...disk.files.keys()];
+  return rows.length + names.filter((name) => name.includes(journeyId)).length;
+}
+
+async function workOfflineAndGoHome(ben) {
+  await visitAda(ben);
+  await setOnline(false);
+  await renderApp(`/items/${SKIS}`);
+  await fill('Notes', 'Too small now');
+  await press('Add photo, before');
+  await press('Choose from library');
+  await pass(2000);
+  await renderApp('/journeys');
+  await press(/^Your journey/);
+  await screen.findByText('This checklist is empty');
+}
+
+test('work in a journey that is not shown counts at sign-out, and is sent later', async () => {
+  const { ada, ben } = household('helper');
+  await workOfflineAndGoHome(ben);
+  await renderApp('/settings');
+  await screen.findByText('2 waiting');
+  await press('Sign out');
+  await screen.findByText(/1 change has not reached.*1 photo is only/);
+
+  await renderApp();
+  await setOnline(true);
+  const sent = { notes: 'Too small now', photos: [{ phase: 'before' }] };
+  await waitFor(() => expect(skisOf(ada)).toMatchObject(sent));
+});
+
+test('signing out wipes every journey', async () => {
+  const { ada, ben } = household('helper');
+  await workOfflineAndGoHome(ben);
+  expect(await tracesOf(ada, ben)).toBeGreaterThan(0);
+  await renderApp('/settings');
+  await screen.findByText('2 waiting');
+  await press('Sign out');
+  await press('Sign out anyway');
+  await pass(1000);
+  expect(await tracesOf(ada, ben)).toBe(0);
+});
+
+test('a removal clears the journey with a notice, and leaves the own one', async () => {
+  const { ada, ben, visit } = household('helper');
+  await visitAda(ben);
+  await renderApp(`/items/${SKIS}`);
+  await press('Add photo, before');
+  await press('Choose from library');
+  await waitFor(() => expect(skisOf(ada).photos).toHaveLength(1));
+
+  visit.role = null;
+  await serverSays({ type: 'journeys' });
+  await screen.findByText('You are no longer part of Ada’s journey');
+  await screen.findByText('This checklist is empty');
+  await pass(1000);
+  expect(await tracesOf(ada, ben)).toBe(0);
+});
+
+test('a journey that a restored server does not know stays, until the guest leaves it', async () => {
+  const { ada, ben } = household('helper');
+  await visitAda(ben);
+  backend.visits.length = 0;
+  await renderApp('/together');
+  await pass(2000);
+  await press('Leave this journey');
+  await press('Leave');
+  await screen.findByText('You have left that journey');
+  expect(await tracesOf(ada, ben)).toBe(0);
+});
+
+test('a new journey keeps the old one to look back on, also through a sign-in', async () => {
+  const { ada } = household();
+  await renderApp('/settings', { as: ada });
+  await press('Your journeys');
+  await press('Begin a new journey');
+  await fill('Name (optional)', 'Harbour Road');
+  await press('Start the new journey');
+  await screen.findByText(/^Good morning/);
+  expect(screen.queryByText('Ski suit')).toBeNull();
+
+  await signInByLink(ada.user.email);
+  await press('Harbour Road');
+  await setOnline(false);
+  await press(/^Your journey from/);
+  await screen.findByText('Ski suit');
+});

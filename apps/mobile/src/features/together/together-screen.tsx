@@ -1,0 +1,85 @@
+import { useLingui } from '@lingui/react/macro';
+import type { JourneySummary } from '@tidy/api';
+import { useState, type ReactElement } from 'react';
+import { useJourneySummary } from '@/data/journey';
+import { useUser } from '@/data/session';
+import { Unloaded } from '@/features/community';
+import { JourneySwitch, SyncPill } from '@/features/journey';
+import { Button, goBack, Header, Icon, RowGroup, Screen, SectionTitle, Stack, TopBar } from '@/ui';
+import { GuestSheet } from './guest-sheet';
+import { Invitations } from './invitations';
+import { InviteSheet } from './invite-sheet';
+import { LeaveButton } from './leave-button';
+import { PersonLine } from './person-line';
+import { roleDetail, roleName } from './role-words';
+import { useFreshList } from './use-fresh-list';
+
+export function TogetherScreen(): ReactElement {
+  const { t } = useLingui();
+  const summary = useJourneySummary();
+  const { error, retry } = useFreshList();
+  const [inviting, setInviting] = useState(false);
+  const title = t`Tidy together`;
+  return (
+    <Screen
+      title={title}
+      topBar={
+        <TopBar onBack={() => goBack('/settings')}>
+          <SyncPill />
+        </TopBar>
+      }
+      footer={
+        summary?.role === 'owner' && (
+          <Button icon="user-plus" label={t`Invite someone`} onPress={() => setInviting(true)} />
+        )
+      }
+    >
+      <Header
+        title={title}
+        below={
+          summary && summary.role !== 'owner'
+            ? roleDetail(summary.role)
+            : t`Invite a partner, a friend or an organiser to help, or just to follow along.`
+        }
+      />
+      <JourneySwitch />
+      {summary ? <People summary={summary} /> : <Unloaded error={error} onRetry={retry} />}
+      {summary?.role === 'owner' && (
+        <Invitations journeyId={summary.id} guestCount={summary.guests.length} />
+      )}
+      {summary && summary.role !== 'owner' && <LeaveButton />}
+      {inviting && <InviteSheet onClose={() => setInviting(false)} />}
+    </Screen>
+  );
+}
+
+function People({ summary }: { summary: JourneySummary }) {
+  const { t } = useLingui();
+  const me = useUser().id;
+  const [openId, setOpenId] = useState<string>();
+  const { owner, guests, role } = summary;
+  const open = guests.find(({ id }) => id === openId);
+  const named = ({ id, displayName: name }: JourneySummary['owner']) =>
+    id === me ? t`${name} (you)` : name;
+  return (
+    <Stack gap="sm">
+      <SectionTitle>{t`In this journey`}</SectionTitle>
+      <RowGroup>
+        <PersonLine person={owner} label={named(owner)} detail={t`Owner`} />
+        {guests.map((guest) => (
+          <PersonLine
+            key={guest.id}
+            person={guest}
+            label={named(guest)}
+            detail={roleName(guest.role)}
+            {...(role === 'owner' && {
+              trailing: <Icon name="chevron-right" color="soft" />,
+              onPress: () => setOpenId(guest.id),
+            })}
+          />
+        ))}
+      </RowGroup>
+      {open && <GuestSheet summary={summary} guest={open} onClose={() => setOpenId(undefined)} />}
+    </Stack>
+  );
+}
