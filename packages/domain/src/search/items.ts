@@ -8,7 +8,17 @@ export interface SearchEntry {
   readonly kind: CategoryKind;
   /** As it is shown, so in the user's language. */
   readonly title: string;
-  readonly folded: { readonly title: string; readonly home: string; readonly notes: string };
+  /** Title, home and notes on a line each, so that one look finds a word and tells where. */
+  readonly folded: string;
+  readonly titleEnd: number;
+  readonly homeEnd: number;
+}
+
+function entryOf(item: Item, kind: CategoryKind, title: string): SearchEntry {
+  const [foldedTitle, home] = [fold(title), fold(item.home)];
+  const folded = [foldedTitle, home, fold(item.notes)].join('\n');
+  const titleEnd = foldedTitle.length;
+  return { item, kind, title, folded, titleEnd, homeEnd: titleEnd + 1 + home.length };
 }
 
 // An unchanged item keeps its view, so an edit folds one item again and not thousands.
@@ -21,8 +31,7 @@ export function searchIndex(journey: Journey, titleOf: (item: Item) => string): 
       const title = titleOf(item);
       const known = entries.get(item);
       if (known?.title === title && known.kind === kind) return known;
-      const folded = { title: fold(title), home: fold(item.home), notes: fold(item.notes) };
-      const entry = { item, kind, title, folded };
+      const entry = entryOf(item, kind, title);
       entries.set(item, entry);
       return entry;
     }),
@@ -35,22 +44,28 @@ interface Step {
   readonly ranked: readonly SearchEntry[];
 }
 
+/** How far into the text one has to read to meet every word. -1 when one is not there. */
+function reachOf(text: string, words: readonly string[]): number {
+  let reach = 0;
+  for (const word of words) {
+    const place = text.indexOf(word);
+    if (place < 0) return -1;
+    reach = Math.max(reach, place);
+  }
+  return reach;
+}
+
 function narrow(candidates: readonly SearchEntry[], words: readonly string[]): Omit<Step, 'typed'> {
   const inListOrder: SearchEntry[] = [];
   const byTitle: SearchEntry[] = [];
   const byHome: SearchEntry[] = [];
   const byNotes: SearchEntry[] = [];
   for (const entry of candidates) {
-    const { title, home, notes } = entry.folded;
-    let found: SearchEntry[] | null = byTitle;
-    for (const word of words) {
-      if (title.includes(word)) continue;
-      if (home.includes(word)) found = found === byNotes ? byNotes : byHome;
-      else found = notes.includes(word) ? byNotes : null;
-      if (!found) break;
-    }
-    found?.push(entry);
-    if (found) inListOrder.push(entry);
+    const reach = reachOf(entry.folded, words);
+    if (reach < 0) continue;
+    inListOrder.push(entry);
+    if (reach < entry.titleEnd) byTitle.push(entry);
+    else (reach < entry.homeEnd ? byHome : byNotes).push(entry);
   }
   return { inListOrder, ranked: byTitle.concat(byHome, byNotes) };
 }
@@ -68,7 +83,8 @@ export function searchIn(index: readonly SearchEntry[]): Search {
     trail = trail.filter((step) => typed.startsWith(step.typed));
     const last = trail.at(-1);
     if (last?.typed === typed) return last.ranked;
-    const step = { typed, ...narrow(last?.inListOrder ?? index, words) };
+    // The word being typed goes first, since it is the one that rules items out.
+    const step = { typed, ...narrow(last?.inListOrder ?? index, words.reverse()) };
     trail.push(step);
     return step.ranked;
   };
@@ -89,10 +105,8 @@ function endOfMatch(characters: readonly string[], word: string): number {
 }
 
 /** The part of the notes that explains a result. Null when its title and home already do. */
-export function noteExcerpt({ item, folded }: SearchEntry, query: string): string | null {
-  const word = searchWords(query).find(
-    (each) => !folded.title.includes(each) && !folded.home.includes(each),
-  );
+export function noteExcerpt({ item, folded, homeEnd }: SearchEntry, query: string): string | null {
+  const word = searchWords(query).find((each) => folded.indexOf(each) > homeEnd);
   if (word === undefined) return null;
   const characters = Array.from(item.notes.replace(/\s+/g, ' ').trim());
   const start = endOfMatch(characters, word) - word.length;
