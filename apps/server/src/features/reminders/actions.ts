@@ -23,16 +23,18 @@ function remindersFor(user: DueUser, { day, at }: ReminderTimes['last'], now: nu
   const { userId, journeys, wanted, remindAt, reminderHour } = user;
   const inTime = at >= remindAt.getTime() && now - at <= MAX_REMINDER_DELAY_MS;
   if (!wanted || !inTime) return [];
-  return journeys.flatMap(({ id: journeyId, agenda, helperIds }) =>
-    remindersOn(agendaFor(agenda, userId, helperIds), day).map((reminder) => ({
+  return journeys.flatMap(({ id: journeyId, agenda, helperIds }) => {
+    // A helper hears of each journey apart, and of their own besides.
+    const scope = helperIds.includes(userId) ? [journeyId] : [];
+    return remindersOn(agendaFor(agenda, userId, helperIds), day).map((reminder) => ({
       ...reminder,
       userId,
       journeyId,
       // A later hour reminds again. The same hour, met again in a zone further west, does not.
-      topic: `${reminder.about ?? reminder.reason} ${day} ${reminderHour}${helperIds.includes(userId) ? ` ${journeyId}` : ''}`,
+      topic: [reminder.about ?? reminder.reason, day, reminderHour, ...scope].join(' '),
       at: new Date(at),
-    })),
-  );
+    }));
+  });
 }
 
 /** Working with a zone is slow, and thousands of users share one. */
