@@ -32,6 +32,10 @@ test('a sitting outlives a reload offline, and becomes part of the story', async
   await button(phone, 'Add a photo').click();
   await chooseFromLibrary(phone, await aPhoto());
   await button(phone, 'Next').click();
+  await button(phone, 'Add a bag').click();
+  await button(phone, 'Add bag').click();
+  const undo = await button(phone, 'Undo').boundingBox();
+  expect(undo.y + undo.height).toBeLessThan((await button(phone, 'Mark done').boundingBox()).y);
   await button(phone, 'Mark done').click();
 
   await openTab(phone, 'Profile');

@@ -44,7 +44,7 @@ test('a six-month plan falls three weeks behind, is re-planned, and is finished'
 
   for (const dayCount of [21, 42, 63]) await liveUntil(dayCount);
   await liveUntil(84, { idle: true });
-  await button(page, 'Re-plan from today').click();
+  await button(page, /^Re-plan from today/).click();
   await expect(heading(page, 'If you re-plan from today')).toBeVisible();
   await expect(text(page, /At your own pace, you finish around/)).toBeVisible();
   await expectAccessible(page, 'Plan');

@@ -1,5 +1,5 @@
 import type { Journey } from './journey.ts';
-import { findCategory } from './journey-queries.ts';
+import { findCategory, newlyCompleted } from './journey-queries.ts';
 import type { EditOf } from './records.ts';
 
 /**
@@ -24,4 +24,14 @@ export function followUpEdits(before: Journey, after: Journey, at: number): Edit
     previousCompleted = completed;
   }
   return edits;
+}
+
+/** For Undo: a category that a change reopened is completed as of its old day, not as of now. */
+export function restoreCompletions(before: Journey, after: Journey): EditOf<'category'>[] {
+  return newlyCompleted(after, before).flatMap(({ id, completedAt }) => {
+    if (!completedAt) return [];
+    // An unchanged time would count as none given, and be replaced by the present.
+    const set = { completedAt: new Date(Date.parse(completedAt) + 1).toISOString() };
+    return [{ type: 'category', id, set }];
+  });
 }

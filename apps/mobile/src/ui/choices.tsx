@@ -117,6 +117,7 @@ export function Segmented<Value>({
 const useStyles = themedStyles((colors) => ({
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
   target: {
+    maxWidth: '100%',
     minHeight: size.touch,
     minWidth: size.touch,
     paddingVertical: space.xs,

@@ -26,4 +26,5 @@ export * from './theme';
 export { showToast } from './toast';
 export { Touchable } from './touchable';
 export { UiRoot } from './ui-root';
+export { useSingleTap } from './use-single-tap';
 export { useWhileAwake } from './use-while-awake';

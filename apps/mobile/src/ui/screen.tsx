@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { KeyboardFooter, KeyboardScroll } from '@/platform/keyboard';
 import { PageTitle } from '@/platform/page-title';
+import { useMeasuredFooter } from './footer-height';
 import { Column } from './stack';
 import { size, space, themedStyles } from './theme';
 
@@ -49,12 +50,20 @@ export function Screen(props: ScreenProps): ReactElement {
       ) : (
         children
       )}
-      {footer && (
-        <KeyboardFooter style={styles.footer}>
-          <Column style={styles.actions}>{footer}</Column>
-        </KeyboardFooter>
-      )}
+      {footer && <Footer inView={focused}>{footer}</Footer>}
     </View>
+  );
+}
+
+function Footer({ inView, children }: { inView: boolean; children: ReactNode }) {
+  const styles = useStyles();
+  const measure = useMeasuredFooter(inView);
+  return (
+    <KeyboardFooter style={styles.footer}>
+      <View onLayout={measure}>
+        <Column style={styles.actions}>{children}</Column>
+      </View>
+    </KeyboardFooter>
   );
 }
 

@@ -1,12 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardRoot } from '@/platform/keyboard';
 import { ToastRoot } from '@/platform/toasts';
-import { size } from './theme';
+import { useFooterHeight } from './footer-height';
+import { size, space } from './theme';
 
 /** Goes once around the whole app: gestures, toasts and keyboard avoidance need it. */
 export function UiRoot({ children }: { children: ReactNode }): ReactElement {
+  const footerHeight = useFooterHeight();
   return (
-    <ToastRoot offset={size.toastOffset}>
+    <ToastRoot offset={Math.max(size.toastOffset, footerHeight + space.sm)}>
       <KeyboardRoot>{children}</KeyboardRoot>
     </ToastRoot>
   );

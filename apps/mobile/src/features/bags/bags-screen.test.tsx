@@ -1,5 +1,14 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
-import { addMember, addNotification, fill, pickDay, press, renderApp, setOnline } from '@/testing';
+import {
+  addMember,
+  addNotification,
+  fill,
+  pass,
+  pickDay,
+  press,
+  renderApp,
+  setOnline,
+} from '@/testing';
 
 async function addBag(label, destination = 'Donate', day = null) {
   await press('New bag');
@@ -28,6 +37,7 @@ test('a bag made offline waits on the Dashboard until it is gone, which can be u
   await press(/^Out the door.*1 bag/);
   await press('It’s gone');
   await screen.findByText('1 bag has gone');
+  await pass(1000);
   await press('Undo');
   await press('It’s gone');
   await screen.findByText('1 bag has gone');
@@ -82,4 +92,17 @@ test('its reminder opens the bags, from the list and from a push', async () => {
   expect(await screen.findByRole('heading', { name: 'Out the door' })).toBeOnTheScreen();
   await renderApp('/push/bags/a');
   expect(await screen.findByRole('heading', { name: 'Out the door' })).toBeOnTheScreen();
+});
+
+test('a double tap sends one bag out, and not the one that moves up', async () => {
+  await openWithBag('Coats');
+  await addBag('Boots');
+  await screen.findByText('2 bags are waiting');
+  const clock = jest.spyOn(performance, 'now').mockReturnValue(1000);
+  await userEvent.press(screen.getAllByRole('button', { name: 'It’s gone' })[0]);
+  await screen.findByText('1 bag has gone');
+  await press('It’s gone');
+  clock.mockRestore();
+  await pass(1000);
+  expect(screen.getByText('1 bag is waiting')).toBeOnTheScreen();
 });

@@ -1,12 +1,19 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
-import { answerCheckUp, daysBetween, itemsOf, type Day, type DueCheckUp } from '@tidy/domain';
+import {
+  answerCheckUp,
+  daysBetween,
+  itemsOf,
+  type CheckUpAnswer,
+  type Day,
+  type DueCheckUp,
+} from '@tidy/domain';
 import { useState, type ReactElement } from 'react';
 import { itemPhotos, useQueuedPhotos } from '@/data/photos';
 import { categoryName, itemTitle, openItem, useChange } from '@/features/journey';
 import { PhotoSlot, SlotGrid } from '@/features/photos';
 import { newId } from '@/platform/ids';
-import { Button, Card, Inline, Stack, Text } from '@/ui';
+import { Button, Card, Inline, Stack, Text, useSingleTap } from '@/ui';
 import { CreptBackSheet } from './crept-back-sheet';
 
 const MOST_PHOTOS = 6;
@@ -16,6 +23,9 @@ export function CheckUpCard({ due, today }: { due: DueCheckUp; today: Day }): Re
   const change = useChange();
   const queued = useQueuedPhotos();
   const [creptBack, setCreptBack] = useState(false);
+  const once = useSingleTap();
+  const answer = (given: CheckUpAnswer, confirmation: string) =>
+    once(() => change(answerCheckUp(due, newId(), given), confirmation));
   const { category } = due;
   const name = categoryName(category.kind);
   const days = daysBetween(due.completedOn, today);
@@ -54,15 +64,13 @@ export function CheckUpCard({ due, today }: { due: DueCheckUp; today: Day }): Re
         <Button
           variant="secondary"
           label={t`Still tidy`}
-          onPress={() =>
-            void change(answerCheckUp(due, newId(), 'stillTidy'), t`It has lasted. Well done.`)
-          }
+          onPress={() => answer('stillTidy', t`It has lasted. Well done.`)}
         />
         <Button variant="secondary" label={t`Not quite`} onPress={() => setCreptBack(true)} />
         <Button
           variant="quiet"
           label={t`Skip`}
-          onPress={() => void change(answerCheckUp(due, newId(), 'skipped'), t`Check-up skipped`)}
+          onPress={() => answer('skipped', t`Check-up skipped`)}
         />
       </Inline>
       {creptBack && <CreptBackSheet due={due} today={today} onClose={() => setCreptBack(false)} />}

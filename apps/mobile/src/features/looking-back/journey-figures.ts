@@ -1,4 +1,4 @@
-import { t } from '@lingui/core/macro';
+import { plural, t } from '@lingui/core/macro';
 import type { Journey } from '@tidy/domain';
 import { totalsOf } from '@tidy/domain/looking-back';
 import { formatCount, formatMinutes } from '@/ui/number-format';
@@ -14,9 +14,9 @@ export function journeyFigures(journey: Journey): Figure[] {
     amount > 0 ? [{ value, label }] : [];
   const spent = minutes < LONG_MINUTES ? minutes : Math.round(minutes / 60) * 60;
   return [
-    ...figure(itemsDone, t`Items done`),
-    ...figure(letGo, t`Things let go`),
+    ...figure(itemsDone, plural(itemsDone, { one: 'Item done', other: 'Items done' })),
+    ...figure(letGo, plural(letGo, { one: 'Thing let go', other: 'Things let go' })),
     ...figure(minutes, t`Time spent`, formatMinutes(spent)),
-    ...figure(bagsGone, t`Bags gone`),
+    ...figure(bagsGone, plural(bagsGone, { one: 'Bag gone', other: 'Bags gone' })),
   ];
 }

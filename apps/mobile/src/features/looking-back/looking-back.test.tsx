@@ -35,7 +35,7 @@ test('the Profile has the figures, the chart in words and each pair of photos', 
   await renderApp('/profile', { as: memberWithAStory() });
   expect(await screen.findByText('1 h 30 min')).toBeOnTheScreen();
   expect(screen.getByText('23')).toBeOnTheScreen();
-  expect(screen.getByText('Bags gone')).toBeOnTheScreen();
+  expect(screen.getByText('Bag gone')).toBeOnTheScreen();
   expect(screen.getByLabelText(/Done: 4 of \d+\. Planned by today: 10\./)).toBeOnTheScreen();
   expect(screen.getByText(/^The plan is 6 items further on/)).toBeOnTheScreen();
 

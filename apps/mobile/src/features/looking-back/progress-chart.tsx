@@ -38,7 +38,7 @@ export function ProgressChart({ progress, today }: ProgressChartProps): ReactEle
         aria-label={describe(progress, today)}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       >
-        <Inline>
+        <Inline style={styles.legend}>
           {legend.map(({ name, pen }) => (
             <Inline key={name} gap="xs">
               <Svg width={space.margin} height={DOT}>
@@ -48,28 +48,29 @@ export function ProgressChart({ progress, today }: ProgressChartProps): ReactEle
             </Inline>
           ))}
         </Inline>
+        <Caption>{plural(progress.itemCount, { one: '# item', other: '# items' })}</Caption>
         <Svg width={width} height={size.chart}>
           <G transform={`translate(${DOT} ${DOT})`} fill="none" strokeLinejoin="round">
             <Path d={`M0 ${plot.height}H${plot.width}`} stroke={colors.line} />
             <Path d={`${done.path}V${plot.height}Z`} fill={wash(colors.accent)} />
-            <Path d={planned.path} {...pens.planned} />
+            <Path d={`${planned.path}H${plot.width}`} {...pens.planned} />
             <Path d={done.path} {...pens.done} />
             <Circle cx={done.end.x} cy={done.end.y} r={DOT} fill={colors.accent} />
           </G>
         </Svg>
-        <Inline style={styles.axis}>
+        <View style={styles.axis}>
           <Caption>{calendarDay(progress.from, today)}</Caption>
-          <Caption>{calendarDay(progress.to, today)}</Caption>
-        </Inline>
+          <Caption atEnd>{calendarDay(progress.to, today)}</Caption>
+        </View>
       </View>
       <Text color="soft">{standing(progress)}</Text>
     </Stack>
   );
 }
 
-function Caption({ children }: { children: string }) {
+function Caption({ atEnd, children }: { atEnd?: boolean; children: string }) {
   return (
-    <Text variant="caption" color="soft">
+    <Text variant="caption" color="soft" style={[styles.caption, atEnd && styles.atEnd]}>
       {children}
     </Text>
   );
@@ -96,4 +97,9 @@ function standing({ doneCount, itemCount, dueByToday }: ProgressAgainstPlan): st
       });
 }
 
-const styles = StyleSheet.create({ axis: { justifyContent: 'space-between' } });
+const styles = StyleSheet.create({
+  axis: { flexDirection: 'row', justifyContent: 'space-between', gap: space.md },
+  caption: { flexShrink: 1 },
+  atEnd: { textAlign: 'right' },
+  legend: { justifyContent: 'flex-end' },
+});

@@ -1,7 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
 import { isPaused, type Day, type Journey } from '@tidy/domain';
-import { endPause } from '@tidy/domain/planner';
+import { comingPause, endPause } from '@tidy/domain/planner';
 import type { ReactElement } from 'react';
+import { useMay } from '@/data/journey';
 import { useChange } from '@/features/journey';
 import { Button, calendarDay, Notice } from '@/ui';
 
@@ -15,8 +16,9 @@ export function PauseNotice({
 }): ReactElement | null {
   const { t } = useLingui();
   const change = useChange();
-  const { pause } = journey;
-  if (!pause || pause.until < today) return null;
+  const may = useMay();
+  const pause = comingPause(journey, today);
+  if (!pause) return null;
   const first = calendarDay(pause.from, today);
   const last = calendarDay(pause.until, today);
   const running = isPaused(journey, today);
@@ -24,15 +26,21 @@ export function PauseNotice({
     <Notice
       icon="bell-off"
       title={running ? t`Paused until ${last}` : t`A pause from ${first} to ${last}`}
-      body={t`Your plan has moved to make room, and no reminders come while it lasts.`}
+      body={
+        may.plan
+          ? t`What lies ahead has moved to make room, and no reminders come meanwhile.`
+          : undefined
+      }
     >
-      <Button
-        variant="secondary"
-        label={running ? t`End the pause` : t`Call it off`}
-        onPress={() =>
-          void change(endPause(journey, today), running ? t`Welcome back` : t`Pause called off`)
-        }
-      />
+      {may.plan && (
+        <Button
+          variant="secondary"
+          label={running ? t`End the pause` : t`Call it off`}
+          onPress={() =>
+            void change(endPause(journey, today), running ? t`Welcome back` : t`Pause called off`)
+          }
+        />
+      )}
     </Notice>
   );
 }

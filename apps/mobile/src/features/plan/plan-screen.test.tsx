@@ -76,3 +76,14 @@ test('the forecast appears once there is a week of work to go on', async () => {
   await renderApp('/plan', { as: ada });
   expect(await screen.findByText('Lately you have done about 7 items a week.')).toBeOnTheScreen();
 });
+
+test('new dates that ask for far more than the user’s own pace say so', async () => {
+  const ada = addMember({ startDate: '2027-01-01' });
+  const ticks = clothes(ada).slice(0, 7);
+  ada.server.edit(ticks.flatMap((item, nth) => tickItem(item, new Date(2027, 1, 23 + nth, 8))));
+  await renderApp('/plan', { as: ada });
+  expect(await screen.findByText(/^It was to end on 5 February/)).toBeOnTheScreen();
+  expect(screen.getByText('These dates ask for about 22 items a week')).toBeOnTheScreen();
+  await press('About six months', 'radio');
+  expect(screen.queryByText(/^These dates ask for/)).toBeNull();
+});

@@ -1,7 +1,14 @@
 import { useLingui } from '@lingui/react/macro';
-import { plannedFinish, type Day, type Journey } from '@tidy/domain';
-import { adoptPlan, firstDayOf, isAdopted, planFrom, type PlanChoice } from '@tidy/domain/planner';
-import { useMemo, useState, type ReactElement } from 'react';
+import { plannedFinish, type Day } from '@tidy/domain';
+import {
+  adoptPlan,
+  comingPause,
+  firstDayOf,
+  isAdopted,
+  planFrom,
+  type PlanChoice,
+} from '@tidy/domain/planner';
+import { memo, useMemo, useState, type ReactElement } from 'react';
 import { useJourney } from '@/data/journey';
 import { useToday } from '@/data/today';
 import { SyncPill, useChange } from '@/features/journey';
@@ -11,6 +18,7 @@ import { PaceFields } from './pace-fields';
 import { PauseNotice } from './pause-notice';
 import { PauseSheet } from './pause-sheet';
 import { PlanPreview } from './plan-preview';
+import { StretchNote } from './stretch-note';
 
 export function PlanScreen(): ReactElement {
   const { t } = useLingui();
@@ -19,13 +27,18 @@ export function PlanScreen(): ReactElement {
   const change = useChange();
   const [picked, setPicked] = useState<PlanChoice>();
   const { pace, finishDate, weekdays } = picked ?? journey;
+  const choice = useMemo(() => ({ pace, finishDate, weekdays }), [pace, finishDate, weekdays]);
   const { plan, problem } = useMemo(
-    () => planFrom(journey, { pace, finishDate, weekdays }, today),
-    [journey, pace, finishDate, weekdays, today],
+    () => planFrom(journey, choice, today),
+    [journey, choice, today],
   );
   const adopted = plan !== undefined && isAdopted(journey, plan);
   const finish = plannedFinish(journey);
   const day = finish && calendarDay(finish, today);
+  const ending =
+    finish && finish < today
+      ? t`It was to end on ${day}. It can move to meet you.`
+      : t`As it stands, it ends on ${day}.`;
 
   function replan(): void {
     if (plan) void change(adoptPlan(journey, plan), t`Your plan has new dates`);
@@ -47,34 +60,31 @@ export function PlanScreen(): ReactElement {
     >
       <Header
         title={t`Your plan`}
-        below={
-          day
-            ? t`As it stands, it ends on ${day}.`
-            : t`Everything is done, so there is nothing to plan.`
-        }
+        below={finish ? ending : t`Everything is done, so there is nothing to plan.`}
       />
       {finish && (
         <Stack gap="xl">
           <PauseNotice journey={journey} today={today} />
           <ForecastNote journey={journey} today={today} />
           <PaceFields
-            choice={{ pace, finishDate, weekdays }}
+            choice={choice}
             problem={problem}
             from={firstDayOf(journey, today)}
             onChange={setPicked}
           />
+          {plan && !adopted && <StretchNote journey={journey} plan={plan} today={today} />}
           {plan && <PlanPreview journey={journey} plan={plan} adopted={adopted} today={today} />}
-          <PauseOffer journey={journey} today={today} />
+
+          {!comingPause(journey, today) && <PauseOffer today={today} />}
         </Stack>
       )}
     </Screen>
   );
 }
 
-function PauseOffer({ journey, today }: { journey: Journey; today: Day }) {
+const PauseOffer = memo(function PauseOffer({ today }: { today: Day }) {
   const { t } = useLingui();
   const [open, setOpen] = useState(false);
-  if (journey.pause && journey.pause.until >= today) return null;
   return (
     <>
       <RowGroup>
@@ -85,7 +95,7 @@ function PauseOffer({ journey, today }: { journey: Journey; today: Day }) {
           onPress={() => setOpen(true)}
         />
       </RowGroup>
-      {open && <PauseSheet journey={journey} today={today} onClose={() => setOpen(false)} />}
+      {open && <PauseSheet today={today} onClose={() => setOpen(false)} />}
     </>
   );
-}
+});

@@ -1,3 +1,4 @@
+import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { countDecisions } from '@tidy/domain/sitting';
 import { useState, type ReactElement } from 'react';
@@ -16,7 +17,7 @@ export function DoneStep({ onEnd, ...props }: DoneStepProps): ReactElement {
   const { t } = useLingui();
   const [bagging, setBagging] = useState(false);
   const { kept, letGo } = countDecisions(props.sitting);
-  const minutes = Math.round(props.sitting.countedMs / 60_000);
+  const minutes = Math.max(1, Math.round(props.sitting.countedMs / 60_000));
   return (
     <StepFrame
       title={t`That was a good sitting`}
@@ -32,8 +33,14 @@ export function DoneStep({ onEnd, ...props }: DoneStepProps): ReactElement {
       <Card>
         <Figures
           figures={[
-            { value: formatCount(kept), label: t`Things kept` },
-            { value: formatCount(letGo), label: t`Things let go` },
+            {
+              value: formatCount(kept),
+              label: plural(kept, { one: 'Thing kept', other: 'Things kept' }),
+            },
+            {
+              value: formatCount(letGo),
+              label: plural(letGo, { one: 'Thing let go', other: 'Things let go' }),
+            },
             { value: formatMinutes(minutes), label: t`Time spent` },
           ]}
         />
@@ -41,7 +48,7 @@ export function DoneStep({ onEnd, ...props }: DoneStepProps): ReactElement {
       {letGo > 0 && (
         <Notice
           icon="package"
-          title={t`See it out of the door`}
+          title={t`Get it out the door`}
           body={t`Bag what you let go, and choose where it goes and by when.`}
         >
           <Button variant="secondary" label={t`Add a bag`} onPress={() => setBagging(true)} />

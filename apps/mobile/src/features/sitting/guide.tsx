@@ -3,7 +3,7 @@ import { touch } from '@tidy/domain/sitting';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { HomeField } from '@/features/items';
 import { itemTip } from '@/features/journey';
-import { Notice } from '@/ui';
+import { Notice, useHasLargeText } from '@/ui';
 import { DecideStep } from './decide-step';
 import { DoneStep, type DoneStepProps } from './done-step';
 import { PhotoStep } from './photo-step';
@@ -15,6 +15,7 @@ export function Guide({ onEnd, ...props }: DoneStepProps): ReactElement {
   const { step } = props.sitting;
   const { item } = props.placed;
   const tip = itemTip(item);
+  const roomless = useHasLargeText();
   const { update } = useSittingActions();
   // Coming back to a sitting is going on with it.
   const resume = useEffectEvent(() => update(touch));
@@ -35,8 +36,10 @@ export function Guide({ onEnd, ...props }: DoneStepProps): ReactElement {
     <StepFrame
       title={t`Give what stays a home`}
       advice={t`Put it all away in one place. Note where, and you can search for it later.`}
-      controls={<HomeField item={item} />}
+      controls={!roomless && <HomeField item={item} />}
       {...props}
-    />
+    >
+      {roomless && <HomeField item={item} />}
+    </StepFrame>
   );
 }

@@ -15,6 +15,7 @@ import {
   Stack,
   Text,
   TopBar,
+  useHasLargeText,
 } from '@/ui';
 import { Chips } from '@/ui/choices';
 import { formatMinutes } from '@/ui/number-format';
@@ -34,6 +35,8 @@ export function SetUp({ wanted, unfinished, onBegin }: SetUpProps): ReactElement
   const [pickedId, setPickedId] = useState(wanted);
   const [length, setLength] = useState<number>();
   const [picking, setPicking] = useState(false);
+  // In large text the question would leave no room above it, so it scrolls with the rest.
+  const roomless = useHasLargeText();
   const picked = estimates.find(({ item }) => item.id === pickedId);
   const first = picked ?? estimates[0];
   const topBar = <TopBar onBack={() => goBack('/')} />;
@@ -59,6 +62,17 @@ export function SetUp({ wanted, unfinished, onBegin }: SetUpProps): ReactElement
   const about = formatMinutes(minutes);
   const tip = itemTip(item);
   const earlier = unfinished && itemTitle(unfinished);
+  const time = (
+    <Stack gap="sm">
+      <Text variant="strong">{t`How much time do you have?`}</Text>
+      <Chips<number>
+        label={t`How much time do you have?`}
+        options={SITTING_LENGTHS.map((value) => ({ value, label: formatMinutes(value) }))}
+        value={available}
+        onChange={setLength}
+      />
+    </Stack>
+  );
   return (
     <Screen
       title={t`Start tidying`}
@@ -66,18 +80,13 @@ export function SetUp({ wanted, unfinished, onBegin }: SetUpProps): ReactElement
       centered
       footer={
         <>
-          <Text variant="strong">{t`How much time do you have?`}</Text>
-          <Chips<number>
-            label={t`How much time do you have?`}
-            options={SITTING_LENGTHS.map((value) => ({ value, label: formatMinutes(value) }))}
-            value={available}
-            onChange={setLength}
-          />
+          {!roomless && time}
           <Button icon="play" label={t`Begin`} onPress={() => onBegin(item, available)} />
         </>
       }
     >
       <Header title={t`Start tidying`} below={t`One item, a step at a time. Skip any you like.`} />
+      {roomless && time}
       <Card>
         <Stack gap="xs" aria-live="polite">
           <Text variant="label" color={kind}>{t`${name} · about ${about}`}</Text>

@@ -139,3 +139,11 @@ test('a farewell is offered while deciding on something sentimental', async () =
   await press('Say farewell');
   await waitFor(() => expect(screen.queryByText('Keep or let go')).toBeNull());
 });
+
+test('an item with a sitting under way offers to go on with it', async () => {
+  const ada = addMember();
+  await reachCounters(ada);
+  await press('Back');
+  await press('Go on tidying');
+  expect(await heading('Keep or let go')).toBeOnTheScreen();
+});

@@ -118,6 +118,6 @@ export function StepFrame(props: StepFrameProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  share: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  share: { flexGrow: 1, minWidth: '30%' },
 });
