@@ -91,6 +91,7 @@ test.each(readdirSync(SAMPLES))("the phone's store of %s opens whole", async (na
   const { token, user } = currentSession();
   const ada = { user, server: memoryServer({ journeyId: user.journeyId }) };
   ada.server.restore(ada.server.ledger());
+  backend.accounts.set(user.email, ada);
   backend.sessions.set(token, ada);
   await setOnline(false);
   await renderApp(`/items/${firstItem(ada).id}`);

@@ -22,7 +22,7 @@ async function workOfflineAndGoHome(ben) {
   await press('Choose from library');
   await pass(2000);
   await renderApp('/journeys');
-  await press(/^Your journey/);
+  await press(/Your journey.*overall/);
   await screen.findByText('This checklist is empty');
 }
 
@@ -93,6 +93,6 @@ test('a new journey keeps the old one to look back on, also through a sign-in', 
   await signInByLink(ada.user.email);
   await press('Harbour Road');
   await setOnline(false);
-  await press(/^Your journey from/);
+  await press(/Your journey from/);
   await screen.findByText('Ski suit');
 });

@@ -47,7 +47,7 @@ test('the owner makes a link and revokes it, and changes and removes whoever joi
   const visit = addGuest(ada, ben, 'watcher');
   await waitFor(() => expect(openLive).toHaveBeenCalled());
   await serverSays({ type: 'journeys' });
-  await press(/^Ben/);
+  await press(/Ben/);
   await press('Helper', 'radio');
   await screen.findByRole('radio', { name: 'Helper', checked: true });
   expect(visit.role).toBe('helper');
@@ -126,5 +126,5 @@ test('news of a join opens the people of that journey', async () => {
   });
   await renderApp('/notifications', { as: ada });
   await press(/Ben joined your journey/);
-  expect(await screen.findByRole('button', { name: /^Ben.*Helper/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /Ben.*Helper/ })).toBeOnTheScreen();
 });

@@ -24,7 +24,7 @@ export function household(role?: string) {
 
 export async function visitAda(ben) {
   await renderApp('/journeys', { as: ben });
-  await press(/^Ada’s journey/);
+  await press(/Ada’s journey/);
   await screen.findByText(/^Good morning/);
 }
 
