@@ -11,7 +11,7 @@ export function InvitationTerms({ name, role }: { name: string; role: GuestRole 
       <Row
         icon="list-checks"
         label={t`What you will see`}
-        detail={t`The checklists of ${name}, with their dates, notes, photos, sittings and bags.`}
+        detail={t`${name}’s checklists, with their dates, notes, photos, sittings and bags.`}
       />
       <Row
         icon="check"
@@ -25,7 +25,7 @@ export function InvitationTerms({ name, role }: { name: string; role: GuestRole 
       <Row
         icon="lock"
         label={t`What stays private`}
-        detail={t`Only ${name} sees the farewell album. The others see your name and picture, but not your address or your own checklists.`}
+        detail={t`Only ${name} sees the farewell album. The others see your name and picture, but not your e-mail address or your own checklists.`}
       />
     </RowGroup>
   );
