@@ -11,6 +11,7 @@ const dist = join(projectRoot, 'dist');
 // dist/ mirrors apps/, so that the server finds these at the same relative paths in both.
 const SHIPPED_FOLDERS = {
   'apps/mobile/dist': 'mobile/dist',
+  'apps/mobile/src/locales': 'mobile/src/locales',
   'apps/console/dist': 'console/dist',
   'apps/server/src/features/content/starter/pictures': 'server/src/pictures',
 };

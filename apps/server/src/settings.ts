@@ -1,6 +1,7 @@
 import { resolve } from 'node:path';
 import { cleanEmail } from '@tidy/domain';
-import { email } from '@tidy/domain/schemas';
+import { email, language } from '@tidy/domain/schemas';
+import { SOURCE_LANGUAGE, type Language } from '@tidy/domain/languages';
 import { type } from 'arktype';
 import { parseSettings, wholeNumber } from './parse-settings.ts';
 import { readScalingSettings, type ScalingSettings } from './scaling-settings.ts';
@@ -48,6 +49,7 @@ const parseEnvironment = type({
   'SMTP_URL?': smtpUrl,
   'MAIL_FROM?': sender,
   'CONTACT_EMAIL?': email,
+  CONTENT_LANGUAGE: language.default(SOURCE_LANGUAGE),
   'PAGES_DIR?': 'string',
   IOS_APP_IDS: iosAppIds.default(''),
   ANDROID_PACKAGE: 'string = "app.hometidying.organizer"',
@@ -74,6 +76,7 @@ export interface Settings extends ScalingSettings {
   devOrigin: string | undefined;
   smtp: { server: SmtpServer; from: Sender } | undefined;
   contactEmail: string | undefined;
+  contentLanguage: Language;
   pagesDir: string;
   appLinks: { iosAppIds: string[]; androidPackage: string; androidFingerprints: string[] };
   editorEmails: string[];
@@ -105,6 +108,7 @@ export function readSettings(environment: Record<string, string | undefined>): S
     devOrigin: env.DEV_ORIGIN,
     smtp: env.SMTP_URL && env.MAIL_FROM && { server: env.SMTP_URL, from: env.MAIL_FROM },
     contactEmail: env.CONTACT_EMAIL,
+    contentLanguage: env.CONTENT_LANGUAGE,
     pagesDir: resolve(env.PAGES_DIR ?? resolve(env.DATA_DIR, 'pages')),
     appLinks: {
       iosAppIds: env.IOS_APP_IDS,

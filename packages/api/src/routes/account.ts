@@ -1,6 +1,6 @@
 import { type } from 'arktype';
 import { textRules } from '@tidy/domain';
-import { day, id, pace, text, timeZone, weekdays } from '@tidy/domain/schemas';
+import { day, id, language, pace, text, timeZone, weekdays } from '@tidy/domain/schemas';
 import type { RouteTable } from './route.ts';
 
 /** The signed-in user. Name, start date and journey are null until onboarding. */
@@ -57,6 +57,7 @@ export const accountRoutes = {
       'goalsPrivate?': 'boolean',
       'startDate?': day,
       'timeZone?': timeZone,
+      'language?': language,
       'reminderHour?': '0 <= number.integer <= 23',
       'notifyPrefs?': {
         '+': 'reject',

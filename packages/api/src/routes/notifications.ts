@@ -20,8 +20,8 @@ const reminder = type({
   reason: "'due' | 'overdue'",
   count: 'number.integer',
   'journeyId?': 'string',
-  /** The item to start with, under the title that it had then. */
-  next: { id: 'string', title: 'string' },
+  /** The item to start with, under the title that it had then. A default title has its key too. */
+  next: { id: 'string', title: 'string', 'templateKey?': 'string' },
   /** There when the reminder is about bags. `count` and `next` are then of bags too. */
   'bag?': { label: 'string', destination: type.enumerated(...DESTINATIONS) },
 });

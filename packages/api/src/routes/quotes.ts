@@ -1,6 +1,6 @@
 import { type } from 'arktype';
 import { MAX_QUOTES, textRules } from '@tidy/domain';
-import { text } from '@tidy/domain/schemas';
+import { text, language } from '@tidy/domain/schemas';
 import { idParams, type RouteTable } from './route.ts';
 
 const quote = type({ id: 'string', text: 'string', sourceBook: 'string' });
@@ -16,6 +16,8 @@ export const quoteRoutes = {
   'GET /api/quotes': {
     summary: "List this year's active quotes, in the order in which the days take them",
     access: 'member',
+    /** Readers of another language than the editors' get none. */
+    query: type({ '+': 'reject', 'language?': language }),
     reply: type({ quotes: quote.array() }),
   },
   'GET /api/editor/quotes': {

@@ -1,6 +1,6 @@
 import { type } from 'arktype';
 import { CODE_LENGTH, textRules } from '@tidy/domain';
-import { email, text } from '@tidy/domain/schemas';
+import { email, language, text } from '@tidy/domain/schemas';
 import { user } from './account.ts';
 import type { RouteTable } from './route.ts';
 
@@ -34,7 +34,7 @@ export const signInRoutes = {
   'POST /api/sign-in': {
     summary: 'Mail a sign-in link and code. Known and unknown addresses get the same reply',
     access: 'public',
-    body: type({ '+': 'reject', email, 'opens?': "'app' | 'console'" }),
+    body: type({ '+': 'reject', email, 'opens?': "'app' | 'console'", 'language?': language }),
   },
   'POST /api/sign-in/link': {
     summary: 'Tell whose a sign-in link is, without spending it',

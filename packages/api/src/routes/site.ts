@@ -1,4 +1,5 @@
 import { type } from 'arktype';
+import { language } from '@tidy/domain/schemas';
 import type { RouteTable } from './route.ts';
 
 export const siteRoutes = {
@@ -6,6 +7,7 @@ export const siteRoutes = {
     summary: 'Get the page named rules, privacy, contact or delete-account',
     access: 'public',
     params: type({ name: 'string' }),
+    query: type({ '+': 'reject', 'language?': language }),
     reply: type({ title: 'string', markdown: 'string' }),
   },
   'GET /.well-known/apple-app-site-association': {

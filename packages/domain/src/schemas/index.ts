@@ -8,6 +8,7 @@ export {
   email,
   id,
   instant,
+  language,
   pace,
   photoPhase,
   text,

@@ -2,6 +2,7 @@ import { type, type Out, type Type } from 'arktype';
 import { CATEGORY_KINDS } from '../categories.ts';
 import { PACES } from '../choices.ts';
 import { EARLIEST_DAY, isDay, LATEST_DAY } from '../days.ts';
+import { LANGUAGES } from '../languages.ts';
 import { isOrderKey } from '../order.ts';
 import { PHOTO_PHASES } from '../photos.ts';
 import { cleanEmail, isEmail } from '../sign-in.ts';
@@ -33,6 +34,7 @@ export const orderKey = stringThat(isOrderKey, 'must be a fractional index, such
 
 export const email = stringThat(isEmail, 'must be an e-mail address').pipe(cleanEmail);
 
+export const language = type.enumerated(...LANGUAGES);
 export const categoryKind = type.enumerated(...CATEGORY_KINDS);
 
 export const pace = type.enumerated(...PACES);

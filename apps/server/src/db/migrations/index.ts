@@ -7,6 +7,8 @@ import { AccountsAndMail1799233200000 } from './1799233200000-accounts-and-mail.
 import { ManyServers1799236900000 } from './1799236900000-many-servers.ts';
 import { CalendarFeeds1799327924000 } from './1799327924000-calendar-feeds.ts';
 import { Together1799328066000 } from './1799328066000-together.ts';
+import { Languages1799329300000 } from './1799329300000-languages.ts';
+import { PostsByCopy1799330438000 } from './1799330438000-posts-by-copy.ts';
 
 export const migrations = [
   FirstTables1799215200000,
@@ -18,4 +20,6 @@ export const migrations = [
   ManyServers1799236900000,
   CalendarFeeds1799327924000,
   Together1799328066000,
+  Languages1799329300000,
+  PostsByCopy1799330438000,
 ];

@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import type { Language } from '@tidy/domain/languages';
 import type { Context } from '../../context.ts';
 import { statement } from '../../db/database.ts';
 import { DAY } from '../../durations.ts';
 import { forgetRates } from '../../http/rate-limit.ts';
+import { wordsIn, type Words } from '../../languages/index.ts';
 import type { Mail } from '../../services/mail/mailer.ts';
 
 const deletedAccounts = statement<[], { id: string }>(
@@ -18,27 +20,22 @@ const blankModerationLog = statement<[userId: string]>(
 );
 
 // Every other row goes with this one, by its foreign key.
-const deleteUser = statement<[userId: string], { address: string | null }>(
-  'DELETE FROM users WHERE id = $1 RETURNING former_email AS address',
+const deleteUser = statement<[userId: string], { address: string | null; language: Language }>(
+  'DELETE FROM users WHERE id = $1 RETURNING former_email AS address, language',
 );
 
-function confirmation(to: string): Mail {
+function confirmation(to: string, { language, deleted }: Words): Mail {
   return {
     id: randomUUID(),
     to,
+    language,
     lifetime: 4 * DAY,
-    subject: 'Your account has been deleted',
-    title: 'Your account has been deleted',
+    subject: deleted.title,
+    title: deleted.title,
     blocks: [
-      {
-        kind: 'text',
-        text: 'Your profile, checklists, notes, photos, posts and comments have been removed from the server. This is our last mail to you.',
-      },
-      {
-        kind: 'text',
-        text: 'Thank you for tidying with us. You are welcome to begin again any time.',
-      },
-      { kind: 'small', text: 'The last automatic backup of them expires within 28 days.' },
+      { kind: 'text', text: deleted.body },
+      { kind: 'text', text: deleted.thanks },
+      { kind: 'small', text: deleted.small },
     ],
   };
 }
@@ -51,7 +48,8 @@ async function purge({ db, media, mailer }: Context, userId: string): Promise<vo
     await forgetRates(tx, userId);
     const [user] = await deleteUser(tx, userId);
     await media.removeFolder(`u/${userId}`);
-    if (user?.address) await mailer.send(tx, confirmation(user.address));
+    if (user?.address)
+      await mailer.send(tx, confirmation(user.address, await wordsIn(user.language)));
   });
 }
 

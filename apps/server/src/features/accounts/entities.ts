@@ -1,4 +1,5 @@
 import type { User } from '@tidy/api';
+import { SOURCE_LANGUAGE, type Language } from '@tidy/domain/languages';
 import { EntitySchema } from 'typeorm';
 import { counter } from '../../db/columns.ts';
 
@@ -7,6 +8,8 @@ export interface UserRow extends Omit<
   User,
   'role' | 'startDate' | 'journeyId' | 'avatarUrl' | 'createdAt'
 > {
+  /** Of their pushes, mails and calendar. */
+  language: Language;
   onboarded: boolean;
   /** When their reminder hour next strikes. */
   remindAt: Date | null;
@@ -33,6 +36,7 @@ export const Users = new EntitySchema<UserRow>({
     idealLifeGoal: { name: 'ideal_life_goal', type: 'text', nullable: true },
     goalsPrivate: { name: 'goals_private', type: 'boolean' },
     timeZone: { name: 'time_zone', type: 'text' },
+    language: { type: 'text', default: SOURCE_LANGUAGE },
     reminderHour: { name: 'reminder_hour', type: 'smallint' },
     remindAt: { name: 'remind_at', type: 'timestamptz', nullable: true },
     notifyPrefs: { name: 'notify_prefs', type: 'jsonb' },

@@ -1,6 +1,7 @@
 import { ApiError } from '@tidy/api';
 import type { Context } from '../../context.ts';
 import type { Sql } from '../../db/database.ts';
+import { wordsIn } from '../../languages/index.ts';
 import { errorCode } from '../../startup-error.ts';
 import { lockAccount, Users } from '../accounts/index.ts';
 import {
@@ -27,13 +28,14 @@ export function requestChange(
   const codeHash = hashCode(signInCodeKey, email, code);
   const expiresAt = new Date(now + CODE_LIFETIME);
   return db.transaction(async (tx) => {
-    if ((await lockAccount(tx, userId)).email === email) {
+    const account = await lockAccount(tx, userId);
+    if (account.email === email) {
       throw new ApiError('invalid_input', 'That is your address already.', 'email');
     }
     await tx.manager.upsert(AddressChanges, { userId, email, codeHash, tries: 0, expiresAt }, [
       'userId',
     ]);
-    await mailer.send(tx, codeMail(userId, email, code));
+    await mailer.send(tx, codeMail(userId, email, code, await wordsIn(account.language)));
   });
 }
 
@@ -45,7 +47,7 @@ export async function confirmChange(
 ): Promise<void> {
   // The refusal is thrown only after the commit, or the count of tries would be rolled back.
   const refusal = await db.transaction(async (tx) => {
-    const { email: oldAddress } = await lockAccount(tx, userId);
+    const { email: oldAddress, language } = await lockAccount(tx, userId);
     const change = await tx.manager.findOneBy(AddressChanges, { userId });
     if (!change || change.expiresAt.getTime() <= now) return codeRefusal('expired');
     if (change.tries >= TRIES_PER_CODE) {
@@ -58,7 +60,10 @@ export async function confirmChange(
     await forgetSignIns(tx, oldAddress);
     await takeAddress(tx, userId, change.email);
     await tx.manager.delete(AddressChanges, { userId });
-    await mailer.send(tx, changedMail(oldAddress, change.email, publicUrl));
+    await mailer.send(
+      tx,
+      changedMail(oldAddress, change.email, publicUrl, await wordsIn(language)),
+    );
     return null;
   });
   if (refusal) throw refusal;

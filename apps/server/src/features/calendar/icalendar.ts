@@ -1,11 +1,12 @@
 import { addDays, type Journey } from '@tidy/domain';
 import ical, { ICalEventTransparency } from 'ical-generator';
 import { HOUR, SECOND } from '../../durations.ts';
+import type { Words } from '../../languages/index.ts';
 import { eventsOf } from './events.ts';
-import { feedWords } from './words.ts';
 
 interface Edition {
   origin: string;
+  words: Words;
   /** Fixed for a feed, so that its text changes only with the journey. */
   stamp: Date;
   /** Some calendars take a changed event only when this has grown. */
@@ -18,12 +19,12 @@ const printable = (text: string): string => text.replaceAll(/\p{Cc}/gu, ' ');
 /** Several calendars show a description as HTML. */
 const withoutTags = (text: string): string => text.replaceAll('<', '‹').replaceAll('>', '›');
 
-export function icalendarOf(journey: Journey, { origin, stamp, sequence }: Edition): string {
+export function icalendarOf(journey: Journey, { origin, words, stamp, sequence }: Edition): string {
   const calendar = ical({
-    name: feedWords.calendarName,
+    name: words.calendar.name,
     prodId: { company: 'Home Tidying Organizer', product: 'Calendar' },
     ttl: HOUR / SECOND,
-    events: eventsOf(journey).map(({ key, day, title, path, lines }) => ({
+    events: eventsOf(journey, words).map(({ key, day, title, path, lines }) => ({
       id: `${key}@${journey.id}`,
       stamp,
       sequence,

@@ -1,3 +1,4 @@
+import type { Language } from '@tidy/domain/languages';
 import { statement } from '../../db/database.ts';
 import type { Feed } from './entities.ts';
 
@@ -10,7 +11,8 @@ export const ensureFeed = addFeed('calendar_feeds.id');
 export const renewFeed = addFeed('excluded.id');
 
 /** A deleted account's feed ends at once, though its row waits for the purge. */
-export const liveFeed = statement<[id: string], Feed>(`
-  SELECT feed.id, user_id AS "userId", journey_id AS "journeyId", feed.created_at AS "createdAt"
+export const liveFeed = statement<[id: string], Feed & { language: Language }>(`
+  SELECT feed.id, user_id AS "userId", journey_id AS "journeyId", feed.created_at AS "createdAt",
+    users.language
   FROM calendar_feeds feed JOIN users ON users.id = user_id AND users.deleted_at IS NULL
   WHERE feed.id = $1`);

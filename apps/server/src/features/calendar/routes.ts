@@ -5,6 +5,7 @@ import type { Context } from '../../context.ts';
 import { HOUR } from '../../durations.ts';
 import type { Arrival, Caller, Handlers } from '../../http/handlers.ts';
 import { rateLimit } from '../../http/rate-limit.ts';
+import { wordsIn } from '../../languages/index.ts';
 import { findMembership, requireMembership, type Ledgers } from '../journeys/index.ts';
 import { feedIdOf, feedUrl } from './address.ts';
 import { CalendarFeeds, type Feed } from './entities.ts';
@@ -79,6 +80,7 @@ export function calendarRoutes(
       const { icalendarOf } = await import('./icalendar.ts');
       const content = icalendarOf(journey, {
         origin,
+        words: await wordsIn(feed.language),
         stamp: feed.createdAt,
         sequence: ledger.version,
       });

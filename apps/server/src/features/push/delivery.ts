@@ -3,6 +3,7 @@ import { MAX_REMINDER_DELAY_MS } from '@tidy/domain';
 import type { Context } from '../../context.ts';
 import type { Job } from '../../db/job-queue.ts';
 import { DAY, MINUTE, SECOND } from '../../durations.ts';
+import { wordsIn } from '../../languages/index.ts';
 import { PLATFORMS, type Platform, type PushOutcome } from '../../services/push/pusher.ts';
 import { forgetDeadToken } from './device-tokens.ts';
 import { addressPushes, claimPushes, settlePushes, type ClaimedPush } from './outbox.ts';
@@ -38,7 +39,7 @@ async function attempt(
   push: ClaimedPush,
 ): Promise<PushOutcome | null> {
   const now = clock();
-  const words = isWanted(push, now) && wordsFor(push);
+  const words = isWanted(push, now) && wordsFor(push, await wordsIn(push.language));
   if (!words) return null;
   const { to, refId, notificationId } = push;
   const kind = subjectOf(push);

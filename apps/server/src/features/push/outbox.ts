@@ -1,4 +1,5 @@
 import type { User } from '@tidy/api';
+import type { Language } from '@tidy/domain/languages';
 import { statement } from '../../db/database.ts';
 import type { Device, Platform } from '../../services/push/pusher.ts';
 import { entriesSeenBy, type EntryRow } from '../inbox/index.ts';
@@ -31,6 +32,7 @@ export type ClaimedPush = EntryRow & {
   attempts: number;
   to: Device;
   notifyPrefs: User['notifyPrefs'];
+  language: Language;
   /** When false, the entry's own columns may be null. */
   standing: boolean;
 };
@@ -54,7 +56,7 @@ export const claimPushes = statement<[Platform, now: Date, leasedUntil: Date], C
   )
   SELECT push.session_id AS "sessionId", push.notification_id AS "notificationId", push.attempts,
     jsonb_build_object('platform', device.platform, 'token', device.token, 'keys', device.keys) AS "to",
-    reader.notify_prefs AS "notifyPrefs", seen.*,
+    reader.notify_prefs AS "notifyPrefs", reader.language, seen.*,
     reader.deleted_at IS NULL AND session.expires_at > $2 AND ${TARGET_STANDS} AS standing
   FROM push
   JOIN device_tokens device ON device.session_id = push.session_id

@@ -14,9 +14,10 @@ function quotesOfYear<Quote>(quotes: Quote[], year: number): Quote[] {
   return [...quotes, ...quotes].slice(start, start + DAYS_IN_LONGEST_YEAR);
 }
 
-export function quoteRoutes({ db }: Context): Handlers<keyof typeof table> {
+export function quoteRoutes({ db, settings }: Context): Handlers<keyof typeof table> {
   return {
-    async 'GET /api/quotes'({ now }) {
+    async 'GET /api/quotes'({ query, now }) {
+      if (query.language && query.language !== settings.contentLanguage) return { quotes: [] };
       const active = await db.manager.find(Quotes, {
         select: SHOWN,
         where: { active: true },

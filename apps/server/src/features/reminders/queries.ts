@@ -29,12 +29,16 @@ export const lockDueUsers = statement<[now: Date], DueUser>(`
 export const setNextLooks = statement<[userIds: string[], times: Date[]]>(`
   UPDATE users SET remind_at = ($2::timestamptz[])[array_position($1::uuid[], id)] WHERE id = ANY ($1::uuid[])`);
 
+// The opposite of an item's `renamed`.
+const TITLE_IS_DEFAULT = `coalesce((stamps ->> 'title')::numeric, -1)
+  <= coalesce((stamps ->> 'templateKey')::numeric, -1)`;
+
 export const addReminders = statement<[reminders: string]>(
   notifySql({
     kind: 'reminder',
     from: `jsonb_to_recordset($1) AS made ("userId" uuid, "journeyId" uuid, "itemId" uuid,
       about text, reason text, count integer, topic text, at timestamptz)
-      LEFT JOIN LATERAL (SELECT record -> 'fields' AS fields FROM journey_records
+      LEFT JOIN LATERAL (SELECT record -> 'fields' AS fields, record -> 'stamps' AS stamps FROM journey_records
         WHERE journey_id = made."journeyId" AND id = made."itemId" LIMIT 1) subject ON true`,
     to: 'made."userId"',
     topic: 'made.topic',
@@ -43,7 +47,8 @@ export const addReminders = statement<[reminders: string]>(
     payload: `jsonb_strip_nulls(jsonb_build_object('reason', made.reason, 'count', made.count,
       'journeyId', made."journeyId",
       'next', jsonb_build_object('id', made."itemId", 'title',
-        coalesce(fields ->> 'title', nullif(fields ->> 'label', ''), 'Out the door')),
+        coalesce(fields ->> 'title', nullif(fields ->> 'label', ''), 'Out the door'),
+        'templateKey', CASE WHEN ${TITLE_IS_DEFAULT} THEN fields -> 'templateKey' END),
       'bag', CASE made.about WHEN 'bags' THEN
         jsonb_build_object('label', fields -> 'label', 'destination', fields -> 'destination') END))`,
     at: 'made.at',

@@ -3,6 +3,7 @@ import type { RouteInput } from '@tidy/api';
 import { SIGN_IN_MINUTES } from '@tidy/domain';
 import type { Context } from '../../context.ts';
 import { RateLimited } from '../../http/rate-limit.ts';
+import { wordsIn, type Words } from '../../languages/index.ts';
 import { hashToken, newToken } from '../../secrets.ts';
 import type { Mail } from '../../services/mail/mailer.ts';
 import { hashCode, newCode } from './code.ts';
@@ -12,22 +13,26 @@ import { CODE_LIFETIME, waitBeforeNextMail } from './rules.ts';
 
 const LINK_PATHS = { app: '/sign-in/link', console: '/console/' };
 
-function signInMail(id: string, to: string, code: string, link: string): Mail {
+function signInMail(
+  id: string,
+  to: string,
+  code: string,
+  link: string,
+  { language, signIn }: Words,
+): Mail {
   return {
     id,
     to,
+    language,
     lifetime: CODE_LIFETIME,
     signIn: { code, link },
-    subject: `${code} is your sign-in code`,
-    title: 'Sign in',
+    subject: signIn.subject(code),
+    title: signIn.title,
     blocks: [
-      { kind: 'text', text: 'Type this code where you asked for it.' },
+      { kind: 'text', text: signIn.body },
       { kind: 'code', text: code },
-      { kind: 'button', text: 'Or sign in on this device', url: link },
-      {
-        kind: 'small',
-        text: `Either works once, within ${SIGN_IN_MINUTES} minutes. If you did not ask for this mail, you can ignore it.`,
-      },
+      { kind: 'button', text: signIn.button, url: link },
+      { kind: 'small', text: signIn.small(SIGN_IN_MINUTES) },
     ],
   };
 }
@@ -35,9 +40,10 @@ function signInMail(id: string, to: string, code: string, link: string): Mail {
 /** Never looks at the accounts, so nothing in the reply can tell whether the address has one. */
 export async function sendSignInMail(
   { db, mailer, publicUrl, signInCodeKey }: Context,
-  { email, opens = 'app' }: RouteInput<'POST /api/sign-in'>['body'],
+  { email, opens = 'app', language }: RouteInput<'POST /api/sign-in'>['body'],
   now: number,
 ): Promise<void> {
+  const words = await wordsIn(language);
   const id = randomUUID();
   const code = newCode();
   const linkToken = newToken();
@@ -62,6 +68,6 @@ export async function sendSignInMail(
       used: false,
       createdAt: new Date(now),
     });
-    await mailer.send(tx, signInMail(id, email, code, link));
+    await mailer.send(tx, signInMail(id, email, code, link, words));
   });
 }

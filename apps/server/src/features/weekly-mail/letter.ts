@@ -1,4 +1,5 @@
-import { isFinished, itemsOf, nextDueItem, type CategoryKind, type Journey } from '@tidy/domain';
+import { isFinished, itemsOf, nextDueItem, type Journey } from '@tidy/domain';
+import type { Words } from '../../languages/index.ts';
 import type { Block, Letter } from '../../services/mail/mailer.ts';
 import type { Reply } from './queries.ts';
 
@@ -12,70 +13,59 @@ export interface Week {
   replies: Reply[];
 }
 
-const CATEGORY_NAMES: Record<CategoryKind, string> = {
-  clothing: 'Clothing',
-  books: 'Books',
-  papers: 'Papers',
-  komono: 'Komono',
-  sentimental: 'Sentimental',
-};
-
-function opening({ displayName, journey, since, paused }: Week): string {
+function opening({ displayName, journey, since, paused }: Week, { weekly }: Words): string {
   const done = journey.categories
     .flatMap(itemsOf)
     .filter(({ doneAt }) => doneAt !== null && Date.parse(doneAt) > since).length;
-  if (done > 0)
-    return `Well done, ${displayName}. You finished ${done} ${done === 1 ? 'item' : 'items'} this week.`;
-  if (paused) return `Your plan is paused, ${displayName}. It will wait for you.`;
-  return isFinished(journey)
-    ? `Your whole home is done, ${displayName}. Enjoy it.`
-    : `A quiet week, ${displayName}, and that is fine. One small step is enough to begin again.`;
+  if (done > 0) return weekly.done(displayName, done);
+  if (paused) return weekly.paused(displayName);
+  return isFinished(journey) ? weekly.finished(displayName) : weekly.quiet(displayName);
 }
 
-function nextStep(journey: Journey, publicUrl: string): Block[] {
+function nextStep(journey: Journey, publicUrl: string, { weekly, itemTitle }: Words): Block[] {
   const item = nextDueItem(journey)?.item;
   if (!item) return [];
   return [
-    { kind: 'heading', text: 'Your next small step' },
-    { kind: 'text', text: item.title },
-    { kind: 'button', text: 'Open this item', url: `${publicUrl}/items/${item.id}` },
+    { kind: 'heading', text: weekly.nextStep },
+    { kind: 'text', text: itemTitle(item) },
+    { kind: 'button', text: weekly.openItem, url: `${publicUrl}/items/${item.id}` },
   ];
 }
 
-function repliesSection(replies: Reply[], publicUrl: string): Block[] {
+function repliesSection(replies: Reply[], publicUrl: string, { weekly }: Words): Block[] {
   const total = replies[0]?.total;
   if (!total) return [];
-  const heading = total === 1 ? 'A reply to your post' : `${total} replies to your posts`;
   const rest: Block = {
     kind: 'button',
-    text: 'See all replies',
+    text: weekly.allReplies,
     url: `${publicUrl}/notifications`,
   };
   return [
-    { kind: 'heading', text: heading },
+    { kind: 'heading', text: weekly.replies(total) },
     ...replies.map(({ postId, by, text }): Block => {
-      const link = { text: 'Open the post', url: `${publicUrl}/posts/${postId}` };
+      const link = { text: weekly.openPost, url: `${publicUrl}/posts/${postId}` };
       return { kind: 'quote', by, text, link };
     }),
     ...(total > replies.length ? [rest] : []),
   ];
 }
 
-export function weeklyLetter(week: Week, publicUrl: string): Omit<Letter, 'to'> {
+export function weeklyLetter(week: Week, publicUrl: string, words: Words): Omit<Letter, 'to'> {
   const rows = week.journey.categories.map(({ kind, percent }) => ({
-    label: CATEGORY_NAMES[kind],
+    label: words.categories[kind],
     color: kind,
     percent,
   }));
   return {
-    subject: 'Your week of tidying',
-    title: 'Your week of tidying',
+    language: words.language,
+    subject: words.weekly.title,
+    title: words.weekly.title,
     blocks: [
-      { kind: 'text', text: opening(week) },
+      { kind: 'text', text: opening(week, words) },
       { kind: 'progress', rows },
-      ...(week.paused ? [] : nextStep(week.journey, publicUrl)),
-      ...repliesSection(week.replies, publicUrl),
-      { kind: 'small', text: 'You get this because you switched on the weekly mail in Settings.' },
+      ...(week.paused ? [] : nextStep(week.journey, publicUrl, words)),
+      ...repliesSection(week.replies, publicUrl, words),
+      { kind: 'small', text: words.weekly.small },
     ],
   };
 }

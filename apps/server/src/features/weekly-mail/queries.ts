@@ -1,3 +1,4 @@
+import type { Language } from '@tidy/domain/languages';
 import { statement } from '../../db/database.ts';
 import { WANTS_WEEKLY_MAIL } from '../accounts/index.ts';
 import { commentsSeenBy, postsSeenBy } from '../visibility/index.ts';
@@ -6,6 +7,7 @@ export interface Reader {
   id: string;
   displayName: string;
   timeZone: string;
+  language: Language;
   lastMailAt: Date | null;
 }
 
@@ -25,7 +27,8 @@ export const readersZones = statement<[], { zone: string }>(
 );
 
 export const owedReaders = statement<[zone: string, cutoff: Date], Reader>(`
-  SELECT id, display_name AS "displayName", time_zone AS "timeZone", weekly_mail_at AS "lastMailAt"
+  SELECT id, display_name AS "displayName", time_zone AS "timeZone", language,
+    weekly_mail_at AS "lastMailAt"
   FROM users WHERE time_zone = $1 AND ${isOwed('$2')}`);
 
 /** Gives no row when another worker was first, or the reader has just unsubscribed. */
@@ -40,6 +43,10 @@ export const latestReplies = statement<[userId: string, from: Date, to: Date], R
   WHERE post.author_id = $1 AND comment.author_id <> $1
     AND comment.created_at > $2 AND comment.created_at <= $3
   ORDER BY comment.created_at DESC LIMIT 5`);
+
+export const readersLanguage = statement<[userId: string], { language: Language }>(
+  'SELECT language FROM users WHERE id = $1',
+);
 
 export const unsubscribe = statement<[userId: string]>(
   `UPDATE users SET notify_prefs = notify_prefs || '{"weeklyMail": false}' WHERE id = $1`,

@@ -3,6 +3,7 @@ import { dayInZone, isPaused } from '@tidy/domain';
 import { journeyOf } from '@tidy/sync/server';
 import type { Context } from '../../context.ts';
 import { DAY } from '../../durations.ts';
+import { wordsIn } from '../../languages/index.ts';
 import { membershipsOf, type Ledgers } from '../journeys/index.ts';
 import { weeklyLetter } from './letter.ts';
 import { claimReader, latestReplies, owedReaders, readersZones, type Reader } from './queries.ts';
@@ -32,7 +33,7 @@ function isMailTime(timeZone: string, now: number): boolean {
 async function sendTo(
   context: Context,
   ledgers: Ledgers,
-  { id, displayName, timeZone, lastMailAt }: Reader,
+  { id, displayName, timeZone, language, lastMailAt }: Reader,
   now: number,
 ): Promise<void> {
   const { db, mailer, publicUrl } = context;
@@ -43,12 +44,13 @@ async function sendTo(
   const since = now - last < LONGEST_WEEK ? last : now - 7 * DAY;
   const paused = isPaused(journey, dayInZone(new Date(now), timeZone));
   const replies = await latestReplies(db, id, new Date(since), new Date(now));
+  const words = await wordsIn(language);
 
   await db.transaction(async (tx) => {
     const [claimed] = await claimReader(tx, id, new Date(now - LEAST_GAP), new Date(now));
     if (!claimed) return;
     await mailer.send(tx, {
-      ...weeklyLetter({ displayName, journey, since, paused, replies }, publicUrl),
+      ...weeklyLetter({ displayName, journey, since, paused, replies }, publicUrl, words),
       id: randomUUID(),
       to: claimed.email,
       userId: id,

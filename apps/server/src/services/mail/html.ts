@@ -1,6 +1,8 @@
 import { CATEGORY_KINDS } from '@tidy/domain';
-import { palettes, radius, size, space, stroke, textSizes } from '@tidy/tokens';
+import { palettes, radius, SERIF_FALLBACKS, size, space, stroke, textSizes } from '@tidy/tokens';
 import escapeHtml from 'escape-html';
+import type { Words } from '../../languages/index.ts';
+import type { Note } from '../../languages/texts.ts';
 import type { Block, Letter } from './mailer.ts';
 import { PRODUCT } from './plain-text.ts';
 
@@ -10,7 +12,7 @@ import { PRODUCT } from './plain-text.ts';
 const { light, dark } = palettes;
 const WIDTH = 520;
 const SANS = "-apple-system,'Segoe UI',Roboto,Helvetica,Arial,sans-serif";
-const SERIF = "Newsreader,Georgia,'Times New Roman',serif";
+const SERIF = `Newsreader,${SERIF_FALLBACKS}`;
 const TABLE = 'role="presentation" width="100%" cellpadding="0" cellspacing="0"';
 const GAP = `margin:${space.lg}px 0 0;`;
 
@@ -79,9 +81,9 @@ function blockHtml(block: Block): string {
   }[block.kind];
 }
 
-function frame(title: string, content: string, footer: string): string {
+function framed(language: string, title: string, content: string, footer: string): string {
   return `<!doctype html>
-<html lang="en">
+<html lang="${language}">
 <head>
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width,initial-scale=1">
@@ -106,15 +108,23 @@ function frame(title: string, content: string, footer: string): string {
 </html>`;
 }
 
-export function htmlOf({ title, blocks, unsubscribeUrl }: Letter): string {
-  const footer = unsubscribeUrl ? link('Unsubscribe', unsubscribeUrl) : 'One category at a time.';
-  return frame(title, blocks.map(blockHtml).join('\n'), footer);
+export function htmlOf(
+  { title, blocks, unsubscribeUrl }: Letter,
+  { language, frame }: Words,
+): string {
+  const footer = unsubscribeUrl ? link(frame.unsubscribe, unsubscribeUrl) : frame.motto;
+  return framed(language, title, blocks.map(blockHtml).join('\n'), footer);
 }
 
 /** A web page in the mails' look. Its button, if it has one, posts to the page's own address. */
-export function pageHtml(title: string, text: string, button?: string): string {
+export function pageHtml(
+  { language, frame }: Pick<Words, 'language' | 'frame'>,
+  { title, body }: Note,
+  button?: string,
+): string {
   const form = button
     ? `<form method="post" style="${GAP}"><button ${BUTTON}>${lines(button)}</button></form>`
     : '';
-  return frame(title, blockHtml({ kind: 'text', text }) + form, link('Open the app', '/'));
+  const content = blockHtml({ kind: 'text', text: body }) + form;
+  return framed(language, title, content, link(frame.openApp, '/'));
 }

@@ -1,4 +1,4 @@
-import { categoryKind } from '@tidy/domain/schemas';
+import { categoryKind, language } from '@tidy/domain/schemas';
 import { type } from 'arktype';
 import type { Database, Sql } from '../../db/database.ts';
 
@@ -18,6 +18,8 @@ export const letterSchema = type({
   subject: 'string',
   title: 'string',
   blocks: block.array(),
+  /** For the words around the blocks. Without it they are English. */
+  'language?': language,
   /** Takes a POST from the reader's mail program. */
   'unsubscribeUrl?': 'string',
 });

@@ -1,3 +1,4 @@
+import type { Words } from '../../languages/index.ts';
 import type { Block, Letter } from './mailer.ts';
 
 export const PRODUCT = 'Home Tidying Organizer';
@@ -18,8 +19,8 @@ function paragraphOf(block: Block): string {
   return block.text;
 }
 
-export function plainTextOf({ title, blocks, unsubscribeUrl }: Letter): string {
-  const unsubscribe = unsubscribeUrl ? [`Unsubscribe:\n${unsubscribeUrl}`] : [];
+export function plainTextOf({ title, blocks, unsubscribeUrl }: Letter, { frame }: Words): string {
+  const unsubscribe = unsubscribeUrl ? [`${frame.unsubscribe}:\n${unsubscribeUrl}`] : [];
   const paragraphs = [title, ...blocks.map(paragraphOf), ...unsubscribe, `-- \n${PRODUCT}\n`];
   return paragraphs.join('\n\n').replace(CONTROL_CHARACTERS, '');
 }

@@ -1,6 +1,7 @@
 import type { Transporter } from 'nodemailer';
 import { SECOND } from '../../durations.ts';
 import { errorCode, errorReason } from '../../startup-error.ts';
+import { wordsIn } from '../../languages/index.ts';
 import { htmlOf } from './html.ts';
 import type { Letter } from './mailer.ts';
 import { plainTextOf, PRODUCT } from './plain-text.ts';
@@ -57,6 +58,7 @@ export function smtpRelay(server: SmtpServer, from: Sender, timeout = SILENCE_AL
   return async (id, letter) => {
     const transport = await transportTo(server, timeout);
     const { to, subject, unsubscribeUrl } = letter;
+    const words = await wordsIn(letter.language);
     try {
       await transport.sendMail({
         // The same on every try, so that mail programs can drop a second copy.
@@ -64,8 +66,8 @@ export function smtpRelay(server: SmtpServer, from: Sender, timeout = SILENCE_AL
         from: { name: from.name || PRODUCT, address: from.address },
         to: { name: '', address: to },
         subject,
-        text: plainTextOf(letter),
-        html: htmlOf(letter),
+        text: plainTextOf(letter, words),
+        html: htmlOf(letter, words),
         headers: {
           'Auto-Submitted': 'auto-generated',
           ...(unsubscribeUrl && {

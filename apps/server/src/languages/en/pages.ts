@@ -1,5 +1,4 @@
-import type { RouteReply } from '@tidy/api';
-import type { PageName } from '@tidy/domain';
+import type { Pages } from '../texts.ts';
 
 const RULES = `People show their homes here, mess and all. These rules keep that feeling safe. They cover posts, comments, photos, names and profiles.
 
@@ -45,7 +44,7 @@ Your name, picture and bio, the categories you have completed, who you follow an
 
 ## What is kept to run the service
 
-Your time zone and reminder settings. For each signed-in device, its name, when it was last used and its address for notifications. Your network address, for a few hours after a sign-in, to limit abuse.
+Your time zone, language and reminder settings. For each signed-in device, its name, when it was last used and its address for notifications. Your network address, for a few hours after a sign-in, to limit abuse.
 
 ## What you can do
 
@@ -86,13 +85,9 @@ Choose Report in the menu of the post, comment or profile. That goes straight to
 Write from the address you sign in with, and never include a sign-in code or link. You can also download your data or [delete your account](/pages/delete-account) yourself.`;
 }
 
-export function defaultPages(
-  contactEmail: string | undefined,
-): Record<PageName, RouteReply<'GET /api/pages/:name'>> {
-  return {
-    rules: { title: 'Community rules', markdown: RULES },
-    privacy: { title: 'Privacy', markdown: PRIVACY },
-    contact: { title: 'Contact', markdown: contact(contactEmail) },
-    'delete-account': { title: 'Deleting your account', markdown: DELETE_ACCOUNT },
-  };
-}
+export const pages: Pages = (contactEmail) => ({
+  rules: { title: 'Community rules', markdown: RULES },
+  privacy: { title: 'Privacy', markdown: PRIVACY },
+  contact: { title: 'Contact', markdown: contact(contactEmail) },
+  'delete-account': { title: 'Deleting your account', markdown: DELETE_ACCOUNT },
+});
