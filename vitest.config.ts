@@ -16,7 +16,12 @@ const server = { ...timeouts, include: ['apps/server/src/**/*.test.ts'], exclude
 const packages = {
   ...timeouts,
   name: 'packages',
-  include: ['packages/*/src/**/*.test.ts', 'apps/console/src/**/*.test.ts', 'scripts/**/*.test.ts'],
+  include: [
+    'packages/*/src/**/*.test.ts',
+    'apps/console/src/**/*.test.ts',
+    'apps/mobile/scripts/*.test.ts',
+    'scripts/**/*.test.ts',
+  ],
 };
 const serverEmbedded = { ...server, name: 'server-embedded' };
 const serverPostgres = {

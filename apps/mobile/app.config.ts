@@ -1,5 +1,6 @@
 import type { ExpoConfig } from 'expo/config';
 import linkRoutes from './src/features/shell/link-routes.json';
+import systemTexts from './src/locales/system-texts.json';
 
 const APP_ID = 'app.hometidying.organizer';
 const PAPER = { light: '#FAF7F2', dark: '#171513' };
@@ -15,6 +16,7 @@ const config: ExpoConfig = {
   version: '0.1.0',
   scheme: 'hometidying',
   icon: './assets/icon.png',
+  locales: systemTexts,
   userInterfaceStyle: 'automatic',
   ios: {
     bundleIdentifier: APP_ID,
@@ -80,7 +82,7 @@ const config: ExpoConfig = {
       'expo-notifications',
       { icon: './public/icons/notification.png', color: ACCENT, defaultChannel: 'default' },
     ],
-    'expo-localization',
+    ['expo-localization', { supportedLocales: ['en', ...Object.keys(systemTexts)] }],
     'expo-sqlite',
     '@react-native-community/datetimepicker',
   ],

@@ -43,6 +43,7 @@ async function checkCatalog(): Promise<void> {
   if (contentHash(projectRoot, catalogs) !== before) {
     throw new Error('The message catalog was out of date. It has been updated: commit it.');
   }
+  await run(workspaceScript('@tidy/mobile', 'i18n:check'));
 }
 
 /** CI must test against both. Elsewhere each is used if it is found. */

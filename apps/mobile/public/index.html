@@ -27,6 +27,17 @@
       #root {
         display: flex;
       }
+      :root:lang(de) {
+        -webkit-hyphens: auto;
+        hyphens: auto;
+        hyphenate-limit-chars: 12 4 4;
+      }
+      :root:lang(ja) {
+        line-break: strict;
+      }
+      [role='heading']:lang(ja) {
+        word-break: auto-phrase;
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #171513;

@@ -1,10 +1,72 @@
 import '@/platform/plural-rules';
 import { i18n } from '@lingui/core';
+import { LANGUAGE_KEY } from '@tidy/api/catalog-preload';
+import { firstLanguage, LANGUAGES, SOURCE_LANGUAGE, type Language } from '@tidy/domain/languages';
 import { getLocales } from 'expo-localization';
-import { messages } from '@/locales/en.po';
+import { openCatalog, settleOn } from '@/platform/catalogs';
+import { deviceStore, onStoreChangedElsewhere } from '@/platform/device-store';
+import { onVisibilityChange } from '@/platform/visibility';
 
-// Dates and numbers follow the device's region. Its language would bring foreign plural rules.
-const { regionCode } = getLocales()[0];
-i18n.loadAndActivate({ locale: 'en', locales: [regionCode ? `en-${regionCode}` : 'en'], messages });
+const RETRY_MS = 3000;
+
+/** The language picked in Settings. Without one the device decides. */
+export function chosenLanguage(): Language | undefined {
+  return firstLanguage([deviceStore.get(LANGUAGE_KEY) ?? '']);
+}
+
+function deviceLanguage(): Language {
+  return firstLanguage(getLocales().map(({ languageTag }) => languageTag)) ?? SOURCE_LANGUAGE;
+}
+
+/** It may be ahead of the screen by a catalog that is still on its way. */
+export function wantedLanguage(): Language {
+  return chosenLanguage() ?? deviceLanguage();
+}
+
+/** The language on the screen. */
+export function currentLanguage(): Language {
+  return firstLanguage([i18n.locale]) ?? SOURCE_LANGUAGE;
+}
+
+/** The language with the device's region, which decides how dates and numbers are written. */
+export function formattingLocale(language: Language = currentLanguage()): string {
+  const locales = getLocales();
+  const { regionCode } = locales.find((each) => each.languageCode === language) ?? locales[0];
+  return regionCode ? `${language}-${regionCode}` : language;
+}
+
+let latest: Language | undefined;
+
+function show(language: Language): Promise<void> {
+  latest = language;
+  return openCatalog(language, (messages) => {
+    if (latest !== language) return;
+    settleOn(language);
+    i18n.loadAndActivate({ locale: language, locales: [formattingLocale(language)], messages });
+  });
+}
+
+/** Rejects, and changes nothing, when a browser cannot fetch the catalog. */
+export async function chooseLanguage(language: Language | undefined): Promise<void> {
+  await openCatalog(language ?? deviceLanguage(), () => {});
+  if (language) deviceStore.set(LANGUAGE_KEY, language);
+  else deviceStore.remove(LANGUAGE_KEY);
+  await show(wantedLanguage());
+}
+
+/** A browser that starts offline may lack the wanted catalog. Any that it has beats a blank page. */
+async function followDevice(): Promise<void> {
+  const wanted = wantedLanguage();
+  if (wanted === i18n.locale) return;
+  for (const language of [wanted, ...LANGUAGES]) {
+    await show(language).catch(console.warn);
+    if (i18n.locale) return;
+  }
+  setTimeout(() => void followDevice(), RETRY_MS);
+}
+
+void followDevice();
+onVisibilityChange(() => void followDevice());
+onStoreChangedElsewhere(() => void followDevice());
 
 export { i18n };

@@ -1,7 +1,12 @@
 import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 import { ApiError, isOutage, type ErrorCode } from '@tidy/api';
-import { i18n } from '@/i18n';
+import { SOURCE_LANGUAGE } from '@tidy/domain/languages';
+import { currentLanguage, i18n } from '@/i18n';
+
+const GONE = msg`That is no longer available.`;
+const UNREADABLE = msg`The server could not read that file. Try another.`;
+const FULL = msg`There is no room for more. Remove something first.`;
 
 const MESSAGES: Partial<Record<ErrorCode, MessageDescriptor>> = {
   app_too_old: msg`This version of the app is too old for the server. Update it, and try again.`,
@@ -13,12 +18,36 @@ const MESSAGES: Partial<Record<ErrorCode, MessageDescriptor>> = {
   rate_limited: msg`That was a lot in a short time. Try again in a little while.`,
 };
 
+/** For readers who cannot be given the server's own words. */
+const IN_SHORT: typeof MESSAGES = {
+  invalid_input: msg`The server did not accept that. Check what you entered and try again.`,
+  unauthenticated: msg`Please sign in again`,
+  account_deleted: msg`Your account is deleted`,
+  forbidden: msg`You are not allowed to do that.`,
+  feature_off: msg`That is switched off on this server.`,
+  rules_not_accepted: msg`Accept the community rules first.`,
+  suspended: msg`The editors have paused your part in the community.`,
+  not_found: GONE,
+  erased: GONE,
+  journey_left: msg`You are no longer part of that journey.`,
+  address_taken: msg`That address has an account of its own. Choose another.`,
+  bad_image: UNREADABLE,
+  unsupported_type: UNREADABLE,
+  too_large: msg`That is too large for the server. Try something smaller.`,
+  no_room: FULL,
+  journey_full: FULL,
+  quota_exceeded: FULL,
+  storage_full: msg`The server has run out of space. Try again later.`,
+};
+
 /** What went wrong with a request and what to do about it, in the user's language. */
 export function failureMessage(error: unknown): string {
   if (isOutage(error)) return i18n.t(msg`We could not reach the server. Try again shortly.`);
   if (!(error instanceof ApiError)) {
     return i18n.t(msg`This device could not store that. Free up some space and try again.`);
   }
-  const known = MESSAGES[error.code];
-  return known ? i18n.t(known) : error.message;
+  // The server's own words are the most exact, but they are English.
+  if (currentLanguage() === SOURCE_LANGUAGE && !(error.code in MESSAGES)) return error.message;
+  const known = MESSAGES[error.code] ?? IN_SHORT[error.code];
+  return i18n.t(known ?? msg`The server could not do that. Try again in a little while.`);
 }

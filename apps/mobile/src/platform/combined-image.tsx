@@ -3,9 +3,11 @@ import { useEffect, useImperativeHandle, useRef, useState, type ReactElement } f
 import { Image, PixelRatio, Platform, StyleSheet, Text, View } from 'react-native';
 import type { ViewInstance, ViewStyle } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
+import { currentLanguage } from '@/i18n';
 import { palettes, typography } from '@/ui/theme';
 import { photoMarks } from './combined-image-scene';
 import type { CombinedImageProps, PhotoMark, Rect, TextMark } from './combined-image-scene';
+import { titleFontInstead } from './title-font';
 
 const colors = palettes.light;
 
@@ -86,13 +88,19 @@ function Photo({ mark, uri, drawn }: { mark: PhotoMark; uri?: string; drawn: Set
 
 function Line({ frame, text, font, fontSize, color }: TextMark) {
   const { lineHeight: _, ...face } = typography[font];
+  const fontFamily = font !== 'label' && titleFontInstead(currentLanguage());
   return (
     <View style={[place(frame), styles.line]}>
       <Text
         allowFontScaling={false}
         adjustsFontSizeToFit
         numberOfLines={1}
-        style={[face, styles.text, { fontSize: points(fontSize), color: colors[color] }]}
+        style={[
+          face,
+          fontFamily ? { fontFamily } : null,
+          styles.text,
+          { fontSize: points(fontSize), color: colors[color] },
+        ]}
       >
         {text}
       </Text>

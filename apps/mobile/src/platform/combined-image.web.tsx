@@ -17,7 +17,7 @@ const sides = ({ x, y, width, height }: Rect) => [x, y, width, height] as const;
 function cssFont({ font, fontSize }: TextMark): string {
   return font === 'label'
     ? `${typography.label.fontWeight} ${fontSize}px system-ui, sans-serif`
-    : `${fontSize}px ${typography[font].fontFamily}, serif`;
+    : `${fontSize}px ${typography[font].fontFamily}`;
 }
 
 function paintMark(pen: Pen, mark: Mark, pictures: Pictures): void {

@@ -12,6 +12,8 @@ export interface DatePickerProps {
   onSubmit?: () => void;
   /** The value in words, for where the platform has no field of its own. */
   spoken: string;
+  /** Only iOS takes it. Android and browsers word their pickers as the device does. */
+  locale: string;
   invalid: boolean;
   scheme: 'light' | 'dark';
   accentColor: string;
@@ -28,7 +30,7 @@ export interface DatePickerProps {
 }
 
 export function DatePicker(props: DatePickerProps): ReactElement {
-  const { label, value, onChange, spoken, scheme, accentColor, fieldStyle } = props;
+  const { label, value, onChange, spoken, locale, scheme, accentColor, fieldStyle } = props;
   const picker = {
     mode: 'date' as const,
     value: localNoon(value),
@@ -40,6 +42,7 @@ export function DatePicker(props: DatePickerProps): ReactElement {
       <DateTimePicker
         {...picker}
         accessibilityLabel={label}
+        locale={locale}
         display="compact"
         themeVariant={scheme}
         accentColor={accentColor}

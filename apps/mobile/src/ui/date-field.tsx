@@ -1,5 +1,6 @@
 import { isDay } from '@tidy/domain';
 import type { ReactElement } from 'react';
+import { formattingLocale } from '@/i18n';
 import { DatePicker } from '@/platform/date-picker';
 import { formatDay } from './day-format';
 import { Field, useInputStyle } from './field';
@@ -23,6 +24,7 @@ export function DateField({ value, onChange, onSubmit, ...words }: DateFieldProp
         onChange={onChange}
         onSubmit={onSubmit}
         spoken={isDay(value) ? formatDay(value, 'full') : ''}
+        locale={formattingLocale()}
         invalid={invalid}
         scheme={useScheme()}
         accentColor={useColors().accent}

@@ -1,10 +1,10 @@
 import { t } from '@lingui/core/macro';
 import { daysBetween } from '@tidy/domain';
-import { getLocales } from 'expo-localization';
+import { perLocale } from './per-locale';
 
 // A day is no instant: reading and writing it in UTC keeps it the same day in every zone.
 const formatter = (options: Intl.DateTimeFormatOptions) =>
-  new Intl.DateTimeFormat(getLocales()[0].languageTag, { ...options, timeZone: 'UTC' });
+  perLocale((locale) => new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' }));
 
 const formats = {
   weekday: formatter({ weekday: 'long' }),
@@ -15,9 +15,9 @@ const formats = {
   full: formatter({ day: 'numeric', month: 'long', year: 'numeric' }),
 };
 
-/** "Monday", "Mon", "15 March", "15 Mar", "Mar 2027" or "15 March 2027", in the device's locale. */
+/** "Monday", "Mon", "15 March", "15 Mar", "Mar 2027" or "15 March 2027", in the reader's locale. */
 export function formatDay(day: string, format: keyof typeof formats): string {
-  return formats[format].format(new Date(day));
+  return formats[format]().format(new Date(day));
 }
 
 /** "15 March", with the year only when it is not this one. */

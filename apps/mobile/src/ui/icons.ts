@@ -29,6 +29,7 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import FileText from 'lucide-react-native/icons/file-text';
 import FolderInput from 'lucide-react-native/icons/folder-input';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
+import Globe from 'lucide-react-native/icons/globe';
 import Heart from 'lucide-react-native/icons/heart';
 import House from 'lucide-react-native/icons/house';
 import Image from 'lucide-react-native/icons/image';
@@ -95,6 +96,7 @@ export const icons = {
   'file-text': FileText,
   'folder-input': FolderInput,
   'grip-vertical': GripVertical,
+  globe: Globe,
   heart: Heart,
   house: House,
   image: Image,

@@ -1,13 +1,13 @@
 import { t } from '@lingui/core/macro';
-import { getLocales } from 'expo-localization';
+import { perLocale } from './per-locale';
 
 // Not in this folder's index, which is part of the web's first load.
 
-const counts = new Intl.NumberFormat(getLocales()[0].languageTag);
+const counts = perLocale((locale) => new Intl.NumberFormat(locale));
 
-/** "1,250", in the device's locale. */
+/** "1,250", in the reader's locale. */
 export function formatCount(count: number): string {
-  return counts.format(count);
+  return counts().format(count);
 }
 
 /** "45 min", "2 h" or "1 h 30 min". */

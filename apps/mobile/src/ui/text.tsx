@@ -1,6 +1,9 @@
+import type { Language } from '@tidy/domain/languages';
 import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet } from 'react-native';
 import type { TextProps as NativeTextProps } from 'react-native';
+import { currentLanguage } from '@/i18n';
+import { titleFontInstead } from '@/platform/title-font';
 import { maxTextScale, maxTitleScale, typography, useColors } from './theme';
 import type { ColorName } from './theme';
 
@@ -12,6 +15,12 @@ export interface TextProps extends NativeTextProps {
   level?: 1 | 2 | 3;
 }
 
+/** For phones. The web has the same in its page's style sheet. */
+const LINE_BREAKING: Partial<Record<Language, NativeTextProps>> = {
+  de: { android_hyphenationFrequency: 'normal' },
+  ja: { lineBreakStrategyIOS: 'standard' },
+};
+
 const variants = StyleSheet.create(typography);
 const styles = StyleSheet.create({
   // Without these a browser lets one long word, such as an address, push its neighbours out of view.
@@ -22,16 +31,20 @@ const styles = StyleSheet.create({
 export function Text(props: TextProps): ReactElement {
   const { variant = 'body', color = 'ink', centered, level, style, ...rest } = props;
   const colors = useColors();
+  const language = currentLanguage();
+  const fontFamily = 'fontFamily' in typography[variant] && titleFontInstead(language);
   return (
     <NativeText
       maxFontSizeMultiplier={variant === 'title' ? maxTitleScale : maxTextScale}
       style={[
         styles.contained,
         variants[variant],
+        fontFamily ? { fontFamily } : null,
         { color: colors[color] },
         centered && styles.centered,
         style,
       ]}
+      {...LINE_BREAKING[language]}
       {...(level && { role: 'heading', 'aria-level': level })}
       {...rest}
     />

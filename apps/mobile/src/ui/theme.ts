@@ -3,6 +3,7 @@ import { Appearance, Platform, StyleSheet, useWindowDimensions } from 'react-nat
 import { create } from 'zustand';
 import type { TextStyle, ViewStyle } from 'react-native';
 import { textScale } from '@/platform/text-scale';
+import { withFallbacks } from '@/platform/title-font';
 
 export { duration, opacity, palettes, radius, size, space, stroke, wash } from '@tidy/tokens';
 export type { ColorName, Colors } from '@tidy/tokens';
@@ -17,12 +18,18 @@ const sized = ([fontSize, lineHeight]: readonly [number, number], maxScale = max
 });
 
 export const typography = {
-  figure: { ...sized(textSizes.figure, 1), fontFamily: 'Newsreader_500Medium' },
-  title: { ...sized(textSizes.title, maxTitleScale), fontFamily: 'Newsreader_500Medium' },
-  heading: { ...sized(textSizes.heading), fontFamily: 'Newsreader_500Medium' },
-  quote: { ...sized(textSizes.heading), fontFamily: 'Newsreader_500Medium_Italic' },
-  section: { ...sized(textSizes.section, maxTitleScale), fontFamily: 'Newsreader_500Medium' },
-  prose: { ...sized(textSizes.prose), fontFamily: 'Newsreader_400Regular' },
+  figure: { ...sized(textSizes.figure, 1), fontFamily: withFallbacks('Newsreader_500Medium') },
+  title: {
+    ...sized(textSizes.title, maxTitleScale),
+    fontFamily: withFallbacks('Newsreader_500Medium'),
+  },
+  heading: { ...sized(textSizes.heading), fontFamily: withFallbacks('Newsreader_500Medium') },
+  quote: { ...sized(textSizes.heading), fontFamily: withFallbacks('Newsreader_500Medium_Italic') },
+  section: {
+    ...sized(textSizes.section, maxTitleScale),
+    fontFamily: withFallbacks('Newsreader_500Medium'),
+  },
+  prose: { ...sized(textSizes.prose), fontFamily: withFallbacks('Newsreader_400Regular') },
   body: sized(textSizes.body),
   strong: { ...sized(textSizes.body), fontWeight: '600' },
   input: sized(textSizes.input),
@@ -33,8 +40,8 @@ export const typography = {
 
 /** For words within a line of prose, which keep its size. */
 export const proseMarks = {
-  strong: { fontFamily: 'Newsreader_600SemiBold' },
-  emphasis: { fontFamily: 'Newsreader_500Medium_Italic' },
+  strong: { fontFamily: withFallbacks('Newsreader_600SemiBold') },
+  emphasis: { fontFamily: withFallbacks('Newsreader_500Medium_Italic') },
   strike: { textDecorationLine: 'line-through' },
   code: {
     fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }),

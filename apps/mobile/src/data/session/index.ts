@@ -10,5 +10,5 @@ export {
 } from './session-state';
 export { codeAddress, linkAddress, requestSignInMail, signIn, stopAwaitingCode } from './sign-in';
 export { signOut } from './sign-out';
-export { useSessionUpkeep } from './upkeep';
+export { catchUpWithServer, useSessionUpkeep } from './upkeep';
 export { refreshUser, beginJourney, changeUser } from './user';

@@ -1,5 +1,6 @@
 import type { RouteRequest } from '@tidy/api';
 import { SIGN_IN_MINUTES } from '@tidy/domain';
+import { wantedLanguage } from '@/i18n';
 import { deviceLabel } from '@/platform/device-label';
 import { readmit } from '@/platform/wiped-accounts';
 import { accountStore, GUEST } from '../account-store';
@@ -8,14 +9,14 @@ import { storedJson } from '../stored-json';
 import { publicApi } from './clients';
 import { currentSession, rememberedUsers, saveSession } from './session-state';
 import { abandonSession, endAbandonedSessions } from './sign-out';
-import { forgetReportedTimeZone } from './user';
+import { forgetReports } from './user';
 import { wipeAccount } from './wipe-account';
 
 // Stored, because a phone may close the app while its user reads the mail.
 const lastMail = storedJson<{ email: string; sentAt: number }>(accountStore(GUEST), 'mail');
 
 export async function requestSignInMail(email: string): Promise<void> {
-  await publicApi('POST /api/sign-in', { body: { email } });
+  await publicApi('POST /api/sign-in', { body: { email, language: wantedLanguage() } });
   lastMail.write({ email, sentAt: Date.now() });
 }
 
@@ -41,9 +42,9 @@ export async function signIn(proof: RouteRequest<'POST /api/sessions'>['body']):
   const body = { ...proof, ...(label && { deviceLabel: label }) };
   const session = await publicApi('POST /api/sessions', { body });
   readmit(session.user.id);
-  await setAsideLostJourneys(session.user, rememberedUsers());
+  await setAsideLostJourneys(session, rememberedUsers());
   const previous = currentSession();
-  forgetReportedTimeZone(session.user.id);
+  forgetReports(session.user.id);
   saveSession(session);
   accountStore(GUEST).clear();
   if (!previous) return;

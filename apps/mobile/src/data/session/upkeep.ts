@@ -6,19 +6,19 @@ import { afterFirstScreen } from '@/platform/first-screen';
 import { isVisible, onVisibilityChange } from '@/platform/visibility';
 import { currentSession, reloadSession, useSession } from './session-state';
 import { endAbandonedSessions } from './sign-out';
-import { refreshUser, reportTimeZone } from './user';
+import { refreshUser, reportZoneAndLanguage } from './user';
 
 function ignoreServerTrouble(error: unknown): void {
   if (!(error instanceof ApiError || error instanceof UnreachableError)) console.error(error);
 }
 
 /** Each of these is tried again at the next chance, so a failure needs no telling. */
-function catchUp(): void {
+export function catchUpWithServer(): void {
   if (!isVisible()) return;
   void endAbandonedSessions();
   const session = currentSession();
   if (!session) return;
-  reportTimeZone(session).catch(ignoreServerTrouble);
+  reportZoneAndLanguage(session).catch(ignoreServerTrouble);
   refreshUser(session).catch(ignoreServerTrouble);
 }
 
@@ -28,9 +28,9 @@ export function useSessionUpkeep(): void {
   useEffect(() => {
     const stops = [
       onStoreChangedElsewhere(reloadSession),
-      afterFirstScreen(catchUp),
-      onVisibilityChange(catchUp),
-      onConnectivityChange(catchUp),
+      afterFirstScreen(catchUpWithServer),
+      onVisibilityChange(catchUpWithServer),
+      onConnectivityChange(catchUpWithServer),
     ];
     return () => stops.forEach((stop) => stop());
   }, [token]);

@@ -1,25 +1,33 @@
 import type { RouteRequest, User } from '@tidy/api';
+import { wantedLanguage } from '@/i18n';
 import { deviceTimeZone } from '@/platform/time-zone';
 import { accountStore } from '../account-store';
 import { sessionApi } from './clients';
 import { currentSession, reloadSession, saveSession, type Session } from './session-state';
 
 const REPORTED_ZONE = 'reported-time-zone';
+const REPORTED_LANGUAGE = 'reported-language';
 
-export function forgetReportedTimeZone(userId: string): void {
-  accountStore(userId).remove(REPORTED_ZONE);
+export function forgetReports(userId: string): void {
+  for (const key of [REPORTED_ZONE, REPORTED_LANGUAGE]) accountStore(userId).remove(key);
 }
 
 /**
- * Compares with what this device last reported and not with the server's value, so that a tablet
+ * Compares with what this device last reported and not with the server's values, so that a tablet
  * left at home does not undo the zone of a phone that is travelling.
  */
-export async function reportTimeZone({ token, user }: Session): Promise<void> {
+export async function reportZoneAndLanguage({ token, user }: Session): Promise<void> {
   const store = accountStore(user.id);
   const timeZone = deviceTimeZone();
-  if (store.get(REPORTED_ZONE) === timeZone) return;
-  await sessionApi(token)('PATCH /api/me', { body: { timeZone } });
+  const language = wantedLanguage();
+  const body = {
+    ...(store.get(REPORTED_ZONE) !== timeZone && { timeZone }),
+    ...(store.get(REPORTED_LANGUAGE) !== language && { language }),
+  };
+  if (Object.keys(body).length === 0) return;
+  await sessionApi(token)('PATCH /api/me', { body });
   store.set(REPORTED_ZONE, timeZone);
+  store.set(REPORTED_LANGUAGE, language);
 }
 
 export async function refreshUser(session: Session): Promise<void> {

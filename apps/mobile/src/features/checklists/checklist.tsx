@@ -1,7 +1,9 @@
+import { useLingui } from '@lingui/react';
 import { FlashList } from '@shopify/flash-list';
 import type { Category } from '@tidy/domain';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useMay, usePeople } from '@/data/journey';
 import { subCategoryName } from '@/features/journey';
 import { ListCell } from '@/platform/list-cell';
 import { size, useWhileAwake } from '@/ui';
@@ -23,13 +25,19 @@ export function Checklist({ category, onOpen }: ChecklistProps): ReactElement {
 }
 
 const Rows = memo(function Rows({ category, onOpen }: ChecklistProps) {
+  // Memoised rows would keep the words of the language before.
+  useLingui();
   const { kind } = category;
   const locked = category.status === 'locked';
+  const may = useMay();
+  const people = usePeople();
 
   function renderRow({ item: row }: { item: ChecklistRow }) {
     if (row.type === 'item') {
       const { type: _type, key: _key, ...place } = row;
-      return <ItemRow {...place} kind={kind} locked={locked} onOpen={onOpen} />;
+      return (
+        <ItemRow {...place} kind={kind} locked={locked} may={may} people={people} onOpen={onOpen} />
+      );
     }
     const { id, items } = row.subCategory;
     const name = subCategoryName(row.subCategory);
@@ -38,12 +46,12 @@ const Rows = memo(function Rows({ category, onOpen }: ChecklistProps) {
       return <AddRow name={name} first={items.length === 0} onAdd={add} />;
     }
     const openMenu = () => onOpen({ of: 'subCategory', id, sheet: 'menu' });
-    return <HeadingRow name={name} onMenu={locked ? undefined : openMenu} />;
+    return <HeadingRow name={name} onMenu={locked || !may.arrange ? undefined : openMenu} />;
   }
 
   return (
     <FlashList
-      data={checklistRows(category)}
+      data={checklistRows(category, may.arrange)}
       renderItem={renderRow}
       keyExtractor={(row) => row.key}
       // The web's default is twice this, and every row that is drawn makes each frame dearer.

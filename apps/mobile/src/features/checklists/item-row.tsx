@@ -1,30 +1,38 @@
 import { plural, t } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react';
+import type { Member } from '@tidy/api';
 import { findCategory, type CategoryKind, type Item } from '@tidy/domain';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useJourneyPart } from '@/data/journey';
+import { useJourneyPart, type Rights } from '@/data/journey';
 import { useItemPhotos } from '@/data/photos';
 import { useToday } from '@/data/today';
 import { dueLabel, isLate, itemTitle, openItem, usePaused } from '@/features/journey';
-import { Column, Icon, IconButton, size, space, Text, Touchable } from '@/ui';
+import { Avatar, Column, Icon, IconButton, size, space, Text, Touchable } from '@/ui';
 import { CardSlice } from './card-slice';
 import type { CardEnds, Position } from './checklist-rows';
 import type { OpenSheet } from './checklist-sheets';
+import { DoneMark } from './done-mark';
 import { TickBox } from './tick-box';
 import { useFocusOnReturn } from './use-focus-on-return';
 
 interface ControlsProps extends Position {
   kind: CategoryKind;
   locked: boolean;
+  may: Rights;
+  /** Missing for someone who tidies alone. */
+  people?: readonly Member[];
   onOpen: (sheet: OpenSheet) => void;
 }
 
 export const ItemRow = memo(function ItemRow({ first, last, ...props }: ControlsProps & CardEnds) {
+  // A memoised row would keep the words of the language before.
+  useLingui();
   return (
     <Column>
       <CardSlice first={first} last={last}>
         <LiveControls {...props} />
-        <View style={props.locked ? styles.wideEnd : styles.end} />
+        <View style={props.locked || !props.may.arrange ? styles.wideEnd : styles.end} />
       </CardSlice>
     </Column>
   );
@@ -38,13 +46,16 @@ function LiveControls(props: ControlsProps) {
   return item && <Controls item={item} {...props} />;
 }
 
-function Controls({ item, kind, locked, onOpen }: ControlsProps & { item: Item }) {
+function Controls({ item, kind, locked, may, people, onOpen }: ControlsProps & { item: Item }) {
   const today = useToday();
   const paused = usePaused(today);
   const { ref, leave } = useFocusOnReturn();
   const title = itemTitle(item);
   const photoCount = useItemPhotos(item).length;
-  const details = [item.done ? doneDetail(item) : dueLabel(item.dueDate, today, paused)];
+  const person = people?.find(({ id }) => id === (item.done ? item.doneBy : item.assigneeId));
+  const name = person?.displayName;
+  const details = [item.done ? doneDetail(item, name) : dueLabel(item.dueDate, today, paused)];
+  if (name !== undefined && !item.done) details.push(t`for ${name}`);
   if (photoCount > 0) details.push(plural(photoCount, { one: '# photo', other: '# photos' }));
   const detail = details.join(' · ');
 
@@ -55,7 +66,11 @@ function Controls({ item, kind, locked, onOpen }: ControlsProps & { item: Item }
 
   return (
     <>
-      <TickBox item={item} kind={kind} locked={locked} />
+      {may.tick ? (
+        <TickBox item={item} kind={kind} locked={locked} />
+      ) : (
+        <DoneMark done={item.done} kind={kind} />
+      )}
       <Touchable ref={ref} onPress={open} style={styles.body}>
         <View style={styles.words}>
           <Text color={item.done ? 'soft' : 'ink'}>{title}</Text>
@@ -63,9 +78,10 @@ function Controls({ item, kind, locked, onOpen }: ControlsProps & { item: Item }
             {item.notes.trim() === '' ? detail : t`${detail} · has notes`}
           </Text>
         </View>
-        {locked && <Icon name="chevron-right" color="soft" />}
+        {name !== undefined && !item.done && <Avatar name={name} size="tiny" />}
+        {(locked || !may.arrange) && <Icon name="chevron-right" color="soft" />}
       </Touchable>
-      {!locked && <Options id={item.id} title={title} onOpen={onOpen} />}
+      {!locked && may.arrange && <Options id={item.id} title={title} onOpen={onOpen} />}
     </>
   );
 }
@@ -74,6 +90,7 @@ const Options = memo(function Options(
   props: Pick<Item, 'id' | 'title'> & Pick<ControlsProps, 'onOpen'>,
 ) {
   const { id, title, onOpen } = props;
+  useLingui();
   return (
     <IconButton
       label={t`Options for ${title}`}
@@ -85,7 +102,8 @@ const Options = memo(function Options(
 });
 
 // A done row keeps its second line, so that ticking never moves the rows under the thumb.
-function doneDetail({ noneOwned }: Item): string {
+function doneDetail({ noneOwned }: Item, name?: string): string {
+  if (name !== undefined && !noneOwned) return t`Done by ${name}`;
   return noneOwned ? t`I don't have any` : t`Done`;
 }
 

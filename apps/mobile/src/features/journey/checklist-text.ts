@@ -7,7 +7,11 @@ function templateText(templateKey: string | null, part: 'title' | 'tip'): string
   return templateKey !== null && id in i18n.messages ? i18n._(id) : undefined;
 }
 
-export function itemTitle({ title, templateKey, renamed }: Item): string {
+export function itemTitle({
+  title,
+  templateKey,
+  renamed,
+}: Pick<Item, 'title' | 'templateKey' | 'renamed'>): string {
   return renamed ? title : (templateText(templateKey, 'title') ?? title);
 }
 

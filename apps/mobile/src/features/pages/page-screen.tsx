@@ -7,6 +7,7 @@ import { useRequest } from '@/data/request';
 import { publicApi } from '@/data/session';
 import { Unloaded } from '@/features/community';
 import { Prose } from '@/features/library';
+import { currentLanguage } from '@/i18n';
 import { goBack, Header, Screen, TopBar } from '@/ui';
 
 /** A page that the server's operator writes. Reading it needs no account. */
@@ -20,7 +21,14 @@ function Page({ name }: { name: string }): ReactElement {
   const [page, setPage] = useState<RouteReply<'GET /api/pages/:name'>>();
   const request = useRequest();
   const load = (): void =>
-    request.run(async () => setPage(await publicApi('GET /api/pages/:name', { params: { name } })));
+    request.run(async () =>
+      setPage(
+        await publicApi('GET /api/pages/:name', {
+          params: { name },
+          query: { language: currentLanguage() },
+        }),
+      ),
+    );
   const onOpen = useEffectEvent(load);
   useEffect(() => onOpen(), []);
 

@@ -1,4 +1,4 @@
-import { palettes } from '@tidy/tokens';
+import { palettes, SERIF_FALLBACKS } from '@tidy/tokens';
 import { PAPERS, type Paper } from './papers';
 
 const { ink, soft, edge, line } = palettes.light;
@@ -18,8 +18,8 @@ export function pageStyle(paper: Paper, fontUrl: string): string {
 }
 * { box-sizing: border-box; margin: 0; }
 html { -webkit-text-size-adjust: none; }
-body { font: 9.5pt/1.3 system-ui, sans-serif; color: ${ink}; overflow-wrap: anywhere; hyphens: auto; hyphenate-limit-chars: 12 4 4; }
-h1, h2, h3 { font-family: Newsreader, Georgia, serif; font-weight: 500; line-height: 1.15; }
+body { font: 9.5pt/1.3 system-ui, sans-serif; color: ${ink}; overflow-wrap: anywhere; line-break: strict; hyphens: auto; hyphenate-limit-chars: 12 4 4; }
+h1, h2, h3 { font-family: Newsreader, ${SERIF_FALLBACKS}; font-weight: 500; line-height: 1.15; }
 h1 { font-size: 34pt; }
 h2 { font-size: 22pt; }
 h3 { font-size: 13pt; padding: 10pt 0 3pt; color: var(--color); border-bottom: 0.75pt solid; }

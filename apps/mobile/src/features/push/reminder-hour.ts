@@ -1,11 +1,10 @@
-import { getLocales } from 'expo-localization';
+import { perLocale } from '@/ui/per-locale';
 
-const format = new Intl.DateTimeFormat(getLocales()[0].languageTag, {
-  timeStyle: 'short',
-  timeZone: 'UTC',
-});
+const format = perLocale(
+  (locale) => new Intl.DateTimeFormat(locale, { timeStyle: 'short', timeZone: 'UTC' }),
+);
 
-/** "09:00" or "9:00 AM", in the device's locale. */
+/** "09:00" or "9:00 AM", in the reader's locale. */
 export function formatHour(hour: number): string {
-  return format.format(Date.UTC(2000, 0, 1, hour));
+  return format().format(Date.UTC(2000, 0, 1, hour));
 }

@@ -12,9 +12,7 @@ interface ReminderHourSheetProps {
 }
 
 /** The day in rows of four hours, with the night last. */
-const ROWS = [4, 8, 12, 16, 20, 0].map((first) =>
-  [0, 1, 2, 3].map((n) => ({ value: first + n, label: formatHour(first + n) })),
-);
+const ROWS = [4, 8, 12, 16, 20, 0].map((first) => [0, 1, 2, 3].map((n) => first + n));
 
 export function ReminderHourSheet({
   hour,
@@ -33,7 +31,8 @@ export function ReminderHourSheet({
     <Sheet title={t`Reminder time`} onClose={onClose}>
       <Text color="soft">{t`In your time zone, ${zone}.`}</Text>
       <Stack gap="sm">
-        {ROWS.map((options) => {
+        {ROWS.map((hours) => {
+          const options = hours.map((value) => ({ value, label: formatHour(value) }));
           const label = options.map((option) => option.label).join(', ');
           return (
             <Segmented key={label} label={label} options={options} value={hour} onChange={choose} />

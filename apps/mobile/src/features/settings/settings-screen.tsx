@@ -1,14 +1,17 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
+import { LANGUAGE_NAMES } from '@tidy/domain/languages';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useJourney, useSyncStatus } from '@/data/journey';
-import { useUnsentPhotoCount } from '@/data/photos';
+import { useJourney, useMay } from '@/data/journey';
 import { useUser } from '@/data/session';
+import { useUnsentWork } from '@/data/together/unsent-work';
 import { DeleteAccountSheet, DownloadSheet } from '@/features/account';
 import { CheckUpsSwitch } from '@/features/check-ups';
-import { openPlan, SyncPill } from '@/features/journey';
+import { JourneySwitch, openPlan, SyncPill } from '@/features/journey';
+import { LanguageSheet } from '@/features/language';
 import { PageLinks, SignOutButton } from '@/features/sign-in';
+import { currentLanguage } from '@/i18n';
 import { formatDay, goBack, Header, Row, RowGroup, Screen, TopBar } from '@/ui';
 import { NotificationSettings } from './notification-settings';
 import { OpeningRow, Section } from './section';
@@ -18,8 +21,10 @@ export function SettingsScreen(): ReactElement {
   const { t } = useLingui();
   const { email } = useUser();
   const journey = useJourney();
-  const waiting = useSyncStatus().waiting + useUnsentPhotoCount();
-  const [sheet, setSheet] = useState<'start' | 'download' | 'delete'>();
+  const may = useMay();
+  const { changes, photos } = useUnsentWork();
+  const waiting = changes + photos;
+  const [sheet, setSheet] = useState<'start' | 'language' | 'download' | 'delete'>();
   const close = (): void => setSheet(undefined);
 
   return (
@@ -34,20 +39,33 @@ export function SettingsScreen(): ReactElement {
       <Header title={t`Settings`} />
       <NotificationSettings />
       <Section title={t`Journey`}>
+        <JourneySwitch />
         <RowGroup>
+          {may.plan && (
+            <OpeningRow
+              icon="calendar"
+              label={t`Start date`}
+              value={formatDay(journey.startDate, 'full')}
+              onPress={() => setSheet('start')}
+            />
+          )}
+          {may.plan && <OpeningRow icon="clock" label={t`Your plan`} onPress={openPlan} />}
           <OpeningRow
-            icon="calendar"
-            label={t`Start date`}
-            value={formatDay(journey.startDate, 'full')}
-            onPress={() => setSheet('start')}
+            icon="users"
+            label={t`Tidy together`}
+            onPress={() => router.navigate('/together')}
           />
-          <OpeningRow icon="clock" label={t`Your plan`} onPress={openPlan} />
+          <OpeningRow
+            icon="house"
+            label={t`Your journeys`}
+            onPress={() => router.navigate('/journeys')}
+          />
           <OpeningRow
             icon="link"
             label={t`Calendar`}
             onPress={() => router.navigate('/calendar')}
           />
-          <CheckUpsSwitch journey={journey} />
+          {may.checkUp && <CheckUpsSwitch journey={journey} />}
           <Row
             icon="refresh-cw"
             label={t`Your changes`}
@@ -62,6 +80,12 @@ export function SettingsScreen(): ReactElement {
             label={t`E-mail`}
             value={email}
             onPress={() => router.navigate('/account/address')}
+          />
+          <OpeningRow
+            icon="globe"
+            label={t`Language`}
+            value={LANGUAGE_NAMES[currentLanguage()]}
+            onPress={() => setSheet('language')}
           />
           <OpeningRow
             icon="smartphone"
@@ -84,6 +108,7 @@ export function SettingsScreen(): ReactElement {
       <SignOutButton variant="secondary" />
       <PageLinks />
       {sheet === 'start' && <StartDateSheet journey={journey} onClose={close} />}
+      {sheet === 'language' && <LanguageSheet onClose={close} />}
       {sheet === 'download' && <DownloadSheet onClose={close} />}
       {sheet === 'delete' && <DeleteAccountSheet onClose={close} />}
     </Screen>

@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { ApiError } from '@tidy/api';
 import { cleanEmail, isEmail } from '@tidy/domain';
 import { useState, type ReactElement } from 'react';
+import { failureMessage } from '@/data/failure-message';
 import { useRequest } from '@/data/request';
 import { Button, Notice, Stack, TextField } from '@/ui';
 import { mailFailure } from './mail-failure';
@@ -28,7 +29,8 @@ export function AddressForm(props: AddressFormProps): ReactElement {
   }
 
   const { error } = request;
-  const refusal = error instanceof ApiError && error.field === 'email' ? error.message : undefined;
+  const refusal =
+    error instanceof ApiError && error.field === 'email' ? failureMessage(error) : undefined;
   return (
     <Stack gap="lg">
       <TextField

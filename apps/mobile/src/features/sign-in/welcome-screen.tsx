@@ -8,6 +8,7 @@ import { categoryLooks } from '@/features/journey';
 import { Header, Icon, Inline, Notice, Ring, Stack, Text } from '@/ui';
 import { AddressForm } from './address-form';
 import { EntryScreen } from './entry-screen';
+import { LanguageButton } from './language-button';
 import { PageLinks } from './page-links';
 
 async function sendCode(email: string): Promise<void> {
@@ -57,6 +58,7 @@ export function WelcomeScreen(): ReactElement {
           sendCode={sendCode}
         />
         <PageLinks />
+        <LanguageButton />
       </Stack>
     </EntryScreen>
   );

@@ -1,0 +1,36 @@
+import { formatDay } from '@/ui/day-format';
+import { formatCount } from '@/ui/number-format';
+import { chooseLanguage, chosenLanguage, currentLanguage, i18n } from './i18n';
+
+afterEach(() => chooseLanguage(undefined));
+
+it.each([
+  ['de', 'Montag', '15. März 2027', '12.500'],
+  ['es', 'lunes', '15 de marzo de 2027', '12.500'],
+  ['ja', '月曜日', '2027年3月15日', '12,500'],
+])(
+  'writes days and numbers in %s as soon as it is chosen',
+  async (language, weekday, day, count) => {
+    expect(formatDay('2027-03-15', 'weekday')).toBe('Monday');
+    await chooseLanguage(language);
+    expect(formatDay('2027-03-15', 'weekday')).toBe(weekday);
+    expect(formatDay('2027-03-15', 'full')).toBe(day);
+    expect(formatCount(12_500)).toBe(count);
+  },
+);
+
+it.each([
+  ['de', 1, 'one'],
+  ['es', 1_000_000, 'many'],
+  ['ja', 1, 'other'],
+])('has the plural rules of %s on a phone', async (language, count, form) => {
+  await chooseLanguage(language);
+  expect(new Intl.PluralRules(i18n.locales).select(count)).toBe(form);
+});
+
+it("goes back to the device's language", async () => {
+  await chooseLanguage('ja');
+  expect([chosenLanguage(), currentLanguage()]).toEqual(['ja', 'ja']);
+  await chooseLanguage(undefined);
+  expect([chosenLanguage(), currentLanguage()]).toEqual([undefined, 'en']);
+});

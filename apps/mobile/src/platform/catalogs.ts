@@ -1,0 +1,21 @@
+import type { Messages } from '@lingui/core';
+import type { Language } from '@tidy/domain/languages';
+
+// A phone has every catalog in its bundle, and evaluates one when it is first required.
+const CATALOGS: Record<Language, () => { messages: Messages }> = {
+  en: () => require('@/locales/en.po'),
+  ja: () => require('@/locales/ja.po'),
+  es: () => require('@/locales/es.po'),
+  de: () => require('@/locales/de.po'),
+};
+
+/** A phone calls back at once, so its first frame has its words. */
+export async function openCatalog(
+  language: Language,
+  onOpen: (messages: Messages) => void,
+): Promise<void> {
+  onOpen(CATALOGS[language]().messages);
+}
+
+/** Only a web page has a language to declare, and a catalog to keep. */
+export function settleOn(_language: Language): void {}

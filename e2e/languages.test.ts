@@ -1,0 +1,70 @@
+import { readFileSync } from 'node:fs';
+import type { Page } from '@playwright/test';
+import { parsePo } from 'pofile-ts';
+import { untilInstalled } from '../scripts/harness/browser.ts';
+import { expectAccessible } from './testing/accessibility.ts';
+import { expect, test } from './testing/fixtures.ts';
+import { button, checkbox, field, heading } from './testing/screens.ts';
+
+const CATALOG = /\/(en|ja|es|de)-\w{32}\.js$/;
+
+/** What the app shows, which is English while a translation is missing. */
+function translation(language: string, id: string): string {
+  const file = new URL(`../apps/mobile/src/locales/${language}.po`, import.meta.url);
+  const entry = parsePo(readFileSync(file, 'utf8')).items.find(({ msgid }) => msgid === id);
+  if (!entry) throw new Error(`${language}.po has no entry "${id}".`);
+  return entry.msgstr[0] || translation('en', id);
+}
+
+function watchCatalogs(page: Page) {
+  const fetched = new Set<string>();
+  page.context().on('request', (request) => {
+    const language = CATALOG.exec(request.url())?.[1];
+    if (language) fetched.add(language);
+  });
+  return fetched;
+}
+
+test.describe('in a browser set to French, then Japanese', () => {
+  test.use({ locale: 'fr-FR' });
+
+  test('only Japanese is loaded, and a switch keeps what was typed', async ({ page }) => {
+    await page.addInitScript(() =>
+      Object.defineProperty(navigator, 'languages', { value: ['fr-FR', 'ja-JP'] }),
+    );
+    const fetched = watchCatalogs(page);
+    await page.goto('/');
+    await field(page, translation('ja', 'E-mail address')).fill('ada@example.com');
+    await expect(page.locator('html')).toHaveAttribute('lang', 'ja');
+    await untilInstalled(page);
+    expect([...fetched]).toEqual(['ja']);
+
+    await button(page, /日本語/).click();
+    await page.getByRole('radio', { name: 'English' }).click();
+    await page.keyboard.press('Escape');
+    await expect(field(page, 'E-mail address')).toHaveValue('ada@example.com');
+  });
+});
+
+test('German, chosen in Settings, reaches the server and opens offline', async ({ phone }) => {
+  const fetched = watchCatalogs(phone);
+  await phone.goto('/settings');
+  await untilInstalled(phone);
+  await button(phone, /^Language/).click();
+  const reported = phone.waitForRequest(
+    (request) => request.method() === 'PATCH' && request.postDataJSON().language === 'de',
+  );
+  await phone.getByRole('radio', { name: 'Deutsch' }).click();
+  await reported;
+  await expectAccessible(phone, 'The language sheet');
+  await phone.keyboard.press('Escape');
+  await expect(heading(phone, translation('de', 'Settings'))).toBeVisible();
+  expect([...fetched]).toEqual(['en', 'de']);
+
+  fetched.clear();
+  await phone.context().setOffline(true);
+  await phone.goto('/checklists/books');
+  const title = translation('de', 'checklist.books.read.fiction.title');
+  await expect(checkbox(phone, title)).toBeVisible();
+  expect([...fetched]).toEqual(['de']);
+});
