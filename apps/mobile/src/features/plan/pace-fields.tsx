@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { addDays, PACES, weekdayOf, type Day, type Pace } from '@tidy/domain';
 import type { PlanChoice, PlanProblem } from '@tidy/domain/planner';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { DateField, formatDay, Stack, Text } from '@/ui';
 import { Chips, ToggleChips } from '@/ui/choices';
 import { planProblemText } from './plan-words';
@@ -18,7 +18,8 @@ interface PaceFieldsProps {
   onChange: (choice: PlanChoice) => void;
 }
 
-export function PaceFields({ choice, problem, from, onChange }: PaceFieldsProps): ReactElement {
+export const PaceFields = memo(function PaceFields(props: PaceFieldsProps): ReactElement {
+  const { choice, problem, from, onChange } = props;
   const { t } = useLingui();
   const names: Record<Pace, string> = {
     weekEach: t`A week each`,
@@ -71,4 +72,4 @@ export function PaceFields({ choice, problem, from, onChange }: PaceFieldsProps)
       )}
     </Stack>
   );
-}
+});

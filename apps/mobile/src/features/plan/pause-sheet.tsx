@@ -1,7 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
-import { addDays, type Day, type Journey } from '@tidy/domain';
+import { addDays, type Day } from '@tidy/domain';
 import { pauseProblem, takePause } from '@tidy/domain/planner';
 import { useState, type ReactElement } from 'react';
+import { useJourney } from '@/data/journey';
 import { useChange } from '@/features/journey';
 import { Button, calendarDay, DateField, dayError, Sheet, Text } from '@/ui';
 import { pauseProblemText } from './plan-words';
@@ -9,13 +10,13 @@ import { pauseProblemText } from './plan-words';
 const PROPOSED_DAYS = 7;
 
 interface PauseSheetProps {
-  journey: Journey;
   today: Day;
   onClose: () => void;
 }
 
-export function PauseSheet({ journey, today, onClose }: PauseSheetProps): ReactElement {
+export function PauseSheet({ today, onClose }: PauseSheetProps): ReactElement {
   const { t } = useLingui();
+  const journey = useJourney();
   const change = useChange();
   const [from, setFrom] = useState(today);
   const [until, setUntil] = useState(addDays(today, PROPOSED_DAYS - 1));

@@ -1,6 +1,6 @@
 import { plural, t } from '@lingui/core/macro';
-import { itemsOf, type Category, type Day, type Journey } from '@tidy/domain';
-import { openCount, type Plan } from '@tidy/domain/planner';
+import { type Category, type Day, type Journey } from '@tidy/domain';
+import { handSetCount, openCount, type Plan } from '@tidy/domain/planner';
 import { useMemo, type ReactElement } from 'react';
 import { categoryLooks, categoryName } from '@/features/journey';
 import { calendarDay, Row, RowGroup, SectionTitle, Stack, Text } from '@/ui';
@@ -19,14 +19,9 @@ function detailOf(category: Category, newDate: Day, today: Day): string | undefi
   return newDate === category.dueDate ? undefined : t`Instead of ${day}`;
 }
 
-const countHandSet = ({ categories }: Journey): number =>
-  categories.flatMap((category) =>
-    itemsOf(category).filter(({ done, dueDateEdited }) => dueDateEdited && !done),
-  ).length;
-
 export function PlanPreview({ journey, plan, adopted, today }: PlanPreviewProps): ReactElement {
   const ahead = journey.categories.filter(({ percent }) => percent < 100);
-  const keptCount = useMemo(() => countHandSet(journey), [journey]);
+  const keptCount = useMemo(() => handSetCount(journey), [journey]);
   return (
     <Stack gap="sm">
       <SectionTitle>{adopted ? t`Your dates` : t`If you re-plan from today`}</SectionTitle>
