@@ -109,6 +109,13 @@ test.describe('with a server of its own', () => {
           notes: 'Written offline',
           photos: [{ phase: 'before' }, { phase: 'after' }],
         });
+
+      // Its records lack the fields that came later, and the server has no cause to send them again.
+      await page.goto(`${server.url}/plan`);
+      await expect(page.getByRole('radio', { name: 'A week each' })).toBeChecked();
+      await page.goto(`${server.url}/search`);
+      await field(page, 'Items, notes and homes').fill('two bags');
+      await expect(text(page, '1 item')).toBeVisible();
     });
   }
 });
