@@ -109,12 +109,38 @@ test('a watcher has no controls, and sees a tick as soon as the server tells of 
   ada.server.edit(tickItem({ id: SKIS }, new Date()));
   await serverSays({ type: 'moved', journeyId: ada.user.journeyId });
   await screen.findByText('Done today');
+  await renderApp('/checklists/clothing');
+  await screen.findByText('Kimono');
+  expect(screen.queryByRole('checkbox')).toBeNull();
 });
 
 test('a link to an item of another journey opens it there', async () => {
   await renderApp(`/items/${SKIS}`, { as: household('helper').ben });
   await screen.findByRole('heading', { name: 'Ski suit' });
   expect(screen.getByText('Ada’s journey')).toBeOnTheScreen();
+});
+
+test('a push about another journey opens in it', async () => {
+  const { ada, ben } = household('helper');
+  await renderApp(`/push/bags/${SKIS}?journey=${ada.user.journeyId}`, { as: ben });
+  await screen.findByRole('button', { name: 'New bag' });
+  expect(screen.getByText('Ada’s journey')).toBeOnTheScreen();
+});
+
+test('a helper’s whole sitting is recorded, while the Profile stays their own', async () => {
+  const { ada, ben } = household('helper');
+  await visitAda(ben);
+  await press('Start tidying');
+  await press(/^Begin/);
+  await press(/^(Skip|Next)/);
+  await waitFor(() => expect(ada.server.journey().sittings).toHaveLength(1));
+  await press(/^(Skip|Next)/);
+  await press(/^Keep/);
+  await press(/^(Skip|Next)/);
+  await waitFor(() => expect(ada.server.journey().sittings).toMatchObject([{ kept: 1 }]));
+
+  await renderApp('/profile');
+  expect(await screen.findByText('Farewell album')).toBeOnTheScreen();
 });
 
 test('news of a join opens the people of that journey', async () => {
