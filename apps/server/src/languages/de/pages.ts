@@ -20,7 +20,7 @@ Wir dulden keine Belästigung, keine Drohungen, keinen Hass, keine sexuellen Inh
 
 ## Wenn eine Regel gebrochen wird
 
-Wähle „Melden“ im Menü des Beitrags, Kommentars oder Profils. Wer ihn verfasst hat, erfährt nicht, von wem die Meldung kam. Die Redaktion kann Inhalte ausblenden und Mitglieder für die Community sperren. Gesperrte Mitglieder behalten ihre Checklisten und Fotos.
+Wähle „Melden“ im Menü des Beitrags, Kommentars oder Profils. Die betroffene Person erfährt nicht, von wem die Meldung kam. Die Redaktion kann Inhalte ausblenden und Mitglieder für die Community sperren. Gesperrte Mitglieder behalten ihre Checklisten und Fotos.
 
 Wenn du meinst, dass die Redaktion falsch liegt, [melde dich](/pages/contact).`;
 
@@ -32,12 +32,12 @@ Deine E-Mail-Adresse, Checklisten, Notizen und die Fotos zu deinen Aufgaben. Aus
 
 ## Was Mitglieder sehen
 
-Deinen Namen, dein Bild und deine Kurzbeschreibung, deine abgeschlossenen Kategorien, wem du folgst und wer dir folgt, sowie deine Beiträge, Kommentare und Ermutigungen. Auch deine Ziele, sofern du sie nicht privat stellst. Ein Foto sehen andere nur, wenn du es postest oder zu deinem Profilbild machst.
+Deinen Namen, dein Bild und deinen Text unter „Über mich“, deine abgeschlossenen Kategorien, wem du folgst und wer dir folgt, sowie deine Beiträge, Kommentare und deinen Zuspruch. Auch deine Ziele, sofern du sie nicht privat stellst. Ein Foto sehen andere nur, wenn du es postest oder zu deinem Profilbild machst.
 
 ## Wer sonst Zugriff hat
 
 - Die Redaktion sieht, was gemeldet, zur Prüfung zurückgehalten oder ausgeblendet wurde, und wer es gemeldet hat.
-- Wer diesen Server betreibt, kann auf alles zugreifen, was er speichert. Es ist nicht Ende-zu-Ende-verschlüsselt.
+- Wer diesen Server betreibt, kann auf alles zugreifen, was er speichert. Die Daten sind nicht Ende-zu-Ende-verschlüsselt.
 - E-Mails laufen über den E-Mail-Anbieter dieses Servers.
 - Wenn du Mitteilungen erlaubst, laufen sie über Apple, Google oder den Hersteller deines Browsers. Sie enthalten nie deine Notizen.
 - Wenn du den Kalender einschaltest, kann jeder, der seine Adresse hat, etwa dein Kalenderanbieter, die Namen und Termine deiner offenen Aufgaben und Tüten lesen.
@@ -66,7 +66,7 @@ Das lässt sich nicht rückgängig machen. Du kannst dieselbe Adresse sofort fü
 
 ## Was bleibt
 
-Ein Jahr lang bewahrt der Server unlesbare Codes auf, die nur besagen, dass ein Konto gelöscht wurde, damit deine anderen Geräte ihre Kopien bei der nächsten Verbindung löschen. Das Protokoll der Redaktion hält fest, dass eine Entscheidung fiel, aber nicht, über wen. Die automatischen Sicherungen des Servers verfallen innerhalb von 28 Tagen. Über jede andere Sicherung entscheidet, wer ihn betreibt.
+Ein Jahr lang bewahrt der Server unlesbare Codes auf, die nur besagen, dass ein Konto gelöscht wurde, damit deine anderen Geräte ihre Kopien bei der nächsten Verbindung löschen. Das Protokoll der Redaktion hält fest, dass eine Entscheidung fiel, aber nicht, über wen. Die automatischen Sicherungen des Servers verfallen innerhalb von 28 Tagen. Über jede andere Sicherung entscheidet, wer den Server betreibt.
 
 Wenn du dich nicht mehr anmelden kannst, [schreib uns](/pages/contact).`;
 

@@ -50,17 +50,17 @@ export const texts: Texts = {
       body: `Du könntest ${named(label, 'den Rest')} auch spenden.`,
     }),
     encouraged: (name) => ({
-      title: `${name} macht dir Mut zu deinem Beitrag`,
+      title: `${name} macht dir Mut`,
       body: 'Dein Fortschritt fällt auf. Bleib dran.',
     }),
     commented: (name) => `${name} hat deinen Beitrag kommentiert`,
     followed: (name) => ({
       title: `${name} folgt dir jetzt`,
-      body: 'Sieh nach, wie das Aufräumen dort läuft.',
+      body: 'Schau doch mal im Profil vorbei.',
     }),
     joined: (name) => `${name} ist deiner Reise beigetreten`,
     joinedToHelp: 'Ihr könnt jetzt gemeinsam aufräumen.',
-    joinedToWatch: 'Dein Gast kann jetzt zusehen, wie es vorangeht.',
+    joinedToWatch: 'Dein Gast kann jetzt zuschauen, wie es vorangeht.',
     news: 'Neu in der Bibliothek',
   },
   calendar: {
@@ -73,7 +73,7 @@ export const texts: Texts = {
       sell: 'Verkaufen oder spenden',
       give: 'Verschenken',
       recycle: 'Recyceln',
-      bin: 'Zum Müll bringen',
+      bin: 'Wegwerfen',
       notSure: 'Noch einmal ansehen',
     },
     bag: (errand, label) => `${errand}: ${label}`,
@@ -93,7 +93,7 @@ export const texts: Texts = {
     body: 'Gib diesen Code dort ein, wo du ihn angefordert hast.',
     button: 'Oder auf diesem Gerät anmelden',
     small: (minutes) =>
-      `Code oder Link gilt einmal, innerhalb von ${minutes} Minuten. Wenn du diese E-Mail nicht angefordert hast, kannst du sie ignorieren.`,
+      `Du kannst den Code oder den Link einmal verwenden, innerhalb von ${minutes} Minuten. Wenn du diese E-Mail nicht angefordert hast, kannst du sie ignorieren.`,
   },
   newAddress: {
     title: 'Bestätige deine neue Adresse',
