@@ -18,7 +18,6 @@ export function createApp(
 ): RequestListener {
   const { settings, publicUrl, log } = context;
   const { trustedProxies, devOrigin, webDir, consoleDir } = settings;
-  const router = apiRouter(context, handlers, authenticate);
   const app = new Koa({ proxy: trustedProxies > 0, maxIpsCount: trustedProxies });
 
   // What gets past `errorReplies` is a client that hung up.
@@ -32,10 +31,10 @@ export function createApp(
     app.use(cors({ origin: (ctx) => (ctx.get('Origin') === devOrigin ? devOrigin : '') }));
   }
   app.use(refuseOldApps);
-  app.use(router.routes());
+  app.use(apiRouter(context, handlers, authenticate));
   app.use(webApp(consoleDir, '/console'));
   app.use(webApp(webDir));
-  app.use(noSuchRoute(router));
+  app.use(noSuchRoute);
 
   const handle = app.callback();
   return (request, response) => void handle(request, response);

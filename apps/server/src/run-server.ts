@@ -8,6 +8,7 @@ import { seedStarterArticles } from './features/content/index.ts';
 import { createFeatures } from './features/index.ts';
 import { listen, originOf } from './http/listen.ts';
 import { readLaunch } from './launch.ts';
+import { settleDown } from './lean-launch.ts';
 import { closeContext, openContext } from './open-context.ts';
 import { requireSafeAddress } from './public-address.ts';
 import { MediaOutage } from './services/media-store.ts';
@@ -47,6 +48,7 @@ export async function runServer(
   const closeHatch = await openHatch(context);
   const stopped = stopSignal();
   listener.serve(createApp(context, features, metrics?.timeRequests), features.upgrades);
+  settleDown();
   print(`Open ${context.publicUrl}`);
 
   await stopped;

@@ -15,3 +15,8 @@ export function belongsTo(
 ): EntitySchemaColumnOptions {
   return { name, type: 'uuid', foreignKey: { name: constraint, target, onDelete: 'CASCADE' } };
 }
+
+/** A time as SQL gives it to a hot path, where making a Date of its text would be too dear. */
+export function epochMs(time: string): string {
+  return `round(date_part('epoch', ${time}) * 1000)`;
+}

@@ -23,12 +23,20 @@ export interface Database extends Sql {
   close(): Promise<void>;
 }
 
+export interface Statement<Values extends unknown[], Row> {
+  (sql: Sql, ...values: Values): Promise<Row[]>;
+  readonly text: string;
+}
+
 /** A statement that each connection parses and plans once. */
 export function statement<Values extends unknown[], Row extends QueryResultRow = never>(
   text: string,
-): (sql: Sql, ...values: Values) => Promise<Row[]> {
+): Statement<Values, Row> {
   const name = hash('sha1', text);
-  return async (sql, ...values) => (await sql.query<Row>({ name, text, values })).rows;
+  // The driver's result lives until the next full collection. Taken out of it, the rows die young.
+  const run = async (sql: Sql, ...values: Values): Promise<Row[]> =>
+    (await sql.query<Row>({ name, text, values })).rows.splice(0);
+  return Object.assign(run, { text });
 }
 
 export function databaseOver(source: DataSource, kind: Database['kind']): Database {

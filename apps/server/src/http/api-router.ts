@@ -1,8 +1,8 @@
-import Router, { type RouterContext } from '@koa/router';
-import { ApiError, PROTOCOL_HEADER, PROTOCOL_VERSION, splitRouteName } from '@tidy/api';
+import { ApiError, PROTOCOL_HEADER, PROTOCOL_VERSION } from '@tidy/api';
 import { needsSession, routes, type Route } from '@tidy/api/routes';
 import { firstProblem } from '@tidy/domain/schemas';
 import { type, type Type } from 'arktype';
+import type { Middleware, ParameterizedContext } from 'koa';
 import type { Context } from '../context.ts';
 import type { StoredFile } from '../services/media-store.ts';
 import { clientNetwork } from './client-network.ts';
@@ -11,6 +11,7 @@ import type { Arrival, Authenticate, Caller, DocumentReply, Handlers } from './h
 import { readImageBody, sendImage } from './image-body.ts';
 import { readJsonBody } from './json-body.ts';
 import { sendJson } from './json-reply.ts';
+import { matchRoute } from './route-tree.ts';
 import { verifyUrl } from './signed-urls.ts';
 
 /** `Handlers` ties each handler to its route's schemas. Past those schemas, all look alike. */
@@ -18,49 +19,47 @@ interface Mountable {
   handle(request: Arrival): Promise<unknown>;
 }
 
-/** Mounts every route of the table, so that none can go without its guard and its schemas. */
+/** Serves every route of the table in one way, so that none can go without its guard and its schemas. */
 export function apiRouter(
   context: Context,
   handlers: Handlers,
   authenticate: Authenticate,
-): Router {
+): Middleware {
   const { settings, clock, urlSigningKey } = context;
-  const router = new Router({ sensitive: true });
   const table: Record<string, Route> = routes;
   const byName: Record<string, Mountable['handle']> = handlers;
 
-  for (const [name, route] of Object.entries(table)) {
-    const handle = byName[name];
-    if (!handle) throw new Error(`${name} has no handler.`);
-    const { method, path } = splitRouteName(name);
+  return async (ctx, next) => {
+    const match = matchRoute(ctx.method, ctx.path);
+    if (!match) return void (await next());
+    const { name, params } = match;
+    const [route, handle] = [table[name], byName[name]];
+    if (!route || !handle) throw new Error(`${name} has no handler.`);
 
-    router.register(path, [method], async (ctx) => {
-      ctx.state.route = name;
-      ctx.set('Cache-Control', 'no-store');
-      const grant = route.access === 'signed' && verifyUrl(urlSigningKey, name, ctx.query, clock());
-      const caller = needsSession(route) && (await guard(ctx, authenticate, clock()));
-      if (caller && route.access === 'editor') await requireEditor(context, caller.userId);
-      const request = {
-        grant,
-        caller,
-        params: route.params && checked(route.params, ctx.params, 'The path'),
-        query: route.query && checked(route.query, { ...ctx.query }, 'The query'),
-        body: route.body && checked(route.body, await readJsonBody(ctx), 'The request body'),
-        image: route.image === 'in' && readImageBody(ctx),
-        network: () => clientNetwork(ctx.ip),
-        userAgent: ctx.get('User-Agent'),
-        protocol: Number(ctx.get(PROTOCOL_HEADER) || PROTOCOL_VERSION),
-        origin: settings.publicUrl ?? `${ctx.protocol}://${ctx.host}`,
-        now: clock(),
-      };
-      const reply = await handle(request);
-      if (route.reply) await sendJson(ctx, reply);
-      else if (route.document && isDocument(reply)) sendDocument(ctx, route.document, reply);
-      else if (grant && isFile(reply)) sendImage(ctx, reply, grant);
-      else ctx.status = 204;
-    });
-  }
-  return router;
+    ctx.state.route = name;
+    ctx.set('Cache-Control', 'no-store');
+    const grant = route.access === 'signed' && verifyUrl(urlSigningKey, name, ctx.query, clock());
+    const caller = needsSession(route) && (await guard(ctx, authenticate, clock()));
+    if (caller && route.access === 'editor') await requireEditor(context, caller.userId);
+    const request = {
+      grant,
+      caller,
+      params: route.params && checked(route.params, params, 'The path'),
+      query: route.query && checked(route.query, { ...ctx.query }, 'The query'),
+      body: route.body && checked(route.body, await readJsonBody(ctx), 'The request body'),
+      image: route.image === 'in' && readImageBody(ctx),
+      network: () => clientNetwork(ctx.ip),
+      userAgent: ctx.get('User-Agent'),
+      protocol: Number(ctx.get(PROTOCOL_HEADER) || PROTOCOL_VERSION),
+      origin: settings.publicUrl ?? `${ctx.protocol}://${ctx.host}`,
+      now: clock(),
+    };
+    const reply = await handle(request);
+    if (route.reply) await sendJson(ctx, reply);
+    else if (route.document && isDocument(reply)) sendDocument(ctx, route.document, reply);
+    else if (grant && isFile(reply)) sendImage(ctx, reply, grant);
+    else ctx.status = 204;
+  };
 }
 
 function isFile(reply: unknown): reply is StoredFile {
@@ -72,7 +71,7 @@ function isDocument(reply: unknown): reply is DocumentReply {
 }
 
 function sendDocument(
-  ctx: RouterContext,
+  ctx: ParameterizedContext,
   mediaType: string,
   { content, saveAs, etag }: DocumentReply,
 ): void {
@@ -85,7 +84,11 @@ function sendDocument(
   if (ctx.fresh) ctx.status = 304;
 }
 
-async function guard(ctx: RouterContext, authenticate: Authenticate, now: number): Promise<Caller> {
+async function guard(
+  ctx: ParameterizedContext,
+  authenticate: Authenticate,
+  now: number,
+): Promise<Caller> {
   const token = /^Bearer (\S+)$/i.exec(ctx.get('Authorization'))?.[1];
   const caller = token && (await authenticate(token, now));
   if (caller instanceof Object) return caller;

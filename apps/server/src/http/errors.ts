@@ -1,4 +1,3 @@
-import type Router from '@koa/router';
 import { ApiError } from '@tidy/api';
 import type { Middleware } from 'koa';
 import type { Context } from '../context.ts';
@@ -7,6 +6,7 @@ import { isDiskFull, isOutage } from '../db/outage.ts';
 import { MediaOutage } from '../services/media-store.ts';
 import { errorPage } from './error-page.ts';
 import { RateLimited } from './rate-limit.ts';
+import { methodsAt } from './route-tree.ts';
 
 /** Gives every failure the API's one error shape. What went wrong inside goes only to the log. */
 export function errorReplies({ db, log }: Context): Middleware {
@@ -38,14 +38,12 @@ function toApiError(error: unknown, database: Database['kind']): ApiError {
 }
 
 /** Answers what neither the API nor the web app took. */
-export function noSuchRoute(router: Router): Middleware {
-  return (ctx) => {
-    const allowed = router.match(ctx.path, ctx.method).path.flatMap(({ methods }) => methods);
-    if (allowed.length === 0) throw new ApiError('not_found', 'There is nothing at this address.');
-    ctx.set('Allow', allowed.join(', '));
-    throw new ApiError('method_not_allowed', `This address takes ${allowed.join(', ')}.`);
-  };
-}
+export const noSuchRoute: Middleware = (ctx) => {
+  const allowed = methodsAt(ctx.path);
+  if (allowed.length === 0) throw new ApiError('not_found', 'There is nothing at this address.');
+  ctx.set('Allow', allowed.join(', '));
+  throw new ApiError('method_not_allowed', `This address takes ${allowed.join(', ')}.`);
+};
 
 export function storageFull(): ApiError {
   return new ApiError('storage_full', "The server's disk is full. Try again later.");

@@ -17,15 +17,16 @@ const parse = bodyParser({
 });
 
 function parseInTime(ctx: Context): Promise<unknown> {
+  const parsed = parse(ctx, async () => {});
+  // Most bodies have arrived by the time that the session is found, and need no deadline.
+  if (ctx.req.complete) return parsed;
   const late = Promise.withResolvers<never>();
   const timer = setTimeout(() => {
     ctx.set('Connection', 'close');
     const seconds = JSON_BODY_TIMEOUT / SECOND;
     late.reject(new ApiError('too_slow', `The request body did not arrive within ${seconds} s.`));
   }, JSON_BODY_TIMEOUT);
-  return Promise.race([parse(ctx, async () => {}), late.promise]).finally(() =>
-    clearTimeout(timer),
-  );
+  return Promise.race([parsed, late.promise]).finally(() => clearTimeout(timer));
 }
 
 export async function readJsonBody(ctx: Context): Promise<unknown> {

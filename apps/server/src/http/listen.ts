@@ -1,16 +1,13 @@
 import { once } from 'node:events';
-import {
-  createServer,
-  type IncomingMessage,
-  type RequestListener,
-  type Server,
-  type ServerResponse,
-} from 'node:http';
+import type { IncomingMessage, RequestListener, Server, ServerResponse } from 'node:http';
 import { isIPv6 } from 'node:net';
 import type { Duplex } from 'node:stream';
 import { SECOND } from '../durations.ts';
 import { errorCode, errorReason, StartupError } from '../startup-error.ts';
 import { SILENCE_TIMEOUT, TIME_LIMITS } from './time-limits.ts';
+
+// An import would touch its `WebSocket`, and so load all of Node's `fetch`: 4 MB that stay.
+const { createServer } = process.getBuiltinModule('node:http');
 
 const SHUTDOWN_GRACE = 20 * SECOND;
 const LOCAL_HOSTS = ['127.0.0.1', '0.0.0.0', '::'];
@@ -37,21 +34,27 @@ export async function listen(
   prefix: '' | 'METRICS_' = '',
 ): Promise<Listener> {
   const ready = Promise.withResolvers<RequestListener>();
-  const underWay = new Set<ServerResponse>();
+  // By connection, since a set that changed with every request would keep them all from being
+  // collected young: each table that it outgrows points on to the next.
+  const underWay = new Map<Duplex, ServerResponse | null>();
+  let handle: RequestListener = (...exchange) =>
+    void ready.promise.then((handler) => handler(...exchange));
   let upgrades: Upgrades | undefined;
   const isWanted = (request: IncomingMessage): boolean =>
     server.listening && upgrades?.wants(request) === true;
   // Any other offer to upgrade, such as the h2c of Java's client, is an ordinary request.
   const options = { ...TIME_LIMITS, shouldUpgradeCallback: isWanted };
   const server: Server = createServer(options, (request, response) => {
-    underWay.add(response);
+    const { socket } = request;
+    underWay.set(socket, response);
     response.on('close', () => {
-      underWay.delete(response);
+      if (underWay.get(socket) === response) underWay.set(socket, null);
       // A connection that was kept alive would hold up the shutdown, and bring further requests.
       if (!server.listening) server.closeIdleConnections();
     });
-    void ready.promise.then((handler) => handler(request, response));
+    handle(request, response);
   });
+  server.on('connection', (socket) => socket.on('close', () => underWay.delete(socket)));
   server.on('upgrade', (request, socket, head) => {
     socket.on('error', () => socket.destroy());
     if (isWanted(request)) upgrades?.accept(request, socket, head);
@@ -72,10 +75,11 @@ export async function listen(
     url: originOf(host, boundPort),
     serve(handler, given) {
       upgrades = given;
+      handle = handler;
       ready.resolve(handler);
     },
     async close() {
-      for (const response of underWay) response.shouldKeepAlive = false;
+      for (const response of underWay.values()) if (response) response.shouldKeepAlive = false;
       const deadline = setTimeout(() => server.closeAllConnections(), SHUTDOWN_GRACE);
       await Promise.all([once(server.close(), 'close'), upgrades?.close()]);
       clearTimeout(deadline);

@@ -1,10 +1,11 @@
 import { ApiError } from '@tidy/api';
-import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import { LRUCache } from 'lru-cache';
 import { EntitySchema, LessThan, Like } from 'typeorm';
-import type { Database, Sql } from '../db/database.ts';
+import { epochMs } from '../db/columns.ts';
+import { statement, type Database, type Sql } from '../db/database.ts';
 import { HOUR, MINUTE, SECOND } from '../durations.ts';
 
-/** The layout that rate-limiter-flexible expects. `expire` is in epoch milliseconds. */
+/** `points` are the uses so far, in a window that ends at `expire`, in epoch milliseconds. */
 export const RateLimits = new EntitySchema<{ key: string; points: number; expire: number | null }>({
   name: 'rate_limits',
   columns: {
@@ -34,26 +35,52 @@ export interface Limit {
   cause: string;
 }
 
-/** Counts in the database, with one prepared statement, so that a limit holds across servers. */
+/** What counting gives: past the limit, the milliseconds until it is lifted. */
+export interface Tally {
+  wait: number | null;
+}
+
+const MOST_REFUSED = 10_000;
+const NOW = epochMs('now()');
+
+/**
+ * Counts one use for each row of `keys`, and returns a `Tally`. It is in the database so that a
+ * limit holds across servers, and can be part of the statement that it limits to save a commit.
+ */
+export function tallySql({ name, count, per }: Limit, keys: string): string {
+  const ifOver = (fresh: string, running: string): string =>
+    `CASE WHEN used.expire <= ${NOW} THEN ${fresh} ELSE ${running} END`;
+  return `INSERT INTO rate_limits AS used (key, points, expire)
+    SELECT '${name}:' || key, 1, ${NOW} + ${per} FROM (${keys}) counted (key)
+    ON CONFLICT (key) DO UPDATE SET points = ${ifOver('1', 'used.points + 1')},
+      expire = ${ifOver('excluded.expire', 'used.expire')}
+    RETURNING CASE WHEN points > ${count} THEN expire - ${NOW} END AS wait`;
+}
+
+/** Runs a statement that holds the limit's `tallySql`, and refuses when that says so. */
+type Limiter = <Row extends Tally>(
+  key: string,
+  tally: () => Promise<Row[]>,
+) => Promise<Row | undefined>;
+
+export function limiter({ cause }: Limit): Limiter {
+  // Spares the database a flood that is already refused.
+  const refused = new LRUCache<string, true>({ maxSize: MOST_REFUSED, sizeCalculation: () => 1 });
+  return async (key, tally) => {
+    if (refused.has(key)) throw new RateLimited(cause, refused.getRemainingTTL(key));
+    const [row] = await tally();
+    if (!row?.wait) return row;
+    refused.set(key, true, { ttl: row.wait });
+    throw new RateLimited(cause, row.wait);
+  };
+}
+
+/** Counts with a statement of its own. */
 export function rateLimit(db: Database, limit: Limit): (key: string) => Promise<void> {
-  const limiter = new RateLimiterPostgres({
-    storeClient: db,
-    storeType: 'pool',
-    tableName: RateLimits.options.name,
-    tableCreated: true,
-    clearExpiredByTimeout: false,
-    keyPrefix: limit.name,
-    points: limit.count,
-    duration: limit.per / SECOND,
-    // Spares the database a flood that is already refused.
-    inMemoryBlockOnConsumed: limit.count + 1,
-  });
+  const tally = statement<[key: string], Tally>(tallySql(limit, 'SELECT $1::text'));
+  const withinLimit = limiter(limit);
   return async (key) => {
-    await limiter.consume(key).catch((refusal: unknown) => {
-      throw refusal instanceof RateLimiterRes
-        ? new RateLimited(limit.cause, refusal.msBeforeNext)
-        : refusal;
-    });
+    await withinLimit(key, () => tally(db, key));
   };
 }
 

@@ -13,6 +13,11 @@ export function signatureOf(secret: Buffer, route: string, key: string, expires:
     .digest('base64url');
 }
 
+/** When the URLs that are signed at this moment expire, in epoch seconds. */
+export function expiryAt(now: number): number {
+  return ((Math.floor(now / PERIOD) + 2) * PERIOD) / SECOND;
+}
+
 /** A URL that lets whoever holds it use one route on one key for a short while. */
 export function signUrl(
   secret: Buffer,
@@ -20,7 +25,7 @@ export function signUrl(
   key: string,
   { origin, now }: Pick<Arrival, 'origin' | 'now'>,
 ): string {
-  const expires = String(((Math.floor(now / PERIOD) + 2) * PERIOD) / SECOND);
+  const expires = String(expiryAt(now));
   const signature = signatureOf(secret, route, key, expires);
   return `${origin}${splitRouteName(route).path}?key=${key}&expires=${expires}&signature=${signature}`;
 }

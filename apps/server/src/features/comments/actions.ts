@@ -1,6 +1,8 @@
 import { ApiError } from '@tidy/api';
 import { statement, type Sql } from '../../db/database.ts';
+import { HOUR } from '../../durations.ts';
 import { idTaken } from '../../http/errors.ts';
+import { limiter, type Tally } from '../../http/rate-limit.ts';
 import { lockMembers, type MemberRow } from '../members/index.ts';
 import { notifySql } from '../notifications/index.ts';
 import { noSuchPost, Posts, respondingTo } from '../posts/index.ts';
@@ -13,6 +15,15 @@ import {
 } from '../visibility/index.ts';
 import { Comments, type CommentRow } from './entities.ts';
 import { noSuchComment, seenComment, type SeenComment } from './queries.ts';
+
+const COMMENTS_PER_USER = {
+  name: 'comments',
+  count: 600,
+  per: HOUR,
+  cause: 'You have written too many comments.',
+};
+
+const withinLimit = limiter(COMMENTS_PER_USER);
 
 const tellPostAuthor = (comments: string, posts: string, at: string): string =>
   notifySql({
@@ -28,11 +39,11 @@ const tellPostAuthor = (comments: string, posts: string, at: string): string =>
     at,
   });
 
-const insertComment = statement<
+export const insertComment = statement<
   [userId: string, postId: string, id: string, text: string, state: ModerationState, now: Date],
-  Standing & { member: MemberRow; found: boolean; added: boolean }
+  Standing & Tally & { member: MemberRow; found: boolean; added: boolean }
 >(`
-  ${respondingTo('present AND "rulesAccepted"')}, added AS (
+  ${respondingTo('present AND "rulesAccepted"', COMMENTS_PER_USER)}, added AS (
     INSERT INTO comments (id, post_id, author_id, text, state, created_at)
     SELECT $3, id, $1, $4, $5, $6 FROM target ON CONFLICT DO NOTHING RETURNING *
   ), told AS (${tellPostAuthor('added', 'target', 'said.created_at')}),
@@ -40,8 +51,8 @@ const insertComment = statement<
     UPDATE posts SET comment_count = comment_count + 1
     WHERE id = $2 AND EXISTS (SELECT FROM added WHERE state = 'visible')
   )
-  SELECT actor.*, EXISTS (SELECT FROM target) AS found, EXISTS (SELECT FROM added) AS added
-  FROM actor`);
+  SELECT *, EXISTS (SELECT FROM target) AS found, EXISTS (SELECT FROM added) AS added
+  FROM actor, tally`);
 
 const tellOfRelease = statement<[id: string, now: Date]>(
   tellPostAuthor('(SELECT * FROM comments WHERE id = $1)', 'posts', '$2'),
@@ -50,7 +61,9 @@ const tellOfRelease = statement<[id: string, now: Date]>(
 /** Costs one statement. A repeat changes nothing and gives the comment as it was first made. */
 export async function addComment(sql: Sql, comment: CommentRow): Promise<SeenComment> {
   const { id, postId, authorId, text, state, createdAt } = comment;
-  const [outcome] = await insertComment(sql, authorId, postId, id, text, state, createdAt);
+  const outcome = await withinLimit(authorId, () =>
+    insertComment(sql, authorId, postId, id, text, state, createdAt),
+  );
   const { member, found, added } = requireWriter(outcome);
   if (!found) throw noSuchPost();
   if (added) return { ...comment, author: member, canDelete: true };

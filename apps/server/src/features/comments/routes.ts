@@ -1,8 +1,6 @@
 import type { Context } from '../../context.ts';
 import { pageOf, positionOf } from '../../db/paging.ts';
-import { HOUR } from '../../durations.ts';
 import type { Handlers } from '../../http/handlers.ts';
-import { rateLimit } from '../../http/rate-limit.ts';
 import { mediaLinks } from '../photos/index.ts';
 import { requireSeenPost } from '../posts/index.ts';
 import type { ScreenText } from '../visibility/index.ts';
@@ -10,19 +8,10 @@ import { addComment, deleteComment } from './actions.ts';
 import { presentComment } from './presenter.ts';
 import { commentsPage } from './queries.ts';
 
-const COMMENTS_PER_USER = {
-  name: 'comments',
-  count: 600,
-  per: HOUR,
-  cause: 'You have written too many comments.',
-};
-
 export function commentRoutes(
   { db, urlSigningKey }: Context,
   screenText: ScreenText,
 ): Handlers<`${'GET' | 'POST'} /api/posts/:id/comments` | 'DELETE /api/comments/:id'> {
-  const countComment = rateLimit(db, COMMENTS_PER_USER);
-
   return {
     async 'GET /api/posts/:id/comments'(request) {
       const { caller, params, query } = request;
@@ -35,7 +24,6 @@ export function commentRoutes(
 
     async 'POST /api/posts/:id/comments'(request) {
       const { caller, params, body, now } = request;
-      await countComment(caller.userId);
       const comment = await addComment(db, {
         id: body.id,
         postId: params.id,

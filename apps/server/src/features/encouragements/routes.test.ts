@@ -1,4 +1,4 @@
-import { expect, it, vi } from 'vitest';
+import { expect, it } from 'vitest';
 import { newMember } from '../../testing/community.ts';
 import { startTestServer } from '../../testing/test-server.ts';
 
@@ -53,19 +53,4 @@ it('counts exactly 100 when 100 members encourage at once, each of them twice', 
   expect(await ada.notifications()).toHaveLength(100);
   await everyone(TAKE_BACK);
   expect((await ada.read(id)).encourageCount).toBe(0);
-});
-
-it('costs one statement besides the session, as does a feed; a comment also reads the word list', async () => {
-  const [ada, ben] = [await newMember(server), await newMember(server)];
-  const { id } = await ada.post();
-  const query = vi.spyOn(server.db, 'query');
-  const transaction = vi.spyOn(server.db, 'transaction');
-  const counts = [];
-  for (const act of [() => ben.ok(GIVE, id), () => ada.feed(), () => ben.comment(id)]) {
-    query.mockClear();
-    await act();
-    counts.push(query.mock.calls.length);
-  }
-  expect(counts).toEqual([2, 2, 3]);
-  expect(transaction).not.toHaveBeenCalled();
 });

@@ -1,8 +1,13 @@
 import type { PostType } from '@tidy/domain';
 import { statement } from '../../db/database.ts';
 import { nextPage, type Position } from '../../db/paging.ts';
-import { POST_COLUMNS, type SeenPost } from '../posts/index.ts';
+import { POST_COLUMNS } from '../posts/index.ts';
 import { postsSeenBy } from '../visibility/index.ts';
+
+/** A `SeenPost` as JSON text, which is read only if it has not been presented lately. */
+export interface FeedRow {
+  seen: string;
+}
 
 type Paging = [viewerId: string, ...Position];
 
@@ -11,15 +16,15 @@ type Paging = [viewerId: string, ...Position];
  * page costs the same however many posts there are.
  */
 function walk(table: string, postId: string, condition: string): string {
-  return `SELECT seen.* FROM ${table} entry, LATERAL (
+  return `SELECT to_json(seen)::text AS seen FROM ${table} entry, LATERAL (
       SELECT ${POST_COLUMNS} FROM ${postsSeenBy('$1')} WHERE post.id = entry.${postId} LIMIT 1
     ) seen
     WHERE ${condition} AND ${nextPage('entry.created_at', `entry.${postId}`, 'newest')}`;
 }
 
 const feed = (table: string, postId: string, condition: string) => ({
-  all: statement<Paging, SeenPost>(walk(table, postId, condition)),
-  ofType: statement<[...Paging, type: PostType], SeenPost>(
+  all: statement<Paging, FeedRow>(walk(table, postId, condition)),
+  ofType: statement<[...Paging, type: PostType], FeedRow>(
     walk(table, postId, `${condition} AND entry.type = $4`),
   ),
 });
@@ -29,15 +34,15 @@ export const feeds = {
   following: feed('timelines', 'post_id', 'entry.reader_id = $1'),
 };
 
-export const postsByAuthor = statement<[...Paging, authorId: string], SeenPost>(
+export const postsByAuthor = statement<[...Paging, authorId: string], FeedRow>(
   walk('posts', 'id', 'entry.author_id = $4'),
 );
 
-export const ownPostsWithCopy = statement<[...Paging, photoId: string], SeenPost>(
-  walk(
-    'posts',
-    'id',
-    `entry.author_id = $1
-      AND entry.photos @> jsonb_build_array(jsonb_build_object('copyOf', $4::text))`,
-  ),
+// Word for word as in the index `posts_by_copy`. OFFSET 0 keeps the planner from choosing another.
+const ORIGINALS = `'$[*].copyOf ? (@ != null)'`;
+const WITH_COPY = `(SELECT id, author_id, created_at FROM posts
+  WHERE photos @? ${ORIGINALS} AND jsonb_path_query_array(photos, ${ORIGINALS}) ? $4 OFFSET 0)`;
+
+export const ownPostsWithCopy = statement<[...Paging, photoId: string], FeedRow>(
+  walk(WITH_COPY, 'id', 'entry.author_id = $1'),
 );

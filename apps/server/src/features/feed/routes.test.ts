@@ -1,6 +1,9 @@
 import { expect, it } from 'vitest';
+import { HOUR } from '../../durations.ts';
 import { idsOf, newMember, postBody } from '../../testing/community.ts';
 import { startTestServer } from '../../testing/test-server.ts';
+import { photosOf } from '../photos/testing/uploading.ts';
+import { setPostState } from '../posts/index.ts';
 
 const server = await startTestServer();
 
@@ -53,4 +56,36 @@ it('refuses the Everyone feed when its flag is off, and says so in the config', 
   const reply = await call('GET /api/feed', { token }).query({ scope: 'everyone' }).expect(403);
   expect(reply.body.error.code).toBe('feature_off');
   await call('GET /api/feed', { token }).expect(200);
+});
+
+it('shows each reader a post as it is now, however lately it was shown to another', async () => {
+  const [ada, ben, cat] = [
+    await newMember(server),
+    await newMember(server),
+    await newMember(server),
+  ];
+  const photo = await photosOf(server, ada).add();
+  const { id } = await ada.post({ text: 'すっきり "✨"', photoIds: [photo.id] });
+  const inFeedOf = async (reader: typeof ada) =>
+    (await reader.feed({ scope: 'everyone' })).find((post) => post.id === id);
+
+  for (const change of [
+    async () => {},
+    () => ben.ok('PUT /api/posts/:id/encouragement', id),
+    () => cat.comment(id),
+    () => ada.ok('PATCH /api/me', '', { displayName: 'Ada L.' }),
+    async () => server.advance(HOUR),
+  ]) {
+    await change();
+    for (const reader of [ben, ada, cat])
+      expect(await inFeedOf(reader)).toEqual(await reader.read(id));
+  }
+
+  const elsewhere = await ben
+    .send('GET /api/feed')
+    .query({ scope: 'everyone' })
+    .set('Host', 'tidy.lan');
+  expect(elsewhere.body.items[0].photos[0].url).toMatch(/^http:\/\/tidy\.lan\//);
+  await server.db.transaction((tx) => setPostState(tx, id, 'hidden'));
+  expect(await inFeedOf(ben)).toBeUndefined();
 });

@@ -1,10 +1,9 @@
-import { ApiError, type Post } from '@tidy/api';
+import { ApiError } from '@tidy/api';
 import type { Context } from '../../context.ts';
-import { pageOf, positionOf, type Page } from '../../db/paging.ts';
-import type { Arrival, Caller, Handlers } from '../../http/handlers.ts';
+import { positionOf } from '../../db/paging.ts';
+import type { Handlers } from '../../http/handlers.ts';
 import { requireSeenMember } from '../members/index.ts';
-import { mediaLinks } from '../photos/index.ts';
-import { presentPost, type SeenPost } from '../posts/index.ts';
+import { feedPresenter } from './presenter.ts';
 import { feeds, ownPostsWithCopy, postsByAuthor } from './queries.ts';
 
 export function feedRoutes({
@@ -12,10 +11,7 @@ export function feedRoutes({
   settings,
   urlSigningKey,
 }: Context): Handlers<'GET /api/feed' | `GET /api/${'users' | 'photos'}/:id/posts`> {
-  function present(posts: SeenPost[], request: Arrival & { caller: Caller }): Page<Post> {
-    const link = mediaLinks(urlSigningKey, request);
-    return pageOf(posts, (post) => presentPost(post, request.caller.userId, link));
-  }
+  const present = feedPresenter(urlSigningKey);
 
   return {
     async 'GET /api/feed'(request) {

@@ -1,6 +1,7 @@
 import { ApiError } from '@tidy/api';
 import type { Role } from '@tidy/domain';
 import { statement, type Sql } from '../../db/database.ts';
+import { lookUp } from '../../db/look-up.ts';
 import { isGuestBuried } from '../sessions/index.ts';
 import { HEAD_COLUMNS, type Head } from './queries.ts';
 
@@ -30,7 +31,10 @@ const allRows = statement<[userId: string], Row>(
   `${ROWS} ORDER BY role <> 'owner', ended_at DESC NULLS FIRST`,
 );
 
-const oneRow = statement<[userId: string, journeyId: string], Row>(`${ROWS} WHERE id = $2`);
+export const oneRow = lookUp<[userId: string, journeyId: string], Row>(
+  ['uuid', 'uuid'],
+  `${ROWS} WHERE id = $2`,
+);
 
 function membershipOf(userId: string, { role, ownerId, ended, ...journey }: Row): Membership {
   return { role, userId, ownerId, ended, journey };
@@ -46,7 +50,7 @@ export async function findMembership(
   userId: string,
   journeyId: string,
 ): Promise<Membership | undefined> {
-  const [row] = await oneRow(sql, userId, journeyId);
+  const row = await oneRow(sql, userId, journeyId);
   return row && membershipOf(userId, row);
 }
 

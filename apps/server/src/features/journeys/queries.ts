@@ -20,7 +20,7 @@ export const entriesAfter = statement<[journeyId: string, version: number], Ledg
   SELECT id, version, record, was_private AS "wasPrivate" FROM journey_records
   WHERE journey_id = $1 AND version > $2 ORDER BY version`);
 
-const append = statement<
+export const append = statement<
   [
     journeyId: string,
     from: number,

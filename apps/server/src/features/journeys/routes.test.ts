@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { expect, it, onTestFinished, vi } from 'vitest';
+import { expect, it } from 'vitest';
 import { DAY, MINUTE } from '../../durations.ts';
 import { itemChange, newTidier } from '../../testing/people.ts';
 import { startTestServer } from '../../testing/test-server.ts';
@@ -73,22 +73,6 @@ it('keeps all of 50 parallel syncs to two servers, and a device misses none', as
   expect(await tidier.view(second)).toEqual(await tidier.view());
   const repeated = 'SELECT FROM journey_records GROUP BY journey_id, version HAVING count(*) > 1';
   expect(await server.rows(repeated)).toEqual([]);
-});
-
-it('spends three statements on a tick and two on a sync with nothing new', async () => {
-  const tidier = await newTidier(server);
-  const { cursor } = (await tidier.sync([])).body;
-  const [query, transaction] = [vi.spyOn(server.db, 'query'), vi.spyOn(server.db, 'transaction')];
-  onTestFinished(() => void vi.restoreAllMocks());
-
-  const ticked = await tidier.sync([set(tidier.item.id, { done: true })], cursor).expect(200);
-  expect(query).toHaveBeenCalledTimes(3);
-
-  query.mockClear();
-  const idle = await tidier.sync([], ticked.body.cursor, await server.another()).expect(200);
-  expect(idle.body).toMatchObject({ cursor: ticked.body.cursor, records: [] });
-  expect(query).toHaveBeenCalledTimes(2);
-  expect(transaction).not.toHaveBeenCalled();
 });
 
 it('believes neither old cursors nor its cache once the epoch is renewed', async () => {

@@ -20,8 +20,10 @@ interface CaseRow extends Pick<
   total: number;
 }
 
-const OPEN_REPORTS = `reports report JOIN users reporter
-  ON reporter.id = report.reporter_id AND reporter.deleted_at IS NULL AND report.status = 'open'`;
+// The LIMIT keeps the planner from reading all members for the sake of a few reports.
+const OPEN_REPORTS = `reports report JOIN LATERAL (
+    SELECT display_name FROM users WHERE id = report.reporter_id AND deleted_at IS NULL LIMIT 1
+  ) reporter ON report.status = 'open'`;
 
 const REPORTS_OF_CASE = `${OPEN_REPORTS}
   WHERE report.target_id = cases.id AND report.target_type = cases."targetType"`;

@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type { SignedInDevice } from '@tidy/api';
 import { LessThanOrEqual, MoreThan, Not } from 'typeorm';
-import { statement, type Sql } from '../../db/database.ts';
+import { epochMs } from '../../db/columns.ts';
+import type { Sql } from '../../db/database.ts';
+import { lookUp } from '../../db/look-up.ts';
 import { DAY, HOUR } from '../../durations.ts';
 import type { Caller } from '../../http/handlers.ts';
 import { hashToken, newToken } from '../../secrets.ts';
@@ -13,9 +15,11 @@ const LIFETIME = 90 * DAY;
 /** A session slides at most this often, so that requests do not each cost a write. */
 const RENEWAL_INTERVAL = HOUR;
 
-const liveSession = statement<[tokenHash: string, now: Date], Caller & { expiresAt: Date }>(`
-  SELECT id AS "sessionId", user_id AS "userId", expires_at AS "expiresAt"
-  FROM sessions WHERE token_hash = $1 AND expires_at > $2`);
+const sessionByToken = lookUp<[tokenHash: string], Caller & { expiresAt: number }>(
+  ['text'],
+  `SELECT id AS "sessionId", user_id AS "userId", ${epochMs('expires_at')} AS "expiresAt"
+  FROM sessions WHERE token_hash = $1`,
+);
 
 /** Returns the token, of which only the hash is kept. */
 export async function startSession(
@@ -41,10 +45,11 @@ export async function resumeSession(
   token: string,
   now: number,
 ): Promise<Caller | 'deleted' | null> {
-  const [session] = await liveSession(sql, hashToken(token), new Date(now));
+  const session = await sessionByToken(sql, hashToken(token));
   if (!session) return (await isBuried(sql, token)) ? 'deleted' : null;
   const { sessionId, userId, expiresAt } = session;
-  if (now + LIFETIME - expiresAt.getTime() >= RENEWAL_INTERVAL) {
+  if (expiresAt <= now) return null;
+  if (now + LIFETIME - expiresAt >= RENEWAL_INTERVAL) {
     // On a full disk members can still read, and a later request renews the session.
     await sql.manager
       .update(Sessions, { id: sessionId }, { expiresAt: new Date(now + LIFETIME) })

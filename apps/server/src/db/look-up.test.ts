@@ -1,0 +1,45 @@
+import { expect, it, vi } from 'vitest';
+import { startTestServer } from '../testing/test-server.ts';
+import { lookUp } from './look-up.ts';
+
+const { db, rows } = await startTestServer();
+await rows('CREATE TABLE shelves (room text, shelf text, books int)');
+await rows(
+  `INSERT INTO shelves VALUES ('hall', 'top', 1), ('hall', 'low', 2), ('{a,"b}', 'top', 3)`,
+);
+
+const shelf = lookUp<[room: string, shelf: string], { books: number }>(
+  ['text', 'text'],
+  'SELECT books FROM shelves WHERE room = $1 AND shelf = $2',
+);
+
+it('gives each of those who ask at once their own answer, from one statement', async () => {
+  using query = vi.spyOn(db, 'query');
+  const answers = await Promise.all([
+    shelf(db, 'hall', 'low'),
+    shelf(db, 'attic', 'top'),
+    shelf(db, '{a,"b}', 'top'),
+    shelf(db, 'hall', 'top'),
+    shelf(db, 'hall', 'low'),
+  ]);
+  expect(answers.map((answer) => answer?.books)).toEqual([2, undefined, 3, 1, 2]);
+  expect(query).toHaveBeenCalledOnce();
+});
+
+it('remembers no answer, and asks within the transaction that it is given', async () => {
+  expect(await shelf(db, 'den', 'top')).toBeUndefined();
+  await db.transaction(async (tx) => {
+    await tx.query({ text: `INSERT INTO shelves VALUES ('den', 'top', 4)` });
+    expect(await shelf(tx, 'den', 'top')).toEqual({ books: 4 });
+  });
+  await rows(`DELETE FROM shelves WHERE room = 'den'`);
+  expect(await shelf(db, 'den', 'top')).toBeUndefined();
+});
+
+it('fails all who shared a failed statement, and nobody after them', async () => {
+  using query = vi.spyOn(db, 'query');
+  query.mockRejectedValueOnce(new Error('Away'));
+  const outcomes = await Promise.allSettled([shelf(db, 'hall', 'top'), shelf(db, 'hall', 'low')]);
+  expect(outcomes.map(({ status }) => status)).toEqual(['rejected', 'rejected']);
+  expect(await shelf(db, 'hall', 'top')).toEqual({ books: 1 });
+});

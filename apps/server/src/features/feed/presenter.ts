@@ -1,0 +1,60 @@
+import type { Post } from '@tidy/api';
+import { LRUCache } from 'lru-cache';
+import { pageOf, type Page } from '../../db/paging.ts';
+import type { Arrival, Caller } from '../../http/handlers.ts';
+import { Json } from '../../http/json.ts';
+import { expiryAt } from '../../http/signed-urls.ts';
+import { mediaLinks } from '../photos/index.ts';
+import { presentPost, type SeenPost } from '../posts/index.ts';
+import type { FeedRow } from './queries.ts';
+
+/** Roughly bytes: some 7,000 posts. */
+const CACHE_SIZE = 12 * 1024 * 1024;
+
+type Reading = Arrival & { caller: Caller };
+
+interface Presented extends Pick<SeenPost, 'id' | 'createdAt'> {
+  authorId: string;
+  /** All that its URLs depend on. */
+  signedFor: string;
+  json: Json<Post>;
+}
+
+/**
+ * Most readers are shown the same posts, so each is signed and written out once. The key is the
+ * whole row that the database has just given this reader, so nothing stale or hidden can be served.
+ */
+export function feedPresenter(
+  urlSigningKey: Buffer,
+): (rows: FeedRow[], reading: Reading) => Json<Page<Post>> {
+  const shownToOthers = new LRUCache<string, Presented>({
+    maxSize: CACHE_SIZE,
+    sizeCalculation: ({ json }, seen) => json.bytes.length + seen.length,
+  });
+
+  return (rows, reading) => {
+    const { userId } = reading.caller;
+    const signedFor = `${expiryAt(reading.now)} ${reading.origin}`;
+
+    function present({ seen }: FeedRow): Presented {
+      const known = shownToOthers.get(seen);
+      if (known?.signedFor === signedFor && known.authorId !== userId) return known;
+      const post = readPost(seen);
+      const json = Json.of(presentPost(post, userId, mediaLinks(urlSigningKey, reading)));
+      const { id, createdAt, author } = post;
+      const presented = { id, createdAt, authorId: author.id, signedFor, json };
+      if (author.id !== userId) shownToOthers.set(seen, presented);
+      return presented;
+    }
+
+    return Json.page(pageOf(rows.map(present), ({ json }) => json));
+  };
+}
+
+/** Like any row, it is taken to have the columns that its statement names. */
+const parseRow: (json: string) => Omit<SeenPost, 'createdAt'> & { createdAt: string } = JSON.parse;
+
+function readPost(seen: string): SeenPost {
+  const post = parseRow(seen);
+  return { ...post, createdAt: new Date(post.createdAt) };
+}
