@@ -45,7 +45,7 @@ const NOW = epochMs('now()');
 
 /**
  * Counts one use for each row of `keys`, and returns a `Tally`. It is in the database so that a
- * limit holds across servers, and can be part of the statement that it limits to save a commit.
+ * limit holds across servers, and can be part of the statement that it limits to save a trip.
  */
 export function tallySql({ name, count, per }: Limit, keys: string): string {
   const ifOver = (fresh: string, running: string): string =>
