@@ -2,7 +2,7 @@
 // The build names them in catalog-urls.js.
 
 const CATALOG_CACHE = 'catalogs';
-const languageOf = (url) => /(\w+)-\w+\.js$/.exec(url)[1];
+const languageOf = (url) => /(\w+)-\w+\.js$/.exec(url)?.[1];
 
 async function keptCatalogs() {
   const cache = await caches.open(CATALOG_CACHE);

@@ -34,8 +34,6 @@
       }
       :root:lang(ja) {
         line-break: strict;
-      }
-      [role='heading']:lang(ja) {
         word-break: auto-phrase;
       }
       @media (prefers-color-scheme: dark) {

@@ -1,12 +1,16 @@
 import type { Messages } from '@lingui/core';
 import type { Language } from '@tidy/domain/languages';
 
+interface Catalog {
+  messages: Messages;
+}
+
 // A phone has every catalog in its bundle, and evaluates one when it is first required.
-const CATALOGS: Record<Language, () => { messages: Messages }> = {
-  en: () => require('@/locales/en.po'),
-  ja: () => require('@/locales/ja.po'),
-  es: () => require('@/locales/es.po'),
-  de: () => require('@/locales/de.po'),
+const CATALOGS: Record<Language, () => Catalog> = {
+  en: () => require<Catalog>('@/locales/en.po'),
+  ja: () => require<Catalog>('@/locales/ja.po'),
+  es: () => require<Catalog>('@/locales/es.po'),
+  de: () => require<Catalog>('@/locales/de.po'),
 };
 
 /** A phone calls back at once, so its first frame has its words. */

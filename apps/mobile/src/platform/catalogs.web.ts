@@ -1,6 +1,7 @@
 import type { Messages } from '@lingui/core';
 import type { Language } from '@tidy/domain/languages';
 import { afterFirstScreen } from './first-screen';
+import { parseOwnJson } from './own-json';
 
 const CATALOGS: Record<Language, () => Promise<{ messages: Messages }>> = {
   en: () => import('@/locales/en.po'),
@@ -21,7 +22,7 @@ async function keepOffline(language: Language): Promise<void> {
   const urls = document.querySelector<HTMLElement>('[data-catalogs]')?.dataset.catalogs;
   // Browsers offer caches only on HTTPS and localhost.
   if (!urls || !isSecureContext) return;
-  const url: string = JSON.parse(urls)[language];
+  const url = parseOwnJson<Record<Language, string>>(urls)[language];
   const cache = await caches.open('catalogs');
   if (!(await cache.match(url))) await cache.add(url);
 }
