@@ -25,8 +25,8 @@ interface HelperRights<Field extends string = string> {
 /** A helper leaves alone whatever is not named here. */
 const HELPER_RIGHTS: { readonly [T in RecordType]?: HelperRights<FieldOf<T>> } = {
   item: { sets: ['done', 'doneAt', 'doneBy', 'noneOwned', 'notes', 'noteLineage', 'home'] },
-  sitting: { sets: ['startedAt', 'seconds', 'kept', 'letGo'], adds: ['itemId', 'deleted'] },
-  bag: { sets: ['label', 'destination', 'leaveBy', 'goneAt'], adds: ['planId', 'deleted'] },
+  sitting: { sets: ['startedAt', 'seconds', 'kept', 'letGo'], adds: ['itemId'] },
+  bag: { sets: ['label', 'destination', 'leaveBy', 'goneAt'], adds: ['planId'] },
 };
 
 export function maySee(role: Role, type: string): boolean {

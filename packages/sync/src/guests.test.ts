@@ -64,7 +64,10 @@ it('lets a helper neither delete, revive, move nor re-plan', () => {
     ofItem({ title: 'Mine' }),
     ofItem({ subCategoryId: books.subCategories[0].id }),
     ofItem({ dueDate: '2030-01-01' }),
+    ofItem({ plannedDate: '2030-01-01' }),
     ofItem({ reminderOn: false }),
+    { ...sitting, id: newId(), set: { ...sitting.set, deleted: true } },
+    { type: 'category', id: books.id, set: { plannedDate: '2030-01-01' } },
     ofItem({ assigneeId: helper.userId }),
     { type: 'item', id: deleted.id, set: { deleted: false } },
     { ...sitting, set: { deleted: true } },
@@ -154,4 +157,44 @@ it('pages past an album of any size without showing it', () => {
     more: false,
     cursor: `epoch0.${server.ledger().version}`,
   });
+});
+
+it('sends a guest nothing of what the owner has deleted, even when asked by its id', () => {
+  const { journey, send, item, ofItem, newId } = setUp();
+  const [listId, lettersId] = [newId(), newId()];
+  send(
+    owner,
+    ofItem({ notes: 'Secret note', deleted: true }),
+    domain.addSubCategory(categoryOf(journey, 'clothing'), listId, 'Secret list'),
+    domain.addItem({ id: listId, items: [] }, lettersId, 'Secret letters'),
+    domain.deleteSubCategory({ id: listId }),
+  );
+  expect(JSON.stringify(send(owner)).match(/Secret/g)).toHaveLength(3);
+  for (const guest of [helper, watcher]) {
+    const reply = send(guest, domain.untickItem({ id: lettersId }));
+    expect(JSON.stringify(reply)).not.toContain('Secret');
+    expect(new Set(reply.erased)).toEqual(new Set([item.id, listId, lettersId]));
+  }
+});
+
+it.each([
+  ['Undo', ({ list }) => [{ type: 'subCategory', id: list.id, set: { deleted: false } }]],
+  ['a move to another list', ({ item, other }) => domain.moveItem(item, other, 0)],
+])('gives guests all that %s brings back', async (_, bringBack) => {
+  const { server, journey, send, item, newId, sitting, deviceOf } = setUp();
+  const [list, [other]] = [wardrobe(journey), categoryOf(journey, 'books').subCategories];
+  server.addPhoto(newId(), item.id);
+  send(owner, sitting);
+  const early = await deviceOf(helper);
+  send(owner, domain.deleteSubCategory(list));
+  const late = await deviceOf(watcher);
+  await early.sync();
+  for (const device of [early, late]) expect(device.journey()).toEqual(server.journey());
+
+  send(owner, bringBack({ list, item, other }));
+  expect(itemOf(server.journey(), item.id).photos).toHaveLength(1);
+  for (const device of [early, late]) {
+    await device.sync();
+    expect(device.journey()).toEqual(server.journey());
+  }
 });

@@ -1,4 +1,4 @@
-import type { Role } from '@tidy/domain';
+import type { JourneyRecord, Role } from '@tidy/domain';
 import { CLOCK_TOLERANCE_MS, MAX_RECORDS_PER_REPLY } from '../limits.ts';
 import type { Refusal, SyncReply, SyncRequest, TurnBackCode } from '../protocol.ts';
 import { admission } from './admission.ts';
@@ -6,6 +6,7 @@ import { cursorAt, versionAt, type Position } from './cursor.ts';
 import { Draft } from './draft.ts';
 import { isSeenBy, type Ledger, type LedgerEntry } from './ledger.ts';
 import type { Sender } from './senders.ts';
+import { isStanding } from './standing.ts';
 
 export interface TurnedBack {
   readonly turnedBack: TurnBackCode;
@@ -66,12 +67,15 @@ export function answerSync(
   const version = page[MAX_RECORDS_PER_REPLY - 1]?.version ?? ledger.version;
   const named = request.changes.flatMap(({ id }) => ledger.entries.get(id) ?? []);
   const sent = [...new Set([...page, ...named.filter((entry) => isSeenBy(sender.role, entry))])];
+  // Only the owner can bring back what is deleted, so to a guest it is as good as erased.
+  const contentOf = ({ id, record }: LedgerEntry): JourneyRecord | null =>
+    sender.role === 'owner' || isStanding(ledger, id) ? record : null;
   const reply: SyncReply = {
     cursor: cursorAt({ epoch, version }),
     now,
     more: version < ledger.version,
-    records: sent.flatMap(({ record }) => record ?? []),
-    erased: sent.flatMap(({ id, record }) => (record ? [] : [id])),
+    records: sent.flatMap((entry) => contentOf(entry) ?? []),
+    erased: sent.flatMap((entry) => (contentOf(entry) ? [] : [entry.id])),
     refused,
   };
   return { reply, entries, ledger };

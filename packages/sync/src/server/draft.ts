@@ -18,6 +18,7 @@ import {
   type Ledger,
   type LedgerEntry,
 } from './ledger.ts';
+import { resurfaced } from './standing.ts';
 
 /** Records with the same key count against the same limit. */
 function limitKey(record: JourneyRecord): string {
@@ -130,7 +131,10 @@ export class Draft {
     const at = this.#latest;
     const edits = before && after ? followUpEdits(before, after, at) : [];
     for (const edit of edits) this.edit(edit, at);
-    return edits.length > 0 ? this.#numbered() : written;
+    // Guests hold nothing that was deleted, so it needs a new number to reach them.
+    const back = resurfaced(this.#ledger, written.ledger, [...this.#written.keys()]);
+    for (const record of back) this.#written.set(record.id, record);
+    return edits.length + back.length > 0 ? this.#numbered() : written;
   }
 }
 

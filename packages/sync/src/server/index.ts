@@ -5,4 +5,5 @@ export { cursorAt } from './cursor.ts';
 export { editLedger } from './draft.ts';
 export { eraseExpired } from './erasure.ts';
 export * from './ledger.ts';
+export { isStanding } from './standing.ts';
 export type { Sender } from './senders.ts';
