@@ -22,8 +22,10 @@ export function comingPause({ pause }: Journey, today: Day): Pause | null {
   return pause && pause.until >= today ? pause : null;
 }
 
-/** Whatever was due on the nth tidying day from `from` on is due on the nth one again. */
-function withPause(journey: Journey, pause: Pause | null, from: Day): Edit[] {
+/** Whatever was due on the nth tidying day from `first` on is due on the nth one again. */
+function withPause(journey: Journey, pause: Pause | null, first: Day): Edit[] {
+  // The plan has no days to lose before it starts.
+  const from = first > journey.startDate ? first : journey.startDate;
   const before = tidyingDays(journey, from);
   const after = tidyingDays({ ...journey, pause }, from);
   const schedule = moveSchedule(standingSchedule(journey), (day) =>

@@ -97,6 +97,20 @@ describe('a pause', () => {
     expect(new Set(home.itemDates())).toEqual(new Set(['2199-12-31']));
   });
 
+  it.each([
+    ['2027-02-20', 0],
+    ['2027-02-28', 0],
+    ['2027-03-03', 3],
+  ])('from before the start until %s moves the plan by %i days', (until, days) => {
+    const home = newHome('2027-03-01');
+    home.plan({ pace: 'threeMonths' });
+    const before = home.itemDates();
+    home.edit(takePause(home.journey(), { from: '2027-02-10', until }));
+    expect(home.itemDates()).toEqual(before.map((day) => addDays(day, days)));
+    home.edit(endPause(home.journey(), '2027-02-15'));
+    expect(home.itemDates()).toEqual(before);
+  });
+
   it('gives back the days that it did not use', () => {
     const home = newHome();
     home.plan({ pace: 'sixMonths', weekdays: [2, 6] });

@@ -49,7 +49,7 @@ export function dueDatesOf({ fields, stamps }: RecordOf<'plan'>): DueDates {
     const latest = category.fields.dueDate;
     let listDue: Day | undefined;
 
-    // What is added or split off later is due with its list, but is never late from the start.
+    // What is added or split off later is due with its list, or with its category if that has passed.
     function unscheduled(item: ItemRecord): Day {
       if (plan.pace === 'weekEach') return categoryDue;
       listDue ??= lastDayOf(list) ?? categoryDue;
