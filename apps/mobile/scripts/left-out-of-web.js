@@ -3,11 +3,12 @@
 
 const anyOf = (names) => `(${names.join('|')})`;
 
-/** Screens draw their own headers, and the tab bar is the app's own. */
+/** Screens draw their own headers, and the tab bar and the navigators' views are the app's own. */
 const ROUTER_PARTS = [
   'layouts/stack-utils/toolbar/index',
   'layouts/stack-utils/toolbar/StackToolbar(Client)?',
-  'react-navigation/bottom-tabs/views/BottomTabItem',
+  'react-navigation/bottom-tabs/views/BottomTab(Bar|Item|View)',
+  'react-navigation/native-stack/views/NativeStackView',
   'react-navigation/elements/(Badge|Button|Label/Label|MissingIcon|PlatformPressable)',
   'react-navigation/elements/Header/Header(BackButton|Background|Button|Title)?',
   'views/(Sitemap|useSitemap)',

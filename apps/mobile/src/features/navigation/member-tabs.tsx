@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { TabScene } from '@/platform/tab-scene';
+import { tabsView } from '@/platform/navigator-views';
 import { stroke, themedStyles, useIsWide } from '@/ui';
 import { Destinations } from './destinations';
 
@@ -15,21 +15,23 @@ export function MemberTabs(): ReactElement {
   const aboveBar = useMemo(() => (wide ? insets : { ...insets, bottom: 0 }), [wide, insets]);
   return (
     <View style={styles.tabs}>
-      <SafeAreaInsetsContext value={aboveBar}>
-        <Tabs
-          // Tabs out of view render at idle priority, so they never delay a tick.
-          activityEnabled
-          backBehavior="fullHistory"
-          tabBar={() => null}
-          screenLayout={({ children }) => <TabScene>{children}</TabScene>}
-          screenOptions={{ headerShown: false, sceneStyle: styles.tabs }}
-        >
-          <Tabs.Screen name="index" />
-          <Tabs.Screen name="checklists" />
-          <Tabs.Screen name="community" />
-          <Tabs.Screen name="profile" />
-        </Tabs>
-      </SafeAreaInsetsContext>
+      <View style={styles.tabs}>
+        <SafeAreaInsetsContext value={aboveBar}>
+          <Tabs
+            // Tabs out of view render at idle priority, so they never delay a tick.
+            activityEnabled
+            backBehavior="fullHistory"
+            tabBar={() => null}
+            layout={tabsView}
+            screenOptions={{ headerShown: false, sceneStyle: styles.tabs }}
+          >
+            <Tabs.Screen name="index" />
+            <Tabs.Screen name="checklists" />
+            <Tabs.Screen name="community" />
+            <Tabs.Screen name="profile" />
+          </Tabs>
+        </SafeAreaInsetsContext>
+      </View>
       {!wide && (
         <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
           <Destinations />
