@@ -65,16 +65,19 @@ function isReply<Name extends RouteName>(
   return reply ? reply.allows(data) : data === undefined;
 }
 
+/** The first reply needs them, so a page that expects one soon may fetch them ahead. */
+export function loadSchemas(): Promise<typeof Schemas> {
+  return import('./routes/index.ts').catch((cause: unknown) => {
+    throw new UnreachableError('The schemas could not be loaded.', { cause });
+  });
+}
+
 /** Calls resolve with a checked reply, or throw an `ApiError` or an `UnreachableError`. */
 export function createClient(options: ClientOptions): Api {
   return async (name, ...[request]) => {
-    // The schemas load beside the first request, so they never hold up the first screen.
-    const [response, schemas] = await Promise.all([
-      send(options, name, request ?? {}),
-      import('./routes/index.ts').catch((cause: unknown) => {
-        throw new UnreachableError('The schemas could not be loaded.', { cause });
-      }),
-    ]);
+    const response = await send(options, name, request ?? {});
+    // Building the schemas stalls a slow phone for half a second, which only a reply is worth.
+    const schemas = await loadSchemas();
 
     const { ok, status, _data: data } = response;
     if (ok && isReply(schemas, name, data)) return data;

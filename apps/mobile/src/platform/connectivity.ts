@@ -12,10 +12,11 @@ NetInfo.configure({
 
 /** Calls the listener whenever the server comes into reach or drops out of it. */
 export function onConnectivityChange(listener: () => void): () => void {
-  let wasOnline = true;
+  // The first report is no change. Taking it for one would crowd an offline start with retries.
+  let wasOnline: boolean | undefined;
   return NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
     const online = isConnected !== false && isInternetReachable !== false;
-    if (online !== wasOnline) listener();
+    if (online !== (wasOnline ?? online)) listener();
     wasOnline = online;
   });
 }

@@ -39,23 +39,25 @@ function Screens(): ReactElement {
   return <Slot />;
 }
 
-export function AppRoot(): ReactElement | null {
+export function AppRoot(): ReactElement {
   const theme = THEMES[useScheme()];
   const canDrawText = useCanDrawText();
   useSessionUpkeep();
   useEffect(() => afterFirstScreen(installOfflineShell), []);
 
-  if (!canDrawText) return null;
+  // The journey comes outermost, so that it is read while the fonts and the catalog load.
   return (
-    <I18nProvider i18n={i18n}>
-      <ThemeProvider value={theme}>
-        <UiRoot>
-          <StatusBar />
-          <JourneyProvider>
-            <Screens />
-          </JourneyProvider>
-        </UiRoot>
-      </ThemeProvider>
-    </I18nProvider>
+    <JourneyProvider>
+      {canDrawText && (
+        <I18nProvider i18n={i18n}>
+          <ThemeProvider value={theme}>
+            <UiRoot>
+              <StatusBar />
+              <Screens />
+            </UiRoot>
+          </ThemeProvider>
+        </I18nProvider>
+      )}
+    </JourneyProvider>
   );
 }

@@ -1,7 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
+import { loadSchemas } from '@tidy/api';
 import { CATEGORY_KINDS } from '@tidy/domain';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useDraft } from '@/data/drafts';
 import { requestSignInMail, useAccountDeleted, useExpiredEmail } from '@/data/session';
 import { categoryLooks } from '@/features/journey';
@@ -21,6 +22,8 @@ export function WelcomeScreen(): ReactElement {
   const expiredEmail = useExpiredEmail();
   const [email, setEmail] = useDraft('email', expiredEmail ?? '');
   const accountDeleted = useAccountDeleted();
+  // They arrive while the address is typed, ahead of the other screens. The reply tries again.
+  useEffect(() => void loadSchemas().catch(() => {}), []);
 
   return (
     <EntryScreen title={t`Sign in`}>
