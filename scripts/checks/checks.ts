@@ -1,3 +1,4 @@
+import { join } from 'node:path';
 import { projectRoot } from '../project-paths.ts';
 import { run, workspaceScript } from '../run-program.ts';
 import { buildWhatIsStale } from '../setup/builds.ts';
@@ -5,6 +6,7 @@ import { provideChromium } from '../setup/chromium.ts';
 import { contentHash } from '../setup/content-hash.ts';
 import { providePostgres } from '../setup/postgres-binaries.ts';
 import { provideSeaweed } from '../setup/seaweed-binary.ts';
+import { checkFirstLoad } from './bundle-size.ts';
 import type { Check } from './run-checks.ts';
 
 const checks: readonly Check[] = [
@@ -12,7 +14,8 @@ const checks: readonly Check[] = [
   { name: 'lint', run: () => run(['oxlint']) },
   {
     name: 'types',
-    run: () => run(['tsc', '--build', '--force', '.', 'apps/mobile', 'apps/console']),
+    run: () =>
+      run(['tsc', '--build', '--force', '.', 'apps/mobile', 'apps/console', 'bench/bare-app']),
   },
   { name: 'imports', run: () => run(['depcruise', '.']) },
   { name: 'unused', run: () => run(['knip']) },
@@ -21,6 +24,7 @@ const checks: readonly Check[] = [
   { name: 'stress', run: runShortStress },
   { name: 'screens', run: () => run(workspaceScript('@tidy/mobile', 'test')) },
   { name: 'web', run: buildWhatIsStale },
+  { name: 'size', run: checkSize },
   { name: 'package', run: checkPackage },
   { name: 'browser', run: runBrowserTests },
   { name: 'phone', run: () => run(workspaceScript('@tidy/mobile', 'build:native')) },
@@ -61,6 +65,11 @@ async function runShortStress(): Promise<void> {
 async function runUnitAndApiTests(): Promise<void> {
   await provideServicesInCi();
   await run(['vitest', 'run']);
+}
+
+async function checkSize(): Promise<void> {
+  await buildWhatIsStale();
+  console.log(checkFirstLoad(join(projectRoot, 'apps/mobile/dist')));
 }
 
 async function checkPackage(): Promise<void> {
