@@ -4,6 +4,7 @@ import { isIPv6 } from 'node:net';
 import type { Duplex } from 'node:stream';
 import { SECOND } from '../durations.ts';
 import { errorCode, errorReason, StartupError } from '../startup-error.ts';
+import { declineUpgrade } from './decline-upgrade.ts';
 import { SILENCE_TIMEOUT, TIME_LIMITS } from './time-limits.ts';
 
 // An import would touch its `WebSocket`, and so load all of Node's `fetch`: 4 MB that stay.
@@ -56,9 +57,9 @@ export async function listen(
   });
   server.on('connection', (socket) => socket.on('close', () => underWay.delete(socket)));
   server.on('upgrade', (request, socket, head) => {
+    if (!isWanted(request)) return declineUpgrade(server, request, socket, head);
     socket.on('error', () => socket.destroy());
-    if (isWanted(request)) upgrades?.accept(request, socket, head);
-    else socket.destroy();
+    upgrades?.accept(request, socket, head);
   });
   server.setTimeout(SILENCE_TIMEOUT);
   await once(server.listen(port, host), 'listening').catch((error: unknown) => {
