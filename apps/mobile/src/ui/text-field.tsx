@@ -41,6 +41,7 @@ export function TextField(props: TextFieldProps): ReactElement {
           useInputStyle(invalid),
           { outlineColor: invalid ? colors.danger : colors.accent },
           input.multiline && styles.multiline,
+          input.readOnly && { borderColor: colors.line },
           style,
         ]}
         {...described}

@@ -65,7 +65,12 @@ export function openJourneys(session: Session): Journeys {
     // Someone who was removed may have been invited again.
     if (storage.name !== user.id) readmit(storage.name);
     await load();
-    change({ shownId: journeyId });
+    const { items, lostHosts } = list.getState();
+    const host = items.find(({ id, role }) => id === journeyId && role !== 'owner')?.owner;
+    change({
+      shownId: journeyId,
+      lostHosts: lostHosts.filter((name) => name !== host?.displayName),
+    });
   }
 
   return {

@@ -1,3 +1,4 @@
+import { dismissToast } from '@/platform/toasts';
 import { markWiped } from '@/platform/wiped-accounts';
 import type { Journeys } from '../journey';
 import { eraseStorage, noteGone } from '../journey-storage';
@@ -11,6 +12,8 @@ export async function clearJourney(journeys: Journeys, journeyId: string): Promi
   if (name === session.user.id) return;
   const { items, shownId } = list.getState();
   markWiped(name);
+  // It may name one of the journey's items, and offer an Undo that can no longer work.
+  if (shownId === journeyId) dismissToast();
   journeys.change({
     items: items.filter(({ id }) => id !== journeyId),
     shownId: shownId === journeyId ? null : shownId,

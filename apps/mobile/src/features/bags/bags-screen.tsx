@@ -3,7 +3,7 @@ import { useLingui } from '@lingui/react/macro';
 import { localDay } from '@tidy/domain';
 import { goneBags, waitingBags } from '@tidy/domain/bags';
 import { useState, type ReactElement } from 'react';
-import { useJourney, useMay } from '@/data/journey';
+import { useJourney, useMay, useRole } from '@/data/journey';
 import { useToday } from '@/data/today';
 import { JourneySwitch, Setbacks, SyncPill, useChange } from '@/features/journey';
 import {
@@ -32,6 +32,7 @@ export function BagsScreen(): ReactElement {
   const { t } = useLingui();
   const journey = useJourney();
   const may = useMay();
+  const role = useRole();
   const today = useToday();
   const change = useChange();
   const once = useSingleTap();
@@ -63,7 +64,7 @@ export function BagsScreen(): ReactElement {
         )
       }
     >
-      {journey.bags.length === 0 ? (
+      {journey.bags.length === 0 && role === 'owner' ? (
         <EmptyState
           icon="package"
           title={title}

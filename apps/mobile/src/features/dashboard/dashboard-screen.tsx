@@ -5,11 +5,12 @@ import {
   dueCheckUp,
   isFinished,
   isPaused,
+  type Bag,
   type Day,
   type Journey,
 } from '@tidy/domain';
 import { useState, useSyncExternalStore, type ReactElement } from 'react';
-import { useJourney, useJourneyList, useMay, useRole } from '@/data/journey';
+import { useJourney, useJourneyList, useMay } from '@/data/journey';
 import { useDeletedPhotos, useUnsentPhotoCount } from '@/data/photos';
 import { useUser } from '@/data/session';
 import { useToday } from '@/data/today';
@@ -20,7 +21,7 @@ import { Header, lazyPart, Screen, spokenDay } from '@/ui';
 import { Bell } from './bell';
 import { DailyQuote } from './daily-quote';
 import { NextStep } from './next-step';
-import { ProgressCard } from './progress-card';
+import { ProgressCard, useRingsInTwoRows } from './progress-card';
 
 const HeldPhotos = lazyPart(
   () => import('@/features/photos'),
@@ -68,16 +69,18 @@ export function DashboardScreen(): ReactElement {
   const journey = useJourney();
   const today = useToday();
   const hour = useSyncExternalStore(onVisibilityChange, () => new Date().getHours());
-  const { displayName } = useUser();
+  const { displayName, journeyId } = useUser();
   const hasUnsentPhotos = useUnsentPhotoCount() > 0;
   const hasDeletedPhotos = useDeletedPhotos().photos.length > 0;
   const [unread, setUnread] = useState(0);
   const may = useMay();
-  const own = useRole() === 'owner';
+  const own = journey.id === journeyId;
   const hasLeftOne = useJourneyList(({ lostHosts }) => lostHosts.length > 0);
   const checkUp = may.checkUp && dueCheckUp(journey, today);
   const paused = isPaused(journey, today);
   const asksKomono = !checkUp && !paused && awaitsKomonoAnswers(journey);
+  // Two rows of rings would push the next step off the screen.
+  const stepFirst = useRingsInTwoRows();
   const drawn = useAfterFirstScreen();
   return (
     <Screen title={t`Home`}>
@@ -93,14 +96,15 @@ export function DashboardScreen(): ReactElement {
       {hasUnsentPhotos && <HeldPhotos />}
       {hasDeletedPhotos && <DeletedItemsOffer />}
       {paused && <PauseNotice journey={journey} today={today} />}
-      <ProgressCard journey={journey} today={today} />
+      {!stepFirst && <ProgressCard journey={journey} today={today} />}
       <NextStep journey={journey} today={today} />
+      {stepFirst && <ProgressCard journey={journey} today={today} />}
       {/* Only one thing asks at a time. Beside a question, what slipped is a single line. */}
       <OverdueNotice brief={checkUp !== null || asksKomono} />
       {asksKomono && <KomonoOffer />}
       {checkUp && <CheckUpCard due={checkUp} today={today} />}
       <DailyQuote today={today} />
-      {hasBagInSight(journey, today) && <BagsLine />}
+      {journey.bags.some((bag) => isInSight(bag, today)) && <BagsLine counts={isInSight} />}
       {drawn && <UnreadCounter onCount={setUnread} />}
       {drawn && <Latest />}
     </Screen>
@@ -108,8 +112,8 @@ export function DashboardScreen(): ReactElement {
 }
 
 /** The "not sure" box is meant to be forgotten until its day. */
-function hasBagInSight({ bags }: Journey, today: Day): boolean {
-  return bags.some((bag) => !bag.goneAt && (bag.destination !== 'notSure' || bag.leaveBy <= today));
+function isInSight(bag: Bag, today: Day): boolean {
+  return !bag.goneAt && (bag.destination !== 'notSure' || bag.leaveBy <= today);
 }
 
 function whereYouAre(journey: Journey, today: Day): string {

@@ -3,7 +3,7 @@ import { useLingui } from '@lingui/react/macro';
 import { addDays, overdueItems, setCategoryDueDate, setItemDueDate } from '@tidy/domain';
 import type { Category, CategoryKind, Day, Edit, Journey } from '@tidy/domain';
 import type { ReactElement } from 'react';
-import { useJourney, useJourneyPart, useMay } from '@/data/journey';
+import { useJourney, useJourneyPart, useJourneySummary, useMay } from '@/data/journey';
 import { useToday } from '@/data/today';
 import { Button, Icon, Notice, Row, RowGroup, spokenDay } from '@/ui';
 import { openPlan } from './journey-links';
@@ -26,7 +26,9 @@ export function OverdueNotice({ only, brief }: OverdueNoticeProps): ReactElement
   const count = useJourneyPart(
     (journey) => overdueItems({ ...journey, categories: narrowed(journey, only) }, today).length,
   );
-  if (!useMay().plan || count === 0) return null;
+  // An earlier journey is for looking back, so nothing in it is urged.
+  const ended = Boolean(useJourneySummary()?.endedAt);
+  if (!useMay().plan || ended || count === 0) return null;
   return brief ? <LateLine count={count} /> : <LateItems only={only} count={count} today={today} />;
 }
 

@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { MAX_PHOTOS_PER_PHASE, type PhotoPhase } from '@tidy/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { usePeople } from '@/data/journey';
 import type { ItemPhoto } from '@/data/photos';
 import type { ImagesListener } from '@/platform/image-drop';
 import { size, Stack, Text } from '@/ui';
@@ -17,6 +18,9 @@ interface AddSheetProps {
 
 export function AddSheet({ phase, photos, ...sheet }: AddSheetProps): ReactElement {
   const { t } = useLingui();
+  const seenBy = usePeople()
+    ? t`Everyone in this journey can see it.`
+    : t`Only you see it, unless you share it.`;
   // The second after photo answers the second before photo, and so on.
   const guide = phase === 'after' && (photos.before[photos.after.length] ?? photos.before[0]);
   return (
@@ -37,7 +41,7 @@ export function AddSheet({ phase, photos, ...sheet }: AddSheetProps): ReactEleme
           <Text color="soft" centered>{t`Stand where you stood for this one.`}</Text>
         </Stack>
       ) : (
-        <Text color="soft">{t`Only you see it, unless you share it.`}</Text>
+        <Text color="soft">{seenBy}</Text>
       )}
     </ImageSourceSheet>
   );

@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import type { GuestRole } from '@tidy/domain';
 import type { ReactElement } from 'react';
 import { Row, RowGroup } from '@/ui';
+import { ownRoleDetail } from './role-words';
 
 /** What joining means, for someone who has yet to choose. */
 export function InvitationTerms({ name, role }: { name: string; role: GuestRole }): ReactElement {
@@ -13,15 +14,7 @@ export function InvitationTerms({ name, role }: { name: string; role: GuestRole 
         label={t`What you will see`}
         detail={t`${name}’s checklists, with their dates, notes, photos, sittings and bags.`}
       />
-      <Row
-        icon="check"
-        label={t`What you can do`}
-        detail={
-          role === 'helper'
-            ? t`Tick items, write notes and add photos. You cannot delete, re-plan or post anything.`
-            : t`Follow along. You cannot change or post anything.`
-        }
-      />
+      <Row icon="check" label={t`What you can do`} detail={ownRoleDetail(role)} />
       <Row
         icon="lock"
         label={t`What stays private`}

@@ -8,3 +8,9 @@ export function roleDetail(role: GuestRole): string {
     ? t`Can tick items, write notes and add photos, but cannot delete or re-plan.`
     : t`Can look at everything a helper sees, but cannot change anything.`;
 }
+
+export function ownRoleDetail(role: GuestRole): string {
+  return role === 'helper'
+    ? t`Tick items, write notes and add photos. You cannot delete, re-plan or post anything.`
+    : t`Follow along. You cannot change or post anything.`;
+}

@@ -11,7 +11,7 @@ import { Invitations } from './invitations';
 import { InviteSheet } from './invite-sheet';
 import { LeaveButton } from './leave-button';
 import { PersonLine } from './person-line';
-import { roleDetail, roleName } from './role-words';
+import { ownRoleDetail, roleName } from './role-words';
 import { useFreshList } from './use-fresh-list';
 
 export function TogetherScreen(): ReactElement {
@@ -38,7 +38,7 @@ export function TogetherScreen(): ReactElement {
         title={title}
         below={
           summary && summary.role !== 'owner'
-            ? roleDetail(summary.role)
+            ? ownRoleDetail(summary.role)
             : t`Invite a partner, a friend or an organiser to help, or just to follow along.`
         }
       />
