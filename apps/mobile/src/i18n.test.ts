@@ -1,4 +1,4 @@
-import { formatDay } from '@/ui/day-format';
+import { formatDay, spokenDay } from '@/ui/day-format';
 import { formatCount } from '@/ui/number-format';
 import { chooseLanguage, chosenLanguage, currentLanguage, i18n } from './i18n';
 
@@ -26,6 +26,16 @@ it.each([
 ])('has the plural rules of %s on a phone', async (language, count, form) => {
   await chooseLanguage(language);
   expect(new Intl.PluralRules(i18n.locales).select(count)).toBe(form);
+});
+
+it('gives a weekday or a date its article in a Spanish sentence, and tomorrow none', async () => {
+  await chooseLanguage('es');
+  const days = ['2027-03-02', '2027-03-04', '2027-03-15'];
+  expect(days.map((day) => spokenDay(day, '2027-03-01'))).toEqual([
+    'mañana',
+    'el jueves',
+    'el 15 de marzo',
+  ]);
 });
 
 it("goes back to the device's language", async () => {

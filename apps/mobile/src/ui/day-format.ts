@@ -36,5 +36,10 @@ export function spokenDay(day: string, today: string): string {
   if (ahead === -1) return t`yesterday`;
   if (ahead === 0) return t`today`;
   if (ahead === 1) return t`tomorrow`;
-  return ahead > 1 && ahead < 7 ? formatDay(day, 'weekday') : calendarDay(day, today);
+  const name = ahead > 1 && ahead < 7 ? formatDay(day, 'weekday') : calendarDay(day, today);
+  return t({
+    message: `${name}`,
+    context: 'A weekday or date inside a sentence',
+    comment: 'Stands where "tomorrow" could. Add the article that it needs there, if any.',
+  });
 }

@@ -11,8 +11,8 @@ export function timeAgo(instant: string, now: number): string {
   const minutes = Math.floor((now - then.getTime()) / MINUTE);
   const hours = Math.floor(minutes / 60);
   if (minutes < 1) return t`Just now`;
-  if (hours < 1) return t`${minutes} min`;
-  if (hours < 24) return t`${hours} h`;
+  if (hours < 1) return t({ message: `${minutes} min`, context: 'Time since' });
+  if (hours < 24) return t({ message: `${hours} h`, context: 'Time since' });
   const [day, today] = [localDay(then), localDay(new Date(now))];
   return daysBetween(day, today) < 7 ? formatDay(day, 'weekday') : calendarDay(day, today);
 }
