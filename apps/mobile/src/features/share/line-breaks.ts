@@ -20,12 +20,30 @@ export function emWidth(text: string): number {
     .reduce((sum, width) => sum + width, 0);
 }
 
+const STARTS_NO_LINE = /^[、。，．・：；？！）」』】ー々ぁぃぅぇぉっゃゅょァィゥェォッャュョ]/;
+const ENDS_NO_LINE = /[（「『【]$/;
+const MOST_HELD_TOGETHER = 4;
+
+/** Japanese breaks between any two characters, except around its punctuation and small kana. */
+function piecesOf(word: string): string[] {
+  const pieces: string[] = [];
+  for (const character of splitCharacters(word)) {
+    const last = pieces.at(-1);
+    const held =
+      last !== undefined &&
+      last.length < MOST_HELD_TOGETHER &&
+      (STARTS_NO_LINE.test(character) || ENDS_NO_LINE.test(last));
+    pieces.push(held ? `${pieces.pop()}${character}` : character);
+  }
+  return pieces;
+}
+
 /** Breaks between words, and inside only those that are longer than a line. */
 function breakLines(text: string, ems: number): string[] {
   const lines: string[] = [];
   let room = 0;
   for (const word of text.split(/\s+/).filter((each) => each !== '')) {
-    const pieces = emWidth(word) > ems ? splitCharacters(word) : [word];
+    const pieces = emWidth(word) > ems ? piecesOf(word) : [word];
     for (const [index, piece] of pieces.entries()) {
       const joined = index === 0 ? ` ${piece}` : piece;
       const fits = emWidth(joined) <= room;
@@ -57,8 +75,9 @@ export function fitParagraph(
   const most = Math.floor(room.height / lineHeight);
   if (lines.length <= most) {
     // The narrowest setting with no more lines leaves no word alone on the last one.
+    const isUnspaced = !/\s/.test(text);
     const even = NARROWINGS.map((share) => breakLines(text, ems * share)).find(
-      (each) => each.length === lines.length && each.join(' ') === lines.join(' '),
+      (each) => each.length === lines.length && (isUnspaced || each.join(' ') === lines.join(' ')),
     );
     return { lines: even ?? lines, fontSize, lineHeight };
   }
