@@ -5,6 +5,7 @@ import { useJourneyPart } from '@/data/journey';
 import { useRemote, useRemoteClient } from '@/data/remote';
 import { useRequest } from '@/data/request';
 import { OfflineNotice, Unloaded } from '@/features/community';
+import { JourneySwitch } from '@/features/journey';
 import {
   Button,
   ConfirmDialog,
@@ -34,6 +35,7 @@ export function CalendarScreen(): ReactElement {
             title={title}
             below={t`See your due dates and leave-by dates in the calendar you already use.`}
           />
+          <JourneySwitch />
           <OfflineNotice />
           <Subscription journeyId={id} url={data.url} />
         </>

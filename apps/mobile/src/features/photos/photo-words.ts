@@ -57,6 +57,8 @@ function explainCause({ lastFailure }: QueuedPhoto): string {
       return t`The server could not read the photo.`;
     case 'unreadable':
       return t`This device could not read the photo.`;
+    case 'forbidden':
+      return t`Your role in this journey no longer allows photos.`;
     case 'erased':
     case 'not_found':
       return t`The server no longer has a place for the photo.`;

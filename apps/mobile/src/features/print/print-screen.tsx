@@ -7,7 +7,7 @@ import { useState, type ReactElement } from 'react';
 import { useJsonDraft } from '@/data/drafts';
 import { useJourney } from '@/data/journey';
 import { useToday } from '@/data/today';
-import { categoryName } from '@/features/journey';
+import { categoryName, JourneySwitch } from '@/features/journey';
 import { print } from '@/platform/printer';
 import {
   Button,
@@ -72,6 +72,7 @@ export function PrintScreen(): ReactElement {
         title={title}
         below={t`For the fridge door. Your notes and photos stay off it, and you can also save it as a PDF.`}
       />
+      <JourneySwitch />
       <Stack gap="xs">
         <SectionTitle>{t`What to print`}</SectionTitle>
         <Chips
