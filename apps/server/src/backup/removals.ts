@@ -3,7 +3,7 @@ import { closeAccount } from '../features/account-deletion/index.ts';
 import { removeComment, setCommentState } from '../features/comments/index.ts';
 import { setPresence } from '../features/members/index.ts';
 import { removePost, setPostState } from '../features/posts/index.ts';
-import { isBuriedSql } from '../features/sessions/index.ts';
+import { isBuriedSql } from '../features/tombstones/index.ts';
 import { endVisit, type Guest } from '../features/together/index.ts';
 import { rowsOf } from './catalog.ts';
 

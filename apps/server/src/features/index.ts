@@ -42,7 +42,7 @@ import {
   moderationRoutes,
   Reports,
 } from './moderation/index.ts';
-import { Notifications } from './notifications/index.ts';
+import { Notifications, purgeNotifications } from './notifications/index.ts';
 import { pageRoutes } from './pages/index.ts';
 import { cleanUpPhotos, photoRoutes, Photos } from './photos/index.ts';
 import { postRoutes, Posts } from './posts/index.ts';
@@ -50,18 +50,12 @@ import { Goals, profileRoutes } from './profiles/index.ts';
 import { DeviceTokens, Pushes, pushJobs, pushRoutes, WebPushKeys } from './push/index.ts';
 import { quoteRoutes, Quotes } from './quotes/index.ts';
 import { sendDueReminders } from './reminders/index.ts';
-import {
-  purgeSessions,
-  purgeTombstones,
-  resumeSession,
-  sessionRoutes,
-  Sessions,
-  Tombstones,
-} from './sessions/index.ts';
+import { purgeSessions, resumeSession, sessionRoutes, Sessions } from './sessions/index.ts';
 import { cancelSignIn, purgeSignIns, signInRoutes, SignIns } from './sign-in/index.ts';
 import { statusRoutes } from './status/index.ts';
 import { Timelines } from './timelines/index.ts';
 import { Invitations, purgeInvitations, togetherRoutes } from './together/index.ts';
+import { purgeTombstones, Tombstones } from './tombstones/index.ts';
 import { sendWeeklyMails, weeklyMailRoutes } from './weekly-mail/index.ts';
 
 export const entities: EntitySchema[] = [
@@ -152,6 +146,7 @@ export function createFeatures(context: Context, stopping?: AbortSignal): Featur
             purgeTombstones,
             purgeAddressChanges,
             purgeInvitations,
+            purgeNotifications,
             purgeMails,
             purgeRateLimits,
           ]) {

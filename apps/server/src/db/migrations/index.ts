@@ -9,6 +9,7 @@ import { CalendarFeeds1799327924000 } from './1799327924000-calendar-feeds.ts';
 import { Together1799328066000 } from './1799328066000-together.ts';
 import { Languages1799329300000 } from './1799329300000-languages.ts';
 import { PostsByCopy1799330438000 } from './1799330438000-posts-by-copy.ts';
+import { OldNotifications1799331172000 } from './1799331172000-old-notifications.ts';
 
 export const migrations = [
   FirstTables1799215200000,
@@ -22,4 +23,5 @@ export const migrations = [
   Together1799328066000,
   Languages1799329300000,
   PostsByCopy1799330438000,
+  OldNotifications1799331172000,
 ];

@@ -3,7 +3,7 @@ import { withdrawMails } from '../../services/mail/outbox.ts';
 import { Users } from '../accounts/index.ts';
 import { setPresence } from '../members/index.ts';
 import { discardPhotos, Photos } from '../photos/index.ts';
-import { buryAccount } from '../sessions/index.ts';
+import { buryAccount } from '../tombstones/index.ts';
 import { forgetSignIns } from '../sign-in/index.ts';
 import { partWithEveryone } from '../together/index.ts';
 

@@ -6,7 +6,7 @@ import { limiter, type Tally } from '../../http/rate-limit.ts';
 import { lockMembers, type MemberRow } from '../members/index.ts';
 import { notifySql } from '../notifications/index.ts';
 import { noSuchPost, Posts, respondingTo } from '../posts/index.ts';
-import { buryWriting } from '../sessions/index.ts';
+import { buryWriting } from '../tombstones/index.ts';
 import {
   countChange,
   requireWriter,

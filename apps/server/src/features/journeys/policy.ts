@@ -2,7 +2,7 @@ import { ApiError } from '@tidy/api';
 import type { Role } from '@tidy/domain';
 import { statement, type Sql } from '../../db/database.ts';
 import { lookUp } from '../../db/look-up.ts';
-import { isGuestBuried } from '../sessions/index.ts';
+import { isGuestBuried } from '../tombstones/index.ts';
 import { HEAD_COLUMNS, type Head } from './queries.ts';
 
 /** What a role may see and do is for `@tidy/domain` to say, so that the app says the same. */

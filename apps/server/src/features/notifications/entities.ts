@@ -14,6 +14,12 @@ interface NotificationRow extends Pick<Notification, 'id' | 'kind' | 'refId' | '
   createdAt: Date;
 }
 
+/**
+ * The condition of a partial index. A milestone stays, since its entry is what keeps a category
+ * that is completed again from being celebrated twice.
+ */
+export const IS_DISPENSABLE = `read AND kind <> 'milestone'`;
+
 export const Notifications = new EntitySchema<NotificationRow>({
   name: 'notifications',
   columns: {
@@ -35,6 +41,7 @@ export const Notifications = new EntitySchema<NotificationRow>({
     { name: 'notifications_by_user', columns: ['userId', 'createdAt', 'id'] },
     { name: 'notifications_unread', columns: ['userId', 'createdAt', 'id'], where: 'NOT read' },
     { name: 'notifications_to_push', columns: ['createdAt'], where: 'push_pending' },
+    { name: 'notifications_dispensable', columns: ['createdAt'], where: IS_DISPENSABLE },
     { name: 'notifications_by_actor', columns: ['actorId'], where: 'actor_id IS NOT NULL' },
     { name: 'notifications_by_post', columns: ['postId'], where: 'post_id IS NOT NULL' },
     { name: 'notifications_by_comment', columns: ['commentId'], where: 'comment_id IS NOT NULL' },

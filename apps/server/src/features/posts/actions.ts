@@ -3,7 +3,7 @@ import { statement, type Sql } from '../../db/database.ts';
 import { idTaken } from '../../http/errors.ts';
 import { lockMembers } from '../members/index.ts';
 import { discardPhotos, assignPhotos } from '../photos/index.ts';
-import { buryWriting } from '../sessions/index.ts';
+import { buryWriting } from '../tombstones/index.ts';
 import { deliverPost } from '../timelines/index.ts';
 import { countChange, requireWriter, type ModerationState } from '../visibility/index.ts';
 import { Posts, type PostRow } from './entities.ts';

@@ -2,13 +2,3 @@ export { labelOf } from './device-label.ts';
 export { Sessions } from './entities.ts';
 export { sessionRoutes } from './routes.ts';
 export { purgeSessions, resumeSession, startSession } from './sessions.ts';
-export {
-  buryAccount,
-  buryGuest,
-  buryWriting,
-  isBuriedSql,
-  isGuestBuried,
-  purgeTombstones,
-  Tombstones,
-  unburyGuest,
-} from './tombstones.ts';

@@ -8,7 +8,7 @@ import { DAY, HOUR } from '../../durations.ts';
 import type { Caller } from '../../http/handlers.ts';
 import { hashToken, newToken } from '../../secrets.ts';
 import { Sessions } from './entities.ts';
-import { isBuried } from './tombstones.ts';
+import { isBuried } from '../tombstones/index.ts';
 
 const LIFETIME = 90 * DAY;
 

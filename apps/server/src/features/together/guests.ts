@@ -2,7 +2,7 @@ import { ApiError } from '@tidy/api';
 import type { GuestRole } from '@tidy/domain';
 import { statement, type Sql } from '../../db/database.ts';
 import { Guests, requireMembership, requireOwner } from '../journeys/index.ts';
-import { buryGuest } from '../sessions/index.ts';
+import { buryGuest } from '../tombstones/index.ts';
 
 export interface Guest {
   journeyId: string;

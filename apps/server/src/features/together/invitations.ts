@@ -14,7 +14,7 @@ import { hashToken, newToken } from '../../secrets.ts';
 import { lockAccount } from '../accounts/index.ts';
 import { findMembership, Guests, lockHead, requireOwner } from '../journeys/index.ts';
 import { notifySql } from '../notifications/index.ts';
-import { unburyGuest } from '../sessions/index.ts';
+import { unburyGuest } from '../tombstones/index.ts';
 import { Invitations, type Invitation } from './entities.ts';
 
 type Preview = RouteReply<'POST /api/invitations/preview'>;
