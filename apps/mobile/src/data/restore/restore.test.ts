@@ -18,6 +18,7 @@ import {
 } from '@/testing';
 import { disk } from '@/testing/native/files';
 import { loadPhoneStore } from '@/testing/phone-store';
+import { NO_LIST, storedJourneyList } from '../journey-list';
 import { currentSession } from '../session/session-state';
 
 const SAMPLES = join(__dirname, '../../../../../samples');
@@ -60,6 +61,8 @@ test.each([
 ])('the work of any %s that the restored server lacks goes into the new one', async (_, lose) => {
   const ada = addMember();
   await tidy(ada);
+  // As after any switch back to it.
+  storedJourneyList(ada.user.id).write({ ...NO_LIST, shownId: ada.user.journeyId });
   lose(ada);
   await afterRestoreSignIn(ada);
   await screen.findByText('Your work is still on this device');

@@ -43,6 +43,8 @@ async function setAside(former: User, user: User): Promise<void> {
   storedJourneyList(user.id).write({
     ...list,
     items: list.items.filter(({ id }) => id !== lostId),
+    // The work goes into the user's next journey only once that is shown.
+    shownId: null,
   });
 }
 
