@@ -2,7 +2,7 @@ import type { CategoryKind } from './categories.ts';
 import { daysBetween, type Day } from './days.ts';
 import type { Category, Item, Journey, SubCategory } from './journey.ts';
 import { isPaused } from './pause.ts';
-import { MAX_ITEMS } from './records.ts';
+import { MAX_ITEMS, MAX_SUB_CATEGORIES } from './records.ts';
 
 export interface PlacedItem {
   readonly item: Item;
@@ -22,6 +22,10 @@ export function findItem(journey: Journey, id: string): PlacedItem | undefined {
     }
   }
   return undefined;
+}
+
+export function subCategoriesOf({ categories }: Journey): SubCategory[] {
+  return categories.flatMap(({ subCategories }) => subCategories);
 }
 
 export function itemsOf(category: Category): Item[] {
@@ -75,6 +79,10 @@ export function newlyCompleted(before: Journey, after: Journey): Category[] {
 /** How many more items the journey can take. */
 export function roomForItems({ categories }: Journey): number {
   return Math.max(0, MAX_ITEMS - categories.reduce((sum, { itemCount }) => sum + itemCount, 0));
+}
+
+export function roomForSubCategories(journey: Journey): number {
+  return Math.max(0, MAX_SUB_CATEGORIES - subCategoriesOf(journey).length);
 }
 
 export function awaitsKomonoAnswers(journey: Journey): boolean {

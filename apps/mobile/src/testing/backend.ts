@@ -19,7 +19,7 @@ interface Mail {
 }
 
 /** What the server behind msw knows. Tests arrange it and look into it. */
-export const backend = {
+const emptyBackend = () => ({
   accounts: new Map<string, Account>(),
   sessions: new Map<string, Account>(),
   mails: [] as Mail[],
@@ -40,28 +40,12 @@ export const backend = {
   visits: [],
   invitations: [],
   journeyNames: new Map(),
-};
+});
+
+export const backend = emptyBackend();
 
 export function resetBackend(): void {
-  Object.assign(backend, {
-    accounts: new Map(),
-    sessions: new Map(),
-    mails: [],
-    uploads: new Map(),
-    pushTokens: new Map(),
-    posts: [],
-    comments: [],
-    reports: [],
-    flags: {},
-    goals: [],
-    follows: [],
-    notifications: [],
-    content: [],
-    quotes: [],
-    visits: [],
-    invitations: [],
-    journeyNames: new Map(),
-  });
+  Object.assign(backend, emptyBackend());
 }
 
 export function accountOf(email: string): Account {

@@ -14,72 +14,55 @@ interface ChoicesProps<Value> {
   onChange: (value: Value) => void;
 }
 
-interface ChipProps {
+type Choices<Value> = Pick<ChoicesProps<Value>, 'label' | 'options'>;
+
+interface ChipGroupProps<Value> extends Choices<Value> {
   kind: 'radio' | 'checkbox';
-  label: string;
-  chosen: boolean;
-  onPress: () => void;
+  values: readonly Value[];
+  onPress: (value: Value) => void;
 }
 
-function Chip({ kind, label, chosen, onPress }: ChipProps) {
+function ChipGroup<Value>({ kind, label, options, values, onPress }: ChipGroupProps<Value>) {
   const styles = useStyles();
   return (
-    <Touchable role={kind} aria-checked={chosen} onPress={onPress} style={styles.target}>
-      <View style={[styles.chip, chosen && styles.chosenChip]}>
-        <Text variant={chosen ? 'label' : 'small'} color={chosen ? 'onAccent' : 'ink'}>
-          {label}
-        </Text>
-      </View>
-    </Touchable>
-  );
-}
-
-export function Chips<Value>({
-  label,
-  options,
-  value,
-  onChange,
-}: ChoicesProps<Value>): ReactElement {
-  const styles = useStyles();
-  return (
-    <View role="radiogroup" aria-label={label} style={styles.chips}>
-      {options.map((option) => (
-        <Chip
-          key={option.label}
-          kind="radio"
-          label={option.label}
-          chosen={option.value === value}
-          onPress={() => onChange(option.value)}
-        />
-      ))}
+    <View role={kind === 'radio' ? 'radiogroup' : 'group'} aria-label={label} style={styles.chips}>
+      {options.map((option) => {
+        const chosen = values.includes(option.value);
+        return (
+          <Touchable
+            key={option.label}
+            role={kind}
+            aria-checked={chosen}
+            onPress={() => onPress(option.value)}
+            style={styles.target}
+          >
+            <View style={[styles.chip, chosen && styles.chosenChip]}>
+              <Text variant={chosen ? 'label' : 'small'} color={chosen ? 'onAccent' : 'ink'}>
+                {option.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
     </View>
   );
 }
 
-interface ToggleChipsProps<Value> extends Pick<ChoicesProps<Value>, 'label' | 'options'> {
+export function Chips<Value>({ value, onChange, ...choices }: ChoicesProps<Value>): ReactElement {
+  return <ChipGroup kind="radio" values={[value]} onPress={onChange} {...choices} />;
+}
+
+interface ToggleChipsProps<Value> extends Choices<Value> {
   values: readonly Value[];
   onChange: (values: Value[]) => void;
 }
 
 /** Any number of them can be on. */
 export function ToggleChips<Value>(props: ToggleChipsProps<Value>): ReactElement {
-  const { label, options, values, onChange } = props;
-  const styles = useStyles();
-  const toggled = (value: Value): Value[] =>
-    values.includes(value) ? values.filter((each) => each !== value) : [...values, value];
-  return (
-    <View role="group" aria-label={label} style={styles.chips}>
-      {options.map((option) => (
-        <Chip
-          key={option.label}
-          kind="checkbox"
-          label={option.label}
-          chosen={values.includes(option.value)}
-          onPress={() => onChange(toggled(option.value))}
-        />
-      ))}
-    </View>
-  );
+  const { values, onChange, ...choices } = props;
+  const toggle = (value: Value): void =>
+    onChange(values.includes(value) ? values.filter((each) => each !== value) : [...values, value]);
+  return <ChipGroup kind="checkbox" values={values} onPress={toggle} {...choices} />;
 }
 
 export function Segmented<Value>({

@@ -2,10 +2,10 @@ import { useLingui } from '@lingui/react/macro';
 import { useIsFocused } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { KeyboardFooter, KeyboardScroll } from '@/platform/keyboard';
 import { PageTitle } from '@/platform/page-title';
 import { useMeasuredFooter } from './footer-height';
+import { useSafePadding } from './safe-area';
 import { Column } from './stack';
 import { size, space, themedStyles } from './theme';
 
@@ -28,13 +28,7 @@ export function Screen(props: ScreenProps): ReactElement {
   const { t } = useLingui();
   const styles = useStyles();
   const focused = useIsFocused();
-  const { top, bottom, left, right } = useSafeAreaInsets();
-  const safeArea = {
-    paddingTop: top,
-    paddingBottom: bottom,
-    paddingLeft: left,
-    paddingRight: right,
-  };
+  const safeArea = useSafePadding();
   return (
     <View role="main" aria-hidden={!focused} style={[styles.screen, safeArea]}>
       <PageTitle title={t`${title} · Home Tidying Organizer`} />

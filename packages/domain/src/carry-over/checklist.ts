@@ -1,5 +1,5 @@
 import type { Category, Item, Journey, SubCategory } from '../journey.ts';
-import { findCategory, itemsOf } from '../journey-queries.ts';
+import { findCategory, itemsOf, subCategoriesOf } from '../journey-queries.ts';
 import type { Edit, EditOf } from '../records.ts';
 
 export interface CarryOver {
@@ -31,9 +31,6 @@ function pairingWith<Entry extends Listed>(entries: Entry[], earlier: Listed[]):
 }
 
 const allItemsOf = ({ categories }: Journey): Item[] => categories.flatMap(itemsOf);
-
-const subCategoriesOf = ({ categories }: Journey): SubCategory[] =>
-  categories.flatMap(({ subCategories }) => subCategories);
 
 function categoryChanges(was: Category, now: Category): EditOf<'category'>['set'] {
   return {

@@ -2,8 +2,9 @@ import { generateKeyBetween } from 'fractional-indexing';
 import type { CategoryKind } from '../categories.ts';
 import { deleteItem, deleteSubCategory } from '../edits.ts';
 import type { Journey, SubCategory } from '../journey.ts';
+import { roomForItems, roomForSubCategories, subCategoriesOf } from '../journey-queries.ts';
 import { orderAfter } from '../order.ts';
-import { MAX_ITEMS, MAX_SUB_CATEGORIES, type Edit } from '../records.ts';
+import type { Edit } from '../records.ts';
 import { missingFrom, newItemFields } from './fields.ts';
 import { idFrom, stemFor } from './ids.ts';
 import type { Entry } from './list.ts';
@@ -98,14 +99,10 @@ function additionsOf(journey: Journey, groups: readonly Planned[], now: Date): E
   return edits;
 }
 
-const listsOf = ({ categories }: Journey): SubCategory[] =>
-  categories.flatMap(({ subCategories }) => subCategories);
-
 function overflowOf(journey: Journey, items: number, lists: number): ImportPlan['overflow'] {
-  const held = journey.categories.reduce((sum, { itemCount }) => sum + itemCount, 0);
-  const room = Math.max(0, MAX_ITEMS - held);
+  const room = roomForItems(journey);
   if (items > room) return { of: 'items', room };
-  const listRoom = Math.max(0, MAX_SUB_CATEGORIES - listsOf(journey).length);
+  const listRoom = roomForSubCategories(journey);
   return lists > listRoom ? { of: 'subCategories', room: listRoom } : null;
 }
 
@@ -125,7 +122,7 @@ export function planImport(
 /** Deletes what still stands of an import. A sub-category stays if other items have joined it. */
 export function takeOut(journey: Journey, added: Added): Edit[] {
   const ids = new Set(added);
-  return listsOf(journey).flatMap((list) => {
+  return subCategoriesOf(journey).flatMap((list) => {
     const items = list.items.filter(({ id }) => ids.has(id));
     const isEmptied = ids.has(list.id) && items.length === list.items.length;
     return [...items.flatMap(deleteItem), ...(isEmptied ? deleteSubCategory(list) : [])];

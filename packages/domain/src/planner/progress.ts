@@ -1,4 +1,4 @@
-import { itemsOf } from '../journey-queries.ts';
+import { itemsOf, subCategoriesOf } from '../journey-queries.ts';
 import type { Category, Item, Journey } from '../journey.ts';
 
 /** In locked categories too. */
@@ -11,9 +11,9 @@ export function doneItemsOf(category: Category): Item[] {
 }
 
 /** The open items whose date the user set, which no plan moves. */
-export function handSetCount({ categories }: Journey): number {
+export function handSetCount(journey: Journey): number {
   let count = 0;
-  for (const { items } of categories.flatMap(({ subCategories }) => subCategories)) {
+  for (const { items } of subCategoriesOf(journey)) {
     for (const { done, dueDateEdited } of items) if (dueDateEdited && !done) count += 1;
   }
   return count;

@@ -4,6 +4,7 @@ import {
   addSubCategory,
   markAllDone,
   MAX_SUB_CATEGORIES,
+  roomForSubCategories,
   setCategoryDueDate,
   textRules,
 } from '@tidy/domain';
@@ -58,7 +59,6 @@ export function CategorySheets(props: CategorySheetsProps): ReactElement {
   if (sheet === 'questions') return <QuestionsSheet onClose={close} />;
 
   if (sheet === 'addSubCategory') {
-    const count = journey.categories.flatMap(({ subCategories }) => subCategories).length;
     const full = t`A journey holds up to ${MAX_SUB_CATEGORIES} sub-categories. Delete one to make room.`;
     return (
       <NameSheet
@@ -67,7 +67,7 @@ export function CategorySheets(props: CategorySheetsProps): ReactElement {
         submitLabel={t`Add`}
         rule={textRules.subCategoryName}
         draftName={`new-sub-category.${category.id}`}
-        refusal={count >= MAX_SUB_CATEGORIES ? full : undefined}
+        refusal={roomForSubCategories(journey) === 0 ? full : undefined}
         toEdits={(text) => addSubCategory(category, newId(), text)}
         confirmation={(name) => t`${name} added`}
         onClose={close}

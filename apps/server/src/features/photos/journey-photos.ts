@@ -1,20 +1,11 @@
 import { ApiError } from '@tidy/api';
-import {
-  isDeleted,
-  maySee,
-  MAX_PHOTOS_PER_PHASE,
-  parentIdOf,
-  type PhotoRecord,
-  type Role,
-} from '@tidy/domain';
-import { addRecord, isSeenBy, type Ledger, type LedgerEntry } from '@tidy/sync/server';
+import { maySee } from '@tidy/domain';
+import { isSeenBy, isStanding, type Ledger } from '@tidy/sync/server';
 import type { Database } from '../../db/database.ts';
 import { findMembership, membershipsOf, type Ledgers, type Membership } from '../journeys/index.ts';
-import type { ImageFacts, Targets } from './entities.ts';
+import { entriesToAdd, type JourneyPurpose } from './journey-entries.ts';
 import { requirePhotographer, sendersRole } from './photographers.ts';
-import type { Placement, PurposeRules } from './purposes.ts';
-
-type JourneyPurpose = 'item' | 'farewell';
+import type { PurposeRules } from './purposes.ts';
 
 const NO_IMAGE_YET = { width: 0, height: 0, placeholder: '' };
 
@@ -114,39 +105,4 @@ function mayReach(purpose: JourneyPurpose, { role }: Membership): boolean {
 function noSuchHolder(purpose: JourneyPurpose): ApiError {
   const { type, field } = HOLDERS[purpose];
   return new ApiError('not_found', `You have no ${type} with that id.`, field);
-}
-
-function recordOf(
-  id: string,
-  { journeyId: _, guestId: __, ...place }: Targets[JourneyPurpose],
-  { width, height, placeholder }: Omit<ImageFacts, 'bytes'>,
-): PhotoRecord {
-  const image = { width, height, placeholder, deleted: false };
-  return 'itemId' in place
-    ? { type: 'photo', id, fields: { ...place, ...image }, stamps: {} }
-    : { type: 'farewellPhoto', id, fields: { ...place, ...image }, stamps: {} };
-}
-
-function entriesToAdd(
-  ledger: Ledger,
-  { id, target }: Placement<JourneyPurpose>,
-  facts: Omit<ImageFacts, 'bytes'>,
-  now: number,
-  role: Role,
-): LedgerEntry[] {
-  const added = addRecord(ledger, recordOf(id, target, facts), now, role);
-  if (!('code' in added)) return added;
-  const full =
-    'phase' in target
-      ? `This item already has ${MAX_PHOTOS_PER_PHASE} ${target.phase} photos.`
-      : 'This farewell already has its photo.';
-  throw new ApiError(added.code, added.code === 'no_room' ? full : added.message, added.field);
-}
-
-/** Whether neither the record nor any above it is deleted. */
-function isStanding(ledger: Ledger, id: string): boolean {
-  const record = ledger.entries.get(id)?.record;
-  if (!record || isDeleted(record)) return false;
-  const parentId = parentIdOf(record);
-  return parentId === null || isStanding(ledger, parentId);
 }
