@@ -41,6 +41,8 @@ test('two people share a journey, live and offline, until one is removed', async
   await field(ben, 'Your name').fill('Ben');
   await expectAccessible(ben, 'the invitation');
   await button(ben, 'Join this journey').click();
+  await heading(ben, 'Would you like reminders?').waitFor();
+  await button(ben, 'Not now').click();
   await text(ben, 'You’re helping').waitFor();
   await button(ada, /^Ben/).waitFor();
   await expectAccessible(ada, 'the people');

@@ -29,7 +29,8 @@ const idealLifeGoal = text(textRules.idealLifeGoal);
 
 export const accountRoutes = {
   'POST /api/onboarding': {
-    summary: 'Name the user and begin their journey. Repeating it changes nothing',
+    summary:
+      'Name the user and begin their journey, which if `dormant` reminds only after its first change. Repeating it changes nothing',
     access: 'member',
     body: type({
       '+': 'reject',
@@ -41,6 +42,7 @@ export const accountRoutes = {
       'weekdays?': weekdays,
       'idealLifeGoal?': idealLifeGoal,
       'goalsPrivate?': 'boolean',
+      'dormant?': 'boolean',
     }),
     reply: type({ journeyId: 'string' }),
   },

@@ -5,7 +5,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import type { TextInputInstance } from 'react-native';
 import { useDraft, useJsonDraft } from '@/data/drafts';
 import { failureMessage } from '@/data/failure-message';
-import { pushOffer } from '@/data/push-offer';
+import { offerPushesNext } from '@/data/offer-pushes-next';
 import { useRequest } from '@/data/request';
 import { earlierJourney } from '@/data/restore/earlier-journey';
 import { beginJourney, useUser } from '@/data/session';
@@ -13,7 +13,6 @@ import { useToday } from '@/data/today';
 import { DeleteAccountSheet, GoalField, NameField } from '@/features/account';
 import { PaceFields } from '@/features/plan';
 import { SignOutButton } from '@/features/sign-in';
-import { pushPermission } from '@/platform/push';
 import {
   Button,
   DateField,
@@ -70,8 +69,7 @@ export function OnboardingScreen(): ReactElement {
       const displayName = cleanText(textRules.displayName, name);
       const idealLifeGoal = goal.trim();
       request.run(async () => {
-        const permission = await pushPermission();
-        if (permission === 'undecided' || permission === 'needs-install') pushOffer(id).write(true);
+        await offerPushesNext(id);
         await beginJourney({
           displayName,
           startDate,

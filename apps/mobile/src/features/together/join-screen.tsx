@@ -5,6 +5,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import type { TextInputInstance } from 'react-native';
 import { useSessionJourneys, type Journeys } from '@/data/journey';
+import { offerPushesNext } from '@/data/offer-pushes-next';
 import { useRequest } from '@/data/request';
 import { beginJourney, publicApi, useSession } from '@/data/session';
 import { useToday } from '@/data/today';
@@ -88,10 +89,11 @@ function Invitation({ token, preview, onSpent }: InvitationProps) {
   const nameError = newcomer ? textError(textRules.displayName, typed) : undefined;
   const email = user?.email;
 
-  async function accept({ api, put, show }: Journeys): Promise<void> {
+  async function accept({ api, put, show, session }: Journeys): Promise<void> {
     if (newcomer) {
       const displayName = cleanText(textRules.displayName, typed);
-      await beginJourney({ displayName, startDate: today });
+      await offerPushesNext(session.user.id);
+      await beginJourney({ displayName, startDate: today, dormant: true });
     }
     try {
       const summary = await api('POST /api/invitations/acceptance', { body: { token } });

@@ -66,6 +66,8 @@ test('a newcomer follows the link through sign-in, gives a name and arrives', as
   await fill('Your name', 'Cy');
   expect(backend.visits).toEqual([]);
   await press('Join this journey');
+  await screen.findByText('Would you like reminders?');
+  await press('Not now');
   await screen.findByText('You’re helping');
   expect(screen.getByText('Ski suit')).toBeOnTheScreen();
 

@@ -38,13 +38,13 @@ export async function onboard(
   answers: RouteInput<'POST /api/onboarding'>['body'],
   now: number,
 ): Promise<string> {
-  const { startDate, pace, finishDate, weekdays, ...profile } = answers;
+  const { startDate, pace, finishDate, weekdays, dormant, ...profile } = answers;
   const { journey, reminderHour } = await lockAccount(tx, userId);
   if (journey) return journey.id;
   await tx.manager.update(Users, { id: userId }, { ...profile, onboarded: true });
   await scheduleReminders(tx, userId, { timeZone: profile.timeZone, reminderHour }, now);
   const owner = { id: userId, timeZone: profile.timeZone };
-  return createJourney(tx, owner, { startDate, pace, finishDate, weekdays }, now);
+  return createJourney(tx, owner, { startDate, pace, finishDate, weekdays, dormant }, now);
 }
 
 export async function updateAccount(

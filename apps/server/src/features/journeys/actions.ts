@@ -12,7 +12,10 @@ import { impossiblePlan } from './impossible-plan.ts';
 import type { Membership } from './policy.ts';
 import { appendEntries } from './queries.ts';
 
-type Outset = Partial<RouteInput<'POST /api/journeys'>['body']>;
+type Outset = Partial<RouteInput<'POST /api/journeys'>['body']> & {
+  /** For someone who came only to join another's journey. */
+  dormant?: boolean;
+};
 
 /** Returns the id of a new journey that holds the default checklist. */
 export async function createJourney(
@@ -31,6 +34,8 @@ export async function createJourney(
   await tx.manager.insert(Journeys, journey);
   const entries = entriesFor(emptyLedger, records);
   await appendEntries(tx, journey, { entries, ledger: foldEntries(emptyLedger, entries) }, now);
+  // Reminders read only the agenda, which the journey's next change writes anew.
+  if (outset.dormant) await tx.manager.update(Journeys, id, { agenda: [] });
   return id;
 }
 

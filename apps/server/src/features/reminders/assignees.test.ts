@@ -4,6 +4,7 @@ import { HOUR } from '../../durations.ts';
 import { newMember, type TestMember } from '../../testing/community.ts';
 import { addPhone } from '../../testing/devices.ts';
 import { write } from '../../testing/finishing.ts';
+import { signIn } from '../../testing/people.ts';
 import { startTestServer } from '../../testing/test-server.ts';
 import { joined } from '../../testing/together.ts';
 
@@ -62,4 +63,20 @@ it('reminds nobody of a journey once its owner has begun another', async () => {
   await runAt('09:00');
   await runAt('12:00');
   expect([await remindersOf(ada), await remindersOf(sam)]).toEqual([[], []]);
+});
+
+it('reminds of a dormant journey only once its owner has changed something in it', async () => {
+  const { token } = await signIn(server);
+  const body = { displayName: 'Cy', timeZone: 'UTC', startDate: '2020-01-01', dormant: true };
+  await server.call('POST /api/onboarding', { token, body }).expect(200);
+  async function entriesNextMorning() {
+    const tomorrow = new Date(server.clock() + 24 * HOUR).toISOString().slice(0, 10);
+    server.advance(Date.parse(`${tomorrow}T09:00Z`) - server.clock());
+    await server.runJob('send-reminders');
+    return (await server.call('GET /api/notifications', { token }).expect(200)).body.items;
+  }
+  expect(await entriesNextMorning()).toEqual([]);
+
+  await server.call('PATCH /api/me', { token, body: { startDate: '2020-02-01' } }).expect(200);
+  expect(await entriesNextMorning()).toMatchObject([{ payload: { reason: 'overdue' } }]);
 });
