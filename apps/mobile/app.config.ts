@@ -41,7 +41,9 @@ const config: ExpoConfig = {
       data: linkRoutes.map((route) => ({
         scheme: 'https',
         host,
-        ...(route.endsWith('*') ? { pathPrefix: route.slice(0, -1) } : { path: route }),
+        ...(route.endsWith('*')
+          ? { pathPrefix: route.slice(0, route.indexOf('*')) }
+          : { path: route }),
       })),
     })),
     adaptiveIcon: {

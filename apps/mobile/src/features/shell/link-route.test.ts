@@ -7,6 +7,7 @@ test.each([
   ['hometidying://items/7', '/items/7'],
   ['hometidying:///items/7', '/items/7'],
   ['hometidying://', '/'],
+  ['https://tidy.example.com/journeys/1-a/bags', '/journeys/1-a/bags'],
   ['https://tidy.example.com/sign-in/link#token=a_B-1', '/sign-in/link#token=a_B-1'],
   ['hometidying://sign-in/link?x=1#token=a_B-1', '/sign-in/link#token=a_B-1'],
   ['hometidying://sign-in/link#token=%E0%A4%A', '/sign-in/link'],

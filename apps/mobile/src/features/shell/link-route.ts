@@ -2,7 +2,7 @@ import linkRoutes from './link-routes.json';
 
 const NOWHERE = '/unknown-link';
 const WITH_TOKEN = ['/sign-in/link', '/join'];
-const LINKED = linkRoutes.map((route) => new RegExp(`^${route.replace('*', '[\\w-]+')}$`));
+const LINKED = linkRoutes.map((route) => new RegExp(`^${route.replaceAll('*', '[\\w-]+')}$`));
 
 // What follows "https://" is a host, but what follows the app's own scheme is already the path.
 const LINK = /^(?:https?:\/\/[^/?#]*|[a-z][\w+.-]*:)\/*([^?#]*)[^#]*(#.*)?$/i;

@@ -74,7 +74,7 @@ it('makes one event of a hundred items that are due on one day', async () => {
     .sync(Array.from({ length: 100 }, () => itemChange(server, randomUUID(), fields)))
     .expect(200);
   const lines = [
-    `${server.url}/checklists/clothing`,
+    `${server.url}/journeys/${ada.journeyId}/clothing`,
     ...Array(20).fill('‹b›Sock‹/b›'),
     'and 80 more',
   ];
@@ -89,8 +89,8 @@ it('shows the bags that wait, and one event for many', async () => {
   await addBag(server, ada, { leaveBy: '2027-06-01', goneAt: '2027-03-01T09:00:00.000Z' });
   for (let count = 0; count < 4; count += 1) await addBag(server, ada, { leaveBy: '2027-06-02' });
   expect([await ada.on('2027-06-01'), await ada.on('2027-06-02')]).toMatchObject([
-    [{ summary: 'Donate: Coats', path: '/bags' }],
-    [{ summary: 'Out the door: 4 bags', path: '/bags' }],
+    [{ summary: 'Donate: Coats', path: `/journeys/${ada.journeyId}/bags` }],
+    [{ summary: 'Out the door: 4 bags', path: `/journeys/${ada.journeyId}/bags` }],
   ]);
 });
 
@@ -113,7 +113,9 @@ it('still holds an event when everything is done', async () => {
   const ada = await subscriber();
   const items = (await ada.view()).categories.flatMap(itemsOf);
   await ada.sync(items.map(({ id }) => itemChange(server, id, { done: true }))).expect(200);
-  expect(await eventsAt(ada.url)).toMatchObject([{ start: '2027-03-01', path: '/' }]);
+  expect(await eventsAt(ada.url)).toMatchObject([
+    { start: '2027-03-01', path: `/journeys/${ada.journeyId}/home` },
+  ]);
 });
 
 it('answers 304 until the journey changes', async () => {

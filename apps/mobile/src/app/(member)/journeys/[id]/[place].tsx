@@ -1,0 +1,3 @@
+import { lazyScreen } from '@/features/shell';
+
+export default lazyScreen(() => import('@/features/together'), 'JourneyLinkScreen');
