@@ -32,7 +32,8 @@ function sendUnsent(journeys: Journeys, connection: Connection): () => void {
 
   function adjust(): void {
     const { replica, waiting, left } = connection.state.getState();
-    if (left || (replica && waiting + photos.queue.state.getState().length === 0)) return rest();
+    const unsent = waiting + photos.queue.state.getState().length;
+    if (left || (replica && unsent + replica.lostPhotos().length === 0)) return rest();
     stopSync ??= connection.start();
     if (replica) stopUploads ??= startPhotoUpkeep(photos, connection);
   }
@@ -40,6 +41,15 @@ function sendUnsent(journeys: Journeys, connection: Connection): () => void {
   const stops = [connection.state.subscribe(adjust), photos.queue.state.subscribe(adjust), rest];
   adjust();
   return () => stops.forEach((stop) => stop());
+}
+
+const caughtUp = new WeakSet<Connection>();
+
+/** Only a sync tells a journey that the server was restored, and so lacks some of its work. */
+async function catchUp(connection: Connection): Promise<void> {
+  if (caughtUp.has(connection)) return;
+  await (await connection.load()).sync();
+  caughtUp.add(connection);
 }
 
 /** Looks after the list of journeys and those that are not shown. Gives the function that stops it. */
@@ -61,6 +71,7 @@ export function startJourneysUpkeep(journeys: Journeys, shown: Connection): () =
   function refresh(): void {
     if (isVisible()) refreshList(journeys).catch(() => {});
     watchHeld();
+    for (const each of journeys.held()) if (each !== shown) catchUp(each).catch(() => {});
   }
 
   const stops = [

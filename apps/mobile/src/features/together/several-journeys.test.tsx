@@ -1,7 +1,18 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { openLive } from '@tidy/api/live';
 import { accountStore } from '@/data/account-store';
 import { openReplicaStorage } from '@/platform/replica-storage';
-import { backend, fill, pass, press, renderApp, setOnline, signInByLink } from '@/testing';
+import {
+  addInvitation,
+  backend,
+  fill,
+  pass,
+  press,
+  refuse,
+  renderApp,
+  setOnline,
+  signInByLink,
+} from '@/testing';
 import { disk } from '@/testing/native/files';
 import { household, serverSays, SKIS, skisOf, visitAda } from './testing/household';
 
@@ -95,4 +106,60 @@ test('a new journey keeps the old one to look back on, also through a sign-in', 
   await setOnline(false);
   await press(/Your journey from/);
   await screen.findByText('Ski suit');
+});
+
+test('a calendar’s link opens its own journey, whichever was shown', async () => {
+  const { ada, ben } = household('helper');
+  await renderApp(`/journeys/${ada.user.journeyId}/clothing`, { as: ben });
+  expect(await screen.findByRole('checkbox', { name: 'Ski suit' })).toBeOnTheScreen();
+
+  await renderApp(`/journeys/${ben.user.journeyId}/home`);
+  expect(await screen.findByText('This checklist is empty')).toBeOnTheScreen();
+});
+
+test('notes and photos are not called private in a journey with guests', async () => {
+  const { ada } = household('watcher');
+  await renderApp(`/items/${SKIS}`, { as: ada });
+  expect(await screen.findByText(/^Everyone in this journey can read this/)).toBeOnTheScreen();
+  await press('Add photo, before');
+  await screen.findByText('Everyone in this journey can see it.');
+  expect(screen.queryByText(/Private to you|Only you/)).toBeNull();
+});
+
+test('someone who is invited again is no longer told that they were removed', async () => {
+  const { ada, ben, visit } = household('helper');
+  await visitAda(ben);
+  await waitFor(() => expect(openLive).toHaveBeenCalled());
+  visit.role = null;
+  await serverSays({ type: 'journeys' });
+  await screen.findByText('You are no longer part of Ada’s journey');
+
+  await renderApp(`/join#token=${addInvitation(ada, 'helper').token}`);
+  await press('Join this journey');
+  await screen.findByText('You’re helping');
+  await pass(1000);
+  expect(screen.queryByText(/no longer part/)).toBeNull();
+});
+
+test('what a restore lost comes back also from a journey that is not shown', async () => {
+  const { ada, ben } = household('helper');
+  const backup = ada.server.ledger();
+  const work = { notes: 'Too small now', photos: [{ phase: 'before' }] };
+  await workOfflineAndGoHome(ben);
+  await setOnline(true);
+  await waitFor(() => expect(skisOf(ada)).toMatchObject(work));
+  await pass(5000);
+
+  ada.server.restore(backup);
+  await renderApp();
+  await waitFor(() => expect(skisOf(ada)).toMatchObject(work));
+});
+
+test('a photo that the role no longer allows is not blamed on the server', async () => {
+  await visitAda(household('helper').ben);
+  refuse('POST /api/uploads', 'forbidden');
+  await renderApp(`/items/${SKIS}`);
+  await press('Add photo, before');
+  await press('Choose from library');
+  expect(await screen.findByText(/^Your role in this journey no longer allows/)).toBeOnTheScreen();
 });
