@@ -20,6 +20,10 @@ it.each([
   expect(read(text)).toEqual(['Hall/Coats', 'Hall/1.5 kg weights']);
 });
 
+it.each(['—————', '——', '* * *', '- - -', '~~~', '━━━━', '⸻'])('takes %s for a rule', (rule) => {
+  expect(read(`- Coats\n\n${rule}\n\n- Boots`)).toEqual(['Coats', 'Boots']);
+});
+
 it('keeps ticks', () => {
   expect(read('- [x] A\n[X] B\n☑️ C\n- ~~D~~\n- [ ] E')).toEqual(['A/✓', 'B/✓', 'C/✓', 'D/✓', 'E']);
 });
