@@ -5,6 +5,7 @@ import {
   type Category,
   type CategoryKind,
   type Edit,
+  type GuestRole,
   type Journey,
 } from '@tidy/domain';
 import type { RunningServer } from './running-server.ts';
@@ -66,4 +67,11 @@ export async function createMember(server: RunningServer, who: Newcomer = {}): P
   }
 
   return { id: user.id, email, token, journeyId, api, journey, category, edit };
+}
+
+export async function addGuest(owner: Member, guest: Member, role: GuestRole): Promise<void> {
+  const params = { id: owner.journeyId };
+  const { url } = await owner.api('POST /api/journeys/:id/invitations', { params, body: { role } });
+  const token = url.replace(/.*#token=/, '');
+  await guest.api('POST /api/invitations/acceptance', { body: { token } });
 }

@@ -1,6 +1,8 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { Modal, View, type ModalProps, type ViewProps } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { leaveEscapeToInputMethod } from '@/platform/input-method';
+import { DoubleTapGuard, useSwallowsSecondTap } from './double-tap-guard';
+import { useSafePadding } from './safe-area';
 import { themedStyles } from './theme';
 
 interface Closable {
@@ -13,8 +15,11 @@ interface Closable {
 export function Overlay({
   title,
   onClose,
+  children,
   ...props
 }: Closable & Pick<ModalProps, 'transparent' | 'onShow' | 'children'>): ReactElement {
+  useEffect(() => leaveEscapeToInputMethod(), []);
+  useSwallowsSecondTap(title);
   return (
     <Modal
       aria-label={title}
@@ -24,7 +29,9 @@ export function Overlay({
       // Otherwise an iPhone that is held sideways turns upright for it.
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       {...props}
-    />
+    >
+      <DoubleTapGuard>{children}</DoubleTapGuard>
+    </Modal>
   );
 }
 
@@ -36,13 +43,7 @@ export function FullWindow({
   ...props
 }: Closable & ViewProps): ReactElement {
   const styles = useStyles();
-  const { top, bottom, left, right } = useSafeAreaInsets();
-  const safeArea = {
-    paddingTop: top,
-    paddingBottom: bottom,
-    paddingLeft: left,
-    paddingRight: right,
-  };
+  const safeArea = useSafePadding();
   return (
     <Overlay title={title} onClose={onClose}>
       <View onAccessibilityEscape={onClose} style={[styles.window, safeArea, style]} {...props} />

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardRoot } from '@/platform/keyboard';
 import { ToastRoot } from '@/platform/toasts';
+import { DoubleTapGuard } from './double-tap-guard';
 import { useFooterHeight } from './footer-height';
 import { size, space } from './theme';
 
@@ -8,8 +9,10 @@ import { size, space } from './theme';
 export function UiRoot({ children }: { children: ReactNode }): ReactElement {
   const footerHeight = useFooterHeight();
   return (
-    <ToastRoot offset={Math.max(size.toastOffset, footerHeight + space.sm)}>
-      <KeyboardRoot>{children}</KeyboardRoot>
-    </ToastRoot>
+    <DoubleTapGuard>
+      <ToastRoot offset={Math.max(size.toastOffset, footerHeight + space.sm)}>
+        <KeyboardRoot>{children}</KeyboardRoot>
+      </ToastRoot>
+    </DoubleTapGuard>
   );
 }

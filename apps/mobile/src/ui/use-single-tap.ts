@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 
-const DOUBLE_TAP_MS = 400;
+export const DOUBLE_TAP_MS = 400;
 
 /** For a button whose place the next thing takes, where a double tap would answer that one unseen. */
 export function useSingleTap(): (action: () => unknown) => void {
