@@ -63,7 +63,7 @@ export default {
     exclude: {
       path: [
         '^(\\.cache|\\.git|data|dist|test-results)/',
-        '^apps/[^/]+/(dist|android|ios|\\.expo)/',
+        '^(apps|bench)/[^/]+/(dist|android|ios|\\.expo)/',
       ],
     },
     tsPreCompilationDeps: true,

@@ -1,6 +1,7 @@
 // The benchmark's bare app is released through this too, so that both are stored and sent alike.
 import { execFileSync } from 'node:child_process';
-import { cp, glob, mkdir, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
+import { globSync } from 'node:fs';
+import { cp, mkdir, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import zlib from 'node:zlib';
@@ -59,7 +60,7 @@ export async function releaseWeb({ project, outDir, amend, worker }: WebRelease)
     await rm(path.join(staging, 'metadata.json'), { force: true });
     await amend?.(staging);
     await addServiceWorker(staging, worker);
-    const texts = await Array.fromAsync(glob(`${staging}/**/*.{html,js,css,ttf,svg,webmanifest}`));
+    const texts = globSync(`${staging}/**/*.{html,js,css,ttf,svg,webmanifest}`);
     await Promise.all(texts.map(precompress));
     await rm(path.join(outDir, '_expo'), { recursive: true, force: true });
     await cp(staging, outDir, { recursive: true });
