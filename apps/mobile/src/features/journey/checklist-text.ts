@@ -22,3 +22,8 @@ export function itemTip({ templateKey }: Item): string | undefined {
 export function subCategoryName({ name, templateKey, renamed }: SubCategory): string {
   return renamed ? name : (templateText(templateKey, 'title') ?? name);
 }
+
+/** Such an item is not the user's to rename or delete. Any text can be sent as a key. */
+export function isDefaultItem({ templateKey }: Item): boolean {
+  return templateText(templateKey, 'title') !== undefined;
+}
