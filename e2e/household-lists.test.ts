@@ -2,7 +2,7 @@ import { workbook } from '../packages/table/src/testing/workbook.ts';
 import { untilInstalled } from '../scripts/harness/browser.ts';
 import { expectAccessible } from './testing/accessibility.ts';
 import { expect, test } from './testing/fixtures.ts';
-import { button, choose, heading, openTab, text } from './testing/screens.ts';
+import { button, checkbox, choose, field, heading, openTab, text } from './testing/screens.ts';
 
 test('offline, a workbook comes in and goes out on paper', async ({ phone, context }) => {
   await untilInstalled(phone);
@@ -38,3 +38,29 @@ test('offline, a workbook comes in and goes out on paper', async ({ phone, conte
     fonts: ['loaded'],
   });
 });
+
+for (const delay of [0, 300]) {
+  test(`Add leads to the checklist when the browser takes ${delay} ms to step back`, async ({
+    phone,
+  }) => {
+    await openTab(phone, 'Checklists');
+    await button(phone, 'Bring your list').click();
+    await field(phone, 'Paste from your notes').fill('Ski suit');
+    await button(phone, 'Preview').click();
+    const step = await phone.evaluateHandle((ms) => {
+      const go = history.go.bind(history);
+      history.go = (delta) => setTimeout(go, ms, delta);
+      return {
+        taken: new Promise((resolve) =>
+          addEventListener('popstate', () => setTimeout(resolve, 500)),
+        ),
+      };
+    }, delay);
+    await button(phone, 'Add 1 item').click();
+    await step.evaluate(({ taken }) => taken);
+    await expect(phone).toHaveURL('/checklists/clothing');
+    await expect(checkbox(phone, 'Tops and shirts')).toBeVisible();
+    await phone.goBack();
+    await expect(phone).toHaveURL('/checklists');
+  });
+}

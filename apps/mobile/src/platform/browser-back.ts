@@ -2,3 +2,5 @@
 export function onBrowserBack(_listener: () => void): () => void {
   return () => {};
 }
+
+export function afterOwnStepBack(_listener: () => void): void {}

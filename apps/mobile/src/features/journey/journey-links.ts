@@ -1,9 +1,13 @@
 import type { CategoryKind, Item } from '@tidy/domain';
 import { router, type Href } from 'expo-router';
+import { afterOwnStepBack } from '@/platform/browser-back';
 
 /** Leaves whatever lies on top first, so that screens never pile up behind a tab. */
 export function openTab(href: Href): void {
-  if (router.canDismiss()) router.dismissAll();
+  if (router.canDismiss()) {
+    router.dismissAll();
+    afterOwnStepBack(() => router.navigate(href));
+  }
   router.navigate(href);
 }
 
