@@ -6,9 +6,11 @@ import { expect, it, onTestFinished } from 'vitest';
 import { declineUpgrade } from './decline-upgrade.ts';
 
 it.each([5, 500_000])('answers an offer of h2c with its body of %i bytes', async (size) => {
-  const server = createServer(async (asked, response) => {
+  const server = createServer((asked, response) => {
     const { url, headers } = asked;
-    response.end(`${url} ${headers.authorization} ${(await text(asked)).length}`);
+    void text(asked).then(({ length }) =>
+      response.end(`${url} ${headers.authorization} ${length}`),
+    );
   });
   server.on('upgrade', (...offer) => declineUpgrade(server, ...offer));
   await once(server.listen(0, '127.0.0.1'), 'listening');

@@ -1,4 +1,4 @@
-export const AFTER_EDIT_MS = 400;
+export const AFTER_EDIT_MS = 150;
 export const POLL_MS = 30_000;
 const FIRST_RETRY_MS = 2_000;
 const LAST_RETRY_MS = 60_000;

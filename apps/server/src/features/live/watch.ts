@@ -3,10 +3,10 @@ import type { Context } from '../../context.ts';
 import { keepPolling } from '../../db/polling.ts';
 import { movedJourneys, standingsOf, type Standing } from './queries.ts';
 
-const REST_MS = 400;
+const REST_MS = 250;
 
 /** Sessions and guests change seldom and cost more to check, so most rounds leave them out. */
-const ROUNDS_PER_FULL_CHECK = 5;
+const ROUNDS_PER_FULL_CHECK = 8;
 
 export interface Watcher {
   readonly sessionId: string;
