@@ -36,7 +36,11 @@ export function spokenDay(day: string, today: string): string {
   if (ahead === -1) return t`yesterday`;
   if (ahead === 0) return t`today`;
   if (ahead === 1) return t`tomorrow`;
-  const name = ahead > 1 && ahead < 7 ? formatDay(day, 'weekday') : calendarDay(day, today);
+  return inSentence(ahead > 1 && ahead < 7 ? formatDay(day, 'weekday') : calendarDay(day, today));
+}
+
+/** A weekday or a date, for a message that also takes "tomorrow". */
+export function inSentence(name: string): string {
   return t({
     message: `${name}`,
     context: 'A weekday or date inside a sentence',

@@ -4,13 +4,13 @@ import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useMay } from '@/data/journey';
 import {
-  categoryName,
   CategoryRing,
   openCategory,
   openPlan,
   overallLabel,
   percentText,
   progressLabel,
+  shortCategoryName,
 } from '@/features/journey';
 import {
   calendarDay,
@@ -48,7 +48,7 @@ export function ProgressCard({ journey, today }: { journey: Journey; today: Day 
             <CategoryRing category={category} size={ringSize} inControl />
             <View style={styles.words}>
               <Text variant="caption" color="soft">
-                {categoryName(category.kind)}
+                {shortCategoryName(category.kind)}
               </Text>
               <Text variant="strong">{percentText(category.percent)}</Text>
             </View>

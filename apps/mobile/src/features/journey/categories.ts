@@ -43,6 +43,12 @@ export function categoryName(kind: CategoryKind): string {
   return t(categoryLooks[kind].name);
 }
 
+/** For a fifth of a phone's width, which some languages' name for the last category overflows. */
+export function shortCategoryName(kind: CategoryKind): string {
+  if (kind !== 'sentimental') return categoryName(kind);
+  return t({ message: 'Sentimental', context: 'Under a ring, in about 11 letters' });
+}
+
 /** "Clothing, 30% done": what a category's ring says to a screen reader. */
 export function progressLabel({ kind, percent }: Pick<Category, 'kind' | 'percent'>): string {
   const name = categoryName(kind);

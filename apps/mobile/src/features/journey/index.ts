@@ -1,4 +1,10 @@
-export { categoryLooks, categoryName, percentText, progressLabel } from './categories';
+export {
+  categoryLooks,
+  categoryName,
+  percentText,
+  progressLabel,
+  shortCategoryName,
+} from './categories';
 export { CategoryBadge, CategoryRing } from './category-ring';
 export { itemTip, itemTitle, subCategoryName } from './checklist-text';
 export { closeCompletion } from './completion';

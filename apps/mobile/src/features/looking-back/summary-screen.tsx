@@ -4,7 +4,7 @@ import { progressAgainstPlan } from '@tidy/domain/looking-back';
 import type { ReactElement } from 'react';
 import { useJourney } from '@/data/journey';
 import { useToday } from '@/data/today';
-import { categoryName } from '@/features/journey';
+import { shortCategoryName } from '@/features/journey';
 import { SummaryComposer } from '@/features/share';
 import { calendarDay, formatDay, goBack } from '@/ui';
 import { journeyFigures } from './journey-figures';
@@ -25,7 +25,7 @@ export function SummaryScreen(): ReactElement {
         categories: journey.categories.map(({ kind, percent }) => ({
           kind,
           percent,
-          name: categoryName(kind),
+          name: shortCategoryName(kind),
         })),
         figures: journeyFigures(journey),
         signature: t`Home Tidying Organizer`,

@@ -12,6 +12,7 @@ import { palettes } from '@tidy/tokens';
 import Mustache from 'mustache';
 import { categoryName, itemTitle, percentText, subCategoryName } from '@/features/journey';
 import { briefDay, calendarDay } from '@/ui';
+import { inSentence } from '@/ui/day-format';
 import { pageStyle } from './page-style';
 import { PAGE, PARTS } from './page-template';
 import type { Paper } from './papers';
@@ -58,7 +59,7 @@ function printedList(
 function printedCategory(category: Category, options: PageOptions) {
   const { today, withDone, withBlanks } = options;
   const { kind, percent, doneCount, itemCount, dueDate } = category;
-  const day = calendarDay(dueDate, today);
+  const day = inSentence(calendarDay(dueDate, today));
   const count = t`${doneCount} of ${plural(itemCount, { one: '# item', other: '# items' })} done`;
   const lists = category.subCategories.map((list) => ({
     name: subCategoryName(list),

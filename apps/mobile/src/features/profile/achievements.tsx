@@ -8,6 +8,7 @@ import {
   categoryName,
   overallLabel,
   percentText,
+  shortCategoryName,
 } from '@/features/journey';
 import { Card, Icon, Inline, Ring, size, space, Stack, Text, useHasLargeText } from '@/ui';
 
@@ -55,7 +56,7 @@ export function Achievements({ percent, badges }: AchievementsProps): ReactEleme
                 color={badge ? 'ink' : 'soft'}
                 style={styles.name}
               >
-                {name}
+                {shortCategoryName(kind)}
               </Text>
               {badge?.day !== undefined && (
                 <Text variant="caption" color={kind} centered>
