@@ -68,3 +68,26 @@ test('German, chosen in Settings, reaches the server and opens offline', async (
   await expect(checkbox(phone, title)).toBeVisible();
   expect([...fetched]).toEqual(['de']);
 });
+
+test('Enter and Escape during a Japanese conversion leave the sheet open', async ({ phone }) => {
+  await phone.goto('/bags');
+  await button(phone, 'New bag').click();
+  const label = field(phone, 'What’s in it (optional)');
+  await label.focus();
+  const keyboard = await phone.context().newCDPSession(phone);
+  const convert = (text: string) =>
+    keyboard.send('Input.imeSetComposition', { text, selectionStart: 0, selectionEnd: 0 });
+
+  for (const key of ['Enter', 'Escape']) {
+    await convert('ふく');
+    await phone.keyboard.down(key);
+    await convert('');
+    await phone.keyboard.up(key);
+  }
+  await label.fill('服');
+  await expect(label).toHaveValue('服');
+
+  await label.clear();
+  await phone.keyboard.press('Escape');
+  await expect(label).toBeHidden();
+});

@@ -9,7 +9,7 @@ export function leaveEscapeToInputMethod(): () => void {
   window.addEventListener(
     'keydown',
     (event) => {
-      // Safari has ended the conversion by now, and tells of it only by this key code.
+      // oxlint-disable-next-line typescript/no-deprecated -- Safari tells of it only by this code.
       converting = event.isComposing || event.keyCode === 229;
     },
     options,
