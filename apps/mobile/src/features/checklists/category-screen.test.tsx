@@ -76,6 +76,20 @@ test('a blank or overlong title is refused with its cause, and the text outlives
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('x'.repeat(81));
 });
 
+test('an item with an unknown key can be renamed and deleted, unlike one of the method', async () => {
+  const { titles } = await openClothing((clothing) => [
+    ...withScarves(clothing),
+    { type: 'item', id: SCARVES, set: { templateKey: 'clothing.wardrobe.capes' } },
+  ]);
+  const offered = () => screen.queryAllByText(/^(Rename|Delete)$/);
+  await press('Options for Scarves');
+  expect(offered()).toHaveLength(2);
+  await press('Close');
+  await press(`Options for ${titles[0]}`);
+  await screen.findByText('Change due date');
+  expect(offered()).toEqual([]);
+});
+
 test('an own item is added at the end, renamed, deleted and brought back', async () => {
   const { stored } = await openClothing();
   await press(/^Add an item/);

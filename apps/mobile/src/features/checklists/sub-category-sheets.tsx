@@ -12,7 +12,7 @@ import {
 import type { Category, Journey, SubCategory } from '@tidy/domain';
 import type { ReactElement } from 'react';
 import { useDeletedPhotos } from '@/data/photos';
-import { NameSheet, subCategoryName, useChange } from '@/features/journey';
+import { isDefaultItem, NameSheet, subCategoryName, useChange } from '@/features/journey';
 import { newId } from '@/platform/ids';
 import { Menu, showToast } from '@/ui';
 import { openReorder } from './reorder-screen';
@@ -71,7 +71,7 @@ export function SubCategorySheets(props: SubCategorySheetsProps): ReactElement {
   const count = subCategory.items.length;
   function remove() {
     // Default items can't be deleted, so they must not go down with a sub-category either.
-    if (subCategory.items.some(({ isCustom }) => !isCustom)) {
+    if (subCategory.items.some(isDefaultItem)) {
       return showToast(t`${title} holds items of the method. Move them out first.`);
     }
     const deleted = t`${plural(count, {

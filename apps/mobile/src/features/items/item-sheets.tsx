@@ -10,7 +10,14 @@ import {
 import type { PlacedItem } from '@tidy/domain';
 import type { ReactElement } from 'react';
 import { useDeletedPhotos } from '@/data/photos';
-import { DueDateSheet, itemTitle, NameSheet, subCategoryName, useChange } from '@/features/journey';
+import {
+  DueDateSheet,
+  isDefaultItem,
+  itemTitle,
+  NameSheet,
+  subCategoryName,
+  useChange,
+} from '@/features/journey';
 import { Menu } from '@/ui';
 import { SplitSheet } from './split-sheet';
 
@@ -84,6 +91,7 @@ export function ItemSheets(props: ItemSheetsProps): ReactElement {
   }
 
   const index = subCategory.items.indexOf(item);
+  const isOwn = !isDefaultItem(item);
   return (
     <Menu
       title={title}
@@ -96,7 +104,7 @@ export function ItemSheets(props: ItemSheetsProps): ReactElement {
         },
         { label: t`Change due date`, icon: 'calendar', onPress: () => onSheet('dueDate') },
         { label: t`Split into smaller items`, icon: 'split', onPress: () => onSheet('split') },
-        item.isCustom && { label: t`Rename`, icon: 'pencil', onPress: () => onSheet('rename') },
+        isOwn && { label: t`Rename`, icon: 'pencil', onPress: () => onSheet('rename') },
         inList &&
           index > 0 && {
             label: t`Move up`,
@@ -116,7 +124,7 @@ export function ItemSheets(props: ItemSheetsProps): ReactElement {
           icon: 'folder-input',
           onPress: () => onSheet('move'),
         },
-        item.isCustom && {
+        isOwn && {
           label: t`Delete`,
           icon: 'trash',
           destructive: true,

@@ -6,7 +6,7 @@ export {
   shortCategoryName,
 } from './categories';
 export { CategoryBadge, CategoryRing } from './category-ring';
-export { itemTip, itemTitle, subCategoryName } from './checklist-text';
+export { isDefaultItem, itemTip, itemTitle, subCategoryName } from './checklist-text';
 export { closeCompletion } from './completion';
 export { CompletionMoment } from './completion-moment';
 export { DueDateSheet } from './due-date-sheet';
