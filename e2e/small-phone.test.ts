@@ -20,6 +20,15 @@ test('a title of one long word leaves Undo and the reorder buttons in view', asy
   await expect(button(phone, `Move ${title} up`)).toBeInViewport(WHOLE);
 });
 
+test('the next step and a new sub-category are in view', async ({ phone }) => {
+  await expect(button(phone, 'Start tidying')).toBeInViewport(WHOLE);
+  await button(phone, 'Clothing, 0% done').click();
+  await choose(phone, 'Clothing', 'Add a sub-category');
+  await field(phone, 'Name').fill('Attic');
+  await button(phone, 'Add').click();
+  await expect(button(phone, 'Add an item to Attic')).toBeInViewport(WHOLE);
+});
+
 test('a long address wraps in Settings', async ({ page, server }) => {
   const email = `${'a'.repeat(50)}${newAddress()}`;
   await page.goto('/');

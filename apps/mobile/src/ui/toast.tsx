@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { dismissToast, presentToast } from '@/platform/toasts';
 import { Text } from './text';
-import { duration, radius, size, space, themedStyles } from './theme';
+import { duration, radius, size, space, themedStyles, useIsWide, useHasLargeText } from './theme';
 import { Touchable } from './touchable';
 
 interface ToastProps {
@@ -19,15 +19,17 @@ export function showToast(message: string, action?: ToastProps['action']): void 
 
 function Toast({ message, action }: ToastProps) {
   const styles = useStyles();
+  const wide = useIsWide();
+  const stacked = useHasLargeText();
   return (
-    <View style={styles.margins}>
-      <View style={styles.toast}>
-        <Text color="paper" numberOfLines={3} style={styles.message}>
+    <View style={[styles.margins, wide && styles.corner]}>
+      <View style={[styles.toast, !stacked && styles.across]}>
+        <Text color="paper" numberOfLines={3} style={[styles.message, !stacked && styles.beside]}>
           {message}
         </Text>
         {action && (
           <Touchable
-            style={styles.action}
+            style={[styles.action, stacked && styles.below]}
             onPress={() => {
               dismissToast();
               action.onPress();
@@ -45,16 +47,19 @@ function Toast({ message, action }: ToastProps) {
 
 const useStyles = themedStyles((colors) => ({
   margins: { width: '100%', alignItems: 'center', paddingHorizontal: space.margin },
+  // In the middle, it would lie across the two panes of Checklists.
+  corner: { alignItems: 'flex-end', paddingStart: size.rail + size.listPane + space.margin },
   toast: {
-    flexDirection: 'row',
-    alignItems: 'center',
     width: '100%',
     maxWidth: size.dialog,
     borderRadius: radius.control,
     backgroundColor: colors.ink,
     pointerEvents: 'auto',
   },
-  message: { flex: 1, marginHorizontal: space.lg, marginVertical: space.md },
+  across: { flexDirection: 'row', alignItems: 'center' },
+  beside: { flex: 1 },
+  below: { alignSelf: 'flex-end' },
+  message: { marginHorizontal: space.lg, marginVertical: space.md },
   action: {
     justifyContent: 'center',
     minHeight: size.control,

@@ -14,11 +14,19 @@ function summary(waiting: Bag[], today: Day): string | undefined {
   return waiting[0] && `${count} · ${leaveByPhrase(waiting[0], today)}`;
 }
 
+interface BagsLineProps {
+  /** Which of the waiting bags it speaks of. All of them, if left out. */
+  counts?: (bag: Bag, today: Day) => boolean;
+}
+
 /** The way to the bags, with how many wait and the soonest of their days. */
-export function BagsLine(): ReactElement {
+export function BagsLine({ counts }: BagsLineProps): ReactElement {
   const { t } = useLingui();
   const today = useToday();
-  const detail = useJourneyPart((journey) => summary(waitingBags(journey), today));
+  const detail = useJourneyPart((journey) => {
+    const bags = waitingBags(journey).filter((bag) => counts?.(bag, today) ?? true);
+    return summary(bags, today);
+  });
   return (
     <RowGroup>
       <Row

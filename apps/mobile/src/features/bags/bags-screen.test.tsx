@@ -72,6 +72,14 @@ test('the “not sure” box stays out of sight until its day', async () => {
   expect(screen.queryByText('Out the door')).toBeNull();
 });
 
+test('the Dashboard does not count that box among the bags', async () => {
+  const expectStored = await openWithBag('', 'Not sure');
+  await addBag('Coats', 'Donate');
+  await expectStored([{}, {}]);
+  await renderApp('/');
+  expect(await screen.findByText(/^1 bag ·/)).toBeOnTheScreen();
+});
+
 test.each([
   [['Keep it'], []],
   [['More time'], [{ destination: 'notSure', leaveBy: '2027-03-31' }]],

@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react';
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { Category } from '@tidy/domain';
-import { memo, type ReactElement } from 'react';
+import { memo, useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useMay, usePeople } from '@/data/journey';
 import { subCategoryName } from '@/features/journey';
@@ -19,6 +19,8 @@ interface ChecklistProps {
 }
 
 const DRAW_DISTANCE = 250;
+/** FlashList would fill the screen two rows at a time, and lay the page out after each pair. */
+const ROWS_AT_ONCE = { initialDrawBatchSize: 16 };
 
 export function Checklist({ category, onOpen }: ChecklistProps): ReactElement {
   return <Rows category={useWhileAwake(category)} onOpen={onOpen} />;
@@ -31,6 +33,7 @@ const Rows = memo(function Rows({ category, onOpen }: ChecklistProps) {
   const locked = category.status === 'locked';
   const may = useMay();
   const people = usePeople();
+  const list = useShowNewSubCategory(category, may.arrange);
 
   function renderRow({ item: row }: { item: ChecklistRow }) {
     if (row.type === 'item') {
@@ -51,11 +54,13 @@ const Rows = memo(function Rows({ category, onOpen }: ChecklistProps) {
 
   return (
     <FlashList
+      ref={list}
       data={checklistRows(category, may.arrange)}
       renderItem={renderRow}
       keyExtractor={(row) => row.key}
       // The web's default is twice this, and every row that is drawn makes each frame dearer.
       drawDistance={DRAW_DISTANCE}
+      overrideProps={ROWS_AT_ONCE}
       getItemType={(row) => row.type}
       // Otherwise the list scrolls after a row that is moved.
       maintainVisibleContentPosition={{ disabled: true }}
@@ -65,5 +70,20 @@ const Rows = memo(function Rows({ category, onOpen }: ChecklistProps) {
     />
   );
 });
+
+/** A new sub-category is empty and goes last, where it would be out of view. */
+function useShowNewSubCategory({ subCategories }: Category, mayAdd: boolean) {
+  const list = useRef<FlashListRef<ChecklistRow>>(null);
+  const count = subCategories.length;
+  const endsEmpty = subCategories.at(-1)?.items.length === 0;
+  const countBefore = useRef(count);
+  useEffect(() => {
+    if (mayAdd && endsEmpty && count > countBefore.current) {
+      list.current?.scrollToEnd({ animated: false });
+    }
+    countBefore.current = count;
+  }, [count, endsEmpty, mayAdd]);
+  return list;
+}
 
 const styles = StyleSheet.create({ list: { paddingBottom: size.toastOffset } });

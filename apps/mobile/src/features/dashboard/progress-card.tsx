@@ -27,11 +27,16 @@ import {
   useHasLargeText,
 } from '@/ui';
 
+export function useRingsInTwoRows(): boolean {
+  const { width } = useWindowDimensions();
+  return useHasLargeText() || width < size.smallPhone;
+}
+
 export function ProgressCard({ journey, today }: { journey: Journey; today: Day }): ReactElement {
   const { t } = useLingui();
   const styles = useStyles();
   const { width } = useWindowDimensions();
-  const twoRows = useHasLargeText() || width < size.smallPhone;
+  const twoRows = useRingsInTwoRows();
   const ringSize = width < size.roomyPhone ? 'small' : 'medium';
   const finish = useMay().plan && plannedFinish(journey);
   const percent = journey.overallPercent;
