@@ -8,7 +8,9 @@ test('the sample has a half-finished journey, a labelled community and work for 
   onTestFinished(server.stop);
   const { tidier, editor } = await seed(server, new Date());
 
-  const { categories } = await tidier.journey();
+  const { categories, bags, sittings } = await tidier.journey();
+  expect(bags.filter(({ goneAt }) => !goneAt)).toMatchObject([{ label: 'Paperbacks' }]);
+  expect(sittings).toHaveLength(categories.reduce((sum, { doneCount }) => sum + doneCount, 0));
   expect(categories.map(({ status }) => status)).toEqual([
     'completed',
     'completed',

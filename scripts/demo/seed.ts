@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { addDays, itemsOf, localDay, type Edit } from '@tidy/domain';
+import { addBag, markBagGone } from '@tidy/domain/bags';
 import { createMember, type Member } from '../harness/member.ts';
 import type { RunningServer } from '../harness/running-server.ts';
 import { EDITOR, roles, TIDIER } from './cast.ts';
@@ -22,6 +24,25 @@ async function setGoals({ api }: Member): Promise<void> {
   await api('POST /api/goals', {
     body: { id: randomUUID(), text: 'Have six people over for dinner' },
   });
+}
+
+async function addSittingsAndBags(member: Member, now: Date): Promise<void> {
+  const journey = await member.journey();
+  const done = journey.categories.flatMap(itemsOf).filter((item) => item.done);
+  const sittings = done.map(({ id: itemId, doneAt }, number): Edit => {
+    const counts = { seconds: 900 + (number % 4) * 420, kept: 6 + (number % 5), letGo: number % 9 };
+    const startedAt = doneAt ?? now.toISOString();
+    return { type: 'sitting', id: randomUUID(), set: { itemId, startedAt, ...counts } };
+  });
+  const bag = (id: string, label: string, days: number): Edit[] =>
+    addBag(journey, id, { label, destination: 'donate', leaveBy: addDays(localDay(now), days) });
+  const gone = { id: randomUUID() };
+  await member.edit([
+    ...sittings,
+    ...bag(randomUUID(), 'Paperbacks', 3),
+    ...bag(gone.id, 'Winter coats', 0),
+  ]);
+  await member.edit(markBagGone(gone, now));
 }
 
 async function publishNews(editor: Member): Promise<void> {
@@ -66,6 +87,7 @@ export async function seed(
   ]);
   await publishNews(editor);
   await setGoals(tidier);
+  await addSittingsAndBags(tidier, now);
   await follow(tidier, [shelf, drawer]);
   await follow(shelf, [tidier, attic]);
   await addPair(tidier, 'books', 'bookshelf');
