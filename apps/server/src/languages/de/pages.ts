@@ -36,6 +36,7 @@ Deinen Namen, dein Bild und deinen Text unter „Über mich“, deine abgeschlos
 
 ## Wer sonst Zugriff hat
 
+- Gäste, die du zum gemeinsamen Aufräumen einlädst, sehen die Checklisten, Notizen, Fotos zu Aufgaben, Aufräumrunden und Tüten dieser Reise, bis sie gehen oder du sie entfernst. Dein Abschiedsalbum und deine E-Mail-Adresse sehen sie nie.
 - Die Redaktion sieht, was gemeldet, zur Prüfung zurückgehalten oder ausgeblendet wurde, und wer es gemeldet hat.
 - Wer diesen Server betreibt, kann auf alles zugreifen, was er speichert. Die Daten sind nicht Ende-zu-Ende-verschlüsselt.
 - E-Mails laufen über den E-Mail-Anbieter dieses Servers.

@@ -36,6 +36,7 @@ Your name, picture and bio, the categories you have completed, who you follow an
 
 ## Who else has access
 
+- Guests whom you invite to a journey see its checklists, notes, item photos, sittings and bags, until they leave or you remove them. They never see your farewell album or your e-mail address.
 - Editors see what is reported, held for review or hidden, and who reported it.
 - The people who run this server can reach all that it stores. It is not encrypted end to end.
 - Mails go through this server’s mail provider.

@@ -36,6 +36,7 @@ Tu nombre, tu imagen y tu biografía, las categorías que has completado, a qui�
 
 ## Quién más tiene acceso
 
+- Las personas que invitas a ordenar en compañía ven las listas, notas, fotos de tareas, sesiones y bolsas de ese recorrido, hasta que se van o las quitas. Nunca ven tu álbum de despedidas ni tu dirección de correo.
 - El equipo editorial ve lo que se denuncia, se retiene para revisión o se oculta, y quién lo denunció.
 - Quienes administran este servidor pueden acceder a todo lo que guarda. No hay cifrado de extremo a extremo.
 - Los correos pasan por el proveedor de correo de este servidor.
