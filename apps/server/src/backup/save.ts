@@ -19,8 +19,8 @@ export async function saveArchive(
   };
 
   async function* written(): Bytes {
+    const file = await open(draft, 'wx', 0o600).catch(failed);
     try {
-      await using file = await open(draft, 'wx', 0o600);
       for await (const chunk of bytes) {
         await file.appendFile(chunk);
         yield chunk;
@@ -28,6 +28,8 @@ export async function saveArchive(
       await file.sync();
     } catch (error) {
       failed(error);
+    } finally {
+      await file.close().catch(failed);
     }
   }
 
