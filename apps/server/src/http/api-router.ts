@@ -31,7 +31,10 @@ export function apiRouter(
 
   return async (ctx, next) => {
     const match = matchRoute(ctx.method, ctx.path);
-    if (!match) return void (await next());
+    if (!match) {
+      await next();
+      return;
+    }
     const { name, params } = match;
     const [route, handle] = [table[name], byName[name]];
     if (!route || !handle) throw new Error(`${name} has no handler.`);
