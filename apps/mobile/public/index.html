@@ -32,6 +32,12 @@
         hyphens: auto;
         hyphenate-limit-chars: 12 4 4;
       }
+      /* An em follows the browser's text size, so this is a phone with large text. */
+      @media (max-width: 18em) {
+        :root:lang(de) {
+          hyphenate-limit-chars: 7 3 3;
+        }
+      }
       :root:lang(ja) {
         line-break: strict;
         word-break: auto-phrase;

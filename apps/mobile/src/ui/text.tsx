@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet } from 'react-native';
 import type { TextProps as NativeTextProps } from 'react-native';
 import { currentLanguage } from '@/i18n';
+import { hyphenated } from '@/platform/hyphenation';
 import { titleFontInstead } from '@/platform/title-font';
 import { maxTextScale, maxTitleScale, typography, useColors } from './theme';
 import type { ColorName } from './theme';
@@ -29,10 +30,13 @@ const styles = StyleSheet.create({
 });
 
 export function Text(props: TextProps): ReactElement {
-  const { variant = 'body', color = 'ink', centered, level, style, ...rest } = props;
+  const { variant = 'body', color = 'ink', centered, level, style, children, ...rest } = props;
   const colors = useColors();
   const language = currentLanguage();
   const fontFamily = 'fontFamily' in typography[variant] && titleFontInstead(language);
+  // What can be copied or is read aloud must stay free of soft hyphens.
+  const words = typeof children === 'string' && !rest.selectable ? children : undefined;
+  const shown = words && hyphenated(words, language);
   return (
     <NativeText
       maxFontSizeMultiplier={variant === 'title' ? maxTitleScale : maxTextScale}
@@ -46,7 +50,10 @@ export function Text(props: TextProps): ReactElement {
       ]}
       {...LINE_BREAKING[language]}
       {...(level && { role: 'heading', 'aria-level': level })}
+      {...(shown !== words && { 'aria-label': words })}
       {...rest}
-    />
+    >
+      {shown ?? children}
+    </NativeText>
   );
 }
