@@ -1,20 +1,11 @@
-import { readFileSync } from 'node:fs';
 import type { Page } from '@playwright/test';
-import { parsePo } from 'pofile-ts';
 import { untilInstalled } from '../scripts/harness/browser.ts';
 import { expectAccessible } from './testing/accessibility.ts';
 import { expect, test } from './testing/fixtures.ts';
 import { button, checkbox, field, heading } from './testing/screens.ts';
+import { translation } from './testing/translation.ts';
 
 const CATALOG = /\/(en|ja|es|de)-\w{32}\.js$/;
-
-/** What the app shows, which is English while a translation is missing. */
-function translation(language: string, id: string): string {
-  const file = new URL(`../apps/mobile/src/locales/${language}.po`, import.meta.url);
-  const entry = parsePo(readFileSync(file, 'utf8')).items.find(({ msgid }) => msgid === id);
-  if (!entry) throw new Error(`${language}.po has no entry "${id}".`);
-  return entry.msgstr[0] || translation('en', id);
-}
 
 function watchCatalogs(page: Page) {
   const fetched = new Set<string>();

@@ -1,3 +1,4 @@
+import { LANGUAGE_KEY } from '@tidy/api/catalog-preload';
 import { markAllDone } from '@tidy/domain';
 import { createMember } from '../scripts/harness/member.ts';
 import { expectAccessible } from './testing/accessibility.ts';
@@ -5,6 +6,7 @@ import { openFeed, writePost } from './testing/feed.ts';
 import { expect, test } from './testing/fixtures.ts';
 import { doubleTextSize, linesOf } from './testing/layout.ts';
 import { button, openTab, text } from './testing/screens.ts';
+import { translation } from './testing/translation.ts';
 
 test.use({ viewport: { width: 320, height: 900 } });
 
@@ -46,3 +48,31 @@ test('at twice the text size, a small phone has every tab and whole words', asyn
     expect(await linesOf(text(phone, name))).toBe(1);
   }
 });
+
+for (const language of ['de', 'ja']) {
+  test(`large text in ${language} has every tab, a whole toast and whole words`, async ({
+    phone,
+  }) => {
+    const said = (id: string) => translation(language, id);
+    const exactly = (id: string) =>
+      phone.getByText(said(id), { exact: true }).filter({ visible: true });
+    await phone.evaluate(
+      ([key, value]) => localStorage.setItem(key, value),
+      [LANGUAGE_KEY, language],
+    );
+    await doubleTextSize(phone);
+    await phone.goto('/checklists/clothing');
+
+    for (const name of ['Home', 'Checklists', 'Community', 'Profile']) {
+      await expect(phone.getByRole('tab', { name: said(name) })).toBeInViewport({ ratio: 0.99 });
+    }
+    const title = said('checklist.clothing.wardrobe.tops.title');
+    await phone.getByRole('checkbox', { name: title }).click();
+    await expect(button(phone, said('Undo'))).toBeInViewport({ ratio: 0.99 });
+    const toast = button(phone, said('Undo')).locator('..').getByText(title);
+    expect(await isCutShort(toast)).toBe(false);
+
+    await openTab(phone, said('Profile'));
+    expect(await linesOf(exactly('Overall progress'))).toBeLessThanOrEqual(2);
+  });
+}

@@ -17,6 +17,8 @@ interface RowContentProps {
   value?: string;
   color?: ColorName;
   valueColor?: ColorName;
+  /** Words to press. They move below the label when the row is too narrow for both. */
+  action?: ReactNode;
   trailing?: ReactNode;
 }
 
@@ -59,7 +61,7 @@ export function SwitchRow({ on, onChange, disabled, ...content }: SwitchRowProps
 }
 
 function RowContent(props: RowContentProps) {
-  const { label, icon, detail, value, color, valueColor = 'soft', trailing } = props;
+  const { label, icon, detail, value, color, valueColor = 'soft', action, trailing } = props;
   return (
     <>
       {icon && <Icon name={icon} color={color} />}
@@ -77,6 +79,7 @@ function RowContent(props: RowContentProps) {
             {value}
           </Text>
         )}
+        {action}
       </View>
       {trailing}
     </>

@@ -7,7 +7,7 @@ import { Appear } from './appear';
 import { IconButton } from './button';
 import { Overlay } from './overlay';
 import { Text } from './text';
-import { radius, size, space, stroke, themedStyles, useIsWide } from './theme';
+import { radius, size, space, stroke, themedStyles, useIsWide, useHasLargeText } from './theme';
 
 interface SheetProps {
   title: string;
@@ -23,6 +23,8 @@ export function Sheet({ title, onClose, onShow, children }: SheetProps): ReactEl
   const { t } = useLingui();
   const styles = useStyles();
   const wide = useIsWide();
+  // The title does not scroll, so it must leave large text some room.
+  const large = useHasLargeText();
   const insets = useSafeAreaInsets();
   return (
     <Overlay transparent title={title} onClose={onClose} onShow={onShow}>
@@ -35,7 +37,12 @@ export function Sheet({ title, onClose, onShow, children }: SheetProps): ReactEl
         />
         <Appear style={[styles.sheet, wide && styles.dialog]} onAccessibilityEscape={onClose}>
           <View style={styles.top}>
-            <Text variant="heading" level={2} numberOfLines={3} style={styles.title}>
+            <Text
+              variant={large ? 'strong' : 'heading'}
+              level={2}
+              numberOfLines={large ? 4 : 3}
+              style={styles.title}
+            >
               {title}
             </Text>
             <IconButton label={t`Close`} icon="x" color="soft" onPress={onClose} />

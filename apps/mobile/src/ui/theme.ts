@@ -32,6 +32,7 @@ export const typography = {
   prose: { ...sized(textSizes.prose), fontFamily: withFallbacks('Newsreader_400Regular') },
   body: sized(textSizes.body),
   strong: { ...sized(textSizes.body), fontWeight: '600' },
+  inRing: { ...sized(textSizes.body, 1), fontWeight: '600' },
   input: sized(textSizes.input),
   small: sized(textSizes.small),
   label: { ...sized(textSizes.small), fontWeight: '600' },

@@ -61,7 +61,7 @@ export function sameness(text: string): string {
 export const plain = (text: string): string =>
   sameness(text)
     .normalize('NFD')
-    .replace(/[\u0300-\u036F\uFE0F]/g, '');
+    .replace(/[\u0300-\u036F\uFE0F]|\u00AD/g, '');
 
 function meanings<Meaning>(entries: [Meaning, string[]][]): (text: string) => Meaning | undefined {
   const known = new Map(

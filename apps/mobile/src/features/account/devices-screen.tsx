@@ -52,7 +52,12 @@ function Devices({ devices }: { devices: Device[] }): ReactElement {
   const [chosen, setChosen] = useState<Device | 'others'>();
   const others = devices.filter(({ current }) => !current);
 
-  const nameOf = ({ label }: Device): string => label ?? t`Unnamed device`;
+  function nameOf({ label }: Device): string {
+    // The server names a browser in English: "Chrome on Linux".
+    const [, browser, system] = /^(.+) on (.+)$/.exec(label ?? '') ?? [];
+    return browser && system ? t`${browser} on ${system}` : (label ?? t`Unnamed device`);
+  }
+
   function lastUse({ lastUsedAt }: Device): string {
     const day = spokenDay(localDay(new Date(lastUsedAt)), today);
     return t`Last used ${day}`;
@@ -84,7 +89,7 @@ function Devices({ devices }: { devices: Device[] }): ReactElement {
             detail={device.current ? t`This device` : lastUse(device)}
             {...(!device.current && {
               onPress: () => setChosen(device),
-              trailing: <Text variant="label" color="accent">{t`Sign out`}</Text>,
+              action: <Text variant="label" color="accent">{t`Sign out`}</Text>,
             })}
           />
         ))}

@@ -29,6 +29,7 @@ import {
   Text,
   themedStyles,
   TopBar,
+  useHasLargeText,
 } from '@/ui';
 
 /** Dragging draws every row at once, which a longer list cannot afford. */
@@ -53,6 +54,7 @@ export function ReorderScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const change = useChange();
   const sortable = useSortable();
+  const stacked = useHasLargeText();
   const category = useJourney().categories.find(({ subCategories }) =>
     subCategories.some((each) => each.id === id),
   );
@@ -71,7 +73,7 @@ export function ReorderScreen(): ReactElement {
   const renderRow = (item: Item, index: number) => {
     const title = itemTitle(item);
     return (
-      <View style={styles.row}>
+      <View style={[styles.row, stacked && styles.stacked]}>
         <View style={styles.grip}>
           {drag && (
             <drag.DragHandle>
@@ -81,7 +83,7 @@ export function ReorderScreen(): ReactElement {
             </drag.DragHandle>
           )}
         </View>
-        <Text style={styles.title}>{title}</Text>
+        <Text style={[styles.title, stacked && styles.wideTitle]}>{title}</Text>
         <IconButton
           label={t`Move ${title} up`}
           icon="arrow-up"
@@ -158,4 +160,6 @@ const useStyles = themedStyles((colors) => ({
   },
   grip: { width: size.touch, height: size.row, alignItems: 'center', justifyContent: 'center' },
   title: { flex: 1, paddingVertical: space.sm },
+  stacked: { flexWrap: 'wrap', justifyContent: 'flex-end' },
+  wideTitle: { minWidth: '80%' },
 }));

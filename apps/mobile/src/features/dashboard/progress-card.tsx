@@ -46,7 +46,7 @@ export function ProgressCard({ journey, today }: { journey: Journey; today: Day 
         {journey.categories.map((category) => (
           <Touchable
             key={category.kind}
-            aria-label={progressLabel(category)}
+            aria-label={progressLabel(category, shortCategoryName(category.kind))}
             onPress={() => openCategory(category.kind)}
             style={[styles.category, twoRows && styles.third]}
           >

@@ -50,8 +50,10 @@ export function shortCategoryName(kind: CategoryKind): string {
 }
 
 /** "Clothing, 30% done": what a category's ring says to a screen reader. */
-export function progressLabel({ kind, percent }: Pick<Category, 'kind' | 'percent'>): string {
-  const name = categoryName(kind);
+export function progressLabel(
+  { kind, percent }: Pick<Category, 'kind' | 'percent'>,
+  name = categoryName(kind),
+): string {
   return t`${name}, ${percent}% done`;
 }
 

@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { subjectOf, type Notification } from '@tidy/api';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { MemberAvatar, openProfile, useTimeAgo } from '@/features/community';
 import { categoryLooks } from '@/features/journey';
 import {
@@ -37,7 +37,8 @@ export function NotificationRow({ notification, brief }: NotificationRowProps): 
       {time}
     </Text>
   );
-  const inOneLine = !useHasLargeText() && brief;
+  const { width } = useWindowDimensions();
+  const inOneLine = !useHasLargeText() && width >= size.smallPhone && brief;
   const text = notificationText(notification);
   const quoted = brief ? null : notificationDetail(notification);
   return (

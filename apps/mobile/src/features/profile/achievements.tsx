@@ -28,11 +28,11 @@ export function Achievements({ percent, badges }: AchievementsProps): ReactEleme
     <Card style={styles.card}>
       <Inline gap="lg" style={styles.overall}>
         <Ring percent={percent} size="large" label={t`${percent}% overall`}>
-          <Text variant="strong" allowFontScaling={false}>
+          <Text variant="inRing" allowFontScaling={false}>
             {percentText(percent)}
           </Text>
         </Ring>
-        <Stack gap="xs" style={styles.words}>
+        <Stack gap="xs" style={large ? styles.below : styles.words}>
           <Text variant="heading" level={2}>{t`Overall progress`}</Text>
           <Text color="soft">{overallLabel({ completedCount: badges.length })}</Text>
         </Stack>
@@ -54,6 +54,7 @@ export function Achievements({ percent, badges }: AchievementsProps): ReactEleme
                 aria-hidden
                 variant="caption"
                 color={badge ? 'ink' : 'soft'}
+                centered
                 style={styles.name}
               >
                 {shortCategoryName(kind)}
@@ -75,6 +76,7 @@ const styles = StyleSheet.create({
   card: { paddingHorizontal: space.sm, gap: space.lg },
   overall: { paddingHorizontal: space.sm },
   words: { flex: 1 },
+  below: { width: '100%' },
   badges: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', rowGap: space.sm },
   badge: { width: '20%', alignItems: 'center' },
   third: { width: '33%' },

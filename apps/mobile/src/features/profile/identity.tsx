@@ -5,7 +5,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MemberAvatar } from '@/features/community';
-import { Inline, size, space, Stack, Text, Touchable } from '@/ui';
+import { Inline, size, space, Stack, Text, Touchable, useHasLargeText } from '@/ui';
 
 interface IdentityProps {
   person: Omit<Person, 'following'>;
@@ -20,11 +20,12 @@ export function Identity({ person, level, detail, counts }: IdentityProps): Reac
   const { t } = useLingui();
   const { id, displayName, bio } = person;
   const { postCount, followerCount, followingCount } = counts ?? {};
+  const stacked = useHasLargeText();
   return (
     <Stack gap="sm">
       <Inline gap="lg">
         <MemberAvatar member={person} size="large" />
-        <Stack gap="xs" style={styles.words}>
+        <Stack gap="xs" style={stacked ? styles.below : styles.words}>
           <Text variant="section" level={level}>
             {displayName}
           </Text>
@@ -76,6 +77,7 @@ function Count({ number, noun, linked }: { number?: number; noun: string; linked
 
 const styles = StyleSheet.create({
   words: { flex: 1 },
+  below: { width: '100%' },
   bio: { marginTop: space.sm },
   count: { minHeight: size.touch, justifyContent: 'center' },
 });

@@ -3,7 +3,7 @@ import type { Size } from '@tidy/domain';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Picture } from '@/features/photos';
-import { Button, Column, FullWindow, Inline, size, space, Text } from '@/ui';
+import { Button, Column, FullWindow, Inline, size, space, Text, useHasLargeText } from '@/ui';
 import { CoverBox } from './cover-box';
 import { CoverButtons } from './cover-buttons';
 import { newCover, type Cover } from './covers';
@@ -22,11 +22,12 @@ export function CoverEditor({ photos, onChange, onClose }: CoverEditorProps): Re
   const [photoId, setPhotoId] = useState<string>();
   const photo = photos.find(({ id }) => id === photoId) ?? photos[0];
   const title = t`Cover private details`;
+  const large = useHasLargeText();
   return (
     <FullWindow title={title} onClose={onClose} style={styles.editor}>
       <Column style={styles.head}>
         <View style={styles.top}>
-          <Text variant="heading" level={1} style={styles.grows}>
+          <Text variant={large ? 'strong' : 'heading'} level={1} style={styles.grows}>
             {title}
           </Text>
           <Button label={t`Done`} onPress={onClose} />

@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Inline, SectionTitle, size, Stack, Text } from '@/ui';
+import { Inline, SectionTitle, size, Stack, Text, useHasLargeText } from '@/ui';
 import type { Composition } from './image-layout';
 import { PhotoTile } from './photo-tile';
 import { MAX_SHARED_PHOTOS, type OfferedPhoto } from './use-composition';
@@ -15,6 +15,7 @@ interface PhotoChoiceProps {
 export function PhotoChoice({ offered, composition, onToggle }: PhotoChoiceProps): ReactElement {
   const { t } = useLingui();
   const { photos, phaseNames } = composition;
+  const large = useHasLargeText();
   const count = photos.length;
   const full = count >= MAX_SHARED_PHOTOS;
   return (
@@ -29,7 +30,7 @@ export function PhotoChoice({ offered, composition, onToggle }: PhotoChoiceProps
         {offered.map((photo) => {
           const checked = photos.some(({ id }) => id === photo.id);
           return (
-            <View key={photo.id} style={styles.tile}>
+            <View key={photo.id} style={large ? styles.wideTile : styles.tile}>
               <PhotoTile
                 photo={photo}
                 role="checkbox"
@@ -57,4 +58,5 @@ const styles = StyleSheet.create({
   heading: { justifyContent: 'space-between' },
   tiles: { alignItems: 'flex-start' },
   tile: { width: size.avatar.large },
+  wideTile: { width: size.avatar.large * 1.5 },
 });

@@ -16,6 +16,7 @@ import {
   themedStyles,
   Touchable,
   wash,
+  useHasLargeText,
 } from '@/ui';
 import { formatCount } from '@/ui/number-format';
 import { StepFrame, type StepProps } from './step-frame';
@@ -85,10 +86,11 @@ interface CounterProps {
 function Counter({ decision, name, count, onPress }: CounterProps) {
   const styles = useStyles();
   const minHeight = Math.min(size.counter, useWindowDimensions().height * MOST_OF_WINDOW);
+  const large = useHasLargeText();
   const color = decision === 'keep' ? 'accent' : 'ink';
   return (
     <Touchable onPress={onPress} style={[styles.counter, styles[decision], { minHeight }]}>
-      <Text variant="heading" color={color} centered selectable={false}>
+      <Text variant={large ? 'label' : 'heading'} color={color} centered selectable={false}>
         {name}
       </Text>
       <Text variant="figure" color={color} allowFontScaling={false} selectable={false}>
@@ -104,7 +106,7 @@ const useStyles = themedStyles((colors) => ({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    padding: space.sm,
+    paddingVertical: space.sm,
     borderRadius: radius.sheet,
     borderWidth: stroke.control,
   },

@@ -7,7 +7,7 @@ import {
   type SittingUnderWay,
 } from '@tidy/domain/sitting';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { itemTitle } from '@/features/journey';
 import {
   Button,
@@ -15,10 +15,12 @@ import {
   Icon,
   Ring,
   Screen,
+  size,
   space,
   Stack,
   Text,
   TopBar,
+  useHasLargeText,
   type IconName,
 } from '@/ui';
 import { Timer } from './timer';
@@ -56,6 +58,9 @@ export function StepFrame(props: StepFrameProps): ReactElement {
   const [previous, next] = [SITTING_STEPS[index - 1], SITTING_STEPS[index + 1]];
   const [number, count] = [index + 1, SITTING_STEPS.length];
   const { kind } = placed.category;
+  // There the controls would leave no room to read the step, so they scroll with it.
+  const { width } = useWindowDimensions();
+  const cramped = useHasLargeText() && width < size.smallPhone;
 
   function leave() {
     update(pauseTimer);
@@ -73,7 +78,7 @@ export function StepFrame(props: StepFrameProps): ReactElement {
       }
       footer={
         <>
-          {controls}
+          {!cramped && controls}
           <View style={styles.row}>
             {previous && (
               <View style={styles.share}>
@@ -113,6 +118,7 @@ export function StepFrame(props: StepFrameProps): ReactElement {
         </Text>
       </Stack>
       {children}
+      {cramped && controls}
     </Screen>
   );
 }

@@ -43,7 +43,7 @@ export function Invitations({ journeyId, guestCount }: InvitationsProps): ReactE
               icon="link"
               label={role === 'helper' ? t`Link for a helper` : t`Link for a watcher`}
               detail={t`Works until ${day}`}
-              trailing={
+              action={
                 <Button
                   variant="quiet"
                   label={t`Revoke`}
