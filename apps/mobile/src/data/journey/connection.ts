@@ -29,6 +29,8 @@ export interface Connection {
   readonly start: () => () => void;
   /** Reads the journey from the device, or fetches it if the device lacks it. */
   readonly load: () => Promise<Replica>;
+  /** Takes in what the device has stored, also through another tab. It asks no server. */
+  readonly reread: () => Promise<void>;
   readonly syncNow: () => void;
   readonly retry: () => void;
   /** Keeps the journey's changes from the screens until `work` has ended. */
@@ -119,12 +121,17 @@ export function createConnection(
 
   const sync = (): Promise<boolean> => attempt(async () => (await open()).sync());
 
+  async function reread(): Promise<void> {
+    const { replica } = state.getState();
+    await (replica?.refresh() ?? open());
+  }
+
   function run(): () => void {
     const own = createSyncSchedule({ sync, isVisible, random: Math.random });
     schedule = own;
     const stops = [own.stop];
     // While it rested, another tab may have stored something.
-    void attempt(() => state.getState().replica?.refresh() ?? open()).then(() => {
+    void attempt(reread).then(() => {
       if (schedule !== own) return;
       stops.push(
         onConnectivityChange(own.now),
@@ -159,5 +166,5 @@ export function createConnection(
     syncNow();
   }
 
-  return { journeyId, storage, state, start, load, syncNow, quietly, retry };
+  return { journeyId, storage, state, start, load, reread, syncNow, quietly, retry };
 }

@@ -13,6 +13,7 @@ export const NO_JOURNEY: Connection = {
   state: createStore(() => UNOPENED),
   start: () => () => {},
   load: () => Promise.reject(new Error('There is no journey yet.')),
+  reread: () => Promise.resolve(),
   syncNow: () => {},
   retry: () => {},
   quietly: (work) => work(),

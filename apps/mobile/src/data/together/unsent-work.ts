@@ -25,6 +25,18 @@ function unsentEverywhere(journeys: Journeys | null): UnsentWork {
     .reduce((a, b) => ({ changes: a.changes + b.changes, photos: a.photos + b.photos }), NONE);
 }
 
+/** To ask before a wipe. It reads the stores first, since a count is 0 until its store is read. */
+export async function holdsUnsentWork(journeys: Journeys | null): Promise<boolean> {
+  if (!journeys) return false;
+  for (const connection of journeys.held()) {
+    // A store that cannot be read must not keep anyone signed in.
+    await connection.reread().catch(console.warn);
+    devicePhotos(journeys.session, connection).queue.reload();
+  }
+  const { changes, photos } = unsentEverywhere(journeys);
+  return changes + photos > 0;
+}
+
 /** What exists only on this device, in all its journeys. */
 export function useUnsentWork(): UnsentWork {
   const journeys = useSessionJourneys();

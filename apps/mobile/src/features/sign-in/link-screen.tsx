@@ -4,8 +4,10 @@ import { router } from 'expo-router';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { failureMessage } from '@/data/failure-message';
+import { useSessionJourneys } from '@/data/journey';
 import { useRequest } from '@/data/request';
 import { linkAddress, signIn, useSession } from '@/data/session';
+import { holdsUnsentWork } from '@/data/together/unsent-work';
 import { Button, EmptyState, Notice, Stack, Text, useColors } from '@/ui';
 import { EntryScreen } from './entry-screen';
 import { MailMark } from './mail-mark';
@@ -61,11 +63,14 @@ function Question({ email, linkToken }: { email: string; linkToken: string }): R
   const { t } = useLingui();
   const current = useSession()?.user.email;
   const warning = useUnsyncedWarning();
+  const journeys = useSessionJourneys();
   const request = useRequest();
   const switching = current !== undefined && current !== email;
 
   function accept(): void {
     request.run(async () => {
+      // The warning shows by then, and a second press goes ahead.
+      if (switching && warning === null && (await holdsUnsentWork(journeys))) return;
       await signIn({ linkToken });
       moveOn();
     });

@@ -1,6 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactElement } from 'react';
+import { useSessionJourneys } from '@/data/journey';
 import { signOut } from '@/data/session';
+import { holdsUnsentWork } from '@/data/together/unsent-work';
 import { Button, ConfirmDialog, showToast } from '@/ui';
 import { useUnsyncedWarning } from './unsynced-warning';
 
@@ -8,19 +10,21 @@ import { useUnsyncedWarning } from './unsynced-warning';
 export function SignOutButton({ variant }: { variant: 'secondary' | 'quiet' }): ReactElement {
   const { t } = useLingui();
   const warning = useUnsyncedWarning();
+  const journeys = useSessionJourneys();
   const [asking, setAsking] = useState(false);
 
   function leave(): void {
     signOut().catch(() => showToast(t`Some of your data could not be removed from this device.`));
   }
 
+  async function leaveOrAsk(): Promise<void> {
+    if (await holdsUnsentWork(journeys)) setAsking(true);
+    else leave();
+  }
+
   return (
     <>
-      <Button
-        label={t`Sign out`}
-        variant={variant}
-        onPress={warning === null ? leave : () => setAsking(true)}
-      />
+      <Button label={t`Sign out`} variant={variant} onPress={() => void leaveOrAsk()} />
       {asking && (
         <ConfirmDialog
           title={t`Sign out now?`}

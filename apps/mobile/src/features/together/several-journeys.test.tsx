@@ -1,6 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { openLive } from '@tidy/api/live';
 import { accountStore } from '@/data/account-store';
+import { openJourneys } from '@/data/journey/journeys';
+import { currentSession } from '@/data/session';
+import { holdsUnsentWork } from '@/data/together/unsent-work';
 import { openReplicaStorage } from '@/platform/replica-storage';
 import {
   addInvitation,
@@ -49,6 +52,18 @@ test('work in a journey that is not shown counts at sign-out, and is sent later'
   await setOnline(true);
   const sent = { notes: 'Too small now', photos: [{ phase: 'before' }] };
   await waitFor(() => expect(skisOf(ada)).toMatchObject(sent));
+});
+
+test('unsent work is found just after a start, before any store has been read', async () => {
+  const { ben } = household('helper');
+  await visitAda(ben);
+  const isFoundAfresh = () => holdsUnsentWork(openJourneys(currentSession()));
+  expect(await isFoundAfresh()).toBe(false);
+  await setOnline(false);
+  await renderApp(`/items/${SKIS}`);
+  await fill('Notes', 'Too small now');
+  await pass(2000);
+  expect(await isFoundAfresh()).toBe(true);
 });
 
 test('signing out wipes every journey', async () => {
