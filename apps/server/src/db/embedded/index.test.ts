@@ -1,5 +1,6 @@
 import fs from 'node:fs';
 import { syncBuiltinESMExports } from 'node:module';
+import { setImmediate } from 'node:timers/promises';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { onPostgres } from '../../testing/storage.ts';
 import { startTestServer } from '../../testing/test-server.ts';
@@ -18,6 +19,18 @@ describe.skipIf(onPostgres)('the embedded database', async () => {
     });
     await rows('INSERT INTO kept VALUES (1)');
     expect(fsync).toHaveBeenCalled();
+  });
+
+  it('answers requests in the middle of its upkeep', async () => {
+    const vacuumed = new Set();
+    const round = { over: false };
+    void createUpkeep(db)().finally(() => (round.over = true));
+    while (!round.over) {
+      const [row] = await rows('SELECT sum(vacuum_count)::int AS n FROM pg_stat_all_tables');
+      vacuumed.add(row?.n);
+      await setImmediate();
+    }
+    expect(vacuumed.size).toBeGreaterThan(10);
   });
 
   it('stays in proportion to its data while rows are rewritten', async () => {
