@@ -74,6 +74,23 @@ test.each([
   expect([...disk.files.keys()].filter((uri) => !uri.includes(again.user.id))).toEqual([]);
 });
 
+test('a journey begun after the backup is begun again, and the earlier one stays as it was', async () => {
+  const ada = addMember();
+  const backup = { ...ada, user: { ...ada.user }, earlier: [] };
+  await renderApp('/journeys', { as: ada });
+  await press('Begin a new journey');
+  await fill('Name (optional)', 'Harbour Road');
+  await press('Start the new journey');
+  await screen.findByText(/^Good morning/);
+  await tidy(ada);
+  Object.assign(ada, backup);
+  await afterRestoreSignIn(ada);
+
+  await waitFor(() => expect(firstItem(ada)).toMatchObject(WORK));
+  expect(backend.journeyNames.get(ada.user.journeyId)).toBe('Harbour Road');
+  expect(firstItem(backup)).toMatchObject({ notes: '', photos: [] });
+});
+
 test('an app too old for the server says so, and keeps its queue', async () => {
   const ada = addMember();
   await renderApp(`/items/${firstItem(ada).id}`, { as: ada });

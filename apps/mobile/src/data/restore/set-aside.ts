@@ -48,28 +48,46 @@ async function setAside(former: User, user: User): Promise<void> {
   });
 }
 
-/** Another current journey is no loss if the user began anew, or is back at an earlier one. */
+/** Another current journey is no loss if the user only began anew. */
 async function hasLostJourney(former: User, { token, user }: Session): Promise<boolean> {
   if (former.journeyId === null || former.journeyId === user.journeyId) return false;
   if (user.journeyId === null) return true;
+  const { items } = await sessionApi(token)('GET /api/journeys');
+  return !items.some(({ id }) => id === former.journeyId);
+}
+
+/** The server may be back at a journey that the user had ended, which must not take later work. */
+async function withJourneyFor(former: User, session: Session): Promise<Session> {
+  const { token, user } = session;
   const known = storedJourneyList(user.id).read()?.items ?? [];
-  if (known.some(({ id }) => id === user.journeyId)) return false;
-  // Without an answer the journey stays as it is, which loses nothing.
-  return sessionApi(token)('GET /api/journeys').then(
-    ({ items }) => !items.some(({ id }) => id === former.journeyId),
-    () => false,
-  );
+  if (!known.some(({ id }) => id === user.journeyId)) return session;
+  const name = known.find(({ id }) => id === former.journeyId)?.name;
+  const { startDate } = former;
+  const api = sessionApi(token);
+  // A new id, so that the user's other devices also find their journey lost and carry it over.
+  const body = { id: newId(), ...(name && { name }), ...(startDate && { startDate }) };
+  await api('POST /api/journeys', { body });
+  return { token, user: await api('GET /api/me') };
+}
+
+/** The session to go on with if the former user's journey is lost, and otherwise null. */
+async function afterLoss(former: User, session: Session): Promise<Session | null> {
+  if (former.id !== session.user.id) return former.email === session.user.email ? session : null;
+  return (await hasLostJourney(former, session)) ? withJourneyFor(former, session) : null;
 }
 
 /**
  * After a restore, an address may lead to another account than before, or to one without its
- * journey. Call it before the session begins, with the users whom this device remembers.
+ * journey. Call it with the users whom this device remembers, and begin the session that it gives.
  */
-export async function setAsideLostJourneys(session: Session, remembered: User[]): Promise<void> {
-  const { user } = session;
+export async function setAsideLostJourneys(offered: Session, remembered: User[]): Promise<Session> {
+  let session = offered;
   for (const former of remembered) {
-    const isLost =
-      former.id === user.id ? await hasLostJourney(former, session) : former.email === user.email;
-    if (isLost) await setAside(former, user);
+    // Without an answer the journey stays on the device as it is, which loses nothing.
+    const next = await afterLoss(former, session).catch(() => null);
+    if (!next) continue;
+    session = next;
+    await setAside(former, session.user);
   }
+  return session;
 }

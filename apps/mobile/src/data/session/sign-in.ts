@@ -40,9 +40,9 @@ export async function linkAddress(linkToken: string): Promise<string> {
 export async function signIn(proof: RouteRequest<'POST /api/sessions'>['body']): Promise<void> {
   const label = deviceLabel();
   const body = { ...proof, ...(label && { deviceLabel: label }) };
-  const session = await publicApi('POST /api/sessions', { body });
-  readmit(session.user.id);
-  await setAsideLostJourneys(session, rememberedUsers());
+  const offered = await publicApi('POST /api/sessions', { body });
+  readmit(offered.user.id);
+  const session = await setAsideLostJourneys(offered, rememberedUsers());
   const previous = currentSession();
   forgetReports(session.user.id);
   saveSession(session);
