@@ -1,5 +1,8 @@
 import type { Category, SubCategory } from '@tidy/domain';
 
+/** FlashList would fill the screen two rows at a time, and lay the page out after each pair. */
+export const ROWS_AT_ONCE = { initialDrawBatchSize: 16 };
+
 /** The list is flat, so each row knows whether it draws the top or the bottom of its card. */
 export interface CardEnds {
   first: boolean;

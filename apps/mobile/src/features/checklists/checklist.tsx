@@ -8,7 +8,7 @@ import { subCategoryName } from '@/features/journey';
 import { ListCell } from '@/platform/list-cell';
 import { size, useWhileAwake } from '@/ui';
 import { CategoryHeader } from './category-header';
-import { checklistRows, type ChecklistRow } from './checklist-rows';
+import { checklistRows, ROWS_AT_ONCE, type ChecklistRow } from './checklist-rows';
 import type { OpenSheet } from './checklist-sheets';
 import { ItemRow } from './item-row';
 import { AddRow, HeadingRow } from './section-rows';
@@ -19,8 +19,6 @@ interface ChecklistProps {
 }
 
 const DRAW_DISTANCE = 250;
-/** FlashList would fill the screen two rows at a time, and lay the page out after each pair. */
-const ROWS_AT_ONCE = { initialDrawBatchSize: 16 };
 
 export function Checklist({ category, onOpen }: ChecklistProps): ReactElement {
   return <Rows category={useWhileAwake(category)} onOpen={onOpen} />;

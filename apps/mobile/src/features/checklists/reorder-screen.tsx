@@ -31,6 +31,7 @@ import {
   TopBar,
   useHasLargeText,
 } from '@/ui';
+import { ROWS_AT_ONCE } from './checklist-rows';
 
 /** Dragging draws every row at once, which a longer list cannot afford. */
 const MAX_DRAGGABLE_ROWS = 100;
@@ -127,6 +128,7 @@ export function ReorderScreen(): ReactElement {
         <Column style={styles.fill}>
           <FlashList
             data={items}
+            overrideProps={ROWS_AT_ONCE}
             CellRendererComponent={ListCell}
             keyExtractor={(item) => item.id}
             renderItem={({ item, index }) => renderRow(item, index)}
