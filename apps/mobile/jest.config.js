@@ -33,7 +33,6 @@ const ESM_PACKAGES = [
   'thumbhash',
   'until-async',
   'uuid',
-  'uuid',
 ];
 
 // The presets set these, but Jest takes them only at the top level.
