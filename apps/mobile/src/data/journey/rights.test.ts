@@ -1,6 +1,6 @@
 import { mayMake } from './rights';
 
-const newBag = { type: 'bag', id: 'b', set: { planId: 'p', destination: 'bin', deleted: false } };
+const newBag = { type: 'bag', id: 'b', set: { planId: 'p', destination: 'bin' } };
 const tick = { type: 'item', id: 'i', set: { done: true } };
 
 test.each([

@@ -27,13 +27,9 @@ export const RIGHTS: Record<Role, Rights> = {
   watcher: rightsOf('watcher'),
 };
 
-const deletes = ({ set }: Edit): boolean => 'deleted' in set && set.deleted === true;
-
 /** An edit that repeats the fields its record was made with counts as making it. */
 export function mayMake(role: Role, edits: readonly Edit[]): boolean {
-  return edits.every(
-    (edit) => mayEdit(role, edit, false) || (!deletes(edit) && mayEdit(role, edit, true)),
-  );
+  return edits.every((edit) => mayEdit(role, edit, false) || mayEdit(role, edit, true));
 }
 
 export class NotAllowedError extends Error {
