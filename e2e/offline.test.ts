@@ -80,6 +80,35 @@ test("two tabs show each other's ticks without a connection", async ({ phone, me
   for (const tab of [phone, otherTab]) await expect(text(tab, '2 of 10')).toBeVisible();
 });
 
+for (const behind of [1, 120]) {
+  test(`a tab that missed ${behind} of another's changes catches up before it writes`, async ({
+    phone,
+    member,
+  }) => {
+    const [first, second] = await clothesOf(member);
+    await untilInstalled(phone);
+    await phone.context().setOffline(true);
+    // As in a frozen tab, no word of the other's changes arrives.
+    await phone.context().addInitScript(() => (BroadcastChannel.prototype.postMessage = () => {}));
+    const sleeper = await phone.context().newPage();
+    await sleeper.goto('/checklists/clothing');
+    await expect(text(sleeper, '0 of 10')).toBeVisible();
+
+    await phone.goto(`/items/${first.id}`);
+    for (let length = 1; length < behind; length += 1) {
+      await field(phone, 'Notes').fill('x'.repeat(length));
+    }
+    await phone.goto('/checklists/clothing');
+    await checkbox(phone, first.title).click();
+    await expect(text(phone, '1 of 10')).toBeVisible();
+
+    await checkbox(sleeper, second.title).click();
+    await expect(text(sleeper, '2 of 10')).toBeVisible();
+    await phone.reload();
+    await expect(text(phone, '2 of 10')).toBeVisible();
+  });
+}
+
 test('a journey begun in Los Angeles has the same dates in Auckland', async ({
   server,
   openDevice,
