@@ -56,7 +56,7 @@ export function createConnection(
   api: Api,
   journeyId: string,
   storage: JourneyStorage,
-  beforeStoring: () => void,
+  { beforeStoring, isShared }: { beforeStoring: () => void; isShared: () => boolean },
 ): Connection {
   const state = createStore(() => UNOPENED);
   let schedule: SyncSchedule | undefined;
@@ -127,7 +127,7 @@ export function createConnection(
   }
 
   function run(): () => void {
-    const own = createSyncSchedule({ sync, isVisible, random: Math.random });
+    const own = createSyncSchedule({ sync, isVisible, isShared, random: Math.random });
     schedule = own;
     const stops = [own.stop];
     // While it rested, another tab may have stored something.

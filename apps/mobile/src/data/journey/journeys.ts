@@ -55,7 +55,11 @@ export function openJourneys(session: Session): Journeys {
     const storage = journeyStorage(user, journeyId);
     const known =
       connections.get(journeyId) ??
-      createConnection(api, journeyId, storage, () => noteHeld(user, journeyId));
+      createConnection(api, journeyId, storage, {
+        beforeStoring: () => noteHeld(user, journeyId),
+        isShared: () =>
+          list.getState().items.some(({ id, guests }) => id === journeyId && guests.length > 0),
+      });
     connections.set(journeyId, known);
     return known;
   }

@@ -2,14 +2,14 @@ import { AFTER_EDIT_MS, createSyncSchedule, POLL_MS } from './sync-schedule';
 
 const pass = (ms) => jest.advanceTimersByTimeAsync(ms);
 
-function start({ works = () => true, isVisible = () => true } = {}) {
+function start({ works = () => true, isVisible = () => true, isShared = () => false } = {}) {
   const began = Date.now();
   const attempts = [];
   const sync = async () => {
     attempts.push(Date.now() - began);
     return works();
   };
-  return { attempts, schedule: createSyncSchedule({ sync, isVisible, random: () => 0 }) };
+  return { attempts, schedule: createSyncSchedule({ sync, isVisible, isShared, random: () => 0 }) };
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -18,9 +18,16 @@ test('steady typing does not put the sync off', async () => {
   const { attempts, schedule } = start();
   for (let key = 0; key < 4; key++) {
     schedule.soon();
-    await pass(AFTER_EDIT_MS / 4);
+    await pass(AFTER_EDIT_MS.alone / 4);
   }
-  expect(attempts).toEqual([AFTER_EDIT_MS]);
+  expect(attempts).toEqual([AFTER_EDIT_MS.alone]);
+});
+
+test('an edit of a shared journey is sent sooner', async () => {
+  const { attempts, schedule } = start({ isShared: () => true });
+  schedule.soon();
+  await pass(AFTER_EDIT_MS.alone);
+  expect(attempts).toEqual([AFTER_EDIT_MS.shared]);
 });
 
 test('an edit made during a sync gets a sync of its own afterwards', async () => {
@@ -30,7 +37,7 @@ test('an edit made during a sync gets a sync of its own afterwards', async () =>
   await pass(100);
   schedule.soon();
   await pass(5000);
-  expect(attempts).toEqual([0, 1000 + AFTER_EDIT_MS]);
+  expect(attempts).toEqual([0, 1000 + AFTER_EDIT_MS.alone]);
 });
 
 test('it polls only while the app is visible', async () => {

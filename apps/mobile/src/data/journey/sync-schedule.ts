@@ -1,4 +1,5 @@
-export const AFTER_EDIT_MS = 150;
+/** Others wait for a shared journey's edits. Alone, fewer requests spare the battery and the taps. */
+export const AFTER_EDIT_MS = { shared: 150, alone: 2_000 };
 export const POLL_MS = 30_000;
 const FIRST_RETRY_MS = 2_000;
 const LAST_RETRY_MS = 60_000;
@@ -7,6 +8,7 @@ interface Needs {
   /** Makes one attempt and says whether it worked. */
   readonly sync: () => Promise<boolean>;
   readonly isVisible: () => boolean;
+  readonly isShared: () => boolean;
   readonly random: () => number;
 }
 
@@ -19,7 +21,7 @@ export interface SyncSchedule {
 }
 
 /** Decides when to sync. One attempt runs at a time. */
-export function createSyncSchedule({ sync, isVisible, random }: Needs): SyncSchedule {
+export function createSyncSchedule({ sync, isVisible, isShared, random }: Needs): SyncSchedule {
   let timer: ReturnType<typeof setTimeout> | undefined;
   let running = false;
   let stopped = false;
@@ -42,9 +44,11 @@ export function createSyncSchedule({ sync, isVisible, random }: Needs): SyncSche
   function planNext(): void {
     if (asked === 'now') runIn(0);
     else if (failures > 0) runIn(retryDelay());
-    else if (asked === 'soon') runIn(AFTER_EDIT_MS);
+    else if (asked === 'soon') runIn(editDelay());
     else if (isVisible()) runIn(POLL_MS);
   }
+
+  const editDelay = (): number => AFTER_EDIT_MS[isShared() ? 'shared' : 'alone'];
 
   // Spread at random, so that devices do not all return together after an outage.
   function retryDelay(): number {
@@ -55,7 +59,7 @@ export function createSyncSchedule({ sync, isVisible, random }: Needs): SyncSche
     soon() {
       if (asked) return;
       asked = 'soon';
-      if (failures === 0) runIn(AFTER_EDIT_MS);
+      if (failures === 0) runIn(editDelay());
     },
     now() {
       asked = 'now';
