@@ -4,6 +4,7 @@ import { build } from 'esbuild';
 import manifest from '../../package.json' with { type: 'json' };
 import { announce } from '../progress.ts';
 import { projectRoot } from '../project-paths.ts';
+import { checkLazyImports } from './lazy-imports.ts';
 import { licenceNotices } from './licence-notices.ts';
 
 const dist = join(projectRoot, 'dist');
@@ -47,6 +48,7 @@ export async function bundleCommand(): Promise<void> {
     metafile: true,
     logLevel: 'warning',
   });
+  await checkLazyImports(projectRoot, metafile);
   for (const [from, to] of Object.entries(SHIPPED_FOLDERS)) {
     await cp(join(projectRoot, from), join(dist, to), { recursive: true });
   }

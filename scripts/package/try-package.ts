@@ -46,6 +46,8 @@ async function visitAsMember(server: RunningServer): Promise<void> {
   const picture = sharp({ create: { width: 8, height: 8, channels: 3, background: 'teal' } });
   const body = new Uint8Array(await picture.png().toBuffer());
   assert.equal((await fetch(url, { method: 'PUT', body })).status, 204);
+  const download = await fetch((await api('POST /api/me/export')).url);
+  assert.match(await download.text(), /^PK.*checklist\.csv/s);
 }
 
 /** Packs what `bundleCommand` made, and runs the command far from the source and its tools. */

@@ -17,7 +17,7 @@ const chunkSize = 1024 * 1024;
 
 /** A gzipped tar file. It takes the next entry only once the reader has taken the last. */
 export async function* packEntries(entries: AsyncIterable<Entry>): Bytes {
-  const tar = (await import('tar-stream')).pack();
+  const tar = (await import('tar-stream')).default.pack();
   async function fill(): Promise<void> {
     for await (const { name, content } of entries) {
       await new Promise<void>((resolve, reject) => {
@@ -40,7 +40,7 @@ export async function* packEntries(entries: AsyncIterable<Entry>): Bytes {
 
 /** Ends without an error only when the checksum of the whole file was right. */
 export async function* unpackEntries(bytes: Bytes): AsyncIterable<Entry> {
-  const tar = (await import('tar-stream')).extract();
+  const tar = (await import('tar-stream')).default.extract();
   // A failure reaches the loop below, through `tar`.
   const feeding = pipeline(bytes, createGunzip({ chunkSize }), tar).catch(() => {});
   try {

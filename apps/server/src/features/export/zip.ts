@@ -11,8 +11,8 @@ export interface ZippedFile {
  * breaks the stream, so that half an archive never passes for a whole one.
  */
 export async function zipOf(files: AsyncIterable<ZippedFile>, mtime: Date): Promise<Readable> {
-  const { ZipFile } = await import('yazl');
-  const zip = new ZipFile();
+  const { default: yazl } = await import('yazl');
+  const zip = new yazl.ZipFile();
   const output = new PassThrough();
   const closed = new AbortController();
   const fail = (error: Error): void => void output.destroy(error);
