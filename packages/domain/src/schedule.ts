@@ -6,6 +6,8 @@ import type { PlanFields } from './records.ts';
 /** The dates that a plan gave. As one field, it is stored, undone and merged in one piece. */
 export type Schedule = NonNullable<PlanFields['schedule']>;
 
+type ScheduledDay = Schedule['days'][number];
+
 export type Calendar = Pick<PlanFields, 'weekdays' | 'pause'>;
 type Plan = Calendar & Pick<PlanFields, 'startDate' | 'schedule'>;
 
@@ -42,6 +44,20 @@ export function moveSchedule(schedule: Schedule, move: (day: Day) => Day): Sched
   };
 }
 
+// Ids that were never split out of a text are found several times faster in a map.
+const listsOfIds = new WeakMap<ScheduledDay, readonly string[]>();
+
+/** A day's ids are one text, since thousands of short ones are slow to store and to send. */
+export function scheduledDay(day: Day, ids: readonly string[]): ScheduledDay {
+  const scheduled = { day, itemIds: ids.join(' ') };
+  listsOfIds.set(scheduled, ids);
+  return scheduled;
+}
+
+export function idsOn(scheduled: ScheduledDay): readonly string[] {
+  return listsOfIds.get(scheduled) ?? (scheduled.itemIds ? scheduled.itemIds.split(' ') : []);
+}
+
 // The journey is built anew for each tick, and must not go through thousands of ids each time.
 const lastMoves = new WeakMap<Schedule, { basis: string; moved: Schedule }>();
 const indexes = new WeakMap<Schedule, ReadonlyMap<string, Day>>();
@@ -69,7 +85,7 @@ export function daysOfItems(schedule: Schedule): ReadonlyMap<string, Day> {
   const known = indexes.get(schedule);
   if (known) return known;
   const index = new Map<string, Day>();
-  for (const { day, itemIds } of schedule.days) for (const id of itemIds) index.set(id, day);
+  for (const each of schedule.days) for (const id of idsOn(each)) index.set(id, each.day);
   indexes.set(schedule, index);
   return index;
 }

@@ -27,7 +27,9 @@ const content = ({ categories }: Journey) =>
 
 /** The test servers count their ids alike, whereas real journeys share none. */
 const withOtherIds = (journey: Journey): Journey =>
-  JSON.parse(JSON.stringify(journey).replaceAll(/"[\da-f]{4}([\da-f-]{32})"/g, '"ffff$1"'));
+  JSON.parse(
+    JSON.stringify(journey).replaceAll(/(?<=[" ])[\da-f]{4}([\da-f-]{32})(?=[" ])/g, 'ffff$1'),
+  );
 
 it('brings all the work of a lost journey into a new one, and only once', async () => {
   const [old, fresh] = [await household().addDevice(), await household().addDevice()];

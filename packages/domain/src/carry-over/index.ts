@@ -2,6 +2,7 @@ import { addFarewell, findFarewell } from '../finishing/farewells.ts';
 import type { Journey } from '../journey.ts';
 import { findCategory } from '../journey-queries.ts';
 import type { Edit, EditOf } from '../records.ts';
+import { idsOn, scheduledDay } from '../schedule.ts';
 import { carryChecklist, type CarryOver } from './checklist.ts';
 
 export { withAddedFields } from './added-fields.ts';
@@ -13,10 +14,12 @@ function planChanges(
   itemIds: ReadonlyMap<string, string>,
 ): EditOf<'plan'>['set'] {
   if (!schedule || present.schedule) return {};
-  const days = schedule.days.map(({ day, itemIds: ids }) => ({
-    day,
-    itemIds: ids.flatMap((id) => itemIds.get(id) ?? []),
-  }));
+  const days = schedule.days.map((each) =>
+    scheduledDay(
+      each.day,
+      idsOn(each).flatMap((id) => itemIds.get(id) ?? []),
+    ),
+  );
   return { pace, finishDate, weekdays, pause, earlierPauses, schedule: { ...schedule, days } };
 }
 

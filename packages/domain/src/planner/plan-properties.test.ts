@@ -51,8 +51,8 @@ const holds = (check) =>
   );
 
 /** In the method's order. An item that only follows its category's hand-set date is left out. */
-const plannedDates = ({ categories }, { schedule }) => {
-  const scheduled = new Set(schedule.days.flatMap(({ itemIds }) => itemIds));
+const plannedDates = ({ categories }, plan) => {
+  const scheduled = new Set(plan.days().flatMap(({ ids }) => ids));
   return categories
     .filter(({ percent }) => percent < 100)
     .flatMap((category) => [

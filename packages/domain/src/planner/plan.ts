@@ -2,17 +2,18 @@ import { CATEGORY_KINDS } from '../categories.ts';
 import type { Day } from '../days.ts';
 import type { Category, Journey } from '../journey.ts';
 import type { Edit } from '../records.ts';
-import { currentSchedule, type Schedule } from '../schedule.ts';
+import { currentSchedule, idsOn, type Schedule } from '../schedule.ts';
 import { firstDayOf, planProblem, settledChoice } from './choice.ts';
 import type { PlanChoice, PlanProblem } from './choice.ts';
 import { doneItemsOf, openCount } from './progress.ts';
-import { dealOut, spanStages, weekEach, type Stage } from './spread.ts';
-import { dayBook, standingCategoryDates } from './standing-dates.ts';
+import { dealOut, spanStages, weekEach, type Span, type Stage } from './spread.ts';
+import { asScheduled, dayBook, standingCategoryDates, type DayOfItems } from './standing-dates.ts';
 import { tidyingDays, type TidyingDays } from './tidying-days.ts';
 
-/** The fields of the plan's record that planning sets. */
 export interface Plan extends PlanChoice {
-  readonly schedule: Schedule;
+  readonly categories: Schedule['categories'];
+  /** Worked out on demand, since it goes through every item and a preview does without it. */
+  readonly days: () => DayOfItems[];
 }
 
 export type Planning = { problem: PlanProblem; plan?: never } | { problem?: never; plan: Plan };
@@ -35,9 +36,10 @@ function workOf({ categories }: Journey, firstDay: Day): Work[] {
   return categories
     .filter(({ percent }) => percent < 100)
     .map((category) => {
+      const { itemCount, doneCount } = category;
       const stranded = category.dueDateEdited && category.dueDate < firstDay;
       const fixedDate = category.dueDateEdited && !stranded ? category.dueDate : null;
-      return { category, stranded, fixedDate, openIds: openIdsOf(category) };
+      return { category, stranded, fixedDate, openCount: itemCount - doneCount };
     });
 }
 
@@ -52,7 +54,7 @@ function dayCountOf(journey: Journey, choice: PlanChoice, days: TidyingDays): nu
   return Math.max(Math.ceil(weeks * weekdays.length * left), 1);
 }
 
-function scheduleFor(journey: Journey, choice: PlanChoice, today: Day): Schedule {
+function planOf(journey: Journey, choice: PlanChoice, today: Day): Plan {
   const days = tidyingDays({ ...journey, ...choice }, firstDayOf(journey, today));
   const positionOf = (day: Day): number => days.countUntil(day) - 1;
   const work = workOf(journey, days.at(0));
@@ -62,55 +64,70 @@ function scheduleFor(journey: Journey, choice: PlanChoice, today: Day): Schedule
     : weekEach(work, positionOf);
 
   const categories = standingCategoryDates(journey);
-  const { place, days: placed } = dayBook();
-  for (const [nth, { category, openIds, stranded }] of work.entries()) {
+  const toDeal: { category: Category; span: Span }[] = [];
+  for (const [nth, { category, stranded }] of work.entries()) {
     const span = spans[nth];
     if (!span) continue;
     categories[category.kind] = days.at(span.last);
-    if (!spreads || stranded) continue;
-    for (const { position, ids } of dealOut(openIds, span)) place(days.at(position), ids);
+    if (spreads && !stranded) toDeal.push({ category, span });
   }
 
-  // What is done keeps the date that it had, so that looking back compares like with like.
-  for (const category of journey.categories) {
-    const followed = category.dueDateEdited ? category.dueDate : categories[category.kind];
-    for (const { id, dueDate, dueDateEdited } of doneItemsOf(category)) {
-      if (!dueDateEdited && (spreads || dueDate !== followed)) place(dueDate, [id]);
+  function placeItems(): DayOfItems[] {
+    const { place, days: placed } = dayBook();
+    for (const { category, span } of toDeal) {
+      for (const { position, ids } of dealOut(openIdsOf(category), span))
+        place(days.at(position), ids);
     }
+    // What is done keeps the date that it had, so that looking back compares like with like.
+    for (const category of journey.categories) {
+      const followed = category.dueDateEdited ? category.dueDate : categories[category.kind];
+      for (const { id, dueDate, dueDateEdited } of doneItemsOf(category)) {
+        if (!dueDateEdited && (spreads || dueDate !== followed)) place(dueDate, [id]);
+      }
+    }
+    return placed();
   }
 
-  return { startDate: journey.startDate, categories, days: placed() };
+  return { ...choice, categories, days: placeItems };
 }
 
 /** Gives all that is still open new dates from today on. It never touches a date the user set. */
 export function planFrom(journey: Journey, wanted: PlanChoice, today: Day): Planning {
   const problem = planProblem(journey, wanted, today);
   if (problem) return { problem };
-  const choice = settledChoice(wanted);
-  return { plan: { ...choice, schedule: scheduleFor(journey, choice, today) } };
+  return { plan: planOf(journey, settledChoice(wanted), today) };
 }
 
-const isSameList = <T>(
-  a: readonly T[],
-  b: readonly T[],
-  same: (a: T, b?: T) => boolean = Object.is,
+const isSameList = <A, B>(
+  a: readonly A[],
+  b: readonly B[],
+  same: (a: A, b?: B) => boolean = Object.is,
 ): boolean => a.length === b.length && a.every((each, nth) => same(each, b[nth]));
 
-export function isAdopted(
-  journey: Journey,
-  { pace, finishDate, weekdays, schedule }: Plan,
-): boolean {
-  const { days } = currentSchedule(journey);
+export function isAdopted(journey: Journey, plan: Plan): boolean {
   const categories = standingCategoryDates(journey);
   return (
-    pace === journey.pace &&
-    finishDate === journey.finishDate &&
-    isSameList(weekdays, journey.weekdays) &&
-    CATEGORY_KINDS.every((kind) => categories[kind] === schedule.categories[kind]) &&
-    isSameList(days, schedule.days, (a, b) => a.day === b?.day && isSameList(a.itemIds, b.itemIds))
+    plan.pace === journey.pace &&
+    plan.finishDate === journey.finishDate &&
+    isSameList(plan.weekdays, journey.weekdays) &&
+    CATEGORY_KINDS.every((kind) => categories[kind] === plan.categories[kind]) &&
+    isSameList(
+      currentSchedule(journey).days,
+      plan.days(),
+      (standing, planned) =>
+        standing.day === planned?.day && isSameList(idsOn(standing), planned.ids),
+    )
   );
 }
 
-export function adoptPlan({ id }: Pick<Journey, 'id'>, plan: Plan): Edit[] {
-  return [{ type: 'plan', id, set: plan }];
+/** The fields of the plan's record that planning sets. */
+export function fieldsOfPlan(
+  { startDate }: Journey,
+  { categories, days, ...choice }: Plan,
+): PlanChoice & { schedule: Schedule } {
+  return { ...choice, schedule: { startDate, categories, days: asScheduled(days()) } };
+}
+
+export function adoptPlan(journey: Journey, plan: Plan): Edit[] {
+  return [{ type: 'plan', id: journey.id, set: fieldsOfPlan(journey, plan) }];
 }

@@ -3,19 +3,19 @@ import type { Day } from '../days.ts';
 
 /** A category that still has work in it. */
 export interface Stage {
-  readonly openIds: readonly string[];
+  readonly openCount: number;
   /** The date that the user gave it, unless that has passed. */
   readonly fixedDate: Day | null;
 }
 
 /** The first and the last of a stage's days, as positions in a row of days. */
-interface Span {
+export interface Span {
   readonly first: number;
   readonly last: number;
 }
 
 /** An empty category still needs a day on which to be filled. */
-const weightOf = ({ openIds }: Stage): number => Math.max(openIds.length, 1);
+const weightOf = ({ openCount }: Stage): number => Math.max(openCount, 1);
 
 const totalWeight = (stages: readonly Stage[]): number =>
   stages.reduce((sum, stage) => sum + weightOf(stage), 0);

@@ -1,12 +1,20 @@
 import type { Day } from '../days.ts';
 import type { Journey } from '../journey.ts';
 import { itemsOf } from '../journey-queries.ts';
-import { currentSchedule, daysOfItems, type Schedule } from '../schedule.ts';
+import { currentSchedule, daysOfItems, scheduledDay, type Schedule } from '../schedule.ts';
+
+export interface DayOfItems {
+  readonly day: Day;
+  readonly ids: readonly string[];
+}
+
+export const asScheduled = (days: readonly DayOfItems[]): Schedule['days'] =>
+  days.map(({ day, ids }) => scheduledDay(day, ids));
 
 /** Gathers items under their days. */
 export function dayBook(): {
   place: (day: Day, ids: string[]) => void;
-  days: () => Schedule['days'];
+  days: () => DayOfItems[];
 } {
   const idsByDay = new Map<Day, string[]>();
   return {
@@ -16,9 +24,7 @@ export function dayBook(): {
       else idsByDay.set(day, ids);
     },
     days: () =>
-      [...idsByDay]
-        .map(([day, itemIds]) => ({ day, itemIds }))
-        .sort((a, b) => (a.day < b.day ? -1 : 1)),
+      [...idsByDay].map(([day, ids]) => ({ day, ids })).sort((a, b) => (a.day < b.day ? -1 : 1)),
   };
 }
 
@@ -41,5 +47,9 @@ export function standingSchedule(journey: Journey): Schedule {
       if (day) place(day, [id]);
     }
   }
-  return { startDate: journey.startDate, categories: standingCategoryDates(journey), days: days() };
+  return {
+    startDate: journey.startDate,
+    categories: standingCategoryDates(journey),
+    days: asScheduled(days()),
+  };
 }

@@ -9,6 +9,7 @@ import {
   orderKey,
   pace,
   photoPhase,
+  spacedIds,
   text,
   weekdays,
 } from './values.ts';
@@ -36,10 +37,10 @@ const schedule = type({
     komono: day,
     sentimental: day,
   },
-  days: type({ '+': 'reject', day, itemIds: id.array() }).array(),
+  days: type({ '+': 'reject', day, itemIds: spacedIds }).array(),
 }).narrow(
   ({ days }, context) =>
-    days.reduce((sum, { itemIds }) => sum + Math.max(itemIds.length, 1), 0) <= MAX_SCHEDULED ||
+    days.reduce((sum, { itemIds }) => sum + itemIds.split(' ').length, 0) <= MAX_SCHEDULED ||
     context.reject({ message: `must hold at most ${MAX_SCHEDULED} items` }),
 );
 

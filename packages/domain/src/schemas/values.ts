@@ -18,6 +18,11 @@ const INSTANT = /^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d{1,9})?)?(Z|[+-]\d\d:\d\d)
 
 export const id = stringThat((value) => UUID.test(value), 'must be a UUID in lower case');
 
+export const spacedIds = stringThat(
+  (value) => value === '' || value.split(' ').every((each) => UUID.test(each)),
+  'must be UUIDs in lower case, with one space between them',
+);
+
 export const day = stringThat(
   isDay,
   `must be a real date written YYYY-MM-DD, from ${EARLIEST_DAY} to ${LATEST_DAY}`,

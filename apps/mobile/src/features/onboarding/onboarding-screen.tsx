@@ -140,7 +140,7 @@ export function OnboardingScreen(): ReactElement {
             choice={choice}
             problem={problem}
             from={startDate > today ? startDate : today}
-            onChange={setChoice}
+            onChange={(change) => setChoice({ ...choice, ...change })}
           />
         )}
         {categories && <DueDatePreview categories={categories} pace={choice.pace} today={today} />}

@@ -1,13 +1,12 @@
 import { useLingui } from '@lingui/react/macro';
-import { addDays, PACES, weekdayOf, type Day, type Pace } from '@tidy/domain';
+import { addDays, PACES, type Day, type Pace } from '@tidy/domain';
 import type { PlanChoice, PlanProblem } from '@tidy/domain/planner';
 import { memo, type ReactElement } from 'react';
-import { DateField, formatDay, Stack, Text } from '@/ui';
-import { Chips, ToggleChips } from '@/ui/choices';
+import { DateField, Stack, Text } from '@/ui';
+import { Chips } from '@/ui/choices';
 import { planProblemText } from './plan-words';
+import { WeekdaysField } from './weekdays-field';
 
-const A_MONDAY = '2024-01-01';
-const WEEK = Array.from({ length: 7 }, (_, nth) => addDays(A_MONDAY, nth));
 const DAYS_TO_PROPOSED_FINISH = 120;
 
 interface PaceFieldsProps {
@@ -15,7 +14,8 @@ interface PaceFieldsProps {
   problem: PlanProblem | undefined;
   /** The day from which a finish date is proposed. */
   from: Day;
-  onChange: (choice: PlanChoice) => void;
+  /** Gets the answers that have changed, and maybe others. */
+  onChange: (change: Partial<PlanChoice>) => void;
 }
 
 export const PaceFields = memo(function PaceFields(props: PaceFieldsProps): ReactElement {
@@ -52,23 +52,11 @@ export const PaceFields = memo(function PaceFields(props: PaceFieldsProps): Reac
         />
       )}
       {choice.pace !== 'weekEach' && (
-        <Stack gap="xs">
-          <Text variant="label" color="soft" aria-hidden>{t`Days you can tidy`}</Text>
-          <ToggleChips
-            label={t`Days you can tidy`}
-            options={WEEK.map((day) => ({
-              value: weekdayOf(day),
-              label: formatDay(day, 'shortWeekday'),
-            }))}
-            values={choice.weekdays}
-            onChange={(weekdays) => onChange({ ...choice, weekdays })}
-          />
-          {problem === 'noWeekdays' && (
-            <Text role="alert" variant="small" color="danger">
-              {error}
-            </Text>
-          )}
-        </Stack>
+        <WeekdaysField
+          weekdays={choice.weekdays}
+          error={problem === 'noWeekdays' ? error : undefined}
+          onChange={onChange}
+        />
       )}
     </Stack>
   );

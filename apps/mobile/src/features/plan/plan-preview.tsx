@@ -28,7 +28,7 @@ export function PlanPreview({ journey, plan, adopted, today }: PlanPreviewProps)
       <RowGroup>
         {ahead.map((category) => {
           const { kind, dueDate, dueDateEdited } = category;
-          const newDate = dueDateEdited ? dueDate : plan.schedule.categories[kind];
+          const newDate = dueDateEdited ? dueDate : plan.categories[kind];
           return (
             <Row
               key={kind}

@@ -8,7 +8,7 @@ import {
   planFrom,
   type PlanChoice,
 } from '@tidy/domain/planner';
-import { memo, useMemo, useState, type ReactElement } from 'react';
+import { memo, useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useJourney } from '@/data/journey';
 import { useToday } from '@/data/today';
 import { SyncPill, useChange } from '@/features/journey';
@@ -25,20 +25,19 @@ export function PlanScreen(): ReactElement {
   const journey = useJourney();
   const today = useToday();
   const change = useChange();
-  const [picked, setPicked] = useState<PlanChoice>();
-  const { pace, finishDate, weekdays } = picked ?? journey;
+  const [picked, setPicked] = useState<Partial<PlanChoice>>();
+  const pick = useCallback(
+    (answers: Partial<PlanChoice>) => setPicked((was) => ({ ...was, ...answers })),
+    [],
+  );
+  const { pace, finishDate, weekdays } = { ...journey, ...picked };
   const choice = useMemo(() => ({ pace, finishDate, weekdays }), [pace, finishDate, weekdays]);
   const { plan, problem } = useMemo(
     () => planFrom(journey, choice, today),
     [journey, choice, today],
   );
-  const adopted = plan !== undefined && isAdopted(journey, plan);
+  const adopted = useMemo(() => plan !== undefined && isAdopted(journey, plan), [journey, plan]);
   const finish = plannedFinish(journey);
-  const day = finish && calendarDay(finish, today);
-  const ending =
-    finish && finish < today
-      ? t`It was to end on ${day}. It can move to meet you.`
-      : t`As it stands, it ends on ${day}.`;
 
   function replan(): void {
     if (plan) void change(adoptPlan(journey, plan), t`Your plan has new dates`);
@@ -47,21 +46,14 @@ export function PlanScreen(): ReactElement {
   return (
     <Screen
       title={t`Your plan`}
-      topBar={
-        <TopBar onBack={() => goBack('/')}>
-          <SyncPill />
-        </TopBar>
-      }
+      topBar={<PlanBar />}
       footer={
         finish && !adopted ? (
           <Button label={t`Use these dates`} disabled={!plan} onPress={replan} />
         ) : undefined
       }
     >
-      <Header
-        title={t`Your plan`}
-        below={finish ? ending : t`Everything is done, so there is nothing to plan.`}
-      />
+      <PlanHeader finish={finish} today={today} />
       {finish && (
         <Stack gap="xl">
           <PauseNotice journey={journey} today={today} />
@@ -70,7 +62,7 @@ export function PlanScreen(): ReactElement {
             choice={choice}
             problem={problem}
             from={firstDayOf(journey, today)}
-            onChange={setPicked}
+            onChange={pick}
           />
           {plan && !adopted && <StretchNote journey={journey} plan={plan} today={today} />}
           {plan && <PlanPreview journey={journey} plan={plan} adopted={adopted} today={today} />}
@@ -81,6 +73,29 @@ export function PlanScreen(): ReactElement {
     </Screen>
   );
 }
+
+const PlanBar = memo(function PlanBar() {
+  return (
+    <TopBar onBack={() => goBack('/')}>
+      <SyncPill />
+    </TopBar>
+  );
+});
+
+const PlanHeader = memo(function PlanHeader({ finish, today }: { finish: Day | null; today: Day }) {
+  const { t } = useLingui();
+  const day = finish && calendarDay(finish, today);
+  const ending =
+    finish && finish < today
+      ? t`It was to end on ${day}. It can move to meet you.`
+      : t`As it stands, it ends on ${day}.`;
+  return (
+    <Header
+      title={t`Your plan`}
+      below={finish ? ending : t`Everything is done, so there is nothing to plan.`}
+    />
+  );
+});
 
 const PauseOffer = memo(function PauseOffer({ today }: { today: Day }) {
   const { t } = useLingui();

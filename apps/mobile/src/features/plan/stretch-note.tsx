@@ -19,7 +19,7 @@ export function StretchNote({ journey, plan, today }: StretchNoteProps): ReactEl
   const days = journey.categories
     .filter(({ percent }) => percent < 100)
     .map(({ kind, dueDate, dueDateEdited }) =>
-      daysBetween(today, dueDateEdited ? dueDate : plan.schedule.categories[kind]),
+      daysBetween(today, dueDateEdited ? dueDate : plan.categories[kind]),
     );
   const perWeek = Math.round(openCount(journey) / Math.max(1, Math.max(...days) / 7));
   if (!outlook || perWeek <= BELIEVABLE * outlook.itemsPerWeek) return null;
