@@ -1,2 +1,3 @@
 export { homesInUse, suggestHomes, type Home } from './homes.ts';
-export { noteExcerpt, searchIn, searchIndex, type Search, type SearchEntry } from './items.ts';
+export { noteExcerpt, searchIndex, type SearchEntry } from './items.ts';
+export { searchIn, type Search } from './matching.ts';

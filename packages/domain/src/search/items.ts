@@ -38,70 +38,20 @@ export function searchIndex(journey: Journey, titleOf: (item: Item) => string): 
   );
 }
 
-interface Step {
-  readonly typed: string;
-  readonly inListOrder: readonly SearchEntry[];
-  readonly ranked: readonly SearchEntry[];
-}
-
-/** How far into the text one has to read to meet every word. -1 when one is not there. */
-function reachOf(text: string, words: readonly string[]): number {
-  let reach = 0;
-  for (const word of words) {
-    const place = text.indexOf(word);
-    if (place < 0) return -1;
-    reach = Math.max(reach, place);
-  }
-  return reach;
-}
-
-function narrow(candidates: readonly SearchEntry[], words: readonly string[]): Omit<Step, 'typed'> {
-  const inListOrder: SearchEntry[] = [];
-  const byTitle: SearchEntry[] = [];
-  const byHome: SearchEntry[] = [];
-  const byNotes: SearchEntry[] = [];
-  for (const entry of candidates) {
-    const reach = reachOf(entry.folded, words);
-    if (reach < 0) continue;
-    inListOrder.push(entry);
-    if (reach < entry.titleEnd) byTitle.push(entry);
-    else (reach < entry.homeEnd ? byHome : byNotes).push(entry);
-  }
-  return { inListOrder, ranked: byTitle.concat(byHome, byNotes) };
-}
-
-/** Gives the items that hold every word: by title first, then by home, then by notes. */
-export type Search = (query: string) => readonly SearchEntry[];
-
-/** A further letter looks only through the last results, and a deleted one looks through none. */
-export function searchIn(index: readonly SearchEntry[]): Search {
-  let trail: Step[] = [];
-  return (query) => {
-    const words = searchWords(query);
-    if (words.length === 0) return [];
-    const typed = words.join(' ');
-    trail = trail.filter((step) => typed.startsWith(step.typed));
-    const last = trail.at(-1);
-    if (last?.typed === typed) return last.ranked;
-    // The word being typed goes first, since it is the one that rules items out.
-    const step = { typed, ...narrow(last?.inListOrder ?? index, words.reverse()) };
-    trail.push(step);
-    return step.ranked;
-  };
-}
-
 const LEAD_IN = 24;
 const EXCERPT_LENGTH = 120;
 
-/** Folding changes lengths, so the place in the written text is found by halving. */
-function endOfMatch(characters: readonly string[], word: string): number {
+/** Where folding has changed lengths, the place in the written text is found by halving. */
+function startOfMatch(characters: readonly string[], word: string, foldedPlace: number): number {
+  const there = characters.slice(foldedPlace, foldedPlace + word.length).join('');
+  if (fold(there).startsWith(word)) return foldedPlace;
   let [low, high] = [0, characters.length];
   while (low < high) {
     const middle = Math.floor((low + high) / 2);
     if (fold(characters.slice(0, middle).join('')).includes(word)) high = middle;
     else low = middle + 1;
   }
-  return high;
+  return high - word.length;
 }
 
 /** The part of the notes that explains a result. Null when its title and home already do. */
@@ -109,7 +59,7 @@ export function noteExcerpt({ item, folded, homeEnd }: SearchEntry, query: strin
   const word = searchWords(query).find((each) => folded.indexOf(each) > homeEnd);
   if (word === undefined) return null;
   const characters = Array.from(item.notes.replace(/\s+/g, ' ').trim());
-  const start = endOfMatch(characters, word) - word.length;
+  const start = startOfMatch(characters, word, folded.indexOf(word) - homeEnd - 1);
   const earliest = Math.max(0, start - LEAD_IN);
   const wordStart = characters.indexOf(' ', earliest) + 1;
   const from = earliest > 0 && wordStart > 0 && wordStart <= start ? wordStart : earliest;

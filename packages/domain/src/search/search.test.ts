@@ -13,7 +13,7 @@ function journeyOf(...items) {
 }
 
 const find = (journey, query, titleOf = ({ title }) => title) =>
-  searchIn(searchIndex(journey, titleOf))(query);
+  searchIn(searchIndex(journey, titleOf))(query, Infinity).best;
 const idsOf = (found) => found.map(({ item }) => item.id);
 
 it.each([
@@ -51,6 +51,12 @@ it('puts titles before homes and homes before notes, and takes words from all th
   expect(idsOf(find(journey, 'hall box hats'))).toEqual(['0']);
 });
 
+it('counts every match, and gives the best of them when few are asked for', () => {
+  const journey = journeyOf({ notes: 'hall' }, { home: 'Hall' }, {}, { title: 'Hall' });
+  const { count, best } = searchIn(searchIndex(journey, ({ title }) => title))('hall', 2);
+  expect([count, idsOf(best)]).toEqual([3, ['3', '1']]);
+});
+
 it('gives the same results whatever was typed before', () => {
   const journey = journeyOf(
     { notes: 'hall かぎ' },
@@ -59,7 +65,7 @@ it('gives the same results whatever was typed before', () => {
   );
   const search = searchIn(searchIndex(journey, ({ title }) => title));
   for (const query of ['h', 'ha', 'hal', 'hall か', 'hat', 'ha', '', 'ｶ', 'ｶｷ', 'ｶｷﾞ', 'か']) {
-    expect(idsOf(search(query))).toEqual(idsOf(find(journey, query)));
+    expect(idsOf(search(query, Infinity).best)).toEqual(idsOf(find(journey, query)));
   }
 });
 

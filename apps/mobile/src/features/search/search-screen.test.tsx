@@ -26,6 +26,27 @@ test('search finds homes and notes without their accents, and opens the item', a
   expect(await screen.findByRole('heading', { name: second.title })).toBeOnTheScreen();
 });
 
+test('a chosen home fills the field, and results that have gone stay out of sight', async () => {
+  await renderApp('/checklists', { as: withHomes().ada });
+  await press('Search');
+  await press(/Étagère/);
+  expect(screen.getByLabelText('Items, notes and homes')).toHaveDisplayValue('Étagère');
+  expect(screen.getByText('Where it lives: Étagère')).toBeOnTheScreen();
+  expect(screen.queryByText('Where things live')).toBeNull();
+
+  const rows = () => screen.queryAllByRole('button', { name: /^(Clothing|Books|Papers|Komono)/ });
+  await type('Items, notes and homes', 'e');
+  await press('Show more');
+  expect(rows()).toHaveLength(36);
+  await type('Items, notes and homes', 'a');
+  expect(rows()).toHaveLength(6);
+  await type('Items, notes and homes', 'zoe');
+  expect(rows()).toHaveLength(1);
+  await type('Items, notes and homes', '');
+  expect(rows()).toHaveLength(0);
+  expect(screen.getByText('Where things live')).toBeOnTheScreen();
+});
+
 test('a home keeps its space through a pause in typing, and a used one takes one press', async () => {
   const { ada, second } = withHomes();
   await renderApp(`/items/${second.id}`, { as: ada });

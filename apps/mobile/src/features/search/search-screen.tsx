@@ -1,11 +1,12 @@
 import { useLingui } from '@lingui/react/macro';
 import { homesInUse, searchIn, searchIndex } from '@tidy/domain/search';
-import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, useCallback, useMemo, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { useJourney } from '@/data/journey';
 import { itemTitle } from '@/features/journey';
 import { goBack, Header, Screen, TextField, TopBar } from '@/ui';
 import { HomeList } from './home-list';
+import { Kept } from './kept';
 import { Results } from './results';
 
 export function SearchScreen(): ReactElement {
@@ -20,33 +21,60 @@ export function SearchScreen(): ReactElement {
 
 /** Holds the query, so that a keystroke leaves the frame around it alone. */
 function Finder() {
-  const { t, i18n } = useLingui();
+  const { i18n } = useLingui();
   const journey = useJourney();
-  const [query, setQuery] = useState('');
+  const [{ query, extensions }, setAsked] = useState({ query: '', extensions: 0 });
+  const [chosen, setChosen] = useState({ home: '', times: 0 });
+  const ask = useCallback((text: string) => setAsked({ query: text, extensions: 0 }), []);
+  const extend = useCallback(
+    () => setAsked((asked) => ({ ...asked, extensions: asked.extensions + 1 })),
+    [],
+  );
+  const choose = useCallback(
+    (home: string) => {
+      setChosen(({ times }) => ({ home, times: times + 1 }));
+      ask(home);
+    },
+    [ask],
+  );
   // oxlint-disable-next-line react/exhaustive-deps -- titles follow the language
   const search = useMemo(() => searchIn(searchIndex(journey, itemTitle)), [journey, i18n.locale]);
-  const homeList = useMemo(
-    () => <HomeList homes={homesInUse(journey)} onChoose={setQuery} />,
-    [journey],
-  );
   const searching = query.trim() !== '';
+  const homeList = useMemo(
+    () => <HomeList homes={homesInUse(journey)} onChoose={choose} />,
+    [journey, choose],
+  );
   return (
     <>
-      <TextField
-        label={t`Items, notes and homes`}
-        value={query}
-        onChangeText={setQuery}
-        autoFocus
-        autoCapitalize="none"
-        autoCorrect={false}
-        clearButtonMode="while-editing"
-        enterKeyHint="search"
-      />
-      {/* Only hidden, as drawing it anew would make the last Backspace the slowest key. */}
-      <View style={searching && styles.hidden}>{homeList}</View>
-      {searching && <Results search={search} query={query} />}
+      <QueryField key={chosen.times} start={chosen.home} onChange={ask} />
+      <View>
+        <Kept shown={!searching}>{homeList}</Kept>
+        <Kept shown={searching}>
+          <Results search={search} query={query} extensions={extensions} onMore={extend} />
+        </Kept>
+      </View>
     </>
   );
 }
 
-const styles = StyleSheet.create({ hidden: { display: 'none' } });
+interface QueryFieldProps {
+  start: string;
+  onChange: (query: string) => void;
+}
+
+/** Keeps its own text, so that typing does not render it. A chosen home starts a new one. */
+const QueryField = memo(function QueryField({ start, onChange }: QueryFieldProps) {
+  const { t } = useLingui();
+  return (
+    <TextField
+      label={t`Items, notes and homes`}
+      defaultValue={start}
+      onChangeText={onChange}
+      autoFocus={start === ''}
+      autoCapitalize="none"
+      autoCorrect={false}
+      clearButtonMode="while-editing"
+      enterKeyHint="search"
+    />
+  );
+});
