@@ -28,7 +28,7 @@ async function release(webDir: string) {
     ...scripts.map((name) => `_expo/static/js/web/${name}`),
   ]) {
     const content = renamed(await readFile(join(webDir, path), 'utf8'))
-      .replace('<html ', '<html data-release="next" ')
+      .replace(/^<html /m, '<html data-release="next" ')
       .replace('"index.html",revision:"', '$&next');
     await rm(join(webDir, path));
     await writeFile(join(webDir, renamed(path)), content);
