@@ -28,6 +28,7 @@ test('goals are added, ticked, reworded and deleted, and outlast a restart offli
   await expect.poll(goals).toEqual([]);
   await button(phone, 'Undo').click();
   await expect(checkbox(phone, '<b>Paint</b> weekly')).toBeChecked();
+  await expect.poll(goals).toHaveLength(1);
 
   await untilInstalled(phone);
   await phone.waitForFunction(() => JSON.stringify(localStorage).includes('weekly'));
