@@ -41,9 +41,9 @@ export function openItems(journey: Journey): Item[] {
 }
 
 /** The open item with the earliest date; among equals, the first in the list. */
-export function nextDueItem(journey: Journey): PlacedItem | undefined {
+export function nextDueItem(journey: Journey, among = openItems(journey)): PlacedItem | undefined {
   let next: Item | undefined;
-  for (const item of openItems(journey)) if (!next || item.dueDate < next.dueDate) next = item;
+  for (const item of among) if (!next || item.dueDate < next.dueDate) next = item;
   return next && findItem(journey, next.id);
 }
 

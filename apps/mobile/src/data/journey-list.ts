@@ -15,5 +15,11 @@ export interface JourneyList {
 
 export const NO_LIST: JourneyList = { items: [], shownId: null, lostHosts: [], invitedUntil: null };
 
+export const summaryIn = ({ items }: JourneyList, journeyId: string): JourneySummary | undefined =>
+  items.find(({ id }) => id === journeyId);
+
+export const hasGuests = (summary: JourneySummary | undefined): boolean =>
+  summary !== undefined && summary.guests.length > 0;
+
 export const storedJourneyList = (userId: string): StoredJson<JourneyList> =>
   storedJson(accountStore(userId), 'journeys');

@@ -1,7 +1,13 @@
 import type { Api, JourneySummary } from '@tidy/api';
 import { createStore, type StoreApi } from 'zustand';
 import { readmit } from '@/platform/wiped-accounts';
-import { NO_LIST, storedJourneyList, type JourneyList } from '../journey-list';
+import {
+  hasGuests,
+  NO_LIST,
+  storedJourneyList,
+  summaryIn,
+  type JourneyList,
+} from '../journey-list';
 import { heldJourneyIds, journeyStorage, noteHeld } from '../journey-storage';
 import { sessionApi, type Session } from '../session';
 import { createConnection, type Connection } from './connection';
@@ -57,8 +63,7 @@ export function openJourneys(session: Session): Journeys {
       connections.get(journeyId) ??
       createConnection(api, journeyId, storage, {
         beforeStoring: () => noteHeld(user, journeyId),
-        isShared: () =>
-          list.getState().items.some(({ id, guests }) => id === journeyId && guests.length > 0),
+        isShared: () => hasGuests(summaryIn(list.getState(), journeyId)),
       });
     connections.set(journeyId, known);
     return known;

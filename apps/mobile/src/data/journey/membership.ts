@@ -1,6 +1,7 @@
 import type { JourneySummary, Member } from '@tidy/api';
 import type { Role } from '@tidy/domain';
 import { useMemo } from 'react';
+import { hasGuests, summaryIn } from '../journey-list';
 import { useSession } from '../session';
 import { useConnection, useJourneyList } from './provider';
 import { RIGHTS, type Rights } from './rights';
@@ -8,12 +9,12 @@ import { RIGHTS, type Rights } from './rights';
 /** Missing until the server has listed the journey to this device. */
 export function useJourneySummary(): JourneySummary | undefined {
   const { journeyId } = useConnection();
-  return useJourneyList(({ items }) => items.find(({ id }) => id === journeyId));
+  return useJourneyList((list) => summaryIn(list, journeyId));
 }
 
 export function useRole(): Role {
   const { journeyId } = useConnection();
-  const listed = useJourneyList(({ items }) => items.find(({ id }) => id === journeyId)?.role);
+  const listed = useJourneyList((list) => summaryIn(list, journeyId)?.role);
   return useSession()?.user.journeyId === journeyId ? 'owner' : (listed ?? 'watcher');
 }
 
@@ -22,8 +23,9 @@ export const useMay = (): Rights => RIGHTS[useRole()];
 /** The owner and the guests. Undefined for someone who tidies alone. */
 export function usePeople(): readonly Member[] | undefined {
   const { journeyId } = useConnection();
-  const shared = useJourneyList(({ items }) =>
-    items.find(({ id, guests }) => id === journeyId && guests.length > 0),
-  );
+  const shared = useJourneyList((list) => {
+    const summary = summaryIn(list, journeyId);
+    return hasGuests(summary) ? summary : undefined;
+  });
   return useMemo(() => shared && [shared.owner, ...shared.guests], [shared]);
 }

@@ -3,10 +3,10 @@ import { onConnectivityChange } from '@/platform/connectivity';
 import { serverUrl } from '@/platform/server-url';
 import { isVisible, onVisibilityChange } from '@/platform/visibility';
 import type { Journeys } from '../journey';
-import type { JourneyList } from '../journey-list';
+import { hasGuests, type JourneyList } from '../journey-list';
 
 const hasCompany = ({ items, invitedUntil }: JourneyList): boolean =>
-  items.some(({ guests }) => guests.length > 0) || Date.parse(invitedUntil ?? '') > Date.now();
+  items.some(hasGuests) || Date.parse(invitedUntil ?? '') > Date.now();
 
 /** Keeps a live connection while the app is in view and there is someone to hear from. */
 export function listen(journeys: Journeys, onListChanged: () => void): () => void {

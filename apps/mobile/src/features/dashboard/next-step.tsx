@@ -73,10 +73,8 @@ export function NextStep({ journey, today }: NextStepProps): ReactElement {
 /** A helper's own items come before the rest. */
 function nextAssigned(journey: Journey, may: Rights, userId: string): PlacedItem | undefined {
   if (may.assign || !may.tick) return undefined;
-  const [first] = openItems(journey)
-    .filter(({ assigneeId }) => assigneeId === userId)
-    .sort((a, b) => a.dueDate.localeCompare(b.dueDate));
-  return first && findItem(journey, first.id);
+  const own = openItems(journey).filter(({ assigneeId }) => assigneeId === userId);
+  return nextDueItem(journey, own);
 }
 
 function NoItem({ journey }: { journey: Journey }) {

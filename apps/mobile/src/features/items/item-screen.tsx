@@ -10,6 +10,7 @@ import {
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useJourney, useJourneySummary, useMay, usePeople } from '@/data/journey';
+import { hasGuests } from '@/data/journey-list';
 import { useItemPhotos } from '@/data/photos';
 import { useStoredSitting } from '@/data/sitting';
 import { useToday } from '@/data/today';
@@ -138,7 +139,7 @@ function ItemDetail({ placed }: { placed: PlacedItem }) {
           valueColor={late ? 'late' : 'soft'}
           onPress={plans ? () => setSheet('dueDate') : undefined}
         />
-        {summary && summary.guests.length > 0 && (
+        {summary && hasGuests(summary) && (
           <AssigneeRow item={item} summary={summary} readOnly={locked} />
         )}
         {may.plan && (
