@@ -13,7 +13,7 @@ export type { IconName } from './icons';
 export { characterCount, dayError, textError } from './input-errors';
 export { lazyPart } from './lazy-part';
 export { Menu } from './menu';
-export { Notice } from './notice';
+export { Failure, Notice } from './notice';
 export { FullWindow } from './overlay';
 export { Ring, type RingProps } from './ring';
 export { Row, SwitchRow } from './row';

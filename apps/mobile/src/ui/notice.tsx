@@ -40,6 +40,18 @@ export function Notice({ title, body, icon, tone = 'soft', children }: NoticePro
   );
 }
 
+interface FailureProps {
+  /** What did not happen, where the reason alone would not say so. */
+  title?: string;
+  reason: string | undefined;
+}
+
+/** Nothing while there is no reason. */
+export function Failure({ title, reason }: FailureProps): ReactElement | null {
+  if (reason === undefined) return null;
+  return <Notice tone="danger" title={title ?? reason} body={title && reason} />;
+}
+
 const useStyles = themedStyles((colors) => ({
   notice: {
     gap: space.sm,

@@ -1,9 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactElement } from 'react';
-import { failureMessage } from '@/data/failure-message';
 import { useRequest } from '@/data/request';
 import { deleteAccount, useUser } from '@/data/session';
-import { Button, Notice, Row, RowGroup, Sheet, Stack, SwitchRow, Text } from '@/ui';
+import { Button, Failure, Row, RowGroup, Sheet, Stack, SwitchRow, Text } from '@/ui';
 import { Download } from './download';
 
 export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactElement {
@@ -44,9 +43,7 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactE
           onChange={setUnderstood}
         />
       </RowGroup>
-      {request.error !== undefined && (
-        <Notice tone="danger" title={failureMessage(request.error)} />
-      )}
+      <Failure reason={request.failure} />
       <Stack gap="sm">
         <Button
           label={t`Delete my account`}

@@ -2,7 +2,6 @@ import { useLingui } from '@lingui/react/macro';
 import { hasErrorCode, type RouteReply } from '@tidy/api';
 import { localDay } from '@tidy/domain';
 import { useState, type ReactElement } from 'react';
-import { failureMessage } from '@/data/failure-message';
 import { useRemote, useRemoteClient } from '@/data/remote';
 import { useRequest } from '@/data/request';
 import { useToday } from '@/data/today';
@@ -10,9 +9,9 @@ import { OfflineNotice, Unloaded } from '@/features/community';
 import {
   Button,
   ConfirmDialog,
+  Failure,
   goBack,
   Header,
-  Notice,
   Row,
   RowGroup,
   Screen,
@@ -94,9 +93,7 @@ function Devices({ devices }: { devices: Device[] }): ReactElement {
           />
         ))}
       </RowGroup>
-      {request.error !== undefined && (
-        <Notice tone="danger" title={failureMessage(request.error)} />
-      )}
+      <Failure reason={request.failure} />
       {others.length > 1 && (
         <Button
           label={t`Sign out all others`}

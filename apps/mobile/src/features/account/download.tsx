@@ -8,14 +8,18 @@ import { useUnsentPhotoCount } from '@/data/photos';
 import { useRemoteClient } from '@/data/remote';
 import { useRequest } from '@/data/request';
 import { download } from '@/platform/download';
-import { Button, Notice, Sheet, Text } from '@/ui';
+import { Button, Failure, Notice, Sheet, Text } from '@/ui';
 
 /** The button that downloads everything, beneath whatever the file would lack. */
 export function Download({ variant }: { variant: 'primary' | 'secondary' }): ReactElement {
   const { t } = useLingui();
   const { api } = useRemoteClient();
   const unsent = useSyncStatus().waiting + useUnsentPhotoCount();
-  const request = useRequest();
+  const request = useRequest((error) =>
+    hasErrorCode(error, 'rate_limited')
+      ? t`You have downloaded this several times. Try again in an hour.`
+      : failureMessage(error),
+  );
   const [begun, setBegun] = useState(false);
 
   async function begin(): Promise<void> {
@@ -36,16 +40,7 @@ export function Download({ variant }: { variant: 'primary' | 'secondary' }): Rea
           body={t`The file holds only what has reached the server. Connect, and wait for this note to go.`}
         />
       )}
-      {request.error !== undefined && (
-        <Notice
-          tone="danger"
-          title={
-            hasErrorCode(request.error, 'rate_limited')
-              ? t`You have downloaded this several times. Try again in an hour.`
-              : failureMessage(request.error)
-          }
-        />
-      )}
+      <Failure reason={request.failure} />
       <Button
         label={t`Download my data`}
         icon="download"

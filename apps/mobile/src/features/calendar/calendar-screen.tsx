@@ -1,6 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactElement } from 'react';
-import { failureMessage } from '@/data/failure-message';
 import { useJourneyPart } from '@/data/journey';
 import { useRemote, useRemoteClient } from '@/data/remote';
 import { useRequest } from '@/data/request';
@@ -9,6 +8,7 @@ import { JourneySwitch } from '@/features/journey';
 import {
   Button,
   ConfirmDialog,
+  Failure,
   goBack,
   Header,
   Notice,
@@ -94,9 +94,7 @@ function Subscription({ journeyId, url }: { journeyId: string; url: string | nul
       ) : (
         <Button label={t`Turn on the calendar`} busy={request.busy} onPress={turnOn} />
       )}
-      {request.error !== undefined && (
-        <Notice tone="danger" title={failureMessage(request.error)} />
-      )}
+      <Failure reason={request.failure} />
       {asking && (
         <ConfirmDialog
           title={asking === 'renew' ? t`Get a new address?` : t`Turn off the calendar?`}

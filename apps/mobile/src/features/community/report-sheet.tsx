@@ -6,7 +6,16 @@ import { useDraft } from '@/data/drafts';
 import { useOffline, useRemoteClient } from '@/data/remote';
 import { useRequest } from '@/data/request';
 import { newId } from '@/platform/ids';
-import { Button, characterCount, Notice, Sheet, showToast, Text, textError, TextField } from '@/ui';
+import {
+  Button,
+  characterCount,
+  Failure,
+  Sheet,
+  showToast,
+  Text,
+  textError,
+  TextField,
+} from '@/ui';
 import { Chips } from '@/ui/choices';
 import { communityFailure } from './community-failure';
 import { OfflineNotice } from './remote-states';
@@ -35,7 +44,7 @@ export function ReportSheet({ targetType, targetId, onClose }: ReportSheetProps)
   const { t } = useLingui();
   const { api } = useRemoteClient();
   const offline = useOffline();
-  const request = useRequest();
+  const request = useRequest(communityFailure);
   const [id] = useState(newId);
   const [reason, setReason] = useState<ReportReason>();
   const [note, setNote, discardNote] = useDraft(`report.${targetId}`);
@@ -67,13 +76,7 @@ export function ReportSheet({ targetType, targetId, onClose }: ReportSheetProps)
         count={characterCount(textRules.reportNote, note)}
       />
       <OfflineNotice body={t`Reporting needs a connection.`} />
-      {request.error !== undefined && !offline && (
-        <Notice
-          tone="danger"
-          title={t`The report was not sent`}
-          body={communityFailure(request.error)}
-        />
-      )}
+      {!offline && <Failure title={t`The report was not sent`} reason={request.failure} />}
       <Button
         label={t`Send report`}
         disabled={!reason || offline || noteError !== undefined}

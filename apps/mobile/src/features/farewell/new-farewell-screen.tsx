@@ -10,6 +10,7 @@ import { DropZone } from '@/platform/image-drop';
 import {
   Button,
   characterCount,
+  Failure,
   goBack,
   Header,
   Icon,
@@ -38,7 +39,7 @@ export function NewFarewellScreen(): ReactElement {
   const { soft } = useColors();
   const { line, setLine, photo, preparing, problem, choose, save } = useFarewellDraft();
   const full = useJourneyPart(({ farewells }) => farewells.length >= MAX_FAREWELLS);
-  const request = useRequest();
+  const request = useRequest(notSavedMessage);
   const [choosing, setChoosing] = useState(false);
   const lineError = textError(textRules.farewellLine, line);
   const most = MAX_FAREWELLS.toLocaleString(i18n.locales);
@@ -58,7 +59,7 @@ export function NewFarewellScreen(): ReactElement {
       topBar={<TopBar onBack={leave} />}
       footer={
         <>
-          {request.error !== undefined && <Notice tone="danger" title={notSavedMessage()} />}
+          <Failure reason={request.failure} />
           <Button
             label={t`Keep in my album`}
             busy={request.busy}
@@ -106,9 +107,7 @@ export function NewFarewellScreen(): ReactElement {
           </Touchable>
         )}
       </DropZone>
-      {problem !== undefined && (
-        <Notice tone="danger" title={t`A photo was not added`} body={problem} />
-      )}
+      <Failure title={t`A photo was not added`} reason={problem} />
       <TextField
         label={t`One line`}
         hint={t`What it meant to you, or what you thank it for.`}

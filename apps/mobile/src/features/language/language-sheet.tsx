@@ -4,13 +4,13 @@ import { useState, type ReactElement } from 'react';
 import { useRequest } from '@/data/request';
 import { catchUpWithServer } from '@/data/session';
 import { chooseLanguage, chosenLanguage } from '@/i18n';
-import { Notice, Sheet, Text } from '@/ui';
+import { Failure, Sheet, Text } from '@/ui';
 import { Chips } from '@/ui/choices';
 
 export function LanguageSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useLingui();
   const [chosen, setChosen] = useState(chosenLanguage);
-  const request = useRequest();
+  const request = useRequest(() => t`That language needs a connection the first time.`);
   const options = [
     { value: undefined, label: t`Same as this device` },
     ...LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] })),
@@ -27,9 +27,7 @@ export function LanguageSheet({ onClose }: { onClose: () => void }): ReactElemen
   return (
     <Sheet title={t`Language`} onClose={onClose}>
       <Chips label={t`Language`} options={options} value={chosen} onChange={choose} />
-      {request.error !== undefined && (
-        <Notice tone="danger" title={t`That language needs a connection the first time.`} />
-      )}
+      <Failure reason={request.failure} />
       <Text variant="small" color="soft">
         {t`Reminders and e-mails follow it too. The translations from English are machine-made.`}
       </Text>

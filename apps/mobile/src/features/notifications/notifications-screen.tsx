@@ -3,7 +3,17 @@ import type { ReactElement } from 'react';
 import { useOffline, usePaged, useRemote } from '@/data/remote';
 import { useRequest } from '@/data/request';
 import { communityFailure, PagedList, RefreshButton } from '@/features/community';
-import { Button, EmptyState, goBack, Header, Inline, Notice, RowGroup, Screen, TopBar } from '@/ui';
+import {
+  Button,
+  EmptyState,
+  Failure,
+  goBack,
+  Header,
+  Inline,
+  RowGroup,
+  Screen,
+  TopBar,
+} from '@/ui';
 import { NotificationRow } from './notification-row';
 import { useNotificationActions } from './use-notification-actions';
 
@@ -13,7 +23,7 @@ export function NotificationsScreen(): ReactElement {
   const unread = useRemote('GET /api/notifications/unread');
   const { readAll } = useNotificationActions();
   const offline = useOffline();
-  const request = useRequest();
+  const request = useRequest(communityFailure);
   const refresh = (): Promise<unknown> => Promise.all([list.refresh(), unread.refetch()]);
   const hasUnread = Boolean(unread.data?.count) || list.items?.some(({ read }) => !read);
 
@@ -49,9 +59,7 @@ export function NotificationsScreen(): ReactElement {
         header={
           <>
             <Header title={t`Notifications`} />
-            {request.error !== undefined && !offline && (
-              <Notice tone="danger" title={communityFailure(request.error)} />
-            )}
+            {!offline && <Failure reason={request.failure} />}
           </>
         }
         empty={

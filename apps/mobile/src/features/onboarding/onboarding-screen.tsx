@@ -4,7 +4,6 @@ import { settledChoice, type PlanChoice } from '@tidy/domain/planner';
 import { useRef, useState, type ReactElement } from 'react';
 import type { TextInputInstance } from 'react-native';
 import { useDraft, useJsonDraft } from '@/data/drafts';
-import { failureMessage } from '@/data/failure-message';
 import { offerPushesNext } from '@/data/offer-pushes-next';
 import { useRequest } from '@/data/request';
 import { earlierJourney } from '@/data/restore/earlier-journey';
@@ -17,6 +16,7 @@ import {
   Button,
   DateField,
   dayError,
+  Failure,
   Header,
   Inline,
   Notice,
@@ -86,9 +86,7 @@ export function OnboardingScreen(): ReactElement {
       title={t`Plan your journey`}
       footer={
         <>
-          {request.error !== undefined && (
-            <Notice tone="danger" title={failureMessage(request.error)} />
-          )}
+          <Failure reason={request.failure} />
           {/* On a small phone the date field lies out of view, below the other questions. */}
           {tried && dateError && <Notice tone="danger" title={t`Check the start date first.`} />}
           {tried && problem && <Notice tone="danger" title={t`Check your pace first.`} />}

@@ -1,10 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
-import type { RouteReply } from '@tidy/api';
 import { parseMarkdown } from '@tidy/markdown';
 import { useLocalSearchParams } from 'expo-router';
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
-import { useRequest } from '@/data/request';
+import { type ReactElement } from 'react';
 import { publicApi } from '@/data/session';
+import { useLoaded } from '@/data/use-loaded';
 import { Unloaded } from '@/features/community';
 import { Prose } from '@/features/library';
 import { currentLanguage } from '@/i18n';
@@ -18,19 +17,13 @@ export function PageScreen(): ReactElement {
 
 function Page({ name }: { name: string }): ReactElement {
   const { t } = useLingui();
-  const [page, setPage] = useState<RouteReply<'GET /api/pages/:name'>>();
-  const request = useRequest();
-  const load = (): void =>
-    request.run(async () =>
-      setPage(
-        await publicApi('GET /api/pages/:name', {
-          params: { name },
-          query: { language: currentLanguage() },
-        }),
-      ),
-    );
-  const onOpen = useEffectEvent(load);
-  useEffect(() => onOpen(), []);
+  const {
+    value: page,
+    error,
+    retry,
+  } = useLoaded(() =>
+    publicApi('GET /api/pages/:name', { params: { name }, query: { language: currentLanguage() } }),
+  );
 
   return (
     <Screen title={page?.title ?? t`About`} topBar={<TopBar onBack={() => goBack('/')} />}>
@@ -40,7 +33,7 @@ function Page({ name }: { name: string }): ReactElement {
           <Prose blocks={parseMarkdown(page.markdown)} accent="accent" />
         </>
       ) : (
-        <Unloaded error={request.error} onRetry={load} />
+        <Unloaded error={error} onRetry={retry} />
       )}
     </Screen>
   );

@@ -46,7 +46,7 @@ export function PostedPhotoOffer({
   const { t } = useLingui();
   const client = useRemoteClient();
   const offline = useOffline();
-  const request = useRequest();
+  const request = useRequest(communityFailure);
   const { settle } = useDeletedPhotos();
   const known = useQuery(
     {
@@ -82,11 +82,7 @@ export function PostedPhotoOffer({
         one: 'A photo you deleted is still in a post',
         other: 'What you deleted is still in # posts',
       })}
-      body={
-        request.error === undefined
-          ? t`The community can see it there. Deleting a post can’t be undone.`
-          : communityFailure(request.error)
-      }
+      body={request.failure ?? t`The community can see it there. Deleting a post can’t be undone.`}
     >
       <Button
         variant="danger"

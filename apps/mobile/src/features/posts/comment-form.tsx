@@ -20,14 +20,14 @@ export function CommentForm({ postId, onSent }: CommentFormProps): ReactElement 
   const { t } = useLingui();
   const { api } = useRemoteClient();
   const offline = useOffline();
-  const request = useRequest();
+  const request = useRequest(communityFailure);
   const [text, setText, discardText] = useDraft(`comment.${postId}`);
   const [tried, setTried, discardTry] = useJsonDraft<{ id: string; text: string } | null>(
     `comment-try.${postId}`,
     null,
   );
   const problem = textProblem(textRules.comment, text);
-  const failure = request.error === undefined ? undefined : communityFailure(request.error);
+  const { failure } = request;
 
   async function send(): Promise<void> {
     // The same words go under the same id, so sending them again never doubles them.

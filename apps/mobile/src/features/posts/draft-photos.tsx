@@ -15,7 +15,7 @@ import {
 import type { ChosenImage } from '@/platform/chosen-image';
 import { newId } from '@/platform/ids';
 import { releaseImage } from '@/platform/image-picker';
-import { Menu, Notice, SectionTitle, Stack, Text } from '@/ui';
+import { Failure, Menu, SectionTitle, Stack, Text } from '@/ui';
 
 export interface DraftPhoto {
   readonly id: string;
@@ -99,9 +99,7 @@ export function DraftPhotos({
           ? t`Up to four. Their location is removed.`
           : t`Up to four. Select one to label it before or after, or to remove it.`}
       </Text>
-      {problem !== undefined && (
-        <Notice tone="danger" title={t`A photo was left out`} body={problem} />
-      )}
+      <Failure title={t`A photo was left out`} reason={problem} />
       {sheet === 'add' && (
         <ImageSourceSheet
           title={t`Add photo`}

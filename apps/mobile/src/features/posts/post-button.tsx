@@ -26,7 +26,7 @@ export function PostButton({ draft, post, ready, onPosted }: PostButtonProps): R
   const { id: userId, suspended } = useUser();
   const { api, refresh } = useRemoteClient();
   const offline = useOffline();
-  const request = useRequest();
+  const request = useRequest(communityFailure);
   // A toast outlives edits, and even the screen.
   const latest = useRef({ post, ready, shown: true });
   useEffect(() => {
@@ -61,7 +61,7 @@ export function PostButton({ draft, post, ready, onPosted }: PostButtonProps): R
   }
 
   const [start, rulesSheet] = useAfterRules(() => request.run(send));
-  const failure = request.error === undefined ? undefined : communityFailure(request.error);
+  const { failure } = request;
 
   function note(): string {
     if (suspended) return t`The editors have paused your part in the community.`;

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useRequest } from '@/data/request';
 import { changeUser, useUser } from '@/data/session';
 import { communityFailure } from '@/features/community';
-import { Button, Notice, Row, RowGroup, Sheet, Text } from '@/ui';
+import { Button, Failure, Notice, Row, RowGroup, Sheet, Text } from '@/ui';
 
 /** Nothing for a member in good standing. */
 export function SuspendedNotice(): ReactElement | null {
@@ -31,7 +31,7 @@ export function useAfterRules(write: () => void): [start: () => void, sheet: Rea
 
 function RulesSheet({ onAccepted, onClose }: { onAccepted: () => void; onClose: () => void }) {
   const { t } = useLingui();
-  const request = useRequest();
+  const request = useRequest(communityFailure);
 
   async function accept(): Promise<void> {
     await changeUser({ rulesAccepted: true });
@@ -66,9 +66,7 @@ function RulesSheet({ onAccepted, onClose }: { onAccepted: () => void; onClose: 
         />
       </RowGroup>
       <Button label={t`Read the community rules`} variant="quiet" onPress={readRules} />
-      {request.error !== undefined && (
-        <Notice tone="danger" title={communityFailure(request.error)} />
-      )}
+      <Failure reason={request.failure} />
       <Button label={t`Agree and post`} busy={request.busy} onPress={() => request.run(accept)} />
     </Sheet>
   );

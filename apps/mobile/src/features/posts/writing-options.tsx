@@ -84,7 +84,7 @@ export function WritingOptions({ writing }: { writing: Writing }): ReactElement 
 function DeleteDialog({ target, onClose }: { target: Writing; onClose: () => void }) {
   const { t } = useLingui();
   const client = useRemoteClient();
-  const request = useRequest();
+  const request = useRequest(communityFailure);
   const isPost = !('postId' in target);
 
   async function remove(): Promise<void> {
@@ -100,7 +100,7 @@ function DeleteDialog({ target, onClose }: { target: Writing; onClose: () => voi
     <ConfirmDialog
       destructive
       title={isPost ? t`Delete this post?` : t`Delete this comment?`}
-      body={request.error === undefined ? warning : communityFailure(request.error)}
+      body={request.failure ?? warning}
       confirmLabel={t`Delete`}
       busy={request.busy}
       onConfirm={() => request.run(remove)}

@@ -6,14 +6,15 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useJsonDraft } from '@/data/drafts';
 import { useJourney } from '@/data/journey';
+import { useRequest } from '@/data/request';
 import { useToday } from '@/data/today';
 import { categoryName, JourneySwitch } from '@/features/journey';
 import { print } from '@/platform/printer';
 import {
   Button,
+  Failure,
   goBack,
   Header,
-  Notice,
   RowGroup,
   Screen,
   SectionTitle,
@@ -34,7 +35,7 @@ export function PrintScreen(): ReactElement {
   const [paper, setPaper] = useJsonDraft<Paper>('paper', usualPaper(getLocales()[0].regionCode));
   const [withDone, setWithDone] = useState(true);
   const [withBlanks, setWithBlanks] = useState(kind !== null);
-  const [state, setState] = useState<'busy' | 'failed'>();
+  const request = useRequest(() => t`Printing didn’t start. Try again.`);
   const count = journey.categories
     .filter((category) => kind === null || category.kind === kind)
     .flatMap(itemsOf)
@@ -42,10 +43,8 @@ export function PrintScreen(): ReactElement {
 
   function start(): void {
     const options = { kind, paper, withDone, withBlanks, today };
-    setState('busy');
-    print({ ...PAPERS[paper], html: (fontUrl) => checklistPage(journey, options, fontUrl) }).then(
-      () => setState(undefined),
-      () => setState('failed'),
+    request.run(() =>
+      print({ ...PAPERS[paper], html: (fontUrl) => checklistPage(journey, options, fontUrl) }),
     );
   }
 
@@ -56,13 +55,11 @@ export function PrintScreen(): ReactElement {
       topBar={<TopBar onBack={() => goBack('/checklists')} />}
       footer={
         <>
-          {state === 'failed' && (
-            <Notice tone="danger" title={t`Printing didn’t start. Try again.`} />
-          )}
+          <Failure reason={request.failure} />
           <Button
             icon="printer"
             label={plural(count, { 0: 'Print', one: 'Print # item', other: 'Print # items' })}
-            busy={state === 'busy'}
+            busy={request.busy}
             onPress={start}
           />
         </>

@@ -10,7 +10,7 @@ import { explainProblem, ImageSourceSheet, prepareImage } from '@/features/photo
 import type { ChosenImage } from '@/platform/chosen-image';
 import { newId } from '@/platform/ids';
 import { releaseImage } from '@/platform/image-picker';
-import { Button, ConfirmDialog, Inline, Notice, showToast, Stack } from '@/ui';
+import { Button, ConfirmDialog, Failure, Inline, showToast, Stack } from '@/ui';
 import { useSaveProfile } from './use-save-profile';
 
 /** A photo is saved as soon as it is chosen, apart from the form around it. */
@@ -20,11 +20,10 @@ export function AvatarField(): ReactElement {
   const { api } = useRemoteClient();
   const saveProfile = useSaveProfile();
   const offline = useOffline();
-  const request = useRequest();
+  const request = useRequest(communityFailure);
   const [sheet, setSheet] = useState<'source' | 'remove'>();
   const [refusal, setRefusal] = useState<string>();
   const close = (): void => setSheet(undefined);
-  const failure = request.error === undefined ? refusal : communityFailure(request.error);
 
   function change(chosen: ChosenImage | undefined): void {
     setRefusal(undefined);
@@ -63,9 +62,7 @@ export function AvatarField(): ReactElement {
           )}
         </Inline>
       </Inline>
-      {failure !== undefined && (
-        <Notice tone="danger" title={t`Your photo was not changed`} body={failure} />
-      )}
+      <Failure title={t`Your photo was not changed`} reason={request.failure ?? refusal} />
       {sheet === 'source' && (
         <ImageSourceSheet
           title={t`Profile photo`}

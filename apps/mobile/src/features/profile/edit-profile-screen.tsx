@@ -12,9 +12,9 @@ import { openTab } from '@/features/journey';
 import {
   Button,
   characterCount,
+  Failure,
   goBack,
   Header,
-  Notice,
   Screen,
   showToast,
   Stack,
@@ -31,7 +31,7 @@ export function EditProfileScreen(): ReactElement {
   const { t } = useLingui();
   const user = useUser();
   const offline = useOffline();
-  const request = useRequest();
+  const request = useRequest(communityFailure);
   const saveProfile = useSaveProfile();
   const nameField = useRef<TextInputInstance>(null);
   const bioField = useRef<TextInputInstance>(null);
@@ -96,9 +96,7 @@ export function EditProfileScreen(): ReactElement {
           {offline ? (
             <OfflineNotice body={t`What you type is kept. Save it when you are back online.`} />
           ) : (
-            request.error !== undefined && (
-              <Notice tone="danger" title={communityFailure(request.error)} />
-            )
+            <Failure reason={request.failure} />
           )}
           <Button label={t`Save`} busy={request.busy} disabled={offline} onPress={save} />
         </>

@@ -19,13 +19,13 @@ interface GoalSheetProps {
 export function GoalSheet({ goal, onClose }: GoalSheetProps): ReactElement {
   const { t } = useLingui();
   const goals = useGoalActions();
-  const request = useRequest();
+  const request = useRequest(communityFailure);
   const field = useRef<TextInputInstance>(null);
   const [id] = useState(newId);
   const [typed, setTyped, discard] = useDraft(`goal.${goal?.id ?? 'new'}`, goal?.text);
   const [tried, setTried] = useState(false);
   const problem = textError(textRules.goal, typed);
-  const failure = request.error === undefined ? undefined : communityFailure(request.error);
+  const { failure } = request;
 
   function submit(): void {
     setTried(true);

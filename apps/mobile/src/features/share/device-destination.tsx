@@ -1,8 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactElement, type RefObject } from 'react';
+import { useRequest } from '@/data/request';
 import type { CombinedImageHandle } from '@/platform/combined-image-scene';
 import { hasShareSheet, shareImage, type ShareOutcome } from '@/platform/sharing';
-import { Button, Notice, Text } from '@/ui';
+import { Button, Failure, Text } from '@/ui';
 
 interface DeviceDestinationProps {
   image: RefObject<CombinedImageHandle | null>;
@@ -13,7 +14,8 @@ interface DeviceDestinationProps {
 /** Hands the combined image to the share sheet, or saves it, and says who will see it. */
 export function DeviceDestination({ image, text, ready }: DeviceDestinationProps): ReactElement {
   const { t } = useLingui();
-  const [state, setState] = useState<'idle' | 'busy' | 'failed' | ShareOutcome>('idle');
+  const request = useRequest(() => t`Check that this device has some free space, then try again.`);
+  const [outcome, setOutcome] = useState<ShareOutcome>();
   const sheet = hasShareSheet();
   const audience = sheet
     ? t`Seen only by those you send or post it to.`
@@ -21,34 +23,22 @@ export function DeviceDestination({ image, text, ready }: DeviceDestinationProps
 
   async function share(): Promise<void> {
     if (!image.current) return;
-    setState('busy');
-    try {
-      const outcome = await shareImage({ uri: await image.current.capture(), text: text.trim() });
-      setState(outcome);
-    } catch (error) {
-      console.warn(error);
-      setState('failed');
-    }
+    setOutcome(undefined);
+    setOutcome(await shareImage({ uri: await image.current.capture(), text: text.trim() }));
   }
 
   return (
     <>
-      {state === 'failed' && (
-        <Notice
-          tone="danger"
-          title={t`The image could not be shared`}
-          body={t`Check that this device has some free space, then try again.`}
-        />
-      )}
+      <Failure title={t`The image could not be shared`} reason={request.failure} />
       <Text variant="small" color="soft" centered aria-live="polite">
-        {state === 'saved' ? t`Saved to your downloads. Only you can see it.` : audience}
+        {outcome === 'saved' ? t`Saved to your downloads. Only you can see it.` : audience}
       </Text>
       <Button
         icon={sheet ? 'share' : 'download'}
         label={sheet ? t`Share image` : t`Save image`}
         disabled={!ready}
-        busy={state === 'busy'}
-        onPress={() => void share()}
+        busy={request.busy}
+        onPress={() => request.run(share)}
       />
     </>
   );

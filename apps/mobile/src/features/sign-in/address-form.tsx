@@ -4,7 +4,7 @@ import { cleanEmail, isEmail } from '@tidy/domain';
 import { useState, type ReactElement } from 'react';
 import { failureMessage } from '@/data/failure-message';
 import { useRequest } from '@/data/request';
-import { Button, Notice, Stack, TextField } from '@/ui';
+import { Button, Failure, Stack, TextField } from '@/ui';
 import { mailFailure } from './mail-failure';
 
 interface AddressFormProps {
@@ -21,7 +21,7 @@ export function AddressForm(props: AddressFormProps): ReactElement {
   const { label, hint, email, onChange, sendCode, explain = mailFailure } = props;
   const { t } = useLingui();
   const [malformed, setMalformed] = useState(false);
-  const request = useRequest();
+  const request = useRequest(explain);
 
   function send(): void {
     if (isEmail(email)) request.run(() => sendCode(cleanEmail(email)));
@@ -50,9 +50,7 @@ export function AddressForm(props: AddressFormProps): ReactElement {
         autoCorrect={false}
         enterKeyHint="send"
       />
-      {error !== undefined && refusal === undefined && (
-        <Notice tone="danger" title={explain(error)} />
-      )}
+      {refusal === undefined && <Failure reason={request.failure} />}
       <Button label={t`Send me a code`} busy={request.busy} onPress={send} />
     </Stack>
   );

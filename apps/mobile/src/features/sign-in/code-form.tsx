@@ -2,9 +2,8 @@ import { useLingui } from '@lingui/react/macro';
 import { CODE_LENGTH, SIGN_IN_MINUTES } from '@tidy/domain';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { failureMessage } from '@/data/failure-message';
 import { useRequest } from '@/data/request';
-import { Button, Inline, Notice, showToast, space, Stack, TextField } from '@/ui';
+import { Button, Failure, Inline, showToast, space, Stack, TextField } from '@/ui';
 import { mailFailure } from './mail-failure';
 import { readCode } from './read-code';
 
@@ -25,7 +24,7 @@ export function CodeForm(props: CodeFormProps): ReactElement {
   const [code, setCode] = useState('');
   const [incomplete, setIncomplete] = useState(false);
   const entering = useRequest();
-  const resending = useRequest();
+  const resending = useRequest(explain);
 
   function enter(digits: string): void {
     setIncomplete(digits.length < CODE_LENGTH);
@@ -51,13 +50,12 @@ export function CodeForm(props: CodeFormProps): ReactElement {
     });
   }
 
-  const refusal = entering.error === undefined ? undefined : failureMessage(entering.error);
   return (
     <Stack gap="lg">
       <TextField
         label={t`Six-digit code`}
         hint={t`It works once, for ${SIGN_IN_MINUTES} minutes.`}
-        error={incomplete ? t`Enter all six digits.` : refusal}
+        error={incomplete ? t`Enter all six digits.` : entering.failure}
         value={code}
         onChangeText={type}
         onSubmitEditing={() => enter(code)}
@@ -67,7 +65,7 @@ export function CodeForm(props: CodeFormProps): ReactElement {
         style={styles.digits}
       />
       <Button label={action} busy={entering.busy} onPress={() => enter(code)} />
-      {resending.error !== undefined && <Notice tone="danger" title={explain(resending.error)} />}
+      <Failure reason={resending.failure} />
       <Inline centered>
         <Button label={t`Resend`} variant="quiet" busy={resending.busy} onPress={resend} />
         <Button label={t`Change address`} variant="quiet" onPress={onChangeAddress} />

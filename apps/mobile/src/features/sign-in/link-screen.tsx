@@ -1,14 +1,14 @@
 import { useLingui } from '@lingui/react/macro';
 import { hasErrorCode } from '@tidy/api';
 import { router } from 'expo-router';
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { failureMessage } from '@/data/failure-message';
 import { useSessionJourneys } from '@/data/journey';
 import { useRequest } from '@/data/request';
 import { linkAddress, signIn, useSession } from '@/data/session';
 import { holdsUnsentWork } from '@/data/together/unsent-work';
-import { Button, EmptyState, Notice, Stack, Text, useColors } from '@/ui';
+import { useLoaded } from '@/data/use-loaded';
+import { Button, EmptyState, Failure, Notice, Stack, Text, useColors } from '@/ui';
 import { EntryScreen } from './entry-screen';
 import { MailMark } from './mail-mark';
 import { useUnsyncedWarning } from './unsynced-warning';
@@ -21,11 +21,7 @@ export function LinkScreen({ linkToken }: { linkToken: string }): ReactElement {
   const { t } = useLingui();
   const colors = useColors();
   const signedIn = useSession() !== null;
-  const [email, setEmail] = useState<string>();
-  const lookup = useRequest();
-  const lookUp = (): void => lookup.run(async () => setEmail(await linkAddress(linkToken)));
-  const onOpen = useEffectEvent(lookUp);
-  useEffect(() => onOpen(), []);
+  const { value: email, error, failure, retry } = useLoaded(() => linkAddress(linkToken));
 
   let content = (
     <Stack centered>
@@ -34,7 +30,7 @@ export function LinkScreen({ linkToken }: { linkToken: string }): ReactElement {
     </Stack>
   );
   if (email !== undefined) content = <Question email={email} linkToken={linkToken} />;
-  else if (hasErrorCode(lookup.error, 'link_expired', 'invalid_input')) {
+  else if (hasErrorCode(error, 'link_expired', 'invalid_input')) {
     content = (
       <EmptyState
         icon="mail"
@@ -44,14 +40,10 @@ export function LinkScreen({ linkToken }: { linkToken: string }): ReactElement {
         <Button label={signedIn ? t`Go to Home` : t`Get a new link`} onPress={moveOn} />
       </EmptyState>
     );
-  } else if (lookup.error !== undefined) {
+  } else if (failure !== undefined) {
     content = (
-      <EmptyState
-        icon="cloud-off"
-        title={t`Your link could not be checked`}
-        body={failureMessage(lookup.error)}
-      >
-        <Button label={t`Try again`} onPress={lookUp} />
+      <EmptyState icon="cloud-off" title={t`Your link could not be checked`} body={failure}>
+        <Button label={t`Try again`} onPress={retry} />
         <Button label={t`Not now`} variant="quiet" onPress={moveOn} />
       </EmptyState>
     );
@@ -88,9 +80,7 @@ function Question({ email, linkToken }: { email: string; linkToken: string }): R
         </Text>
       </Stack>
       {switching && warning !== null && <Notice tone="late" title={warning} />}
-      {request.error !== undefined && (
-        <Notice tone="danger" title={failureMessage(request.error)} />
-      )}
+      <Failure reason={request.failure} />
       <Stack gap="sm">
         <Button
           label={switching ? t`Switch account` : t`Sign in`}

@@ -4,9 +4,9 @@ import type { GuestRole } from '@tidy/domain';
 import { useState, type ReactElement } from 'react';
 import { useJourneys } from '@/data/journey';
 import { useRequest } from '@/data/request';
-import { Button, Sheet, showToast, Stack, Text } from '@/ui';
-import { Failure } from './failure';
+import { Button, Failure, Sheet, showToast, Stack, Text } from '@/ui';
 import { RoleChoice } from './role-choice';
+import { togetherFailure } from './together-failure';
 
 interface GuestSheetProps {
   summary: JourneySummary;
@@ -17,7 +17,7 @@ interface GuestSheetProps {
 export function GuestSheet({ summary, guest, onClose }: GuestSheetProps): ReactElement {
   const { t } = useLingui();
   const { api, put } = useJourneys();
-  const request = useRequest();
+  const request = useRequest(togetherFailure);
   const [removing, setRemoving] = useState(false);
   const name = guest.displayName;
   const params = { id: summary.id, userId: guest.id };
@@ -40,7 +40,7 @@ export function GuestSheet({ summary, guest, onClose }: GuestSheetProps): ReactE
       ) : (
         <RoleChoice role={guest.role} onChange={(role) => request.run(() => changeRole(role))} />
       )}
-      <Failure error={request.error} />
+      <Failure reason={request.failure} />
       {removing ? (
         <Stack gap="sm">
           <Button

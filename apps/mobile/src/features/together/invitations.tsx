@@ -4,8 +4,8 @@ import { useEffect, type ReactElement } from 'react';
 import { useRemote, useRemoteClient } from '@/data/remote';
 import { useRequest } from '@/data/request';
 import { useToday } from '@/data/today';
-import { Button, calendarDay, Row, RowGroup, SectionTitle, showToast, Stack } from '@/ui';
-import { Failure } from './failure';
+import { Button, calendarDay, Failure, Row, RowGroup, SectionTitle, showToast, Stack } from '@/ui';
+import { togetherFailure } from './together-failure';
 
 const OPEN = 'GET /api/journeys/:id/invitations';
 
@@ -18,7 +18,7 @@ export function Invitations({ journeyId, guestCount }: InvitationsProps): ReactE
   const { t } = useLingui();
   const today = useToday();
   const { api, refresh } = useRemoteClient();
-  const request = useRequest();
+  const request = useRequest(togetherFailure);
   const items = useRemote(OPEN, { params: { id: journeyId } }).data?.items ?? [];
   // Whoever joins has spent one.
   useEffect(() => {
@@ -54,7 +54,7 @@ export function Invitations({ journeyId, guestCount }: InvitationsProps): ReactE
           );
         })}
       </RowGroup>
-      <Failure error={request.error} />
+      <Failure reason={request.failure} />
     </Stack>
   );
 }

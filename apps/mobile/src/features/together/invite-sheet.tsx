@@ -7,16 +7,16 @@ import { useConnection, useJourneys } from '@/data/journey';
 import { useRemoteClient } from '@/data/remote';
 import { useRequest } from '@/data/request';
 import { shareLink } from '@/platform/share-link';
-import { Button, Card, Notice, Sheet, Stack, Text } from '@/ui';
-import { Failure } from './failure';
+import { Button, Card, Failure, Notice, Sheet, Stack, Text } from '@/ui';
 import { RoleChoice } from './role-choice';
+import { togetherFailure } from './together-failure';
 
 export function InviteSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useLingui();
   const journeys = useJourneys();
   const { journeyId } = useConnection();
   const { api, refresh } = useRemoteClient();
-  const request = useRequest();
+  const request = useRequest(togetherFailure);
   const [role, setRole] = useState<GuestRole>('helper');
   const [url, setUrl] = useState<string>();
 
@@ -42,7 +42,7 @@ export function InviteSheet({ onClose }: { onClose: () => void }): ReactElement 
             title={t`Your farewell album stays private`}
             body={t`They will see your checklists, dates, notes, photos, sittings and bags. Only you can post or share your photos in the app.`}
           />
-          <Failure error={request.error} />
+          <Failure reason={request.failure} />
           <Button label={t`Make a link`} busy={request.busy} onPress={() => request.run(invite)} />
         </>
       )}

@@ -2,18 +2,18 @@ import { useLingui } from '@lingui/react/macro';
 import { hasErrorCode, type RouteReply } from '@tidy/api';
 import { cleanText, textRules } from '@tidy/domain';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import type { TextInputInstance } from 'react-native';
 import { useSessionJourneys, type Journeys } from '@/data/journey';
 import { offerPushesNext } from '@/data/offer-pushes-next';
 import { useRequest } from '@/data/request';
 import { beginJourney, publicApi, useSession } from '@/data/session';
 import { useToday } from '@/data/today';
+import { useLoaded } from '@/data/use-loaded';
 import { NameField } from '@/features/account';
 import { Skeleton } from '@/features/community';
 import { forgetTarget, rememberTarget } from '@/features/shell';
-import { Button, EmptyState, Header, Screen, Text, textError } from '@/ui';
-import { Failure } from './failure';
+import { Button, EmptyState, Failure, Header, Screen, Text, textError } from '@/ui';
 import { InvitationTerms } from './invitation-terms';
 import { togetherFailure } from './together-failure';
 
@@ -33,15 +33,17 @@ export function JoinScreen(): ReactElement {
 
 function Link({ token }: { token: string }) {
   const { t } = useLingui();
-  const [preview, setPreview] = useState<Preview>();
-  const [error, setError] = useState<unknown>();
-  useEffect(() => {
-    if (error !== undefined) return;
-    publicApi('POST /api/invitations/preview', { body: { token } }).then(setPreview, setError);
-  }, [token, error]);
+  const {
+    value: preview,
+    error,
+    retry,
+  } = useLoaded(() => publicApi('POST /api/invitations/preview', { body: { token } }));
+  const [justSpent, setJustSpent] = useState(false);
+  const spent = justSpent || hasErrorCode(error, 'link_expired', 'invalid_input');
 
-  if (error === undefined) {
-    if (preview) return <Invitation token={token} preview={preview} onSpent={setError} />;
+  if (!spent && error === undefined) {
+    if (preview)
+      return <Invitation token={token} preview={preview} onSpent={() => setJustSpent(true)} />;
     return (
       <Screen title={t`An invitation`}>
         <Header title={t`An invitation`} />
@@ -49,7 +51,6 @@ function Link({ token }: { token: string }) {
       </Screen>
     );
   }
-  const spent = hasErrorCode(error, 'link_expired', 'invalid_input');
   const title = spent ? t`This invitation no longer works` : t`This did not load`;
   return (
     <Screen title={title} centered>
@@ -62,7 +63,7 @@ function Link({ token }: { token: string }) {
             : togetherFailure(error)
         }
       >
-        {!spent && <Button label={t`Try again`} onPress={() => setError(undefined)} />}
+        {!spent && <Button label={t`Try again`} onPress={retry} />}
         <Button variant={spent ? 'primary' : 'quiet'} label={t`Go to Home`} onPress={moveOn} />
       </EmptyState>
     </Screen>
@@ -72,7 +73,7 @@ function Link({ token }: { token: string }) {
 interface InvitationProps {
   token: string;
   preview: Preview;
-  onSpent: (error: unknown) => void;
+  onSpent: () => void;
 }
 
 function Invitation({ token, preview, onSpent }: InvitationProps) {
@@ -81,7 +82,7 @@ function Invitation({ token, preview, onSpent }: InvitationProps) {
   const user = useSession()?.user;
   const journeys = useSessionJourneys();
   const today = useToday();
-  const request = useRequest();
+  const request = useRequest(togetherFailure);
   const nameField = useRef<TextInputInstance>(null);
   const [typed, setTyped] = useState('');
   const [tried, setTried] = useState(false);
@@ -102,7 +103,7 @@ function Invitation({ token, preview, onSpent }: InvitationProps) {
       moveOn();
     } catch (error) {
       if (!hasErrorCode(error, 'link_expired')) throw error;
-      onSpent(error);
+      onSpent();
     }
   }
 
@@ -123,7 +124,7 @@ function Invitation({ token, preview, onSpent }: InvitationProps) {
       title={title}
       footer={
         <>
-          <Failure error={request.error} />
+          <Failure reason={request.failure} />
           <Button
             label={user ? t`Join this journey` : t`Sign in to join`}
             busy={request.busy}

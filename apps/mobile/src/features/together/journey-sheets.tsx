@@ -7,14 +7,14 @@ import { useToday } from '@/data/today';
 import { refreshList } from '@/data/together/refresh-list';
 import { openTab } from '@/features/journey';
 import { newId } from '@/platform/ids';
-import { Button, DateField, dayError, Sheet, Text } from '@/ui';
-import { Failure } from './failure';
+import { Button, DateField, dayError, Failure, Sheet, Text } from '@/ui';
 import { JourneyNameField, nameError, nameFrom } from './journey-name-field';
+import { togetherFailure } from './together-failure';
 
 export function NewJourneySheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useLingui();
   const journeys = useJourneys();
-  const request = useRequest();
+  const request = useRequest(togetherFailure);
   // The same for every try, so that a lost reply does not begin two.
   const [id] = useState(newId);
   const [name, setName] = useState('');
@@ -43,7 +43,7 @@ export function NewJourneySheet({ onClose }: { onClose: () => void }): ReactElem
         value={startDate}
         onChange={setStartDate}
       />
-      <Failure error={request.error} />
+      <Failure reason={request.failure} />
       <Button label={t`Start the new journey`} busy={request.busy} onPress={begin} />
     </Sheet>
   );
@@ -57,7 +57,7 @@ interface RenameSheetProps {
 export function RenameSheet({ summary, onClose }: RenameSheetProps): ReactElement {
   const { t } = useLingui();
   const { api, put } = useJourneys();
-  const request = useRequest();
+  const request = useRequest(togetherFailure);
   const [name, setName] = useState(summary.name ?? '');
 
   function save(): void {
@@ -72,7 +72,7 @@ export function RenameSheet({ summary, onClose }: RenameSheetProps): ReactElemen
   return (
     <Sheet title={t`Name this journey`} onClose={onClose}>
       <JourneyNameField value={name} onChangeText={setName} onSubmitEditing={save} />
-      <Failure error={request.error} />
+      <Failure reason={request.failure} />
       <Button label={t`Save`} busy={request.busy} onPress={save} />
     </Sheet>
   );

@@ -7,10 +7,21 @@ import { useConnection, useJourneyList, useJourneys, useJourneySummary } from '@
 import { useRequest } from '@/data/request';
 import { Unloaded } from '@/features/community';
 import { journeyTitle, openTab, standingIn } from '@/features/journey';
-import { goBack, Header, Icon, Notice, Row, RowGroup, Screen, TopBar, useColors } from '@/ui';
-import { Failure } from './failure';
+import {
+  Failure,
+  goBack,
+  Header,
+  Icon,
+  Notice,
+  Row,
+  RowGroup,
+  Screen,
+  TopBar,
+  useColors,
+} from '@/ui';
 import { NewJourneySheet, RenameSheet } from './journey-sheets';
 import { PersonLine } from './person-line';
+import { togetherFailure } from './together-failure';
 import { useFreshList } from './use-fresh-list';
 
 export function JourneysScreen(): ReactElement {
@@ -48,7 +59,7 @@ function Choices() {
   const { show } = useJourneys();
   const { journeyId } = useConnection();
   const items = useJourneyList((list) => list.items);
-  const request = useRequest();
+  const request = useRequest(togetherFailure);
   const [wanted, setWanted] = useState<string>();
   const { accent } = useColors();
 
@@ -92,7 +103,7 @@ function Choices() {
           body={t`It needs a connection once. After that it opens anywhere.`}
         />
       ) : (
-        <Failure error={request.error} />
+        <Failure reason={request.failure} />
       )}
     </>
   );

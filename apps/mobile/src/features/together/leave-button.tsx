@@ -5,14 +5,14 @@ import { useConnection, useJourneys } from '@/data/journey';
 import { useRequest } from '@/data/request';
 import { clearJourney } from '@/data/together/clear-journey';
 import { unsentIn } from '@/data/together/unsent-work';
-import { Button, ConfirmDialog, showToast } from '@/ui';
-import { Failure } from './failure';
+import { Button, ConfirmDialog, Failure, showToast } from '@/ui';
+import { togetherFailure } from './together-failure';
 
 export function LeaveButton(): ReactElement {
   const { t } = useLingui();
   const journeys = useJourneys();
   const connection = useConnection();
-  const request = useRequest();
+  const request = useRequest(togetherFailure);
   const [asking, setAsking] = useState<{ unsent: boolean }>();
 
   function ask(): void {
@@ -35,7 +35,7 @@ export function LeaveButton(): ReactElement {
 
   return (
     <>
-      <Failure error={request.error} />
+      <Failure reason={request.failure} />
       <Button variant="secondary" label={t`Leave this journey`} onPress={ask} />
       {asking && (
         <ConfirmDialog
