@@ -1,6 +1,4 @@
 import { useLingui } from '@lingui/react/macro';
-import { router } from 'expo-router';
-import type { Href } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from './button';
@@ -36,12 +34,6 @@ export function Header({ title, above, below, trailing }: HeaderProps): ReactEle
   );
 }
 
-/** Goes back, or to `parent` when the screen was opened by a link and nothing lies behind it. */
-export function goBack(parent: Href): void {
-  if (router.canGoBack()) router.back();
-  else router.replace(parent);
-}
-
 interface TopBarProps {
   onBack?: () => void;
   trailing?: ReactNode;
@@ -61,14 +53,6 @@ export function TopBar({ onBack, trailing, children }: TopBarProps): ReactElemen
   );
 }
 
-export function SectionTitle({ children }: { children: string }): ReactElement {
-  return (
-    <Text variant="label" color="soft" level={2} style={styles.sectionTitle}>
-      {children}
-    </Text>
-  );
-}
-
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   stacked: { gap: space.sm },
@@ -82,5 +66,4 @@ const styles = StyleSheet.create({
   },
   side: { minWidth: size.touch, minHeight: size.touch },
   middle: { flex: 1, alignItems: 'center' },
-  sectionTitle: { flexShrink: 1 },
 });

@@ -11,6 +11,8 @@ import { Touchable } from './touchable';
 interface RowContentProps {
   label: string;
   icon?: IconName;
+  /** Stands where the icon would, such as someone's picture. */
+  leading?: ReactNode;
   /** A second, smaller line. */
   detail?: string;
   /** The current setting, at the end of the row. */
@@ -22,10 +24,9 @@ interface RowContentProps {
   trailing?: ReactNode;
 }
 
-export function Row({
-  onPress,
-  ...content
-}: RowContentProps & { onPress?: () => void }): ReactElement {
+type RowProps = RowContentProps & { onPress?: () => void };
+
+export function Row({ onPress, ...content }: RowProps): ReactElement {
   return onPress ? (
     <Touchable onPress={onPress} style={styles.row}>
       <RowContent {...content} />
@@ -35,6 +36,11 @@ export function Row({
       <RowContent {...content} />
     </View>
   );
+}
+
+/** A row that opens a sheet or a screen. */
+export function OpeningRow(props: RowProps): ReactElement {
+  return <Row trailing={<Icon name="chevron-right" color="soft" />} {...props} />;
 }
 
 interface SwitchRowProps extends Pick<RowContentProps, 'label' | 'icon' | 'detail'> {
@@ -64,7 +70,7 @@ function RowContent(props: RowContentProps) {
   const { label, icon, detail, value, color, valueColor = 'soft', action, trailing } = props;
   return (
     <>
-      {icon && <Icon name={icon} color={color} />}
+      {icon ? <Icon name={icon} color={color} /> : props.leading}
       <View style={styles.words}>
         <View style={styles.shrinks}>
           <Text color={color}>{label}</Text>

@@ -6,7 +6,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useJourneyPart } from '@/data/journey';
 import { useToday } from '@/data/today';
-import { Icon, Row, RowGroup } from '@/ui';
+import { OpeningRow, RowGroup } from '@/ui';
 import { leaveByPhrase } from './bag-words';
 
 function summary(waiting: Bag[], today: Day): string | undefined {
@@ -29,11 +29,10 @@ export function BagsLine({ counts }: BagsLineProps): ReactElement {
   });
   return (
     <RowGroup>
-      <Row
+      <OpeningRow
         icon="package"
         label={t`Out the door`}
         detail={detail}
-        trailing={<Icon name="chevron-right" color="soft" />}
         onPress={() => router.navigate('/bags')}
       />
     </RowGroup>

@@ -15,8 +15,7 @@ import {
   Row,
   RowGroup,
   Screen,
-  SectionTitle,
-  Stack,
+  Section,
   TopBar,
   useSingleTap,
 } from '@/ui';
@@ -93,10 +92,7 @@ export function BagsScreen(): ReactElement {
         />
       ))}
       {goneShown.length > 0 && (
-        <Stack gap="sm">
-          <SectionTitle>
-            {plural(gone.length, { one: '# bag has gone', other: '# bags have gone' })}
-          </SectionTitle>
+        <Section title={plural(gone.length, { one: '# bag has gone', other: '# bags have gone' })}>
           <RowGroup>
             {goneShown.map((bag) => (
               <Row
@@ -109,7 +105,7 @@ export function BagsScreen(): ReactElement {
               />
             ))}
           </RowGroup>
-        </Stack>
+        </Section>
       )}
       {journey.bags.length > shown && (
         <Button variant="quiet" label={t`Show more`} onPress={() => setShown(shown + AT_ONCE)} />

@@ -9,7 +9,7 @@ import { Skeleton } from '@/features/community';
 import { ContentCard } from '@/features/library';
 import { NotificationRow } from '@/features/notifications';
 import { isVisible } from '@/platform/visibility';
-import { Button, Inline, Row, RowGroup, SectionTitle, space, Stack } from '@/ui';
+import { Button, Inline, Row, RowGroup, Section, SectionTitle, space, Stack } from '@/ui';
 
 const RECOUNT_MS = 60_000;
 
@@ -36,10 +36,9 @@ export function Latest(): ReactElement {
   const { content } = useFlags();
   return (
     <>
-      <Stack gap="sm">
-        <SectionTitle>{t`From the community`}</SectionTitle>
+      <Section title={t`From the community`}>
         {settled ? <Interactions items={data?.items} /> : <Skeleton rows={1} />}
-      </Stack>
+      </Section>
       {/* It waits for the rows above it, which would otherwise push it down. */}
       {settled && content && <NewToRead />}
     </>

@@ -2,7 +2,7 @@ import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
 import { useJourneyPart, useMay } from '@/data/journey';
-import { Icon, Row, RowGroup } from '@/ui';
+import { OpeningRow, RowGroup } from '@/ui';
 import { openAlbum } from './farewell-links';
 
 /** The way into the album from other screens. */
@@ -12,7 +12,7 @@ export function AlbumRow(): ReactElement | null {
   if (!useMay().seeAlbum) return null;
   return (
     <RowGroup>
-      <Row
+      <OpeningRow
         icon="images"
         label={t`Farewell album`}
         detail={
@@ -23,7 +23,6 @@ export function AlbumRow(): ReactElement | null {
                 other: '# farewells, for you alone',
               })
         }
-        trailing={<Icon name="chevron-right" color="soft" />}
         onPress={openAlbum}
       />
     </RowGroup>

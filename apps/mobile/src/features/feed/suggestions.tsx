@@ -2,18 +2,17 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
 import { useRemote } from '@/data/remote';
 import { PersonRow } from '@/features/community';
-import { SectionTitle, Stack } from '@/ui';
+import { Section } from '@/ui';
 
 export function Suggestions(): ReactElement | null {
   const { t } = useLingui();
   const people = useRemote('GET /api/suggestions').data?.items ?? [];
   if (people.length === 0) return null;
   return (
-    <Stack gap="sm">
-      <SectionTitle>{t`People to follow`}</SectionTitle>
+    <Section title={t`People to follow`}>
       {people.map((person) => (
         <PersonRow key={person.id} person={person} />
       ))}
-    </Stack>
+    </Section>
   );
 }

@@ -3,7 +3,7 @@ import type { Day } from '@tidy/domain';
 import type { Planned } from '@tidy/domain/import';
 import { useState, type ReactElement } from 'react';
 import { categoryName, subCategoryName } from '@/features/journey';
-import { Button, calendarDay, Row, RowGroup, SectionTitle, Stack } from '@/ui';
+import { Button, calendarDay, Row, RowGroup, Section } from '@/ui';
 
 const FIRST_ITEMS = 30;
 const MORE_ITEMS = 200;
@@ -30,10 +30,10 @@ export function NewItems({ groups, today, showsDates }: NewItemsProps): ReactEle
   return (
     <>
       {firstOf(groups, shown).map(({ kind, name, existing, items }) => (
-        <Stack key={`${kind} ${name}`} gap="sm">
-          <SectionTitle>
-            {`${categoryName(kind)} · ${existing ? subCategoryName(existing) : name}`}
-          </SectionTitle>
+        <Section
+          key={`${kind} ${name}`}
+          title={`${categoryName(kind)} · ${existing ? subCategoryName(existing) : name}`}
+        >
           <RowGroup>
             {items.map(({ id, entry: { title, notes, home, done, dueDate } }) => {
               const due = showsDates && dueDate ? calendarDay(dueDate, today) : undefined;
@@ -48,7 +48,7 @@ export function NewItems({ groups, today, showsDates }: NewItemsProps): ReactEle
               );
             })}
           </RowGroup>
-        </Stack>
+        </Section>
       ))}
       {count > shown && (
         <Button variant="quiet" label={t`Show more`} onPress={() => setShown(shown + MORE_ITEMS)} />

@@ -12,7 +12,7 @@ import {
   subCategoryName,
   useChange,
 } from '@/features/journey';
-import { Button, Header, RowGroup, Screen, SectionTitle, Stack, SwitchRow, TopBar } from '@/ui';
+import { Button, Header, RowGroup, Screen, Section, SwitchRow, TopBar } from '@/ui';
 import { Chips } from '@/ui/choices';
 import { NewItems } from './new-items';
 import { DateChoice, Faults, Remarks } from './remarks';
@@ -93,15 +93,14 @@ export function Preview({ source, firstKind, onBack, onAdded }: PreviewProps): R
       <Header title={title} below={knownCount > 0 ? `${fresh} · ${known}` : fresh} />
       {question && <DateChoice question={question} order={order} onChange={setOrder} />}
       {entries.some((entry) => entry.kind === null) && (
-        <Stack gap="xs">
-          <SectionTitle>{t`Add to`}</SectionTitle>
+        <Section title={t`Add to`} gap="xs">
           <Chips
             label={t`Add to`}
             options={CATEGORY_KINDS.map((value) => ({ value, label: categoryName(value) }))}
             value={kind}
             onChange={setKind}
           />
-        </Stack>
+        </Section>
       )}
       <Remarks journey={journey} plan={plan} unread={source.unread} />
       {fillCount > 0 && (

@@ -3,18 +3,7 @@ import { useLingui } from '@lingui/react/macro';
 import { findCategory, type Journey } from '@tidy/domain';
 import type { DateOrder, DateQuestion, Fault, ImportPlan } from '@tidy/domain/import';
 import { useState, type ReactElement } from 'react';
-import {
-  Button,
-  Card,
-  formatDay,
-  Icon,
-  Notice,
-  Row,
-  RowGroup,
-  SectionTitle,
-  Stack,
-  Text,
-} from '@/ui';
+import { Button, Card, formatDay, Icon, Notice, Row, RowGroup, Section, Stack, Text } from '@/ui';
 import { Chips } from '@/ui/choices';
 import { faultCause, faultPlace, overflowWords } from './import-words';
 import type { Source } from './source';
@@ -99,10 +88,9 @@ export function Faults({ faults, counts }: FaultsProps): ReactElement | null {
   const [shown, setShown] = useState(FIRST_FAULTS);
   if (faults.length === 0) return null;
   return (
-    <Stack gap="sm">
-      <SectionTitle>
-        {plural(faults.length, { one: '# item is left out', other: '# items are left out' })}
-      </SectionTitle>
+    <Section
+      title={plural(faults.length, { one: '# item is left out', other: '# items are left out' })}
+    >
       <RowGroup>
         {faults.slice(0, shown).map((fault) => (
           <Row
@@ -123,6 +111,6 @@ export function Faults({ faults, counts }: FaultsProps): ReactElement | null {
       <Text variant="small" color="soft">
         {t`You can correct the list and bring it again. Nothing is added twice.`}
       </Text>
-    </Stack>
+    </Section>
   );
 }

@@ -1,20 +1,18 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
-import { Button, EmptyState, Screen } from '@/ui';
+import { Button, EmptyScreen } from '@/ui';
 import { openTab } from './journey-links';
 
 /** For a link to a part of the checklists that is gone, or never was. */
 export function NoLongerAvailable(): ReactElement {
   const { t } = useLingui();
   return (
-    <Screen title={t`No longer available`} centered>
-      <EmptyState
-        icon="search-x"
-        title={t`No longer available`}
-        body={t`It may have been deleted, here or on another device.`}
-      >
-        <Button label={t`Go to your checklists`} onPress={() => openTab('/checklists')} />
-      </EmptyState>
-    </Screen>
+    <EmptyScreen
+      icon="search-x"
+      title={t`No longer available`}
+      body={t`It may have been deleted, here or on another device.`}
+    >
+      <Button label={t`Go to your checklists`} onPress={() => openTab('/checklists')} />
+    </EmptyScreen>
   );
 }

@@ -5,7 +5,7 @@ import type { Category, CategoryKind, Day, Edit, Journey } from '@tidy/domain';
 import type { ReactElement } from 'react';
 import { useJourney, useJourneyPart, useJourneySummary, useMay } from '@/data/journey';
 import { useToday } from '@/data/today';
-import { Button, Icon, Notice, Row, RowGroup, spokenDay } from '@/ui';
+import { Button, Notice, OpeningRow, RowGroup, spokenDay } from '@/ui';
 import { openPlan } from './journey-links';
 import { useChange } from './use-change';
 
@@ -39,11 +39,10 @@ function LateLine({ count }: { count: number }) {
   const { t } = useLingui();
   return (
     <RowGroup>
-      <Row
+      <OpeningRow
         icon="calendar"
         label={t`Re-plan from today`}
         detail={slipped(count)}
-        trailing={<Icon name="chevron-right" color="soft" />}
         onPress={openPlan}
       />
     </RowGroup>

@@ -7,18 +7,7 @@ import { StyleSheet } from 'react-native';
 import { usePaged, useRemote } from '@/data/remote';
 import { OfflineNotice, ServerPicture, Unloaded } from '@/features/community';
 import { categoryName, openCategory } from '@/features/journey';
-import {
-  Button,
-  goBack,
-  Inline,
-  radius,
-  Screen,
-  SectionTitle,
-  space,
-  Stack,
-  Text,
-  TopBar,
-} from '@/ui';
+import { Button, goBack, Inline, radius, Screen, Section, space, Stack, Text, TopBar } from '@/ui';
 import { Byline } from './byline';
 import { ContentCard } from './content-card';
 import { accentOf, kickerOf } from './content-words';
@@ -89,10 +78,9 @@ function ReadNext({ id }: { id: string }) {
   const next = items[(items.findIndex((each) => each.id === id) + 1) % items.length];
   if (!next || next.id === id) return null;
   return (
-    <Stack gap="sm" style={styles.next}>
-      <SectionTitle>{t`Read next`}</SectionTitle>
+    <Section title={t`Read next`} style={styles.next}>
       <ContentCard content={next} />
-    </Stack>
+    </Section>
   );
 }
 

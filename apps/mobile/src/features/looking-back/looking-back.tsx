@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useJourney } from '@/data/journey';
 import { useToday } from '@/data/today';
-import { Button, Card, SectionTitle, Stack, Text } from '@/ui';
+import { Button, Card, Section, Text } from '@/ui';
 import { Figures } from '@/ui/figures';
 import { CategoryPairs } from './category-pairs';
 import { journeyFigures } from './journey-figures';
@@ -17,8 +17,7 @@ export function LookingBack(): ReactElement {
   const figures = journeyFigures(journey);
   const progress = progressAgainstPlan(journey, today);
   return (
-    <Stack gap="sm">
-      <SectionTitle>{t`Looking back`}</SectionTitle>
+    <Section title={t`Looking back`}>
       {figures.length === 0 ? (
         <Text color="soft">{t`Your story will gather here, from the first item you finish.`}</Text>
       ) : (
@@ -36,6 +35,6 @@ export function LookingBack(): ReactElement {
       {journey.categories.map((category) => (
         <CategoryPairs key={category.id} category={category} />
       ))}
-    </Stack>
+    </Section>
   );
 }

@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import type { Category, Day, Pace } from '@tidy/domain';
 import type { ReactElement } from 'react';
 import { categoryLooks, categoryName } from '@/features/journey';
-import { calendarDay, Row, RowGroup, SectionTitle, Stack, Text } from '@/ui';
+import { calendarDay, Row, RowGroup, Section, Text } from '@/ui';
 
 interface DueDatePreviewProps {
   categories: readonly Category[];
@@ -13,8 +13,7 @@ interface DueDatePreviewProps {
 export function DueDatePreview({ categories, pace, today }: DueDatePreviewProps): ReactElement {
   const { t } = useLingui();
   return (
-    <Stack gap="sm">
-      <SectionTitle>{t`Your suggested due dates`}</SectionTitle>
+    <Section title={t`Your suggested due dates`}>
       <RowGroup>
         {categories.map(({ kind, dueDate }) => (
           <Row
@@ -31,6 +30,6 @@ export function DueDatePreview({ categories, pace, today }: DueDatePreviewProps)
           ? t`A week for each. You can move any of them later.`
           : t`Larger categories get more time, and each item gets a day. You can change this later.`}
       </Text>
-    </Stack>
+    </Section>
   );
 }

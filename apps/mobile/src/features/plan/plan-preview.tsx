@@ -3,7 +3,7 @@ import { type Category, type Day, type Journey } from '@tidy/domain';
 import { handSetCount, openCount, type Plan } from '@tidy/domain/planner';
 import { useMemo, type ReactElement } from 'react';
 import { categoryLooks, categoryName } from '@/features/journey';
-import { calendarDay, Row, RowGroup, SectionTitle, Stack, Text } from '@/ui';
+import { calendarDay, Row, RowGroup, Section, Text } from '@/ui';
 
 interface PlanPreviewProps {
   journey: Journey;
@@ -23,8 +23,7 @@ export function PlanPreview({ journey, plan, adopted, today }: PlanPreviewProps)
   const ahead = journey.categories.filter(({ percent }) => percent < 100);
   const keptCount = useMemo(() => handSetCount(journey), [journey]);
   return (
-    <Stack gap="sm">
-      <SectionTitle>{adopted ? t`Your dates` : t`If you re-plan from today`}</SectionTitle>
+    <Section title={adopted ? t`Your dates` : t`If you re-plan from today`}>
       <RowGroup>
         {ahead.map((category) => {
           const { kind, dueDate, dueDateEdited } = category;
@@ -57,6 +56,6 @@ export function PlanPreview({ journey, plan, adopted, today }: PlanPreviewProps)
           })}
         </Text>
       )}
-    </Stack>
+    </Section>
   );
 }

@@ -15,7 +15,7 @@ import {
 import type { ChosenImage } from '@/platform/chosen-image';
 import { newId } from '@/platform/ids';
 import { releaseImage } from '@/platform/image-picker';
-import { Failure, Menu, SectionTitle, Stack, Text } from '@/ui';
+import { Failure, Menu, Section, Text } from '@/ui';
 
 export interface DraftPhoto {
   readonly id: string;
@@ -69,8 +69,7 @@ export function DraftPhotos({
     onChange(photos.map((each) => (each.id === photo.id ? { ...each, phase } : each)));
 
   return (
-    <Stack gap="sm">
-      <SectionTitle>{t`Photos`}</SectionTitle>
+    <Section title={t`Photos`}>
       <SlotGrid>
         {photos.map((photo, index) => {
           const number = index + 1;
@@ -137,6 +136,6 @@ export function DraftPhotos({
           ]}
         />
       )}
-    </Stack>
+    </Section>
   );
 }

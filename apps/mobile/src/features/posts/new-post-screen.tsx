@@ -10,17 +10,7 @@ import { useState, type ReactElement } from 'react';
 import { POST_PHOTOS_DRAFT, useJsonDraft } from '@/data/drafts';
 import { fileName, useDevicePhotos } from '@/data/photos';
 import { categoryName } from '@/features/journey';
-import {
-  characterCount,
-  goBack,
-  Screen,
-  SectionTitle,
-  Stack,
-  Text,
-  textError,
-  TextField,
-  TopBar,
-} from '@/ui';
+import { characterCount, goBack, Screen, Section, Text, textError, TextField, TopBar } from '@/ui';
 import { Chips, Segmented } from '@/ui/choices';
 import { DraftPhotos, type DraftPhoto } from './draft-photos';
 import { PostButton } from './post-button';
@@ -106,8 +96,7 @@ export function NewPostScreen(): ReactElement {
         preparing={preparing}
         onPreparing={setPreparing}
       />
-      <Stack gap="xs">
-        <SectionTitle>{t`Category`}</SectionTitle>
+      <Section title={t`Category`} gap="xs">
         <Chips
           label={t`Category`}
           options={[null, ...CATEGORY_KINDS].map((value) => ({
@@ -117,7 +106,7 @@ export function NewPostScreen(): ReactElement {
           value={categoryKind}
           onChange={(next) => setWords({ ...words, categoryKind: next })}
         />
-      </Stack>
+      </Section>
     </Screen>
   );
 }

@@ -17,8 +17,7 @@ import {
   Header,
   RowGroup,
   Screen,
-  SectionTitle,
-  Stack,
+  Section,
   SwitchRow,
   TopBar,
 } from '@/ui';
@@ -70,8 +69,7 @@ export function PrintScreen(): ReactElement {
         below={t`For the fridge door. Your notes and photos stay off it, and you can also save it as a PDF.`}
       />
       <JourneySwitch />
-      <Stack gap="xs">
-        <SectionTitle>{t`What to print`}</SectionTitle>
+      <Section title={t`What to print`} gap="xs">
         <Chips
           label={t`What to print`}
           options={[
@@ -81,9 +79,8 @@ export function PrintScreen(): ReactElement {
           value={kind}
           onChange={setKind}
         />
-      </Stack>
-      <Stack gap="sm">
-        <SectionTitle>{t`Paper size`}</SectionTitle>
+      </Section>
+      <Section title={t`Paper size`}>
         <Segmented<Paper>
           label={t`Paper size`}
           options={[
@@ -93,7 +90,7 @@ export function PrintScreen(): ReactElement {
           value={paper}
           onChange={setPaper}
         />
-      </Stack>
+      </Section>
       <RowGroup>
         <SwitchRow label={t`Include what’s done`} on={withDone} onChange={setWithDone} />
         <SwitchRow label={t`Blank lines to write on`} on={withBlanks} onChange={setWithBlanks} />

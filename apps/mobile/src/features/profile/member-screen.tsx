@@ -14,7 +14,7 @@ import {
   Row,
   RowGroup,
   Screen,
-  SectionTitle,
+  Section,
   Stack,
   TopBar,
 } from '@/ui';
@@ -91,8 +91,7 @@ function SharedGoals({ profile: { idealLifeGoal, goals } }: { profile: Profile }
   const { t } = useLingui();
   if (!idealLifeGoal && goals.length === 0) return null;
   return (
-    <Stack gap="sm">
-      <SectionTitle>{t`Goals`}</SectionTitle>
+    <Section title={t`Goals`}>
       <IdealLife text={idealLifeGoal} />
       {goals.length > 0 && (
         <RowGroup>
@@ -106,6 +105,6 @@ function SharedGoals({ profile: { idealLifeGoal, goals } }: { profile: Profile }
           ))}
         </RowGroup>
       )}
-    </Stack>
+    </Section>
   );
 }

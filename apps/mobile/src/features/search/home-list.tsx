@@ -2,7 +2,7 @@ import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { Home } from '@tidy/domain/search';
 import type { ReactElement } from 'react';
-import { Row, RowGroup, SectionTitle, Stack, Text } from '@/ui';
+import { Row, RowGroup, Section, Text } from '@/ui';
 
 const MOST_HOMES = 8;
 
@@ -19,8 +19,7 @@ export function HomeList({ homes, onChoose }: HomeListProps): ReactElement {
     );
   }
   return (
-    <Stack gap="sm">
-      <SectionTitle>{t`Where things live`}</SectionTitle>
+    <Section title={t`Where things live`}>
       <RowGroup>
         {homes.slice(0, MOST_HOMES).map(({ name, itemCount }) => (
           <Row
@@ -32,6 +31,6 @@ export function HomeList({ homes, onChoose }: HomeListProps): ReactElement {
           />
         ))}
       </RowGroup>
-    </Stack>
+    </Section>
   );
 }

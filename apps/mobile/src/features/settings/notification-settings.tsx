@@ -2,9 +2,8 @@ import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactElement } from 'react';
 import { failureMessage } from '@/data/failure-message';
 import { formatHour, PushNotice } from '@/features/push';
-import { Button, Notice, RowGroup, SwitchRow } from '@/ui';
+import { Button, Notice, OpeningRow, RowGroup, Section, SwitchRow } from '@/ui';
 import { ReminderHourSheet } from './reminder-hour-sheet';
-import { OpeningRow, Section } from './section';
 import { usePreferences, type Preferences } from './use-preferences';
 
 export function NotificationSettings(): ReactElement {

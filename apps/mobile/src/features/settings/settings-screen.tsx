@@ -12,9 +12,18 @@ import { JourneySwitch, openPlan, SyncPill } from '@/features/journey';
 import { LanguageSheet } from '@/features/language';
 import { PageLinks, SignOutButton } from '@/features/sign-in';
 import { currentLanguage } from '@/i18n';
-import { formatDay, goBack, Header, Row, RowGroup, Screen, TopBar } from '@/ui';
+import {
+  formatDay,
+  goBack,
+  Header,
+  OpeningRow,
+  Row,
+  RowGroup,
+  Screen,
+  Section,
+  TopBar,
+} from '@/ui';
 import { NotificationSettings } from './notification-settings';
-import { OpeningRow, Section } from './section';
 import { StartDateSheet } from './start-date-sheet';
 
 export function SettingsScreen(): ReactElement {

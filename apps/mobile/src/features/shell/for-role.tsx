@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ComponentType, ReactElement } from 'react';
 import { JourneyScope, useConnection, useMay, useRole, type Rights } from '@/data/journey';
 import { useUser } from '@/data/session';
-import { Button, EmptyState, Screen } from '@/ui';
+import { Button, EmptyScreen } from '@/ui';
 import { UntilArrived } from './journey-gate';
 
 /** No control leads a role to a screen that it may not use, but a link or a new role can. */
@@ -30,16 +30,13 @@ export function onOwnJourney(Own: ComponentType): ComponentType {
 
 function NotForRole(): ReactElement {
   const { t } = useLingui();
-  const title = t`Not part of your role`;
   return (
-    <Screen title={title} centered>
-      <EmptyState
-        icon="lock"
-        title={title}
-        body={t`You are a guest in this journey, and its owner decides what you can do.`}
-      >
-        <Button label={t`Go to Home`} onPress={() => router.dismissTo('/')} />
-      </EmptyState>
-    </Screen>
+    <EmptyScreen
+      icon="lock"
+      title={t`Not part of your role`}
+      body={t`You are a guest in this journey, and its owner decides what you can do.`}
+    >
+      <Button label={t`Go to Home`} onPress={() => router.dismissTo('/')} />
+    </EmptyScreen>
   );
 }

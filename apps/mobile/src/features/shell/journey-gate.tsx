@@ -5,7 +5,7 @@ import { useConnection, useJourneyArrival, useJourneys, type Trouble } from '@/d
 import { useUser } from '@/data/session';
 import { useJourneysUpkeep } from '@/data/together/use-journeys-upkeep';
 import { SignOutButton } from '@/features/sign-in';
-import { Button, EmptyState, Screen, Stack, Text, useColors } from '@/ui';
+import { Button, EmptyScreen, Screen, Stack, Text, useColors } from '@/ui';
 
 /** Goes once, around all of a member's screens. */
 export function JourneyGate({ children }: { children: ReactNode }): ReactElement {
@@ -66,22 +66,20 @@ function Obstacle({ state, retry }: ObstacleProps): ReactElement {
     },
   }[state];
   return (
-    <Screen title={title} centered>
-      <EmptyState
-        icon={state === 'offline' ? 'cloud-off' : 'circle-alert'}
-        title={title}
-        body={body}
-      >
-        <Button label={t`Try again`} icon="refresh-cw" onPress={retry} />
-        {elsewhere && (
-          <Button
-            variant="secondary"
-            label={t`Go to your own journey`}
-            onPress={() => journeys.change({ shownId: null })}
-          />
-        )}
-        <SignOutButton variant="quiet" />
-      </EmptyState>
-    </Screen>
+    <EmptyScreen
+      icon={state === 'offline' ? 'cloud-off' : 'circle-alert'}
+      title={title}
+      body={body}
+    >
+      <Button label={t`Try again`} icon="refresh-cw" onPress={retry} />
+      {elsewhere && (
+        <Button
+          variant="secondary"
+          label={t`Go to your own journey`}
+          onPress={() => journeys.change({ shownId: null })}
+        />
+      )}
+      <SignOutButton variant="quiet" />
+    </EmptyScreen>
   );
 }

@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { useEffect, useState, type ComponentType, type ReactElement } from 'react';
 import { screenCode, type LoadCode } from '@/platform/screen-code';
-import { Button, EmptyState, Screen } from '@/ui';
+import { Button, EmptyScreen } from '@/ui';
 
 /** A screen that the web leaves out of its first load, and fetches right after the first screen. */
 export function lazyScreen<Name extends string, Props extends object = object>(
@@ -29,16 +29,13 @@ export function lazyScreen<Name extends string, Props extends object = object>(
 
 function NotFetched({ retry }: { retry: () => void }): ReactElement {
   const { t } = useLingui();
-  const title = t`This screen did not arrive`;
   return (
-    <Screen title={title} centered>
-      <EmptyState
-        icon="cloud-off"
-        title={title}
-        body={t`It needs a connection once. After that it opens anywhere.`}
-      >
-        <Button label={t`Try again`} icon="refresh-cw" onPress={retry} />
-      </EmptyState>
-    </Screen>
+    <EmptyScreen
+      icon="cloud-off"
+      title={t`This screen did not arrive`}
+      body={t`It needs a connection once. After that it opens anywhere.`}
+    >
+      <Button label={t`Try again`} icon="refresh-cw" onPress={retry} />
+    </EmptyScreen>
   );
 }

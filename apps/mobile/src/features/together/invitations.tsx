@@ -4,7 +4,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useRemote, useRemoteClient } from '@/data/remote';
 import { useRequest } from '@/data/request';
 import { useToday } from '@/data/today';
-import { Button, calendarDay, Failure, Row, RowGroup, SectionTitle, showToast, Stack } from '@/ui';
+import { Button, calendarDay, Failure, Row, RowGroup, Section, showToast } from '@/ui';
 import { togetherFailure } from './together-failure';
 
 const OPEN = 'GET /api/journeys/:id/invitations';
@@ -32,8 +32,7 @@ export function Invitations({ journeyId, guestCount }: InvitationsProps): ReactE
 
   if (items.length === 0) return null;
   return (
-    <Stack gap="sm">
-      <SectionTitle>{t`Open invitations`}</SectionTitle>
+    <Section title={t`Open invitations`}>
       <RowGroup>
         {items.map(({ id, role, expiresAt }) => {
           const day = calendarDay(localDay(new Date(expiresAt)), today);
@@ -55,6 +54,6 @@ export function Invitations({ journeyId, guestCount }: InvitationsProps): ReactE
         })}
       </RowGroup>
       <Failure reason={request.failure} />
-    </Stack>
+    </Section>
   );
 }

@@ -13,7 +13,7 @@ import { useLoaded } from '@/data/use-loaded';
 import { NameField } from '@/features/account';
 import { Skeleton } from '@/features/community';
 import { forgetTarget, rememberTarget } from '@/features/shell';
-import { Button, EmptyState, Failure, Header, Screen, Text, textError } from '@/ui';
+import { Button, EmptyScreen, Failure, Header, Screen, Text, textError } from '@/ui';
 import { InvitationTerms } from './invitation-terms';
 import { togetherFailure } from './together-failure';
 
@@ -51,22 +51,19 @@ function Link({ token }: { token: string }) {
       </Screen>
     );
   }
-  const title = spent ? t`This invitation no longer works` : t`This did not load`;
   return (
-    <Screen title={title} centered>
-      <EmptyState
-        icon={spent ? 'link' : 'cloud-off'}
-        title={title}
-        body={
-          spent
-            ? t`It has expired, or was already used or withdrawn. Ask whoever sent it for a new link.`
-            : togetherFailure(error)
-        }
-      >
-        {!spent && <Button label={t`Try again`} onPress={retry} />}
-        <Button variant={spent ? 'primary' : 'quiet'} label={t`Go to Home`} onPress={moveOn} />
-      </EmptyState>
-    </Screen>
+    <EmptyScreen
+      icon={spent ? 'link' : 'cloud-off'}
+      title={spent ? t`This invitation no longer works` : t`This did not load`}
+      body={
+        spent
+          ? t`It has expired, or was already used or withdrawn. Ask whoever sent it for a new link.`
+          : togetherFailure(error)
+      }
+    >
+      {!spent && <Button label={t`Try again`} onPress={retry} />}
+      <Button variant={spent ? 'primary' : 'quiet'} label={t`Go to Home`} onPress={moveOn} />
+    </EmptyScreen>
   );
 }
 

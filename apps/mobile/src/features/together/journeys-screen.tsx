@@ -5,7 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { useConnection, useJourneyList, useJourneys, useJourneySummary } from '@/data/journey';
 import { useRequest } from '@/data/request';
-import { Unloaded } from '@/features/community';
+import { MemberAvatar, Unloaded } from '@/features/community';
 import { journeyTitle, openTab, standingIn } from '@/features/journey';
 import {
   Failure,
@@ -13,6 +13,7 @@ import {
   Header,
   Icon,
   Notice,
+  OpeningRow,
   Row,
   RowGroup,
   Screen,
@@ -20,7 +21,6 @@ import {
   useColors,
 } from '@/ui';
 import { NewJourneySheet, RenameSheet } from './journey-sheets';
-import { PersonLine } from './person-line';
 import { togetherFailure } from './together-failure';
 import { useFreshList } from './use-fresh-list';
 
@@ -37,10 +37,9 @@ export function JourneysScreen(): ReactElement {
       <Header title={title} />
       {summary ? <Choices /> : <Unloaded error={error} onRetry={retry} />}
       <RowGroup>
-        <Row
+        <OpeningRow
           icon="users"
           label={t`Tidy together`}
-          trailing={<Icon name="chevron-right" color="soft" />}
           onPress={() => router.navigate('/together')}
         />
         {summary?.role === 'owner' && (
@@ -78,9 +77,9 @@ function Choices() {
           const shown = each.id === journeyId;
           const state = shown ? t`Open now` : t`${percent}% overall`;
           return (
-            <PersonLine
+            <Row
               key={each.id}
-              person={each.owner}
+              leading={<MemberAvatar member={each.owner} />}
               label={journeyTitle(each)}
               detail={[standingIn(each), state].filter(Boolean).join(' · ')}
               trailing={

@@ -3,14 +3,13 @@ import type { JourneySummary } from '@tidy/api';
 import { useState, type ReactElement } from 'react';
 import { useJourneySummary } from '@/data/journey';
 import { useUser } from '@/data/session';
-import { Unloaded } from '@/features/community';
+import { MemberAvatar, Unloaded } from '@/features/community';
 import { JourneySwitch, SyncPill } from '@/features/journey';
-import { Button, goBack, Header, Icon, RowGroup, Screen, SectionTitle, Stack, TopBar } from '@/ui';
+import { Button, goBack, Header, Icon, Row, RowGroup, Screen, Section, TopBar } from '@/ui';
 import { GuestSheet } from './guest-sheet';
 import { Invitations } from './invitations';
 import { InviteSheet } from './invite-sheet';
 import { LeaveButton } from './leave-button';
-import { PersonLine } from './person-line';
 import { ownRoleDetail, roleName } from './role-words';
 import { useFreshList } from './use-fresh-list';
 
@@ -62,14 +61,13 @@ function People({ summary }: { summary: JourneySummary }) {
   const named = ({ id, displayName: name }: JourneySummary['owner']) =>
     id === me ? t`${name} (you)` : name;
   return (
-    <Stack gap="sm">
-      <SectionTitle>{t`In this journey`}</SectionTitle>
+    <Section title={t`In this journey`}>
       <RowGroup>
-        <PersonLine person={owner} label={named(owner)} detail={t`Owner`} />
+        <Row leading={<MemberAvatar member={owner} />} label={named(owner)} detail={t`Owner`} />
         {guests.map((guest) => (
-          <PersonLine
+          <Row
             key={guest.id}
-            person={guest}
+            leading={<MemberAvatar member={guest} />}
             label={named(guest)}
             detail={roleName(guest.role)}
             {...(role === 'owner' && {
@@ -80,6 +78,6 @@ function People({ summary }: { summary: JourneySummary }) {
         ))}
       </RowGroup>
       {open && <GuestSheet summary={summary} guest={open} onClose={() => setOpenId(undefined)} />}
-    </Stack>
+    </Section>
   );
 }
