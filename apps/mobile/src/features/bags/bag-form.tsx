@@ -4,8 +4,8 @@ import { suggestedLeaveBy, type BagDetails } from '@tidy/domain/bags';
 import { useState, type ReactElement } from 'react';
 import { useDraft } from '@/data/drafts';
 import { useToday } from '@/data/today';
-import { notSavedMessage, useChange } from '@/features/journey';
-import { Button, characterCount, DateField, dayError, Notice, textError, TextField } from '@/ui';
+import { useChange, useEditForm } from '@/features/journey';
+import { Button, characterCount, DateField, dayError, Failure, textError, TextField } from '@/ui';
 import { Chips } from '@/ui/choices';
 import { bagName, destinationName, leaveByPhrase } from './bag-words';
 
@@ -27,7 +27,6 @@ export function BagForm(props: BagFormProps): ReactElement {
   const [label, setLabel, discard] = useDraft(props.draftName, initial.label);
   const [destination, setDestination] = useState(initial.destination);
   const [picked, setPicked] = useState<Day>();
-  const [attempt, setAttempt] = useState<'none' | 'invalid' | 'saving' | 'failed'>('none');
 
   // Until the user picks a day, it follows the destination.
   const leaveBy =
@@ -42,17 +41,19 @@ export function BagForm(props: BagFormProps): ReactElement {
     notSure: t`Close the box and put it out of sight. It comes back to you on this day.`,
   };
 
-  async function submit() {
-    if (attempt === 'saving') return;
-    if (dayProblem ?? labelProblem) return setAttempt('invalid');
-    setAttempt('saving');
-    const details = { label: label.trim(), destination, leaveBy };
-    const edits = toEdits(details);
-    const confirmation = `${bagName(details)} · ${leaveByPhrase(details, today)}`;
-    if (edits.length > 0 && !(await change(edits, confirmation))) return setAttempt('failed');
-    discard();
-    onSaved();
-  }
+  const { refused, failure, submit } = useEditForm({
+    problem: dayProblem ?? labelProblem,
+    async save() {
+      const details = { label: label.trim(), destination, leaveBy };
+      const edits = toEdits(details);
+      const confirmation = `${bagName(details)} · ${leaveByPhrase(details, today)}`;
+      return edits.length === 0 || change(edits, confirmation);
+    },
+    onSaved() {
+      discard();
+      onSaved();
+    },
+  });
 
   return (
     <>
@@ -70,18 +71,18 @@ export function BagForm(props: BagFormProps): ReactElement {
         count={characterCount(textRules.bagLabel, label)}
         enterKeyHint="done"
         submitBehavior="submit"
-        onSubmitEditing={() => void submit()}
+        onSubmitEditing={submit}
       />
       <DateField
         label={destination === 'notSure' ? t`Look again on` : t`Leave by`}
         hint={hints[destination]}
-        error={attempt === 'invalid' ? dayProblem : undefined}
+        error={refused ? dayProblem : undefined}
         value={leaveBy}
         onChange={setPicked}
-        onSubmit={() => void submit()}
+        onSubmit={submit}
       />
-      {attempt === 'failed' && <Notice tone="danger" title={notSavedMessage()} />}
-      <Button label={submitLabel} onPress={() => void submit()} />
+      <Failure reason={failure} />
+      <Button label={submitLabel} onPress={submit} />
     </>
   );
 }

@@ -7,11 +7,12 @@ import {
   type Day,
   type Journey,
   type PlacedItem,
+  type Role,
 } from '@tidy/domain';
 import { router } from 'expo-router';
 import { type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useMay, type Rights } from '@/data/journey';
+import { useMay, useRole } from '@/data/journey';
 import { useUser } from '@/data/session';
 import { useStoredSitting } from '@/data/sitting';
 import {
@@ -54,10 +55,11 @@ interface NextStepProps {
 export function NextStep({ journey, today }: NextStepProps): ReactElement {
   const { sitting } = useStoredSitting();
   const may = useMay();
+  const role = useRole();
   const me = useUser().id;
   const begun = may.sit && sitting ? findItem(journey, sitting.itemId) : undefined;
   const unfinished = begun?.item.done === false;
-  const next = unfinished ? begun : (nextAssigned(journey, may, me) ?? nextDueItem(journey));
+  const next = unfinished ? begun : (nextAssigned(journey, role, me) ?? nextDueItem(journey));
   return (
     <>
       {next ? (
@@ -71,8 +73,8 @@ export function NextStep({ journey, today }: NextStepProps): ReactElement {
 }
 
 /** A helper's own items come before the rest. */
-function nextAssigned(journey: Journey, may: Rights, userId: string): PlacedItem | undefined {
-  if (may.assign || !may.tick) return undefined;
+function nextAssigned(journey: Journey, role: Role, userId: string): PlacedItem | undefined {
+  if (role !== 'helper') return undefined;
   const own = openItems(journey).filter(({ assigneeId }) => assigneeId === userId);
   return nextDueItem(journey, own);
 }

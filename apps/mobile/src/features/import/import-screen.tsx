@@ -1,11 +1,11 @@
 import { useLingui } from '@lingui/react/macro';
 import { CATEGORY_KINDS, isCategoryKind } from '@tidy/domain';
 import type { Added } from '@tidy/domain/import';
-import { Redirect, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDraft, useJsonDraft } from '@/data/drafts';
-import { useJourney, useMay } from '@/data/journey';
+import { useJourney } from '@/data/journey';
 import { pickFile } from '@/platform/file-picker';
 import { Button, goBack, Header, Notice, Screen, size, Stack, Text, TextField, TopBar } from '@/ui';
 import { refusalWords } from './import-words';
@@ -24,7 +24,7 @@ export function ImportScreen(): ReactElement {
   const { t } = useLingui();
   const { into } = useLocalSearchParams<{ into?: string }>();
   const journey = useJourney();
-  const may = useMay();
+
   const [text, setText, discardText] = useDraft('pasted-list');
   const [lastAdded, setLastAdded] = useJsonDraft<Added>(`last-import.${journey.id}`, []);
   const [read, setRead] = useState<{ from: Origin; result: Source | Refusal | 'busy' | null }>();
@@ -39,7 +39,6 @@ export function ImportScreen(): ReactElement {
     });
   }
 
-  if (!may.arrange) return <Redirect href="/checklists" />;
   if (result && result !== 'busy' && 'list' in result) {
     const active = journey.categories.find(({ status }) => status === 'active');
     return (

@@ -1,11 +1,11 @@
 import { plural, t } from '@lingui/core/macro';
 import { MAX_ITEMS, roomForItems, textRules, type PlacedItem } from '@tidy/domain';
 import { MAX_PIECES, pieceTitles, splitItem } from '@tidy/domain/split';
-import { useRef, useState, type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import type { TextInputInstance } from 'react-native';
 import { useDraft } from '@/data/drafts';
 import { useJourneyPart } from '@/data/journey';
-import { itemTitle, notSavedMessage, useChange } from '@/features/journey';
+import { itemTitle, useChange, useEditForm } from '@/features/journey';
 import { newId } from '@/platform/ids';
 import { Button, Sheet, textError, TextField } from '@/ui';
 
@@ -31,21 +31,22 @@ export function SplitSheet({ placed, onClose }: SplitSheetProps): ReactElement {
   const change = useChange();
   const field = useRef<TextInputInstance>(null);
   const [text, setText, discard] = useDraft(`split.${placed.item.id}`);
-  const [attempt, setAttempt] = useState<'none' | 'invalid' | 'saving' | 'failed'>('none');
+
   const title = itemTitle(placed.item);
   const titles = pieceTitles(text);
   const problem = splitError(titles, useJourneyPart(roomForItems));
-  const showsProblem = attempt === 'invalid' || titles.length > 0;
-
-  async function submit() {
-    if (attempt === 'saving') return;
-    if (problem) return setAttempt('invalid');
-    setAttempt('saving');
-    const added = plural(titles.length, { one: '# item added', other: '# items added' });
-    if (!(await change(splitItem(placed, titles, newId), added))) return setAttempt('failed');
-    discard();
-    onClose();
-  }
+  const { refused, failure, submit } = useEditForm({
+    problem,
+    save: () =>
+      change(
+        splitItem(placed, titles, newId),
+        plural(titles.length, { one: '# item added', other: '# items added' }),
+      ),
+    onSaved() {
+      discard();
+      onClose();
+    },
+  });
 
   return (
     <Sheet title={t`Split “${title}”`} onClose={onClose} onShow={() => field.current?.focus()}>
@@ -53,15 +54,12 @@ export function SplitSheet({ placed, onClose }: SplitSheetProps): ReactElement {
         ref={field}
         label={t`Smaller items, one on each line`}
         hint={t`They go right below this item, which keeps its notes and photos.`}
-        error={
-          (showsProblem ? problem : undefined) ??
-          (attempt === 'failed' ? notSavedMessage() : undefined)
-        }
+        error={(refused || titles.length > 0 ? problem : undefined) ?? failure}
         multiline
         value={text}
         onChangeText={setText}
       />
-      <Button label={t`Split`} onPress={() => void submit()} />
+      <Button label={t`Split`} onPress={submit} />
     </Sheet>
   );
 }

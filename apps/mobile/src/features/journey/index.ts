@@ -21,5 +21,6 @@ export { Setbacks } from './setbacks';
 export { categoryStatusLabel, dueLabel, duePhrase, isLate, overallLabel } from './status-labels';
 export { SyncPill } from './sync-pill';
 export { notSavedMessage, useChange } from './use-change';
+export { useEditForm } from './use-edit-form';
 export { usePaused } from './use-paused';
 export { useSetDone } from './use-set-done';

@@ -1,9 +1,10 @@
 import type { Edit, TextRule } from '@tidy/domain';
-import { useRef, useState, type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import type { TextInputInstance } from 'react-native';
 import { useDraft } from '@/data/drafts';
 import { Button, characterCount, Sheet, textError, TextField } from '@/ui';
-import { notSavedMessage, useChange } from './use-change';
+import { useChange } from './use-change';
+import { useEditForm } from './use-edit-form';
 
 interface NameSheetProps {
   title: string;
@@ -26,18 +27,16 @@ export function NameSheet(props: NameSheetProps): ReactElement {
   const change = useChange();
   const field = useRef<TextInputInstance>(null);
   const [text, setText, discard] = useDraft(props.draftName, props.initial);
-  const [attempt, setAttempt] = useState<'none' | 'invalid' | 'saving' | 'failed'>('none');
-  const problem = refusal ?? textError(rule, text);
-  const showsProblem = attempt === 'invalid' || text.trim() !== '';
 
-  async function submit() {
-    if (attempt === 'saving') return;
-    if (problem) return setAttempt('invalid');
-    setAttempt('saving');
-    if (!(await change(toEdits(text), confirmation(text.trim())))) return setAttempt('failed');
-    discard();
-    onClose();
-  }
+  const problem = refusal ?? textError(rule, text);
+  const { refused, failure, submit } = useEditForm({
+    problem,
+    save: () => change(toEdits(text), confirmation(text.trim())),
+    onSaved() {
+      discard();
+      onClose();
+    },
+  });
 
   return (
     <Sheet title={title} onClose={onClose} onShow={() => field.current?.focus()}>
@@ -46,16 +45,13 @@ export function NameSheet(props: NameSheetProps): ReactElement {
         label={label}
         value={text}
         onChangeText={setText}
-        error={
-          (showsProblem ? problem : undefined) ??
-          (attempt === 'failed' ? notSavedMessage() : undefined)
-        }
+        error={(refused || text.trim() !== '' ? problem : undefined) ?? failure}
         count={characterCount(rule, text)}
         enterKeyHint="done"
         submitBehavior="submit"
-        onSubmitEditing={() => void submit()}
+        onSubmitEditing={submit}
       />
-      <Button label={submitLabel} onPress={() => void submit()} />
+      <Button label={submitLabel} onPress={submit} />
     </Sheet>
   );
 }

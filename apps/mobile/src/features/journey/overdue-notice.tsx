@@ -1,12 +1,13 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
-import { addDays, overdueItems, setCategoryDueDate, setItemDueDate } from '@tidy/domain';
-import type { Category, CategoryKind, Day, Edit, Journey } from '@tidy/domain';
+import { addDays, overdueItems } from '@tidy/domain';
+import type { Category, CategoryKind, Day, Journey } from '@tidy/domain';
 import type { ReactElement } from 'react';
 import { useJourney, useJourneyPart, useJourneySummary, useMay } from '@/data/journey';
 import { useToday } from '@/data/today';
 import { Button, Notice, OpeningRow, RowGroup, spokenDay } from '@/ui';
 import { openPlan } from './journey-links';
+import { postponeLate } from './postpone-late';
 import { useChange } from './use-change';
 
 const DAYS_OF_GRACE = 7;
@@ -56,19 +57,6 @@ function LateItems({ only, count, today }: OverdueNoticeProps & { count: number;
   const newDate = addDays(today, DAYS_OF_GRACE);
   const day = spokenDay(newDate, today);
 
-  // Items that follow their category's date move with it, and so go on following it.
-  const postpone = (category: Category, to: Day): Edit[] => {
-    const late = overdueItems({ ...journey, categories: [category] }, today);
-    const apart = late.filter(
-      (item) =>
-        journey.pace !== 'weekEach' || item.dueDateEdited || item.dueDate !== category.dueDate,
-    );
-    return [
-      ...(apart.length < late.length ? setCategoryDueDate(category, to) : []),
-      ...apart.flatMap((item) => setItemDueDate(item, to)),
-    ];
-  };
-
   return (
     <Notice
       tone="late"
@@ -82,7 +70,9 @@ function LateItems({ only, count, today }: OverdueNoticeProps & { count: number;
         label={t`Move to ${day}`}
         onPress={() =>
           void change(
-            narrowed(journey, only).flatMap((category) => postpone(category, newDate)),
+            narrowed(journey, only).flatMap((category) =>
+              postponeLate(journey, category, today, newDate),
+            ),
             t`Now due ${day}`,
           )
         }

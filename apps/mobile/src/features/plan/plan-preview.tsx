@@ -4,6 +4,7 @@ import { handSetCount, openCount, type Plan } from '@tidy/domain/planner';
 import { useMemo, type ReactElement } from 'react';
 import { categoryLooks, categoryName } from '@/features/journey';
 import { calendarDay, Row, RowGroup, Section, Text } from '@/ui';
+import { datesAhead } from './dates-ahead';
 
 interface PlanPreviewProps {
   journey: Journey;
@@ -20,14 +21,12 @@ function detailOf(category: Category, newDate: Day, today: Day): string | undefi
 }
 
 export function PlanPreview({ journey, plan, adopted, today }: PlanPreviewProps): ReactElement {
-  const ahead = journey.categories.filter(({ percent }) => percent < 100);
   const keptCount = useMemo(() => handSetCount(journey), [journey]);
   return (
     <Section title={adopted ? t`Your dates` : t`If you re-plan from today`}>
       <RowGroup>
-        {ahead.map((category) => {
-          const { kind, dueDate, dueDateEdited } = category;
-          const newDate = dueDateEdited ? dueDate : plan.categories[kind];
+        {datesAhead(journey, plan).map(({ category, newDate }) => {
+          const { kind } = category;
           return (
             <Row
               key={kind}

@@ -3,6 +3,7 @@ import { daysBetween, type Day, type Journey } from '@tidy/domain';
 import { forecast, openCount, type Plan } from '@tidy/domain/planner';
 import { useMemo, type ReactElement } from 'react';
 import { Notice } from '@/ui';
+import { datesAhead } from './dates-ahead';
 
 /** How many times the user's own speed a plan may ask for without a word about it. */
 const BELIEVABLE = 2;
@@ -16,11 +17,7 @@ interface StretchNoteProps {
 /** Speaks up before the user takes on dates that would only slip again. */
 export function StretchNote({ journey, plan, today }: StretchNoteProps): ReactElement | null {
   const outlook = useMemo(() => forecast(journey, today), [journey, today]);
-  const days = journey.categories
-    .filter(({ percent }) => percent < 100)
-    .map(({ kind, dueDate, dueDateEdited }) =>
-      daysBetween(today, dueDateEdited ? dueDate : plan.categories[kind]),
-    );
+  const days = datesAhead(journey, plan).map(({ newDate }) => daysBetween(today, newDate));
   const perWeek = Math.round(openCount(journey) / Math.max(1, Math.max(...days) / 7));
   if (!outlook || perWeek <= BELIEVABLE * outlook.itemsPerWeek) return null;
   return (
