@@ -1,6 +1,6 @@
 import { fetchImage, type Api } from '@tidy/api';
 import type { RenderedImage } from '@/platform/chosen-image';
-import type { FileStore } from '@/platform/file-store';
+import type { Bytes, FileStore } from '@/platform/file-store';
 
 export type PhotoVariant = 'thumbnail' | 'full';
 
@@ -11,6 +11,16 @@ export async function keepImage(files: FileStore, id: string, image: RenderedIma
     files.write(fileName(id, 'full'), image.full),
     files.write(fileName(id, 'thumbnail'), image.thumbnail),
   ]);
+}
+
+export async function readImage(
+  files: FileStore,
+  id: string,
+  variant: PhotoVariant,
+): Promise<Bytes> {
+  const bytes = await files.read(fileName(id, variant));
+  if (!bytes) throw new Error("The photo's file is missing.");
+  return bytes;
 }
 
 /** The photos that this device has seen, kept by id. */

@@ -1,7 +1,7 @@
-export { fileName, keepImage, type PhotoVariant } from './album';
-export { findBestPair } from './best-pair';
+export { fileName, keepImage, readImage, type PhotoVariant } from './album';
+
 export type { DevicePhotos } from './device-photos';
-export { farewellPhoto } from './farewell-photo';
+
 export { photosAt } from './places';
 export {
   useDevicePhotos,
@@ -11,6 +11,6 @@ export {
   useUnsentPhotoCount,
 } from './hooks';
 export { itemPhotos, nextAttemptAt, type ItemPhoto } from './item-photos';
-export type { QueuedPhoto } from './queue';
+export { byTimeTaken, type QueuedPhoto } from './queue';
 export { usePhotoUpkeep } from './use-photo-upkeep';
 export { useDeletedPhotos } from './deleted-photos';

@@ -3,7 +3,7 @@ import { onConnectivityChange } from '@/platform/connectivity';
 import { onVisibilityChange } from '@/platform/visibility';
 import type { Connection } from '../journey';
 import { bringBack } from '../restore/bring-back';
-import { fileName } from './album';
+import { readImage } from './album';
 import type { DevicePhotos } from './device-photos';
 import type { QueuedPhoto } from './queue';
 import { sweepFiles } from './sweep';
@@ -11,8 +11,7 @@ import { markOrphans, runUploads } from './uploader';
 
 async function upload({ api, files }: DevicePhotos, photo: QueuedPhoto): Promise<void> {
   const { id, itemId, phase, farewellId, takenAt } = photo;
-  const jpeg = await files.read(fileName(id, 'full'));
-  if (!jpeg) throw new Error("The photo's file is missing.");
+  const jpeg = await readImage(files, id, 'full');
   const body =
     farewellId === undefined
       ? ({ id, purpose: 'item', itemId, phase, takenAt } as const)

@@ -2,9 +2,10 @@ import { useLingui } from '@lingui/react/macro';
 import type { Farewell } from '@tidy/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { farewellPhoto, useQueuedPhotos } from '@/data/photos';
+import { useQueuedPhotos } from '@/data/photos';
 import { Picture, stateName, Tag } from '@/features/photos';
 import { Icon, radius, size, space, Text, themedStyles } from '@/ui';
+import { farewellPhoto } from './farewell-photo';
 
 interface FarewellPictureProps {
   farewell: Farewell;

@@ -2,8 +2,8 @@ import { addFarewell, type Size } from '@tidy/domain';
 import { useState } from 'react';
 import { FAREWELL_PHOTO_DRAFT, useDraft, useJsonDraft } from '@/data/drafts';
 import { useEditJourney, useJourneyPart } from '@/data/journey';
-import { keepImage, useDevicePhotos } from '@/data/photos';
-import { explainProblem, prepareImage } from '@/features/photos';
+import { useDevicePhotos } from '@/data/photos';
+import { storeImage } from '@/features/photos';
 import type { ChosenImage } from '@/platform/chosen-image';
 import { newId } from '@/platform/ids';
 import { releaseImage } from '@/platform/image-picker';
@@ -39,25 +39,14 @@ export function useFarewellDraft(): FarewellDraft {
   const [preparing, setPreparing] = useState(false);
   const [problem, setProblem] = useState<string>();
 
-  async function take(chosen: ChosenImage): Promise<string | undefined> {
-    const image = await prepareImage(chosen);
-    if (typeof image === 'string') return explainProblem(image);
-    const id = newId();
-    await keepImage(files, id, image);
-    setPhoto({
-      id,
-      farewellId: photo?.farewellId ?? newId(),
-      width: image.width,
-      height: image.height,
-    });
-    return undefined;
-  }
-
   async function choose(images: readonly ChosenImage[]): Promise<void> {
     const [chosen] = images;
     if (chosen && !preparing) {
       setPreparing(true);
-      setProblem(await take(chosen).catch(() => explainProblem('device_full')));
+      const stored = await storeImage(files, chosen);
+      setProblem(typeof stored === 'string' ? stored : undefined);
+      if (typeof stored !== 'string')
+        setPhoto({ ...stored, farewellId: photo?.farewellId ?? newId() });
       setPreparing(false);
     }
     images.forEach(releaseImage);

@@ -1,33 +1,31 @@
 import { useLingui } from '@lingui/react/macro';
-import { itemsOf, PHOTO_PHASES, type Category } from '@tidy/domain';
+import { type Category } from '@tidy/domain';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { itemPhotos, useQueuedPhotos } from '@/data/photos';
+import { useQueuedPhotos } from '@/data/photos';
 import { categoryName, itemTitle, openItem } from '@/features/journey';
-import { Picture } from '@/features/photos';
+import { photoPairs, Picture } from '@/features/photos';
 import { Button, radius, space, Stack, stroke, Text, Touchable } from '@/ui';
 
 const SHOWN_AT_FIRST = 2;
 const SHOWN_PER_PRESS = 10;
 
-/** The first before and after photo of each item that has both. */
 export function CategoryPairs({ category }: { category: Category }): ReactElement | null {
   const { t } = useLingui();
   const queue = useQueuedPhotos();
   const [shown, setShown] = useState(SHOWN_AT_FIRST);
   const name = categoryName(category.kind);
-  const pairs = itemsOf(category).flatMap((item) => {
-    const all = itemPhotos(item, queue);
-    const photos = PHOTO_PHASES.flatMap((phase) => all.find((each) => each.phase === phase) ?? []);
-    return photos.length === PHOTO_PHASES.length ? [{ item, photos, title: itemTitle(item) }] : [];
-  });
+  const pairs = photoPairs(category, queue).map((pair) => ({
+    ...pair,
+    title: itemTitle(pair.item),
+  }));
   if (pairs.length === 0) return null;
 
   return (
     <Stack gap="sm" style={styles.category}>
       <Text variant="label" color={category.kind} level={3}>{t`${name}, before and after`}</Text>
       <View style={styles.grid}>
-        {pairs.slice(0, shown).map(({ item, photos, title }) => (
+        {pairs.slice(0, shown).map(({ item, before, after, title }) => (
           <Touchable
             key={item.id}
             aria-label={t`${title}, before and after`}
@@ -35,9 +33,8 @@ export function CategoryPairs({ category }: { category: Category }): ReactElemen
             style={styles.tile}
           >
             <View style={styles.pair}>
-              {photos.map((photo) => (
-                <Picture key={photo.id} photo={photo} style={styles.picture} />
-              ))}
+              <Picture photo={before} style={styles.picture} />
+              <Picture photo={after} style={styles.picture} />
             </View>
             <Text variant="small" color="soft" numberOfLines={2}>
               {title}

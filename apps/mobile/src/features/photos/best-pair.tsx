@@ -3,9 +3,10 @@ import { PHOTO_PHASES, type Category, type Item } from '@tidy/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useMay } from '@/data/journey';
-import { findBestPair, useQueuedPhotos } from '@/data/photos';
+import { useQueuedPhotos } from '@/data/photos';
 import { itemTitle } from '@/features/journey';
 import { Button, radius, space, Stack, stroke, Text } from '@/ui';
+import { bestOf, photoPairs } from './photo-pairs';
 import { phaseName } from './photo-words';
 import { Picture } from './picture';
 import { Tag } from './tag';
@@ -17,7 +18,7 @@ interface BestPairProps {
 
 export function BestPair({ category, onShare }: BestPairProps): ReactElement | undefined {
   const { t } = useLingui();
-  const pair = findBestPair(category, useQueuedPhotos());
+  const pair = bestOf(photoPairs(category, useQueuedPhotos()));
   const may = useMay();
   if (!pair) return undefined;
   const title = itemTitle(pair.item);

@@ -5,16 +5,12 @@ import { StyleSheet, View } from 'react-native';
 import type { ItemPhoto } from '@/data/photos';
 import { Button, Inline, space } from '@/ui';
 import { FullScreen } from './full-screen';
+import { largestWithin } from './largest-within';
 import { WipeSlider } from './wipe-slider';
 
 interface ComparisonProps {
   photos: Record<PhotoPhase, readonly ItemPhoto[]>;
   onClose: () => void;
-}
-
-function largestWithin(room: Size, { width, height }: Size): Size {
-  const scale = Math.min(room.width / width, room.height / height);
-  return { width: width * scale, height: height * scale };
 }
 
 export function Comparison({ photos, onClose }: ComparisonProps): ReactElement {

@@ -8,15 +8,14 @@ import {
   itemPhotos,
   nextAttemptAt,
   photosAt,
-  useItemPhotos,
   useQueuedPhotos,
   type QueuedPhoto,
 } from '@/data/photos';
 import { itemTitle } from '@/features/journey';
-import { Button, Notice, radius, Sheet, size, Text } from '@/ui';
-import { explainFailure, photoName } from './photo-words';
+import { Button, Notice, radius, size } from '@/ui';
+import { explainFailure } from './photo-words';
 import { Picture } from './picture';
-import { PhotoSlot, SlotGrid } from './slots';
+import { ReplaceSheet } from './replace-sheet';
 import { usePhotoActions } from './use-photo-actions';
 
 type Hold = 'extra' | 'failed' | 'homeless';
@@ -119,44 +118,6 @@ function UnplacedPhoto({ photo, item }: { photo: QueuedPhoto; item?: Item }) {
         <ReplaceSheet item={item} extra={photo} onClose={() => setReplacing(false)} />
       )}
     </Notice>
-  );
-}
-
-interface ReplaceSheetProps {
-  item: Item;
-  extra: QueuedPhoto;
-  onClose: () => void;
-}
-
-function ReplaceSheet({ item, extra, onClose }: ReplaceSheetProps): ReactElement {
-  const { t } = useLingui();
-  const { replace } = usePhotoActions();
-  const placed = useItemPhotos(item).filter(
-    ({ phase, state }) => phase === extra.phase && state !== 'extra',
-  );
-
-  function choose(photo: { id: string }): void {
-    onClose();
-    replace(photo, extra);
-  }
-
-  return (
-    <Sheet title={t`Replace which photo?`} onClose={onClose}>
-      <Text color="soft">{t`The one you choose is deleted, and the extra takes its place.`}</Text>
-      <SlotGrid>
-        {placed.map((photo) => {
-          const name = photoName(photo, placed);
-          return (
-            <PhotoSlot
-              key={photo.id}
-              photo={photo}
-              label={t`Replace ${name}`}
-              onPress={() => choose(photo)}
-            />
-          );
-        })}
-      </SlotGrid>
-    </Sheet>
   );
 }
 

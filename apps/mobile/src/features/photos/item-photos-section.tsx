@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { PHOTO_PHASES, type Item, type PhotoPhase } from '@tidy/domain';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
-import { useDeletedPhotos, useItemPhotos } from '@/data/photos';
+import { useDeletedPhotos } from '@/data/photos';
 import type { ChosenImage } from '@/platform/chosen-image';
 import { onStrayImages } from '@/platform/image-drop';
 import { Button, Menu } from '@/ui';
@@ -13,6 +13,7 @@ import { PhasePhotos } from './phase-photos';
 import { phaseName } from './photo-words';
 import { PostedPhotoOffer } from './posted-photo-offer';
 import { useAdditions } from './use-additions';
+import { usePlacedPhotos } from './use-placed-photos';
 import { Viewer } from './viewer';
 
 type Overlay =
@@ -30,7 +31,8 @@ export function ItemPhotosSection({
   readOnly: boolean;
 }): ReactElement {
   const { t } = useLingui();
-  const all = useItemPhotos(item).filter(({ state }) => state !== 'extra');
+  const photos = usePlacedPhotos(item);
+  const all = [...photos.before, ...photos.after];
   const { additions, add, dismiss } = useAdditions(item.id);
   const [overlay, setOverlay] = useState<Overlay>();
   const deleted = useDeletedPhotos();
@@ -39,10 +41,7 @@ export function ItemPhotosSection({
     .map(({ id }) => id);
   const close = () => setOverlay(undefined);
   const view = ({ id }: { id: string }) => setOverlay({ is: 'viewer', id });
-  const photos = {
-    before: all.filter(({ phase }) => phase === 'before'),
-    after: all.filter(({ phase }) => phase === 'after'),
-  };
+
   const paired = photos.before.length > 0 && photos.after.length > 0;
   const viewed = overlay?.is === 'viewer' && all.find(({ id }) => id === overlay.id);
 
@@ -105,7 +104,7 @@ export function ItemPhotosSection({
       {viewed && (
         <Viewer
           photo={viewed}
-          photos={[...photos.before, ...photos.after]}
+          photos={all}
           readOnly={readOnly}
           onShow={view}
           onDeleted={({ id }) => deleted.note([{ id, itemId: item.id }])}

@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { deletePhoto, type Edit } from '@tidy/domain';
 import { useEditJourney } from '@/data/journey';
-import { fileName, useDevicePhotos, type QueuedPhoto } from '@/data/photos';
+import { fileName, readImage, useDevicePhotos, type QueuedPhoto } from '@/data/photos';
 import { notSavedMessage } from '@/features/journey';
 import { newId } from '@/platform/ids';
 import { shareImage } from '@/platform/sharing';
@@ -48,9 +48,7 @@ export function usePhotoActions(): PhotoActions {
   async function undoReplace(photo: Identified, extra: QueuedPhoto): Promise<void> {
     const id = newId();
     for (const variant of ['full', 'thumbnail'] as const) {
-      const bytes = await files.read(fileName(extra.id, variant));
-      if (!bytes) throw new Error("The photo's file is missing.");
-      await files.write(fileName(id, variant), bytes);
+      await files.write(fileName(id, variant), await readImage(files, extra.id, variant));
     }
     await remove(extra);
     await restore(photo).finally(() => queue.put({ ...extra, id, chosenAt: undefined }));

@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { MAX_PHOTOS_PER_POST, type PhotoPhase } from '@tidy/domain';
 import { useState, type ReactElement } from 'react';
-import { keepImage, useDevicePhotos } from '@/data/photos';
+import { useDevicePhotos } from '@/data/photos';
 import {
   AddSlot,
   BusySlot,
@@ -9,11 +9,10 @@ import {
   ImageSourceSheet,
   phaseName,
   PhotoSlot,
-  prepareImage,
   SlotGrid,
+  storeImage,
 } from '@/features/photos';
 import type { ChosenImage } from '@/platform/chosen-image';
-import { newId } from '@/platform/ids';
 import { releaseImage } from '@/platform/image-picker';
 import { Failure, Menu, Section, Text } from '@/ui';
 
@@ -46,20 +45,13 @@ export function DraftPhotos({
     let all = photos;
     onPreparing(true);
     setProblem(images.length > room ? explainProblem('no_room') : undefined);
-    try {
-      for (const chosen of images.slice(0, room)) {
-        const image = await prepareImage(chosen);
-        if (typeof image === 'string') {
-          setProblem(explainProblem(image));
-          continue;
-        }
-        const id = newId();
-        await keepImage(files, id, image);
-        all = [...all, { id, phase: null }];
+    for (const chosen of images.slice(0, room)) {
+      const stored = await storeImage(files, chosen);
+      if (typeof stored === 'string') setProblem(stored);
+      else {
+        all = [...all, { id: stored.id, phase: null }];
         onChange(all);
       }
-    } catch {
-      setProblem(explainProblem('device_full'));
     }
     onPreparing(false);
     images.forEach(releaseImage);

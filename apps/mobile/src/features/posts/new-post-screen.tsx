@@ -8,7 +8,7 @@ import {
 } from '@tidy/domain';
 import { useState, type ReactElement } from 'react';
 import { POST_PHOTOS_DRAFT, useJsonDraft } from '@/data/drafts';
-import { fileName, useDevicePhotos } from '@/data/photos';
+import { readImage, useDevicePhotos } from '@/data/photos';
 import { categoryName } from '@/features/journey';
 import { characterCount, goBack, Screen, Section, Text, textError, TextField, TopBar } from '@/ui';
 import { Chips, Segmented } from '@/ui/choices';
@@ -41,11 +41,7 @@ export function NewPostScreen(): ReactElement {
   const outgoing = ({ id, phase }: DraftPhoto): OutgoingPhoto => ({
     id,
     phase,
-    async jpeg() {
-      const bytes = await files.read(fileName(id, 'full'));
-      if (!bytes) throw new Error("The photo's file is missing.");
-      return bytes;
-    },
+    jpeg: () => readImage(files, id, 'full'),
   });
 
   return (

@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import type { Size } from '@tidy/domain';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Picture } from '@/features/photos';
+import { largestWithin, Picture } from '@/features/photos';
 import { Button, Column, FullWindow, Inline, size, space, Text, useHasLargeText } from '@/ui';
 import { CoverBox } from './cover-box';
 import { CoverButtons } from './cover-buttons';
@@ -64,8 +64,7 @@ function Workbench({ photo, onChange }: WorkbenchProps) {
   const { covers } = photo;
   const [room, setRoom] = useState<Size>({ width: 0, height: 0 });
   const [selected, setSelected] = useState(covers.length - 1);
-  const scale = Math.min(room.width / photo.width, room.height / photo.height);
-  const stage = { width: photo.width * scale, height: photo.height * scale };
+  const stage = largestWithin(room, photo);
 
   const replace = (at: number, cover: Cover): void =>
     onChange(covers.map((each, index) => (index === at ? cover : each)));

@@ -2,9 +2,9 @@ import { useLingui } from '@lingui/react/macro';
 import { PHOTO_PHASES, type PlacedItem } from '@tidy/domain';
 import { useState } from 'react';
 import { useDraft, useJsonDraft } from '@/data/drafts';
-import { useItemPhotos, type ItemPhoto } from '@/data/photos';
+import { type ItemPhoto } from '@/data/photos';
 import { categoryName, itemTitle } from '@/features/journey';
-import { numberedName, phaseName } from '@/features/photos';
+import { numberedName, phaseName, usePlacedPhotos } from '@/features/photos';
 import type { Cover } from './covers';
 import type { Composition, Shape } from './image-layout';
 
@@ -30,7 +30,7 @@ interface Composing {
 /** The words and covers are kept on the device. The choice of photos is not: it is made each time. */
 export function useComposition({ item, category: { kind } }: PlacedItem): Composing {
   const { t } = useLingui();
-  const photos = useItemPhotos(item).filter(({ state }) => state !== 'extra');
+  const photos = usePlacedPhotos(item);
   const [ids, setIds] = useState<readonly string[]>([]);
   const [shape, setShape] = useState<Shape>('square');
   const [text, setText] = useDraft(`share.${item.id}`);
@@ -40,13 +40,11 @@ export function useComposition({ item, category: { kind } }: PlacedItem): Compos
   );
 
   const offered = PHOTO_PHASES.flatMap((phase) =>
-    photos
-      .filter((photo) => photo.phase === phase)
-      .map((photo, index) => ({
-        ...photo,
-        name: numberedName(phase, index + 1),
-        covers: covers[photo.id] ?? [],
-      })),
+    photos[phase].map((photo, index) => ({
+      ...photo,
+      name: numberedName(phase, index + 1),
+      covers: covers[photo.id] ?? [],
+    })),
   );
   const chosen = offered.filter(({ id }) => ids.includes(id));
 

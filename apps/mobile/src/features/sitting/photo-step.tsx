@@ -1,20 +1,19 @@
 import { useLingui } from '@lingui/react/macro';
 import type { PhotoPhase } from '@tidy/domain';
 import { useState, type ReactElement } from 'react';
-import { useItemPhotos } from '@/data/photos';
 import { openItem } from '@/features/journey';
-import { AddSheet, PhasePhotos, useAdditions } from '@/features/photos';
+import { AddSheet, PhasePhotos, useAdditions, usePlacedPhotos } from '@/features/photos';
 import { Button } from '@/ui';
 import { StepFrame, type StepProps } from './step-frame';
 
 export function PhotoStep({ phase, ...props }: StepProps & { phase: PhotoPhase }): ReactElement {
   const { t } = useLingui();
   const { item } = props.placed;
-  const all = useItemPhotos(item).filter(({ state }) => state !== 'extra');
+  const photos = usePlacedPhotos(item);
   const { additions, add, dismiss } = useAdditions(item.id);
   const [adding, setAdding] = useState(false);
-  const of = (wanted: PhotoPhase) => all.filter((photo) => photo.phase === wanted);
-  const pending = of(phase).length === 0;
+
+  const pending = photos[phase].length === 0;
   const words = {
     before: {
       title: t`Take a before photo`,
@@ -38,7 +37,7 @@ export function PhotoStep({ phase, ...props }: StepProps & { phase: PhotoPhase }
       {(!pending || additions.length > 0) && (
         <PhasePhotos
           phase={phase}
-          photos={of(phase)}
+          photos={photos[phase]}
           additions={additions.filter((each) => each.phase === phase)}
           readOnly={false}
           add={add}
@@ -50,7 +49,7 @@ export function PhotoStep({ phase, ...props }: StepProps & { phase: PhotoPhase }
       {adding && (
         <AddSheet
           phase={phase}
-          photos={{ before: of('before'), after: of('after') }}
+          photos={photos}
           onImages={(images) => add(phase, images)}
           onClose={() => setAdding(false)}
         />

@@ -1,6 +1,5 @@
 import type { Farewell } from '@tidy/domain';
-import type { ItemPhoto } from './item-photos';
-import type { QueuedPhoto } from './queue';
+import type { ItemPhoto, QueuedPhoto } from '@/data/photos';
 
 type FarewellPhoto = Pick<ItemPhoto, 'id' | 'width' | 'height' | 'placeholder' | 'state'>;
 
