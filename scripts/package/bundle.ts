@@ -4,7 +4,7 @@ import { build } from 'esbuild';
 import manifest from '../../package.json' with { type: 'json' };
 import { announce } from '../progress.ts';
 import { projectRoot } from '../project-paths.ts';
-import { checkLazyImports } from './lazy-imports.ts';
+import { lazyImportsKeepNames } from './lazy-imports.ts';
 import { licenceNotices } from './licence-notices.ts';
 
 const dist = join(projectRoot, 'dist');
@@ -41,6 +41,7 @@ export async function bundleCommand(): Promise<void> {
     // The dependencies bring native code or WebAssembly, so npm installs them.
     external: [...Object.keys(manifest.dependencies), UNUSED_DRIVER],
     banner: { js: REQUIRE },
+    plugins: [lazyImportsKeepNames],
     // The database knows each migration by the name of its class.
     keepNames: true,
     // Comments would stay in memory with the source. Their licences are gathered below.
@@ -48,10 +49,11 @@ export async function bundleCommand(): Promise<void> {
     metafile: true,
     logLevel: 'warning',
   });
-  await checkLazyImports(projectRoot, metafile);
   for (const [from, to] of Object.entries(SHIPPED_FOLDERS)) {
     await cp(join(projectRoot, from), join(dist, to), { recursive: true });
   }
-  const notices = await licenceNotices(projectRoot, Object.keys(metafile.inputs));
+  // A plugin's own modules are named `namespace:path`.
+  const files = Object.keys(metafile.inputs).filter((input) => !input.includes(':'));
+  const notices = await licenceNotices(projectRoot, files);
   await writeFile(join(dist, 'server/LICENCES.txt'), notices);
 }
