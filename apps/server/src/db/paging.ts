@@ -1,6 +1,6 @@
 const PAGE_SIZE = 20;
 
-/** A statement's `$2` and `$3`: the time and id of the last row that was shown. */
+/** The time and id of the last row that was shown. */
 export type Position = [time: Date | string, id: string];
 
 interface Ordered {
@@ -21,10 +21,13 @@ export function positionOf(cursor: string | undefined, first: 'newest' | 'oldest
   return [new Date(Number(time)), id];
 }
 
-/** Ends a WHERE clause. It asks for one row more than a page, to learn whether another follows. */
-export function nextPage(time: string, id: string, first: 'newest' | 'oldest'): string {
+/**
+ * Ends a WHERE clause, whose `Position` begins at the parameter `nth`. It asks for one row more
+ * than a page, to learn whether another follows.
+ */
+export function nextPage(time: string, id: string, first: 'newest' | 'oldest', nth = 2): string {
   const [beyond, order] = first === 'newest' ? ['<', 'DESC'] : ['>', 'ASC'];
-  return `(${time}, ${id}) ${beyond} ($2::timestamptz, $3::uuid)
+  return `(${time}, ${id}) ${beyond} ($${nth}::timestamptz, $${nth + 1}::uuid)
     ORDER BY ${time} ${order}, ${id} ${order} LIMIT ${PAGE_SIZE + 1}`;
 }
 

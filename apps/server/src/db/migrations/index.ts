@@ -10,6 +10,7 @@ import { Together1799328066000 } from './1799328066000-together.ts';
 import { Languages1799329300000 } from './1799329300000-languages.ts';
 import { PostsByCopy1799330438000 } from './1799330438000-posts-by-copy.ts';
 import { OldNotifications1799331172000 } from './1799331172000-old-notifications.ts';
+import { EditorsLists1799339692000 } from './1799339692000-editors-lists.ts';
 
 export const migrations = [
   FirstTables1799215200000,
@@ -24,4 +25,5 @@ export const migrations = [
   Languages1799329300000,
   PostsByCopy1799330438000,
   OldNotifications1799331172000,
+  EditorsLists1799339692000,
 ];

@@ -54,6 +54,7 @@ export const Users = new EntitySchema<UserRow>({
   },
   indices: [
     { name: 'users_deleted', columns: ['deletedAt'], where: 'deleted_at IS NOT NULL' },
+    { name: 'users_suspended', columns: ['id'], where: 'suspended' },
     { name: 'users_weekly_mail', columns: ['timeZone', 'id'], where: WANTS_WEEKLY_MAIL },
     { name: 'users_by_reminder', columns: ['remindAt'] },
   ],

@@ -25,5 +25,6 @@ export const Comments = new EntitySchema<CommentRow>({
     { name: 'comments_by_post', columns: ['postId', 'createdAt', 'id'] },
     { name: 'comments_by_author', columns: ['authorId'] },
     { name: 'comments_held', columns: ['authorId', 'postId'], where: `state = 'held'` },
+    { name: 'comments_hidden', columns: ['authorId'], where: `state = 'hidden'` },
   ],
 });

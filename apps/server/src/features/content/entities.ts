@@ -26,7 +26,12 @@ export const Content = new EntitySchema<ContentRow>({
     announced: { type: 'boolean' },
     updatedAt: { name: 'updated_at', type: 'timestamptz', precision: 3 },
   },
-  indices: [{ name: 'content_by_time', columns: ['publishedAt', 'id'] }],
+  indices: [
+    { name: 'content_by_time', columns: ['publishedAt', 'id'] },
+    { name: 'content_by_edit', columns: ['updatedAt', 'id'] },
+    // On an expression, which only a migration can describe.
+    { name: 'content_by_picture', columns: ['published'], synchronize: false },
+  ],
 });
 
 /** What has been put into this database once, and must not come back when it is deleted. */

@@ -38,10 +38,10 @@ export const publishedPage = statement<[now: Date, ...Position, kind: string | n
 
 const DRAFTS = `SELECT ${copyColumns('draft', 'updated_at')}, version, announced,
     published_at AS "publishedAt", (published <> draft) IS TRUE AS changed
-  FROM content WHERE ($1::uuid IS NULL OR id = $1)`;
+  FROM content`;
 
-export const draftById = statement<[id: string], DraftCopy>(DRAFTS);
+export const draftById = statement<[id: string], DraftCopy>(`${DRAFTS} WHERE id = $1`);
 
-export const draftsPage = statement<[id: null, ...Position], DraftCopy>(
-  `${DRAFTS} AND ${nextPage('updated_at', 'id', 'newest')}`,
+export const draftsPage = statement<Position, DraftCopy>(
+  `${DRAFTS} WHERE ${nextPage('updated_at', 'id', 'newest', 1)}`,
 );

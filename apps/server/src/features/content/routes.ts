@@ -55,7 +55,7 @@ export function contentRoutes(context: Context): Handlers<keyof typeof table> {
     },
 
     async 'GET /api/editor/content'(request) {
-      const rows = await draftsPage(db, null, ...positionOf(request.query.cursor, 'newest'));
+      const rows = await draftsPage(db, ...positionOf(request.query.cursor, 'newest'));
       const link = reviewLinks(urlSigningKey, request);
       return pageOf(rows, (row) => presentForEditors(row, link, request.now));
     },

@@ -85,5 +85,9 @@ export const ModerationLog = new EntitySchema<LogRow>({
     words: { type: 'text', nullable: true },
     createdAt,
   },
-  indices: [{ name: 'moderation_log_by_time', columns: ['createdAt', 'id'] }],
+  indices: [
+    { name: 'moderation_log_by_time', columns: ['createdAt', 'id'] },
+    { name: 'moderation_log_by_action', columns: ['action', 'createdAt'] },
+    { name: 'moderation_log_by_member', columns: ['memberId', 'createdAt'] },
+  ],
 });

@@ -14,23 +14,20 @@ export async function record(tx: Sql, entry: Omit<LogRow, 'id'>): Promise<void> 
 
 const EXCERPT_LENGTH = 200;
 
-const entries = statement<
-  [excerptLength: number, ...Position],
-  Omit<ModerationLogEntry, 'createdAt'> & { createdAt: Date }
->(`
+const entries = statement<Position, Omit<ModerationLogEntry, 'createdAt'> & { createdAt: Date }>(`
   SELECT entry.id, entry.action, entry.target_type AS "targetType", entry.created_at AS "createdAt",
     editor.email AS "editorEmail", member.display_name AS "memberName",
-    coalesce(entry.words, left(target.text, $1)) AS excerpt
+    coalesce(entry.words, left(target.text, ${EXCERPT_LENGTH})) AS excerpt
   FROM moderation_log entry
   LEFT JOIN users editor ON editor.id = entry.editor_id AND editor.deleted_at IS NULL
   LEFT JOIN users member ON member.id = entry.member_id AND member.deleted_at IS NULL
   LEFT JOIN ${targetAt('entry.target_type', 'entry.target_id')} ON member.id IS NOT NULL
-  WHERE ${nextPage('entry.created_at', 'entry.id', 'newest')}`);
+  WHERE ${nextPage('entry.created_at', 'entry.id', 'newest', 1)}`);
 
 export async function readLog(
   sql: Sql,
   cursor: string | undefined,
 ): Promise<Page<ModerationLogEntry>> {
-  const rows = await entries(sql, EXCERPT_LENGTH, ...positionOf(cursor, 'newest'));
+  const rows = await entries(sql, ...positionOf(cursor, 'newest'));
   return pageOf(rows, (row) => ({ ...row, createdAt: row.createdAt.toISOString() }));
 }

@@ -37,6 +37,7 @@ export const Posts = new EntitySchema<PostRow>({
     { name: 'posts_by_type', columns: ['type', 'createdAt', 'id'] },
     { name: 'posts_by_author', columns: ['authorId', 'createdAt', 'id'] },
     { name: 'posts_held', columns: ['authorId'], where: `state = 'held'` },
+    { name: 'posts_hidden', columns: ['authorId'], where: `state = 'hidden'` },
     // On an expression, which only a migration can describe.
     { name: 'posts_by_copy', columns: ['photos'], synchronize: false },
   ],
