@@ -7,6 +7,14 @@ import { isBuriedSql } from '../features/tombstones/index.ts';
 import { endVisit, type Guest } from '../features/together/index.ts';
 import { rowsOf } from './catalog.ts';
 
+// Editors find what is hidden, and who is suspended, through the log.
+const LOG_DECISIONS_AGAIN = `
+  INSERT INTO moderation_log (id, editor_id, action, target_type, target_id, member_id, created_at)
+  SELECT id, (SELECT id FROM users WHERE id = editor_id), action, target_type, target_id, member_id,
+    created_at
+  FROM former_decisions WHERE member_id IN (SELECT id FROM users)
+  ON CONFLICT DO NOTHING`;
+
 /** Sets aside what the outgoing data shows as deleted, hidden, suspended or only watching. */
 export async function noteRemovals(tx: Sql): Promise<void> {
   await rowsOf(
@@ -17,7 +25,10 @@ export async function noteRemovals(tx: Sql): Promise<void> {
     CREATE TEMP TABLE formerly_hidden ON COMMIT DROP AS
       SELECT 'posts' AS kind, id FROM posts WHERE state = 'hidden'
       UNION ALL SELECT 'comments', id FROM comments WHERE state = 'hidden'
-      UNION ALL SELECT 'users', id FROM users WHERE suspended`,
+      UNION ALL SELECT 'users', id FROM users WHERE suspended;
+    CREATE TEMP TABLE former_decisions ON COMMIT DROP AS SELECT * FROM moderation_log
+      WHERE CASE action WHEN 'hide' THEN target_id WHEN 'suspend' THEN member_id END
+        IN (SELECT id FROM formerly_hidden)`,
   );
 }
 
@@ -48,6 +59,7 @@ export async function repeatRemovals(tx: Sql, now: number): Promise<void> {
   await hide('comments', (id) => setCommentState(tx, id, 'hidden', now));
   await hide('posts', (id) => setPostState(tx, id, 'hidden'));
   await hide('users', (id) => setPresence(tx, id, { suspended: true }));
+  await rowsOf(tx, LOG_DECISIONS_AGAIN);
   await each('comments', isBuriedSql('comment'), (id) => removeComment(tx, id, now));
   await each('posts', isBuriedSql('post'), (id) => removePost(tx, id, now));
   await each('users', `deleted_at IS NULL AND ${isBuriedSql('account')}`, (id) =>

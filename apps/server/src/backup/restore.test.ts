@@ -182,6 +182,24 @@ describe('a restore', () => {
     expect(server.mailsTo(leaver.email)).toHaveLength(1);
   });
 
+  it('lets editors find what it hides or suspends again, though their account is newer', async () => {
+    const [ada, pest] = [await newMember(server), await newMember(server)];
+    const post = await ada.post();
+    await (await newEditor(server)).ok('DELETE /api/me');
+    const backup = await backUp();
+    const { ok } = await newEditor(server);
+    const decide = (action: string, targetType: string, targetId: string) =>
+      ok('POST /api/editor/decisions', '', { action, targetType, targetId });
+    await decide('hide', 'post', post.id);
+    await decide('suspend', 'profile', pest.userId);
+    await putBack(backup);
+
+    const editor = await newEditor(server);
+    const latestIn = async (view: string) =>
+      (await editor.ok('GET /api/editor/cases', '', undefined, { view })).items[0]?.targetId;
+    expect([await latestIn('hidden'), await latestIn('suspended')]).toEqual([post.id, pest.userId]);
+  });
+
   it('keeps a newer address, a privacy choice and a switched-off notification', async () => {
     const ada = await newMember(server);
     const backup = await backUp();
