@@ -5,6 +5,7 @@ import { newEditor, WITH_EDITOR } from '../../testing/editorial.ts';
 import { signIn } from '../../testing/people.ts';
 import { onPostgres } from '../../testing/storage.ts';
 import { startTestServer } from '../../testing/test-server.ts';
+import { joined, journeysOf } from '../../testing/together.ts';
 import type { Sql } from '../../db/database.ts';
 import { lockMembers } from '../members/index.ts';
 import { smallJpeg } from '../photos/testing/images.ts';
@@ -18,6 +19,28 @@ const decide = (action: string, targetType: string, targetId: string) =>
 const suspend = ({ userId }: { userId: string }) => decide('suspend', 'profile', userId);
 const commentsOn = async (member: TestMember, postId: string) =>
   idsOf(await member.list('GET /api/posts/:id/comments', postId));
+
+async function addAvatar(member: TestMember) {
+  const avatarPhotoId = randomUUID();
+  const upload = await member.ok('POST /api/uploads', '', { id: avatarPhotoId, purpose: 'avatar' });
+  await put(upload.url, await smallJpeg());
+  await member.ok('PATCH /api/me', '', { avatarPhotoId });
+}
+
+it("keeps a suspended member's avatar from those who share a journey with them", async () => {
+  const owner = await newMember(server);
+  const guest = await joined(server, owner);
+  for (const member of [owner, guest]) {
+    await addAvatar(member);
+    await suspend(member).expect(204);
+  }
+  async function avatarsSeenBy(member: TestMember) {
+    const shared = (await journeysOf(member)).find(({ id }) => id === owner.journeyId);
+    return [shared?.owner.avatarUrl, shared?.guests[0]?.avatarUrl];
+  }
+  expect(await avatarsSeenBy(owner)).toEqual([expect.any(String), null]);
+  expect(await avatarsSeenBy(guest)).toEqual([null, expect.any(String)]);
+});
 
 it('lets a suspended member see and delete what they wrote, and nobody else', async () => {
   const [sam, jo] = [await newMember(server), await newMember(server)];
@@ -41,10 +64,7 @@ it('lets a suspended member see and delete what they wrote, and nobody else', as
 
 it("shows a suspended member's photos to them alone, until their post is hidden", async () => {
   const [sam, jo] = [await newMember(server), await newMember(server)];
-  const avatarPhotoId = randomUUID();
-  const upload = await sam.ok('POST /api/uploads', '', { id: avatarPhotoId, purpose: 'avatar' });
-  await put(upload.url, await smallJpeg());
-  await sam.ok('PATCH /api/me', '', { avatarPhotoId });
+  await addAvatar(sam);
   const { id } = await sam.post({ photoIds: [(await photosOf(server, sam).add()).id] });
   const urlsFor = async (member: TestMember) => {
     const { author, photos } = await member.read(id);

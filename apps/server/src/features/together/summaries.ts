@@ -1,4 +1,4 @@
-import type { JourneySummary } from '@tidy/api';
+import type { JourneySummary, Member } from '@tidy/api';
 import { CATEGORY_KINDS, percentDone, type GuestRole, type Role } from '@tidy/domain';
 import { statement, type Sql } from '../../db/database.ts';
 import { journeysOfSql, noSuchJourney } from '../journeys/index.ts';
@@ -14,11 +14,14 @@ interface SummaryRow {
   completedCount: number;
   createdAt: Date;
   endedAt: Date | null;
+  dormant: boolean;
 }
 
 const summaryRows = statement<[userId: string], SummaryRow>(`
   SELECT journey.id, journey.name, journey.role, journey.created_at AS "createdAt",
     journey.ended_at AS "endedAt", cardinality(journey.completed) AS "completedCount",
+    journey.agenda = '[]' AND NOT EXISTS (SELECT FROM journey_records
+      WHERE journey_id = journey.id AND written_at > journey.created_at) AS dormant,
     (SELECT ${memberJson('users')} FROM users WHERE id = journey.owner_id) AS owner,
     (SELECT coalesce(json_agg(json_build_object('member', ${memberJson('users')},
         'role', guests.role, 'joinedAt', guests.created_at) ORDER BY guests.created_at, users.id), '[]')
@@ -31,19 +34,26 @@ export async function summariesFor(
   userId: string,
   link: MediaLink,
 ): Promise<JourneySummary[]> {
+  // A suspended member's avatar is served only at URLs that are meant for them alone.
+  const present = (member: MemberRow): Member =>
+    presentMember(
+      member.suspended && member.id !== userId ? { ...member, avatarPhotoId: null } : member,
+      link,
+    );
   return (await summaryRows(sql, userId)).map((row) => ({
     id: row.id,
     name: row.name,
     role: row.role,
-    owner: presentMember(row.owner, link),
+    owner: present(row.owner),
     guests: row.guests.map(({ member, role, joinedAt }) => ({
-      ...presentMember(member, link),
+      ...present(member),
       role,
       joinedAt: new Date(joinedAt).toISOString(),
     })),
     overallPercent: percentDone(row.completedCount, CATEGORY_KINDS.length),
     createdAt: row.createdAt.toISOString(),
     endedAt: row.endedAt?.toISOString() ?? null,
+    ...(row.dormant && { dormant: true }),
   }));
 }
 
