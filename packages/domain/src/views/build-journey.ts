@@ -1,4 +1,4 @@
-import { CATEGORY_KINDS, categoryNumber, percentDone } from '../categories.ts';
+import { categoryNumber } from '../categories.ts';
 import type { Day } from '../days.ts';
 import type { Category, Farewell, Journey, Sitting, SubCategory } from '../journey.ts';
 import { itemsOf } from '../journey-queries.ts';
@@ -6,6 +6,7 @@ import { compareOrder } from '../order.ts';
 import { addedFields, type JourneyRecord, type RecordOf } from '../records.ts';
 import { dueDatesOf, type DueDates } from './due-dates.ts';
 import { viewItem } from './item-view.ts';
+import { categoryProgress, overallProgress } from './progress.ts';
 import { sortedItems } from './sorted-items.ts';
 import { byId, growTree, type Tree } from './tree.ts';
 
@@ -37,22 +38,11 @@ function viewCategory(record: RecordOf<'category'>, tree: Tree, dates: DueDates)
       viewSubCategory(subCategory, tree, (list) => dates.ofItemsIn(record, list)),
     )
     .sort(compareOrder);
-  let itemCount = 0;
-  let doneCount = 0;
-  for (const { items } of subCategories) {
-    itemCount += items.length;
-    for (const item of items) if (item.done) doneCount += 1;
-  }
-  const percent = percentDone(doneCount, itemCount);
-  const unlockedStatus = percent === 100 ? 'completed' : 'active';
   return {
     id,
     kind: fields.kind,
     order: categoryNumber(fields.kind),
-    status: fields.unlocked ? unlockedStatus : 'locked',
-    percent,
-    doneCount,
-    itemCount,
+    ...categoryProgress(subCategories, fields.unlocked),
     dueDate,
     dueDateEdited: fields.dueDate !== null,
     completedAt: fields.completedAt,
@@ -89,13 +79,11 @@ export function buildJourney(records: Iterable<JourneyRecord>): Journey | null {
   const categories = tree.categories
     .map((category) => viewCategory(category, tree, dates))
     .sort((a, b) => a.order - b.order);
-  const completedCount = categories.filter(({ status }) => status === 'completed').length;
   return {
     id: tree.plan.id,
     ...addedFields.plan,
     ...tree.plan.fields,
-    completedCount,
-    overallPercent: percentDone(completedCount, CATEGORY_KINDS.length),
+    ...overallProgress(categories),
     categories,
     sittings: standingSittings(tree, categories),
     bags: tree.bags.sort(byId),

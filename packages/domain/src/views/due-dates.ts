@@ -20,7 +20,15 @@ const STILL_THAT_DAY_MS = 10 * 3_600_000;
 const wasListedBy = ({ stamps }: ItemRecord, day: Day): boolean =>
   (stamps.subCategoryId ?? 0) < Date.parse(day) + STILL_THAT_DAY_MS;
 
-export function dueDatesOf({ fields, stamps }: RecordOf<'plan'>): DueDates {
+const byPlan = new WeakMap<RecordOf<'plan'>, DueDates>();
+
+export function dueDatesOf(plan: RecordOf<'plan'>): DueDates {
+  const dates = byPlan.get(plan) ?? derive(plan);
+  byPlan.set(plan, dates);
+  return dates;
+}
+
+function derive({ fields, stamps }: RecordOf<'plan'>): DueDates {
   const plan = { ...addedFields.plan, ...fields };
   const schedule = currentSchedule(plan);
   const scheduled = daysOfItems(schedule);

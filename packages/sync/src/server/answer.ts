@@ -29,12 +29,8 @@ export function answerIfIdle(request: SyncRequest, head: Position, now: number):
 }
 
 function pageAfter(ledger: Ledger, version: number, role: Role): LedgerEntry[] {
-  const page: LedgerEntry[] = [];
-  for (const entry of ledger.entries.values()) {
-    if (entry.version <= version || !isSeenBy(role, entry)) continue;
-    if (page.push(entry) === MAX_RECORDS_PER_REPLY) break;
-  }
-  return page;
+  const seen = ledger.entries.after(version).filter((entry) => isSeenBy(role, entry));
+  return seen.slice(0, MAX_RECORDS_PER_REPLY);
 }
 
 /** The server's whole side of one sync request. */

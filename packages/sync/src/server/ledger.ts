@@ -1,4 +1,12 @@
-import { buildJourney, maySee, type Journey, type JourneyRecord, type Role } from '@tidy/domain';
+import {
+  buildJourney,
+  maySee,
+  reviseJourney,
+  type Journey,
+  type JourneyRecord,
+  type Role,
+} from '@tidy/domain';
+import { VersionedMap } from './versioned-map.ts';
 
 export interface LedgerEntry {
   readonly id: string;
@@ -13,13 +21,12 @@ export interface LedgerEntry {
 /** All that the server holds of one journey. Never changed in place, so it is safe to cache. */
 export interface Ledger {
   readonly version: number;
-  /** By id, in order of version. */
-  readonly entries: ReadonlyMap<string, LedgerEntry>;
+  readonly entries: VersionedMap<LedgerEntry>;
   /** The sum of `textLengthOf` over its records. */
   readonly textLength: number;
 }
 
-export const emptyLedger: Ledger = { version: 0, entries: new Map(), textLength: 0 };
+export const emptyLedger: Ledger = { version: 0, entries: new VersionedMap(), textLength: 0 };
 
 /** Ids, dates and times are no longer than this. The limit on records is enough for them. */
 const SHORT_VALUE_LENGTH = 40;
@@ -34,18 +41,23 @@ export function textLengthOf(record: JourneyRecord | null | undefined): number {
   return total;
 }
 
-/** Brings a ledger up to date with later entries, given in order of version. */
+// A write needs the journey before it, the journey after it, and that one again to store it.
+const journeys = new WeakMap<Ledger, Journey | null>();
+
+/** Brings a ledger up to date with later entries, each id once and in order of version. */
 export function foldEntries(ledger: Ledger, later: readonly LedgerEntry[]): Ledger {
   const last = later.at(-1);
   if (!last) return ledger;
-  const entries = new Map(ledger.entries);
   let { textLength } = ledger;
-  for (const entry of later) {
-    textLength += textLengthOf(entry.record) - textLengthOf(entries.get(entry.id)?.record);
-    entries.delete(entry.id);
-    entries.set(entry.id, entry);
+  for (const { id, record } of later) {
+    textLength += textLengthOf(record) - textLengthOf(ledger.entries.get(id)?.record);
   }
-  return { version: last.version, entries, textLength };
+  const after = { version: last.version, entries: ledger.entries.with(later), textLength };
+  const known = journeys.get(ledger);
+  const revised =
+    known && reviseJourney(known, later, (id) => after.entries.get(id)?.record ?? undefined);
+  if (revised) journeys.set(after, revised);
+  return after;
 }
 
 /** Numbers records as the next writes of a ledger. */
@@ -59,12 +71,9 @@ export function entriesFor(ledger: Ledger, records: readonly JourneyRecord[]): L
 
 export function recordsOf(ledger: Ledger): JourneyRecord[] {
   const records: JourneyRecord[] = [];
-  for (const { record } of ledger.entries.values()) if (record) records.push(record);
+  for (const { record } of ledger.entries.after(0)) if (record) records.push(record);
   return records;
 }
-
-// A write needs the journey before it, the journey after it, and that one again to store it.
-const journeys = new WeakMap<Ledger, Journey | null>();
 
 export function journeyOf(ledger: Ledger): Journey | null {
   const journey = journeys.get(ledger) ?? buildJourney(recordsOf(ledger));
