@@ -36,6 +36,18 @@ it('remembers no answer, and asks within the transaction that it is given', asyn
   expect(await shelf(db, 'den', 'top')).toBeUndefined();
 });
 
+it('does not keep later askers waiting behind a statement that hangs', async () => {
+  using query = vi.spyOn(db, 'query');
+  const hanging = Promise.withResolvers();
+  query.mockReturnValueOnce(hanging.promise);
+  const first = shelf(db, 'hall', 'top');
+  await vi.waitFor(() => expect(query).toHaveBeenCalledOnce());
+
+  expect(await shelf(db, 'hall', 'low')).toEqual({ books: 2 });
+  hanging.resolve({ rows: [] });
+  expect(await first).toBeUndefined();
+});
+
 it('fails all who shared a failed statement, and nobody after them', async () => {
   using query = vi.spyOn(db, 'query');
   query.mockRejectedValueOnce(new Error('Away'));

@@ -1,5 +1,5 @@
-import DataLoader from 'dataloader';
 import type { QueryResultRow } from 'pg';
+import { batched, type Numbered } from './batched.ts';
 import { statement, type Sql } from './database.ts';
 
 export interface LookUp<Key extends unknown[], Row> {
@@ -20,31 +20,16 @@ function forEachKey(types: string[], text: string): string {
     LATERAL (${text.replace(/\$(\d+)/g, 'asked.key$1')} LIMIT 1) found`;
 }
 
-/**
- * A SELECT of at most one row, which arrives as JSON. Requests that ask in the same turn of the
- * event loop share one statement. Nothing is kept, so no answer is older than its question.
- */
+/** A SELECT of at most one row, which arrives as JSON. It is `batched`. */
 export function lookUp<Key extends unknown[], Row extends QueryResultRow>(
   types: { [Nth in keyof Key]: 'text' | 'uuid' },
   text: string,
 ): LookUp<Key, Row> {
-  const findAll = statement<unknown[][], { nth: number; found: Row }>(forEachKey(types, text));
-  const loaders = new WeakMap<Sql, DataLoader<Key, Row | undefined>>();
-
-  function loaderFor(sql: Sql): DataLoader<Key, Row | undefined> {
-    const loader = new DataLoader<Key, Row | undefined>(
-      async (keys) => {
-        const rows = await findAll(sql, ...types.map((_, nth) => keys.map((key) => key[nth])));
-        const answers = new Map(rows.map(({ nth, found }) => [nth, found]));
-        return keys.map((_, nth) => answers.get(nth + 1));
-      },
-      { cache: false, maxBatchSize: MOST_KEYS, batchScheduleFn: setImmediate },
-    );
-    loaders.set(sql, loader);
-    return loader;
-  }
-
-  const find = (sql: Sql, ...key: Key): Promise<Row | undefined> =>
-    (loaders.get(sql) ?? loaderFor(sql)).load(key);
+  const findAll = statement<unknown[][], Numbered & { found: Row }>(forEachKey(types, text));
+  const findOne = batched(MOST_KEYS, (sql, keys: readonly Key[]) =>
+    findAll(sql, ...types.map((_, nth) => keys.map((key) => key[nth]))),
+  );
+  const find = async (sql: Sql, ...key: Key): Promise<Row | undefined> =>
+    (await findOne(sql, key))?.found;
   return Object.assign(find, { text });
 }

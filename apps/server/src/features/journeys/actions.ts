@@ -6,11 +6,11 @@ import { withStartingPlan } from '@tidy/domain/planner';
 import type { SyncReply, SyncRequest } from '@tidy/sync/protocol';
 import { answerIfIdle, answerSync, emptyLedger, entriesFor, foldEntries } from '@tidy/sync/server';
 import type { Sql } from '../../db/database.ts';
+import { appendEntries } from './append.ts';
 import { Journeys } from './entities.ts';
 import type { Ledgers } from './ledgers.ts';
 import { impossiblePlan } from './impossible-plan.ts';
 import type { Membership } from './policy.ts';
-import { appendEntries } from './queries.ts';
 
 type Outset = Partial<RouteInput<'POST /api/journeys'>['body']> & {
   /** For someone who came only to join another's journey. */

@@ -1,8 +1,9 @@
 import { emptyLedger, foldEntries, type Ledger, type LedgerEntry } from '@tidy/sync/server';
 import { LRUCache } from 'lru-cache';
 import type { Database, Sql } from '../../db/database.ts';
+import { appendEntries } from './append.ts';
 import { noSuchJourney } from './policy.ts';
-import { appendEntries, entriesAfter, lockHead, type Head } from './queries.ts';
+import { entriesAfter, lockHead, type Head } from './queries.ts';
 
 /** Roughly bytes. Notes and titles count on top, so long ones cannot swell the cache unseen. */
 const CACHE_SIZE = 48 * 1024 * 1024;
