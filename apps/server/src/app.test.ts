@@ -95,9 +95,10 @@ it('forbids inline script, and insists on HTTPS only where it has it', async () 
 
   const secure = await server.another({ PUBLIC_URL: 'https://tidy.test' });
   await secure.http
-    .get('/health')
+    .get('/')
     .expect('Strict-Transport-Security', /max-age/)
     .expect('Content-Security-Policy', /upgrade-insecure-requests/);
+  await secure.http.get('/health').expect('Strict-Transport-Security', /max-age/);
 });
 
 it('lets only DEV_ORIGIN call from another origin, and read refusals too', async () => {

@@ -1,5 +1,5 @@
 import { ApiError, PROTOCOL_HEADER, PROTOCOL_VERSION } from '@tidy/api';
-import { needsSession, routes, type Route } from '@tidy/api/routes';
+import { needsSession } from '@tidy/api/routes';
 import { firstProblem } from '@tidy/domain/schemas';
 import { type, type Type } from 'arktype';
 import type { Middleware, ParameterizedContext } from 'koa';
@@ -26,7 +26,6 @@ export function apiRouter(
   authenticate: Authenticate,
 ): Middleware {
   const { settings, clock, urlSigningKey } = context;
-  const table: Record<string, Route> = routes;
   const byName: Record<string, Mountable['handle']> = handlers;
 
   return async (ctx, next) => {
@@ -35,9 +34,9 @@ export function apiRouter(
       await next();
       return;
     }
-    const { name, params } = match;
-    const [route, handle] = [table[name], byName[name]];
-    if (!route || !handle) throw new Error(`${name} has no handler.`);
+    const { name, route, params } = match;
+    const handle = byName[name];
+    if (!handle) throw new Error(`${name} has no handler.`);
 
     ctx.state.route = name;
     ctx.set('Cache-Control', 'no-store');

@@ -44,20 +44,26 @@ it('holds a compressed body to the limit of its full size', async () => {
   expect(reply.status).toBe(413);
 });
 
-it.each(['/health', '/api/me', '/nothing.js', '/api/docs'])(
-  'guards the reply to %s',
-  async (path) => {
-    expect((await http.get(path)).headers).toMatchObject({
-      'content-security-policy': expect.stringContaining("frame-ancestors 'none'"),
-      'x-content-type-options': 'nosniff',
-      'x-frame-options': 'DENY',
-      'referrer-policy': 'no-referrer',
-      'cross-origin-opener-policy': 'same-origin',
-      'permissions-policy': expect.stringContaining('geolocation=()'),
-      'cache-control': 'no-store',
-    });
-  },
-);
+it.each(['/health', '/api/me'])('lets no page run, embed or keep the JSON of %s', async (path) => {
+  expect((await http.get(path)).headers).toMatchObject({
+    'content-security-policy': "default-src 'none';frame-ancestors 'none'",
+    'x-content-type-options': 'nosniff',
+    'cross-origin-resource-policy': 'same-origin',
+    'cache-control': 'no-store',
+  });
+});
+
+it.each(['/nothing.js', '/api/docs'])('guards the reply to %s', async (path) => {
+  expect((await http.get(path)).headers).toMatchObject({
+    'content-security-policy': expect.stringContaining("frame-ancestors 'none'"),
+    'x-content-type-options': 'nosniff',
+    'x-frame-options': 'DENY',
+    'referrer-policy': 'no-referrer',
+    'cross-origin-opener-policy': 'same-origin',
+    'permissions-policy': expect.stringContaining('geolocation=()'),
+    'cache-control': 'no-store',
+  });
+});
 
 it('compresses a first sync for a client that can read it, and not the next', async () => {
   const robin = await newTidier(server);

@@ -2,10 +2,29 @@ import { hash } from 'node:crypto';
 import { CATALOG_PRELOAD } from '@tidy/api/catalog-preload';
 import helmet from 'helmet';
 import type { Middleware } from 'koa';
+import { matchRoute } from './route-tree.ts';
 
 export function securityHeaders(publicUrl: string): Middleware {
   const secure = publicUrl.startsWith('https:');
-  const setHeaders = helmet({
+  const strictTransportSecurity = secure && { includeSubDomains: false };
+  // A browser neither runs nor shows JSON, so a page's policies would only add 700 bytes to it.
+  const forJson = helmet({
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
+    },
+    strictTransportSecurity,
+    crossOriginOpenerPolicy: false,
+    originAgentCluster: false,
+    referrerPolicy: false,
+    xDnsPrefetchControl: false,
+    xDownloadOptions: false,
+    xFrameOptions: false,
+    xPermittedCrossDomainPolicies: false,
+    xPoweredBy: false,
+    xXssProtection: false,
+  });
+  const forPages = helmet({
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {
@@ -29,13 +48,14 @@ export function securityHeaders(publicUrl: string): Middleware {
         upgradeInsecureRequests: secure ? [] : null,
       },
     },
-    strictTransportSecurity: secure && { includeSubDomains: false },
+    strictTransportSecurity,
     xFrameOptions: { action: 'deny' },
   });
   return (ctx, next) => {
+    const isJson = matchRoute(ctx.method, ctx.path)?.route.reply !== undefined;
     // With options that are all constant, helmet is done when it returns and cannot fail.
-    setHeaders(ctx.req, ctx.res, () => {});
-    ctx.set('Permissions-Policy', 'geolocation=(), microphone=(), payment=(), usb=()');
+    (isJson ? forJson : forPages)(ctx.req, ctx.res, () => {});
+    if (!isJson) ctx.set('Permissions-Policy', 'geolocation=(), microphone=(), payment=(), usb=()');
     return next();
   };
 }
