@@ -1,7 +1,7 @@
 import type { Post } from '@tidy/api';
 import { LRUCache } from 'lru-cache';
 import { pageOf, type Page } from '../../db/paging.ts';
-import type { Arrival, Caller } from '../../http/handlers.ts';
+import type { Arrival } from '../../http/handlers.ts';
 import { Json } from '../../http/json.ts';
 import { expiryAt } from '../../http/signed-urls.ts';
 import { mediaLinks } from '../photos/index.ts';
@@ -11,10 +11,7 @@ import type { FeedRow } from './queries.ts';
 /** Roughly bytes: some 7,000 posts. */
 const CACHE_SIZE = 12 * 1024 * 1024;
 
-type Reading = Arrival & { caller: Caller };
-
 interface Presented extends Pick<SeenPost, 'id' | 'createdAt'> {
-  authorId: string;
   /** All that its URLs depend on. */
   signedFor: string;
   json: Json<Post>;
@@ -26,24 +23,22 @@ interface Presented extends Pick<SeenPost, 'id' | 'createdAt'> {
  */
 export function feedPresenter(
   urlSigningKey: Buffer,
-): (rows: FeedRow[], reading: Reading) => Json<Page<Post>> {
-  const shownToOthers = new LRUCache<string, Presented>({
+): (rows: FeedRow[], reading: Arrival) => Json<Page<Post>> {
+  const shown = new LRUCache<string, Presented>({
     maxSize: CACHE_SIZE,
     sizeCalculation: ({ json }, seen) => json.bytes.length + seen.length,
   });
 
   return (rows, reading) => {
-    const { userId } = reading.caller;
     const signedFor = `${expiryAt(reading.now)} ${reading.origin}`;
 
     function present({ seen }: FeedRow): Presented {
-      const known = shownToOthers.get(seen);
-      if (known?.signedFor === signedFor && known.authorId !== userId) return known;
+      const known = shown.get(seen);
+      if (known?.signedFor === signedFor) return known;
       const post = readPost(seen);
-      const json = Json.of(presentPost(post, userId, mediaLinks(urlSigningKey, reading)));
-      const { id, createdAt, author } = post;
-      const presented = { id, createdAt, authorId: author.id, signedFor, json };
-      if (author.id !== userId) shownToOthers.set(seen, presented);
+      const json = Json.of(presentPost(post, mediaLinks(urlSigningKey, reading)));
+      const presented = { id: post.id, createdAt: post.createdAt, signedFor, json };
+      shown.set(seen, presented);
       return presented;
     }
 

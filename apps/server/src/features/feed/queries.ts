@@ -12,12 +12,13 @@ export interface FeedRow {
 type Paging = [viewerId: string, ...Position];
 
 /**
- * Walks one index and looks each entry's post up. The inner LIMIT keeps the planner to that, so a
+ * Walks one index and looks up what each entry lacks. The inner LIMIT keeps the planner to that, so a
  * page costs the same however many posts there are.
  */
 function walk(table: string, postId: string, condition: string): string {
+  const posts = table === 'posts' ? '(SELECT entry.*)' : 'posts';
   return `SELECT to_json(seen)::text AS seen FROM ${table} entry, LATERAL (
-      SELECT ${POST_COLUMNS} FROM ${postsSeenBy('$1')} WHERE post.id = entry.${postId} LIMIT 1
+      SELECT ${POST_COLUMNS} FROM ${postsSeenBy('$1', posts)} WHERE post.id = entry.${postId} LIMIT 1
     ) seen
     WHERE ${condition} AND ${nextPage('entry.created_at', `entry.${postId}`, 'newest')}`;
 }

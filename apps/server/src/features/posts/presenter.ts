@@ -3,7 +3,7 @@ import { presentMember } from '../members/index.ts';
 import { presentPostedPhoto, type MediaLink } from '../photos/index.ts';
 import type { SeenPost } from './queries.ts';
 
-export function presentPost(post: SeenPost, viewerId: string | null, link: MediaLink): Post {
+export function presentPost(post: SeenPost, link: MediaLink): Post {
   return {
     id: post.id,
     author: presentMember(post.author, link),
@@ -15,7 +15,7 @@ export function presentPost(post: SeenPost, viewerId: string | null, link: Media
     commentCount: post.commentCount,
     encouraged: post.encouraged,
     held: post.state === 'held',
-    canDelete: post.author.id === viewerId,
+    canDelete: post.own,
     createdAt: post.createdAt.toISOString(),
   };
 }

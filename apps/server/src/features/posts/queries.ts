@@ -13,6 +13,8 @@ import type { PostRow } from './entities.ts';
 export interface SeenPost extends Omit<PostRow, 'authorId'> {
   author: MemberRow;
   encouraged: boolean;
+  /** Whether the viewer wrote it. */
+  own: boolean;
 }
 
 const ownComments = (state: ModerationState): string => `(
@@ -31,7 +33,7 @@ export const POST_COLUMNS = `post.id, ${memberJson('author')} AS author, post.ty
     ELSE ${ownComments('visible')} END AS "commentCount",
   post.encourage_count > 0 AND EXISTS (
     SELECT FROM encouragements WHERE post_id = post.id AND user_id = $1 OFFSET 0
-  ) AS encouraged`;
+  ) AS encouraged, post.author_id IS NOT DISTINCT FROM $1 AS own`;
 
 export const seenPost = statement<[viewerId: string, id: string], SeenPost>(
   `SELECT ${POST_COLUMNS} FROM ${postsSeenBy('$1')} WHERE post.id = $2`,

@@ -16,5 +16,5 @@ export async function postsForReview(
   link: MediaLink,
 ): Promise<(Post & { state: ModerationState })[]> {
   const posts = await anyPosts(sql, null, ids);
-  return posts.map((post) => ({ ...presentPost(post, null, link), state: post.state }));
+  return posts.map((post) => ({ ...presentPost(post, link), state: post.state }));
 }

@@ -30,7 +30,7 @@ export function postRoutes(
   async function show(request: Arrival & { caller: Caller }, id: string): Promise<Post> {
     const { userId } = request.caller;
     const post = await requireSeenPost(db, userId, id);
-    return presentPost(post, userId, mediaLinks(urlSigningKey, request));
+    return presentPost(post, mediaLinks(urlSigningKey, request));
   }
 
   return {

@@ -22,9 +22,9 @@ function seesWriting(viewerId: string, writing: string, author: string): string 
     OR (${writing}.state = 'held' AND ${writing}.author_id = ${viewerId})))`;
 }
 
-/** A FROM item: the posts that the viewer sees, as `post`, each with its `author`. */
-export function postsSeenBy(viewerId: string): string {
-  return `(posts post JOIN users author
+/** A FROM item: those of `posts` that the viewer sees, as `post`, each with its `author`. */
+export function postsSeenBy(viewerId: string, posts = 'posts'): string {
+  return `(${posts} post JOIN users author
     ON author.id = post.author_id AND ${seesWriting(viewerId, 'post', 'author')})`;
 }
 
