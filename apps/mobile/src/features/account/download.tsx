@@ -3,10 +3,9 @@ import { useLingui } from '@lingui/react/macro';
 import { hasErrorCode } from '@tidy/api';
 import { useState, type ReactElement } from 'react';
 import { failureMessage } from '@/data/failure-message';
-import { useSyncStatus } from '@/data/journey';
-import { useUnsentPhotoCount } from '@/data/photos';
 import { useRemoteClient } from '@/data/remote';
 import { useRequest } from '@/data/request';
+import { useUnsentWork } from '@/data/together/unsent-work';
 import { download } from '@/platform/download';
 import { Button, Failure, Notice, Sheet, Text } from '@/ui';
 
@@ -14,7 +13,8 @@ import { Button, Failure, Notice, Sheet, Text } from '@/ui';
 export function Download({ variant }: { variant: 'primary' | 'secondary' }): ReactElement {
   const { t } = useLingui();
   const { api } = useRemoteClient();
-  const unsent = useSyncStatus().waiting + useUnsentPhotoCount();
+  const { changes, photos } = useUnsentWork('own');
+  const unsent = changes + photos;
   const request = useRequest((error) =>
     hasErrorCode(error, 'rate_limited')
       ? t`You have downloaded this several times. Try again in an hour.`

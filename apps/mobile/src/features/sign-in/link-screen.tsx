@@ -3,10 +3,8 @@ import { hasErrorCode } from '@tidy/api';
 import { router } from 'expo-router';
 import { type ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { useSessionJourneys } from '@/data/journey';
 import { useRequest } from '@/data/request';
 import { linkAddress, signIn, useSession } from '@/data/session';
-import { holdsUnsentWork } from '@/data/together/unsent-work';
 import { useLoaded } from '@/data/use-loaded';
 import { Button, EmptyState, Failure, Notice, Stack, Text, useColors } from '@/ui';
 import { EntryScreen } from './entry-screen';
@@ -54,15 +52,14 @@ export function LinkScreen({ linkToken }: { linkToken: string }): ReactElement {
 function Question({ email, linkToken }: { email: string; linkToken: string }): ReactElement {
   const { t } = useLingui();
   const current = useSession()?.user.email;
-  const warning = useUnsyncedWarning();
-  const journeys = useSessionJourneys();
+  const { warning, wouldLoseWork } = useUnsyncedWarning();
   const request = useRequest();
   const switching = current !== undefined && current !== email;
 
   function accept(): void {
     request.run(async () => {
       // The warning shows by then, and a second press goes ahead.
-      if (switching && warning === null && (await holdsUnsentWork(journeys))) return;
+      if (switching && warning === null && (await wouldLoseWork())) return;
       await signIn({ linkToken });
       moveOn();
     });

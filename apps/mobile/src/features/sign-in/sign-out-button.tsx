@@ -1,16 +1,13 @@
 import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactElement } from 'react';
-import { useSessionJourneys } from '@/data/journey';
 import { signOut } from '@/data/session';
-import { holdsUnsentWork } from '@/data/together/unsent-work';
 import { Button, ConfirmDialog, showToast } from '@/ui';
 import { useUnsyncedWarning } from './unsynced-warning';
 
 /** Asks first only when there is work that exists nowhere else. */
 export function SignOutButton({ variant }: { variant: 'secondary' | 'quiet' }): ReactElement {
   const { t } = useLingui();
-  const warning = useUnsyncedWarning();
-  const journeys = useSessionJourneys();
+  const { warning, wouldLoseWork } = useUnsyncedWarning();
   const [asking, setAsking] = useState(false);
 
   function leave(): void {
@@ -18,7 +15,7 @@ export function SignOutButton({ variant }: { variant: 'secondary' | 'quiet' }): 
   }
 
   async function leaveOrAsk(): Promise<void> {
-    if (await holdsUnsentWork(journeys)) setAsking(true);
+    if (await wouldLoseWork()) setAsking(true);
     else leave();
   }
 

@@ -1,9 +1,15 @@
 import { plural } from '@lingui/core/macro';
 import { useUnsentWork } from '@/data/together/unsent-work';
 
-/** What signing out would lose, or null when the server has everything. */
-export function useUnsyncedWarning(): string | null {
-  const { changes: waiting, photos } = useUnsentWork();
+interface UnsyncedWarning {
+  /** What signing out would lose, or null when the server has everything. */
+  warning: string | null;
+  /** To ask before a wipe, since the warning may not be there yet. By the answer, it is. */
+  wouldLoseWork: () => Promise<boolean>;
+}
+
+export function useUnsyncedWarning(): UnsyncedWarning {
+  const { changes: waiting, photos, counted } = useUnsentWork();
   const losses = [
     waiting > 0 &&
       plural(waiting, {
@@ -16,5 +22,8 @@ export function useUnsyncedWarning(): string | null {
         other: '# photos are only on this device, and would be lost.',
       }),
   ];
-  return losses.filter(Boolean).join(' ') || null;
+  return {
+    warning: losses.filter(Boolean).join(' ') || null,
+    wouldLoseWork: () => counted().then((work) => work.changes + work.photos > 0),
+  };
 }

@@ -3,7 +3,7 @@ import { openLive } from '@tidy/api/live';
 import { accountStore } from '@/data/account-store';
 import { openJourneys } from '@/data/journey/journeys';
 import { currentSession } from '@/data/session';
-import { holdsUnsentWork } from '@/data/together/unsent-work';
+import { readUnsentWork } from '@/data/together/unsent-work';
 import { openReplicaStorage } from '@/platform/replica-storage';
 import {
   addInvitation,
@@ -57,13 +57,28 @@ test('work in a journey that is not shown counts at sign-out, and is sent later'
 test('unsent work is found just after a start, before any store has been read', async () => {
   const { ben } = household('helper');
   await visitAda(ben);
-  const isFoundAfresh = () => holdsUnsentWork(openJourneys(currentSession()));
-  expect(await isFoundAfresh()).toBe(false);
+  const foundAfresh = () => readUnsentWork(openJourneys(currentSession()), 'all');
+  expect(await foundAfresh()).toEqual({ changes: 0, photos: 0 });
   await setOnline(false);
   await renderApp(`/items/${SKIS}`);
   await fill('Notes', 'Too small now');
   await pass(2000);
-  expect(await isFoundAfresh()).toBe(true);
+  expect(await foundAfresh()).toEqual({ changes: 1, photos: 0 });
+});
+
+test('the download warns of unsent work in one’s own journey, whichever is shown', async () => {
+  const { ben } = household('helper');
+  await workOfflineAndGoHome(ben);
+  await renderApp('/settings');
+  await press('Check-ups', 'switch');
+  await press('Your journeys');
+  await press(/Ada’s journey.*overall/);
+  await screen.findByText(/^Good morning/);
+
+  await renderApp('/settings');
+  await screen.findByText('3 waiting');
+  await press('Download everything');
+  expect(await screen.findByText('1 change or photo would be missing')).toBeOnTheScreen();
 });
 
 test('signing out wipes every journey', async () => {
@@ -177,4 +192,16 @@ test('a photo that the role no longer allows is not blamed on the server', async
   await press('Add photo, before');
   await press('Choose from library');
   expect(await screen.findByText(/^Your role in this journey no longer allows/)).toBeOnTheScreen();
+});
+
+test.each([
+  ['in the journey that they help in, while their own is dormant', true],
+  ['in their own journey once they use it', undefined],
+])('on a new device a helper lands %s', async (_, dormant) => {
+  const { ben } = household('helper');
+  backend.journeyFacts.set(ben.user.journeyId, { dormant });
+  await signInByLink(ben.user.email);
+  expect(
+    await screen.findByText(dormant ? 'Ski suit' : 'This checklist is empty'),
+  ).toBeOnTheScreen();
 });
