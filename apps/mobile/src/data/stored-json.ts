@@ -6,17 +6,19 @@ export interface StoredJson<Value> {
   write(value: Value | null): void;
 }
 
-/** One value that this app itself keeps in a store. A damaged one reads as missing. */
+/** A damaged value reads as missing. */
+export function parseStored<Value>(text: string | null): Value | null {
+  try {
+    return parseOwnJson<Value | null>(text ?? 'null');
+  } catch {
+    return null;
+  }
+}
+
+/** One value that this app itself keeps in a store. */
 export function storedJson<Value>(store: SecretStore, key: string): StoredJson<Value> {
   return {
-    read() {
-      const text = store.get(key) ?? 'null';
-      try {
-        return parseOwnJson<Value | null>(text);
-      } catch {
-        return null;
-      }
-    },
+    read: () => parseStored<Value>(store.get(key)),
     write: (value) => store.set(key, JSON.stringify(value)),
   };
 }

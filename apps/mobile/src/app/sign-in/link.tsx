@@ -1,10 +1,8 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useLinkToken } from '@/features/shell';
 import { LinkScreen } from '@/features/sign-in';
 
 export default function LinkRoute(): ReactElement {
-  // The token travels in the fragment, which browsers send to no server.
-  const { '#': fragment } = useLocalSearchParams<{ '#'?: string }>();
-  const linkToken = new URLSearchParams(fragment).get('token') ?? '';
+  const linkToken = useLinkToken();
   return <LinkScreen key={linkToken} linkToken={linkToken} />;
 }

@@ -1,8 +1,5 @@
 import type { Item, Photo } from '@tidy/domain';
-import { useSyncExternalStore } from 'react';
-import { createStore } from 'zustand';
-import { useConnection } from '../journey';
-import { storedJson } from '../stored-json';
+import { useJourneyValue } from '../use-journey-value';
 import { useQueuedPhotos } from './hooks';
 import { itemPhotos } from './item-photos';
 
@@ -16,18 +13,13 @@ interface DeletedPhotos {
   readonly settle: (ids: readonly string[]) => void;
 }
 
-const KEY = 'deleted-photos';
-const writes = createStore(() => 0);
-
 /**
  * Photos deleted on this device that may still be in a post. They are kept until that is settled,
  * because only the server knows of posts and it may be out of reach.
  */
 export function useDeletedPhotos(): DeletedPhotos {
-  const { store } = useConnection().storage;
   const queued = useQueuedPhotos();
-  const text = useSyncExternalStore(writes.subscribe, () => store.get(KEY));
-  const stored = storedJson<readonly DeletedPhoto[]>(store, KEY);
+  const stored = useJourneyValue<readonly DeletedPhoto[]>('deleted-photos');
 
   function replace(ids: readonly string[], added: readonly DeletedPhoto[]): void {
     const kept = (stored.read() ?? []).filter(({ id }) => !ids.includes(id));
@@ -37,7 +29,6 @@ export function useDeletedPhotos(): DeletedPhotos {
       // A full disk must not stop a deletion, which may be what frees it.
       console.warn(error);
     }
-    writes.setState((count) => count + 1);
   }
 
   function note(photos: readonly DeletedPhoto[]): void {
@@ -46,7 +37,7 @@ export function useDeletedPhotos(): DeletedPhotos {
   }
 
   return {
-    photos: text === null ? [] : (stored.read() ?? []),
+    photos: stored.value ?? [],
     note,
     noteItems: (items) => note(items.flatMap((item) => itemPhotos(item, queued))),
     settle: (ids) => replace(ids, []),

@@ -1,11 +1,9 @@
 import { loseSession, sessionApi } from './clients';
-import { currentSession, saveSession } from './session-state';
+import { currentSession } from './session-state';
+import { saveUserFrom } from './user';
 
 export async function confirmNewAddress(code: string): Promise<void> {
-  const token = currentSession()?.token;
-  if (!token) return;
-  const user = await sessionApi(token)('POST /api/me/address/confirmation', { body: { code } });
-  if (currentSession()?.token === token) saveSession({ token, user });
+  await saveUserFrom((api) => api('POST /api/me/address/confirmation', { body: { code } }));
 }
 
 /** The device is wiped only once the server has agreed. */

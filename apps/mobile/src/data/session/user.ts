@@ -1,4 +1,4 @@
-import type { RouteRequest, User } from '@tidy/api';
+import type { Api, RouteRequest, User } from '@tidy/api';
 import { wantedLanguage } from '@/i18n';
 import { deviceTimeZone } from '@/platform/time-zone';
 import { accountStore } from '../account-store';
@@ -38,21 +38,24 @@ export async function refreshUser(session: Session): Promise<void> {
   if (JSON.stringify(user) !== JSON.stringify(session.user)) saveSession({ ...session, user });
 }
 
-type OnboardingAnswers = Omit<RouteRequest<'POST /api/onboarding'>['body'], 'timeZone'>;
-
-export async function beginJourney(answers: OnboardingAnswers): Promise<void> {
+/** Keeps the user that the server answers with, unless the session has ended meanwhile. */
+export async function saveUserFrom(ask: (api: Api) => Promise<User>): Promise<User> {
   const token = currentSession()?.token;
-  if (!token) return;
-  const api = sessionApi(token);
-  await api('POST /api/onboarding', { body: { ...answers, timeZone: deviceTimeZone() } });
-  const user = await api('GET /api/me');
-  if (currentSession()?.token === token) saveSession({ token, user });
-}
-
-export async function changeUser(body: RouteRequest<'PATCH /api/me'>['body']): Promise<User> {
-  const token = currentSession()?.token;
-  if (!token) throw new Error('changeUser needs a signed-in user.');
-  const user = await sessionApi(token)('PATCH /api/me', { body });
+  if (!token) throw new Error('Only a signed-in user can be changed.');
+  const user = await ask(sessionApi(token));
   if (currentSession()?.token === token) saveSession({ token, user });
   return user;
+}
+
+type OnboardingAnswers = Omit<RouteRequest<'POST /api/onboarding'>['body'], 'timeZone'>;
+
+export function beginJourney(answers: OnboardingAnswers): Promise<User> {
+  return saveUserFrom(async (api) => {
+    await api('POST /api/onboarding', { body: { ...answers, timeZone: deviceTimeZone() } });
+    return api('GET /api/me');
+  });
+}
+
+export function changeUser(body: RouteRequest<'PATCH /api/me'>['body']): Promise<User> {
+  return saveUserFrom((api) => api('PATCH /api/me', { body }));
 }

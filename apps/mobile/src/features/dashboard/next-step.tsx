@@ -53,7 +53,7 @@ interface NextStepProps {
 
 /** An unfinished sitting takes the place of what is due next, so there is still only one step. */
 export function NextStep({ journey, today }: NextStepProps): ReactElement {
-  const { sitting } = useStoredSitting();
+  const sitting = useStoredSitting().value;
   const may = useMay();
   const role = useRole();
   const me = useUser().id;

@@ -73,7 +73,7 @@ function ItemDetail({ placed }: { placed: PlacedItem }) {
   const may = useMay();
   const summary = useJourneySummary();
   const [sheet, setSheet] = useState<ItemSheet>();
-  const underWay = useStoredSitting().sitting?.itemId === item.id;
+  const underWay = useStoredSitting().value?.itemId === item.id;
   const hasPhotos = useItemPhotos(item).length > 0;
   const title = itemTitle(item);
   const tip = itemTip(item);

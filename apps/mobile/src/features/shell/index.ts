@@ -9,3 +9,4 @@ export { forgetTarget, rememberTarget } from './link-target';
 export { NotFoundScreen } from './not-found-screen';
 export { PushGate } from './push-gate';
 export { ScreenStack } from './screen-stack';
+export { useLinkToken } from './use-link-token';

@@ -12,7 +12,7 @@ import { useSittingActions } from './use-sitting-actions';
 export function SittingScreen(): ReactElement | null {
   const { item: wanted } = useLocalSearchParams<{ item?: string }>();
   const journey = useJourney();
-  const { sitting } = useStoredSitting();
+  const sitting = useStoredSitting().value;
   const actions = useSittingActions();
   const setDone = useSetDone();
   const [ending, setEnding] = useState(false);

@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { hasErrorCode, type RouteReply } from '@tidy/api';
 import { cleanText, textRules } from '@tidy/domain';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import { useRef, useState, type ReactElement } from 'react';
 import type { TextInputInstance } from 'react-native';
 import { useSessionJourneys, type Journeys } from '@/data/journey';
@@ -12,7 +12,7 @@ import { useToday } from '@/data/today';
 import { useLoaded } from '@/data/use-loaded';
 import { NameField } from '@/features/account';
 import { Skeleton } from '@/features/community';
-import { forgetTarget, rememberTarget } from '@/features/shell';
+import { forgetTarget, rememberTarget, useLinkToken } from '@/features/shell';
 import { Button, EmptyScreen, Failure, Header, Screen, Text, textError } from '@/ui';
 import { InvitationTerms } from './invitation-terms';
 import { togetherFailure } from './together-failure';
@@ -25,9 +25,7 @@ function moveOn(): void {
 }
 
 export function JoinScreen(): ReactElement {
-  // The token travels in the fragment, which browsers send to no server.
-  const { '#': fragment } = useLocalSearchParams<{ '#'?: string }>();
-  const token = new URLSearchParams(fragment).get('token') ?? '';
+  const token = useLinkToken();
   return <Link key={token} token={token} />;
 }
 
