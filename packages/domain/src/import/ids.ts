@@ -1,13 +1,11 @@
 import { v5 } from 'uuid';
-import { DAY_MS } from '../days.ts';
 
-const SEASON_DIGITS = 3;
-/** Shorter than the time after which a deleted record is erased, and its id refused for good. */
-const SEASON_MS = 28 * DAY_MS;
+const ROUND_DIGITS = 3;
+const LAST_ROUND = 16 ** ROUND_DIGITS - 1;
 
 /** The part of an imported record's id that comes from its content, and so is the same anywhere. */
 export function stemOf(id: string): string {
-  return id.slice(0, -SEASON_DIGITS);
+  return id.slice(0, -ROUND_DIGITS);
 }
 
 export function stemFor(content: readonly unknown[]): string {
@@ -15,10 +13,12 @@ export function stemFor(content: readonly unknown[]): string {
 }
 
 /**
- * Two devices that import one list make the same ids, so their items merge. The id ends in the
- * season, so that a list which was deleted long ago can come in again.
+ * Two devices that import one list make the same ids, whenever they do it, so their items merge.
+ * An erased id is refused for good, so a list that was deleted long ago comes in under the next.
  */
-export function idFrom(stem: string, now: Date): string {
-  const season = Math.floor(now.getTime() / SEASON_MS) % 16 ** SEASON_DIGITS;
-  return stem + season.toString(16).padStart(SEASON_DIGITS, '0');
+export function idFrom(stem: string, isErased: (id: string) => boolean): string {
+  const idIn = (round: number): string => stem + round.toString(16).padStart(ROUND_DIGITS, '0');
+  let round = 0;
+  while (round < LAST_ROUND && isErased(idIn(round))) round += 1;
+  return idIn(round);
 }

@@ -16,6 +16,7 @@ export interface ImportOptions extends Wording {
   readonly kind: CategoryKind;
   readonly subCategory: string;
   readonly now: Date;
+  readonly isErased: (id: string) => boolean;
 }
 
 /** The new items of one sub-category. */
@@ -66,20 +67,24 @@ function sortOut(journey: Journey, entries: readonly Entry[], options: ImportOpt
     } else {
       const key = existing?.id ?? `${kind} ${sameness(name)}`;
       const group = groups.get(key) ?? { kind, name, existing, items: [] };
-      group.items.push({ id: idFrom(stem, options.now), entry });
+      group.items.push({ id: idFrom(stem, options.isErased), entry });
       groups.set(key, group);
     }
   }
   return { groups: [...groups.values()], fillings };
 }
 
-function additionsOf(journey: Journey, groups: readonly Planned[], now: Date): Edit[] {
+function additionsOf(
+  journey: Journey,
+  groups: readonly Planned[],
+  { now, isErased }: ImportOptions,
+): Edit[] {
   const edits: Edit[] = [];
   for (const { id: categoryId, kind, subCategories } of journey.categories) {
     let listOrder = orderAfter(subCategories);
     for (const { name, existing, items } of groups.filter((group) => group.kind === kind)) {
       // By its items and not its name, or a deleted namesake would come back with all it held.
-      const subCategoryId = existing?.id ?? idFrom(stemFor(items.map(({ id }) => id)), now);
+      const subCategoryId = existing?.id ?? idFrom(stemFor(items.map(({ id }) => id)), isErased);
       if (!existing) {
         const set = { categoryId, name, order: listOrder, deleted: false };
         edits.push({ type: 'subCategory', id: subCategoryId, set });
@@ -115,7 +120,7 @@ export function planImport(
   const { groups, fillings } = sortOut(journey, entries, options);
   const newCount = groups.reduce((sum, { items }) => sum + items.length, 0);
   const overflow = overflowOf(journey, newCount, groups.filter(({ existing }) => !existing).length);
-  const additions = overflow ? [] : additionsOf(journey, groups, options.now);
+  const additions = overflow ? [] : additionsOf(journey, groups, options);
   return { groups, newCount, knownCount: entries.length - newCount, additions, fillings, overflow };
 }
 

@@ -58,6 +58,7 @@ function recordWrites(state: ReplicaState, { batch }: Outgoing, reply: SyncReply
   return [
     ...lostPhotoWrites(state, absent),
     ...[...reply.erased, ...absent].map((key): Write => ({ table: 'records', key, value: null })),
+    ...reply.erased.map((key): Write => ({ table: 'erased', key, value: true })),
     ...reply.records
       .filter(isKnown)
       .map((value): Write => ({ table: 'records', key: value.id, value })),

@@ -29,7 +29,11 @@ export interface Replica {
   readonly sync: () => Promise<void>;
   /** Takes in what another tab has stored. */
   readonly refresh: () => Promise<void>;
+  /** Whether the owner can no longer make a record with this id. */
+  readonly isErased: (id: string) => boolean;
   readonly dismissSetback: (id: string) => Promise<void>;
+  /** Takes over those of a journey that this one replaces. */
+  readonly keepSetbacks: (setbacks: readonly Setback[]) => Promise<void>;
   /** Photos that a restored server turned out to lack. Only an upload can bring one back. */
   readonly lostPhotos: () => PhotoRecord[];
   readonly forgetLostPhoto: (id: string) => Promise<void>;
@@ -87,7 +91,12 @@ export async function openReplica({ storage, send, ...device }: ReplicaOptions):
       return (running ??= syncWhileAsked());
     },
     refresh: store.reload,
+    isErased: (id) => store.state().erased.has(id),
     dismissSetback: dropFrom('setbacks'),
+    keepSetbacks: (setbacks) =>
+      store.transact((transaction) =>
+        transaction.write(setbacks.map((value) => ({ table: 'setbacks', key: value.id, value }))),
+      ),
     lostPhotos: () => [...store.state().lostPhotos.values()],
     forgetLostPhoto: dropFrom('lostPhotos'),
   };

@@ -44,6 +44,8 @@ interface Values {
   progress: Progress;
   /** As the server last sent them. */
   records: JourneyRecord;
+  /** The ids that the server has called gone for good. */
+  erased: true;
   queue: QueuedChange;
   ownNotes: OwnNote;
   setbacks: Setback;
@@ -73,6 +75,7 @@ export interface ReplicaStorage {
 export const emptyState: ReplicaState = {
   progress: new Map(),
   records: new Map(),
+  erased: new Map(),
   queue: new Map(),
   ownNotes: new Map(),
   setbacks: new Map(),

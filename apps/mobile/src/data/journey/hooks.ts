@@ -89,3 +89,7 @@ export function useJourneyArrival(): { state: Arrival; retry: () => void } {
 export function useReadJourney(): () => Pick<ConnectionState, 'journey'> {
   return useReplica().snapshot;
 }
+
+export function useIsErased(): Replica['isErased'] {
+  return useReplica().isErased;
+}

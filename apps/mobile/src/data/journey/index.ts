@@ -1,6 +1,7 @@
 export type { Connection, Trouble } from './connection';
 export {
   useEditJourney,
+  useIsErased,
   useJourney,
   useJourneyArrival,
   useJourneyPart,

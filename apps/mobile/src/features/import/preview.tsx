@@ -3,7 +3,7 @@ import { useLingui } from '@lingui/react/macro';
 import { CATEGORY_KINDS, type CategoryKind } from '@tidy/domain';
 import { planImport, type Added, type DateOrder } from '@tidy/domain/import';
 import { useMemo, useState, type ReactElement } from 'react';
-import { useJourney } from '@/data/journey';
+import { useIsErased, useJourney } from '@/data/journey';
 import { useToday } from '@/data/today';
 import {
   categoryName,
@@ -30,6 +30,7 @@ export function Preview({ source, firstKind, onBack, onAdded }: PreviewProps): R
   const today = useToday();
   const change = useChange();
   const current = useJourney();
+  const isErased = useIsErased();
   // Held still while saving, or the preview would turn into "nothing new" on its way out.
   const [savedOnto, setSavedOnto] = useState<typeof current>();
   const journey = savedOnto ?? current;
@@ -51,8 +52,9 @@ export function Preview({ source, firstKind, onBack, onAdded }: PreviewProps): R
         itemTitle,
         subCategoryName,
         now,
+        isErased,
       }),
-    [journey, entries, kind, subCategory, now],
+    [journey, entries, kind, subCategory, now, isErased],
   );
   const { newCount, knownCount, additions } = plan;
   const fillCount = plan.fillings.length;

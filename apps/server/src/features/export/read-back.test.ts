@@ -26,6 +26,7 @@ async function editsFor(csv, { view }) {
     kind: 'clothing',
     subCategory: 'My list',
     now: new Date('2027-03-10'),
+    isErased: () => false,
     itemTitle: ({ title }) => title,
     subCategoryName: ({ name }) => name,
   });
