@@ -2,12 +2,10 @@ import { useState } from 'react';
 import { parseOwnJson } from '@/platform/own-json';
 import { accountStore, GUEST } from './account-store';
 import { NO_JOURNEY, useConnection } from './journey';
+import { isPersonalDraft } from './journey-storage';
 import { useSession } from './session';
 
 type Draft<Value = string> = [value: Value, setValue: (value: Value) => void, discard: () => void];
-
-/** These follow the user from journey to journey. Any other stays, and goes, with its journey. */
-const PERSONAL = /^(address|comment|goal|paper|profile|report)\b/;
 
 /** A draft's key in its store. */
 export const draftKey = (name: string): string => `draft.${name}`;
@@ -23,9 +21,9 @@ export const FAREWELL_PHOTO_DRAFT = 'farewell-photo';
 export function useDraft(name: string, initial = ''): Draft {
   const userId = useSession()?.user.id ?? GUEST;
   const connection = useConnection();
-  const personal = connection === NO_JOURNEY || PERSONAL.test(name);
-  const store = personal ? accountStore(userId) : connection.storage.store;
   const key = draftKey(name);
+  const personal = connection === NO_JOURNEY || isPersonalDraft(key);
+  const store = personal ? accountStore(userId) : connection.storage.store;
   const id = personal ? key : `${connection.journeyId} ${key}`;
   const [draft, setDraft] = useState(() => ({ id, text: store.get(key) }));
   if (draft.id !== id) setDraft({ id, text: store.get(key) });

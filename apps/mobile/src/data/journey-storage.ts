@@ -1,4 +1,5 @@
 import type { User } from '@tidy/api';
+import { newId } from '@/platform/ids';
 import { erasePhotoFiles } from '@/platform/photo-files';
 import { eraseReplicaStorage } from '@/platform/replica-storage';
 import { accountStore, subStore, type AccountStore } from './account-store';
@@ -16,6 +17,8 @@ export interface JourneyStorage {
 // An account's first journey on a device lies under the account's own name, which is where the
 // first release kept its only one. So nothing ever has to be moved.
 const FIRST = 'first-journey';
+/** In place of the first journey's id. No other takes its name, since each is stored already. */
+const GONE = 'gone';
 const HELD = 'held.';
 
 const firstJourneyId = (user: Holder): string | null =>
@@ -43,18 +46,33 @@ function laterJourneyIds(userId: string): string[] {
 /** The journeys that this device has opened. */
 export function heldJourneyIds(user: Holder): string[] {
   const first = firstJourneyId(user);
-  return [...(first ? [first] : []), ...laterJourneyIds(user.id)];
+  return [...(first && first !== GONE ? [first] : []), ...laterJourneyIds(user.id)];
+}
+
+/** Differs each time that the journey comes onto the device, and is null while it is not there. */
+export function holdingOf(user: Holder, journeyId: string): string | null {
+  return journeyId === firstJourneyId(user) ? FIRST : accountStore(user.id).get(HELD + journeyId);
 }
 
 /** Comes before anything of it is stored, so that a wipe always finds it. */
 export function noteHeld(user: Holder, journeyId: string): void {
-  if (!heldJourneyIds(user).includes(journeyId)) accountStore(user.id).set(HELD + journeyId, '1');
+  if (holdingOf(user, journeyId) === null) accountStore(user.id).set(HELD + journeyId, newId());
 }
 
-/** Frees its name for whichever journey comes next. */
 export function noteGone(user: Holder, journeyId: string): void {
-  if (journeyId === firstJourneyId(user)) accountStore(user.id).set(FIRST, '');
+  if (journeyId === firstJourneyId(user)) accountStore(user.id).set(FIRST, GONE);
   else accountStore(user.id).remove(HELD + journeyId);
+}
+
+/** These follow the user from journey to journey. Any other stays, and goes, with its journey. */
+export const isPersonalDraft = (key: string): boolean =>
+  /^draft\.(address|comment|goal|paper|profile|report)\b/.test(key);
+
+/** The keys of its photo queue, drafts and sitting. The first journey's lie among the account's. */
+export function workKeys({ store }: JourneyStorage): string[] {
+  return store
+    .keys()
+    .filter((key) => /^(photo\.|draft\.|sitting$)/.test(key) && !isPersonalDraft(key));
 }
 
 export function storageNames(userId: string): string[] {

@@ -40,6 +40,8 @@ const emptyBackend = () => ({
   visits: [],
   invitations: [],
   journeyNames: new Map(),
+  /** `createdAt`, `endedAt` and `dormant`, by journey. */
+  journeyFacts: new Map(),
 });
 
 export const backend = emptyBackend();
@@ -74,12 +76,14 @@ export function accountOf(email: string): Account {
 
 export function onboard(
   account: Account,
-  { id = randomUUID(), keep, pace, finishDate, weekdays, ...answers },
+  { id = randomUUID(), keep, newId, pace, finishDate, weekdays, dormant, ...answers },
 ): void {
+  backend.journeyFacts.set(id, { createdAt: new Date().toISOString(), dormant });
   account.server ??= memoryServer({
     journeyId: id,
     startDate: answers.startDate,
     keep,
+    newId,
     now: () => Date.now(),
   });
   if (pace) {

@@ -62,19 +62,21 @@ export const mockApi = setupServer(
   }),
   handle('POST /api/uploads', ({ account, body }) => {
     const hosts = backend.visits.filter((visit) => visit.account === account && visit.role);
-    const host = hosts
-      .map(({ journeyId }) => reachJourney(account, journeyId).owner)
-      .find(({ server }) => findItem(server.journey(), body.itemId));
-    backend.uploads.set(body.id, { ...body, account: host ?? account });
+    const server = [
+      ...hosts.map(({ journeyId }) => reachJourney(account, journeyId).server),
+      account.server,
+      ...(account.earlier ?? []),
+    ].find((each) => findItem(each.journey(), body.itemId));
+    backend.uploads.set(body.id, { ...body, account, server: server ?? account.server });
     return { url: `${serverUrl}/api/media?key=${body.id}` };
   }),
   handle('PUT /api/media', async ({ request }) => {
     const upload = backend.uploads.get(new URL(request.url).searchParams.get('key'));
     const objection =
       upload.purpose === 'farewell'
-        ? upload.account.server.addFarewellPhoto(upload.id, upload.farewellId)
+        ? upload.server.addFarewellPhoto(upload.id, upload.farewellId)
         : upload.purpose === 'item' &&
-          upload.account.server.addPhoto(upload.id, upload.itemId, upload.phase);
+          upload.server.addPhoto(upload.id, upload.itemId, upload.phase);
     if (objection) throw objection;
     upload.bytes = new Uint8Array(await request.arrayBuffer());
   }),

@@ -32,7 +32,8 @@ export function reachJourney(account: Account, id: string) {
 
 function summaryOf(account: Account, id: string) {
   const { owner, server, role } = reachJourney(account, id);
-  const { createdAt } = owner.user;
+  const facts = backend.journeyFacts.get(id);
+  const { createdAt = owner.user.createdAt, endedAt = createdAt, dormant } = facts ?? {};
   return {
     id,
     name: backend.journeyNames.get(id) ?? null,
@@ -43,7 +44,8 @@ function summaryOf(account: Account, id: string) {
       .map((visit) => ({ ...asMember(visit.account), role: visit.role, joinedAt: createdAt })),
     overallPercent: server.journey().overallPercent,
     createdAt,
-    endedAt: server === owner.server ? null : createdAt,
+    endedAt: server === owner.server ? null : endedAt,
+    dormant,
   };
 }
 
@@ -83,9 +85,12 @@ export const togetherRoutes = {
       .filter((journey) => roleIn(account, journey))
       .map(({ server }) => summaryOf(account, server.journeyId)),
   }),
-  'POST /api/journeys'({ account, body: { id, name, ...answers } }) {
-    Object.assign(account, { earlier: [account.server, ...(account.earlier ?? [])], server: null });
-    onboard(account, { ...answers, id });
+  'POST /api/journeys'({ account, body: { id, name, createdAt, endedAt, ...answers } }) {
+    const begun = { user: account.user, server: null };
+    onboard(begun, { ...answers, id, newId: randomUUID });
+    const earlier = [endedAt ? begun.server : account.server, ...(account.earlier ?? [])];
+    Object.assign(account, { earlier }, !endedAt && begun);
+    if (createdAt) backend.journeyFacts.set(id, { createdAt, endedAt: endedAt ?? undefined });
     backend.journeyNames.set(id, name);
     return summaryOf(account, id);
   },

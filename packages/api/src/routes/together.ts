@@ -1,6 +1,7 @@
 import { type } from 'arktype';
 import { GUEST_ROLES, textRules } from '@tidy/domain';
-import { day, id, pace, text, weekdays } from '@tidy/domain/schemas';
+import { id, instant, text } from '@tidy/domain/schemas';
+import { outset } from './journeys.ts';
 import { member } from './members.ts';
 import { idParams, type RouteTable } from './route.ts';
 
@@ -20,6 +21,8 @@ const journeySummary = type({
   createdAt: 'string',
   /** When its owner began the next one. */
   endedAt: 'string | null',
+  /** It came with joining another's journey, and nothing in it has been changed. */
+  'dormant?': 'true',
 });
 
 const invitation = type({ id: 'string', role: guestRole, expiresAt: 'string' });
@@ -34,16 +37,17 @@ export const togetherRoutes = {
     reply: type({ items: journeySummary.array() }),
   },
   'POST /api/journeys': {
-    summary: 'Begin a new journey and keep the old one. Repeating it changes nothing',
+    summary:
+      'Begin a new journey and keep the old one, or with `endedAt` add an earlier one. Repeating it changes nothing',
     access: 'member',
     body: type({
       '+': 'reject',
       id,
       'name?': name,
-      'startDate?': day,
-      'pace?': pace,
-      'finishDate?': day.or('null'),
-      'weekdays?': weekdays,
+      ...outset,
+      /** For a journey that a restore lost. A time that lies ahead counts as now. */
+      'createdAt?': instant,
+      'endedAt?': instant.or('null'),
     }),
     reply: journeySummary,
   },

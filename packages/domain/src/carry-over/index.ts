@@ -6,6 +6,7 @@ import { idsOn, scheduledDay } from '../schedule.ts';
 import { carryChecklist, type CarryOver } from './checklist.ts';
 
 export { withAddedFields } from './added-fields.ts';
+export { successorOf } from './successor.ts';
 
 /** A plan that was made for the new journey stands. */
 function planChanges(

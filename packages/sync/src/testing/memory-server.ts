@@ -19,6 +19,7 @@ interface Options {
   journeyId?: string;
   startDate?: string;
   now?: () => number;
+  newId?: () => string;
   /** Which of the default records to begin with. */
   keep?: (record: JourneyRecord) => boolean;
 }
@@ -27,7 +28,7 @@ const overTheWire = (value: unknown): unknown => JSON.parse(JSON.stringify(value
 
 /** The real protocol for one journey, with memory in place of HTTP and the database. */
 export function memoryServer(options: Options = {}) {
-  const newId = countingIds();
+  const { newId = countingIds() } = options;
   const { journeyId = newId(), startDate = '2027-03-01', now = Date.now, keep } = options;
   const records = startingRecords(journeyId, startDate, newId).filter(keep ?? (() => true));
   let ledger = foldEntries(emptyLedger, entriesFor(emptyLedger, records));

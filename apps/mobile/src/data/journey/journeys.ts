@@ -8,7 +8,7 @@ import {
   summaryIn,
   type JourneyList,
 } from '../journey-list';
-import { heldJourneyIds, journeyStorage, noteHeld } from '../journey-storage';
+import { heldJourneyIds, holdingOf, journeyStorage, noteHeld } from '../journey-storage';
 import { sessionApi, type Session } from '../session';
 import { createConnection, type Connection } from './connection';
 
@@ -24,6 +24,8 @@ export interface Journeys {
   readonly connection: (journeyId: string) => Connection;
   /** Those of all journeys that this device holds. */
   readonly held: () => Connection[];
+  /** The open ones whose journey has been taken off the device since, and may be back. */
+  readonly erased: () => Connection[];
   readonly drop: (journeyId: string) => void;
   /** Shows the journey once it is on this device, and rejects if it cannot be fetched. */
   readonly show: (journeyId: string) => Promise<void>;
@@ -35,13 +37,15 @@ export function openJourneys(session: Session): Journeys {
   const stored = storedJourneyList(user.id);
   const list = createStore(() => stored.read() ?? NO_LIST);
   const connections = new Map<string, Connection>();
+  const holdings = new Map<string, string | null>();
 
   function change(part: Partial<JourneyList>): void {
     const next = { ...list.getState(), ...part };
     if (JSON.stringify(next) === JSON.stringify(list.getState())) return;
     list.setState(next);
     try {
-      stored.write(next);
+      // Another tab may have stored the rest.
+      stored.write({ ...next, ...stored.read(), ...part });
     } catch (error) {
       // A full disk must not keep anyone from switching, or a role from changing.
       console.warn(error);
@@ -62,7 +66,12 @@ export function openJourneys(session: Session): Journeys {
     const known =
       connections.get(journeyId) ??
       createConnection(api, journeyId, storage, {
-        beforeStoring: () => noteHeld(user, journeyId),
+        beforeStoring() {
+          // Someone who was removed may have been invited again.
+          if (storage.name !== user.id) readmit(storage.name);
+          noteHeld(user, journeyId);
+          holdings.set(journeyId, holdingOf(user, journeyId));
+        },
         isShared: () => hasGuests(summaryIn(list.getState(), journeyId)),
       });
     connections.set(journeyId, known);
@@ -70,10 +79,7 @@ export function openJourneys(session: Session): Journeys {
   }
 
   async function show(journeyId: string): Promise<void> {
-    const { storage, load } = connection(journeyId);
-    // Someone who was removed may have been invited again.
-    if (storage.name !== user.id) readmit(storage.name);
-    await load();
+    await connection(journeyId).load();
     const { items, lostHosts } = list.getState();
     const host = items.find(({ id, role }) => id === journeyId && role !== 'owner')?.owner;
     change({
@@ -90,7 +96,12 @@ export function openJourneys(session: Session): Journeys {
     put,
     connection,
     held: () => heldJourneyIds(user).map(connection),
-    drop: (journeyId) => connections.delete(journeyId),
+    erased: () =>
+      [...holdings].flatMap(([id, was]) => (was === holdingOf(user, id) ? [] : [connection(id)])),
+    drop(journeyId) {
+      connections.delete(journeyId);
+      holdings.delete(journeyId);
+    },
     show,
   };
 }

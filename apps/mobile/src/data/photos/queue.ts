@@ -34,6 +34,8 @@ export interface PhotoQueue {
 
 const PREFIX = 'photo.';
 
+export const isQueueKey = (key: string): boolean => key.startsWith(PREFIX);
+
 export const isUnsent = ({ sent, deletedAt }: QueuedPhoto): boolean => !sent && !deletedAt;
 
 export const byTimeTaken = (a: { takenAt: string }, b: { takenAt: string }): number =>
@@ -45,7 +47,7 @@ export function openPhotoQueue(store: TextStore): PhotoQueue {
   const read = (): readonly QueuedPhoto[] =>
     store
       .keys()
-      .flatMap((key) => (key.startsWith(PREFIX) && entry(key).read()) || [])
+      .flatMap((key) => (isQueueKey(key) && entry(key).read()) || [])
       .sort(byTimeTaken);
   const state = createStore(read);
 

@@ -1,21 +1,10 @@
-import { carryOver } from '@tidy/domain';
+import { withAddedFields } from '@tidy/domain';
 import type { Replica } from '@tidy/sync/device';
-import { fileName } from '../photos/album';
 import type { DevicePhotos } from '../photos/device-photos';
-import { uploadedPhotos, type PlacedPhoto } from '../photos/places';
 import { currentSession } from '../session';
+import { carryWork, sendAgain } from './carry-work';
 import { copyPhotoFiles } from './copy-photo-files';
-import { earlierJourney, journeyOf } from './earlier-journey';
-
-/** A device that has only the thumbnail must not take the place of one that has the picture. */
-async function sendAgain(
-  { files, queue }: DevicePhotos,
-  { id, itemId, phase, farewellId, takenAt, width, height }: PlacedPhoto,
-): Promise<void> {
-  if ((await files.uri(fileName(id, 'full'))) === null) return;
-  const place = farewellId === undefined ? { itemId, phase } : { farewellId };
-  queue.put({ id, ...place, takenAt, width, height, failures: 0 });
-}
+import { earlierJourney } from './earlier-journey';
 
 async function bringBackJourney(photos: DevicePhotos, replica: Replica): Promise<void> {
   const stored = earlierJourney(photos.userId);
@@ -24,18 +13,7 @@ async function bringBackJourney(photos: DevicePhotos, replica: Replica): Promise
   if (!earlier || !present || present.id !== currentSession()?.user.journeyId) return;
 
   await copyPhotoFiles(earlier.filesIn ?? photos.userId, photos.storageName);
-  const { edits, itemIds } = carryOver(journeyOf(earlier), present);
-  await replica.edit(edits);
-  const uploaded = uploadedPhotos(journeyOf(earlier));
-  const deleted = earlier.queuedPhotos.flatMap(({ id, deletedAt }) => (deletedAt ? [id] : []));
-  for (const photo of [...uploaded, ...earlier.queuedPhotos]) {
-    if (deleted.includes(photo.id)) continue;
-    const moved =
-      photo.farewellId === undefined
-        ? { ...photo, itemId: itemIds.get(photo.itemId) ?? photo.itemId }
-        : photo;
-    await sendAgain(photos, moved);
-  }
+  await carryWork({ ...earlier, journey: withAddedFields(earlier.journey) }, photos, replica);
   stored.write(null);
 }
 

@@ -1,10 +1,10 @@
 import type { User } from '@tidy/api';
-import { withAddedFields, type Journey } from '@tidy/domain';
+import type { Journey } from '@tidy/domain';
 import { accountStore } from '../account-store';
 import type { QueuedPhoto } from '../photos/queue';
 import { storedJson, type StoredJson } from '../stored-json';
 
-/** What this device held of a journey that began after the backup which the server went back to. */
+/** A lost journey as earlier releases set it aside. */
 export interface EarlierJourney {
   readonly user: User;
   readonly journey: Journey;
@@ -17,5 +17,24 @@ export interface EarlierJourney {
 export const earlierJourney = (userId: string): StoredJson<EarlierJourney> =>
   storedJson(accountStore(userId), 'earlier-journey');
 
-/** An earlier release may have set it aside. */
-export const journeyOf = ({ journey }: EarlierJourney): Journey => withAddedFields(journey);
+/** What someone need not answer again, when a restored server sends them back to onboarding. */
+export interface EarlierOutset {
+  readonly user: User;
+  readonly startDate: string;
+  readonly hasPlan: boolean;
+}
+
+export const storedOutset = (userId: string): StoredJson<EarlierOutset> =>
+  storedJson(accountStore(userId), 'earlier-outset');
+
+export function outsetOf({
+  user,
+  journey,
+}: Pick<EarlierJourney, 'user' | 'journey'>): EarlierOutset {
+  return { user, startDate: journey.startDate, hasPlan: Boolean(journey.schedule) };
+}
+
+export function earlierOutset(userId: string): EarlierOutset | null {
+  const earlier = earlierJourney(userId).read();
+  return earlier ? outsetOf(earlier) : storedOutset(userId).read();
+}

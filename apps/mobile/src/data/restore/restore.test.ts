@@ -1,46 +1,17 @@
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { screen, waitFor } from '@testing-library/react-native';
-import { addedFields, buildJourney, itemsOf } from '@tidy/domain';
+import { addedFields, buildJourney } from '@tidy/domain';
 import { memoryServer } from '@tidy/sync/testing';
 import { openReplicaStorage } from '@/platform/replica-storage';
-import {
-  addMember,
-  backend,
-  fill,
-  mockApi,
-  pass,
-  press,
-  refuse,
-  renderApp,
-  setOnline,
-  signInByLink,
-} from '@/testing';
+import { addMember, backend, fill, mockApi, press, refuse, renderApp, setOnline } from '@/testing';
 import { disk } from '@/testing/native/files';
 import { loadPhoneStore } from '@/testing/phone-store';
 import { NO_LIST, storedJourneyList } from '../journey-list';
 import { currentSession } from '../session/session-state';
+import { afterRestoreSignIn, firstItem, tidy, WORK } from './testing/tidying';
 
 const SAMPLES = join(__dirname, '../../../../../samples');
-const WORK = { notes: 'Two bags', photos: [{ phase: 'before' }] };
-
-const firstItem = ({ server }) => itemsOf(server.journey().categories[0])[0];
-
-async function tidy(account) {
-  await renderApp(`/items/${firstItem(account).id}`, { as: account });
-  await fill('Notes', WORK.notes);
-  await press('Add photo, before');
-  await press('Choose from library');
-  await waitFor(() => expect(firstItem(account)).toMatchObject(WORK));
-  await pass(1000);
-}
-
-async function afterRestoreSignIn({ user }) {
-  backend.sessions.clear();
-  await renderApp();
-  await waitFor(() => expect(currentSession()).toBeNull());
-  await signInByLink(user.email);
-}
 
 test('a photo that the restored server lacks is uploaded again', async () => {
   const ada = addMember();

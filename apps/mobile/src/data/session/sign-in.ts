@@ -4,9 +4,10 @@ import { wantedLanguage } from '@/i18n';
 import { deviceLabel } from '@/platform/device-label';
 import { readmit } from '@/platform/wiped-accounts';
 import { accountStore, GUEST } from '../account-store';
-import { setAsideLostJourneys } from '../restore/set-aside';
+import { keepLostWork } from '../restore/keep-lost-work';
 import { storedJson } from '../stored-json';
 import { publicApi } from './clients';
+import { chooseFirstShown } from './first-shown';
 import { currentSession, rememberedUsers, saveSession } from './session-state';
 import { abandonSession, endAbandonedSessions } from './sign-out';
 import { forgetReports } from './user';
@@ -40,9 +41,11 @@ export async function linkAddress(linkToken: string): Promise<string> {
 export async function signIn(proof: RouteRequest<'POST /api/sessions'>['body']): Promise<void> {
   const label = deviceLabel();
   const body = { ...proof, ...(label && { deviceLabel: label }) };
-  const offered = await publicApi('POST /api/sessions', { body });
-  readmit(offered.user.id);
-  const session = await setAsideLostJourneys(offered, rememberedUsers());
+  const session = await publicApi('POST /api/sessions', { body });
+  readmit(session.user.id);
+  await keepLostWork(session.user, rememberedUsers());
+  // Without an answer the user's own journey shows, and the others are a tap away.
+  await chooseFirstShown(session).catch(console.warn);
   const previous = currentSession();
   forgetReports(session.user.id);
   saveSession(session);

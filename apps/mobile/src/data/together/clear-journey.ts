@@ -1,30 +1,37 @@
 import { dismissToast } from '@/platform/toasts';
 import { markWiped } from '@/platform/wiped-accounts';
-import type { Journeys } from '../journey';
+import type { Connection, Journeys } from '../journey';
 import { eraseStorage, noteGone } from '../journey-storage';
 import { remoteClient } from '../remote/client';
 
-/** Takes a journey that the user no longer belongs to off the device, with its photos and drafts. */
-export async function clearJourney(journeys: Journeys, journeyId: string): Promise<void> {
-  const { session, list } = journeys;
-  const { name, store } = journeys.connection(journeyId).storage;
-  // That name is the whole account's, and its journey is always the user's own.
-  if (name === session.user.id) return;
-  const { items, shownId } = list.getState();
-  markWiped(name);
+/** Ends what this tab has in memory of a journey that is leaving the device. */
+export function forgetJourney({ session, list }: Journeys, connection: Connection): void {
+  const { journeyId, storage } = connection;
+  if (storage.name !== session.user.id) markWiped(storage.name);
   // It may name one of the journey's items, and offer an Undo that can no longer work.
-  if (shownId === journeyId) dismissToast();
-  journeys.change({
-    items: items.filter(({ id }) => id !== journeyId),
-    shownId: shownId === journeyId ? null : shownId,
-  });
-  store.clear();
+  if (list.getState().shownId === journeyId) dismissToast();
   const { forget, queries } = remoteClient(session);
   forget(journeyId);
   // Reminders name its items.
   void queries.resetQueries({
     predicate: ({ queryKey }) => String(queryKey[0]).startsWith('GET /api/notifications'),
   });
+}
+
+/** Takes a journey that the user no longer belongs to off the device, with its photos and drafts. */
+export async function clearJourney(journeys: Journeys, journeyId: string): Promise<void> {
+  const { session, list } = journeys;
+  const connection = journeys.connection(journeyId);
+  const { name, store } = connection.storage;
+  // That name is the whole account's, and its journey is always the user's own.
+  if (name === session.user.id) return;
+  const { items, shownId } = list.getState();
+  forgetJourney(journeys, connection);
+  journeys.change({
+    items: items.filter(({ id }) => id !== journeyId),
+    ...(shownId === journeyId && { shownId: null }),
+  });
+  store.clear();
   await eraseStorage(name);
   // Last, so that a clearing that was cut short is done again at the next start.
   noteGone(session.user, journeyId);

@@ -1,11 +1,12 @@
+import type { JourneySummary } from '@tidy/api';
 import type { Journeys } from '../journey';
 import { currentSession, refreshUser } from '../session';
 
 /**
  * A journey that the device holds stays listed until the server says that the user has left it:
- * one that is merely unknown may have been lost in a restore.
+ * one that is merely unknown may have been lost in a restore. Gives those that are unknown.
  */
-export async function refreshList(journeys: Journeys): Promise<void> {
+export async function refreshList(journeys: Journeys): Promise<JourneySummary[]> {
   const before = journeys.list.getState().items;
   const { items } = await journeys.api('GET /api/journeys');
   // A slow reply must not undo a join or a removal that overtook it.
@@ -26,4 +27,5 @@ export async function refreshList(journeys: Journeys): Promise<void> {
   const session = currentSession();
   const current = items.find(({ role, endedAt }) => role === 'owner' && endedAt === null);
   if (session && current && current.id !== session.user.journeyId) await refreshUser(session);
+  return kept;
 }

@@ -3,8 +3,10 @@ import { isVisible, onVisibilityChange } from '@/platform/visibility';
 import type { Connection, Journeys } from '../journey';
 import { devicePhotos } from '../photos/device-photos';
 import { startPhotoUpkeep } from '../photos/upkeep';
+import { recoverJourneys } from '../restore/recover-journeys';
 import { clearJourney } from './clear-journey';
 import { listen } from './listen';
+import { followOtherTabs } from './other-tabs';
 import { refreshList } from './refresh-list';
 
 function noticeRemoval(journeys: Journeys, { journeyId, state }: Connection): () => void {
@@ -57,7 +59,11 @@ export function startJourneysUpkeep(journeys: Journeys, shown: Connection): () =
   const watched = new Map<Connection, (() => void)[]>();
 
   function watchHeld(): void {
-    for (const connection of journeys.held()) {
+    const held = journeys.held();
+    for (const [connection, stops] of watched) {
+      if (!held.includes(connection)) stops.splice(0).forEach((stop) => stop());
+    }
+    for (const connection of held) {
       if (watched.has(connection)) continue;
       const stops: (() => void)[] = [];
       // Noted first, because a removal changes the list, which leads here again.
@@ -69,7 +75,11 @@ export function startJourneysUpkeep(journeys: Journeys, shown: Connection): () =
 
   // It is asked again at the next chance, so a failure needs no telling.
   function refresh(): void {
-    if (isVisible()) refreshList(journeys).catch(() => {});
+    if (isVisible()) {
+      refreshList(journeys)
+        .then((unlisted) => recoverJourneys(journeys, unlisted))
+        .catch(() => {});
+    }
     watchHeld();
     for (const each of journeys.held()) if (each !== shown) catchUp(each).catch(() => {});
   }
@@ -77,6 +87,7 @@ export function startJourneysUpkeep(journeys: Journeys, shown: Connection): () =
   const stops = [
     journeys.list.subscribe(watchHeld),
     listen(journeys, refresh),
+    followOtherTabs(journeys),
     onVisibilityChange(refresh),
     onConnectivityChange(refresh),
     // A refused change may mean that the user's role is no longer the one known here.

@@ -6,7 +6,7 @@ import type { TextInputInstance } from 'react-native';
 import { useDraft, useJsonDraft } from '@/data/drafts';
 import { offerPushesNext } from '@/data/offer-pushes-next';
 import { useRequest } from '@/data/request';
-import { earlierJourney } from '@/data/restore/earlier-journey';
+import { earlierOutset } from '@/data/restore/earlier-journey';
 import { beginJourney, useUser } from '@/data/session';
 import { useToday } from '@/data/today';
 import { DeleteAccountSheet, GoalField, NameField } from '@/features/account';
@@ -37,7 +37,7 @@ export function OnboardingScreen(): ReactElement {
   const request = useRequest();
   const nameField = useRef<TextInputInstance>(null);
   const goalField = useRef<TextInputInstance>(null);
-  const [earlier] = useState(() => earlierJourney(id).read());
+  const [earlier] = useState(() => earlierOutset(id));
   const [name, setName] = useDraft('onboarding.name', earlier?.user.displayName ?? '');
   const [goal, setGoal] = useDraft('onboarding.goal', earlier?.user.idealLifeGoal ?? '');
   // A goal that outlives a restart must not come back without its privacy.
@@ -45,10 +45,7 @@ export function OnboardingScreen(): ReactElement {
     'onboarding.audience',
     earlier?.user.goalsPrivate ? 'private' : 'members',
   );
-  const [startDate, setStartDate] = useDraft(
-    'onboarding.start',
-    earlier?.journey.startDate ?? today,
-  );
+  const [startDate, setStartDate] = useDraft('onboarding.start', earlier?.startDate ?? today);
   const [choice, setChoice] = useJsonDraft('onboarding.plan', WEEK_EACH);
   const [tried, setTried] = useState(false);
   const [deleting, setDeleting] = useState(false);
@@ -58,7 +55,7 @@ export function OnboardingScreen(): ReactElement {
   const goalError = textError(textRules.idealLifeGoal, goal);
   const dateError = dayError(startDate);
   // A plan that is still on this device goes back in with the rest of the work.
-  const plans = !dateError && !earlier?.journey.schedule;
+  const plans = !dateError && !earlier?.hasPlan;
   const { problem, categories } = plans ? startingDates(startDate, choice, today) : {};
 
   function begin(): void {

@@ -4,7 +4,7 @@ import { itemsOf, MAX_OWN_JOURNEYS } from '@tidy/domain';
 import { unzipSync } from 'fflate';
 import { expect, it } from 'vitest';
 import { newMember, type TestMember } from '../../testing/community.ts';
-import { itemChange } from '../../testing/people.ts';
+import { itemChange, signIn } from '../../testing/people.ts';
 import { startTestServer } from '../../testing/test-server.ts';
 import { joined, journeysOf } from '../../testing/together.ts';
 import { download, photosOf } from '../photos/testing/uploading.ts';
@@ -39,6 +39,34 @@ it('begins one journey however often it is asked, and keeps the old with its gue
   });
   await sam.syncShared().expect(200);
   expect(await sam.refusal('GET /api/journeys/:id', body.id)).toBe('404 not_found');
+});
+
+it('adds an earlier journey with its own times, and leaves the current one current', async () => {
+  const ada = await newMember(server);
+  const times = { createdAt: '2026-01-05T10:00:00.000Z', endedAt: '2026-08-01T10:00:00.000Z' };
+  const id = await beginAnew(ada, times);
+  await beginAnew(ada, { id, ...times });
+  expect(await journeysOf(ada)).toMatchObject([
+    { id: ada.journeyId, endedAt: null },
+    { id, ...times },
+  ]);
+});
+
+it('dates no journey ahead of now', async () => {
+  const ada = await newMember(server);
+  await beginAnew(ada, { createdAt: '2040-01-01T00:00:00Z', endedAt: '2041-01-01T00:00:00Z' });
+  const today = expect.stringMatching(/^2027-03-01T/);
+  expect((await journeysOf(ada))[1]).toMatchObject({ createdAt: today, endedAt: today });
+});
+
+it('lists a journey as dormant only until its owner changes something in it', async () => {
+  const { token } = await signIn(server);
+  const call = async (name, body?) => (await server.call(name, { token, body }).expect(200)).body;
+  await call('POST /api/onboarding', { displayName: 'Cy', timeZone: 'UTC', dormant: true });
+  expect((await call('GET /api/journeys')).items[0].dormant).toBe(true);
+  await call('PATCH /api/me', { startDate: '2027-04-01' });
+  expect((await call('GET /api/journeys')).items[0]).not.toHaveProperty('dormant');
+  expect((await journeysOf(await newMember(server)))[0]).not.toHaveProperty('dormant');
 });
 
 it('keeps badges, counts progress afresh, and marks a milestone in each journey', async () => {

@@ -5,7 +5,7 @@ import { idTaken } from '../../http/errors.ts';
 import { lockAccount } from '../accounts/index.ts';
 import { createJourney, Journeys } from '../journeys/index.ts';
 
-/** The journey that was current until now stays, to look back on. */
+/** The journey that was current stays to look back on, or stays current if the new one has ended. */
 export async function beginAnew(
   tx: Sql,
   ownerId: string,
@@ -25,4 +25,11 @@ export async function beginAnew(
   }
   await tx.manager.update(Journeys, journey.id, { endedAt: new Date(now) });
   await createJourney(tx, { id: ownerId, timeZone }, outset, now);
+  const { createdAt, endedAt } = outset;
+  const past = (time: string): Date => new Date(Math.min(Date.parse(time), now));
+  if (createdAt) await tx.manager.update(Journeys, outset.id, { createdAt: past(createdAt) });
+  if (!endedAt) return;
+  // In this order, since an account never has two current journeys.
+  await tx.manager.update(Journeys, outset.id, { endedAt: past(endedAt) });
+  await tx.manager.update(Journeys, journey.id, { endedAt: null });
 }

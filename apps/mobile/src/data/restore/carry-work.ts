@@ -1,0 +1,41 @@
+import { carryOver } from '@tidy/domain';
+import type { Replica } from '@tidy/sync/device';
+import { fileName } from '../photos/album';
+import type { DevicePhotos } from '../photos/device-photos';
+import { uploadedPhotos, type PlacedPhoto } from '../photos/places';
+import type { EarlierJourney } from './earlier-journey';
+
+/** A device that has only the thumbnail must not take the place of one that has the picture. */
+export async function sendAgain(
+  { files, queue }: DevicePhotos,
+  { id, itemId, phase, farewellId, takenAt, width, height }: PlacedPhoto,
+): Promise<void> {
+  if ((await files.uri(fileName(id, 'full'))) === null) return;
+  const place = farewellId === undefined ? { itemId, phase } : { farewellId };
+  queue.put({ id, ...place, takenAt, width, height, failures: 0 });
+}
+
+/**
+ * Queues a lost journey's records and photos in another, which must have its files already.
+ * Gives the id that each item has there. Safe to repeat after a crash.
+ */
+export async function carryWork(
+  { journey, queuedPhotos }: Pick<EarlierJourney, 'journey' | 'queuedPhotos'>,
+  photos: DevicePhotos,
+  replica: Replica,
+): Promise<ReadonlyMap<string, string>> {
+  const present = replica.snapshot().journey;
+  if (!present) throw new Error('The journey that takes the work is not on this device.');
+  const { edits, itemIds } = carryOver(journey, present);
+  await replica.edit(edits);
+  const deleted = queuedPhotos.flatMap(({ id, deletedAt }) => (deletedAt ? [id] : []));
+  for (const photo of [...uploadedPhotos(journey), ...queuedPhotos]) {
+    if (deleted.includes(photo.id)) continue;
+    const moved =
+      photo.farewellId === undefined
+        ? { ...photo, itemId: itemIds.get(photo.itemId) ?? photo.itemId }
+        : photo;
+    await sendAgain(photos, moved);
+  }
+  return itemIds;
+}

@@ -1,0 +1,54 @@
+import type { User } from '@tidy/api';
+import { openReplicaStorage } from '@/platform/replica-storage';
+import type { TextStore } from '@/platform/text-store';
+import { accountStore } from '../account-store';
+import { NO_LIST, storedJourneyList, summaryIn } from '../journey-list';
+import {
+  heldJourneyIds,
+  isPersonalDraft,
+  journeyStorage,
+  noteHeld,
+  workKeys,
+} from '../journey-storage';
+import { wipeAccount } from '../session/wipe-account';
+import { copyPhotoFiles } from './copy-photo-files';
+import { earlierJourney } from './earlier-journey';
+
+function copyKeys(keys: readonly string[], from: TextStore, to: TextStore): void {
+  for (const key of keys) {
+    const text = from.get(key);
+    if (text !== null) to.set(key, text);
+  }
+}
+
+async function copyJourney(former: User, user: User, journeyId: string): Promise<void> {
+  noteHeld(user, journeyId);
+  const [from, to] = [journeyStorage(former, journeyId), journeyStorage(user, journeyId)];
+  const { rows } = await (await openReplicaStorage(from.name)).load();
+  // This leaves a copy alone that was made before a crash.
+  await (await openReplicaStorage(to.name)).commit(0, rows);
+  await copyPhotoFiles(from.name, to.name);
+  copyKeys(workKeys(from), from.store, to.store);
+}
+
+/**
+ * Hands all journeys of an account that a restore lost to the one that has its address now, other
+ * people's too. Nothing is erased until all of it has been stored.
+ */
+export async function moveAccount(former: User, user: User): Promise<void> {
+  for (const journeyId of heldJourneyIds(former)) await copyJourney(former, user, journeyId);
+  const store = accountStore(former.id);
+  copyKeys(store.keys().filter(isPersonalDraft), store, accountStore(user.id));
+
+  const moved = storedJourneyList(former.id).read() ?? NO_LIST;
+  const own = storedJourneyList(user.id).read()?.items ?? [];
+  const items = [...moved.items, ...own.filter(({ id }) => !summaryIn(moved, id))];
+  storedJourneyList(user.id).write({ ...moved, items, shownId: null });
+
+  const earlier = earlierJourney(former.id).read();
+  if (earlier) {
+    await copyPhotoFiles(earlier.filesIn ?? former.id, user.id);
+    earlierJourney(user.id).write({ ...earlier, filesIn: user.id });
+  }
+  await wipeAccount(former.id);
+}
