@@ -1,6 +1,6 @@
 import { createServer } from 'node:http';
 import { expect, it, onTestFinished } from 'vitest';
-import { ApiError, createClient, UnreachableError } from './index.ts';
+import { ApiError, createClient, sendImage, UnreachableError } from './index.ts';
 import { fetchReply } from './transport.ts';
 
 async function serverThat(answer) {
@@ -36,6 +36,21 @@ it.each([200, 401, 502])("does not take a stranger's %i page for our server", as
   );
   await expect(api('GET /api/me')).rejects.toBeInstanceOf(UnreachableError);
   await expect(api('DELETE /api/sessions/current')).rejects.toBeInstanceOf(UnreachableError);
+});
+
+it('takes an image for sent only when our server says so', async () => {
+  const replies = [
+    (response) => response.writeHead(204).end(),
+    (response) =>
+      response.writeHead(200, { 'content-type': 'text/html' }).end('<h1>Hotel wifi</h1>'),
+    json(507, { error: { code: 'storage_full', message: 'The disk is full.' } }),
+  ];
+  const { baseUrl } = await serverThat((response, nth) => replies[nth - 1](response));
+  const send = () => sendImage(baseUrl, new Uint8Array(8));
+
+  await expect(send()).resolves.toBeUndefined();
+  await expect(send()).rejects.toBeInstanceOf(UnreachableError);
+  await expect(send()).rejects.toMatchObject({ code: 'storage_full' });
 });
 
 it('repeats a read that got no answer, and never a write', async () => {

@@ -1,6 +1,7 @@
 import type { FetchResponse } from 'ofetch';
-import { ApiError, isErrorCode, UnreachableError } from './errors.ts';
+import { UnreachableError } from './errors.ts';
 import { PROTOCOL_HEADER, PROTOCOL_VERSION } from './protocol-version.ts';
+import { loadSchemas, refusalIn } from './replies.ts';
 import {
   splitRouteName,
   type RouteName,
@@ -65,13 +66,6 @@ function isReply<Name extends RouteName>(
   return reply ? reply.allows(data) : data === undefined;
 }
 
-/** The first reply needs them, so a page that expects one soon may fetch them ahead. */
-export function loadSchemas(): Promise<typeof Schemas> {
-  return import('./routes/index.ts').catch((cause: unknown) => {
-    throw new UnreachableError('The schemas could not be loaded.', { cause });
-  });
-}
-
 /** Calls resolve with a checked reply, or throw an `ApiError` or an `UnreachableError`. */
 export function createClient(options: ClientOptions): Api {
   return async (name, ...[request]) => {
@@ -81,10 +75,9 @@ export function createClient(options: ClientOptions): Api {
 
     const { ok, status, _data: data } = response;
     if (ok && isReply(schemas, name, data)) return data;
-    if (!ok && schemas.errorReply.allows(data)) {
-      const { code, message, field } = data.error;
-      throw new ApiError(isErrorCode(code) ? code : 'internal', message, field);
-    }
-    throw new UnreachableError(`${name} got a reply (${status}) that is not from this API.`);
+    const refusal = ok ? null : refusalIn(schemas, data);
+    throw (
+      refusal ?? new UnreachableError(`${name} got a reply (${status}) that is not from this API.`)
+    );
   };
 }

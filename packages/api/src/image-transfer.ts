@@ -1,27 +1,29 @@
-import type { FetchResponse } from 'ofetch';
-import { ApiError, isErrorCode, UnreachableError } from './errors.ts';
+import { ApiError, UnreachableError } from './errors.ts';
+import { loadSchemas, refusalIn } from './replies.ts';
 import { fetchReply } from './transport.ts';
 
 /** A photo on a weak signal takes far longer than any other request. */
 const TIMEOUT_MS = 120_000;
 
-async function refusalOf({ status, _data: data }: FetchResponse<unknown>): Promise<ApiError> {
-  const { errorReply } = await import('./routes/index.ts');
-  if (!errorReply.allows(data)) return new ApiError('internal', `The reply was a ${status}.`);
-  const { code, message } = data.error;
-  return new ApiError(isErrorCode(code) ? code : 'internal', message);
-}
-
 /** Sends a JPEG to a signed URL. Throws an `ApiError` or an `UnreachableError`. */
 export async function sendImage(url: string, jpeg: Uint8Array<ArrayBuffer>): Promise<void> {
   const headers = { 'content-type': 'image/jpeg' };
-  const response = await fetchReply(url, {
+  const {
+    ok,
+    status,
+    _data: data,
+  } = await fetchReply(url, {
     method: 'PUT',
     headers,
     body: jpeg,
     timeout: TIMEOUT_MS,
   });
-  if (!response.ok) throw await refusalOf(response);
+  if (status === 204) return;
+  // A hotel's sign-in page answers 200 to anything.
+  if (ok) throw new UnreachableError('The reply was not from this API.');
+  throw (
+    refusalIn(await loadSchemas(), data) ?? new ApiError('internal', `The reply was a ${status}.`)
+  );
 }
 
 /** Gets a JPEG from a signed URL, and never the page that a hotel's network puts in its place. */
