@@ -23,3 +23,11 @@ it("gives a route's parameters, body and guard", () => {
     requestBody: { content: { 'application/json': { schema: { additionalProperties: false } } } },
   });
 });
+
+it('leaves under General only what is about the server itself', () => {
+  const general = Object.entries(paths)
+    .filter(([, methods]) => Object.values(methods).some(({ tags }) => tags.includes('General')))
+    .map(([path]) => path)
+    .filter((path) => path.startsWith('/api/'));
+  expect(general).toEqual(['/api/pages/{name}', '/api/openapi.json', '/api/docs']);
+});

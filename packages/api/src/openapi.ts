@@ -37,7 +37,7 @@ const TOPICS = Object.entries({
   Editors: /^\/api\/editor\//,
   'Sign-in': /^\/api\/(sign-in|sessions)/,
   Account: /^\/api\/(me\b|onboarding|export|unsubscribe)/,
-  Journeys: /^\/api\/journeys/,
+  Journeys: /^\/api\/(journeys|invitations|calendars)/,
   Photos: /^\/api\/(uploads|photos|media)/,
   Community: /^\/api\/(feed|posts|comments|users|suggestions|goals|reports)/,
   Notifications: /^\/api\/(notifications|device-token)/,

@@ -51,7 +51,7 @@ export const accountControlRoutes = {
     access: 'member',
     reply: type({ items: device.array() }),
   },
-  // Routes match in this order, so this one stands before the one that takes an id.
+
   'DELETE /api/sessions/others': { summary: 'Sign all other devices out', access: 'member' },
   'DELETE /api/sessions/:id': {
     summary: 'Sign one device out',

@@ -1,6 +1,7 @@
 import { type } from 'arktype';
 import { textRules } from '@tidy/domain';
-import { day, id, language, pace, text, timeZone, weekdays } from '@tidy/domain/schemas';
+import { day, id, language, text, timeZone } from '@tidy/domain/schemas';
+import { outset } from './journeys.ts';
 import type { RouteTable } from './route.ts';
 
 /** The signed-in user. Name, start date and journey are null until onboarding. */
@@ -36,10 +37,7 @@ export const accountRoutes = {
       '+': 'reject',
       displayName,
       timeZone,
-      'startDate?': day,
-      'pace?': pace,
-      'finishDate?': day.or('null'),
-      'weekdays?': weekdays,
+      ...outset,
       'idealLifeGoal?': idealLifeGoal,
       'goalsPrivate?': 'boolean',
       'dormant?': 'boolean',

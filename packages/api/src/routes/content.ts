@@ -2,20 +2,13 @@ import { type } from 'arktype';
 import { textRules } from '@tidy/domain';
 import { categoryKind, id, instant, text } from '@tidy/domain/schemas';
 import { nextCursor, pageQuery } from './paging.ts';
+import { listedPhoto } from './photos.ts';
 import { idParams, type RouteTable } from './route.ts';
 
 const kind = type("'article' | 'news'");
 
-/** The URLs expire, so cache the picture by its id. An empty description means decoration. */
-const image = type({
-  id: 'string',
-  url: 'string',
-  thumbnailUrl: 'string',
-  width: 'number.integer',
-  height: 'number.integer',
-  placeholder: 'string',
-  description: 'string',
-});
+/** An empty description means decoration. */
+const image = listedPhoto.merge({ description: 'string' });
 
 const summary = type({
   id: 'string',

@@ -1,6 +1,14 @@
-import { journeyView } from '@tidy/domain/schemas';
+import { day, journeyView, pace, weekdays } from '@tidy/domain/schemas';
 import { syncReply, syncRequest } from '@tidy/sync/protocol';
 import { idParams, type RouteTable } from './route.ts';
+
+/** The plan that a new journey begins with. */
+export const outset = {
+  'startDate?': day,
+  'pace?': pace,
+  'finishDate?': day.or('null'),
+  'weekdays?': weekdays,
+} as const;
 
 export const journeyRoutes = {
   'GET /api/journeys/:id': {

@@ -2,6 +2,17 @@ import { type } from 'arktype';
 import { id, instant, photoPhase } from '@tidy/domain/schemas';
 import { idParams, type RouteTable } from './route.ts';
 
+/** The URLs expire, so cache a picture by its id. */
+const shownPhoto = type({
+  url: 'string',
+  thumbnailUrl: 'string',
+  width: 'number.integer',
+  height: 'number.integer',
+});
+
+/** `placeholder` is a ThumbHash in base64. */
+export const listedPhoto = shownPhoto.merge({ id: 'string', placeholder: 'string' });
+
 const itemUpload = type({
   '+': 'reject',
   id,
@@ -44,12 +55,7 @@ export const photoRoutes = {
     summary: "Get a photo's size, and URLs that show it for 10 to 20 minutes",
     access: 'member',
     params: idParams,
-    reply: type({
-      url: 'string',
-      thumbnailUrl: 'string',
-      width: 'number.integer',
-      height: 'number.integer',
-    }),
+    reply: shownPhoto,
   },
   'PUT /api/media': {
     summary: 'Store a JPEG, PNG or WebP image. Repeating it changes nothing',

@@ -3,19 +3,12 @@ import { MAX_PHOTOS_PER_POST, POST_TYPES, textRules } from '@tidy/domain';
 import { categoryKind, id, photoPhase, text } from '@tidy/domain/schemas';
 import { member } from './members.ts';
 import { nextCursor, pageQuery } from './paging.ts';
+import { listedPhoto } from './photos.ts';
 import { idParams, type RouteTable } from './route.ts';
 
 const postType = type.enumerated(...POST_TYPES);
 
-const postPhoto = type({
-  id: 'string',
-  url: 'string',
-  thumbnailUrl: 'string',
-  width: 'number.integer',
-  height: 'number.integer',
-  placeholder: 'string',
-  phase: photoPhase.or('null'),
-});
+const postPhoto = listedPhoto.merge({ phase: photoPhase.or('null') });
 
 /** What is `held` waits for an editor's review, and only its author sees it. */
 const writing = type({

@@ -1,8 +1,9 @@
+import { stringThat } from '@tidy/domain/schemas';
 import { type } from 'arktype';
 import type { RouteTable } from './route.ts';
 
 const shaped = (pattern: RegExp, message: string) =>
-  type.string.narrow((value, context) => pattern.test(value) || context.reject({ message }));
+  stringThat((value) => pattern.test(value), message);
 
 /** As a browser's `PushSubscription.toJSON()` gives it. */
 const subscription = type({

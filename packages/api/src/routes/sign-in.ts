@@ -1,15 +1,14 @@
 import { type } from 'arktype';
 import { CODE_LENGTH, textRules } from '@tidy/domain';
-import { email, language, text } from '@tidy/domain/schemas';
+import { email, language, stringThat, text } from '@tidy/domain/schemas';
 import { user } from './account.ts';
 import type { RouteTable } from './route.ts';
 
 const linkToken = type('1 <= string <= 200');
 
-export const code = type.string.narrow(
-  (value, context) =>
-    (value.length === CODE_LENGTH && /^\d+$/.test(value)) ||
-    context.reject({ message: `must be ${CODE_LENGTH} digits` }),
+export const code = stringThat(
+  (value) => value.length === CODE_LENGTH && /^\d+$/.test(value),
+  `must be ${CODE_LENGTH} digits`,
 );
 
 type Proof = { deviceLabel?: string } & (

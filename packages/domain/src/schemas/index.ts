@@ -11,6 +11,7 @@ export {
   language,
   pace,
   photoPhase,
+  stringThat,
   text,
   timeZone,
   weekdays,

@@ -9,7 +9,8 @@ import { cleanEmail, isEmail } from '../sign-in.ts';
 import { cleanText, textProblem, type TextProblem, type TextRule } from '../text.ts';
 import { isTimeZone } from '../time-zones.ts';
 
-function stringThat(isValid: (value: string) => boolean, message: string): Type<string> {
+/** `message` ends a sentence that begins with the field's name. */
+export function stringThat(isValid: (value: string) => boolean, message: string): Type<string> {
   return type.string.narrow((value, context) => isValid(value) || context.reject({ message }));
 }
 
