@@ -1,9 +1,12 @@
+import { SERVER_PATHS } from '@tidy/domain';
+
 const OUTSIDE = /^(https:\/\/[^\s/\\@]+([/?#]\S*)?|mailto:\S+)$/i;
 const PATH = /^(\/|(\/[\w-]+)+)$/;
-const NOT_A_SCREEN = /^\/(api|console|config|health|sign-in)(\/|$)/i;
+const NOT_FOR_ARTICLES = [...SERVER_PATHS, 'sign-in'];
 
 export function isAppRoute(href: string): boolean {
-  return PATH.test(href) && !NOT_A_SCREEN.test(href);
+  const [, first = ''] = href.toLowerCase().split('/');
+  return PATH.test(href) && !NOT_FOR_ARTICLES.includes(first);
 }
 
 export function isAllowedLink(href: string): boolean {

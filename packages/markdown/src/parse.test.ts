@@ -63,6 +63,7 @@ it.each([
   '/\\example.com',
   'https://bank.example@example.com',
   '/api/me',
+  '/ready',
   '/sign-in/link',
   '/a/../api',
 ])('keeps only the words of a link to %s', (href) => {

@@ -1,17 +1,9 @@
 import { ApiError } from '@tidy/api';
+import { SERVER_PATHS } from '@tidy/domain';
 import type { Context } from '../../context.ts';
 import type { Handlers } from '../../http/handlers.ts';
 
-/** What the server answers by itself. Every other path is a screen of the app. */
-const BROWSER_ONLY = [
-  '/api/*',
-  '/console',
-  '/console/*',
-  '/health',
-  '/ready',
-  '/config',
-  '/.well-known/*',
-];
+const BROWSER_ONLY = SERVER_PATHS.flatMap((path) => [`/${path}`, `/${path}/*`]);
 
 // Both systems take the first pattern that matches.
 const components = [...BROWSER_ONLY.map((path) => ({ '/': path, exclude: true })), { '/': '*' }];
