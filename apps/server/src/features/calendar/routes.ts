@@ -6,8 +6,8 @@ import { HOUR } from '../../durations.ts';
 import type { Arrival, Caller, Handlers } from '../../http/handlers.ts';
 import { rateLimit } from '../../http/rate-limit.ts';
 import { wordsIn } from '../../languages/index.ts';
+import { signedIdIn, signId } from '../../signed-ids.ts';
 import { findMembership, requireMembership, type Ledgers } from '../journeys/index.ts';
-import { feedIdOf, feedUrl } from './address.ts';
 import { CalendarFeeds, type Feed } from './entities.ts';
 import { ensureFeed, liveFeed, renewFeed } from './queries.ts';
 
@@ -42,7 +42,9 @@ export function calendarRoutes(
   }
 
   const present = (feed: Pick<Feed, 'id'> | null | undefined, { origin }: Arrival) => ({
-    url: feed ? feedUrl(urlSigningKey, origin, feed.id) : null,
+    url: feed
+      ? `${origin}/api/calendars/${signId(urlSigningKey, 'calendar', feed.id)}/tidying.ics`
+      : null,
   });
 
   const storing = (store: typeof ensureFeed) => async (request: JourneyRequest) => {
@@ -65,7 +67,7 @@ export function calendarRoutes(
     },
 
     async 'GET /api/calendars/:token/tidying.ics'({ params, origin }) {
-      const id = feedIdOf(urlSigningKey, params.token);
+      const id = signedIdIn(urlSigningKey, 'calendar', params.token);
       const [feed] = id ? await liveFeed(db, id) : [];
       if (!feed) throw noSuchCalendar();
       // Counted by address, so a leaked one cannot use up its successor's share. The purge finds

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { dayInZone, isPaused } from '@tidy/domain';
+import { dayInZone, hourInZone, isPaused, weekdayOf } from '@tidy/domain';
 import { journeyOf } from '@tidy/sync/server';
 import type { Context } from '../../context.ts';
 import { DAY } from '../../durations.ts';
@@ -9,25 +9,19 @@ import { weeklyLetter } from './letter.ts';
 import { claimReader, latestReplies, owedReaders, readersZones, type Reader } from './queries.ts';
 import { unsubscribeUrl } from './unsubscribe-link.ts';
 
-/** Monday serves those whose server was off on Sunday. */
-const DAYS = ['Sunday', 'Monday'];
-const FIRST_HOUR = 10;
-const LAST_HOUR = 19;
+/** Sunday, and Monday for those whose server was off on Sunday. */
+const WEEKDAYS = [0, 1];
+const FROM_HOUR = 10;
+const UNTIL_HOUR = 20;
 /** Longer than those days last in all zones together, and shorter than the wait for the next. */
 const LEAST_GAP = 4 * DAY;
 const LONGEST_WEEK = 10 * DAY;
 
 // Asked of Intl, which accepted the zone. The database may know another set of names.
 function isMailTime(timeZone: string, now: number): boolean {
-  const format = new Intl.DateTimeFormat('en', {
-    timeZone,
-    weekday: 'long',
-    hour: 'numeric',
-    hourCycle: 'h23',
-  });
-  const parts = format.formatToParts(now);
-  const hour = Number(parts.find(({ type }) => type === 'hour')?.value);
-  return parts.some(({ value }) => DAYS.includes(value)) && hour >= FIRST_HOUR && hour <= LAST_HOUR;
+  const today = dayInZone(new Date(now), timeZone);
+  const at = (hour: number): number => hourInZone(today, hour, timeZone);
+  return WEEKDAYS.includes(weekdayOf(today)) && at(FROM_HOUR) <= now && now < at(UNTIL_HOUR);
 }
 
 async function sendTo(

@@ -1,20 +1,16 @@
 import { ApiError } from '@tidy/api';
 import type { Context } from '../../context.ts';
-import { isSame, signatureOf } from '../../http/signed-urls.ts';
+import { signedIdIn, signId } from '../../signed-ids.ts';
 
 type Signer = Pick<Context, 'publicUrl' | 'urlSigningKey'>;
 
-// It never expires, since people unsubscribe from old mails too.
-function tokenOf({ urlSigningKey }: Signer, userId: string): string {
-  return `${userId}.${signatureOf(urlSigningKey, 'unsubscribe', userId, 'never')}`;
+/** It never expires, since people unsubscribe from old mails too. */
+export function unsubscribeUrl({ publicUrl, urlSigningKey }: Signer, userId: string): string {
+  return `${publicUrl}/api/unsubscribe?token=${signId(urlSigningKey, 'unsubscribe', userId)}`;
 }
 
-export function unsubscribeUrl(context: Signer, userId: string): string {
-  return `${context.publicUrl}/api/unsubscribe?token=${tokenOf(context, userId)}`;
-}
-
-export function subscriberOf(context: Signer, token: string): string {
-  const [userId = ''] = token.split('.');
-  if (isSame(Buffer.from(token), Buffer.from(tokenOf(context, userId)))) return userId;
+export function subscriberOf({ urlSigningKey }: Signer, token: string): string {
+  const userId = signedIdIn(urlSigningKey, 'unsubscribe', token);
+  if (userId) return userId;
   throw new ApiError('bad_signature', 'That link is not whole. Switch the mail off in Settings.');
 }
