@@ -3,6 +3,7 @@ import { ApiError, type RouteInput } from '@tidy/api';
 import { setStartDate } from '@tidy/domain';
 import { editLedger } from '@tidy/sync/server';
 import type { Sql } from '../../db/database.ts';
+import { insertNew } from '../../db/insert-new.ts';
 import { createJourney, type Ledgers } from '../journeys/index.ts';
 import { discardPhotos, assignPhotos } from '../photos/index.ts';
 import { scheduleReminders } from '../reminders/index.ts';
@@ -12,22 +13,16 @@ import { getAccount, lockAccount, type Account } from './queries.ts';
 const DEFAULT_REMINDER_HOUR = 9;
 
 export async function findOrCreateAccount(sql: Sql, email: string, now: number): Promise<Account> {
-  await sql.manager
-    .createQueryBuilder()
-    .insert()
-    .into(Users)
-    .values({
-      id: randomUUID(),
-      email,
-      goalsPrivate: false,
-      timeZone: 'UTC',
-      reminderHour: DEFAULT_REMINDER_HOUR,
-      notifyPrefs: { reminders: true, social: true, news: true, weeklyMail: false },
-      rulesAccepted: false,
-      createdAt: new Date(now),
-    })
-    .orIgnore()
-    .execute();
+  await insertNew(sql, Users, {
+    id: randomUUID(),
+    email,
+    goalsPrivate: false,
+    timeZone: 'UTC',
+    reminderHour: DEFAULT_REMINDER_HOUR,
+    notifyPrefs: { reminders: true, social: true, news: true, weeklyMail: false },
+    rulesAccepted: false,
+    createdAt: new Date(now),
+  });
   return getAccount(sql, { email });
 }
 

@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { ApiError, type ContentDraft } from '@tidy/api';
 import type { Context } from '../../context.ts';
 import { statement, type Sql } from '../../db/database.ts';
+import { insertNew } from '../../db/insert-new.ts';
 import { notifyNews } from '../notifications/index.ts';
 import { Photos } from '../photos/index.ts';
 import { Content, type ContentRow } from './entities.ts';
@@ -43,13 +44,7 @@ export async function saveDraft(
     );
   }
   const saved = { draft, version: version + 1, updatedAt: new Date(now) };
-  await tx.manager
-    .createQueryBuilder()
-    .insert()
-    .into(Content)
-    .values({ id, ...saved, announced: false })
-    .orIgnore()
-    .execute();
+  await insertNew(tx, Content, { id, ...saved, announced: false });
 
   const row = await lockContent(tx, id);
   if (isDeepStrictEqual(row.draft, draft)) return;

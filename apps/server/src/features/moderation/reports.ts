@@ -1,5 +1,6 @@
 import { ApiError, type RouteInput } from '@tidy/api';
 import { statement, type Sql } from '../../db/database.ts';
+import { insertNew } from '../../db/insert-new.ts';
 import { idTaken } from '../../http/errors.ts';
 import { seenComment } from '../comments/index.ts';
 import { requireSeenMember } from '../members/index.ts';
@@ -38,13 +39,14 @@ export async function fileReport(
       'targetId',
     );
   }
-  await sql.manager
-    .createQueryBuilder()
-    .insert()
-    .into(Reports)
-    .values({ note: '', ...report, reporterId, authorId, status: 'open', createdAt: new Date(now) })
-    .orIgnore()
-    .execute();
+  await insertNew(sql, Reports, {
+    note: '',
+    ...report,
+    reporterId,
+    authorId,
+    status: 'open',
+    createdAt: new Date(now),
+  });
 }
 
 /** No editor sees the reports of what was deleted, and each look at the queue would read them. */

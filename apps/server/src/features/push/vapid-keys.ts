@@ -1,5 +1,6 @@
 import { createECDH } from 'node:crypto';
 import type { Sql } from '../../db/database.ts';
+import { insertNew } from '../../db/insert-new.ts';
 import type { VapidKeys } from '../../services/push/web-push.ts';
 import { WebPushKeys } from './entities.ts';
 
@@ -14,9 +15,8 @@ function generate(): VapidKeys {
 }
 
 /** The first server to start makes the keys. Every browser's subscription depends on them. */
-export async function loadVapidKeys({ manager }: Sql): Promise<VapidKeys> {
-  const values = { name, ...generate() };
-  await manager.createQueryBuilder().insert().into(WebPushKeys).values(values).orIgnore().execute();
-  const { publicKey, privateKey } = await manager.findOneByOrFail(WebPushKeys, { name });
+export async function loadVapidKeys(sql: Sql): Promise<VapidKeys> {
+  await insertNew(sql, WebPushKeys, { name, ...generate() });
+  const { publicKey, privateKey } = await sql.manager.findOneByOrFail(WebPushKeys, { name });
   return { publicKey, privateKey };
 }

@@ -3,6 +3,7 @@ import { ApiError, type EditedQuote } from '@tidy/api';
 import { MAX_QUOTES, quoteKey } from '@tidy/domain';
 import { Not } from 'typeorm';
 import { statement, type Database, type Sql } from '../../db/database.ts';
+import { insertNew } from '../../db/insert-new.ts';
 import { Quotes } from './entities.ts';
 
 const lockQuotes = statement<[]>('LOCK quotes IN EXCLUSIVE MODE');
@@ -36,16 +37,9 @@ export function importQuotes(db: Database, quotes: Omit<EditedQuote, 'id'>[]): P
     id: randomUUID(),
     fingerprint: fingerprintOf(quote.text),
   }));
-  return withinLimit(db, async ({ manager }) => {
-    const before = await manager.count(Quotes);
-    await manager
-      .createQueryBuilder()
-      .insert()
-      .into(Quotes)
-      .values(rows)
-      .orIgnore()
-      .updateEntity(false)
-      .execute();
-    return (await manager.count(Quotes)) - before;
+  return withinLimit(db, async (tx) => {
+    const before = await tx.manager.count(Quotes);
+    await insertNew(tx, Quotes, rows);
+    return (await tx.manager.count(Quotes)) - before;
   });
 }
