@@ -5,7 +5,7 @@ import type { PurposeRules } from './purposes.ts';
 
 // The same lock as an item photo takes, so that all of an owner's uploads meet the quota in turn.
 const lockOwner = statement<[ownerId: string]>(
-  'SELECT FROM journeys WHERE owner_id = $1 FOR NO KEY UPDATE',
+  'SELECT FROM journeys WHERE owner_id = $1 ORDER BY id FOR NO KEY UPDATE',
 );
 
 /** `$2` is the post or member that uses a photo, and `present` is about the photo's owner. */
