@@ -1,23 +1,8 @@
-import { readdirSync, writeFileSync } from 'node:fs';
+import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, it } from 'vitest';
-import { loadKey, prepareDataFolder } from './data-folder.ts';
+import { prepareDataFolder } from './data-folder.ts';
 import { tempFolder } from './testing/temp-folder.ts';
-
-it('gives one key to all who ask for it at once', async () => {
-  const folder = tempFolder();
-  const keys = await Promise.all(Array.from({ length: 5 }, () => loadKey(folder, 'a')));
-  expect(new Set(keys.map((key) => key.toString('hex'))).size).toBe(1);
-  expect(readdirSync(join(folder, 'keys'))).toEqual(['a.key']);
-  expect(await loadKey(folder, 'b')).not.toEqual(keys[0]);
-});
-
-it('refuses a damaged key', async () => {
-  const folder = tempFolder();
-  await loadKey(folder, 'a');
-  writeFileSync(join(folder, 'keys/a.key'), '');
-  await expect(loadKey(folder, 'a')).rejects.toThrow('a.key is damaged');
-});
 
 it('refuses a DATA_DIR that is a file', async () => {
   const file = join(tempFolder(), 'file');

@@ -1,10 +1,5 @@
-import { randomBytes, randomUUID } from 'node:crypto';
-import { existsSync } from 'node:fs';
-import { access, constants, link, mkdir, readFile, rm, writeFile } from 'node:fs/promises';
-import { dirname, join } from 'node:path';
-import { errorCode, errorReason, StartupError } from './startup-error.ts';
-
-const KEY_BYTES = 32;
+import { access, constants, mkdir } from 'node:fs/promises';
+import { errorReason, StartupError } from './startup-error.ts';
 
 export async function prepareDataFolder(dataDir: string): Promise<void> {
   try {
@@ -12,30 +7,5 @@ export async function prepareDataFolder(dataDir: string): Promise<void> {
     await access(dataDir, constants.W_OK);
   } catch (error) {
     throw new StartupError(`DATA_DIR ${dataDir} is not a writable folder: ${errorReason(error)}`);
-  }
-}
-
-/** Reads a secret key of this server, which is generated on first use. */
-export async function loadKey(dataDir: string, name: string): Promise<Buffer> {
-  const path = join(dataDir, 'keys', `${name}.key`);
-  if (!existsSync(path)) await generateKey(path);
-  const key = await readFile(path);
-  if (key.length !== KEY_BYTES) {
-    throw new StartupError(`The key ${path} is damaged. Delete it, and a new one is generated.`);
-  }
-  return key;
-}
-
-/** Linking a finished file means that neither a crash nor a second server sees half a key. */
-async function generateKey(path: string): Promise<void> {
-  const draft = `${path}.${randomUUID()}`;
-  await mkdir(dirname(path), { recursive: true, mode: 0o700 });
-  await writeFile(draft, randomBytes(KEY_BYTES), { mode: 0o600, flush: true });
-  try {
-    await link(draft, path);
-  } catch (error) {
-    if (errorCode(error) !== 'EEXIST') throw error;
-  } finally {
-    await rm(draft);
   }
 }

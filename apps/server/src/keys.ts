@@ -1,11 +1,10 @@
 import { hkdfSync } from 'node:crypto';
 import { EntitySchema } from 'typeorm';
-import { loadKey } from './data-folder.ts';
+
 import { statement, type Database } from './db/database.ts';
+import { KEY_BYTES, loadKey } from './key-file.ts';
 import { newToken } from './secrets.ts';
 import type { Settings } from './settings.ts';
-
-const KEY_BYTES = 32;
 
 export interface Keys {
   signInCodeKey: Buffer;

@@ -3,7 +3,7 @@ import type { Context } from './context.ts';
 import { prepareDataFolder } from './data-folder.ts';
 import { DATABASE_TIMEOUT, type Database } from './db/database.ts';
 import { openDatabase } from './db/open.ts';
-import { entities } from './features/index.ts';
+import { entities } from './features/entities.ts';
 import { loadVapidKeys } from './features/push/index.ts';
 import { loadKeys } from './keys.ts';
 import type { Launch } from './launch.ts';

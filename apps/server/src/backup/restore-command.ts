@@ -3,7 +3,7 @@ import { resolve } from 'node:path';
 import { prepareDataFolder } from '../data-folder.ts';
 import type { Database } from '../db/database.ts';
 import { withDatabaseAsItIs } from '../db/open.ts';
-import { entities } from '../features/index.ts';
+import { entities } from '../features/entities.ts';
 import { readLaunch } from '../launch.ts';
 import { openMedia } from '../open-context.ts';
 import { errorReason, StartupError } from '../startup-error.ts';

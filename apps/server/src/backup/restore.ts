@@ -1,7 +1,7 @@
 import { createReadStream } from 'node:fs';
 import { areKnown, migrateWithin } from '../db/data-source.ts';
 import type { Sql } from '../db/database.ts';
-import { entities } from '../features/index.ts';
+import { entities } from '../features/entities.ts';
 import { fileKeysOf } from '../features/photos/index.ts';
 import type { MediaStore } from '../services/media-store.ts';
 import { errorReason, StartupError } from '../startup-error.ts';

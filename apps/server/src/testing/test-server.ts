@@ -6,12 +6,13 @@ import { createApp } from '../app.ts';
 import type { Context } from '../context.ts';
 import { DATABASE_TIMEOUT } from '../db/database.ts';
 import { openDatabase } from '../db/open.ts';
-import { createFeatures, entities } from '../features/index.ts';
+import { entities } from '../features/entities.ts';
+import { createFeatures } from '../features/index.ts';
 import { listen } from '../http/listen.ts';
 import { createLog } from '../log.ts';
 import { openDiskMedia } from '../services/disk-media-store.ts';
 import type { Mail } from '../services/mail/mailer.ts';
-import { createLocalPusher } from '../services/push/local-pusher.ts';
+import type { PushMessage } from '../services/push/pusher.ts';
 import { readSettings } from '../settings.ts';
 import { createStorage } from './storage.ts';
 
@@ -70,7 +71,7 @@ export async function startTestServer({ env = {}, timeout = DATABASE_TIMEOUT } =
   const mails: { to: string; code: string; link: string }[] = [];
   const logLines: string[] = [];
   const log = createLog('debug', { write: (line) => void logLines.push(line) });
-  const pusher = createLocalPusher(() => {});
+  const pushes: PushMessage[] = [];
   let now = START;
 
   const context: Context = {
@@ -84,7 +85,13 @@ export async function startTestServer({ env = {}, timeout = DATABASE_TIMEOUT } =
       },
       drain: async () => {},
     },
-    pusher,
+    pusher: {
+      async send(message) {
+        pushes.push(message);
+        return { status: 'sent' };
+      },
+      close: async () => {},
+    },
     vapidPublicKey: 'none',
     log,
     clock: () => now,
@@ -105,7 +112,7 @@ export async function startTestServer({ env = {}, timeout = DATABASE_TIMEOUT } =
     /** The sign-in mails. */
     mails,
     mailsTo: (address: string) => allMails.filter(({ to, signIn }) => to === address && !signIn),
-    pushes: pusher.sent,
+    pushes,
     logLines,
     advance: (milliseconds: number) => void (now += milliseconds),
     rows: async (text: string, ...values: unknown[]) =>

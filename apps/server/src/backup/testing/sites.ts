@@ -2,7 +2,7 @@ import { join } from 'node:path';
 import { onTestFinished } from 'vitest';
 import type { Database } from '../../db/database.ts';
 import { withDatabaseAsItIs } from '../../db/open.ts';
-import { entities } from '../../features/index.ts';
+import { entities } from '../../features/entities.ts';
 import { readLaunch } from '../../launch.ts';
 import { createStorage, onPostgres } from '../../testing/storage.ts';
 import { tempFolder } from '../../testing/temp-folder.ts';

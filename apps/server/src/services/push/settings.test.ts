@@ -49,7 +49,7 @@ it.each([
   [{ ...apple, APNS_KEY_FILE: join(folder, 'none') }, 'cannot be read (ENOENT)'],
   [{ ...apple, APNS_KEY_FILE: google.FCM_KEY_FILE }, "must be Apple's .p8 key"],
   [{ FCM_KEY_FILE: apple.APNS_KEY_FILE }, "must be a service account's JSON key"],
-  [{ WEB_PUSH: 'yes' }, 'WEB_PUSH must be "on" or "off"'],
+  [{ WEB_PUSH: 'yes' }, 'WEB_PUSH must be "off" or "on"'],
 ])('names what is wrong with the settings, case %#', (env, message) => {
   expect(() => readPushSettings(env)).toThrow(message);
 });

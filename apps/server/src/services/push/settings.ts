@@ -1,6 +1,7 @@
 import { createPrivateKey } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { type } from 'arktype';
+import { parseSettings } from '../../parse-settings.ts';
 import { errorCode, StartupError } from '../../startup-error.ts';
 
 export interface ApnsCredentials {
@@ -27,17 +28,16 @@ type Environment = Record<string, string | undefined>;
 
 const APNS_NAMES = ['APNS_KEY_FILE', 'APNS_KEY_ID', 'APNS_TEAM_ID', 'APNS_BUNDLE_ID'];
 
+const switches = type({
+  APNS_SANDBOX: "'on' | 'off' = 'off'",
+  WEB_PUSH: "'on' | 'off' = 'on'",
+});
+
 const readServiceAccount = type('string.json.parse').to({
   project_id: /^[a-z][a-z\d.:-]+$/,
   client_email: 'string > 0',
   private_key: 'string',
 });
-
-function isOn(env: Environment, name: string, otherwise: 'on' | 'off'): boolean {
-  const value = env[name] || otherwise;
-  if (value === 'on' || value === 'off') return value === 'on';
-  throw new StartupError(`${name} must be "on" or "off", not "${value}".`);
-}
 
 function readFile(name: string, path: string): string {
   try {
@@ -55,7 +55,7 @@ function keyTypeOf(pem: string): string | undefined {
   }
 }
 
-function readApns(env: Environment): ApnsCredentials | null {
+function readApns(env: Environment, sandbox: boolean): ApnsCredentials | null {
   const [file, keyId, teamId, bundleId] = APNS_NAMES.map((name) => env[name]);
   if (!file || !keyId || !teamId || !bundleId) {
     const missing = APNS_NAMES.filter((name) => !env[name]);
@@ -64,7 +64,7 @@ function readApns(env: Environment): ApnsCredentials | null {
   }
   const key = readFile('APNS_KEY_FILE', file);
   if (keyTypeOf(key) !== 'ec') throw new StartupError("APNS_KEY_FILE must be Apple's .p8 key.");
-  return { key, keyId, teamId, bundleId, sandbox: isOn(env, 'APNS_SANDBOX', 'off') };
+  return { key, keyId, teamId, bundleId, sandbox };
 }
 
 function readFcm({ FCM_KEY_FILE: file }: Environment): FcmCredentials | null {
@@ -78,5 +78,10 @@ function readFcm({ FCM_KEY_FILE: file }: Environment): FcmCredentials | null {
 
 /** Reads the key files too, so that a wrong one stops the start and not the first push. */
 export function readPushSettings(env: Environment): PushSettings {
-  return { apns: readApns(env), fcm: readFcm(env), webPush: isOn(env, 'WEB_PUSH', 'on') };
+  const { APNS_SANDBOX, WEB_PUSH } = parseSettings(switches, env);
+  return {
+    apns: readApns(env, APNS_SANDBOX === 'on'),
+    fcm: readFcm(env),
+    webPush: WEB_PUSH === 'on',
+  };
 }

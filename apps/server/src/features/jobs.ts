@@ -1,0 +1,66 @@
+import type { Context } from '../context.ts';
+import type { Job } from '../db/job-queue.ts';
+import { purgeRateLimits } from '../http/rate-limit.ts';
+import { MAIL_POLLING } from '../services/mail/outbox-mailer.ts';
+import { purgeMails } from '../services/mail/outbox.ts';
+import { purgeDeletedAccounts } from './account-deletion/index.ts';
+import { purgeAddressChanges } from './address-change/index.ts';
+import { announceNews } from './content/index.ts';
+import { eraseLongDeleted, type Ledgers } from './journeys/index.ts';
+import { closeReportsOfDeleted } from './moderation/index.ts';
+import { purgeNotifications } from './notifications/index.ts';
+import { cleanUpPhotos } from './photos/index.ts';
+import { pushJobs } from './push/index.ts';
+import { sendDueReminders } from './reminders/index.ts';
+import { purgeSessions } from './sessions/index.ts';
+import { cancelSignIn, purgeSignIns } from './sign-in/index.ts';
+import { purgeInvitations } from './together/index.ts';
+import { purgeTombstones } from './tombstones/index.ts';
+import { sendWeeklyMails } from './weekly-mail/index.ts';
+
+export function allJobs(context: Context, ledgers: Ledgers): Job[] {
+  const { db, clock } = context;
+  return [
+    {
+      name: 'purge-expired',
+      cron: '17 * * * *',
+      async run() {
+        for (const purge of [
+          purgeSignIns,
+          purgeSessions,
+          purgeTombstones,
+          purgeAddressChanges,
+          purgeInvitations,
+          purgeNotifications,
+          purgeMails,
+          purgeRateLimits,
+        ]) {
+          await purge(db, clock());
+        }
+        await closeReportsOfDeleted(db);
+      },
+    },
+    // Hourly, because a server at home may be switched off at any given time of day.
+    {
+      name: 'erase-deleted',
+      cron: '37 * * * *',
+      run: () => eraseLongDeleted(db, ledgers, clock()),
+    },
+    {
+      name: 'send-reminders',
+      cron: '* * * * *',
+      pollingSeconds: 3,
+      run: () => sendDueReminders(db, clock()),
+    },
+    ...pushJobs(context),
+    { name: 'purge-accounts', cron: '* * * * *', run: () => purgeDeletedAccounts(context) },
+    { name: 'weekly-mail', cron: '*/15 * * * *', run: () => sendWeeklyMails(context, ledgers) },
+    {
+      name: 'send-mail',
+      every: MAIL_POLLING,
+      run: (signal) => context.mailer.drain(db, cancelSignIn, signal),
+    },
+    { name: 'announce-news', cron: '* * * * *', run: () => announceNews(context) },
+    { name: 'clean-up-photos', cron: '47 * * * *', run: () => cleanUpPhotos(context) },
+  ];
+}
