@@ -1,8 +1,8 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-import { createClient, sendImage, type Api, type RouteRequest } from '@tidy/api';
+import { createClient, type Api } from '@tidy/api';
 import type { Edit } from '@tidy/domain';
 import sharp from 'sharp';
-import { createMember, type Member, type Newcomer } from '../scripts/harness/member.ts';
+import { createMember, upload, type Member, type Newcomer } from '../scripts/harness/member.ts';
 import type { RunningServer } from '../scripts/harness/running-server.ts';
 
 /** A member who may post and is sent pushes, and who can turn to any server. */
@@ -66,20 +66,10 @@ export async function addPost(api: Api): Promise<string> {
   return (await api('POST /api/posts', { body })).id;
 }
 
-async function upload(
-  api: Api,
-  body: RouteRequest<'POST /api/uploads'>['body'],
-  side: number,
-): Promise<void> {
-  const raw = { width: side, height: side, channels: 3 } as const;
-  const noise = await sharp(randomBytes(side * side * 3), { raw })
-    .jpeg()
-    .toBuffer();
-  await sendImage((await api('POST /api/uploads', { body })).url, new Uint8Array(noise));
-}
-
 export async function addPhoto(api: Api, itemId: string, side: number): Promise<string> {
   const id = randomUUID();
-  await upload(api, { id, purpose: 'item', itemId, phase: 'before' }, side);
+  const raw = { width: side, height: side, channels: 3 } as const;
+  const noise = sharp(randomBytes(side * side * 3), { raw }).jpeg();
+  await upload({ api }, { id, purpose: 'item', itemId, phase: 'before' }, await noise.toBuffer());
   return id;
 }

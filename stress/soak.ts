@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import { setTimeout } from 'node:timers/promises';
 import { fetchImage, type Api } from '@tidy/api';
 import { itemsOf, type Edit } from '@tidy/domain';
+import { percentile } from '../bench/figures.ts';
 import { residentMegabytes } from '../bench/memory.ts';
 import {
   addItem,
@@ -42,9 +43,7 @@ async function megabytesIn(folder: string): Promise<number> {
   return (await Promise.all(sizes)).reduce((sum, size) => sum + size, 0) / 1e6;
 }
 
-function median(values: number[]): number {
-  return values.toSorted((a, b) => a - b)[Math.floor(values.length / 2)] ?? Number.NaN;
-}
+const median = (values: number[]): number => percentile(values, 50);
 
 /** What a member does, each as often as it is listed. Most writes replace what was there. */
 async function habitsOf(

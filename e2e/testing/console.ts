@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
-import { startServer, type RunningServer } from '../../scripts/harness/running-server.ts';
-import { expect, test as base } from './fixtures.ts';
+import type { RunningServer } from '../../scripts/harness/running-server.ts';
+import { expect, serverWith, test as base } from './fixtures.ts';
+import { button } from './screens.ts';
 
 export const EDITOR = 'editor@example.com';
 
-export const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 export const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 
 /** Fills in the console's sign-in screen, which must be showing. */
@@ -22,14 +22,7 @@ export async function openSection(page: Page, name: string) {
 
 /** Its server is apart from other tests', since what editors do reaches every member. */
 export const test = base.extend<{ desk: Page }>({
-  server: [
-    async ({ browserName: _ }, provide) => {
-      const server = await startServer({ EDITOR_EMAILS: EDITOR });
-      await provide(server);
-      await server.stop();
-    },
-    { scope: 'worker' },
-  ],
+  server: serverWith({ EDITOR_EMAILS: EDITOR }),
   /** The console, signed in as an editor. */
   desk: async ({ page, server }, provide) => {
     await page.goto('/console');
@@ -39,4 +32,4 @@ export const test = base.extend<{ desk: Page }>({
   },
 });
 
-export { expect };
+export { button, expect };

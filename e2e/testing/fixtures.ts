@@ -1,4 +1,10 @@
-import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
+import {
+  test as base,
+  expect,
+  type BrowserContextOptions,
+  type Page,
+  type WorkerFixture,
+} from '@playwright/test';
 import { signIn } from '../../scripts/harness/browser.ts';
 import { createMember, type Member } from '../../scripts/harness/member.ts';
 import { startServer, type RunningServer } from '../../scripts/harness/running-server.ts';
@@ -21,15 +27,20 @@ function watchForFaults(page: Page, faults: string[]) {
   });
 }
 
+/** A `server` fixture. Each use of this gets servers of its own, one for each worker. */
+export const serverWith = (
+  settings: Record<string, string>,
+): [WorkerFixture<RunningServer, { browserName: string }>, { scope: 'worker' }] => [
+  async ({ browserName: _ }, provide) => {
+    const server = await startServer(settings);
+    await provide(server);
+    await server.stop();
+  },
+  { scope: 'worker' },
+];
+
 export const test = base.extend<Fixtures, { server: RunningServer }>({
-  server: [
-    async ({ browserName: _ }, provide) => {
-      const server = await startServer();
-      await provide(server);
-      await server.stop();
-    },
-    { scope: 'worker' },
-  ],
+  server: serverWith({}),
   baseURL: ({ server }, provide) => provide(server.url),
   pageFaults: [
     async ({ page }, provide) => {

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
-import { sendImage } from '@tidy/api';
+
 import { itemsOf } from '@tidy/domain';
 import sharp from 'sharp';
+import { upload } from '../../scripts/harness/member.ts';
 import { button } from './screens.ts';
 
 export const CORNERS = ['red', 'lime', 'blue', 'yellow'];
@@ -39,8 +40,7 @@ export const firstItem = async (member) => itemsOf(await member.category('clothi
 /** As another of the member's devices would. */
 export async function uploadPhoto(member, itemId: string, phase: string) {
   const body = { id: randomUUID(), purpose: 'item', itemId, phase };
-  const { url } = await member.api('POST /api/uploads', { body });
-  await sendImage(url, new Uint8Array((await aPhoto()).buffer));
+  await upload(member, body, (await aPhoto()).buffer);
 }
 
 export async function choosePhotos(page: Page, phase: string, files) {

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { sendImage, type RouteRequest } from '@tidy/api';
+import type { RouteRequest } from '@tidy/api';
 import {
   addDays,
+  DAY_MS,
   itemsOf,
   localDay,
   markAllDone,
@@ -10,20 +11,10 @@ import {
   type CategoryKind,
   type Edit,
 } from '@tidy/domain';
-import { createMember, type Member } from '../harness/member.ts';
+import { createMember, upload, type Member } from '../harness/member.ts';
 import type { RunningServer } from '../harness/running-server.ts';
 import type { Role } from './cast.ts';
 import { drawAvatar, drawPicture, type Scene } from './pictures.ts';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
-
-export async function upload(
-  { api }: Member,
-  body: RouteRequest<'POST /api/uploads'>['body'],
-  jpeg: Uint8Array<ArrayBuffer>,
-): Promise<void> {
-  await sendImage((await api('POST /api/uploads', { body })).url, jpeg);
-}
 
 export async function createSampleMember(
   server: RunningServer,

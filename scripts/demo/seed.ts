@@ -1,19 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { addDays, itemsOf, localDay, type Edit } from '@tidy/domain';
 import { addBag, markBagGone } from '@tidy/domain/bags';
-import { createMember, type Member } from '../harness/member.ts';
+import { createMember, upload, type Member } from '../harness/member.ts';
 import type { RunningServer } from '../harness/running-server.ts';
 import { EDITOR, roles, TIDIER } from './cast.ts';
 import { drawPicture } from './pictures.ts';
-import {
-  addPair,
-  comment,
-  createSampleMember,
-  encourage,
-  follow,
-  post,
-  upload,
-} from './sample-member.ts';
+import { addPair, comment, createSampleMember, encourage, follow, post } from './sample-member.ts';
 
 async function setGoals({ api }: Member): Promise<void> {
   const reached = randomUUID();

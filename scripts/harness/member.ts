@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { createClient, type Api } from '@tidy/api';
+import { createClient, sendImage, type Api, type RouteRequest } from '@tidy/api';
 import {
   findCategory,
   type Category,
@@ -74,4 +74,13 @@ export async function addGuest(owner: Member, guest: Member, role: GuestRole): P
   const { url } = await owner.api('POST /api/journeys/:id/invitations', { params, body: { role } });
   const token = url.replace(/.*#token=/, '');
   await guest.api('POST /api/invitations/acceptance', { body: { token } });
+}
+
+/** Sends a picture in the two steps that the app takes. */
+export async function upload(
+  { api }: Pick<Member, 'api'>,
+  body: RouteRequest<'POST /api/uploads'>['body'],
+  image: Uint8Array,
+): Promise<void> {
+  await sendImage((await api('POST /api/uploads', { body })).url, new Uint8Array(image));
 }

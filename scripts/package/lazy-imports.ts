@@ -16,8 +16,8 @@ async function isCommonJs(path: string): Promise<boolean> {
 
 /** A module that exports what Node finds in a CommonJS file. */
 async function withNames(path: string): Promise<string> {
-  const found: object = await import(pathToFileURL(path).href);
-  const exported = [...new Set(['default', ...Object.keys(found)])].map((name, nth) => {
+  const found = await import(pathToFileURL(path).href).then(Object.keys);
+  const exported = [...new Set(['default', ...found])].map((name, nth) => {
     const key = JSON.stringify(name);
     const value = ['default', 'module.exports'].includes(name) ? 'library' : `library[${key}]`;
     return `const value${nth} = ${value}; export { value${nth} as ${key} };`;

@@ -7,7 +7,7 @@ import { dirname, join } from 'node:path';
 import { promisify } from 'node:util';
 import sharp from 'sharp';
 import manifest from '../../package.json' with { type: 'json' };
-import { createMember } from '../harness/member.ts';
+import { createMember, upload } from '../harness/member.ts';
 import { startInstalledServer, type RunningServer } from '../harness/running-server.ts';
 import { announce } from '../progress.ts';
 import { projectRoot } from '../project-paths.ts';
@@ -40,13 +40,10 @@ async function visitAsMember(server: RunningServer): Promise<void> {
     assert.equal(reply.status, 200, `${path} is not served.`);
     assert.match(await reply.text(), /<html/);
   }
-  const { api } = await createMember(server);
-  const id = randomUUID();
-  const { url } = await api('POST /api/uploads', { body: { id, purpose: 'avatar' } });
+  const member = await createMember(server);
   const picture = sharp({ create: { width: 8, height: 8, channels: 3, background: 'teal' } });
-  const body = new Uint8Array(await picture.png().toBuffer());
-  assert.equal((await fetch(url, { method: 'PUT', body })).status, 204);
-  const download = await fetch((await api('POST /api/me/export')).url);
+  await upload(member, { id: randomUUID(), purpose: 'avatar' }, await picture.png().toBuffer());
+  const download = await fetch((await member.api('POST /api/me/export')).url);
   assert.match(await download.text(), /^PK.*checklist\.csv/s);
 }
 
