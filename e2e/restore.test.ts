@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { join } from 'node:path';
 import { itemsOf } from '@tidy/domain';
 import { signIn } from '../scripts/harness/browser.ts';
@@ -74,4 +75,47 @@ test('a tick, a note and a photo come back after a restore, also to an account t
   expect(newBo.id).not.toBe(bo.id);
   await expect.poll(() => firstItem(newBo)).toMatchObject(WORK);
   expect(itemsOf(await newBo.category('clothing')).filter(({ done }) => done)).toHaveLength(1);
+});
+
+test('a journey begun and ended since the backup comes back once, from two devices', async ({
+  page: phone,
+  browser,
+}) => {
+  await using site = await ownServer();
+  await using otherBrowser = await browser.newContext();
+  const laptop = await otherBrowser.newPage();
+  const archive = join(site.folder, 'tidy.tar.gz');
+  let server = await site.start();
+  const { email, api } = await createMember(server);
+  await site.command('backup', archive);
+  const begin = (name: string) => api('POST /api/journeys', { body: { id: randomUUID(), name } });
+  const { id: lostId, createdAt } = await begin('Harbour Road');
+  await tidy(phone, server, await createMember(server, { email }));
+  // The laptop never hears of the next one.
+  await signIn(laptop, server, email);
+  await laptop.goto('about:blank');
+  await begin('Mill Lane');
+  await phone.goto(server.url);
+  await text(phone, 'Mill Lane').waitFor();
+  await phone.getByRole('progressbar', { name: 'Overall progress' }).waitFor();
+
+  await server.stop();
+  await site.command('restore', archive, '--replace');
+  server = await site.start();
+  for (const device of [phone, laptop]) {
+    await device.goto(server.url);
+    await signInWithCode(device, server, email);
+    await expect(text(device, 'Mill Lane')).toBeVisible();
+    await expect
+      .poll(() => device.evaluate(() => Object.values(localStorage).join()))
+      .not.toContain(lostId);
+  }
+
+  const ada = await createMember(server, { email });
+  const { items } = await ada.api('GET /api/journeys');
+  expect(items.map(({ name }) => name)).toEqual(['Mill Lane', null, 'Harbour Road']);
+  expect(items[2]).toMatchObject({ createdAt });
+  const harbour = () => ada.api('GET /api/journeys/:id', { params: { id: items[2].id } });
+  await expect.poll(async () => itemsOf((await harbour()).categories[0])[0]).toMatchObject(WORK);
+  expect(await firstItem(ada)).toMatchObject({ done: false, notes: '', photos: [] });
 });
