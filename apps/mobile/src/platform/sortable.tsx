@@ -4,7 +4,7 @@ import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-// Import this file only through `import()`: its libraries outweigh the rest of the web app.
+// Only the Reorder screen may import this file: its libraries outweigh the rest of the web app.
 
 interface SortableListProps<Row> {
   rows: readonly Row[];

@@ -16,12 +16,12 @@ import {
   NameSheet,
   subCategoryName,
   useChange,
+  openReorder,
 } from '@/features/journey';
 import { QuestionsSheet } from '@/features/komono';
 import { newId } from '@/platform/ids';
 import { Menu } from '@/ui';
 import { useListLinks } from './list-links';
-import { openReorder } from './reorder-screen';
 
 export type CategorySheet = 'menu' | 'dueDate' | 'addSubCategory' | 'reorder' | 'questions';
 

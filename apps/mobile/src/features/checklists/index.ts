@@ -1,4 +1,4 @@
 export { CategoryScreen } from './category-screen';
 export { ChecklistsLayout } from './checklists-layout';
 export { ChecklistsScreen } from './checklists-screen';
-export { ReorderScreen } from './reorder-screen';
+export { ROWS_AT_ONCE } from './checklist-rows';

@@ -12,10 +12,15 @@ import {
 import type { Category, Journey, SubCategory } from '@tidy/domain';
 import type { ReactElement } from 'react';
 import { useDeletedPhotos } from '@/data/photos';
-import { isDefaultItem, NameSheet, subCategoryName, useChange } from '@/features/journey';
+import {
+  isDefaultItem,
+  NameSheet,
+  subCategoryName,
+  useChange,
+  openReorder,
+} from '@/features/journey';
 import { newId } from '@/platform/ids';
 import { Menu, showToast } from '@/ui';
-import { openReorder } from './reorder-screen';
 
 export type SubCategorySheet = 'menu' | 'addItem' | 'rename';
 

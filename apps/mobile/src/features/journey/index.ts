@@ -10,7 +10,15 @@ export { isDefaultItem, itemTip, itemTitle, subCategoryName } from './checklist-
 export { closeCompletion } from './completion';
 export { CompletionMoment } from './completion-moment';
 export { DueDateSheet } from './due-date-sheet';
-export { openCategory, openItem, openPlan, openShare, openSitting, openTab } from './journey-links';
+export {
+  openCategory,
+  openItem,
+  openPlan,
+  openReorder,
+  openShare,
+  openSitting,
+  openTab,
+} from './journey-links';
 export { JourneySwitch } from './journey-switch';
 export { journeyTitle, standingIn } from './journey-words';
 export { LockedNotice } from './locked-notice';

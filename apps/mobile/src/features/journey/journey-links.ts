@@ -1,4 +1,4 @@
-import type { CategoryKind, Item } from '@tidy/domain';
+import type { CategoryKind, Item, SubCategory } from '@tidy/domain';
 import { router, type Href } from 'expo-router';
 import { afterOwnStepBack } from '@/platform/browser-back';
 
@@ -17,6 +17,10 @@ export function openCategory(kind: CategoryKind): void {
 
 export function openItem({ id }: Pick<Item, 'id'>): void {
   router.navigate(`/items/${id}`);
+}
+
+export function openReorder({ id }: Pick<SubCategory, 'id'>): void {
+  router.navigate(`/reorder/${id}`);
 }
 
 export function openPlan(): void {

@@ -2,5 +2,5 @@ import { lazyScreen, needing } from '@/features/shell';
 
 export default needing(
   'arrange',
-  lazyScreen(() => import('@/features/checklists'), 'ReorderScreen'),
+  lazyScreen(() => import('@/features/reorder'), 'ReorderScreen'),
 );

@@ -1,10 +1,11 @@
 import { useLingui } from '@lingui/react/macro';
 import { FlashList } from '@shopify/flash-list';
-import { moveItem, type Item, type SubCategory } from '@tidy/domain';
-import { router, useLocalSearchParams } from 'expo-router';
-import { useEffect, useState, type ReactElement } from 'react';
+import { moveItem, type Item } from '@tidy/domain';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useJourney } from '@/data/journey';
+import { ROWS_AT_ONCE } from '@/features/checklists';
 import {
   itemTitle,
   NoLongerAvailable,
@@ -13,7 +14,7 @@ import {
   useChange,
 } from '@/features/journey';
 import { ListCell } from '@/platform/list-cell';
-import type * as SortableModule from '@/platform/sortable';
+import { DragHandle, SortableList } from '@/platform/sortable';
 import {
   Button,
   Column,
@@ -31,30 +32,15 @@ import {
   TopBar,
   useHasLargeText,
 } from '@/ui';
-import { ROWS_AT_ONCE } from './checklist-rows';
 
 /** Dragging draws every row at once, which a longer list cannot afford. */
 const MAX_DRAGGABLE_ROWS = 100;
-
-export function openReorder({ id }: SubCategory): void {
-  router.navigate(`/reorder/${id}`);
-}
-
-/** Undefined until the drag libraries have loaded. The buttons work without them. */
-function useSortable() {
-  const [sortable, setSortable] = useState<typeof SortableModule>();
-  useEffect(() => {
-    import('@/platform/sortable').then(setSortable, console.warn);
-  }, []);
-  return sortable;
-}
 
 export function ReorderScreen(): ReactElement {
   const { t } = useLingui();
   const styles = useStyles();
   const { id } = useLocalSearchParams<{ id: string }>();
   const change = useChange();
-  const sortable = useSortable();
   const stacked = useHasLargeText();
   const category = useJourney().categories.find(({ subCategories }) =>
     subCategories.some((each) => each.id === id),
@@ -63,7 +49,7 @@ export function ReorderScreen(): ReactElement {
   if (!category || !subCategory || category.status === 'locked') return <NoLongerAvailable />;
 
   const { items } = subCategory;
-  const drag = items.length <= MAX_DRAGGABLE_ROWS ? sortable : undefined;
+  const drag = items.length <= MAX_DRAGGABLE_ROWS;
   const leave = () => goBack(`/checklists/${category.kind}`);
   const move = (item: Item, index: number) => {
     const title = itemTitle(item);
@@ -77,11 +63,11 @@ export function ReorderScreen(): ReactElement {
       <View style={[styles.row, stacked && styles.stacked]}>
         <View style={styles.grip}>
           {drag && (
-            <drag.DragHandle>
+            <DragHandle>
               <View testID="drag-handle" style={styles.grip}>
                 <Icon name="grip-vertical" color="soft" />
               </View>
-            </drag.DragHandle>
+            </DragHandle>
           )}
         </View>
         <Text style={[styles.title, stacked && styles.wideTitle]}>{title}</Text>
@@ -118,12 +104,7 @@ export function ReorderScreen(): ReactElement {
         <Header above={subCategoryName(subCategory)} title={t`Reorder items`} />
       </Column>
       {drag ? (
-        <drag.SortableList
-          rows={items}
-          renderRow={renderRow}
-          onMove={move}
-          contentStyle={styles.list}
-        />
+        <SortableList rows={items} renderRow={renderRow} onMove={move} contentStyle={styles.list} />
       ) : (
         <Column style={styles.fill}>
           <FlashList

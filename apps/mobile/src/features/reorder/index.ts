@@ -1,0 +1,1 @@
+export { ReorderScreen } from './reorder-screen';
