@@ -1,10 +1,11 @@
 export { communityFailure } from './community-failure';
 export { openPost, openProfile } from './community-links';
+export { deleteWriting } from './delete-writing';
 export { FollowButton, PersonRow } from './follow';
 export { MemberAvatar, MemberLink } from './member';
-export { PagedList, RefreshButton } from './paged-list';
+export { PagedList } from './paged-list';
+export { RefreshButton } from './refresh-button';
 export { OfflineNotice, Skeleton, Unloaded } from './remote-states';
 export { ReportSheet } from './report-sheet';
 export { ServerPicture } from './server-picture';
 export { useTimeAgo } from './time-ago';
-export { deleteWriting } from './delete-writing';

@@ -3,41 +3,17 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import {
   useInsertionEffect,
   useRef,
-  useState,
   type ReactElement,
   type ReactNode,
   type RefObject,
 } from 'react';
-import { ActivityIndicator, RefreshControl, StyleSheet, View } from 'react-native';
+import { RefreshControl, StyleSheet } from 'react-native';
 import { useOffline, type Paged } from '@/data/remote';
+import { useRequest } from '@/data/request';
 import { ListCell } from '@/platform/list-cell';
-import { Button, Column, IconButton, Notice, size, space, useColors, useWhileAwake } from '@/ui';
+import { Button, Column, Notice, size, space, useColors, useWhileAwake } from '@/ui';
 import { communityFailure } from './community-failure';
 import { OfflineNotice, Skeleton, Unloaded } from './remote-states';
-
-function useRefreshing(refresh: () => Promise<unknown>): [boolean, () => void] {
-  const [refreshing, setRefreshing] = useState(false);
-  function start(): void {
-    setRefreshing(true);
-    void refresh().finally(() => setRefreshing(false));
-  }
-  return [refreshing, start];
-}
-
-/** Does what pulling down does, for a mouse, a keyboard and a screen reader. */
-export function RefreshButton({ onRefresh }: { onRefresh: () => Promise<unknown> }): ReactElement {
-  const { t } = useLingui();
-  const { accent } = useColors();
-  const [refreshing, refresh] = useRefreshing(onRefresh);
-  return (
-    <View>
-      <View style={refreshing && styles.unseen}>
-        <IconButton label={t`Refresh`} icon="refresh-cw" color="soft" onPress={refresh} />
-      </View>
-      {refreshing && <ActivityIndicator aria-hidden color={accent} style={styles.spinner} />}
-    </View>
-  );
-}
 
 interface PagedListProps<Item> {
   list: Paged<Item>;
@@ -60,7 +36,8 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
   const { t } = useLingui();
   const { accent } = useColors();
   const offline = useOffline();
-  const [refreshing, refresh] = useRefreshing(onRefresh);
+  const { busy: refreshing, run } = useRequest();
+  const refresh = (): void => run(onRefresh);
   const items = useWhileAwake(list.items);
   const { error, hasMore, hasEarlier, fetching } = list;
   const failed = items && error && !offline;
@@ -135,6 +112,4 @@ const styles = StyleSheet.create({
   header: { gap: space.md, paddingBottom: space.md },
   row: { paddingBottom: space.md },
   footer: { paddingBottom: space.xl },
-  unseen: { opacity: 0 },
-  spinner: { position: 'absolute', inset: 0, pointerEvents: 'none' },
 });

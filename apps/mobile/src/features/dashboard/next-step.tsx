@@ -33,18 +33,13 @@ import {
   Card,
   IconButton,
   Inline,
-  lazyPart,
   space,
   Stack,
   Text,
   useSingleTap,
   type ColorName,
 } from '@/ui';
-
-const EndOfSitting = lazyPart(
-  () => import('@/features/sitting'),
-  (sitting) => sitting.EndOfSitting,
-);
+import { EndOfSitting } from './lazy-parts';
 
 interface NextStepProps {
   journey: Journey;

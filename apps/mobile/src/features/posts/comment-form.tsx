@@ -9,7 +9,7 @@ import { useRequest } from '@/data/request';
 import { communityFailure } from '@/features/community';
 import { newId } from '@/platform/ids';
 import { Button, characterCount, size, space, textError, TextField } from '@/ui';
-import { useAfterRules } from './standing';
+import { useAfterRules } from './rules-sheet';
 
 interface CommentFormProps {
   postId: string;

@@ -3,5 +3,5 @@ export { PostButton } from './post-button';
 export { PostCard } from './post-card';
 export { PostScreen } from './post-screen';
 export type { OutgoingPhoto } from './send-post';
-export { SuspendedNotice } from './standing';
+export { SuspendedNotice } from './suspended-notice';
 export { photoRows } from './photo-rows';

@@ -15,7 +15,7 @@ import { Chips, Segmented } from '@/ui/choices';
 import { DraftPhotos, type DraftPhoto } from './draft-photos';
 import { PostButton } from './post-button';
 import type { OutgoingPhoto } from './send-post';
-import { SuspendedNotice } from './standing';
+import { SuspendedNotice } from './suspended-notice';
 
 interface Words {
   type: PostType;

@@ -9,8 +9,8 @@ import { storedJson } from '@/data/stored-json';
 import { communityFailure, openPost } from '@/features/community';
 import { openTab } from '@/features/journey';
 import { Button, showToast, Text } from '@/ui';
+import { useAfterRules } from './rules-sheet';
 import { sendPost, type Attempt, type OutgoingPost } from './send-post';
-import { useAfterRules } from './standing';
 
 interface PostButtonProps {
   /** Names the draft, whose tries are remembered across restarts. */

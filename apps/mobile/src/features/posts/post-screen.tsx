@@ -12,7 +12,7 @@ import { openTab } from '@/features/journey';
 import { Button, goBack, Screen, SectionTitle, space, Text, TopBar } from '@/ui';
 import { CommentForm } from './comment-form';
 import { PostCard } from './post-card';
-import { SuspendedNotice } from './standing';
+import { SuspendedNotice } from './suspended-notice';
 import { WritingCard } from './writing-card';
 
 const leave = (): void => goBack('/community');

@@ -20,7 +20,8 @@ import {
   TopBar,
   useColors,
 } from '@/ui';
-import { NewJourneySheet, RenameSheet } from './journey-sheets';
+import { NewJourneySheet } from './new-journey-sheet';
+import { RenameSheet } from './rename-sheet';
 import { togetherFailure } from './together-failure';
 import { useFreshList } from './use-fresh-list';
 

@@ -4,20 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useRequest } from '@/data/request';
 import { changeUser, useUser } from '@/data/session';
 import { communityFailure } from '@/features/community';
-import { Button, Failure, Notice, Row, RowGroup, Sheet, Text } from '@/ui';
-
-/** Nothing for a member in good standing. */
-export function SuspendedNotice(): ReactElement | null {
-  const { t } = useLingui();
-  if (!useUser().suspended) return null;
-  return (
-    <Notice
-      tone="late"
-      title={t`Your part in the community is paused`}
-      body={t`An editor has suspended it. Others can’t see your posts, and you can’t post, comment, encourage or follow. Your checklists and photos work as always.`}
-    />
-  );
-}
+import { Button, Failure, Row, RowGroup, Sheet, Text } from '@/ui';
 
 /** Runs `write` at once, or after the rules have been accepted. Render the sheet that it gives. */
 export function useAfterRules(write: () => void): [start: () => void, sheet: ReactElement | false] {
