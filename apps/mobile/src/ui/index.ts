@@ -16,6 +16,7 @@ export { characterCount, dayError, textError } from './input-errors';
 export { lazyPart } from './lazy-part';
 export { Menu } from './menu';
 export { Failure, Notice } from './notice';
+export { formatCount } from './number-format';
 export { FullWindow } from './overlay';
 export { Ring, type RingProps } from './ring';
 export { OpeningRow, Row, SwitchRow } from './row';

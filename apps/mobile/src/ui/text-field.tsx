@@ -5,6 +5,7 @@ import { StyleSheet, TextInput } from 'react-native';
 import type { TextInputInstance, TextInputProps } from 'react-native';
 import { Field, useInputStyle } from './field';
 import type { FieldWords } from './field';
+import { formatCount } from './number-format';
 import { maxTextScale, size, typography, useColors } from './theme';
 
 interface TextFieldProps extends FieldWords, TextInputProps {
@@ -15,14 +16,12 @@ interface TextFieldProps extends FieldWords, TextInputProps {
 
 export function TextField(props: TextFieldProps): ReactElement {
   const { label, hint, error, count, style, ...input } = props;
-  const { t, i18n } = useLingui();
+  const { t } = useLingui();
   const colors = useColors();
   const messageId = useId();
   const invalid = error !== undefined;
   const described = { 'aria-invalid': invalid, 'aria-describedby': (error ?? hint) && messageId };
-  const [used, limit] = count
-    ? [count.used, count.limit].map((n) => n.toLocaleString(i18n.locales))
-    : [];
+  const [used, limit] = count ? [count.used, count.limit].map(formatCount) : [];
   return (
     <Field
       label={label}

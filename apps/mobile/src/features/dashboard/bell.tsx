@@ -3,13 +3,13 @@ import { MAX_UNREAD_COUNT } from '@tidy/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { IconButton, radius, space, Text, themedStyles, useHasLargeText } from '@/ui';
+import { formatCount, IconButton, radius, space, Text, themedStyles, useHasLargeText } from '@/ui';
 
 export function Bell({ unread }: { unread: number }): ReactElement {
-  const { t, i18n } = useLingui();
+  const { t } = useLingui();
   const styles = useStyles();
   const beside = useHasLargeText();
-  const number = Math.min(unread, MAX_UNREAD_COUNT - 1).toLocaleString(i18n.locales);
+  const number = formatCount(Math.min(unread, MAX_UNREAD_COUNT - 1));
   const count = unread < MAX_UNREAD_COUNT ? number : `${number}+`;
   return (
     <View style={styles.bell}>

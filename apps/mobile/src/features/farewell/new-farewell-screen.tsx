@@ -11,6 +11,7 @@ import {
   Button,
   characterCount,
   Failure,
+  formatCount,
   goBack,
   Header,
   Icon,
@@ -34,7 +35,7 @@ import { useFarewellDraft } from './use-farewell-draft';
 const leave = (): void => goBack('/farewells');
 
 export function NewFarewellScreen(): ReactElement {
-  const { t, i18n } = useLingui();
+  const { t } = useLingui();
   const styles = useStyles();
   const { soft } = useColors();
   const { line, setLine, photo, preparing, problem, choose, save } = useFarewellDraft();
@@ -42,7 +43,7 @@ export function NewFarewellScreen(): ReactElement {
   const request = useRequest(notSavedMessage);
   const [choosing, setChoosing] = useState(false);
   const lineError = textError(textRules.farewellLine, line);
-  const most = MAX_FAREWELLS.toLocaleString(i18n.locales);
+  const most = formatCount(MAX_FAREWELLS);
 
   function submit(): void {
     if (!photo) return setChoosing(true);

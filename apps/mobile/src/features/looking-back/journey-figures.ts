@@ -1,8 +1,9 @@
 import { plural, t } from '@lingui/core/macro';
 import type { Journey } from '@tidy/domain';
 import { totalsOf } from '@tidy/domain/looking-back';
-import { formatCount, formatMinutes } from '@/ui/number-format';
+import { formatCount } from '@/ui';
 import type { Figure } from '@/ui/figures';
+import { formatMinutes } from '@/ui/time-format';
 
 /** From here on, the minutes only make the figure harder to read. */
 const LONG_MINUTES = 600;

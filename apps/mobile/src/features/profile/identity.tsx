@@ -5,7 +5,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MemberAvatar } from '@/features/community';
-import { Inline, size, space, Stack, Text, Touchable, useHasLargeText } from '@/ui';
+import { formatCount, Inline, size, space, Stack, Text, Touchable, useHasLargeText } from '@/ui';
 
 interface IdentityProps {
   person: Omit<Person, 'following'>;
@@ -64,11 +64,10 @@ export function Identity({ person, level, detail, counts }: IdentityProps): Reac
 }
 
 function Count({ number, noun, linked }: { number?: number; noun: string; linked?: boolean }) {
-  const { i18n } = useLingui();
   return (
     <Text color={linked ? 'accent' : 'soft'}>
       <Text variant="strong" color={linked ? 'accent' : 'ink'}>
-        {number?.toLocaleString(i18n.locales) ?? '–'}
+        {number === undefined ? '–' : formatCount(number)}
       </Text>{' '}
       {noun}
     </Text>

@@ -1,5 +1,5 @@
 export { PushNotice } from './push-notice';
 export { PushOfferScreen } from './push-offer-screen';
 export { PushUpkeep } from './push-upkeep';
-export { formatHour } from './reminder-hour';
+
 export { TappedPushScreen } from './tapped-push-screen';

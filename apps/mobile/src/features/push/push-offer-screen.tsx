@@ -4,9 +4,9 @@ import { useRequest } from '@/data/request';
 import { useUser } from '@/data/session';
 import { EntryScreen } from '@/features/sign-in';
 import { Button, Header, Icon, Ring, Row, RowGroup, Stack, Text } from '@/ui';
+import { formatHour } from '@/ui/time-format';
 import { allowPushes, refreshPushes, usePushStanding } from './device-pushes';
 import { PushNotice } from './push-notice';
-import { formatHour } from './reminder-hour';
 
 /** Onboarding's last step. The system asks only once, so the reasons come first. */
 export function PushOfferScreen({ onDone }: { onDone: () => void }): ReactElement {

@@ -1,8 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactElement } from 'react';
 import { failureMessage } from '@/data/failure-message';
-import { formatHour, PushNotice } from '@/features/push';
+import { PushNotice } from '@/features/push';
 import { Button, Notice, OpeningRow, RowGroup, Section, SwitchRow } from '@/ui';
+import { formatHour } from '@/ui/time-format';
 import { ReminderHourSheet } from './reminder-hour-sheet';
 import { usePreferences, type Preferences } from './use-preferences';
 

@@ -1,9 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
 import { useUser } from '@/data/session';
-import { formatHour } from '@/features/push';
 import { Sheet, Stack, Text } from '@/ui';
 import { Segmented } from '@/ui/choices';
+import { formatHour } from '@/ui/time-format';
 
 interface ReminderHourSheetProps {
   hour: number;

@@ -7,6 +7,7 @@ import { openNewFarewell } from '@/features/farewell';
 import { tapHaptic } from '@/platform/haptics';
 import {
   Button,
+  formatCount,
   Notice,
   radius,
   size,
@@ -15,10 +16,9 @@ import {
   Text,
   themedStyles,
   Touchable,
-  wash,
   useHasLargeText,
+  wash,
 } from '@/ui';
-import { formatCount } from '@/ui/number-format';
 import { StepFrame, type StepProps } from './step-frame';
 import { useSittingActions } from './use-sitting-actions';
 

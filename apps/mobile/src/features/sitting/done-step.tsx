@@ -4,9 +4,9 @@ import { countDecisions } from '@tidy/domain/sitting';
 import { useState, type ReactElement } from 'react';
 import { NewBagSheet } from '@/features/bags';
 import { itemTitle } from '@/features/journey';
-import { Button, Card, Notice } from '@/ui';
-import { formatCount, formatMinutes } from '@/ui/number-format';
+import { Button, Card, formatCount, Notice } from '@/ui';
 import { Figures } from '@/ui/figures';
+import { formatMinutes } from '@/ui/time-format';
 import { StepFrame, type StepProps } from './step-frame';
 
 export interface DoneStepProps extends StepProps {

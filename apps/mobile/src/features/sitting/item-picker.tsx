@@ -4,7 +4,7 @@ import type { Estimate } from '@tidy/domain/sitting';
 import type { ReactElement } from 'react';
 import { itemTitle } from '@/features/journey';
 import { Row, RowGroup, Sheet, Text } from '@/ui';
-import { formatMinutes } from '@/ui/number-format';
+import { formatMinutes } from '@/ui/time-format';
 
 const MOST_SHOWN = 30;
 

@@ -18,7 +18,7 @@ import {
   useHasLargeText,
 } from '@/ui';
 import { Chips } from '@/ui/choices';
-import { formatMinutes } from '@/ui/number-format';
+import { formatMinutes } from '@/ui/time-format';
 import { ItemPicker } from './item-picker';
 
 interface SetUpProps {

@@ -6,7 +6,7 @@ import { useSyncExternalStore, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { isVisible, onVisibilityChange } from '@/platform/visibility';
 import { IconButton, size, Text } from '@/ui';
-import { formatMinutes, formatStopwatch } from '@/ui/number-format';
+import { formatMinutes, formatStopwatch } from '@/ui/time-format';
 import { useSittingActions } from './use-sitting-actions';
 
 const SECOND_MS = 1000;
