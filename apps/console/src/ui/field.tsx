@@ -32,15 +32,17 @@ export function Field({
       <label htmlFor={id}>{label}</label>
       {rows ? <textarea rows={rows} {...control} /> : <input {...input} {...control} />}
       <div id={`${id}-note`} className="small">
-        {error ? (
-          <p role="alert" className="error">
-            {error}
-          </p>
-        ) : (
-          hint
-        )}
+        {error ? <ErrorLine>{error}</ErrorLine> : hint}
       </div>
     </div>
+  );
+}
+
+export function ErrorLine({ children }: { children: string }): ReactNode {
+  return (
+    <p role="alert" className="error">
+      {children}
+    </p>
   );
 }
 

@@ -8,12 +8,13 @@ import { api } from '../../data/session.ts';
 import { Button } from '../../ui/button.tsx';
 import { Loaded, Notice, Page } from '../../ui/page.tsx';
 import { showToast } from '../../ui/toast.tsx';
+import { DeleteDraft } from './delete-draft.tsx';
 import { DraftForm } from './draft-form.tsx';
 import type { DraftSaver } from './draft-saver.ts';
 import { StatusBadges } from './labels.tsx';
 import { saverFor, useKeepsCopies } from './local-copies.ts';
 import { Preview } from './preview.tsx';
-import { DeleteDraft, Publishing } from './publishing.tsx';
+import { Publishing } from './publishing.tsx';
 
 export function ContentPage({ id, editorId }: { id: string; editorId: string }): ReactNode {
   const { t } = useLingui();

@@ -8,7 +8,7 @@ import { failureMessage, textError } from '../../data/messages.ts';
 import { useAction } from '../../data/use-action.ts';
 import { Button, FileButton } from '../../ui/button.tsx';
 import { Chips } from '../../ui/chips.tsx';
-import { Field } from '../../ui/field.tsx';
+import { ErrorLine, Field } from '../../ui/field.tsx';
 import type { DraftSaver } from './draft-saver.ts';
 import { categoryName, kindName } from './labels.tsx';
 import { uploadPicture } from './upload-picture.ts';
@@ -61,11 +61,7 @@ export function DraftForm({ saver: { store, edit } }: { saver: DraftSaver }): Re
           </Button>
         )}
       </div>
-      {upload.error && (
-        <p role="alert" className="error">
-          {failureMessage(upload.error)}
-        </p>
-      )}
+      {upload.error && <ErrorLine>{failureMessage(upload.error)}</ErrorLine>}
       {draft.imageId && (
         <Field
           label={t`Picture description`}

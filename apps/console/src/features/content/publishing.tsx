@@ -1,14 +1,13 @@
 import { Trans, useLingui } from '@lingui/react/macro';
 import { useState, type ReactNode } from 'react';
-import { useLocation } from 'wouter';
 import { useStore } from 'zustand';
 import { api } from '../../data/session.ts';
 import { useAction } from '../../data/use-action.ts';
 import { Button } from '../../ui/button.tsx';
-import { Confirm, Dialog, DialogActions } from '../../ui/dialog.tsx';
-import { Field, Form } from '../../ui/field.tsx';
+import { Confirm } from '../../ui/dialog.tsx';
 import { showToast } from '../../ui/toast.tsx';
 import type { DraftSaver } from './draft-saver.ts';
+import { ScheduleDialog } from './schedule-dialog.tsx';
 
 export function Publishing({ id, saver }: { id: string; saver: DraftSaver }): ReactNode {
   const { t } = useLingui();
@@ -76,76 +75,6 @@ export function Publishing({ id, saver }: { id: string; saver: DraftSaver }): Re
           onSchedule={(at) => publish.mutate({ at })}
           onClose={close}
         />
-      )}
-    </>
-  );
-}
-
-interface ScheduleProps {
-  notifies: boolean;
-  onSchedule: (instant: string) => void;
-  onClose: () => void;
-}
-
-function ScheduleDialog({ notifies, onSchedule, onClose }: ScheduleProps): ReactNode {
-  const { t } = useLingui();
-  const [typed, setTyped] = useState('');
-  const [error, setError] = useState<string>();
-  const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
-
-  function submit(): void {
-    const at = new Date(typed);
-    if (!(at.getTime() > Date.now()))
-      return setError(t`Choose a date and time that is still to come.`);
-    onClose();
-    return onSchedule(at.toISOString());
-  }
-
-  return (
-    <Dialog title={t`Publish later`} onClose={onClose}>
-      <Form onSubmit={submit}>
-        <Field
-          label={t`Date and time`}
-          type="datetime-local"
-          value={typed}
-          onChange={setTyped}
-          error={error}
-          hint={t`In your time zone, ${timeZone}.`}
-        />
-        {notifies && (
-          <p>
-            <Trans>Every member is notified when it appears.</Trans>
-          </p>
-        )}
-        <DialogActions onClose={onClose}>
-          <Button look="primary" type="submit">
-            <Trans>Schedule</Trans>
-          </Button>
-        </DialogActions>
-      </Form>
-    </Dialog>
-  );
-}
-
-export function DeleteDraft({ saver }: { saver: DraftSaver }): ReactNode {
-  const { t } = useLingui();
-  const [, navigate] = useLocation();
-  const [asking, setAsking] = useState(false);
-  const remove = useAction(saver.discard, { onDone: () => navigate('/content') });
-  return (
-    <>
-      <Button look="danger" busy={remove.isPending} onClick={() => setAsking(true)}>
-        <Trans>Delete</Trans>
-      </Button>
-      {asking && (
-        <Confirm
-          title={t`Delete this for good?`}
-          action={t`Delete`}
-          onConfirm={() => remove.mutate()}
-          onClose={() => setAsking(false)}
-        >
-          <Trans>The draft and what members can read of it both go. This cannot be undone.</Trans>
-        </Confirm>
       )}
     </>
   );

@@ -7,7 +7,7 @@ import { api } from '../../data/session.ts';
 import { useAction } from '../../data/use-action.ts';
 import { Button } from '../../ui/button.tsx';
 import { Dialog, DialogActions } from '../../ui/dialog.tsx';
-import { Field, Form } from '../../ui/field.tsx';
+import { ErrorLine, Field, Form } from '../../ui/field.tsx';
 
 export function saveQuote({ id, ...body }: EditedQuote): Promise<void> {
   return api('PUT /api/editor/quotes/:id', { params: { id }, body });
@@ -58,11 +58,7 @@ export function QuoteForm({
           onChange={setSourceBook}
           error={tried ? errors.book : undefined}
         />
-        {save.error && (
-          <p role="alert" className="error">
-            {failureMessage(save.error)}
-          </p>
-        )}
+        {save.error && <ErrorLine>{failureMessage(save.error)}</ErrorLine>}
         <DialogActions onClose={onClose}>
           <Button look="primary" type="submit" busy={save.isPending}>
             <Trans>Save</Trans>
