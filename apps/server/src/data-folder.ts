@@ -1,5 +1,6 @@
 import { access, constants, mkdir } from 'node:fs/promises';
-import { errorReason, StartupError } from './startup-error.ts';
+import { errorReason } from './error-facts.ts';
+import { StartupError } from './startup-error.ts';
 
 export async function prepareDataFolder(dataDir: string): Promise<void> {
   try {

@@ -2,7 +2,8 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { link, mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import { errorCode, StartupError } from './startup-error.ts';
+import { errorCode } from './error-facts.ts';
+import { StartupError } from './startup-error.ts';
 
 export const KEY_BYTES = 32;
 

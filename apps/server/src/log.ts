@@ -1,5 +1,5 @@
 import { pino, type DestinationStream, type Logger } from 'pino';
-import { errorCode } from './startup-error.ts';
+import { errorCode } from './error-facts.ts';
 
 export type Log = Logger;
 

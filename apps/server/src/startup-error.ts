@@ -1,12 +1,2 @@
 /** A reason not to start that the operator can mend. It is shown as one line, without a stack. */
 export class StartupError extends Error {}
-
-/** The `code` that Node and the database driver put on their errors, such as `EADDRINUSE`. */
-export function errorCode(error: unknown): string | undefined {
-  return error instanceof Error && 'code' in error ? String(error.code) : undefined;
-}
-
-export function errorReason(error: unknown): string {
-  // Node reports a refused connection to a name with several addresses without any message.
-  return (error instanceof Error && error.message) || errorCode(error) || String(error);
-}

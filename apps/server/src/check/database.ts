@@ -4,7 +4,8 @@ import pg from 'pg';
 import { DATABASE_TIMEOUT } from '../db/database.ts';
 import { migrations } from '../db/migrations/index.ts';
 import type { Settings } from '../settings.ts';
-import { errorReason, StartupError } from '../startup-error.ts';
+import { errorReason } from '../error-facts.ts';
+import { StartupError } from '../startup-error.ts';
 import { adviceOf, type Finding } from './finding.ts';
 
 type Query = (sql: string) => Promise<{ rows: Record<string, unknown>[] }>;

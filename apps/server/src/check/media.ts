@@ -3,7 +3,8 @@ import { text } from 'node:stream/consumers';
 import { prepareDataFolder } from '../data-folder.ts';
 import type { Launch } from '../launch.ts';
 import { openMedia } from '../open-context.ts';
-import { errorReason, StartupError } from '../startup-error.ts';
+import { errorReason } from '../error-facts.ts';
+import { StartupError } from '../startup-error.ts';
 import type { Finding } from './finding.ts';
 
 const megabytes = (bytes: number): string => `${Math.floor(bytes / 1e6).toLocaleString('en')} MB`;

@@ -1,5 +1,6 @@
 import { readLaunch } from '../launch.ts';
-import { errorReason, StartupError } from '../startup-error.ts';
+import { errorReason } from '../error-facts.ts';
+import { StartupError } from '../startup-error.ts';
 import { checkDatabase } from './database.ts';
 import type { Finding } from './finding.ts';
 import { checkMail } from './mail.ts';

@@ -1,4 +1,4 @@
-import { errorCode } from '../startup-error.ts';
+import { errorCode } from '../error-facts.ts';
 
 const SOCKET_CODE =
   /^E(CONNREFUSED|CONNRESET|PIPE|TIMEDOUT|HOSTUNREACH|NETUNREACH|NOTFOUND|AI_AGAIN)$/;

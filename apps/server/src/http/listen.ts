@@ -3,7 +3,8 @@ import type { IncomingMessage, RequestListener, Server, ServerResponse } from 'n
 import { isIPv6 } from 'node:net';
 import type { Duplex } from 'node:stream';
 import { SECOND } from '../durations.ts';
-import { errorCode, errorReason, StartupError } from '../startup-error.ts';
+import { errorCode, errorReason } from '../error-facts.ts';
+import { StartupError } from '../startup-error.ts';
 import { declineUpgrade } from './decline-upgrade.ts';
 import { SILENCE_TIMEOUT, TIME_LIMITS } from './time-limits.ts';
 

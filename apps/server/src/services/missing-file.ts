@@ -1,4 +1,4 @@
-import { errorCode } from '../startup-error.ts';
+import { errorCode } from '../error-facts.ts';
 
 /** Null when the file is not there. Any other failure is thrown. */
 export function unlessMissing<Result>(attempt: Promise<Result>): Promise<Result | null> {

@@ -2,7 +2,7 @@ import { Readable } from 'node:stream';
 import pLimit from 'p-limit';
 import { S3mini } from 's3mini';
 import { DATABASE_TIMEOUT } from '../db/database.ts';
-import { errorReason } from '../startup-error.ts';
+import { errorReason } from '../error-facts.ts';
 import { checkedFolder, checkedKey, MediaOutage, type MediaStore } from './media-store.ts';
 import type { S3Settings } from './s3-settings.ts';
 

@@ -2,7 +2,7 @@ import { ApiError } from '@tidy/api';
 import type { Context } from '../../context.ts';
 import type { Sql } from '../../db/database.ts';
 import { wordsIn } from '../../languages/index.ts';
-import { errorCode } from '../../startup-error.ts';
+import { errorCode } from '../../error-facts.ts';
 import { lockAccount, Users } from '../accounts/index.ts';
 import {
   CODE_LIFETIME,

@@ -1,6 +1,6 @@
 import type { Transporter } from 'nodemailer';
 import { SECOND } from '../../durations.ts';
-import { errorCode, errorReason } from '../../startup-error.ts';
+import { errorCode, errorReason } from '../../error-facts.ts';
 import { wordsIn } from '../../languages/index.ts';
 import { htmlOf } from './html.ts';
 import type { Letter } from './mailer.ts';

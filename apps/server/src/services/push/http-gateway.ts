@@ -1,5 +1,5 @@
 import { MINUTE, SECOND } from '../../durations.ts';
-import { errorReason } from '../../startup-error.ts';
+import { errorReason } from '../../error-facts.ts';
 import type { PushOutcome } from './pusher.ts';
 
 /** How a gateway is reached. Tests send the requests to a stand-in. */

@@ -2,7 +2,8 @@ import { createPrivateKey } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { type } from 'arktype';
 import { parseSettings } from '../../parse-settings.ts';
-import { errorCode, StartupError } from '../../startup-error.ts';
+import { errorCode } from '../../error-facts.ts';
+import { StartupError } from '../../startup-error.ts';
 
 export interface ApnsCredentials {
   key: string;
