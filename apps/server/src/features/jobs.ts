@@ -44,7 +44,7 @@ export function allJobs(context: Context, ledgers: Ledgers): Job[] {
     {
       name: 'erase-deleted',
       cron: '37 * * * *',
-      run: () => eraseLongDeleted(db, ledgers, clock()),
+      run: () => eraseLongDeleted(context, ledgers),
     },
     {
       name: 'send-reminders',

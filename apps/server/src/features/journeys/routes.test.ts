@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 import { DAY, MINUTE } from '../../durations.ts';
 import { itemChange, newTidier } from '../../testing/people.ts';
 import { startTestServer } from '../../testing/test-server.ts';
@@ -104,4 +104,18 @@ it('erases what has stayed deleted for 30 days, and tells devices', async () => 
   expect(await storedAfterJob()).not.toContain('Old letters');
   expect((await tidier.sync([], cursor)).body).toMatchObject({ records: [], erased: [gone.id] });
   expect((await tidier.clothes()).map(({ title }) => title)).toContain('Scarves');
+});
+
+it('goes on erasing in other journeys when one fails', async () => {
+  for (const tidier of [await newTidier(server), await newTidier(server)]) {
+    const added = addBeside(tidier.item, 'Receipts');
+    await tidier.sync([added, set(added.id, { deleted: true })]);
+  }
+  server.advance(30 * DAY);
+  using transaction = vi.spyOn(server.db, 'transaction');
+  transaction.mockRejectedValueOnce(new Error('Away'));
+
+  await server.runJob('erase-deleted');
+  const left = `SELECT FROM journey_records WHERE record -> 'fields' ->> 'title' = 'Receipts'`;
+  expect(await server.rows(left)).toHaveLength(1);
 });
