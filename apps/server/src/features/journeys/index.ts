@@ -12,5 +12,5 @@ export {
   requireOwner,
   type Membership,
 } from './policy.ts';
-export { findOwnJourney, lockHead, type OwnJourney } from './queries.ts';
+export { findOwnJourney, lockHead, lockOwnJourneys, type OwnJourney } from './queries.ts';
 export { journeyRoutes } from './routes.ts';

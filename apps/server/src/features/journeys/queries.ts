@@ -15,6 +15,10 @@ export const lockHead = statement<[journeyId: string], Head>(
   `SELECT ${HEAD_COLUMNS} FROM journeys WHERE id = $1 FOR NO KEY UPDATE`,
 );
 
+export const lockOwnJourneys = statement<[ownerId: string]>(
+  'SELECT FROM journeys WHERE owner_id = $1 ORDER BY id FOR NO KEY UPDATE',
+);
+
 export const entriesAfter = statement<[journeyId: string, version: number], LedgerEntry>(`
   SELECT id, version, record, was_private AS "wasPrivate" FROM journey_records
   WHERE journey_id = $1 AND version > $2 ORDER BY version`);

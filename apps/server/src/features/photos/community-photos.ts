@@ -1,12 +1,8 @@
 import { statement, type Database } from '../../db/database.ts';
+import { lockOwnJourneys } from '../journeys/index.ts';
 import { isPresent, postsSeenBy, seesMember } from '../visibility/index.ts';
 import { avatarKey, postPhotoKey } from './photo-files.ts';
 import type { PurposeRules } from './purposes.ts';
-
-// The same lock as an item photo takes, so that all of an owner's uploads meet the quota in turn.
-const lockOwner = statement<[ownerId: string]>(
-  'SELECT FROM journeys WHERE owner_id = $1 ORDER BY id FOR NO KEY UPDATE',
-);
 
 /** `$2` is the post or member that uses a photo, and `present` is about the photo's owner. */
 const userOfPhoto = (text: string) =>
@@ -28,7 +24,8 @@ function shownWith(
   return {
     requireRoom: async () => {},
     async attach(tx, { ownerId }) {
-      await lockOwner(tx, ownerId);
+      // The same lock as an item photo takes, so that an owner's uploads meet the quota in turn.
+      await lockOwnJourneys(tx, ownerId);
     },
     async isVisible({ ownerId, target: { usedBy } }, userId, asOwner = false) {
       if (usedBy === null) return ownerId === userId;

@@ -1,7 +1,7 @@
 import { ApiError } from '@tidy/api';
 import type { GuestRole } from '@tidy/domain';
 import { statement, type Sql } from '../../db/database.ts';
-import { Guests, requireMembership, requireOwner } from '../journeys/index.ts';
+import { Guests, lockOwnJourneys, requireMembership, requireOwner } from '../journeys/index.ts';
 import { buryGuest } from '../tombstones/index.ts';
 
 export interface Guest {
@@ -21,10 +21,6 @@ const deleteGuest = statement<[journeyId: string, userId: string]>(`
     DELETE FROM calendar_feeds WHERE (journey_id, user_id) IN (TABLE gone)
   )
   SELECT FROM gone`);
-
-const lockOwnJourneys = statement<[ownerId: string]>(
-  'SELECT FROM journeys WHERE owner_id = $1 ORDER BY id FOR NO KEY UPDATE',
-);
 
 const revokeAll = statement<[ownerId: string]>(
   'DELETE FROM invitations USING journeys WHERE journeys.id = journey_id AND owner_id = $1',
