@@ -1,21 +1,11 @@
 import { createMember } from '../scripts/harness/member.ts';
-import { startServer } from '../scripts/harness/running-server.ts';
 import { card, openFeed, radio, writePost } from './testing/feed.ts';
-import { test as base, expect } from './testing/fixtures.ts';
+import { test as base, expect, serverWith } from './testing/fixtures.ts';
 import { button, choose, field, heading, text } from './testing/screens.ts';
 
 const EDITOR = 'editor@example.com';
 
-const test = base.extend({
-  server: [
-    async ({ browserName: _ }, provide) => {
-      const server = await startServer({ EDITOR_EMAILS: EDITOR });
-      await provide(server);
-      await server.stop();
-    },
-    { scope: 'worker' },
-  ],
-});
+const test = base.extend({ server: serverWith({ EDITOR_EMAILS: EDITOR }) });
 
 test('check 12, a reported post that an editor hides leaves every feed on refresh', async ({
   server,

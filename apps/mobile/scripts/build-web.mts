@@ -1,5 +1,6 @@
 // Builds the installable web app into the folder given, or dist/.
 import path from 'node:path';
+import { SERVER_PATHS } from '@tidy/domain';
 import { announceCatalogs, CATALOG_FILES, CATALOG_URL } from './web-catalogs.mts';
 import { releaseWeb } from './web-release.mts';
 
@@ -23,7 +24,7 @@ await releaseWeb({
       },
     ],
     importScripts: ['/push-worker.js', '/catalog-urls.js', '/catalog-worker.js'],
-    navigateFallbackDenylist: [/^\/(api|console|health|ready|config|\.well-known)(\/|\?|$)/],
+    navigateFallbackDenylist: [new RegExp(`^/(${SERVER_PATHS.join('|')})([/?]|$)`)],
   },
 });
 console.log(`Built the web app in ${outDir}`);

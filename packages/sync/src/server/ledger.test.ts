@@ -7,11 +7,11 @@ import { VersionedMap } from './versioned-map.ts';
 
 const SEED = { seed: 9, numRuns: 30 };
 
-it('keeps the last entry of each id in order of version, and leaves earlier maps as they were', () => {
+it('keeps the last entry of each id in order of version, and leaves earlier maps as they were', async () => {
   const writes = fc.array(fc.uniqueArray(fc.nat(40), { minLength: 1, maxLength: 3 }), {
     size: 'medium',
   });
-  fc.assert(
+  await fc.assert(
     fc.property(writes, (batches) => {
       const history = [{ map: new VersionedMap(), expected: [] }];
       let version = 0;
@@ -48,9 +48,9 @@ const itemEdit = fc.record({
   ),
 });
 
-it('derives the same journey write by write as from all of its records at once', () => {
+it('derives the same journey write by write as from all of its records at once', async () => {
   const writes = fc.array(fc.array(itemEdit, { minLength: 1, maxLength: 3 }), { minLength: 8 });
-  fc.assert(
+  await fc.assert(
     fc.property(writes, (batches) => {
       const server = memoryServer();
       const ids = server.journey().categories.flatMap((each) => itemsOf(each).map(({ id }) => id));

@@ -46,7 +46,7 @@ it('stores one of two writes from the same version, and nothing of the other', a
   const writes = await Promise.all(notes.map((text) => writeFor(robin, { notes: text })));
 
   const stored = await Promise.all(writes.map((write) => write()));
-  expect(stored.toSorted()).toEqual([false, true]);
+  expect(new Set(stored)).toEqual(new Set([false, true]));
   expect(await notesOf(robin)).toEqual(new Set([notes[stored.indexOf(true)]]));
   expect(await writes[stored.indexOf(false)]()).toBe(false);
 });
