@@ -132,6 +132,11 @@ test("quotes come in from Excel's CSV with a preview, and only once", async ({ d
   const choose = (chosen) => desk.locator('input[type=file]').setInputFiles(chosen);
   await openSection(desk, 'Quotes');
   await button(desk, 'Import a file').click();
+  await choose(file);
+  await desk.route('**/api/editor/quotes', (route) => route.abort());
+  await button(desk, 'Import 2 quotes').click();
+  await expect(desk.getByRole('alert')).toContainText('The server did not answer');
+  await desk.unroute('**/api/editor/quotes');
   await choose({ ...file, buffer: Buffer.from('a,b') });
   await expect(desk.getByRole('alert')).toContainText('No row has the headings');
   await choose(file);

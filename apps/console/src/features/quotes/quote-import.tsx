@@ -66,7 +66,10 @@ export function QuoteImport({
           icon={FileUp}
           accept=".csv,.tsv,.txt,.xlsx,text/csv"
           busy={read.isPending}
-          onFile={read.mutate}
+          onFile={(file) => {
+            add.reset();
+            read.mutate(file);
+          }}
         >
           <Trans>Choose a file</Trans>
         </FileButton>
