@@ -19,7 +19,7 @@ export { Failure, Notice } from './notice';
 export { formatCount } from './number-format';
 export { FullWindow } from './overlay';
 export { Ring, type RingProps } from './ring';
-export { OpeningRow, Row, SwitchRow } from './row';
+export { OpeningRow, Row } from './row';
 export { Screen } from './screen';
 export { Section, SectionTitle } from './section';
 export { Sheet } from './sheet';

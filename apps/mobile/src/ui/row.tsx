@@ -2,13 +2,12 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from './icon';
 import type { IconName } from './icons';
-import { Switch } from './switch';
 import { Text } from './text';
 import { size, space } from './theme';
 import type { ColorName } from './theme';
 import { Touchable } from './touchable';
 
-interface RowContentProps {
+export interface RowContentProps {
   label: string;
   icon?: IconName;
   /** Stands where the icon would, such as someone's picture. */
@@ -28,11 +27,11 @@ type RowProps = RowContentProps & { onPress?: () => void };
 
 export function Row({ onPress, ...content }: RowProps): ReactElement {
   return onPress ? (
-    <Touchable onPress={onPress} style={styles.row}>
+    <Touchable onPress={onPress} style={rowStyle}>
       <RowContent {...content} />
     </Touchable>
   ) : (
-    <View style={styles.row}>
+    <View style={rowStyle}>
       <RowContent {...content} />
     </View>
   );
@@ -43,30 +42,7 @@ export function OpeningRow(props: RowProps): ReactElement {
   return <Row trailing={<Icon name="chevron-right" color="soft" />} {...props} />;
 }
 
-interface SwitchRowProps extends Pick<RowContentProps, 'label' | 'icon' | 'detail'> {
-  on: boolean;
-  onChange: (on: boolean) => void;
-  disabled?: boolean;
-}
-
-/** The whole row is the switch, so that it is one stop with one name. */
-export function SwitchRow({ on, onChange, disabled, ...content }: SwitchRowProps): ReactElement {
-  return (
-    <Touchable
-      role="switch"
-      aria-label={content.label}
-      accessibilityHint={content.detail}
-      aria-checked={on}
-      disabled={disabled}
-      onPress={() => onChange(!on)}
-      style={styles.row}
-    >
-      <RowContent {...content} trailing={<Switch on={on} disabled={disabled} />} />
-    </Touchable>
-  );
-}
-
-function RowContent(props: RowContentProps) {
+export function RowContent(props: RowContentProps): ReactElement {
   const { label, icon, detail, value, color, valueColor = 'soft', action, trailing } = props;
   return (
     <>
@@ -92,7 +68,7 @@ function RowContent(props: RowContentProps) {
   );
 }
 
-const styles = StyleSheet.create({
+export const rowStyle = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -101,6 +77,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
   },
+}).row;
+
+const styles = StyleSheet.create({
   words: {
     flex: 1,
     flexDirection: 'row',

@@ -49,8 +49,8 @@ export function useEditJourney(): (edits: readonly Edit[]) => Promise<Edit[]> {
   );
 }
 
-export function useSyncStatus(): { waiting: number } {
-  return { waiting: useSelected(({ waiting }) => waiting) };
+export function useWaitingCount(): number {
+  return useSelected(({ waiting }) => waiting);
 }
 
 /** Why changes cannot be sent for now, if the user should know. */

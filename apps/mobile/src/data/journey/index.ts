@@ -8,7 +8,7 @@ export {
   useReadJourney,
   useSetbacks,
   useSyncObstacle,
-  useSyncStatus,
+  useWaitingCount,
 } from './hooks';
 export type { Journeys } from './journeys';
 export { useJourneySummary, useMay, usePeople, useRole } from './membership';

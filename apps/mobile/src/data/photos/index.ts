@@ -3,13 +3,7 @@ export { fileName, keepImage, readImage, type PhotoVariant } from './album';
 export type { DevicePhotos } from './device-photos';
 
 export { photosAt } from './places';
-export {
-  useDevicePhotos,
-  useItemPhotos,
-  usePhotoUri,
-  useQueuedPhotos,
-  useUnsentPhotoCount,
-} from './hooks';
+export { useDevicePhotos, useItemPhotos, useQueuedPhotos, useUnsentPhotoCount } from './hooks';
 export { itemPhotos, nextAttemptAt, type ItemPhoto } from './item-photos';
 export { byTimeTaken, type QueuedPhoto } from './queue';
 export { usePhotoUpkeep } from './use-photo-upkeep';

@@ -2,6 +2,8 @@ import { loseSession, sessionApi } from './clients';
 import { currentSession } from './session-state';
 import { saveUserFrom } from './user';
 
+// Not in this folder's index, which is part of the web's first load.
+
 export async function confirmNewAddress(code: string): Promise<void> {
   await saveUserFrom((api) => api('POST /api/me/address/confirmation', { body: { code } }));
 }

@@ -1,4 +1,3 @@
-export { confirmNewAddress, deleteAccount } from './account';
 export { publicApi, sessionApi } from './clients';
 export {
   currentSession,

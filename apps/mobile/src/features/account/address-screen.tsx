@@ -5,7 +5,8 @@ import { useState, type ReactElement } from 'react';
 import { useDraft, useJsonDraft } from '@/data/drafts';
 import { failureMessage } from '@/data/failure-message';
 import { useRemoteClient } from '@/data/remote';
-import { confirmNewAddress, useUser } from '@/data/session';
+import { useUser } from '@/data/session';
+import { confirmNewAddress } from '@/data/session/account';
 import { AddressForm, CodeForm } from '@/features/sign-in';
 import { goBack, Header, Screen, showToast, Text, TopBar } from '@/ui';
 

@@ -1,8 +1,10 @@
 import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactElement } from 'react';
 import { useRequest } from '@/data/request';
-import { deleteAccount, useUser } from '@/data/session';
-import { Button, Failure, Row, RowGroup, Sheet, Stack, SwitchRow, Text } from '@/ui';
+import { useUser } from '@/data/session';
+import { deleteAccount } from '@/data/session/account';
+import { Button, Failure, Row, RowGroup, Sheet, Stack, Text } from '@/ui';
+import { SwitchRow } from '@/ui/switch-row';
 import { Download } from './download';
 
 export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactElement {

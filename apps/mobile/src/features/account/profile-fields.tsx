@@ -1,7 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
 import { textRules } from '@tidy/domain';
 import type { ComponentProps, ReactElement } from 'react';
-import { characterCount, RowGroup, Stack, SwitchRow, TextField } from '@/ui';
+import { characterCount, RowGroup, Stack, TextField } from '@/ui';
+import { SwitchRow } from '@/ui/switch-row';
 import { goalsAudience } from './goals-audience';
 
 type FieldProps = ComponentProps<typeof TextField>;

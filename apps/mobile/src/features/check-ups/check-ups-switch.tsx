@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { setCheckUps, type Journey } from '@tidy/domain';
 import type { ReactElement } from 'react';
 import { useChange } from '@/features/journey';
-import { SwitchRow } from '@/ui';
+import { SwitchRow } from '@/ui/switch-row';
 
 export function CheckUpsSwitch({ journey }: { journey: Journey }): ReactElement {
   const { t } = useLingui();

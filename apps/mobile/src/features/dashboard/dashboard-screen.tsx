@@ -17,22 +17,48 @@ import { useToday } from '@/data/today';
 import { JourneySwitch, OverdueNotice, Setbacks, SyncPill } from '@/features/journey';
 import { useAfterFirstScreen } from '@/platform/first-screen';
 import { onVisibilityChange } from '@/platform/visibility';
-import { Header, Screen, spokenDay } from '@/ui';
+import { Header, lazyPart, Screen, spokenDay } from '@/ui';
 import { Bell } from './bell';
 import { DailyQuote } from './daily-quote';
-import {
-  BagsLine,
-  CheckUpCard,
-  DeletedItemsOffer,
-  HeldPhotos,
-  KomonoOffer,
-  Latest,
-  LeftNotice,
-  PauseNotice,
-  UnreadCounter,
-} from './lazy-parts';
 import { NextStep } from './next-step';
 import { ProgressCard, useRingsInTwoRows } from './progress-card';
+
+const HeldPhotos = lazyPart(
+  () => import('@/features/photos'),
+  (photos) => photos.HeldPhotos,
+);
+const DeletedItemsOffer = lazyPart(
+  () => import('@/features/photos'),
+  (photos) => photos.DeletedItemsOffer,
+);
+const BagsLine = lazyPart(
+  () => import('@/features/bags'),
+  (bags) => bags.BagsLine,
+);
+const PauseNotice = lazyPart(
+  () => import('@/features/plan'),
+  (plan) => plan.PauseNotice,
+);
+const KomonoOffer = lazyPart(
+  () => import('@/features/komono'),
+  (komono) => komono.KomonoOffer,
+);
+const CheckUpCard = lazyPart(
+  () => import('@/features/check-ups'),
+  (checkUps) => checkUps.CheckUpCard,
+);
+const LeftNotice = lazyPart(
+  () => import('@/features/together'),
+  (together) => together.LeftNotice,
+);
+const UnreadCounter = lazyPart(
+  () => import('./server-parts'),
+  (parts) => parts.UnreadCounter,
+);
+const Latest = lazyPart(
+  () => import('./server-parts'),
+  (parts) => parts.Latest,
+);
 
 export function DashboardScreen(): ReactElement {
   const journey = useJourney();

@@ -33,13 +33,18 @@ import {
   Card,
   IconButton,
   Inline,
+  lazyPart,
   space,
   Stack,
   Text,
   useSingleTap,
   type ColorName,
 } from '@/ui';
-import { EndOfSitting } from './lazy-parts';
+
+const EndOfSitting = lazyPart(
+  () => import('@/features/sitting'),
+  (sitting) => sitting.EndOfSitting,
+);
 
 interface NextStepProps {
   journey: Journey;

@@ -12,8 +12,9 @@ import {
   subCategoryName,
   useChange,
 } from '@/features/journey';
-import { Button, Header, RowGroup, Screen, Section, SwitchRow, TopBar } from '@/ui';
+import { Button, Header, RowGroup, Screen, Section, TopBar } from '@/ui';
 import { Chips } from '@/ui/choices';
+import { SwitchRow } from '@/ui/switch-row';
 import { NewItems } from './new-items';
 import { DateChoice, Faults, Remarks } from './remarks';
 import type { Source } from './source';

@@ -45,10 +45,10 @@ import {
   RowGroup,
   Screen,
   spokenDay,
-  SwitchRow,
   Text,
   TopBar,
 } from '@/ui';
+import { SwitchRow } from '@/ui/switch-row';
 import { AssigneeRow } from './assignee-row';
 import { HomeField } from './home-field';
 import { ItemElsewhere } from './item-elsewhere';

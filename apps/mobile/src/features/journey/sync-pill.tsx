@@ -2,7 +2,7 @@ import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
 import { Platform, View } from 'react-native';
-import { useSyncObstacle, useSyncStatus } from '@/data/journey';
+import { useSyncObstacle, useWaitingCount } from '@/data/journey';
 import { useUnsentPhotoCount } from '@/data/photos';
 import { Icon, Notice, radius, space, Text, themedStyles } from '@/ui';
 
@@ -22,7 +22,7 @@ export function SyncPill({
 function Waiting({ outdated, brief }: { outdated: boolean; brief: boolean }) {
   const { t } = useLingui();
   const styles = useStyles();
-  const waiting = useSyncStatus().waiting + useUnsentPhotoCount();
+  const waiting = useWaitingCount() + useUnsentPhotoCount();
   if (outdated && !brief) {
     return (
       <Notice

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { usePhotoUri, type PhotoVariant } from '@/data/photos';
+import { type PhotoVariant } from '@/data/photos';
 import { PictureFrame, type FrameProps } from '@/ui/picture-frame';
+import { usePhotoUri } from './use-photo-uri';
 
 export interface PictureProps extends FrameProps {
   photo: { id: string; placeholder: string };

@@ -2,12 +2,13 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useMay } from '@/data/journey';
-import { usePhotoUri, type ItemPhoto } from '@/data/photos';
+import { type ItemPhoto } from '@/data/photos';
 import { Button, IconButton, Text } from '@/ui';
 import { PhotoPager } from './photo-pager';
 import { photoName, stateName } from './photo-words';
 import { Picture } from './picture';
 import { usePhotoActions } from './use-photo-actions';
+import { usePhotoUri } from './use-photo-uri';
 
 interface ViewerProps {
   photo: ItemPhoto;

@@ -10,18 +10,9 @@ import { useRequest } from '@/data/request';
 import { useToday } from '@/data/today';
 import { categoryName, JourneySwitch } from '@/features/journey';
 import { print } from '@/platform/printer';
-import {
-  Button,
-  Failure,
-  goBack,
-  Header,
-  RowGroup,
-  Screen,
-  Section,
-  SwitchRow,
-  TopBar,
-} from '@/ui';
+import { Button, Failure, goBack, Header, RowGroup, Screen, Section, TopBar } from '@/ui';
 import { Chips, Segmented } from '@/ui/choices';
+import { SwitchRow } from '@/ui/switch-row';
 import { checklistPage } from './page';
 import { PAPERS, usualPaper, type Paper } from './papers';
 
