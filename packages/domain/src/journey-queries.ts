@@ -14,6 +14,11 @@ export function findCategory(journey: Journey, kind: CategoryKind): Category | u
   return journey.categories.find((category) => category.kind === kind);
 }
 
+/** The first that is unlocked and unfinished. */
+export function activeCategory(journey: Journey): Category | undefined {
+  return journey.categories.find(({ status }) => status === 'active');
+}
+
 export function findItem(journey: Journey, id: string): PlacedItem | undefined {
   for (const category of journey.categories) {
     for (const subCategory of category.subCategories) {

@@ -1,6 +1,6 @@
-import type { CategoryKind, Journey } from '@tidy/domain';
+import { activeCategory, type CategoryKind, type Journey } from '@tidy/domain';
 
 /** What a wide window opens beside the list until the user picks a category. */
-export function currentKind({ categories }: Journey): CategoryKind {
-  return categories.find(({ status }) => status === 'active')?.kind ?? 'clothing';
+export function currentKind(journey: Journey): CategoryKind {
+  return activeCategory(journey)?.kind ?? 'clothing';
 }

@@ -3,7 +3,7 @@ import type { CategoryKind } from '@tidy/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useMay } from '@/data/journey';
-import { Icon, Row, RowGroup, type IconName } from '@/ui';
+import { OpeningRow, RowGroup, type IconName } from '@/ui';
 
 interface ListLink {
   label: string;
@@ -32,7 +32,7 @@ export function ListLinks(): ReactElement {
   return (
     <RowGroup>
       {links.map((link) => (
-        <Row key={link.icon} {...link} trailing={<Icon name="chevron-right" color="soft" />} />
+        <OpeningRow key={link.icon} {...link} />
       ))}
     </RowGroup>
   );

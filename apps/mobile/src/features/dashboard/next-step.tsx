@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import {
+  activeCategory,
   findItem,
   isFinished,
   nextDueItem,
@@ -106,7 +107,7 @@ function NoItem({ journey }: { journey: Journey }) {
     );
   }
 
-  const empty = journey.categories.find(({ status }) => status === 'active');
+  const empty = activeCategory(journey);
   if (!empty) return null;
   const name = categoryName(empty.kind);
   return (

@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import { CATEGORY_KINDS, isCategoryKind } from '@tidy/domain';
+import { activeCategory, CATEGORY_KINDS, isCategoryKind } from '@tidy/domain';
 import type { Added } from '@tidy/domain/import';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
@@ -40,7 +40,7 @@ export function ImportScreen(): ReactElement {
   }
 
   if (result && result !== 'busy' && 'list' in result) {
-    const active = journey.categories.find(({ status }) => status === 'active');
+    const active = activeCategory(journey);
     return (
       <Preview
         source={result}

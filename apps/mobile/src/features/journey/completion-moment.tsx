@@ -1,6 +1,6 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
-import { isFinished, type Category, type Item } from '@tidy/domain';
+import { activeCategory, isFinished, type Category, type Item } from '@tidy/domain';
 import { useEffect, type ComponentType, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useRole } from '@/data/journey';
@@ -37,7 +37,7 @@ function Moment({ category, journey, undo, Keepsake }: Completion & MomentProps)
   const own = useRole() === 'owner';
   const name = categoryName(category.kind);
   const finished = isFinished(journey);
-  const next = journey.categories.find(({ status }) => status === 'active');
+  const next = activeCategory(journey);
   const nextName = next && categoryName(next.kind);
   const title = finished && own ? t`Your home is in order` : t`${name} complete`;
   const closeAnd = (act: () => void) => () => {

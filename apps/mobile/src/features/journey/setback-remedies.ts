@@ -1,5 +1,6 @@
 import { t } from '@lingui/core/macro';
 import {
+  activeCategory,
   addItem,
   addSubCategory,
   findItem,
@@ -61,8 +62,7 @@ export function remediesFor({ text, type, recordId, reason }: Setback, journey: 
     return remedies;
   }
 
-  const category =
-    journey.categories.find(({ status }) => status === 'active') ?? journey.categories[0];
+  const category = activeCategory(journey) ?? journey.categories[0];
   const subCategory = category?.subCategories[0];
   if (!category || !subCategory) return [];
   const name = categoryName(category.kind);
