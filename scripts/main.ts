@@ -55,6 +55,13 @@ const commands: Record<string, (args: string[]) => Promise<void>> = {
     becomeNodeScript('stress/run.ts', args);
   },
 
+  async samples(args) {
+    await installDependencies();
+    await provideChromium();
+    await buildWhatIsStale();
+    becomeNodeScript('e2e/testing/samples/make.ts', args);
+  },
+
   async format() {
     await installDependencies();
     await run(['prettier', '--write', '--list-different', '.']);

@@ -1,19 +1,39 @@
-// e2e/testing/make-samples.ts runs this under Jest, the only place here where the phone's code runs.
+// `npm run samples` runs this under Jest, the only place here where the phone's code runs.
+import { randomUUID } from 'node:crypto';
 import { screen } from '@testing-library/react-native';
 import { itemsOf, tickItem } from '@tidy/domain';
-import { addMember, fill, press, renderApp, setOnline } from '.';
+import { everyKindOfEdit, memoryServer } from '@tidy/sync/testing';
+import { addGuest, addMember, fill, pass, press, renderApp, setOnline } from '.';
 import { savePhoneStore } from './phone-store';
 
-test('a phone holds a tick from the server, and an unsent note and photo', async () => {
+jest.mock('@tidy/api/live', () => ({ openLive: () => () => {} }));
+
+test('a phone holds three journeys, a sitting under way, and an unsent note and photo', async () => {
   const ada = addMember();
-  const [item] = itemsOf(ada.server.journey().categories[0]);
+  const [item, second] = itemsOf(ada.server.journey().categories[0]);
   ada.server.edit(tickItem(item, new Date()));
-  await renderApp(`/items/${item.id}`, { as: ada });
-  await screen.findByRole('heading', { name: item.title });
+  for (const editsFor of everyKindOfEdit(new Date(), randomUUID)) {
+    ada.server.edit(editsFor(ada.server.journey()));
+  }
+  ada.server.addFarewellPhoto(randomUUID(), ada.server.journey().farewells[0].id);
+  ada.earlier = [memoryServer({ newId: randomUUID })];
+  const bo = addMember({ email: 'bo@example.com', displayName: 'Bo', newId: randomUUID });
+  addGuest(bo, ada, 'helper');
+
+  await renderApp('/', { as: ada });
+  for (const { journeyId } of [...ada.earlier, bo.server, ada.server]) {
+    await renderApp(`/journeys/${journeyId}/home`);
+    await screen.findByText(/^Good morning/);
+    await pass(1000);
+  }
   await setOnline(false);
+  await renderApp(`/items/${second.id}`);
+  await press('Start tidying');
+  await press('Begin');
+  await renderApp(`/items/${item.id}`);
   await fill('Notes', 'Written offline');
   await press('Add photo, before');
   await press('Choose from library');
   expect(await screen.findByRole('button', { name: 'Before photo 1, Pending' })).toBeOnTheScreen();
-  savePhoneStore(process.env.SAMPLES);
+  await savePhoneStore(process.env.SAMPLES);
 });

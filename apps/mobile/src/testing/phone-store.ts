@@ -1,16 +1,25 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gunzipSync, gzipSync } from 'node:zlib';
-import { reloadSession } from '@/data/session/session-state';
+import type { Journey } from '@tidy/domain';
+import { openJourneys } from '@/data/journey/journeys';
+import { currentSession, reloadSession } from '@/data/session/session-state';
 import { disk } from './native/files';
 import { dumpDatabases, loadDatabases } from './native/sqlite';
 import { keychain, preferences } from './native/stores';
 
 const FILE = 'phone-store.json.gz';
 
-/** Saves all that the app has stored on the phone. */
-export function savePhoneStore(folder: string): void {
+/** Each journey on the phone, read as after a restart. */
+export function heldJourneys(): Promise<Journey[]> {
+  const connections = openJourneys(currentSession()).held();
+  return Promise.all(connections.map(async ({ load }) => (await load()).snapshot().journey));
+}
+
+/** Saves all that the app has stored on the phone, and the journeys that it made of that. */
+export async function savePhoneStore(folder: string): Promise<void> {
   const store = {
+    journeys: await heldJourneys(),
     databases: dumpDatabases(),
     keychain: [...keychain],
     preferences: [...preferences],
@@ -19,11 +28,13 @@ export function savePhoneStore(folder: string): void {
   writeFileSync(join(folder, FILE), gzipSync(JSON.stringify(store)));
 }
 
-export function loadPhoneStore(folder: string): void {
+/** Gives the journeys as they were saved, which the first release's sample lacks. */
+export function loadPhoneStore(folder: string): Journey[] | undefined {
   const store = JSON.parse(String(gunzipSync(readFileSync(join(folder, FILE)))));
   loadDatabases(store.databases);
   for (const [key, text] of store.keychain) keychain.set(key, text);
   for (const [key, text] of store.preferences) preferences.set(key, text);
   for (const [uri, bytes] of store.files) disk.files.set(uri, Uint8Array.from(bytes));
   reloadSession();
+  return store.journeys;
 }

@@ -17,6 +17,8 @@ import {
 import { disk } from '@/testing/native/files';
 import { afterRestoreSignIn, firstItem, tidy, WORK } from './testing/tidying';
 
+jest.mock('@tidy/api/live', () => ({ openLive: () => () => {} }));
+
 const backupOf = (account) => ({ ...account, earlier: [] });
 
 async function beginAnew(account, name) {

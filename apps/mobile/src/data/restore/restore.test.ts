@@ -1,17 +1,10 @@
-import { readdirSync } from 'node:fs';
-import { join } from 'node:path';
 import { screen, waitFor } from '@testing-library/react-native';
-import { addedFields, buildJourney } from '@tidy/domain';
-import { memoryServer } from '@tidy/sync/testing';
-import { openReplicaStorage } from '@/platform/replica-storage';
-import { addMember, backend, fill, mockApi, press, refuse, renderApp, setOnline } from '@/testing';
+import { writeNotes } from '@tidy/domain';
+import { accountOf, addMember, backend, fill, mockApi, press, refuse, renderApp } from '@/testing';
 import { disk } from '@/testing/native/files';
-import { loadPhoneStore } from '@/testing/phone-store';
 import { NO_LIST, storedJourneyList } from '../journey-list';
-import { currentSession } from '../session/session-state';
+import { earlierJourney } from './earlier-journey';
 import { afterRestoreSignIn, firstItem, tidy, WORK } from './testing/tidying';
-
-const SAMPLES = join(__dirname, '../../../../../samples');
 
 test('a photo that the restored server lacks is uploaded again', async () => {
   const ada = addMember();
@@ -45,6 +38,19 @@ test.each([
   expect([...disk.files.keys()].filter((uri) => !uri.includes(again.user.id))).toEqual([]);
 });
 
+test('a journey that an earlier release set aside goes into the new one', async () => {
+  const former = addMember({ email: 'former@example.com' });
+  former.server.edit(writeNotes(firstItem(former), 'Two bags'));
+  const ada = accountOf('ada@example.com');
+  const journey = former.server.journey();
+  earlierJourney(ada.user.id).write({ user: former.user, journey, queuedPhotos: [] });
+  await renderApp('/', { as: ada });
+  await screen.findByText('Your work is still on this device');
+  await press('Start my journey');
+  await press('Not now');
+  await waitFor(() => expect(firstItem(ada).notes).toBe('Two bags'));
+});
+
 test('a journey begun after the backup is begun again, and the earlier one stays as it was', async () => {
   const ada = addMember();
   const backup = { ...ada, user: { ...ada.user }, earlier: [] };
@@ -75,26 +81,4 @@ test('an app too old for the server says so, and keeps its queue', async () => {
   mockApi.resetHandlers();
   await renderApp();
   await waitFor(() => expect(firstItem(ada).notes).toBe('Kept for later'));
-});
-
-test.each(readdirSync(SAMPLES))("the phone's store of %s opens whole", async (name) => {
-  loadPhoneStore(join(SAMPLES, name));
-  const { token, user } = currentSession();
-  const ada = { user, server: memoryServer({ journeyId: user.journeyId }) };
-  ada.server.restore(ada.server.ledger());
-  backend.accounts.set(user.email, ada);
-  backend.sessions.set(token, ada);
-  await setOnline(false);
-  await renderApp(`/items/${firstItem(ada).id}`);
-  expect(await screen.findByLabelText('Notes')).toHaveDisplayValue('Written offline');
-  const { rows } = await (await openReplicaStorage(user.id)).load();
-  const stored = buildJourney(
-    rows.filter(({ table }) => table === 'records').map(({ value }) => value),
-  );
-  expect(stored).toMatchObject({ ...addedFields.plan, sittings: [], bags: [], checkUps: [] });
-  expect(stored.categories[0].subCategories[0].items[0]).toMatchObject(addedFields.item);
-
-  await setOnline(true);
-  const sent = { done: true, notes: 'Written offline', photos: [{ phase: 'before' }] };
-  await waitFor(() => expect(firstItem(ada)).toMatchObject(sent));
 });
