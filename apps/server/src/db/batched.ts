@@ -21,15 +21,17 @@ export function batched<Asked, Row extends Numbered>(
   const loaders = new WeakMap<Sql, DataLoader<Asked, Row | undefined>>();
 
   function loaderFor(sql: Sql): DataLoader<Asked, Row | undefined> {
-    let running: Promise<unknown> | undefined;
+    let latest: Promise<unknown> = Promise.resolve();
+    let running = 0;
     const batchScheduleFn = (send: () => void): void => {
-      if (running) void Promise.race([running, sleep(PATIENCE)]).then(() => setImmediate(send));
+      if (running > 0) void Promise.race([latest, sleep(PATIENCE)]).then(() => setImmediate(send));
       else setImmediate(send);
     };
     const loader = new DataLoader<Asked, Row | undefined>(
       async (all) => {
         const answer = run(sql, all);
-        running = Promise.allSettled([answer]).then(() => (running = undefined));
+        running += 1;
+        latest = Promise.allSettled([answer]).then(() => (running -= 1));
         const rows = new Map((await answer).map((row) => [row.nth, row]));
         return all.map((_, index) => rows.get(index + 1));
       },

@@ -6,7 +6,7 @@ import { withStartingPlan } from '@tidy/domain/planner';
 import type { SyncReply, SyncRequest } from '@tidy/sync/protocol';
 import { answerIfIdle, answerSync, emptyLedger, entriesFor, foldEntries } from '@tidy/sync/server';
 import type { Sql } from '../../db/database.ts';
-import { appendEntries } from './append.ts';
+import { appendLocked } from './append.ts';
 import { Journeys } from './entities.ts';
 import type { Ledgers } from './ledgers.ts';
 import { impossiblePlan } from './impossible-plan.ts';
@@ -33,7 +33,7 @@ export async function createJourney(
   const journey = { id, ownerId, name, version: emptyLedger.version, createdAt: new Date(now) };
   await tx.manager.insert(Journeys, journey);
   const entries = entriesFor(emptyLedger, records);
-  await appendEntries(tx, journey, { entries, ledger: foldEntries(emptyLedger, entries) }, now);
+  await appendLocked(tx, journey, { entries, ledger: foldEntries(emptyLedger, entries) }, now);
   // Reminders read only the agenda, which the journey's next change writes anew.
   if (outset.dormant) await tx.manager.update(Journeys, id, { agenda: [] });
   return id;

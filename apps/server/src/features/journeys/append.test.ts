@@ -51,6 +51,30 @@ it('stores one of two writes from the same version, and nothing of the other', a
   expect(await writes[stored.indexOf(false)]()).toBe(false);
 });
 
+it('keeps a large write apart from the others', async () => {
+  const [robin, sam] = [await newTidier(server), await newTidier(server)];
+  const long = 'x'.repeat(10_000);
+  const writes = [await writeFor(robin, { notes: long }), await writeFor(sam, { notes: 'Short' })];
+
+  using query = vi.spyOn(db, 'query');
+  expect(await Promise.all(writes.map((write) => write()))).toEqual([true, true]);
+  expect(query).toHaveBeenCalledTimes(2);
+  expect(await notesOf(robin)).toEqual(new Set([long]));
+});
+
+it('fails a locked write whose journey has moved since it was decided', async () => {
+  const { journeyId, item } = await newTidier(server);
+  const ledgers = new Ledgers(db);
+  const note = (tx, notes, meanwhile) =>
+    ledgers.writeLocked(tx, journeyId, server.clock(), async (ledger) => {
+      await meanwhile?.();
+      return { entries: editLedger(ledger, [{ type: 'item', id: item.id, set: { notes } }], 1) };
+    });
+
+  const nested = db.transaction((tx) => note(tx, 'Outer', () => note(tx, 'Inner')));
+  await expect(nested).rejects.toThrow('changed under a write');
+});
+
 it.runIf(db.kind === 'postgres')('lets no write wait for a journey that is locked', async () => {
   const [robin, sam] = [await newTidier(server), await newTidier(server)];
   const writes = await Promise.all([robin, sam].map((each) => writeFor(each, { notes: 'Now' })));

@@ -17,14 +17,17 @@ interface Write {
 }
 
 const MOST_WRITES = 20;
+/** In UTF-16 units. A larger write goes alone, or others would wait for it and could fail with it. */
+const MOST_SHARED_LENGTH = 64_000;
 
 /**
- * It passes over a journey that is locked, so that no write waits for another journey's and two
- * batches cannot deadlock. Of two writes to one journey, the UPDATE takes one.
+ * It passes over a journey that is locked, so that the rest need not wait for that lock and two
+ * batches cannot deadlock. Of two writes to one journey, the UPDATE takes one. Its ANY keeps the
+ * planner, which expects a hundred writes, from reading the whole table.
  */
 export const append = statement<[writes: string], Numbered>(`
   WITH locked AS MATERIALIZED (
-    SELECT write.*, journey.completed AS earlier
+    SELECT write.*, ordinality::integer AS nth, journey.completed AS earlier
     FROM ROWS FROM (jsonb_to_recordset($1) AS (id uuid, base integer, version integer,
       entries jsonb, at timestamptz, completed text[], agenda jsonb)) WITH ORDINALITY write,
     LATERAL (
@@ -36,7 +39,7 @@ export const append = statement<[writes: string], Numbered>(`
     UPDATE journeys
     SET version = locked.version, completed = locked.completed, agenda = locked.agenda
     FROM locked WHERE journeys.id = locked.id AND journeys.id = ANY (ARRAY(SELECT id FROM locked))
-    RETURNING locked.*, owner_id
+    RETURNING nth, locked.id, owner_id, entries, at, locked.completed, earlier
   ),
   told AS (${notifySql({
     kind: 'milestone',
@@ -55,11 +58,18 @@ export const append = statement<[writes: string], Numbered>(`
     SET version = excluded.version, record = excluded.record, written_at = excluded.written_at,
       was_private = excluded.was_private
   )
-  SELECT ordinality::integer AS nth FROM moved`);
+  SELECT nth FROM moved`);
 
-const appendOne = batched(MOST_WRITES, (sql, writes: readonly Write[]) =>
-  append(sql, JSON.stringify(writes)),
-);
+const appendAll = (sql: Sql, writes: readonly string[]): Promise<Numbered[]> =>
+  append(sql, `[${writes.join()}]`);
+
+const appendWithOthers = batched(MOST_WRITES, appendAll);
+
+async function store(sql: Sql, write: Write): Promise<boolean> {
+  const json = JSON.stringify(write);
+  if (json.length > MOST_SHARED_LENGTH) return (await appendAll(sql, [json])).length > 0;
+  return (await appendWithOthers(sql, json)) !== undefined;
+}
 
 /**
  * Moves the journey's counter and stores the entries that lead to `after`, in one statement.
@@ -75,7 +85,7 @@ export async function appendEntries(
   if (entries.length === 0) return true;
   const journey = journeyOf(after);
   const completed = journey?.categories.filter(({ status }) => status === 'completed') ?? [];
-  const moved = await appendOne(sql, {
+  return store(sql, {
     id,
     base: version,
     version: after.version,
@@ -84,5 +94,9 @@ export async function appendEntries(
     completed: completed.map(({ kind }) => kind),
     agenda: journey ? agendaOf(journey) : [],
   });
-  return moved !== undefined;
+}
+
+/** For a transaction that holds the journey's lock, where nothing may have moved its counter. */
+export async function appendLocked(...write: Parameters<typeof appendEntries>): Promise<void> {
+  if (!(await appendEntries(...write))) throw new Error('A locked journey changed under a write.');
 }

@@ -1,7 +1,7 @@
 import { emptyLedger, foldEntries, type Ledger, type LedgerEntry } from '@tidy/sync/server';
 import { LRUCache } from 'lru-cache';
 import type { Database, Sql } from '../../db/database.ts';
-import { appendEntries } from './append.ts';
+import { appendEntries, appendLocked } from './append.ts';
 import { noSuchJourney } from './policy.ts';
 import { entriesAfter, lockHead, type Head } from './queries.ts';
 
@@ -61,7 +61,7 @@ export class Ledgers {
     const before = await this.#load(tx, head);
     const result = await decide(before, head);
     const { entries } = result;
-    await appendEntries(tx, head, { entries, ledger: foldEntries(before, entries) }, now);
+    await appendLocked(tx, head, { entries, ledger: foldEntries(before, entries) }, now);
     return result;
   }
 
