@@ -10,11 +10,11 @@ type Find = (id: string) => JourneyRecord | undefined;
 const MOST_CHANGED = 10;
 
 /** A list's view needs only the plan, its category and what it holds. */
-function rebuildList(journey: Journey, list: SubCategory, find: Find): SubCategory {
+function rebuildList(journey: Journey, list: SubCategory, find: Find): SubCategory | undefined {
   const ids = [journey.id, list.categoryId, list.id];
   for (const { id, photos } of list.items) ids.push(id, ...photos.map((photo) => photo.id));
   const alone = buildJourney(ids.map(find).filter((record) => record !== undefined));
-  return alone?.categories[0]?.subCategories[0] ?? list;
+  return alone?.categories[0]?.subCategories[0];
 }
 
 /**
@@ -27,20 +27,20 @@ export function reviseJourney(
   find: Find,
 ): Journey | undefined {
   if (changed.length > MOST_CHANGED) return undefined;
-  const stale = new Set<SubCategory>();
+  const rebuilt = new Map<SubCategory, SubCategory>();
   for (const { id } of changed) {
     const record = find(id);
     if (record?.type !== 'item' || record.fields.deleted) return undefined;
     const list = findItem(journey, id)?.subCategory;
     if (list?.id !== record.fields.subCategoryId) return undefined;
-    stale.add(list);
+    const anew = rebuilt.get(list) ?? rebuildList(journey, list, find);
+    if (!anew) return undefined;
+    rebuilt.set(list, anew);
   }
 
   const categories = journey.categories.map((category): Category => {
-    if (!category.subCategories.some((list) => stale.has(list))) return category;
-    const subCategories = category.subCategories.map((list) =>
-      stale.has(list) ? rebuildList(journey, list, find) : list,
-    );
+    if (!category.subCategories.some((list) => rebuilt.has(list))) return category;
+    const subCategories = category.subCategories.map((list) => rebuilt.get(list) ?? list);
     const progress = categoryProgress(subCategories, category.status !== 'locked');
     return { ...category, ...progress, subCategories };
   });

@@ -47,11 +47,13 @@ export class VersionedMap<Entry extends Versioned> {
 
   /** `later` is in order of version, and all of it is newer than what is here. */
   with(later: readonly Entry[]): VersionedMap<Entry> {
+    const last = later.at(-1);
+    if (!last) return this;
     const next = new VersionedMap<Entry>();
     // At the square root, copying the recent ones each time costs as much as settling them does.
     if ((this.#recent.size + later.length) ** 2 > this.#settled.size) {
       next.#settled = joined(this.#settled, [...this.#recent.values(), ...later]);
-      next.#settledVersion = later.at(-1)?.version ?? Infinity;
+      next.#settledVersion = last.version;
     } else {
       next.#settled = this.#settled;
       next.#settledVersion = this.#settledVersion;

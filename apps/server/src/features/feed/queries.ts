@@ -11,39 +11,48 @@ export interface FeedRow {
 
 type Paging = [viewerId: string, ...Position];
 
+/** The entries of a list, with the column that names each one's post and where that post is. */
+interface Source {
+  table: string;
+  postId: string;
+  posts: string;
+}
+
+const POSTS: Source = { table: 'posts', postId: 'id', posts: '(SELECT entry.*)' };
+const TIMELINES: Source = { table: 'timelines', postId: 'post_id', posts: 'posts' };
+
 /**
- * Walks one index and looks up what each entry lacks. The inner LIMIT keeps the planner to that, so a
- * page costs the same however many posts there are.
+ * Walks one index and looks up what each entry lacks. The inner LIMIT keeps the planner to that,
+ * so a page costs the same however many posts there are.
  */
-function walk(table: string, postId: string, condition: string): string {
-  const posts = table === 'posts' ? '(SELECT entry.*)' : 'posts';
+function walk({ table, postId, posts }: Source, condition: string): string {
   return `SELECT to_json(seen)::text AS seen FROM ${table} entry, LATERAL (
       SELECT ${POST_COLUMNS} FROM ${postsSeenBy('$1', posts)} WHERE post.id = entry.${postId} LIMIT 1
     ) seen
     WHERE ${condition} AND ${nextPage('entry.created_at', `entry.${postId}`, 'newest')}`;
 }
 
-const feed = (table: string, postId: string, condition: string) => ({
-  all: statement<Paging, FeedRow>(walk(table, postId, condition)),
+const feed = (source: Source, condition: string) => ({
+  all: statement<Paging, FeedRow>(walk(source, condition)),
   ofType: statement<[...Paging, type: PostType], FeedRow>(
-    walk(table, postId, `${condition} AND entry.type = $4`),
+    walk(source, `${condition} AND entry.type = $4`),
   ),
 });
 
 export const feeds = {
-  everyone: feed('posts', 'id', 'true'),
-  following: feed('timelines', 'post_id', 'entry.reader_id = $1'),
+  everyone: feed(POSTS, 'true'),
+  following: feed(TIMELINES, 'entry.reader_id = $1'),
 };
 
 export const postsByAuthor = statement<[...Paging, authorId: string], FeedRow>(
-  walk('posts', 'id', 'entry.author_id = $4'),
+  walk(POSTS, 'entry.author_id = $4'),
 );
 
 // Word for word as in the index `posts_by_copy`. OFFSET 0 keeps the planner from choosing another.
 const ORIGINALS = `'$[*].copyOf ? (@ != null)'`;
-const WITH_COPY = `(SELECT id, author_id, created_at FROM posts
+const WITH_COPY = `(SELECT * FROM posts
   WHERE photos @? ${ORIGINALS} AND jsonb_path_query_array(photos, ${ORIGINALS}) ? $4 OFFSET 0)`;
 
 export const ownPostsWithCopy = statement<[...Paging, photoId: string], FeedRow>(
-  walk(WITH_COPY, 'id', 'entry.author_id = $1'),
+  walk({ ...POSTS, table: WITH_COPY }, 'entry.author_id = $1'),
 );
