@@ -49,8 +49,10 @@ test('an editor hides, restores, suspends and reinstates, and the log tells of i
   const show = (name) => desk.getByRole('radio', { name }).check();
   await expect(card).toContainText(markup);
   await expect(card).toContainText('<b>An advert</b>');
+  await expect(card).toContainText('Spam reported by Ada');
 
   await press('Hide');
+  await expect(desk.getByText('Hidden · Post by <i>Jo</i>')).toBeVisible();
   await expect(card).toBeHidden();
   expect(await sees(member, post)).toBe(false);
   await show('Hidden');

@@ -5,13 +5,14 @@ import { configure } from 'arktype/config';
 import { StrictMode } from 'react';
 import { createRoot } from 'react-dom/client';
 import { Router } from 'wouter';
+// Before the features, so that their rules win over the shared ones.
+import './styles/base.css';
+import './styles/controls.css';
+import './styles/layout.css';
 import { Console } from './console.tsx';
 import { queryClient } from './data/session.ts';
 import { messages } from './locales/en.po';
 import { applyTokens } from './styles/tokens.ts';
-import './styles/base.css';
-import './styles/controls.css';
-import './styles/layout.css';
 
 // The content security policy forbids compiling code at run time.
 configure({ jitless: true });

@@ -16,6 +16,8 @@
   --sans: system-ui, sans-serif;
   --serif: Newsreader, serif;
   --hairline: var(--stroke-hairline) solid var(--line);
+  /* What takes the focus scrolls clear of a toast. */
+  scroll-padding-bottom: var(--size-textArea);
 }
 
 * {

@@ -40,6 +40,11 @@
 .button.danger {
   color: var(--danger);
 }
+.button.destructive {
+  border-color: var(--danger);
+  background: var(--danger);
+  color: var(--onAccent);
+}
 
 .field {
   display: grid;
@@ -119,7 +124,7 @@
 .badge,
 .count {
   padding: var(--space-xs) var(--space-md);
-  border-radius: var(--radius-round);
+  border-radius: var(--radius-control);
   background: var(--sunken);
   color: var(--soft);
   font: 600 var(--text-caption) var(--sans);
@@ -163,6 +168,9 @@ dialog {
   border-radius: var(--radius-control);
   background: var(--ink);
   color: var(--paper);
+  p {
+    padding: var(--space-sm) 0;
+  }
   .button {
     flex: none;
     background: none;

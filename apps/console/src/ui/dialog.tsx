@@ -53,16 +53,17 @@ export function DialogActions({
 
 export function Confirm({
   action,
+  destructive,
   onConfirm,
   children,
   ...dialog
-}: DialogProps & { action: string; onConfirm: () => void }): ReactNode {
+}: DialogProps & { action: string; destructive?: boolean; onConfirm: () => void }): ReactNode {
   return (
     <Dialog {...dialog}>
       <p>{children}</p>
       <DialogActions onClose={dialog.onClose}>
         <Button
-          look="primary"
+          look={destructive ? 'destructive' : 'primary'}
           onClick={() => {
             dialog.onClose();
             onConfirm();

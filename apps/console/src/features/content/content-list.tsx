@@ -59,16 +59,16 @@ export function ContentList({ editorId }: { editorId: string }): ReactNode {
                 <Newspaper />
               </div>
             )}
-            <div className="row grow">
-              <div className="grow">
-                <Link className="heading" href={`/content/${item.id}`}>
-                  {item.title || t`Untitled`}
-                </Link>
+            <div className="grow">
+              <Link className="heading" href={`/content/${item.id}`}>
+                {item.title || t`Untitled`}
+              </Link>
+              <div className="row">
                 <p className="small">
                   {kicker(item)} · {readingTime(item.readingMinutes)}
                 </p>
+                <StatusBadges item={item} />
               </div>
-              <StatusBadges item={item} />
             </div>
           </li>
         )}

@@ -1,7 +1,8 @@
 import { Trans, useLingui } from '@lingui/react/macro';
 import { useQuery } from '@tanstack/react-query';
 import { hasErrorCode, isOutage } from '@tidy/api';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { flushSync } from 'react-dom';
 import { useStore } from 'zustand';
 import { failureMessage } from '../../data/messages.ts';
 import { api } from '../../data/session.ts';
@@ -36,7 +37,14 @@ export function ContentPage({ id, editorId }: { id: string; editorId: string }):
   });
   useEffect(() => void saver.save(), [saver]);
 
-  const title = item ? t`Edit` : t`New draft`;
+  const form = useRef<HTMLDivElement>(null);
+  const [required, setRequired] = useState(false);
+  function showWhatIsMissing(): void {
+    flushSync(() => setRequired(true));
+    form.current?.querySelector<HTMLElement>('[aria-invalid=true]')?.focus();
+  }
+
+  const editing = draft.kind === 'news' ? t`Edit news` : t`Edit article`;
   if (!query.data && !item && !unsaved)
     return (
       <Page title={t`Edit`} wide>
@@ -48,7 +56,7 @@ export function ContentPage({ id, editorId }: { id: string; editorId: string }):
   return (
     <Page
       wide
-      title={title}
+      title={item ? editing : t`New draft`}
       lead={
         <div className="row">
           <StatusBadges item={item} />
@@ -57,7 +65,7 @@ export function ContentPage({ id, editorId }: { id: string; editorId: string }):
           </span>
         </div>
       }
-      actions={<Publishing id={id} saver={saver} />}
+      actions={<Publishing id={id} saver={saver} onUnwritten={showWhatIsMissing} />}
     >
       {error !== null && (
         <Notice>
@@ -73,8 +81,8 @@ export function ContentPage({ id, editorId }: { id: string; editorId: string }):
       )}
       {theirs && <Conflict saver={saver} />}
       <div className="desk">
-        <div className="stack">
-          <DraftForm saver={saver} />
+        <div ref={form} className="stack">
+          <DraftForm saver={saver} required={required} />
           {(item || unsaved) && (
             <div>
               <DeleteDraft saver={saver} />

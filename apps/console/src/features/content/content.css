@@ -15,6 +15,9 @@
       inset: 0;
     }
   }
+  .row {
+    margin-top: var(--space-xs);
+  }
   .thumbnail {
     display: grid;
     flex: none;
@@ -36,7 +39,7 @@
     flex: 1 1 var(--size-roomyPhone);
   }
   textarea {
-    min-height: var(--size-roomyPhone);
+    min-height: calc(3 * var(--size-textArea));
     field-sizing: content;
   }
   > section {

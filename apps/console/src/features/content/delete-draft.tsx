@@ -18,6 +18,7 @@ export function DeleteDraft({ saver }: { saver: DraftSaver }): ReactNode {
       </Button>
       {asking && (
         <Confirm
+          destructive
           title={t`Delete this for good?`}
           action={t`Delete`}
           onConfirm={() => remove.mutate()}

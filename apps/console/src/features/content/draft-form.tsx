@@ -13,7 +13,13 @@ import type { DraftSaver } from './draft-saver.ts';
 import { categoryName, kindName } from './labels.tsx';
 import { uploadPicture } from './upload-picture.ts';
 
-export function DraftForm({ saver: { store, edit } }: { saver: DraftSaver }): ReactNode {
+interface DraftFormProps {
+  saver: DraftSaver;
+  /** A draft may lack its title and text until someone tries to publish it. */
+  required: boolean;
+}
+
+export function DraftForm({ saver: { store, edit }, required }: DraftFormProps): ReactNode {
   const { t } = useLingui();
   const draft = useStore(store, (state) => state.draft);
   const upload = useAction(uploadPicture, { inForm: true, onDone: (imageId) => edit({ imageId }) });
@@ -21,13 +27,18 @@ export function DraftForm({ saver: { store, edit } }: { saver: DraftSaver }): Re
     kind,
     categoryName(kind),
   ]);
+  const missing = (text: string): boolean => required && !text.trim();
   return (
     <>
       <Field
         label={t`Title`}
         value={draft.title}
         onChange={(title) => edit({ title })}
-        error={textError(textRules.contentTitle, draft.title)}
+        error={
+          missing(draft.title)
+            ? t`Write a title before you publish.`
+            : textError(textRules.contentTitle, draft.title)
+        }
       />
       <div className="row choices">
         <Chips<ContentDraft['kind']>
@@ -76,7 +87,11 @@ export function DraftForm({ saver: { store, edit } }: { saver: DraftSaver }): Re
         rows={18}
         value={draft.bodyMarkdown}
         onChange={(bodyMarkdown) => edit({ bodyMarkdown })}
-        error={textError(textRules.contentBody, draft.bodyMarkdown)}
+        error={
+          missing(draft.bodyMarkdown)
+            ? t`Write some text before you publish.`
+            : textError(textRules.contentBody, draft.bodyMarkdown)
+        }
         hint={t`## Heading, **bold**, *italic*, - list, > quotation, [link](https://example.com) or [screen](/checklists/books)`}
       />
     </>

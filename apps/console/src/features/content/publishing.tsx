@@ -1,6 +1,7 @@
 import { Trans, useLingui } from '@lingui/react/macro';
 import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
+import { formatMoment } from '../../data/messages.ts';
 import { api } from '../../data/session.ts';
 import { useAction } from '../../data/use-action.ts';
 import { Button } from '../../ui/button.tsx';
@@ -9,7 +10,14 @@ import { showToast } from '../../ui/toast.tsx';
 import type { DraftSaver } from './draft-saver.ts';
 import { ScheduleDialog } from './schedule-dialog.tsx';
 
-export function Publishing({ id, saver }: { id: string; saver: DraftSaver }): ReactNode {
+interface PublishingProps {
+  id: string;
+  saver: DraftSaver;
+  /** The title or the text is still missing. */
+  onUnwritten: () => void;
+}
+
+export function Publishing({ id, saver, onUnwritten }: PublishingProps): ReactNode {
   const { t } = useLingui();
   const { draft, item, unsaved } = useStore(saver.store);
   const [dialog, setDialog] = useState<'news' | 'schedule' | null>(null);
@@ -20,7 +28,9 @@ export function Publishing({ id, saver }: { id: string; saver: DraftSaver }): Re
     if (!(await saver.save())) return showToast(t`This cannot be published until it is saved.`);
     const body = { version: saver.store.getState().version, ...when };
     saver.receive(await api('PUT /api/editor/content/:id/publication', { params, body }));
-    return showToast(when.at ? t`It will appear by itself.` : t`Members can read it now.`);
+    if (!when.at) return showToast(t`Members can read it now.`);
+    const moment = formatMoment(when.at);
+    return showToast(t`Members can read it from ${moment}.`);
   });
   const unpublish = useAction(() => api('DELETE /api/editor/content/:id/publication', { params }), {
     onDone: () => showToast(t`It is a draft again.`),
@@ -28,7 +38,7 @@ export function Publishing({ id, saver }: { id: string; saver: DraftSaver }): Re
 
   function whenWritten(act: () => void): void {
     if (draft.title.trim() && draft.bodyMarkdown.trim()) act();
-    else showToast(t`Write a title and some text first.`);
+    else onUnwritten();
   }
 
   const status = item?.status ?? 'draft';
@@ -47,18 +57,22 @@ export function Publishing({ id, saver }: { id: string; saver: DraftSaver }): Re
           {scheduledAt ? t`Reschedule` : t`Schedule`}
         </Button>
       )}
-      {scheduledAt && changed && (
-        <Button onClick={() => whenWritten(() => publish.mutate({ at: scheduledAt }))}>
-          <Trans>Schedule changes</Trans>
-        </Button>
-      )}
       <Button
-        look="primary"
+        look={scheduledAt ? 'outline' : 'primary'}
         busy={publish.isPending || (status === 'published' && !changed)}
         onClick={() => whenWritten(() => (notifies ? setDialog('news') : publish.mutate({})))}
       >
-        {status === 'published' ? t`Publish changes` : t`Publish`}
+        {{ draft: t`Publish`, scheduled: t`Publish now`, published: t`Publish changes` }[status]}
       </Button>
+      {scheduledAt && changed && (
+        <Button
+          look="primary"
+          busy={publish.isPending}
+          onClick={() => whenWritten(() => publish.mutate({ at: scheduledAt }))}
+        >
+          <Trans>Schedule changes</Trans>
+        </Button>
+      )}
       {dialog === 'news' && (
         <Confirm
           title={t`Publish this news?`}

@@ -68,7 +68,8 @@ export function CaseCard(props: CaseCardProps): ReactNode {
           )}
           {reports.map(({ id, reason, note, reporterName }) => (
             <li key={id}>
-              <strong>{reasonName(reason)}</strong> <span className="small">{reporterName}</span>
+              <strong>{reasonName(reason)}</strong>{' '}
+              <span className="small">{t`reported by ${reporterName}`}</span>
               <p className="as-typed">{note}</p>
             </li>
           ))}
@@ -111,6 +112,7 @@ function Decisions({ item, busy, onDecide }: CaseCardProps): ReactNode {
       )}
       {asking && (
         <Confirm
+          destructive
           title={t`Suspend ${name}?`}
           action={t`Suspend`}
           onConfirm={() => onDecide('suspend')}

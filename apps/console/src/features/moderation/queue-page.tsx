@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import type { CaseView, Decision } from '@tidy/api';
+import type { CaseView, Decision, ModerationCase } from '@tidy/api';
 import { CircleCheck } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
 import { useLocation } from 'wouter';
@@ -12,8 +12,13 @@ import { Empty, Page } from '../../ui/page.tsx';
 import { PagedList } from '../../ui/paged-list.tsx';
 import { showToast } from '../../ui/toast.tsx';
 import { CaseCard } from './case-card.tsx';
-import { actionName } from './labels.ts';
+import { actionName, targetTitle } from './labels.ts';
 import './moderation.css';
+
+interface Verdict {
+  action: Decision['action'];
+  item: ModerationCase;
+}
 
 const COUNT_INTERVAL_MS = 60_000;
 
@@ -34,13 +39,18 @@ export function QueuePage(): ReactNode {
   const pages = usePages(['cases', view], (query) =>
     api('GET /api/editor/cases', { query: { ...query, view } }),
   );
-  const decide = useAction((body: Decision) => api('POST /api/editor/decisions', { body }), {
-    onDone(_, { action }) {
-      showToast(actionName(action === 'restore' && view === 'waiting' ? 'approve' : action));
-      // The card that held the focus is about to leave the list.
-      document.querySelector('h1')?.focus({ preventScroll: true });
+  const decide = useAction(
+    ({ action, item: { targetType, targetId } }: Verdict) =>
+      api('POST /api/editor/decisions', { body: { action, targetType, targetId } }),
+    {
+      onDone(_, { action, item }) {
+        const done = actionName(action === 'restore' && item.state === 'held' ? 'approve' : action);
+        showToast(`${done} · ${targetTitle(item.targetType, item.author.displayName)}`);
+        // The card that held the focus is about to leave the list.
+        document.querySelector('h1')?.focus({ preventScroll: true });
+      },
     },
-  });
+  );
   const [emptyTitle, emptyText] = {
     waiting: [
       t`Nothing to review`,
@@ -77,18 +87,15 @@ export function QueuePage(): ReactNode {
           </Empty>
         }
       >
-        {(item) => {
-          const { targetType, targetId } = item;
-          return (
-            <li key={targetType + targetId}>
-              <CaseCard
-                item={item}
-                busy={decide.isPending}
-                onDecide={(action) => decide.mutate({ action, targetType, targetId })}
-              />
-            </li>
-          );
-        }}
+        {(item) => (
+          <li key={item.targetType + item.targetId}>
+            <CaseCard
+              item={item}
+              busy={decide.isPending}
+              onDecide={(action) => decide.mutate({ action, item })}
+            />
+          </li>
+        )}
       </PagedList>
     </Page>
   );
