@@ -1,7 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
 import { useIsFocused } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { focusOpenScreen } from '@/platform/focus';
 import { KeyboardFooter, KeyboardScroll } from '@/platform/keyboard';
 import { PageTitle } from '@/platform/page-title';
 import { useMeasuredFooter } from './footer-height';
@@ -29,6 +30,9 @@ export function Screen(props: ScreenProps): ReactElement {
   const styles = useStyles();
   const focused = useIsFocused();
   const safeArea = useSafePadding();
+  useEffect(() => {
+    if (focused) focusOpenScreen();
+  }, [focused]);
   return (
     <View role="main" aria-hidden={!focused} style={[styles.screen, safeArea]}>
       <PageTitle title={t`${title} · Home Tidying Organizer`} />

@@ -14,7 +14,6 @@ import type { CardEnds, Position } from './checklist-rows';
 import type { OpenSheet } from './checklist-sheets';
 import { DoneMark } from './done-mark';
 import { TickBox } from './tick-box';
-import { useFocusOnReturn } from './use-focus-on-return';
 
 interface ControlsProps extends Position {
   kind: CategoryKind;
@@ -49,7 +48,6 @@ function LiveControls(props: ControlsProps) {
 function Controls({ item, kind, locked, may, people, onOpen }: ControlsProps & { item: Item }) {
   const today = useToday();
   const paused = usePaused(today);
-  const { ref, leave } = useFocusOnReturn();
   const title = itemTitle(item);
   const photoCount = useItemPhotos(item).length;
   const person = people?.find(({ id }) => id === (item.done ? item.doneBy : item.assigneeId));
@@ -59,11 +57,6 @@ function Controls({ item, kind, locked, may, people, onOpen }: ControlsProps & {
   if (photoCount > 0) details.push(plural(photoCount, { one: '# photo', other: '# photos' }));
   const detail = details.join(' · ');
 
-  function open() {
-    leave();
-    openItem(item);
-  }
-
   return (
     <>
       {may.tick ? (
@@ -71,7 +64,7 @@ function Controls({ item, kind, locked, may, people, onOpen }: ControlsProps & {
       ) : (
         <DoneMark done={item.done} kind={kind} />
       )}
-      <Touchable ref={ref} onPress={open} style={styles.body}>
+      <Touchable onPress={() => openItem(item)} style={styles.body}>
         <View style={styles.words}>
           <Text color={item.done ? 'soft' : 'ink'}>{title}</Text>
           <Text variant="small" color={isLate(item, locked || paused, today) ? 'late' : 'soft'}>

@@ -12,13 +12,13 @@ const destinations = [
     href: '/',
     label: msg`Home`,
     icon: 'house',
-    sections: ['', 'plan', 'notifications', 'library'],
+    sections: ['', 'plan', 'sitting', 'notifications', 'library'],
   },
   {
     href: '/checklists',
     label: msg`Checklists`,
     icon: 'list-checks',
-    sections: ['checklists', 'items'],
+    sections: ['checklists', 'items', 'share', 'reorder', 'search', 'bags', 'import', 'print'],
   },
   {
     href: '/community',
@@ -26,7 +26,21 @@ const destinations = [
     icon: 'users',
     sections: ['community', 'posts', 'users'],
   },
-  { href: '/profile', label: msg`Profile`, icon: 'circle-user', sections: ['profile', 'settings'] },
+  {
+    href: '/profile',
+    label: msg`Profile`,
+    icon: 'circle-user',
+    sections: [
+      'profile',
+      'farewells',
+      'settings',
+      'account',
+      'together',
+      'journeys',
+      'calendar',
+      'pages',
+    ],
+  },
 ] as const;
 
 export function Destinations({ vertical }: { vertical?: boolean }): ReactElement {

@@ -5,6 +5,7 @@ import { usePhotoUpkeep } from '@/data/photos';
 import { CompletionMoment } from '@/features/journey';
 import { lazyPart, size, space, stroke, themedStyles, useIsWide } from '@/ui';
 import { Destinations } from './destinations';
+import { SkipLink } from './skip-link';
 import { useHomeAfterLeaving } from './use-home-after-leaving';
 
 const BestPair = lazyPart(
@@ -16,11 +17,13 @@ const BestPair = lazyPart(
 export function MemberFrame({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   const { top, left } = useSafeAreaInsets();
+  const wide = useIsWide();
   usePhotoUpkeep();
   useHomeAfterLeaving();
   return (
     <View style={styles.frame}>
-      {useIsWide() && (
+      {wide && <SkipLink />}
+      {wide && (
         <View
           role="navigation"
           style={[styles.rail, { paddingTop: top + space.lg, paddingLeft: left + space.sm }]}

@@ -1,0 +1,39 @@
+import { useLingui } from '@lingui/react/macro';
+import { useState, type ReactElement } from 'react';
+import { skipToContent } from '@/platform/focus';
+import { size, space, stroke, Text, themedStyles, Touchable } from '@/ui';
+
+/** A keyboard's way past the rail and the list of categories. It shows only while focused. */
+export function SkipLink(): ReactElement | undefined {
+  const { t } = useLingui();
+  const styles = useStyles();
+  const [focused, setFocused] = useState(false);
+  return (
+    skipToContent && (
+      <Touchable
+        role="link"
+        onPress={skipToContent}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
+        style={[styles.link, !focused && styles.away]}
+      >
+        <Text variant="strong" color="onAccent">{t`Skip to content`}</Text>
+      </Touchable>
+    )
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  link: {
+    position: 'absolute',
+    top: space.sm,
+    start: space.sm,
+    zIndex: 1,
+    justifyContent: 'center',
+    minHeight: size.control,
+    paddingHorizontal: space.lg,
+    backgroundColor: colors.accent,
+    outlineOffset: stroke.focus,
+  },
+  away: { opacity: 0, pointerEvents: 'none' },
+}));
