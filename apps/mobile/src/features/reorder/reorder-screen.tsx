@@ -13,11 +13,13 @@ import {
   SyncPill,
   useChange,
 } from '@/features/journey';
+import { keepFocusInView } from '@/platform/focus';
 import { ListCell } from '@/platform/list-cell';
 import { DragHandle, SortableList } from '@/platform/sortable';
 import {
   Button,
   Column,
+  formatCount,
   goBack,
   Header,
   Icon,
@@ -56,18 +58,26 @@ export function ReorderScreen(): ReactElement {
     const place = index + 1;
     void change(moveItem(item, subCategory, index), t`${title} is now number ${place}`);
   };
+  const step = (item: Item, index: number) => {
+    keepFocusInView();
+    move(item, index);
+  };
 
   const renderRow = (item: Item, index: number) => {
     const title = itemTitle(item);
     return (
       <View style={[styles.row, stacked && styles.stacked]}>
         <View style={styles.grip}>
-          {drag && (
+          {drag ? (
             <DragHandle>
               <View testID="drag-handle" style={styles.grip}>
                 <Icon name="grip-vertical" color="soft" />
               </View>
             </DragHandle>
+          ) : (
+            <Text variant="inRing" color="soft" allowFontScaling={false}>
+              {formatCount(index + 1)}
+            </Text>
           )}
         </View>
         <Text style={[styles.title, stacked && styles.wideTitle]}>{title}</Text>
@@ -76,14 +86,14 @@ export function ReorderScreen(): ReactElement {
           icon="arrow-up"
           color="soft"
           disabled={index === 0}
-          onPress={() => move(item, index - 1)}
+          onPress={() => step(item, index - 1)}
         />
         <IconButton
           label={t`Move ${title} down`}
           icon="arrow-down"
           color="soft"
           disabled={index === items.length - 1}
-          onPress={() => move(item, index + 1)}
+          onPress={() => step(item, index + 1)}
         />
       </View>
     );
@@ -101,15 +111,25 @@ export function ReorderScreen(): ReactElement {
       footer={<Button label={t`Done`} onPress={leave} />}
     >
       <Column style={styles.header}>
-        <Header above={subCategoryName(subCategory)} title={t`Reorder items`} />
+        <Header
+          above={subCategoryName(subCategory)}
+          title={t`Reorder items`}
+          below={drag ? undefined : t`This list is too long to drag, so use the arrows.`}
+        />
       </Column>
       {drag ? (
-        <SortableList rows={items} renderRow={renderRow} onMove={move} contentStyle={styles.list} />
+        <SortableList
+          rows={items}
+          renderRow={renderRow}
+          onMove={move}
+          contentStyle={[styles.list, styles.aboveToast]}
+        />
       ) : (
         <Column style={styles.fill}>
           <FlashList
             data={items}
             overrideProps={ROWS_AT_ONCE}
+            contentContainerStyle={styles.aboveToast}
             CellRendererComponent={ListCell}
             keyExtractor={(item) => item.id}
             renderItem={({ item, index }) => renderRow(item, index)}
@@ -129,8 +149,8 @@ const useStyles = themedStyles((colors) => ({
     maxWidth: size.column,
     alignSelf: 'center',
     paddingHorizontal: space.margin,
-    paddingBottom: size.toastOffset,
   },
+  aboveToast: { paddingBottom: size.toastOffset },
   row: {
     flexDirection: 'row',
     alignItems: 'center',
