@@ -1,6 +1,8 @@
 import { spokenDay } from './day-format';
 
 test.each([
+  ['2026-08-15', '15 August 2026'],
+  ['2026-12-27', '27 December'],
   ['2027-02-27', '27 February'],
   ['2027-02-28', 'yesterday'],
   ['2027-03-01', 'today'],

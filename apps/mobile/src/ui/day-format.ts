@@ -20,14 +20,21 @@ export function formatDay(day: string, format: keyof typeof formats): string {
   return formats[format]().format(new Date(day));
 }
 
-/** "15 March", with the year only when it is not this one. */
-export function calendarDay(day: string, today: string): string {
-  return formatDay(day, day.slice(0, 4) === today.slice(0, 4) ? 'date' : 'full');
+const HALF_A_YEAR = 183;
+
+/** Nobody says the year of a day in this one, nor in January that of last December. */
+function yearIsPlain(day: string, today: string): boolean {
+  return day.slice(0, 4) === today.slice(0, 4) || Math.abs(daysBetween(today, day)) <= HALF_A_YEAR;
 }
 
-/** For a narrow place: "15 Mar", or "Mar 2026" in another year. */
+/** "15 March", with the year only when it would be in doubt. */
+export function calendarDay(day: string, today: string): string {
+  return formatDay(day, yearIsPlain(day, today) ? 'date' : 'full');
+}
+
+/** For a narrow place: "15 Mar", or "Mar 2026" when the year would be in doubt. */
 export function briefDay(day: string, today: string): string {
-  return formatDay(day, day.slice(0, 4) === today.slice(0, 4) ? 'short' : 'month');
+  return formatDay(day, yearIsPlain(day, today) ? 'short' : 'month');
 }
 
 /** A day as one says it inside a sentence: "tomorrow", "Thursday", "15 March". */

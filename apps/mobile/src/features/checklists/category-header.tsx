@@ -45,15 +45,19 @@ export function CategoryHeader({ kind }: { kind: CategoryKind }): ReactElement |
   const asking = useJourneyPart((journey) => kind === 'komono' && awaitsKomonoAnswers(journey));
   if (!category) return undefined;
   const { status, dueDate, aboveCard } = category;
-  const standing =
-    status === 'completed'
-      ? categoryStatusLabel(category, today)
-      : duePhrase(dueDate, today, paused);
   return (
     <Column style={[styles.header, aboveCard && styles.aboveCard]}>
       <Header
         title={categoryName(kind)}
-        below={<Count kind={kind} standing={standing} />}
+        below={
+          status === 'completed' ? (
+            <Text variant="small" color="soft">
+              {categoryStatusLabel(category, today)}
+            </Text>
+          ) : (
+            <Count kind={kind} standing={duePhrase(dueDate, today, paused)} />
+          )
+        }
         trailing={<Progress kind={kind} />}
       />
       {!wide && <JourneySwitch />}

@@ -83,9 +83,17 @@ function CategoryCard({ category, outlined, onPress }: CategoryCardProps) {
     <Touchable onPress={onPress} style={[styles.card, outlined && { borderColor: colors[kind] }]}>
       <CategoryRing category={category} size="small" inControl />
       <View style={[styles.words, stacked && styles.stacked]}>
-        <Text variant="heading" aria-hidden>
-          {categoryName(kind)}
-        </Text>
+        <View style={styles.top}>
+          <Text variant="heading" aria-hidden>
+            {categoryName(kind)}
+          </Text>
+          <View style={styles.standing}>
+            <Text variant="strong" aria-hidden>
+              {percentText(percent)}
+            </Text>
+            <Icon name={status === 'locked' ? 'lock' : 'chevron-right'} color="soft" />
+          </View>
+        </View>
         <Text
           variant="small"
           color={status === 'active' && !paused && dueDate < today ? 'late' : 'soft'}
@@ -93,10 +101,6 @@ function CategoryCard({ category, outlined, onPress }: CategoryCardProps) {
           {categoryStatusLabel(category, today, paused)}
         </Text>
       </View>
-      <Text variant="strong" aria-hidden>
-        {percentText(percent)}
-      </Text>
-      <Icon name={status === 'locked' ? 'lock' : 'chevron-right'} color="soft" />
     </Touchable>
   );
 }
@@ -114,5 +118,13 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.card,
   },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 0 },
+  // The percentage stands on the name's line, which leaves a long date the whole of its own.
+  top: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: space.md,
+  },
+  standing: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   stacked: { flexBasis: '100%' },
 }));

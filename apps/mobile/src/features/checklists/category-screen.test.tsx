@@ -220,7 +220,7 @@ test('a category completed on another device does not interrupt this one', async
   const { ada, stored } = await openClothing();
   ada.server.edit(markAllDone(stored(), new Date()));
   await leaveAndReturn();
-  expect(await screen.findByText('10 of 10 · Completed today')).toBeOnTheScreen();
+  expect(await screen.findByText('Completed today')).toBeOnTheScreen();
   expect(screen.queryByRole('heading', { name: 'Clothing complete' })).toBeNull();
 });
 
