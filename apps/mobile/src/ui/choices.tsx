@@ -24,8 +24,13 @@ interface ChipGroupProps<Value> extends Choices<Value> {
 
 function ChipGroup<Value>({ kind, label, options, values, onPress }: ChipGroupProps<Value>) {
   const styles = useStyles();
+  const toggles = kind === 'checkbox';
   return (
-    <View role={kind === 'radio' ? 'radiogroup' : 'group'} aria-label={label} style={styles.chips}>
+    <View
+      role={toggles ? 'group' : 'radiogroup'}
+      aria-label={label}
+      style={[styles.chips, !toggles && styles.apart]}
+    >
       {options.map((option) => {
         const chosen = values.includes(option.value);
         return (
@@ -34,9 +39,9 @@ function ChipGroup<Value>({ kind, label, options, values, onPress }: ChipGroupPr
             role={kind}
             aria-checked={chosen}
             onPress={() => onPress(option.value)}
-            style={styles.target}
+            style={[styles.target, toggles && styles.closeTarget]}
           >
-            <View style={[styles.chip, chosen && styles.chosenChip]}>
+            <View style={[styles.chip, toggles && styles.closeChip, chosen && styles.chosenChip]}>
               <Text variant={chosen ? 'label' : 'small'} color={chosen ? 'onAccent' : 'ink'}>
                 {option.label}
               </Text>
@@ -57,7 +62,7 @@ interface ToggleChipsProps<Value> extends Choices<Value> {
   onChange: (values: Value[]) => void;
 }
 
-/** Any number of them can be on. */
+/** Any number of them can be on. They stand close, so that a week fits on one line. */
 export function ToggleChips<Value>(props: ToggleChipsProps<Value>): ReactElement {
   const { values, onChange, ...choices } = props;
   const toggle = (value: Value): void =>
@@ -98,7 +103,8 @@ export function Segmented<Value>({
 }
 
 const useStyles = themedStyles((colors) => ({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
+  chips: { flexDirection: 'row', flexWrap: 'wrap' },
+  apart: { columnGap: space.sm },
   target: {
     maxWidth: '100%',
     minHeight: size.touch,
@@ -113,6 +119,8 @@ const useStyles = themedStyles((colors) => ({
     borderWidth: stroke.hairline,
     borderColor: colors.edge,
   },
+  closeTarget: { minWidth: size.control, paddingEnd: space.xs },
+  closeChip: { alignItems: 'center', paddingHorizontal: space.xs },
   chosenChip: { backgroundColor: colors.accent, borderColor: colors.accent },
   across: { flexDirection: 'row' },
   share: { flex: 1 },

@@ -8,7 +8,9 @@ import { goalsAudience } from './goals-audience';
 type FieldProps = ComponentProps<typeof TextField>;
 type Typed = Pick<FieldProps, 'ref' | 'error' | 'onChangeText'> & { value: string };
 
-export function NameField(props: Typed & Pick<FieldProps, 'onSubmitEditing'>): ReactElement {
+export function NameField(
+  props: Typed & Pick<FieldProps, 'enterKeyHint' | 'submitBehavior' | 'onSubmitEditing'>,
+): ReactElement {
   const { t } = useLingui();
   return (
     <TextField

@@ -5,6 +5,7 @@ export {
   progressLabel,
   shortCategoryName,
 } from './categories';
+export { CategoryMarks } from './category-marks';
 export { CategoryBadge, CategoryRing } from './category-ring';
 export { isDefaultItem, itemTip, itemTitle, subCategoryName } from './checklist-text';
 export { closeCompletion } from './completion';

@@ -1,30 +1,33 @@
 import { useLingui } from '@lingui/react/macro';
 import type { Category, Day, Pace } from '@tidy/domain';
 import type { ReactElement } from 'react';
-import { categoryLooks, categoryName } from '@/features/journey';
-import { calendarDay, Row, RowGroup, Section, Text } from '@/ui';
+import { StyleSheet } from 'react-native';
+import { categoryLooks, CategoryMarks, categoryName } from '@/features/journey';
+import { briefDay, Card, Icon, Ring, Section, space, Text } from '@/ui';
 
 interface DueDatePreviewProps {
   categories: readonly Category[];
   pace: Pace;
-  today: Day;
+  startDate: Day;
 }
 
-export function DueDatePreview({ categories, pace, today }: DueDatePreviewProps): ReactElement {
+export function DueDatePreview({ categories, pace, startDate }: DueDatePreviewProps): ReactElement {
   const { t } = useLingui();
   return (
     <Section title={t`Your suggested due dates`}>
-      <RowGroup>
-        {categories.map(({ kind, dueDate }) => (
-          <Row
-            key={kind}
-            icon={categoryLooks[kind].icon}
-            color={kind}
-            label={categoryName(kind)}
-            value={calendarDay(dueDate, today)}
-          />
-        ))}
-      </RowGroup>
+      <Card style={styles.card}>
+        <CategoryMarks
+          marks={categories.map(({ kind, dueDate }) => ({
+            kind,
+            day: briefDay(dueDate, startDate),
+            ring: (
+              <Ring percent={0} size="small" label={categoryName(kind)}>
+                <Icon name={categoryLooks[kind].icon} color={kind} />
+              </Ring>
+            ),
+          }))}
+        />
+      </Card>
       <Text variant="small" color="soft">
         {pace === 'weekEach'
           ? t`A week for each. You can move any of them later.`
@@ -33,3 +36,5 @@ export function DueDatePreview({ categories, pace, today }: DueDatePreviewProps)
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ card: { paddingHorizontal: space.sm } });

@@ -8,14 +8,13 @@ async function open() {
   return account;
 }
 
-const previewed = () =>
-  screen.getAllByText(/^\d+ (March|April|May)$/).map((day) => day.props.children);
+const previewed = () => screen.getAllByText(/^\d+ (Mar|Apr|May)$/).map((day) => day.props.children);
 
 test('the preview begins from today and follows the start date', async () => {
   await open();
-  expect(previewed()).toEqual(['8 March', '15 March', '22 March', '29 March', '5 April']);
+  expect(previewed()).toEqual(['8 Mar', '15 Mar', '22 Mar', '29 Mar', '5 Apr']);
   await pickDay('Start date', '2027-04-01');
-  expect(previewed()).toEqual(['8 April', '15 April', '22 April', '29 April', '6 May']);
+  expect(previewed()).toEqual(['8 Apr', '15 Apr', '22 Apr', '29 Apr', '6 May']);
 });
 
 test('the answers begin a journey and lead to the Dashboard', async () => {

@@ -84,7 +84,7 @@ export function OnboardingScreen(): ReactElement {
       footer={
         <>
           <Failure reason={request.failure} />
-          {/* On a small phone the date field lies out of view, below the other questions. */}
+          {/* On a small phone the date field may lie out of view. */}
           {tried && dateError && <Notice tone="danger" title={t`Check the start date first.`} />}
           {tried && problem && <Notice tone="danger" title={t`Check your pace first.`} />}
           <Button label={t`Start my journey`} busy={request.busy} onPress={begin} />
@@ -108,20 +108,8 @@ export function OnboardingScreen(): ReactElement {
           error={tried ? nameError : undefined}
           value={name}
           onChangeText={setName}
-          onSubmitEditing={() => goalField.current?.focus()}
-        />
-        <GoalField
-          ref={goalField}
-          label={t`Your ideal life (optional)`}
-          placeholder={t`Slow breakfasts at a clear table, and friends who can drop by`}
-          error={goalError}
-          value={goal}
-          onChangeText={setGoal}
-          privacy={{
-            label: t`Keep my goal private`,
-            on: goalsPrivate,
-            onChange: (on) => setAudience(on ? 'private' : 'members'),
-          }}
+          enterKeyHint="done"
+          submitBehavior="blurAndSubmit"
         />
         <DateField
           label={t`Start date`}
@@ -138,7 +126,22 @@ export function OnboardingScreen(): ReactElement {
             onChange={(change) => setChoice({ ...choice, ...change })}
           />
         )}
-        {categories && <DueDatePreview categories={categories} pace={choice.pace} today={today} />}
+        {categories && (
+          <DueDatePreview categories={categories} pace={choice.pace} startDate={startDate} />
+        )}
+        <GoalField
+          ref={goalField}
+          label={t`Your ideal life (optional)`}
+          placeholder={t`Slow breakfasts at a clear table, and friends who can drop by`}
+          error={goalError}
+          value={goal}
+          onChangeText={setGoal}
+          privacy={{
+            label: t`Keep my goal private`,
+            on: goalsPrivate,
+            onChange: (on) => setAudience(on ? 'private' : 'members'),
+          }}
+        />
         <Stack gap="xs" centered>
           <Text variant="small" color="soft" centered>{t`Signed in as ${email}`}</Text>
           <Inline centered>
