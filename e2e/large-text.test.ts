@@ -1,11 +1,11 @@
 import { LANGUAGE_KEY } from '@tidy/api/catalog-preload';
-import { markAllDone } from '@tidy/domain';
+import { itemsOf, markAllDone } from '@tidy/domain';
 import { createMember } from '../scripts/harness/member.ts';
 import { expectAccessible } from './testing/accessibility.ts';
 import { openFeed, writePost } from './testing/feed.ts';
 import { expect, test } from './testing/fixtures.ts';
 import { doubleTextSize, linesOf } from './testing/layout.ts';
-import { button, openTab, text } from './testing/screens.ts';
+import { button, field, openTab, text } from './testing/screens.ts';
 import { translation } from './testing/translation.ts';
 
 test.use({ viewport: { width: 320, height: 900 } });
@@ -46,6 +46,21 @@ test('at twice the text size, a small phone has every tab and whole words', asyn
   await openTab(phone, 'Profile');
   for (const name of [/^Clothing$/, /^Sentimental$/]) {
     expect(await linesOf(text(phone, name))).toBe(1);
+  }
+});
+
+test('in large text, a field holds the whole of its placeholder', async ({ phone, member }) => {
+  const [item] = itemsOf(await member.category('clothing'));
+  await doubleTextSize(phone);
+  await phone.goto(`/items/${item.id}`);
+  for (const label of ['Where it lives', 'Notes']) {
+    const input = field(phone, label);
+    const placeholder = text(phone, await input.getAttribute('placeholder'));
+    expect(await isCutShort(placeholder)).toBe(false);
+    expect(await placeholder.boundingBox()).toEqual(await input.boundingBox());
+    await input.click();
+    await phone.keyboard.type('Hall');
+    await expect(placeholder).toHaveCSS('opacity', '0');
   }
 });
 

@@ -29,7 +29,7 @@ export function Header({ title, above, below, trailing }: HeaderProps): ReactEle
         </Text>
         {typeof below === 'string' ? <Text color="soft">{below}</Text> : below}
       </View>
-      {trailing}
+      {trailing && <View style={styles.atEnd}>{trailing}</View>}
     </View>
   );
 }
@@ -56,6 +56,7 @@ export function TopBar({ onBack, trailing, children }: TopBarProps): ReactElemen
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   stacked: { gap: space.sm },
+  atEnd: { alignSelf: 'flex-end' },
   words: { flex: 1 },
   bar: {
     flexDirection: 'row',

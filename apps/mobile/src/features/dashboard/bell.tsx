@@ -30,7 +30,7 @@ export function Bell({ unread }: { unread: number }): ReactElement {
 }
 
 const useStyles = themedStyles((colors) => ({
-  bell: { alignSelf: 'flex-end', flexDirection: 'row', alignItems: 'center' },
+  bell: { flexDirection: 'row', alignItems: 'center' },
   corner: { position: 'absolute', top: space.xs / 2, end: space.xs / 2 },
   count: {
     minWidth: space.lg,
