@@ -7,7 +7,7 @@ import { useToday } from '@/data/today';
 import { useChange, useEditForm } from '@/features/journey';
 import { Button, characterCount, DateField, dayError, Failure, textError, TextField } from '@/ui';
 import { Chips } from '@/ui/choices';
-import { bagName, destinationName, leaveByPhrase } from './bag-words';
+import { bagSummary, destinationName } from './bag-words';
 
 interface BagFormProps {
   initial: BagDetails;
@@ -46,8 +46,7 @@ export function BagForm(props: BagFormProps): ReactElement {
     async save() {
       const details = { label: label.trim(), destination, leaveBy };
       const edits = toEdits(details);
-      const confirmation = `${bagName(details)} · ${leaveByPhrase(details, today)}`;
-      return edits.length === 0 || change(edits, confirmation);
+      return edits.length === 0 || change(edits, bagSummary(details, today));
     },
     onSaved() {
       discard();

@@ -35,3 +35,7 @@ export function leaveByPhrase({ destination, leaveBy }: BagDetails, today: Day):
   if (leaveBy < today) return t`Waiting since ${day}`;
   return destination === 'notSure' ? t`Next look: ${day}` : t`Leaves by ${day}`;
 }
+
+export function bagSummary(bag: BagDetails, today: Day): string {
+  return `${bagName(bag)} · ${leaveByPhrase(bag, today)}`;
+}

@@ -1,12 +1,12 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { countDecisions } from '@tidy/domain/sitting';
-import { useState, type ReactElement } from 'react';
-import { NewBagSheet } from '@/features/bags';
+import type { ReactElement } from 'react';
 import { itemTitle } from '@/features/journey';
-import { Button, Card, formatCount, Notice } from '@/ui';
+import { Button, Card, formatCount } from '@/ui';
 import { Figures } from '@/ui/figures';
 import { formatMinutes } from '@/ui/time-format';
+import { BagOffer } from './bag-offer';
 import { StepFrame, type StepProps } from './step-frame';
 
 export interface DoneStepProps extends StepProps {
@@ -15,7 +15,6 @@ export interface DoneStepProps extends StepProps {
 
 export function DoneStep({ onEnd, ...props }: DoneStepProps): ReactElement {
   const { t } = useLingui();
-  const [bagging, setBagging] = useState(false);
   const { kept, letGo } = countDecisions(props.sitting);
   const minutes = Math.max(1, Math.round(props.sitting.countedMs / 60_000));
   return (
@@ -45,18 +44,7 @@ export function DoneStep({ onEnd, ...props }: DoneStepProps): ReactElement {
           ]}
         />
       </Card>
-      {letGo > 0 && (
-        <Notice
-          icon="package"
-          title={t`Get it out the door`}
-          body={t`Bag what you let go, and choose where it goes and by when.`}
-        >
-          <Button variant="secondary" label={t`Add a bag`} onPress={() => setBagging(true)} />
-        </Notice>
-      )}
-      {bagging && (
-        <NewBagSheet label={itemTitle(props.placed.item)} onClose={() => setBagging(false)} />
-      )}
+      {letGo > 0 && <BagOffer label={itemTitle(props.placed.item)} />}
     </StepFrame>
   );
 }

@@ -65,6 +65,8 @@ test('a whole sitting counts, notes a home, makes a bag and ticks the item', asy
   expect(await screen.findByText('12 min')).toBeOnTheScreen();
   await press('Add a bag');
   await press('Add bag');
+  expect(await screen.findByText('Ready to go')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Add another bag' })).toBeOnTheScreen();
   await press('Mark done');
 
   await screen.findByRole('button', { name: 'Mark not done' });

@@ -1,0 +1,41 @@
+import { useLingui } from '@lingui/react/macro';
+import { useState, type ReactElement } from 'react';
+import { useJourney } from '@/data/journey';
+import { useToday } from '@/data/today';
+import { bagSummary, NewBagSheet } from '@/features/bags';
+import { Button, Notice } from '@/ui';
+
+/** Offers a bag for what was let go, and then lists those that were made here. */
+export function BagOffer({ label }: { label: string }): ReactElement {
+  const { t } = useLingui();
+  const today = useToday();
+  const [adding, setAdding] = useState(false);
+  const [ids, setIds] = useState<string[]>([]);
+  const made = useJourney().bags.filter(({ id }) => ids.includes(id));
+  const words =
+    made.length === 0
+      ? {
+          title: t`Get it out the door`,
+          body: t`Bag what you let go, and choose where it goes and by when.`,
+          action: t`Add a bag`,
+        }
+      : {
+          title: t`Ready to go`,
+          body: made.map((bag) => bagSummary(bag, today)).join('\n'),
+          action: t`Add another bag`,
+        };
+  return (
+    <>
+      <Notice icon="package" title={words.title} body={words.body}>
+        <Button variant="secondary" label={words.action} onPress={() => setAdding(true)} />
+      </Notice>
+      {adding && (
+        <NewBagSheet
+          label={label}
+          onAdded={(id) => setIds([...ids, id])}
+          onClose={() => setAdding(false)}
+        />
+      )}
+    </>
+  );
+}
