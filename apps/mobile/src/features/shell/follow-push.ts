@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
+import { rememberTarget } from '@/data/link-target';
 import { currentSession } from '@/data/session';
-import { rememberTarget } from './link-target';
 
 /** Someone who is still signing in is left to finish, and arrives there afterwards. */
 export function followPush(path: string): void {

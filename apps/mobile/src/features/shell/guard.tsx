@@ -1,7 +1,7 @@
 import { Redirect, usePathname } from 'expo-router';
 import { Fragment, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { cameToJoin, forgetTarget, rememberedTarget, rememberTarget } from '@/data/link-target';
 import { codeAddress, useSession, type Session } from '@/data/session';
-import { forgetTarget, rememberedTarget, rememberTarget } from './link-target';
 
 /** A newcomer has signed in, but has not begun a journey. */
 type Visitor = 'guest' | 'newcomer' | 'member';
@@ -13,9 +13,9 @@ function visitorOf(session: Session | null): Visitor {
 
 function placeOf(visitor: Visitor): string {
   if (visitor === 'guest') return codeAddress() === null ? '/sign-in' : '/sign-in/code';
-  const target = rememberedTarget(Date.now());
+  const now = Date.now();
   // Someone who came only to join a journey is asked there for no more than a name.
-  return visitor === 'newcomer' && !target.startsWith('/join#') ? '/onboarding' : target;
+  return visitor === 'newcomer' && !cameToJoin(now) ? '/onboarding' : rememberedTarget(now);
 }
 
 function SendOn({ visitor }: { visitor: Visitor }): ReactElement {

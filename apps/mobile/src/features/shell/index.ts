@@ -5,7 +5,6 @@ export { Guard } from './guard';
 export { JourneyGate } from './journey-gate';
 export { lazyScreen } from './lazy-screen';
 export { linkRoute } from './link-route';
-export { forgetTarget, rememberTarget } from './link-target';
 export { NotFoundScreen } from './not-found-screen';
 export { PushGate } from './push-gate';
 export { ScreenStack } from './screen-stack';

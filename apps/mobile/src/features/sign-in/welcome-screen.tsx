@@ -2,8 +2,9 @@ import { useLingui } from '@lingui/react/macro';
 import { loadSchemas } from '@tidy/api';
 import { CATEGORY_KINDS } from '@tidy/domain';
 import { router } from 'expo-router';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useDraft } from '@/data/drafts';
+import { cameToJoin } from '@/data/link-target';
 import { requestSignInMail, useAccountDeleted, useExpiredEmail } from '@/data/session';
 import { categoryLooks } from '@/features/journey';
 import { Header, Icon, Inline, Notice, Ring, Stack, Text } from '@/ui';
@@ -22,6 +23,7 @@ export function WelcomeScreen(): ReactElement {
   const expiredEmail = useExpiredEmail();
   const [email, setEmail] = useDraft('email', expiredEmail ?? '');
   const accountDeleted = useAccountDeleted();
+  const [invited] = useState(() => cameToJoin(Date.now()));
   // They arrive while the address is typed, ahead of the other screens. The reply tries again.
   useEffect(() => void loadSchemas().catch(() => {}), []);
 
@@ -35,9 +37,14 @@ export function WelcomeScreen(): ReactElement {
         ))}
       </Inline>
       <Stack>
-        <Header above={t`Home Tidying Organizer`} title={t`A home that holds only what you love`} />
+        <Header
+          above={t`Home Tidying Organizer`}
+          title={invited ? t`Sign in to join` : t`A home that holds only what you love`}
+        />
         <Text color="soft">
-          {t`Go through all you own in five steps, from clothing to keepsakes. We keep the list and the dates. It is free, and it works offline.`}
+          {invited
+            ? t`We send you a code, and then bring you back to the invitation.`
+            : t`Go through all you own in five steps, from clothing to keepsakes. We keep the list and the dates. It is free, and it works offline.`}
         </Text>
       </Stack>
       {expiredEmail !== null && (

@@ -62,6 +62,7 @@ test('a newcomer follows the link through sign-in, gives a name and arrives', as
   await renderApp(`/join#token=${token}`);
   await screen.findByText(/Only Ada sees the farewell album/);
   await press('Sign in to join');
+  expect(await screen.findByText(/bring you back to the invitation/)).toBeOnTheScreen();
   await signInByLink('cy@example.com');
   await fill('Your name', 'Cy');
   expect(backend.visits).toEqual([]);

@@ -1,5 +1,5 @@
-import { storedJson } from '@/data/stored-json';
 import { deviceStore } from '@/platform/device-store';
+import { storedJson } from './stored-json';
 
 const KEPT_MS = 60 * 60 * 1000;
 
@@ -15,6 +15,10 @@ export function rememberTarget(path: string, now: number): void {
 export function rememberedTarget(now: number): string {
   const stored = target.read();
   return stored && now - stored.at < KEPT_MS ? stored.path : '/';
+}
+
+export function cameToJoin(now: number): boolean {
+  return rememberedTarget(now).startsWith('/join#');
 }
 
 export function forgetTarget(): void {
