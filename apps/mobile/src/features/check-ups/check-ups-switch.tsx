@@ -9,7 +9,7 @@ export function CheckUpsSwitch({ journey }: { journey: Journey }): ReactElement 
   const change = useChange();
   return (
     <SwitchRow
-      icon="house"
+      icon="check-check"
       label={t`Check-ups`}
       detail={t`30, 90 and 180 days after you complete a category`}
       on={journey.checkUpsOn}
