@@ -29,6 +29,13 @@ it('signs in through a real SMTP server, and prints no secret', { timeout: 120_0
   expect(ended.stdout + ended.stderr).not.toMatch(/token=|robin@/);
 });
 
+it.skipIf(onPostgres)('suggests the command that a mistyped one means', async () => {
+  expect(await spawnServer({}, ['chek']).ended).toMatchObject({
+    code: 1,
+    stderr: expect.stringContaining("unknown command 'chek'\n(Did you mean check?)"),
+  });
+});
+
 describe.skipIf(onPostgres)('test-mail', { timeout: 60_000 }, () => {
   const testMail = (env: Record<string, string>, to = 'robin@example.com') =>
     spawnServer(env, ['test-mail', to]).ended;

@@ -8,7 +8,7 @@ export const commands = new Command('home-tidying-organizer')
   .showHelpAfterError();
 
 commands
-  .command('serve', { isDefault: true })
+  .command('serve')
   .description('serve the API, the web app and the console (the default)')
   .action(async () => (await import('./run-server.ts')).runServer());
 

@@ -4,8 +4,10 @@ import { StartupError } from './startup-error.ts';
 relaunchLean();
 
 const { commands } = await import('./commands.ts');
+const words = process.argv.slice(2);
 try {
-  await commands.parseAsync();
+  // Commander's own default command would take a mistyped name for an argument of `serve`.
+  await commands.parseAsync(words.length > 0 ? words : ['serve'], { from: 'user' });
 } catch (error) {
   if (!(error instanceof StartupError)) throw error;
   process.stderr.write(`${error.message}\n`, () => process.exit(1));
