@@ -16,10 +16,10 @@ import { createPusher } from './services/push/gateways.ts';
 
 /** The database that the settings name, with all migrations applied. */
 export async function openData(launch: Launch): Promise<Database> {
-  const { settings, log } = launch;
+  const { settings, log, print } = launch;
   await prepareDataFolder(settings.dataDir);
   const beforeUpgrade = async (db: Database): Promise<void> =>
-    keepBackupBeforeUpgrade({ db, ...(await openMedia(launch)), settings, clock: Date.now });
+    keepBackupBeforeUpgrade({ db, ...(await openMedia(launch)), settings, clock: Date.now }, print);
   return openDatabase(settings, { entities, timeout: DATABASE_TIMEOUT, beforeUpgrade }, log);
 }
 

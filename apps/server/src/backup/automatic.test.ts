@@ -87,5 +87,6 @@ it.skipIf(onPostgres)(
     const [name = '', ...others] = await backupsIn(site.env.DATA_DIR);
     const backup = await checkBackup(join(site.env.DATA_DIR ?? '', 'backups', name), () => {});
     expect([backup.migrations, others]).toEqual([older, []]);
+    expect(site.printed.at(-1)).toMatch(new RegExp(`before the upgrade is kept in .*/${name}$`));
   },
 );

@@ -8,6 +8,7 @@ import { StartupError } from '../startup-error.ts';
 import { dataTables, rowsOf } from './catalog.ts';
 import { dump, type Holdings } from './dump.ts';
 import type { Progress } from './format.ts';
+import { progressLines } from './progress-lines.ts';
 import { DRAFT_SUFFIX, saveArchive } from './save.ts';
 
 export interface BackupSite extends Holdings {
@@ -87,8 +88,16 @@ async function prune(site: BackupSite): Promise<void> {
 }
 
 /** Prunes too, since a server that fails to migrate may be started again and again. */
-export async function keepBackupBeforeUpgrade(site: BackupSite): Promise<void> {
-  await keepBackup(site, 'before-upgrade');
+export async function keepBackupBeforeUpgrade(
+  site: BackupSite,
+  print: (line: string) => void,
+): Promise<void> {
+  const former = await keepBackup(
+    site,
+    'before-upgrade',
+    progressLines('Backing up before the upgrade', print),
+  );
+  if (former) print(`The data from before the upgrade is kept in ${former}`);
   await prune(site);
 }
 

@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
 import { stat } from 'node:fs/promises';
-import { join, resolve } from 'node:path';
+import { dirname, join, resolve } from 'node:path';
 import { appliedMigrations } from '../db/data-source.ts';
 import { withDatabaseAsItIs } from '../db/open.ts';
 import { readLaunch, type Launch } from '../launch.ts';
@@ -36,6 +36,8 @@ async function save(launch: Launch, path: string): Promise<Contents> {
 export async function backupCommand(file: string, launch = readLaunch()): Promise<void> {
   const path = resolve(file);
   if (existsSync(path)) throw new StartupError(`${path} exists already. Name a new file.`);
+  if (!existsSync(dirname(path)))
+    throw new StartupError(`There is no folder ${dirname(path)}. Make it first.`);
   const { files, missingFiles } = await save(launch, path);
   const megabytes = ((await stat(path)).size / 1e6).toFixed(1);
   launch.print(`Saved the database and ${files} image files in ${path} (${megabytes} MB).`);

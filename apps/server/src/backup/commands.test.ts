@@ -64,6 +64,9 @@ describe('a backup of a running server', () => {
     expect(printed).toContain('Backing up: 100%');
     expect(printed.at(-1)).toContain('the database and 2 image files');
     await expect(backup(path)).rejects.toThrow('exists already');
+    await expect(backup(join(dirname(path), 'old/tidy.tar.gz'))).rejects.toThrow(
+      'There is no folder',
+    );
   });
 
   const directions = onPostgres

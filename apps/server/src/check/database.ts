@@ -11,7 +11,7 @@ import { adviceOf, type Finding } from './finding.ts';
 type Query = (sql: string) => Promise<{ rows: Record<string, unknown>[] }>;
 
 /** Only reads, so that a new release can check a database that the old one is still serving. */
-async function inspect(query: Query): Promise<Finding> {
+async function inspect(name: string, query: Query): Promise<Finding> {
   const { rows } = await query(`SELECT
     split_part(current_setting('server_version'), ' ', 1) AS version,
     current_setting('server_encoding') AS encoding,
@@ -31,7 +31,7 @@ async function inspect(query: Query): Promise<Finding> {
   if (pending < 0) throw new StartupError('It belongs to a newer release. Upgrade this server.');
   const state = pending > 0 ? `The next start applies ${pending} migrations` : 'It is up to date';
   return {
-    found: `Postgres ${String(version)} answers. ${state}.`,
+    found: `${name} ${String(version)} answers. ${state}.`,
     advice: adviceOf(fsync === 'off' && 'A power cut could lose data. Turn its fsync on.'),
   };
 }
@@ -47,7 +47,7 @@ async function checkPostgres(connectionString: string): Promise<Finding> {
       `Cannot connect (${errorReason(error)}). Check that Postgres runs, and the host, user, password and name in DATABASE_URL.`,
     );
   });
-  return inspect((sql) => client.query(sql)).finally(() => client.end());
+  return inspect('Postgres', (sql) => client.query(sql)).finally(() => client.end());
 }
 
 async function checkEmbedded(dataDir: string): Promise<Finding> {
@@ -63,7 +63,9 @@ async function checkEmbedded(dataDir: string): Promise<Finding> {
   }
   try {
     const engine = await (await import('../db/embedded/engine.ts')).startEngine(folder);
-    return await inspect((sql) => engine.query(sql)).finally(() => engine.close());
+    return await inspect('The embedded Postgres', (sql) => engine.query(sql)).finally(() =>
+      engine.close(),
+    );
   } catch (error) {
     if (error instanceof StartupError) throw error;
     throw new StartupError(

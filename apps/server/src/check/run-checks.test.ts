@@ -27,7 +27,9 @@ describe('check', { timeout: 120_000 }, () => {
     await server.ready();
     expect((await check(env)).stdout).toMatch(onPostgres ? /up to date/ : /A running server has/);
     await server.stop('SIGTERM');
-    expect((await check(env)).stdout).toMatch(/^(ok|note) +database .*up to date/m);
+    const { stdout } = await check(env);
+    expect(stdout).toMatch(/^(ok|note) +database .*up to date/m);
+    expect(stdout.includes('The embedded Postgres')).toBe(!onPostgres);
     expect(smtp.received).toEqual([]);
   });
 
