@@ -13,7 +13,8 @@ import { provideSeaweed } from './setup/seaweed-binary.ts';
 const commands: Record<string, (args: string[]) => Promise<void>> = {
   async start(args) {
     await installDependencies();
-    await buildWhatIsStale();
+    // The others need no web app, and must not replace that of a server which is running.
+    if (['serve', 'check'].includes(args[0] ?? 'serve')) await buildWhatIsStale();
     becomeNodeScript('apps/server/src/main.ts', args);
   },
 
