@@ -31,6 +31,8 @@ export function SortableList<Row extends { id: string }>(
           }}
           customHandle
           dragActivationDelay={0}
+          // A drag takes two frames to begin, and by default a hand that moves meanwhile cancels it.
+          dragActivationFailOffset={Infinity}
           activeItemScale={1}
           inactiveItemOpacity={1}
           enableActiveItemSnap={false}
