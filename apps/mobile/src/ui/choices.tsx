@@ -24,12 +24,12 @@ interface ChipGroupProps<Value> extends Choices<Value> {
 
 function ChipGroup<Value>({ kind, label, options, values, onPress }: ChipGroupProps<Value>) {
   const styles = useStyles();
-  const toggles = kind === 'checkbox';
+  const close = !useHasLargeText() && kind === 'checkbox';
   return (
     <View
-      role={toggles ? 'group' : 'radiogroup'}
+      role={kind === 'radio' ? 'radiogroup' : 'group'}
       aria-label={label}
-      style={[styles.chips, !toggles && styles.apart]}
+      style={[styles.chips, !close && styles.apart]}
     >
       {options.map((option) => {
         const chosen = values.includes(option.value);
@@ -39,9 +39,9 @@ function ChipGroup<Value>({ kind, label, options, values, onPress }: ChipGroupPr
             role={kind}
             aria-checked={chosen}
             onPress={() => onPress(option.value)}
-            style={[styles.target, toggles && styles.closeTarget]}
+            style={[styles.target, close && styles.closeTarget]}
           >
-            <View style={[styles.chip, toggles && styles.closeChip, chosen && styles.chosenChip]}>
+            <View style={[styles.chip, close && styles.closeChip, chosen && styles.chosenChip]}>
               <Text variant={chosen ? 'label' : 'small'} color={chosen ? 'onAccent' : 'ink'}>
                 {option.label}
               </Text>

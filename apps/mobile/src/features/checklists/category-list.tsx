@@ -78,21 +78,25 @@ function CategoryCard({ category, outlined, onPress }: CategoryCardProps) {
   const today = useToday();
   const paused = usePaused(today);
   const stacked = useHasLargeText();
+  const standing = (
+    <View style={styles.standing}>
+      <Text variant="strong" aria-hidden>
+        {percentText(percent)}
+      </Text>
+      <Icon name={status === 'locked' ? 'lock' : 'chevron-right'} color="soft" />
+    </View>
+  );
   return (
     // The ring says the name and the percentage, so screen readers skip them as text.
     <Touchable onPress={onPress} style={[styles.card, outlined && { borderColor: colors[kind] }]}>
       <CategoryRing category={category} size="small" inControl />
+      {stacked && standing}
       <View style={[styles.words, stacked && styles.stacked]}>
         <View style={styles.top}>
           <Text variant="heading" aria-hidden>
             {categoryName(kind)}
           </Text>
-          <View style={styles.standing}>
-            <Text variant="strong" aria-hidden>
-              {percentText(percent)}
-            </Text>
-            <Icon name={status === 'locked' ? 'lock' : 'chevron-right'} color="soft" />
-          </View>
+          {!stacked && standing}
         </View>
         <Text
           variant="small"
@@ -110,6 +114,7 @@ const useStyles = themedStyles((colors) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'space-between',
     gap: space.md,
     padding: space.lg,
     borderWidth: stroke.hairline,
