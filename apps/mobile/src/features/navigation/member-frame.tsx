@@ -17,17 +17,16 @@ const BestPair = lazyPart(
 export function MemberFrame({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   const { top, left } = useSafeAreaInsets();
-  const wide = useIsWide();
   usePhotoUpkeep();
   useHomeAfterLeaving();
   return (
     <View style={styles.frame}>
-      {wide && <SkipLink />}
-      {wide && (
+      {useIsWide() && (
         <View
           role="navigation"
           style={[styles.rail, { paddingTop: top + space.lg, paddingLeft: left + space.sm }]}
         >
+          <SkipLink />
           <Destinations vertical />
         </View>
       )}

@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactElement } from 'react';
 import { skipToContent } from '@/platform/focus';
-import { size, space, stroke, Text, themedStyles, Touchable } from '@/ui';
+import { space, stroke, Text, themedStyles, Touchable } from '@/ui';
 
 /** A keyboard's way past the rail and the list of categories. It shows only while focused. */
 export function SkipLink(): ReactElement | undefined {
@@ -17,7 +17,7 @@ export function SkipLink(): ReactElement | undefined {
         onBlur={() => setFocused(false)}
         style={[styles.link, !focused && styles.away]}
       >
-        <Text variant="strong" color="onAccent">{t`Skip to content`}</Text>
+        <Text variant="label" color="onAccent" centered>{t`Skip to content`}</Text>
       </Touchable>
     )
   );
@@ -28,10 +28,11 @@ const useStyles = themedStyles((colors) => ({
     position: 'absolute',
     top: space.sm,
     start: space.sm,
+    end: space.sm,
     zIndex: 1,
     justifyContent: 'center',
-    minHeight: size.control,
-    paddingHorizontal: space.lg,
+    paddingHorizontal: space.xs,
+    paddingVertical: space.margin,
     backgroundColor: colors.accent,
     outlineOffset: stroke.focus,
   },
