@@ -46,3 +46,19 @@ test('the rail marks the section of a screen outside the tabs', async ({ phone: 
     await expect(desk.getByRole('tab', { selected: true })).toHaveAccessibleName(name);
   }
 });
+
+test('Ctrl+Z takes the Undo of a toast, but not from a field', async ({ phone: desk }) => {
+  await desk.goto('/checklists/clothing');
+  const box = checkbox(desk, 'Tops and shirts');
+  await box.press('Space');
+  await button(desk, 'Undo').waitFor();
+  await desk.keyboard.press('Control+z');
+  await expect(box).not.toBeChecked();
+
+  await box.press('Space');
+  await button(desk, 'Undo').hover();
+  await button(desk, /^Search/).press('Enter');
+  await desk.locator('input:focus').press('Control+z');
+  await desk.goBack();
+  await expect(box).toBeChecked();
+});

@@ -7,6 +7,8 @@ export interface ToastRequest {
   content: ReactElement;
   announcement: string;
   duration: number;
+  /** For a browser's Ctrl+Z. */
+  undo?: () => void;
 }
 
 export interface ToastRootProps {

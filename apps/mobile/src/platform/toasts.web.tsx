@@ -31,6 +31,22 @@ function CurrentToast() {
   return toast && <TimedToast toast={toast} />;
 }
 
+/** The toast is many Tabs away. A field keeps the key for its text, and a dialog hides the change. */
+function useUndoKey(undo: ToastRequest['undo']): void {
+  useEffect(() => {
+    function onKey(event: KeyboardEvent): void {
+      const { key, ctrlKey, metaKey, shiftKey, repeat } = event;
+      if (!undo || key.toLowerCase() !== 'z' || !(ctrlKey || metaKey) || shiftKey || repeat) return;
+      if (document.activeElement?.closest('input, textarea, [aria-modal]')) return;
+      event.preventDefault();
+      dismissToast();
+      undo();
+    }
+    addEventListener('keydown', onKey);
+    return () => removeEventListener('keydown', onKey);
+  }, [undo]);
+}
+
 /** Leaves after its time, but not from under the pointer or the keyboard's focus. */
 function TimedToast({ toast }: { toast: ToastRequest }) {
   const [held, setHeld] = useState(false);
@@ -39,6 +55,7 @@ function TimedToast({ toast }: { toast: ToastRequest }) {
     const timer = setTimeout(dismissToast, toast.duration);
     return () => clearTimeout(timer);
   }, [toast, held]);
+  useUndoKey(toast.undo);
 
   const hold = () => setHeld(true);
   const release = () => setHeld(false);

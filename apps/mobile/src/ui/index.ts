@@ -27,7 +27,7 @@ export { Column, Inline, Stack } from './stack';
 export { Text } from './text';
 export { TextField } from './text-field';
 export * from './theme';
-export { showToast } from './toast';
+export { showToast, undoAction } from './toast';
 export { Touchable } from './touchable';
 export { UiRoot } from './ui-root';
 export { useSingleTap } from './use-single-tap';

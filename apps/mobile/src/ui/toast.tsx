@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { View } from 'react-native';
 import { dismissToast, presentToast } from '@/platform/toasts';
 import { Text } from './text';
@@ -6,7 +7,11 @@ import { Touchable } from './touchable';
 
 interface ToastProps {
   message: string;
-  action?: { label: string; onPress: () => void };
+  action?: { label: string; onPress: () => void; undoes?: boolean };
+}
+
+export function undoAction(onPress: () => void): ToastProps['action'] {
+  return { label: t`Undo`, onPress, undoes: true };
 }
 
 export function showToast(message: string, action?: ToastProps['action']): void {
@@ -14,6 +19,7 @@ export function showToast(message: string, action?: ToastProps['action']): void 
     content: <Toast message={message} action={action} />,
     announcement: message,
     duration: duration.toast,
+    undo: action?.undoes ? action.onPress : undefined,
   });
 }
 

@@ -2,7 +2,7 @@ import { t } from '@lingui/core/macro';
 import { newlyCompleted, restoreCompletions, type Edit } from '@tidy/domain';
 import { useCallback } from 'react';
 import { mayMake, NotAllowedError, useEditJourney, useReadJourney, useRole } from '@/data/journey';
-import { showToast } from '@/ui';
+import { showToast, undoAction } from '@/ui';
 import { showCompletion } from './completion';
 
 export function notSavedMessage(): string {
@@ -40,7 +40,7 @@ export function useChange(): (edits: readonly Edit[], confirmation?: string) => 
       if (journey && category) showCompletion({ category, journey, undo });
       else if (confirmation) {
         // A helper can add a bag, but not take it away again.
-        const offer = mayMake(role, undoEdits) ? { label: t`Undo`, onPress: undo } : undefined;
+        const offer = mayMake(role, undoEdits) ? undoAction(undo) : undefined;
         showToast(confirmation, offer);
       }
       return true;

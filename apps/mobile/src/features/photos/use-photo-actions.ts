@@ -5,7 +5,7 @@ import { fileName, readImage, useDevicePhotos, type QueuedPhoto } from '@/data/p
 import { notSavedMessage } from '@/features/journey';
 import { newId } from '@/platform/ids';
 import { shareImage } from '@/platform/sharing';
-import { showToast } from '@/ui';
+import { showToast, undoAction } from '@/ui';
 
 interface Identified {
   readonly id: string;
@@ -55,7 +55,10 @@ export function usePhotoActions(): PhotoActions {
   }
 
   const offerUndo = (confirmation: string, undo: () => Promise<void>): void =>
-    showToast(confirmation, { label: t`Undo`, onPress: () => orSaySo(undo) });
+    showToast(
+      confirmation,
+      undoAction(() => orSaySo(undo)),
+    );
 
   return {
     remove: (photo, confirmation) =>

@@ -4,7 +4,7 @@ import { useRemoteClient } from '@/data/remote';
 import { useUser } from '@/data/session';
 import { communityFailure } from '@/features/community';
 import { newId } from '@/platform/ids';
-import { showToast } from '@/ui';
+import { showToast, undoAction } from '@/ui';
 
 interface GoalActions {
   /** These two reject, so that their form can show why. */
@@ -61,10 +61,7 @@ export function useGoalActions(): GoalActions {
     remove(goal) {
       const goals = queries.getQueryData<Profile>(profileKey)?.goals ?? [];
       const next = goals[goals.findIndex(({ id }) => id === goal.id) + 1];
-      const undo = {
-        label: t`Undo`,
-        onPress: () => void add({ ...goal, id: newId() }, next?.id).catch(report),
-      };
+      const undo = undoAction(() => void add({ ...goal, id: newId() }, next?.id).catch(report));
       api('DELETE /api/goals/:id', { params: { id: goal.id } }).then(() => {
         forget(goal.id);
         showToast(t`Goal deleted`, undo);
