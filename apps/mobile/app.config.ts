@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { version } from './package.json';
 import linkRoutes from './src/features/shell/link-routes.json';
 import systemTexts from './src/locales/system-texts.json';
 
@@ -13,7 +14,7 @@ const linkHosts = server?.protocol === 'https:' && server.port === '' ? [server.
 const config: ExpoConfig = {
   name: 'Home Tidying Organizer',
   slug: 'home-tidying-organizer',
-  version: '0.1.0',
+  version,
   scheme: 'hometidying',
   icon: './assets/icon.png',
   locales: systemTexts,
