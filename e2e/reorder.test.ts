@@ -12,6 +12,9 @@ test('an item follows a drag that sets off at once', async ({ phone, member }) =
   await button(phone, 'Clothing, 0% done').click();
   await choose(phone, 'Clothing', 'Reorder items');
   const handles = phone.getByTestId('drag-handle');
+  // For its first frames the list measures its rows, and a hand is not that quick.
+  const placed = 'xpath=ancestor::*[position() < 8][contains(@style, "position: absolute")]';
+  await handles.last().locator(placed).first().waitFor();
   await handles.first().hover();
   const { x, y, height } = await handles.nth(3).boundingBox();
   await phone.mouse.down();
