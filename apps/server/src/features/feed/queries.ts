@@ -41,7 +41,8 @@ const feed = (source: Source, condition: string) => ({
 
 export const feeds = {
   everyone: feed(POSTS, 'true'),
-  following: feed(TIMELINES, 'entry.reader_id = $1'),
+  // If Postgres could see the reader, it would plan anew for every page of some.
+  following: feed(TIMELINES, 'entry.reader_id = (SELECT $1::uuid)'),
 };
 
 export const postsByAuthor = statement<[...Paging, authorId: string], FeedRow>(
