@@ -18,6 +18,17 @@ export const NO_LIST: JourneyList = { items: [], shownId: null, lostHosts: [], i
 export const summaryIn = ({ items }: JourneyList, journeyId: string): JourneySummary | undefined =>
   items.find(({ id }) => id === journeyId);
 
+/** The change that takes a journey off the list, and off the screen if it is shown. */
+export function unlisting(
+  { items, shownId }: JourneyList,
+  journeyId: string,
+): Partial<JourneyList> {
+  return {
+    items: items.filter(({ id }) => id !== journeyId),
+    ...(shownId === journeyId && { shownId: null }),
+  };
+}
+
 export const hasGuests = (summary: JourneySummary | undefined): boolean =>
   summary !== undefined && summary.guests.length > 0;
 

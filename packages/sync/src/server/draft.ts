@@ -13,6 +13,7 @@ import {
   foldEntries,
   isSeenBy,
   journeyOf,
+  recordIn,
   recordsOf,
   textLengthOf,
   type Ledger,
@@ -54,7 +55,7 @@ export class Draft {
   }
 
   readonly find = (id: string): JourneyRecord | undefined =>
-    this.#written.get(id) ?? this.#ledger.entries.get(id)?.record ?? undefined;
+    this.#written.get(id) ?? recordIn(this.#ledger, id);
 
   get size(): number {
     return this.#ledger.entries.size + this.#created;

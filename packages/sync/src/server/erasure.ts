@@ -1,5 +1,5 @@
 import { isDeleted, isPrivateType, parentIdOf, type JourneyRecord } from '@tidy/domain';
-import { recordsOf, type Ledger, type LedgerEntry } from './ledger.ts';
+import { recordIn, recordsOf, type Ledger, type LedgerEntry } from './ledger.ts';
 
 /** Its id is derived, so erasing it would keep it from ever being added again. */
 const isUnusedPiece = ({ type, fields, stamps }: JourneyRecord): boolean =>
@@ -14,11 +14,11 @@ const isUnusedPiece = ({ type, fields, stamps }: JourneyRecord): boolean =>
  * them. The ids stay, so that a device which was away learns of it and cannot bring them back.
  */
 export function eraseExpired(ledger: Ledger, expired: ReadonlySet<string>): LedgerEntry[] {
-  const isDue = (record: JourneyRecord | null | undefined): boolean => {
+  const isDue = (record: JourneyRecord | undefined): boolean => {
     if (!record) return false;
     if (expired.has(record.id) && isDeleted(record)) return true;
     const parentId = parentIdOf(record);
-    return parentId !== null && isDue(ledger.entries.get(parentId)?.record);
+    return parentId !== null && isDue(recordIn(ledger, parentId));
   };
   return recordsOf(ledger)
     .filter((record) => isDue(record) && !isUnusedPiece(record))

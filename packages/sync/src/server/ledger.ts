@@ -28,6 +28,10 @@ export interface Ledger {
 
 export const emptyLedger: Ledger = { version: 0, entries: new VersionedMap(), textLength: 0 };
 
+export function recordIn({ entries }: Ledger, id: string): JourneyRecord | undefined {
+  return entries.get(id)?.record ?? undefined;
+}
+
 /** Ids, dates and times are no longer than this. The limit on records is enough for them. */
 const SHORT_VALUE_LENGTH = 40;
 
@@ -50,12 +54,11 @@ export function foldEntries(ledger: Ledger, later: readonly LedgerEntry[]): Ledg
   if (!last) return ledger;
   let { textLength } = ledger;
   for (const { id, record } of later) {
-    textLength += textLengthOf(record) - textLengthOf(ledger.entries.get(id)?.record);
+    textLength += textLengthOf(record) - textLengthOf(recordIn(ledger, id));
   }
   const after = { version: last.version, entries: ledger.entries.with(later), textLength };
   const known = journeys.get(ledger);
-  const revised =
-    known && reviseJourney(known, later, (id) => after.entries.get(id)?.record ?? undefined);
+  const revised = known && reviseJourney(known, later, (id) => recordIn(after, id));
   if (revised) journeys.set(after, revised);
   return after;
 }

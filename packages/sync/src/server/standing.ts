@@ -1,9 +1,9 @@
 import { isDeleted, parentIdOf, type JourneyRecord } from '@tidy/domain';
-import { recordsOf, type Ledger } from './ledger.ts';
+import { recordIn, recordsOf, type Ledger } from './ledger.ts';
 
 /** Whether neither the record nor any above it is deleted. */
 export function isStanding(ledger: Ledger, id: string): boolean {
-  const record = ledger.entries.get(id)?.record;
+  const record = recordIn(ledger, id);
   if (!record || isDeleted(record)) return false;
   const parentId = parentIdOf(record);
   return parentId === null || isStanding(ledger, parentId);

@@ -39,10 +39,12 @@ export class VersionedMap<Entry extends Versioned> {
   }
 
   after(version: number): Entry[] {
-    const settled = version < this.#settledVersion ? [...this.#settled.values()] : [];
-    return [...settled.filter(({ id }) => !this.#recent.has(id)), ...this.#recent.values()].filter(
-      (entry) => entry.version > version,
-    );
+    const found: Entry[] = [];
+    for (const entry of version < this.#settledVersion ? this.#settled.values() : []) {
+      if (entry.version > version && !this.#recent.has(entry.id)) found.push(entry);
+    }
+    for (const entry of this.#recent.values()) if (entry.version > version) found.push(entry);
+    return found;
   }
 
   /** `later` is in order of version, and all of it is newer than what is here. */

@@ -2,6 +2,7 @@ import type { JourneySummary } from '@tidy/api';
 import { successorOf, type Day } from '@tidy/domain';
 import { eraseReplicaStorage } from '@/platform/replica-storage';
 import type { Connection, Journeys } from '../journey';
+import { unlisting } from '../journey-list';
 import { eraseStorage, noteGone, workKeys } from '../journey-storage';
 import { devicePhotos } from '../photos/device-photos';
 import { isQueueKey } from '../photos/queue';
@@ -68,11 +69,7 @@ async function discard(journeys: Journeys, lost: Connection): Promise<void> {
   for (const key of workKeys(storage)) storage.store.remove(key);
   noteGone(session.user, journeyId);
   journeys.drop(journeyId);
-  const { items, shownId } = list.getState();
-  journeys.change({
-    items: items.filter(({ id }) => id !== journeyId),
-    ...(shownId === journeyId && { shownId: null }),
-  });
+  journeys.change(unlisting(list.getState(), journeyId));
 }
 
 async function recover(journeys: Journeys, summary: JourneySummary): Promise<void> {

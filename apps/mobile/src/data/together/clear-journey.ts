@@ -1,6 +1,7 @@
 import { dismissToast } from '@/platform/toasts';
 import { markWiped } from '@/platform/wiped-accounts';
 import type { Connection, Journeys } from '../journey';
+import { unlisting } from '../journey-list';
 import { eraseStorage, noteGone } from '../journey-storage';
 import { remoteClient } from '../remote/client';
 
@@ -25,12 +26,8 @@ export async function clearJourney(journeys: Journeys, journeyId: string): Promi
   const { name, store } = connection.storage;
   // That name is the whole account's, and its journey is always the user's own.
   if (name === session.user.id) return;
-  const { items, shownId } = list.getState();
   forgetJourney(journeys, connection);
-  journeys.change({
-    items: items.filter(({ id }) => id !== journeyId),
-    ...(shownId === journeyId && { shownId: null }),
-  });
+  journeys.change(unlisting(list.getState(), journeyId));
   store.clear();
   await eraseStorage(name);
   // Last, so that a clearing that was cut short is done again at the next start.

@@ -1,6 +1,7 @@
 import { onConnectivityChange } from '@/platform/connectivity';
 import { isVisible, onVisibilityChange } from '@/platform/visibility';
 import type { Connection, Journeys } from '../journey';
+import { summaryIn } from '../journey-list';
 import { devicePhotos } from '../photos/device-photos';
 import { startPhotoUpkeep } from '../photos/upkeep';
 import { recoverJourneys } from '../restore/recover-journeys';
@@ -11,9 +12,9 @@ import { refreshList } from './refresh-list';
 
 function noticeRemoval(journeys: Journeys, { journeyId, state }: Connection): () => void {
   function clear(): void {
-    const { items, lostHosts } = journeys.list.getState();
-    const host = items.find(({ id }) => id === journeyId)?.owner.displayName;
-    if (host !== undefined) journeys.change({ lostHosts: [...lostHosts, host] });
+    const list = journeys.list.getState();
+    const host = summaryIn(list, journeyId)?.owner.displayName;
+    if (host !== undefined) journeys.change({ lostHosts: [...list.lostHosts, host] });
     clearJourney(journeys, journeyId).catch(console.warn);
   }
   if (state.getState().left) clear();

@@ -1,11 +1,12 @@
 import { useLingui } from '@lingui/react/macro';
 import { type Item } from '@tidy/domain';
 import { type ReactElement } from 'react';
-import { useItemPhotos, type QueuedPhoto } from '@/data/photos';
+import type { QueuedPhoto } from '@/data/photos';
 import { Sheet, Text } from '@/ui';
 import { photoName } from './photo-words';
 import { PhotoSlot, SlotGrid } from './slots';
 import { usePhotoActions } from './use-photo-actions';
+import { usePlacedPhotos } from './use-placed-photos';
 
 interface ReplaceSheetProps {
   item: Item;
@@ -16,9 +17,8 @@ interface ReplaceSheetProps {
 export function ReplaceSheet({ item, extra, onClose }: ReplaceSheetProps): ReactElement {
   const { t } = useLingui();
   const { replace } = usePhotoActions();
-  const placed = useItemPhotos(item).filter(
-    ({ phase, state }) => phase === extra.phase && state !== 'extra',
-  );
+  const photos = usePlacedPhotos(item);
+  const placed = extra.phase ? photos[extra.phase] : [];
 
   function choose(photo: { id: string }): void {
     onClose();
