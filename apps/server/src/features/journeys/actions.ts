@@ -30,7 +30,10 @@ export async function createJourney(
   const checklist = startingRecords(id, startDate, randomUUID);
   const { problem, records } = withStartingPlan(checklist, { pace, finishDate, weekdays }, today);
   if (problem) throw impossiblePlan(problem);
-  const journey = { id, ownerId, name, version: emptyLedger.version, createdAt: new Date(now) };
+  const past = (time: string): Date => new Date(Math.min(Date.parse(time), now));
+  const createdAt = outset.createdAt ? past(outset.createdAt) : new Date(now);
+  const endedAt = outset.endedAt ? past(outset.endedAt) : null;
+  const journey = { id, ownerId, name, version: emptyLedger.version, createdAt, endedAt };
   await tx.manager.insert(Journeys, journey);
   const entries = entriesFor(emptyLedger, records);
   await appendLocked(tx, journey, { entries, ledger: foldEntries(emptyLedger, entries) }, now);

@@ -23,13 +23,6 @@ export async function beginAnew(
   if ((await tx.manager.countBy(Journeys, { ownerId })) >= MAX_OWN_JOURNEYS) {
     throw new ApiError('quota_exceeded', `An account holds up to ${MAX_OWN_JOURNEYS} journeys.`);
   }
-  await tx.manager.update(Journeys, journey.id, { endedAt: new Date(now) });
+  if (!outset.endedAt) await tx.manager.update(Journeys, journey.id, { endedAt: new Date(now) });
   await createJourney(tx, { id: ownerId, timeZone }, outset, now);
-  const { createdAt, endedAt } = outset;
-  const past = (time: string): Date => new Date(Math.min(Date.parse(time), now));
-  if (createdAt) await tx.manager.update(Journeys, outset.id, { createdAt: past(createdAt) });
-  if (!endedAt) return;
-  // In this order, since an account never has two current journeys.
-  await tx.manager.update(Journeys, outset.id, { endedAt: past(endedAt) });
-  await tx.manager.update(Journeys, journey.id, { endedAt: null });
 }
