@@ -3,4 +3,4 @@ export * from './editorial-types.ts';
 export * from './errors.ts';
 export * from './protocol-version.ts';
 export * from './route-types.ts';
-export * from './notification-subject.ts';
+export * from './notification-target.ts';

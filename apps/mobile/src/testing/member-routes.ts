@@ -44,7 +44,14 @@ function follow({ params: { id }, account }, following) {
 }
 
 export function addNotification(fields) {
-  const blank = { refId: null, actor: null, excerpt: null, payload: null, read: false };
+  const blank = {
+    refId: null,
+    commentId: null,
+    actor: null,
+    excerpt: null,
+    payload: null,
+    read: false,
+  };
   backend.notifications.unshift({
     id: randomUUID(),
     createdAt: new Date().toISOString(),

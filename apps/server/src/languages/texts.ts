@@ -26,6 +26,9 @@ export interface Texts {
     joinedToHelp: string;
     joinedToWatch: string;
     news: string;
+    postHidden: string;
+    commentHidden: string;
+    seeRules: string;
   };
   calendar: {
     name: string;

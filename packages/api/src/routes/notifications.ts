@@ -9,8 +9,9 @@ import { idParams, type RouteTable } from './route.ts';
 const entry = type({
   id: 'string',
   refId: 'string | null',
+  commentId: 'string | null',
   actor: member.or('null'),
-  /** The comment's text, or the encouraged post's. */
+  /** The comment's text, or else the post's. */
   excerpt: 'string | null',
   read: 'boolean',
   createdAt: 'string',
@@ -20,25 +21,28 @@ const reminder = type({
   reason: "'due' | 'overdue'",
   count: 'number.integer',
   'journeyId?': 'string',
-  /** The item to start with, under the title that it had then. A default title has its key too. */
-  next: { id: 'string', title: 'string', 'templateKey?': 'string' },
-  /** There when the reminder is about bags. `count` and `next` are then of bags too. */
-  'bag?': { label: 'string', destination: type.enumerated(...DESTINATIONS) },
 });
 
-/** With `joinedAs`, the news is that its actor has joined the reader's journey. */
-const news = type({
-  title: 'string',
-  'journeyId?': 'string',
-  'joinedAs?': type.enumerated(...GUEST_ROLES),
+/** `next` is the item to start with, under the title that it had then. A default title has a key. */
+const itemsReminder = reminder.and({
+  next: { id: 'string', title: 'string', 'templateKey?': 'string' },
 });
+
+/** `bag` is the one to start with. */
+const bagsReminder = reminder.and({
+  bag: { id: 'string', label: 'string', destination: type.enumerated(...DESTINATIONS) },
+});
+
+const join = type({ journeyId: 'string', joinedAs: type.enumerated(...GUEST_ROLES) });
 
 const notification = entry.and(
   type.or(
-    { kind: "'encourage' | 'comment' | 'follow'", payload: 'null' },
+    { kind: "'encourage' | 'comment' | 'follow' | 'hidden'", payload: 'null' },
     { kind: "'milestone'", payload: { categoryKind, 'journeyId?': 'string' } },
-    { kind: "'news'", payload: news },
-    { kind: "'reminder'", payload: reminder },
+    { kind: "'news'", payload: { title: 'string' } },
+    { kind: "'reminder'", payload: itemsReminder },
+    { kind: "'bags'", payload: bagsReminder },
+    { kind: "'joined'", payload: join },
   ),
 );
 

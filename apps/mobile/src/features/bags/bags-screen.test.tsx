@@ -92,9 +92,8 @@ test.each([
 });
 
 test('its reminder opens the bags, from the list and from a push', async () => {
-  const bag = { label: '', destination: 'sell' };
-  const next = { id: 'a', title: 'Out the door' };
-  addNotification({ kind: 'reminder', payload: { reason: 'due', count: 1, next, bag } });
+  const bag = { id: 'a', label: '', destination: 'sell' };
+  addNotification({ kind: 'bags', payload: { reason: 'due', count: 1, bag } });
   await renderApp('/notifications', { as: addMember() });
   await press(/^Not sold yet\?.*Things to sell/);
   expect(await screen.findByRole('heading', { name: 'Out the door' })).toBeOnTheScreen();

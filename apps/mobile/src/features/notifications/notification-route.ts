@@ -1,19 +1,18 @@
-import type { NotificationSubject } from '@tidy/api';
+import type { NotificationTarget } from '@tidy/api';
 
-/** Where a notification leads. It takes only what a push carries too. */
+/** Where a notification leads. A kind that only a newer server knows leads to the list. */
 export function notificationRoute({
   kind,
   refId,
-}: {
-  kind: NotificationSubject;
-  refId: string | null;
-}): string {
+  commentId,
+}: Omit<NotificationTarget, 'kind'> & { kind: string }): string {
   const to = (section: string, otherwise = '/notifications'): string =>
     refId === null ? otherwise : `${section}/${encodeURIComponent(refId)}`;
   switch (kind) {
     case 'encourage':
-    case 'comment':
       return to('/posts');
+    case 'comment':
+      return to('/posts') + (commentId ? `?comment=${encodeURIComponent(commentId)}` : '');
     case 'follow':
       return to('/users');
     case 'news':
@@ -26,5 +25,9 @@ export function notificationRoute({
       return '/together';
     case 'milestone':
       return '/profile';
+    case 'hidden':
+      return '/pages/rules';
+    default:
+      return '/notifications';
   }
 }

@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import { subjectOf, type Notification } from '@tidy/api';
+import type { Notification } from '@tidy/api';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { MemberAvatar, openProfile, useTimeAgo } from '@/features/community';
@@ -15,6 +15,7 @@ import {
   useColors,
   useHasLargeText,
   wash,
+  type IconName,
 } from '@/ui';
 import { notificationDetail, notificationText } from './notification-words';
 import { useNotificationActions } from './use-notification-actions';
@@ -74,11 +75,17 @@ export function NotificationRow({ notification, brief }: NotificationRowProps): 
   );
 }
 
+const ICONS: Partial<Record<Notification['kind'], IconName>> = {
+  reminder: 'calendar',
+  bags: 'package',
+  news: 'mail',
+  hidden: 'eye-off',
+};
+
 function Emblem({ notification }: Pick<NotificationRowProps, 'notification'>) {
   const styles = useStyles();
   const earned = notification.kind === 'milestone' ? notification.payload.categoryKind : undefined;
-  const subject = subjectOf(notification);
-  const plain = subject === 'bags' ? 'package' : subject === 'news' ? 'mail' : 'calendar';
+  const plain = ICONS[notification.kind] ?? 'bell';
   const color = earned ?? 'accent';
   return (
     <View style={[styles.emblem, { backgroundColor: wash(useColors()[color]) }]}>

@@ -24,14 +24,20 @@ export function notificationText(notification: Notification): string {
       const category = categoryName(notification.payload.categoryKind);
       return t`You completed ${category}`;
     }
+    case 'joined':
+      return t`${name} joined your journey`;
+    case 'hidden':
+      return notification.commentId
+        ? t`An editor has hidden your comment`
+        : t`An editor has hidden your post`;
     case 'news': {
-      if (notification.payload.joinedAs) return t`${name} joined your journey`;
       const { title } = notification.payload;
       return t`News: ${title}`;
     }
+    case 'bags':
+      return bagsText(notification.payload.count, notification.payload.bag.destination);
     case 'reminder': {
-      const { reason, count, bag } = notification.payload;
-      if (bag) return bagsText(count, bag.destination);
+      const { reason, count } = notification.payload;
       return reason === 'due'
         ? plural(count, { one: '# item is due', other: '# items are due' })
         : plural(count, {
@@ -39,13 +45,21 @@ export function notificationText(notification: Notification): string {
             other: '# items slipped past their date',
           });
     }
+    // A newer server has kinds that this app has never heard of.
+    default:
+      return t`Something new. Update the app to see it.`;
   }
 }
 
+const firstStep = (count: number, title: string): string =>
+  count === 1 ? title : t`Start with: ${title}`;
+
 /** The line beneath: what was written, or a reminder's next small step. */
-export function notificationDetail(notification: Notification): string | null {
-  if (notification.kind !== 'reminder') return notification.excerpt;
-  const { count, next, bag } = notification.payload;
-  const title = bag ? bagName(bag) : itemTitle({ templateKey: null, ...next, renamed: false });
-  return count === 1 ? title : t`Start with: ${title}`;
+export function notificationDetail({ kind, payload, excerpt }: Notification): string | null {
+  if (kind === 'bags') return firstStep(payload.count, bagName(payload.bag));
+  if (kind !== 'reminder') return excerpt;
+  return firstStep(
+    payload.count,
+    itemTitle({ templateKey: null, ...payload.next, renamed: false }),
+  );
 }

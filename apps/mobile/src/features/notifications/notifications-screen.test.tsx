@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { screen } from '@testing-library/react-native';
 import { addMember, addNotification, backend, press, renderApp } from '@/testing';
 import { notificationRoute } from './notification-route';
+import { notificationDetail, notificationText } from './notification-words';
 
 test.each([
   ['encourage', 'a', '/posts/a'],
@@ -12,6 +13,8 @@ test.each([
   ['reminder', null, '/checklists'],
   ['milestone', null, '/profile'],
   ['news', '../settings', '/library/..%2Fsettings'],
+  ['hidden', 'a', '/pages/rules'],
+  ['from-a-newer-server', 'a', '/notifications'],
   ['comment', null, '/notifications'],
 ])('%s about %s leads to %s', (kind, refId, route) => {
   expect(notificationRoute({ kind, refId })).toBe(route);
@@ -42,4 +45,10 @@ test('a reminder names the next small step and opens the checklists', async () =
   await screen.findByText('Start with: Socks');
   await press(/3 items slipped past their date/);
   expect(await screen.findByRole('heading', { name: 'Checklists' })).toBeOnTheScreen();
+});
+
+test('an entry of a kind that only a newer server knows asks for an update', () => {
+  const entry = { kind: 'poll', payload: { question: 'Which?' }, actor: null, excerpt: null };
+  expect(notificationText(entry)).toBe('Something new. Update the app to see it.');
+  expect(notificationDetail(entry)).toBeNull();
 });

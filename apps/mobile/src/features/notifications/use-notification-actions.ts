@@ -1,4 +1,4 @@
-import { journeyIdOf, subjectOf, type Notification } from '@tidy/api';
+import { targetOf, type Notification } from '@tidy/api';
 import { router } from 'expo-router';
 import { useRemoteClient } from '@/data/remote';
 import { openTab } from '@/features/journey';
@@ -30,8 +30,9 @@ export function useNotificationActions(): NotificationActions {
           patch(id, { read: false }),
         );
       }
-      const route = notificationRoute({ ...notification, kind: subjectOf(notification) });
-      openInJourney(journeyIdOf(notification), () =>
+      const target = targetOf(notification);
+      const route = notificationRoute(target);
+      openInJourney(target.journeyId, () =>
         TABS.includes(route) ? openTab(route) : router.navigate(route),
       );
     },

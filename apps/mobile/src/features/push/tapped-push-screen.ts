@@ -1,25 +1,20 @@
-import type { NotificationSubject } from '@tidy/api';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { useRemoteClient } from '@/data/remote';
 import { notificationRoute, useOpenInJourney } from '@/features/notifications';
 import { useRefreshBell } from './use-refresh-bell';
 
-const PUSHED: NotificationSubject[] = [
-  'encourage',
-  'comment',
-  'follow',
-  'reminder',
-  'bags',
-  'news',
-  'joined',
-];
-
-/** `/push/<kind>/<entry>/<refId>?journey=<id>`. Being a route, a tap outlasts sign-in as any link does. */
+/**
+ * `/push/<kind>/<entry>/<refId>?journey=<id>&comment=<id>`. Being a route, a tap outlasts sign-in
+ * as any link does.
+ */
 export function TappedPushScreen(): null {
-  const { parts = [], journey } = useLocalSearchParams<{ parts?: string[]; journey?: string }>();
-  const [named, id, refId = null] = parts;
-  const kind = PUSHED.find((each) => each === named);
+  const {
+    parts = [],
+    journey,
+    comment,
+  } = useLocalSearchParams<{ parts?: string[]; journey?: string; comment?: string }>();
+  const [kind = '', id, refId = null] = parts;
   const { api } = useRemoteClient();
   const refreshBell = useRefreshBell();
   const openInJourney = useOpenInJourney();
@@ -30,7 +25,7 @@ export function TappedPushScreen(): null {
   useEffect(() => {
     // If this fails the entry stays unread, which loses nothing.
     if (id) api('PUT /api/notifications/:id/read', { params: { id } }).then(refreshBell, () => {});
-    follow(kind ? notificationRoute({ kind, refId }) : '/notifications');
-  }, [api, refreshBell, kind, id, refId]);
+    follow(notificationRoute({ kind, refId, commentId: comment }));
+  }, [api, refreshBell, kind, id, refId, comment]);
   return null;
 }

@@ -149,9 +149,9 @@ test('a helper’s whole sitting is recorded, while the Profile stays their own'
 test('news of a join opens the people of that journey', async () => {
   const { ada, ben } = household('helper');
   addNotification({
-    kind: 'news',
+    kind: 'joined',
     actor: { id: ben.user.id, displayName: 'Ben', avatarPhotoId: null, avatarUrl: null },
-    payload: { title: 'Someone has joined', journeyId: ada.user.journeyId, joinedAs: 'helper' },
+    payload: { journeyId: ada.user.journeyId, joinedAs: 'helper' },
   });
   await renderApp('/notifications', { as: ada });
   await press(/Ben joined your journey/);

@@ -11,6 +11,7 @@ import { Languages1799329300000 } from './1799329300000-languages.ts';
 import { PostsByCopy1799330438000 } from './1799330438000-posts-by-copy.ts';
 import { OldNotifications1799331172000 } from './1799331172000-old-notifications.ts';
 import { EditorsLists1799339692000 } from './1799339692000-editors-lists.ts';
+import { NotificationKinds1799400100000 } from './1799400100000-notification-kinds.ts';
 
 export const migrations = [
   FirstTables1799215200000,
@@ -26,4 +27,5 @@ export const migrations = [
   PostsByCopy1799330438000,
   OldNotifications1799331172000,
   EditorsLists1799339692000,
+  NotificationKinds1799400100000,
 ];

@@ -75,8 +75,8 @@ export async function unpublish(sql: Sql, id: string): Promise<void> {
   await sql.manager.update(Content, id, { published: null, publishedAt: null });
 }
 
-const dueNews = statement<[now: Date], { id: string; title: string }>(`
-  SELECT id, published ->> 'title' AS title FROM content
+const dueNews = statement<[now: Date], { id: string }>(`
+  SELECT id FROM content
   WHERE NOT announced AND published_at <= $1 AND published ->> 'kind' = 'news'`);
 
 /** Notifies members of the news whose time has come. With the library off, the news waits. */
@@ -85,7 +85,7 @@ export async function announceNews({ db, settings, clock }: Context): Promise<vo
   const now = clock();
   // Not in a transaction, which would keep every request from the embedded database meanwhile.
   for (const news of await dueNews(db, new Date(now))) {
-    await notifyNews(db, news, now);
+    await notifyNews(db, news.id, now);
     await db.manager.update(Content, news.id, { announced: true });
   }
 }

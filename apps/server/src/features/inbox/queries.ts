@@ -8,40 +8,60 @@ import { commentsSeenBy, isPresent, postsSeenBy } from '../visibility/index.ts';
 type Stored<Each> = Each extends unknown ? Omit<Each, 'actor' | 'createdAt'> : never;
 export type EntryRow = Stored<Notification> & { actor: MemberRow | null; createdAt: Date };
 
-// Subqueries with a LIMIT are looked up entry by entry, however large their tables are.
-export const entriesSeenBy = (reader: string): string => `
-  SELECT entry.id, entry.kind, entry.ref_id AS "refId", entry.payload, entry.read,
+/**
+ * An entry is shown only while its subject stands, and in that subject's present words. So it
+ * follows a correction, and goes with whatever is hidden, withdrawn or deleted. The entry that
+ * tells of a hidden post or comment is the reverse: it goes when that is restored.
+ *
+ * Subqueries with a LIMIT are looked up entry by entry, however large their tables are.
+ */
+export const entriesSeenBy = (reader: string, now: string): string => `
+  SELECT entry.id, entry.kind, entry.ref_id AS "refId", entry.comment_id AS "commentId",
+    coalesce(news.payload, entry.payload) AS payload, entry.read,
     entry.created_at AS "createdAt", actor.shown AS actor,
-    nullif(coalesce(said.text, about.text), '') AS excerpt
+    nullif(coalesce(hidden.text, said.text, about.text), '') AS excerpt
   FROM notifications entry
   LEFT JOIN LATERAL (SELECT ${memberJson('users')} AS shown FROM users
-    WHERE users.id = entry.actor_id AND ${isPresent('users')} LIMIT 1) actor ON true
+    WHERE users.id = entry.actor_id AND (${isPresent('users')} OR entry.kind = 'joined')
+    LIMIT 1) actor ON true
   LEFT JOIN LATERAL (SELECT post.text FROM ${postsSeenBy(reader)}
     WHERE post.id = entry.post_id LIMIT 1) about ON true
   LEFT JOIN LATERAL (SELECT comment.text FROM ${commentsSeenBy(reader)}
     WHERE comment.id = entry.comment_id LIMIT 1) said ON true
-  WHERE entry.user_id = ${reader}
-    AND (entry.actor_id IS NULL OR actor.shown IS NOT NULL)
-    AND (entry.post_id IS NULL OR about.text IS NOT NULL)
-    AND (entry.comment_id IS NULL OR said.text IS NOT NULL)`;
+  LEFT JOIN LATERAL (SELECT jsonb_build_object('title', published -> 'title') AS payload
+    FROM content WHERE entry.kind = 'news' AND id = entry.ref_id AND published_at <= ${now}
+      AND published ->> 'kind' = 'news'
+    LIMIT 1) news ON true
+  LEFT JOIN LATERAL (SELECT text FROM (
+      SELECT text, state FROM comments WHERE id = entry.comment_id
+      UNION ALL SELECT text, state FROM posts WHERE id = entry.post_id AND entry.comment_id IS NULL
+    ) writing WHERE entry.kind = 'hidden' AND state = 'hidden' LIMIT 1) hidden ON true
+  WHERE entry.user_id = ${reader} AND CASE entry.kind
+    WHEN 'news' THEN news.payload IS NOT NULL
+    WHEN 'hidden' THEN hidden.text IS NOT NULL
+    ELSE (entry.actor_id IS NULL OR actor.shown IS NOT NULL)
+      AND (entry.post_id IS NULL OR about.text IS NOT NULL)
+      AND (entry.comment_id IS NULL OR said.text IS NOT NULL) END`;
 
-const ENTRIES = entriesSeenBy('$1');
+type Reading = [userId: string, now: Date];
+
+const ENTRIES = entriesSeenBy('$1', '$2');
 
 const latest = (condition: string, count: number): string =>
   `${ENTRIES} AND ${condition} ORDER BY entry.created_at DESC, entry.id DESC LIMIT ${count}`;
 
-export const entriesPage = statement<[userId: string, ...Position], EntryRow>(
-  `${ENTRIES} AND ${nextPage('entry.created_at', 'entry.id', 'newest')}`,
+export const entriesPage = statement<[...Reading, ...Position], EntryRow>(
+  `${ENTRIES} AND ${nextPage('entry.created_at', 'entry.id', 'newest', 3)}`,
 );
 
-export const latestInteractions = statement<[userId: string], EntryRow>(
+export const latestInteractions = statement<Reading, EntryRow>(
   latest(`entry.kind IN ('encourage', 'comment', 'follow')`, 5),
 );
 
-export const unreadHighlights = statement<[userId: string], EntryRow>(
+export const unreadHighlights = statement<Reading, EntryRow>(
   latest(`NOT entry.read AND entry.kind IN ('encourage', 'milestone')`, 10),
 );
 
-export const unreadCount = statement<[userId: string], { count: number }>(
+export const unreadCount = statement<Reading, { count: number }>(
   `SELECT count(*)::int FROM (${latest('NOT entry.read', MAX_UNREAD_COUNT)}) unread`,
 );

@@ -28,20 +28,23 @@ export function inboxRoutes({
 
   return {
     async 'GET /api/notifications'(request) {
-      const position = positionOf(request.query.cursor, 'newest');
-      return present(await entriesPage(db, request.caller.userId, ...position), request);
+      const { caller, query, now } = request;
+      const position = positionOf(query.cursor, 'newest');
+      return present(await entriesPage(db, caller.userId, new Date(now), ...position), request);
     },
 
     async 'GET /api/notifications/interactions'(request) {
-      return present(await latestInteractions(db, request.caller.userId), request);
+      const { caller, now } = request;
+      return present(await latestInteractions(db, caller.userId, new Date(now)), request);
     },
 
     async 'GET /api/notifications/highlights'(request) {
-      return present(await unreadHighlights(db, request.caller.userId), request);
+      const { caller, now } = request;
+      return present(await unreadHighlights(db, caller.userId, new Date(now)), request);
     },
 
-    async 'GET /api/notifications/unread'({ caller }) {
-      const [unread] = await unreadCount(db, caller.userId);
+    async 'GET /api/notifications/unread'({ caller, now }) {
+      const [unread] = await unreadCount(db, caller.userId, new Date(now));
       return { count: unread?.count ?? 0 };
     },
 

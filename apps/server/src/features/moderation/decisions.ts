@@ -2,6 +2,7 @@ import { ApiError, type Decision } from '@tidy/api';
 import type { Sql } from '../../db/database.ts';
 import { setCommentState } from '../comments/index.ts';
 import { setPresence } from '../members/index.ts';
+import { notifyHidden } from '../notifications/index.ts';
 import { setPostState } from '../posts/index.ts';
 import type { LogRow } from './entities.ts';
 import { record, type Act } from './log.ts';
@@ -34,6 +35,7 @@ async function setVisibility(tx: Sql, decision: Decision, now: number): Promise<
   const before = await setState(tx, targetId, state, now);
   if (before === state) return null;
   await resolveReports(tx, decision);
+  if (state === 'hidden') await notifyHidden(tx, targetType, targetId, now);
   return before === 'held' && action === 'restore' ? 'approve' : action;
 }
 

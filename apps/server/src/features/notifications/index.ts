@@ -1,3 +1,3 @@
 export { Notifications } from './entities.ts';
-export { notifyNews, notifySql } from './notify.ts';
+export { notifyHidden, notifyNews, notifySql } from './notify.ts';
 export { purgeNotifications } from './purge.ts';

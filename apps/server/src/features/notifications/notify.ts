@@ -16,15 +16,17 @@ interface Occasion {
   payload?: string;
 }
 
+const RENEWED_KINDS: Notification['kind'][] = ['encourage', 'follow', 'joined', 'hidden'];
+
 /**
  * Every notification is made by this INSERT, which can be part of the statement that causes it.
- * Nobody hears of their own act. On a known topic, an encouragement or a follow replaces the
+ * Nobody hears of their own act. On a known topic, one of the `RENEWED_KINDS` replaces the
  * earlier entry without another push, and any other kind is dropped.
  */
 export function notifySql(occasion: Occasion): string {
   const { kind, from, to, topic, at } = occasion;
   const { ref = 'NULL', actor = 'NULL', post = 'NULL', comment = 'NULL' } = occasion;
-  const replaces = kind === 'encourage' || kind === 'follow';
+  const replaces = RENEWED_KINDS.includes(kind);
   // OFFSET keeps this a look-up for each reader, where Postgres might hash the whole table.
   const pushed =
     kind !== 'milestone' &&
@@ -44,12 +46,9 @@ export function notifySql(occasion: Occasion): string {
 /** All members in one statement would take longer than the database allows one. */
 const READERS_AT_ONCE = 1000;
 
-const tellNextReaders = statement<
-  [id: string, title: string, now: Date, after: string],
-  { id: string }
->(`
+const tellNextReaders = statement<[id: string, now: Date, after: string], { id: string }>(`
   WITH reader AS (
-    SELECT id FROM users WHERE id > $4 AND onboarded AND deleted_at IS NULL
+    SELECT id FROM users WHERE id > $3 AND onboarded AND deleted_at IS NULL
     ORDER BY id LIMIT ${READERS_AT_ONCE}
   ), told AS (${notifySql({
     kind: 'news',
@@ -57,17 +56,38 @@ const tellNextReaders = statement<
     to: 'reader.id',
     topic: '$1::uuid::text',
     ref: '$1::uuid',
-    payload: `jsonb_build_object('title', $2::text)`,
-    at: '$3',
+    at: '$2',
   })})
   SELECT id FROM reader ORDER BY id DESC LIMIT 1`);
 
 /** Tells each member of a piece of news once, however often it is called. */
-export async function notifyNews(
+export async function notifyNews(sql: Sql, id: string, now: number): Promise<void> {
+  let last: { id: string } | undefined = { id: LOWEST_ID };
+  while (last) [last] = await tellNextReaders(sql, id, new Date(now), last.id);
+}
+
+const tellAuthor = statement<[targetType: 'post' | 'comment', id: string, now: Date]>(
+  notifySql({
+    kind: 'hidden',
+    from: `(
+      SELECT author_id, id, NULL::uuid FROM posts WHERE $1::text = 'post' AND id = $2
+      UNION ALL SELECT author_id, post_id, id FROM comments WHERE $1::text = 'comment' AND id = $2
+    ) writing (author_id, post_id, comment_id)`,
+    to: 'writing.author_id',
+    topic: `concat($1::text, ' ', $2::uuid)`,
+    ref: 'writing.post_id',
+    post: 'writing.post_id',
+    comment: 'writing.comment_id',
+    at: '$3',
+  }),
+);
+
+/** Tells the author of a post or a comment that an editor has hidden it. */
+export async function notifyHidden(
   sql: Sql,
-  { id, title }: { id: string; title: string },
+  targetType: 'post' | 'comment',
+  id: string,
   now: number,
 ): Promise<void> {
-  let last: { id: string } | undefined = { id: LOWEST_ID };
-  while (last) [last] = await tellNextReaders(sql, id, title, new Date(now), last.id);
+  await tellAuthor(sql, targetType, id, new Date(now));
 }

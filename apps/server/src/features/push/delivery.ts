@@ -1,4 +1,4 @@
-import { journeyIdOf, subjectOf, type User } from '@tidy/api';
+import { targetOf, type Notification, type User } from '@tidy/api';
 import { MAX_REMINDER_DELAY_MS } from '@tidy/domain';
 import type { Context } from '../../context.ts';
 import type { Job } from '../../db/job-queue.ts';
@@ -14,14 +14,23 @@ const LEASE = 2 * MINUTE;
 const FIRST_WAIT = 10 * SECOND;
 const LONGEST_WAIT = 15 * MINUTE;
 
-function switchFor(push: ClaimedPush): keyof User['notifyPrefs'] {
-  return push.kind === 'reminder' ? 'reminders' : subjectOf(push) === 'news' ? 'news' : 'social';
-}
+/** The switch in Settings that stops each kind's push. */
+const SWITCHES: Record<Notification['kind'], keyof User['notifyPrefs']> = {
+  reminder: 'reminders',
+  bags: 'reminders',
+  news: 'news',
+  encourage: 'social',
+  comment: 'social',
+  follow: 'social',
+  joined: 'social',
+  hidden: 'social',
+  milestone: 'social',
+};
 
 function isWanted(push: ClaimedPush, now: number): boolean {
-  if (!push.standing || push.read || !push.notifyPrefs[switchFor(push)]) return false;
+  if (!push.standing || push.read || !push.notifyPrefs[SWITCHES[push.kind]]) return false;
   // The extra minute lets a reminder out that was made at the last moment.
-  const lifetime = push.kind === 'reminder' ? MAX_REMINDER_DELAY_MS + MINUTE : DAY;
+  const lifetime = SWITCHES[push.kind] === 'reminders' ? MAX_REMINDER_DELAY_MS + MINUTE : DAY;
   return now - push.createdAt.getTime() <= lifetime;
 }
 
@@ -41,10 +50,8 @@ async function attempt(
   const now = clock();
   const words = isWanted(push, now) && wordsFor(push, await wordsIn(push.language));
   if (!words) return null;
-  const { to, refId, notificationId } = push;
-  const kind = subjectOf(push);
-  const journeyId = journeyIdOf(push);
-  const data = { kind, refId, notificationId, ...(journeyId && { journeyId }) };
+  const { to, notificationId } = push;
+  const data = { ...targetOf(push), notificationId };
   const outcome = await pusher.send({ to, ...words, data });
   if (outcome.status === 'unregistered') await forgetDeadToken(db, to.token, outcome.since ?? now);
   return outcome;

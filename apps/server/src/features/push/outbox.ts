@@ -37,13 +37,10 @@ export type ClaimedPush = EntryRow & {
   standing: boolean;
 };
 
-// News may have been withdrawn since, and a reminder's item or bag done with or deleted.
-const TARGET_STANDS = `CASE seen.kind
-  WHEN 'news' THEN seen.payload ? 'joinedAs'
-    OR EXISTS (SELECT FROM content WHERE id = seen."refId" AND published_at <= $2)
-  WHEN 'reminder' THEN EXISTS (
+// A reminder's item or bag may have been done with, or deleted, since.
+const TARGET_STANDS = `CASE WHEN seen.kind IN ('reminder', 'bags') THEN EXISTS (
     SELECT FROM ${remindingJourneysSql('reader.id')} WHERE jsonb_path_exists(
-      agenda, '$.*.itemId ? (@ == $id)', seen.payload -> 'next'))
+      agenda, '$.*.itemId ? (@ == $id)', coalesce(seen.payload -> 'next', seen.payload -> 'bag')))
   ELSE seen.kind IS NOT NULL END`;
 
 /** Takes due pushes until `leasedUntil`. Should this server die, they come up again then. */
@@ -63,7 +60,7 @@ export const claimPushes = statement<[Platform, now: Date, leasedUntil: Date], C
   JOIN sessions session ON session.id = push.session_id
   JOIN users reader ON reader.id = device.user_id
   LEFT JOIN LATERAL (
-    ${entriesSeenBy('reader.id')} AND entry.id = push.notification_id LIMIT 1
+    ${entriesSeenBy('reader.id', '$2')} AND entry.id = push.notification_id LIMIT 1
   ) seen ON true`);
 
 /** Each push is given with the time of its next try, or with none when it is over. */

@@ -2,7 +2,7 @@ import type { Words } from '../../languages/index.ts';
 import type { Note } from '../../languages/texts.ts';
 import type { EntryRow } from '../inbox/index.ts';
 
-type Reminder = Extract<EntryRow, { kind: 'reminder' }>['payload'];
+type Bags = Extract<EntryRow, { kind: 'bags' }>['payload'];
 
 /** In code points. Title and body together stay far below any gateway's 4 kB. */
 const LONGEST = 180;
@@ -12,10 +12,8 @@ function clip(text: string): string {
   return points.length > LONGEST ? `${points.slice(0, LONGEST - 1).join('')}…` : text;
 }
 
-function reminderNote({ reason, count, next, bag }: Reminder, words: Words): Note {
-  const { push } = words;
+function bagsNote({ reason, count, bag }: Bags, { push }: Words): Note {
   const due = reason === 'due';
-  if (!bag) return push[reason](count, words.itemTitle(next));
   if (count > 1) return due ? push.bagsDue(count) : push.bagsOverdue(count);
   if (bag.destination === 'notSure') return push.notSure(bag.label);
   if (bag.destination === 'sell') return push.unsold(bag.label);
@@ -26,18 +24,24 @@ function fullNote(entry: EntryRow, words: Words): Note | null {
   const { push } = words;
   const name = entry.actor?.displayName ?? push.someone;
   switch (entry.kind) {
-    case 'reminder':
-      return reminderNote(entry.payload, words);
+    case 'reminder': {
+      const { reason, count, next } = entry.payload;
+      return push[reason](count, words.itemTitle(next));
+    }
+    case 'bags':
+      return bagsNote(entry.payload, words);
     case 'encourage':
       return push.encouraged(name);
     case 'comment':
       return { title: push.commented(name), body: entry.excerpt ?? '' };
     case 'follow':
       return push.followed(name);
-    case 'news': {
-      const { joinedAs, title } = entry.payload;
-      if (!joinedAs) return { title: push.news, body: title };
-      const body = joinedAs === 'helper' ? push.joinedToHelp : push.joinedToWatch;
+    case 'hidden':
+      return { title: entry.commentId ? push.commentHidden : push.postHidden, body: push.seeRules };
+    case 'news':
+      return { title: push.news, body: entry.payload.title };
+    case 'joined': {
+      const body = entry.payload.joinedAs === 'helper' ? push.joinedToHelp : push.joinedToWatch;
       return { title: push.joined(name), body };
     }
     case 'milestone':

@@ -3,11 +3,18 @@ import {
   MAX_REMINDER_DELAY_MS,
   remindersOn,
   reminderTimes,
+  type Reminder,
   type ReminderSettings,
   type ReminderTimes,
 } from '@tidy/domain';
 import type { Database, Sql } from '../../db/database.ts';
-import { addReminders, lockDueUsers, setNextLooks, type DueUser } from './queries.ts';
+import {
+  addBagReminders,
+  addItemReminders,
+  lockDueUsers,
+  setNextLooks,
+  type DueUser,
+} from './queries.ts';
 
 /** Call it under the user's lock, at onboarding and whenever their hour or zone changes. */
 export async function scheduleReminders(
@@ -19,7 +26,7 @@ export async function scheduleReminders(
   await setNextLooks(tx, [userId], [new Date(reminderTimes(settings, now).next)]);
 }
 
-function remindersFor(user: DueUser, { day, at }: ReminderTimes['last'], now: number): object[] {
+function remindersFor(user: DueUser, { day, at }: ReminderTimes['last'], now: number): Reminder[] {
   const { userId, journeys, wanted, remindAt, reminderHour } = user;
   const inTime = at >= remindAt.getTime() && now - at <= MAX_REMINDER_DELAY_MS;
   if (!wanted || !inTime) return [];
@@ -56,7 +63,8 @@ export async function sendDueReminders(db: Database, now: number): Promise<void>
     const users = await lockDueUsers(tx, new Date(now));
     if (users.length === 0) return false;
     const reminders = users.flatMap((user) => remindersFor(user, timesOf(user).last, now));
-    await addReminders(tx, JSON.stringify(reminders));
+    await addItemReminders(tx, JSON.stringify(reminders.filter(({ about }) => about !== 'bags')));
+    await addBagReminders(tx, JSON.stringify(reminders.filter(({ about }) => about === 'bags')));
     await setNextLooks(
       tx,
       users.map(({ userId }) => userId),

@@ -1,4 +1,3 @@
-import { type } from 'arktype';
 import { expect, it } from 'vitest';
 import { newMember } from '../../testing/community.ts';
 import { addPhone } from '../../testing/devices.ts';
@@ -20,17 +19,6 @@ async function tidier() {
   await member.ok('PATCH /api/me', '', { timeZone: 'UTC', startDate: '2040-01-01' });
   return { ...member, phone: await addPhone(server, member) };
 }
-
-/** App 0.1.0 refuses a whole list of notifications when one entry is not like this. */
-const firstReleaseReminder = type({
-  kind: "'reminder'",
-  refId: 'null',
-  payload: {
-    reason: "'due' | 'overdue'",
-    count: 'number.integer',
-    next: { id: 'string', title: 'string' },
-  },
-});
 
 it('reminds on the day, then gently, and no more once the bag is gone', async () => {
   const ada = await tidier();
@@ -60,16 +48,15 @@ it('reminds on the day, then gently, and no more once the bag is gone', async ()
 it.each([
   ['sell', 'Not sold yet?'],
   ['notSure', 'Time for another look'],
-])(
-  'words the day of a nameless bag to %s in a form that the first app reads',
-  async (destination, title) => {
-    const ada = await tidier();
-    await addBag(server, ada, { destination });
-    await runOn('2027-03-22');
-    expect(await ada.phone.received()).toMatchObject([{ title }]);
-    expect((await ada.notifications()).map(firstReleaseReminder.allows)).toEqual([true]);
-  },
-);
+])('words the day of a nameless bag to %s and lists it as bags', async (destination, title) => {
+  const ada = await tidier();
+  const id = await addBag(server, ada, { destination });
+  await runOn('2027-03-22');
+  expect(await ada.phone.received()).toMatchObject([{ title }]);
+  expect(await ada.notifications()).toMatchObject([
+    { kind: 'bags', refId: null, payload: { bag: { id, label: '', destination } } },
+  ]);
+});
 
 it('makes one entry for all bags, beside the one for items', async () => {
   const ada = await tidier();

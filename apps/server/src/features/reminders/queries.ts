@@ -33,24 +33,36 @@ export const setNextLooks = statement<[userIds: string[], times: Date[]]>(`
 const TITLE_IS_DEFAULT = `coalesce((stamps ->> 'title')::numeric, -1)
   <= coalesce((stamps ->> 'templateKey')::numeric, -1)`;
 
-export const addReminders = statement<[reminders: string]>(
+/** Each reminder is given as JSON. Its `subject` is the item or the bag to start with. */
+const REMINDER = {
+  from: `jsonb_to_recordset($1) AS made ("userId" uuid, "journeyId" uuid, "itemId" uuid,
+    reason text, count integer, topic text, at timestamptz)
+    LEFT JOIN LATERAL (SELECT record -> 'fields' AS fields, record -> 'stamps' AS stamps FROM journey_records
+      WHERE journey_id = made."journeyId" AND id = made."itemId" LIMIT 1) subject ON true`,
+  to: 'made."userId"',
+  topic: 'made.topic',
+  at: 'made.at',
+};
+
+export const addItemReminders = statement<[reminders: string]>(
   notifySql({
+    ...REMINDER,
     kind: 'reminder',
-    from: `jsonb_to_recordset($1) AS made ("userId" uuid, "journeyId" uuid, "itemId" uuid,
-      about text, reason text, count integer, topic text, at timestamptz)
-      LEFT JOIN LATERAL (SELECT record -> 'fields' AS fields, record -> 'stamps' AS stamps FROM journey_records
-        WHERE journey_id = made."journeyId" AND id = made."itemId" LIMIT 1) subject ON true`,
-    to: 'made."userId"',
-    topic: 'made.topic',
-    ref: 'CASE WHEN made.count = 1 AND made.about IS NULL THEN made."itemId" END',
-    // An app that knows no bags shows the title, so one without a label needs some.
+    ref: 'CASE WHEN made.count = 1 THEN made."itemId" END',
     payload: `jsonb_strip_nulls(jsonb_build_object('reason', made.reason, 'count', made.count,
       'journeyId', made."journeyId",
-      'next', jsonb_build_object('id', made."itemId", 'title',
-        coalesce(fields ->> 'title', nullif(fields ->> 'label', ''), 'Out the door'),
-        'templateKey', CASE WHEN ${TITLE_IS_DEFAULT} THEN fields -> 'templateKey' END),
-      'bag', CASE made.about WHEN 'bags' THEN
-        jsonb_build_object('label', fields -> 'label', 'destination', fields -> 'destination') END))`,
-    at: 'made.at',
+      'next', jsonb_build_object('id', made."itemId", 'title', fields -> 'title',
+        'templateKey', CASE WHEN ${TITLE_IS_DEFAULT} THEN fields -> 'templateKey' END)))`,
+  }),
+);
+
+export const addBagReminders = statement<[reminders: string]>(
+  notifySql({
+    ...REMINDER,
+    kind: 'bags',
+    payload: `jsonb_build_object('reason', made.reason, 'count', made.count,
+      'journeyId', made."journeyId",
+      'bag', jsonb_build_object('id', made."itemId", 'label', fields -> 'label',
+        'destination', fields -> 'destination'))`,
   }),
 );

@@ -109,7 +109,7 @@ it('tells the owner who joined', async () => {
   const sam = await joined(server, ada);
   const { journeyId } = ada;
   expect(await ada.notifications()).toMatchObject([
-    { kind: 'news', actor: { id: sam.userId }, payload: { journeyId, joinedAs: 'helper' } },
+    { kind: 'joined', actor: { id: sam.userId }, payload: { journeyId, joinedAs: 'helper' } },
   ]);
   expect(await phone.received()).toMatchObject([
     { title: 'Sam joined your journey', data: { kind: 'joined', journeyId } },

@@ -32,16 +32,14 @@ const deleteOwn = statement<[id: string, ownerId: string]>(`
   WHERE invitations.id = $1 AND NOT spent AND journeys.id = journey_id AND owner_id = $2
   RETURNING journey_id`);
 
-// Released apps refuse any new kind, so it is news, and they show its title.
 const tellOwner = statement<[journeyId: string, guestId: string, role: GuestRole, now: Date]>(
   notifySql({
-    kind: 'news',
+    kind: 'joined',
     from: '(SELECT id, owner_id FROM journeys WHERE id = $1) journey',
     to: 'journey.owner_id',
-    topic: `'joined ' || journey.id || ' ' || $2::uuid`,
+    topic: `journey.id || ' ' || $2::uuid`,
     actor: '$2::uuid',
-    payload: `jsonb_build_object('title', 'Someone has joined your journey',
-      'journeyId', journey.id, 'joinedAs', $3::text)`,
+    payload: `jsonb_build_object('journeyId', journey.id, 'joinedAs', $3::text)`,
     at: '$4',
   }),
 );

@@ -62,6 +62,10 @@ export const texts: Texts = {
     joinedToHelp: 'Ihr könnt jetzt gemeinsam aufräumen.',
     joinedToWatch: 'Dein Gast kann jetzt zuschauen, wie es vorangeht.',
     news: 'Neu in der Bibliothek',
+    postHidden: 'Die Redaktion hat deinen Beitrag ausgeblendet',
+    commentHidden: 'Die Redaktion hat deinen Kommentar ausgeblendet',
+    seeRules:
+      'Andere Mitglieder sehen ihn nicht mehr. Wie du widersprechen kannst, steht in den Community-Regeln.',
   },
   calendar: {
     name: 'Zuhause aufräumen',

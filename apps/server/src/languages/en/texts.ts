@@ -56,6 +56,9 @@ export const texts: Texts = {
     joinedToHelp: 'You can now tidy together.',
     joinedToWatch: 'They can now follow along.',
     news: 'New in the library',
+    postHidden: 'An editor has hidden your post',
+    commentHidden: 'An editor has hidden your comment',
+    seeRules: 'Other members can no longer see it. The community rules say how to object.',
   },
   calendar: {
     name: 'Home tidying',

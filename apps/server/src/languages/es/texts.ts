@@ -59,6 +59,9 @@ export const texts: Texts = {
     joinedToHelp: 'Ya puedes ordenar en compañía.',
     joinedToWatch: 'Ya puede seguir tus avances.',
     news: 'Novedad en la biblioteca',
+    postHidden: 'El equipo editorial ha ocultado tu publicación',
+    commentHidden: 'El equipo editorial ha ocultado tu comentario',
+    seeRules: 'Ya no es visible para los demás. Las normas de la comunidad explican cómo reclamar.',
   },
   calendar: {
     name: 'Orden en casa',

@@ -57,6 +57,10 @@ export const texts: Texts = {
     joinedToHelp: 'これからは一緒に片づけられます。',
     joinedToWatch: 'これからは進み具合を見守ってもらえます。',
     news: 'ライブラリの新着',
+    postHidden: '編集者があなたの投稿を非表示にしました',
+    commentHidden: '編集者があなたのコメントを非表示にしました',
+    seeRules:
+      'ほかのメンバーには表示されません。異議の伝え方はコミュニティのルールをご覧ください。',
   },
   calendar: {
     name: '家の片づけ',

@@ -1,4 +1,4 @@
-import type { NotificationSubject } from '@tidy/api';
+import type { NotificationTarget } from '@tidy/api';
 import { SECOND, HOUR } from '../../durations.ts';
 
 export const PLATFORMS = ['ios', 'android', 'web'] as const;
@@ -23,12 +23,7 @@ export interface PushMessage {
   title: string;
   body: string;
   /** `notificationId` is also the collapse id, so a push that is sent again shows only once. */
-  data: {
-    kind: NotificationSubject;
-    refId: string | null;
-    notificationId: string;
-    journeyId?: string;
-  };
+  data: NotificationTarget & { notificationId: string };
 }
 
 export type PushOutcome =
