@@ -1,6 +1,14 @@
 import { createServer } from 'node:http';
 import { expect, it, onTestFinished } from 'vitest';
-import { ApiError, createClient, sendImage, UnreachableError } from './index.ts';
+import {
+  ApiError,
+  createClient,
+  obstacleOf,
+  PROTOCOL_HEADER,
+  PROTOCOL_VERSION,
+  sendImage,
+  UnreachableError,
+} from './index.ts';
 import { fetchReply } from './transport.ts';
 
 async function serverThat(answer) {
@@ -15,8 +23,12 @@ async function serverThat(answer) {
   return { requests, baseUrl, api: createClient({ baseUrl, token: () => 'secret' }) };
 }
 
-const json = (status, body) => (response) =>
-  response.writeHead(status, { 'content-type': 'application/json' }).end(JSON.stringify(body));
+const json =
+  (status, body, headers = {}) =>
+  (response) =>
+    response
+      .writeHead(status, { 'content-type': 'application/json', ...headers })
+      .end(JSON.stringify(body));
 
 it("throws the server's own refusal, and keeps a parameter inside its segment", async () => {
   const error = { code: 'invalid_input', message: 'id must be a UUID.', field: 'id' };
@@ -68,4 +80,36 @@ it('gives up on a reply that stalls after its headers', async () => {
     response.writeHead(200, { 'content-type': 'application/json' }).write('{"cursor":'),
   );
   await expect(fetchReply(baseUrl, { timeout: 100 })).rejects.toBeInstanceOf(UnreachableError);
+});
+
+const refusal = (status, code) => json(status, { error: { code, message: 'Its own words.' } });
+const fromProtocol = (version) => json(200, { state: 1 }, { [PROTOCOL_HEADER]: version });
+
+it.each([
+  ['no answer', 'offline', (response) => response.destroy()],
+  ['a 500', 'trouble', refusal(500, 'internal')],
+  ["a proxy's page", 'trouble', (response) => response.writeHead(502).end('<h1>Bad Gateway</h1>')],
+  ['an unknown 5xx code', 'trouble', refusal(503, 'migrating')],
+  ['an unknown 4xx code', 'refused', refusal(403, 'frozen')],
+  ['a full disk', 'refused', refusal(507, 'storage_full')],
+  ['a 426', 'outdated', refusal(426, 'app_too_old')],
+  ['another shape from a newer server', 'outdated', fromProtocol(PROTOCOL_VERSION + 1)],
+  ['another shape from an older server', 'trouble', fromProtocol(PROTOCOL_VERSION - 1)],
+  ["a stranger's JSON", 'trouble', json(200, { state: 1 })],
+])('takes %s for %s', async (_, obstacle, answer) => {
+  const { api } = await serverThat(answer);
+  const request = { params: { id: 'j' }, body: { cursor: null, changes: [] } };
+  expect(await api('POST /api/journeys/:id/sync', request).catch(obstacleOf)).toBe(obstacle);
+});
+
+const ada = { id: 'u', displayName: 'Ada', avatarPhotoId: null, avatarUrl: null, editor: false };
+
+it('reads a role that it does not know as a watcher, and keeps a field that it does not know', async () => {
+  const guest = { ...ada, role: 'coach', joinedAt: '' };
+  const journey = { id: 'j', name: null, role: 'coach', owner: ada, guests: [guest], rooms: 3 };
+  const items = [{ ...journey, overallPercent: 0, createdAt: '', endedAt: null }];
+  const { api } = await serverThat(json(200, { items }));
+  expect((await api('GET /api/journeys')).items).toMatchObject([
+    { role: 'watcher', guests: [{ role: 'watcher' }], rooms: 3 },
+  ]);
 });

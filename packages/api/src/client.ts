@@ -1,7 +1,6 @@
 import type { FetchResponse } from 'ofetch';
-import { UnreachableError } from './errors.ts';
 import { PROTOCOL_HEADER, PROTOCOL_VERSION } from './protocol-version.ts';
-import { loadSchemas, refusalIn } from './replies.ts';
+import { failureIn, loadSchemas } from './replies.ts';
 import {
   splitRouteName,
   type RouteName,
@@ -58,12 +57,12 @@ function send(
 }
 
 function isReply<Name extends RouteName>(
-  { routes }: typeof Schemas,
+  { routes, fitUnknownValues }: typeof Schemas,
   name: Name,
   data: unknown,
 ): data is RouteReply<Name> {
   const { reply }: Schemas.Route = routes[name];
-  return reply ? reply.allows(data) : data === undefined;
+  return reply ? reply.allows(data) || fitUnknownValues(reply, data) : data === undefined;
 }
 
 /** Calls resolve with a checked reply, or throw an `ApiError` or an `UnreachableError`. */
@@ -73,11 +72,8 @@ export function createClient(options: ClientOptions): Api {
     // Building the schemas stalls a slow phone for half a second, which only a reply is worth.
     const schemas = await loadSchemas();
 
-    const { ok, status, _data: data } = response;
+    const { ok, _data: data } = response;
     if (ok && isReply(schemas, name, data)) return data;
-    const refusal = ok ? null : refusalIn(schemas, data);
-    throw (
-      refusal ?? new UnreachableError(`${name} got a reply (${status}) that is not from this API.`)
-    );
+    throw failureIn(schemas, response);
   };
 }

@@ -6,6 +6,8 @@ export const errorStatuses = {
   code_expired: 400,
   link_expired: 400,
   bad_image: 400,
+  /** How the client reads a refusal whose code is newer than it is. */
+  refused: 400,
   unauthenticated: 401,
   account_deleted: 401,
   forbidden: 403,
@@ -71,6 +73,16 @@ export class UnreachableError extends Error {
   override readonly name = 'UnreachableError';
 }
 
+/** Something answered in our server's place, such as a proxy. So the device does have a connection. */
+export class ForeignReplyError extends UnreachableError {
+  readonly status: number;
+
+  constructor(status: number) {
+    super(`The reply (${status}) is not from this API.`);
+    this.status = status;
+  }
+}
+
 export function isErrorCode(code: string): code is ErrorCode {
   return Object.hasOwn(errorStatuses, code);
 }
@@ -79,9 +91,20 @@ export function hasErrorCode(error: unknown, ...codes: ErrorCode[]): error is Ap
   return error instanceof ApiError && codes.includes(error.code);
 }
 
+/** Why a request failed: no connection, a server in trouble, its refusal, or an app too old for it. */
+export type Obstacle = 'offline' | 'trouble' | 'refused' | 'outdated';
+
+/** Null for an error that did not come from a request. */
+export function obstacleOf(error: unknown): Obstacle | null {
+  if (error instanceof ForeignReplyError) return 'trouble';
+  if (error instanceof UnreachableError || hasErrorCode(error, 'too_slow')) return 'offline';
+  if (!(error instanceof ApiError)) return null;
+  if (error.code === 'app_too_old') return 'outdated';
+  return error.code === 'unavailable' || error.code === 'internal' ? 'trouble' : 'refused';
+}
+
 /** Whether the same request may well succeed a little later. */
 export function isOutage(error: unknown): boolean {
-  return (
-    error instanceof UnreachableError || hasErrorCode(error, 'unavailable', 'internal', 'too_slow')
-  );
+  const obstacle = obstacleOf(error);
+  return obstacle === 'offline' || obstacle === 'trouble';
 }

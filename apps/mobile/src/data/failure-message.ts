@@ -1,6 +1,6 @@
 import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
-import { ApiError, isOutage, type ErrorCode } from '@tidy/api';
+import { ApiError, obstacleOf, type ErrorCode } from '@tidy/api';
 import { SOURCE_LANGUAGE } from '@tidy/domain/languages';
 import { currentLanguage, i18n } from '@/i18n';
 
@@ -15,6 +15,7 @@ const MESSAGES: Partial<Record<ErrorCode, MessageDescriptor>> = {
   link_expired: msg`This link has expired or was already used. Ask for a new one.`,
   too_many_tries: msg`That code has had too many tries. Ask for a new one.`,
   codes_paused: msg`Codes are paused for this address after many wrong tries. Use the link in the e-mail instead.`,
+  storage_full: msg`The server has run out of space. Try again later.`,
   rate_limited: msg`That was a lot in a short time. Try again in a little while.`,
 };
 
@@ -37,12 +38,13 @@ const IN_SHORT: typeof MESSAGES = {
   no_room: FULL,
   journey_full: FULL,
   quota_exceeded: FULL,
-  storage_full: msg`The server has run out of space. Try again later.`,
 };
 
 /** What went wrong with a request and what to do about it, in the user's language. */
 export function failureMessage(error: unknown): string {
-  if (isOutage(error)) return i18n.t(msg`We could not reach the server. Try again shortly.`);
+  const obstacle = obstacleOf(error);
+  if (obstacle === 'offline') return i18n.t(msg`We could not reach the server. Try again shortly.`);
+  if (obstacle === 'trouble') return i18n.t(msg`The server is having trouble. Try again shortly.`);
   if (!(error instanceof ApiError)) {
     return i18n.t(msg`This device could not store that. Free up some space and try again.`);
   }

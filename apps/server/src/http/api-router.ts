@@ -1,4 +1,4 @@
-import { ApiError, PROTOCOL_HEADER, PROTOCOL_VERSION } from '@tidy/api';
+import { ApiError } from '@tidy/api';
 import { needsSession } from '@tidy/api/routes';
 import { firstProblem } from '@tidy/domain/schemas';
 import { type, type Type } from 'arktype';
@@ -52,14 +52,13 @@ export function apiRouter(
       image: route.image === 'in' && readImageBody(ctx),
       network: () => clientNetwork(ctx.ip),
       userAgent: ctx.get('User-Agent'),
-      protocol: Number(ctx.get(PROTOCOL_HEADER) || PROTOCOL_VERSION),
       origin: settings.publicUrl ?? `${ctx.protocol}://${ctx.host}`,
       now: clock(),
     };
     const reply = await handle(request);
     if (route.reply) await sendJson(ctx, reply);
     else if (route.document && isDocument(reply)) sendDocument(ctx, route.document, reply);
-    else if (grant && isFile(reply)) sendImage(ctx, reply, grant);
+    else if (isFile(reply)) sendImage(ctx, reply);
     else ctx.status = 204;
   };
 }

@@ -14,7 +14,6 @@ export type Authenticate = (token: string, now: number) => Promise<Caller | 'del
 /** What a signed URL allows. */
 export interface Grant {
   key: string;
-  secondsLeft: number;
 }
 
 interface Credentials {
@@ -43,8 +42,6 @@ export interface DocumentReply {
 /** A request that has passed its route's guard and schemas. */
 type CheckedRequest<Name extends RouteName> = Arrival & {
   userAgent: string;
-  /** The app's version of the API. A program that names none is taken to be up to date. */
-  protocol: number;
 } & RouteInput<Name> &
   Credentials[RouteOf<Name>['access']] &
   (RouteOf<Name> extends { image: 'in' } ? { image: AsyncIterable<Buffer> } : unknown);

@@ -3,7 +3,6 @@ import { MAX_IMAGE_BYTES } from '@tidy/domain';
 import type { Context } from 'koa';
 import { MINUTE } from '../durations.ts';
 import type { StoredFile } from '../services/media-store.ts';
-import type { Grant } from './handlers.ts';
 import { SILENCE_TIMEOUT } from './time-limits.ts';
 
 /** A sender that has gone silent gives up its place among the uploads. */
@@ -40,8 +39,8 @@ async function* chunksOf({ req }: Context): AsyncIterable<Buffer> {
   if (bytes > MAX_IMAGE_BYTES) throw tooLarge();
 }
 
-export function sendImage(ctx: Context, { stream, bytes }: StoredFile, grant: Grant): void {
-  ctx.set('Cache-Control', `private, max-age=${grant.secondsLeft}, immutable`);
+/** Like every reply it is `no-store`: the app keeps photos in its own store, which it can wipe. */
+export function sendImage(ctx: Context, { stream, bytes }: StoredFile): void {
   // The URL is the permission, whichever origin the app was loaded from.
   ctx.set('Cross-Origin-Resource-Policy', 'cross-origin');
   ctx.type = 'image/jpeg';

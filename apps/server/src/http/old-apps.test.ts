@@ -6,7 +6,8 @@ import { startTestServer } from '../testing/test-server.ts';
 const server = await startTestServer();
 
 it.for([
-  { version: String(OLDEST_PROTOCOL - 1), code: 'app_too_old' },
+  { version: '1', code: 'app_too_old' },
+  { version: '2', code: 'app_too_old' },
   { version: 'new', code: 'invalid_input' },
   { version: String(OLDEST_PROTOCOL), code: undefined },
   { version: String(PROTOCOL_VERSION + 1), code: undefined },
@@ -17,4 +18,9 @@ it.for([
   const { body } = await sync([itemChange(server, item.id, { done: true })]).set(headers);
   expect(body.error?.code).toBe(code);
   expect((await clothes())[0]?.done).toBe(code === undefined);
+});
+
+it('tells an app its own version', async () => {
+  const { sync } = await newTidier(server);
+  await sync([]).set(PROTOCOL_HEADER, '99').expect(PROTOCOL_HEADER, String(PROTOCOL_VERSION));
 });

@@ -4,7 +4,7 @@ import { ApiError, splitRouteName, type RouteName } from '@tidy/api';
 import { MINUTE, SECOND } from '../durations.ts';
 import type { Arrival, Grant } from './handlers.ts';
 
-/** A URL lasts one to two of these. Within one it stays the same, so that browsers can cache it. */
+/** A URL lasts one to two of these. Within one it stays the same, and so does a reply that holds it. */
 const PERIOD = 10 * MINUTE;
 
 export function signatureOf(secret: Buffer, route: string, key: string, expires: string): string {
@@ -44,11 +44,10 @@ export function verifyUrl(
   ) {
     throw new ApiError('bad_signature', 'This server did not sign that URL for this request.');
   }
-  const secondsLeft = Math.floor(Number(expires) - now / SECOND);
-  if (secondsLeft < 0) {
+  if (Number(expires) < now / SECOND) {
     throw new ApiError('bad_signature', 'That URL has expired. Ask for a new one.');
   }
-  return { key, secondsLeft };
+  return { key };
 }
 
 export function isSame(given: Buffer, expected: Buffer): boolean {

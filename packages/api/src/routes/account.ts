@@ -19,7 +19,7 @@ export const user = type({
   timeZone: 'string',
   reminderHour: 'number.integer',
   notifyPrefs: { reminders: 'boolean', social: 'boolean', news: 'boolean', weeklyMail: 'boolean' },
-  role: "'user' | 'editor'",
+  role: type("'user' | 'editor'").configure({ default: 'user' }),
   rulesAccepted: 'boolean',
   suspended: 'boolean',
   createdAt: 'string',

@@ -12,7 +12,7 @@ const image = listedPhoto.merge({ description: 'string' });
 
 const summary = type({
   id: 'string',
-  kind,
+  kind: kind.configure({ default: 'article' }),
   categoryKind: categoryKind.or('null'),
   title: 'string',
   readingMinutes: 'number.integer',

@@ -16,6 +16,7 @@ import { siteRoutes } from './site.ts';
 import { togetherRoutes } from './together.ts';
 
 export { errorReply, needsSession, type Route } from './route.ts';
+export { fitUnknownValues } from './unknown-values.ts';
 export type { contentRoutes, moderationRoutes, quoteRoutes, togetherRoutes };
 
 /** Every route. The server's guards, the client's types and the OpenAPI text all derive from it. */

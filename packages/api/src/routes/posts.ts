@@ -21,7 +21,7 @@ const writing = type({
 });
 
 const post = writing.and({
-  type: postType,
+  type: postType.configure({ default: 'progress' }),
   categoryKind: categoryKind.or('null'),
   photos: postPhoto.array(),
   encourageCount: 'number.integer',

@@ -5,8 +5,9 @@ import { outset } from './journeys.ts';
 import { member } from './members.ts';
 import { idParams, type RouteTable } from './route.ts';
 
-const guestRole = type.enumerated(...GUEST_ROLES);
-const role = guestRole.or("'owner'");
+// An app reads a role that it does not know as the one with the fewest rights.
+const guestRole = type.enumerated(...GUEST_ROLES).configure({ default: 'watcher' });
+const role = type.enumerated('owner', ...GUEST_ROLES).configure({ default: 'watcher' });
 const name = text(textRules.journeyName).or('null');
 
 const journeySummary = type({
@@ -27,7 +28,7 @@ const journeySummary = type({
 
 const invitation = type({ id: 'string', role: guestRole, expiresAt: 'string' });
 const invitationToken = type({ '+': 'reject', token: 'string <= 100' });
-const roleChoice = type({ '+': 'reject', role: guestRole });
+const roleChoice = type({ '+': 'reject', role: type.enumerated(...GUEST_ROLES) });
 const guestParams = type({ id, userId: id });
 
 export const togetherRoutes = {

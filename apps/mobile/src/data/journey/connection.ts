@@ -1,4 +1,4 @@
-import { ApiError, hasErrorCode, isOutage, type Api } from '@tidy/api';
+import { hasErrorCode, obstacleOf, UnreachableError, type Api, type Obstacle } from '@tidy/api';
 import { openReplica, type Replica, type Send, type Snapshot } from '@tidy/sync/device';
 import { createStore, type StoreApi } from 'zustand';
 import { onConnectivityChange } from '@/platform/connectivity';
@@ -7,15 +7,18 @@ import { newId } from '@/platform/ids';
 import { onReplicaChangedElsewhere, openReplicaStorage } from '@/platform/replica-storage';
 import { isVisible, onVisibilityChange } from '@/platform/visibility';
 import type { JourneyStorage } from '../journey-storage';
+import { onBackInReach } from '../reach';
 import { createSyncSchedule, type SyncSchedule } from './sync-schedule';
 
-/** Why the last attempt failed: no answer, a refusal, an app too old, or the device's storage. */
-export type Trouble = 'offline' | 'refused' | 'outdated' | 'unreadable';
+/** Why the last attempt failed: on the way to the server, or in the device's own storage. */
+export type SyncObstacle = Obstacle | 'storage';
 
 export interface ConnectionState extends Snapshot {
   /** Null until the device's storage has been read. */
   readonly replica: Replica | null;
-  readonly trouble: Trouble | null;
+  readonly obstacle: SyncObstacle | null;
+  /** The error behind the obstacle. */
+  readonly cause: unknown;
   /** The server has said that the user no longer belongs to this journey. */
   readonly left: boolean;
 }
@@ -42,15 +45,10 @@ export const UNOPENED: ConnectionState = {
   journey: null,
   waiting: 0,
   setbacks: [],
-  trouble: null,
+  obstacle: null,
+  cause: null,
   left: false,
 };
-
-function troubleOf(error: unknown): Trouble {
-  if (isOutage(error)) return 'offline';
-  if (hasErrorCode(error, 'app_too_old')) return 'outdated';
-  return error instanceof ApiError ? 'refused' : 'unreadable';
-}
 
 export function createConnection(
   api: Api,
@@ -114,9 +112,14 @@ export function createConnection(
   }
 
   async function attempt(work: () => Promise<unknown>): Promise<boolean> {
-    const trouble = await work().then(() => null, troubleOf);
-    state.setState({ trouble });
-    return trouble === null;
+    try {
+      await work();
+      state.setState({ obstacle: null, cause: null });
+      return true;
+    } catch (cause) {
+      state.setState({ obstacle: obstacleOf(cause) ?? 'storage', cause });
+      return false;
+    }
   }
 
   const sync = (): Promise<boolean> => attempt(async () => (await open()).sync());
@@ -135,6 +138,7 @@ export function createConnection(
       if (schedule !== own) return;
       stops.push(
         onConnectivityChange(own.now),
+        onBackInReach(() => state.getState().cause instanceof UnreachableError && own.now()),
         // Leaving counts too: it may be the last chance to send for a long while.
         onVisibilityChange(own.now),
         onReplicaChangedElsewhere(
@@ -162,7 +166,7 @@ export function createConnection(
   const syncNow = (): void => schedule?.now();
 
   function retry(): void {
-    state.setState({ trouble: null });
+    state.setState({ obstacle: null, cause: null });
     syncNow();
   }
 

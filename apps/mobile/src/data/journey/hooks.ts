@@ -3,7 +3,8 @@ import type { Replica, Setback } from '@tidy/sync/device';
 import { useCallback } from 'react';
 import { useStore } from 'zustand';
 import { useStoreWithEqualityFn } from 'zustand/traditional';
-import type { ConnectionState, Trouble } from './connection';
+import { useOffline } from '../reach';
+import type { ConnectionState, SyncObstacle } from './connection';
 import { useRole } from './membership';
 import { NO_JOURNEY, useConnection } from './provider';
 import { mayMake, NotAllowedError } from './rights';
@@ -53,11 +54,14 @@ export function useWaitingCount(): number {
   return useSelected(({ waiting }) => waiting);
 }
 
-/** Why changes cannot be sent for now, if the user should know. */
-export function useSyncObstacle(): 'offline' | 'outdated' | null {
-  return useSelected(({ trouble }) =>
-    trouble === 'offline' || trouble === 'outdated' ? trouble : null,
-  );
+/**
+ * Why changes cannot be sent for now. What stopped a sync lasts until one succeeds, whatever other
+ * requests get, but any of them may find out first that the connection is gone.
+ */
+export function useSyncObstacle(): { obstacle: SyncObstacle | null; cause: unknown } {
+  const obstacle = useSelected((state) => state.obstacle);
+  const cause = useSelected((state) => state.cause);
+  return { obstacle: useOffline() ? 'offline' : obstacle, cause };
 }
 
 /** What the user did that did not hold: a refused change, or a note that another device replaced. */
@@ -71,11 +75,11 @@ export function useSetbacks(): {
   };
 }
 
-type Arrival = 'none' | 'reading' | 'fetching' | 'ready' | Trouble;
+type Arrival = 'none' | 'reading' | 'fetching' | 'ready' | SyncObstacle;
 
-function arrivalOf({ journey, trouble, replica }: ConnectionState): Arrival {
+function arrivalOf({ journey, obstacle, replica }: ConnectionState): Arrival {
   if (journey) return 'ready';
-  return trouble ?? (replica ? 'fetching' : 'reading');
+  return obstacle ?? (replica ? 'fetching' : 'reading');
 }
 
 /** How far the journey is on its way to this device. */

@@ -1,4 +1,4 @@
-export type { Connection, Trouble } from './connection';
+export type { Connection, SyncObstacle } from './connection';
 export {
   useEditJourney,
   useIsErased,

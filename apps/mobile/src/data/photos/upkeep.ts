@@ -2,6 +2,7 @@ import { sendImage } from '@tidy/api';
 import { onConnectivityChange } from '@/platform/connectivity';
 import { onVisibilityChange } from '@/platform/visibility';
 import type { Connection } from '../journey';
+import { notingReach } from '../reach';
 import { bringBack } from '../restore/bring-back';
 import { readImage } from './album';
 import type { DevicePhotos } from './device-photos';
@@ -16,7 +17,8 @@ async function upload({ api, files }: DevicePhotos, photo: QueuedPhoto): Promise
     farewellId === undefined
       ? ({ id, purpose: 'item', itemId, phase, takenAt } as const)
       : ({ id, purpose: 'farewell', farewellId, takenAt } as const);
-  await sendImage((await api('POST /api/uploads', { body })).url, jpeg);
+  const { url } = await api('POST /api/uploads', { body });
+  await notingReach(sendImage(url, jpeg));
 }
 
 /** Uploads and tidies whenever something changes or falls due. Gives the function that stops it. */
@@ -70,12 +72,12 @@ export function startPhotoUpkeep(photos: DevicePhotos, { state }: Connection): (
     queue.state.subscribe(wake),
     onConnectivityChange(wake),
     onVisibilityChange(wakeAndSweep),
-    state.subscribe(({ journey, trouble, waiting }, before) => {
+    state.subscribe(({ journey, obstacle, waiting }, before) => {
       if (journey && before.journey && journey !== before.journey) {
         // A pull leaves nothing waiting, while an edit made here does.
         markOrphans(queue, before.journey, journey, waiting > 0, Date.now());
       }
-      if (journey !== before.journey || trouble !== before.trouble) wake();
+      if (journey !== before.journey || obstacle !== before.obstacle) wake();
     }),
   ];
   wakeAndSweep();

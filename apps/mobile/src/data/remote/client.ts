@@ -1,9 +1,16 @@
-import { QueryCache, QueryClient, replaceEqualDeep } from '@tanstack/react-query';
+import {
+  focusManager,
+  onlineManager,
+  QueryCache,
+  QueryClient,
+  replaceEqualDeep,
+} from '@tanstack/react-query';
 import { ApiError, hasErrorCode, type Api, type RouteName } from '@tidy/api';
+import { isVisible, onVisibilityChange } from '@/platform/visibility';
 import { accountStore } from '../account-store';
-import { sessionApi, type Session } from '../session';
+import { reach } from '../reach';
+import { currentSession, refreshUser, sessionApi, type Session } from '../session';
 import { changeThing, isRecord, withFields } from './cached-things';
-import { noticingReach } from './reachability';
 import { keepCacheStored } from './stored-cache';
 
 /** One session's way to the server, and its cache. A query's key is its route and its request. */
@@ -19,6 +26,23 @@ export interface RemoteClient {
 }
 
 const FRESH_MS = 10_000;
+
+onlineManager.setEventListener((setOnline) => {
+  const follow = (): void => setOnline(reach.getState().obstacle === null);
+  follow();
+  return reach.subscribe(follow);
+});
+focusManager.setEventListener((setFocused) => onVisibilityChange(() => setFocused(isVisible())));
+
+/** The screens explain a suspension once the user's own record shows it. */
+function noticingSuspension(api: Api): Api {
+  return (name, ...request) =>
+    api(name, ...request).catch((error: unknown) => {
+      const session = currentSession();
+      if (session && hasErrorCode(error, 'suspended')) refreshUser(session).catch(console.warn);
+      throw error;
+    });
+}
 
 function idIn([, request]: readonly unknown[]): unknown {
   return isRecord(request) && isRecord(request.params) ? request.params.id : undefined;
@@ -68,7 +92,7 @@ function openClient({ token, user }: Session): RemoteClient {
 
   keepCacheStored(queries, accountStore(user.id));
   return {
-    api: noticingReach(sessionApi(token)),
+    api: noticingSuspension(sessionApi(token)),
     queries,
     refresh: (...names) =>
       queries.invalidateQueries({

@@ -1,7 +1,7 @@
 export { useFlags } from './flags';
 export { usePaged, type Paged } from './paged';
 export { usePictureUri } from './pictures';
-export { useOffline } from './reachability';
+export { useOffline } from '../reach';
 export { useRemote, useRemoteClient } from './queries';
 export type { RemoteClient } from './client';
 export { useToggle } from './toggle';

@@ -3,9 +3,9 @@ import { useEffect, useState } from 'react';
 import { openPhotoFiles } from '@/platform/photo-files';
 import { accountStore } from '../account-store';
 import { fileName, type PhotoVariant } from '../photos';
+import { useOffline } from '../reach';
 import { useSession, type Session } from '../session';
 import { storedJson } from '../stored-json';
-import { useOffline } from './reachability';
 import { openSeenPictures, type PictureLedger, type SeenPictures } from './seen-pictures';
 
 let opened: { token: string; pictures: SeenPictures } | undefined;

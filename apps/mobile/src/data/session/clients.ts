@@ -1,16 +1,22 @@
 import { createClient, hasErrorCode, type Api } from '@tidy/api';
 import { serverUrl } from '@/platform/server-url';
+import { notingReach } from '../reach';
 import { currentSession, forgetSession, reloadSession } from './session-state';
 import { wipeAccount } from './wipe-account';
 
-export const publicApi: Api = createClient({ baseUrl: serverUrl });
+function clientWith(token: string | null): Api {
+  const api = createClient({ baseUrl: serverUrl, token: () => token });
+  return (name, ...request) => notingReach(api(name, ...request));
+}
+
+export const publicApi: Api = clientWith(null);
 
 /**
  * The API as one session sees it. A request stays with the token it began with, so work that is
  * still under way can never be sent as whoever signs in next.
  */
 export function sessionApi(token: string): Api {
-  const api = createClient({ baseUrl: serverUrl, token: () => token });
+  const api = clientWith(token);
   return async (name, ...request) => {
     try {
       return await api(name, ...request);

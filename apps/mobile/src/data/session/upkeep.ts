@@ -1,15 +1,17 @@
-import { ApiError, UnreachableError } from '@tidy/api';
+import { obstacleOf } from '@tidy/api';
 import { useEffect } from 'react';
 import { onConnectivityChange } from '@/platform/connectivity';
 import { onStoreChangedElsewhere } from '@/platform/device-store';
 import { afterFirstScreen } from '@/platform/first-screen';
 import { isVisible, onVisibilityChange } from '@/platform/visibility';
+import { watchReach } from '../reach';
+import { publicApi } from './clients';
 import { currentSession, reloadSession, useSession } from './session-state';
 import { endAbandonedSessions } from './sign-out';
 import { refreshUser, reportZoneAndLanguage } from './user';
 
 function ignoreServerTrouble(error: unknown): void {
-  if (!(error instanceof ApiError || error instanceof UnreachableError)) console.error(error);
+  if (obstacleOf(error) === null) console.error(error);
 }
 
 /** Each of these is tried again at the next chance, so a failure needs no telling. */
@@ -25,6 +27,7 @@ export function catchUpWithServer(): void {
 /** Keeps the session in step with other tabs and with the server. Goes once, at the root. */
 export function useSessionUpkeep(): void {
   const token = useSession()?.token;
+  useEffect(() => watchReach(() => publicApi('GET /health')), []);
   useEffect(() => {
     const stops = [
       onStoreChangedElsewhere(reloadSession),

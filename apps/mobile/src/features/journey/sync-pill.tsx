@@ -2,54 +2,68 @@ import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
 import { Platform, View } from 'react-native';
+import { failureMessage } from '@/data/failure-message';
 import { useSyncObstacle, useWaitingCount } from '@/data/journey';
 import { useUnsentPhotoCount } from '@/data/photos';
-import { Icon, Notice, radius, space, Text, themedStyles } from '@/ui';
+import { Icon, Notice, radius, space, Text, themedStyles, type IconName } from '@/ui';
 
-/** Says why changes wait: the device is offline, or the app too old. Else `children` show. */
-export function SyncPill({
-  children = null,
-  brief = false,
-}: {
+interface SyncPillProps {
   /** For a bar whose buttons leave little room. */
   brief?: boolean;
   children?: ReactElement | null;
-}): ReactElement | null {
-  const obstacle = useSyncObstacle();
-  return obstacle ? <Waiting outdated={obstacle === 'outdated'} brief={brief} /> : children;
 }
 
-function Waiting({ outdated, brief }: { outdated: boolean; brief: boolean }) {
+/** Says why changes wait, for as long as they do. Else `children` show. */
+export function SyncPill({ children = null, brief = false }: SyncPillProps): ReactElement | null {
   const { t } = useLingui();
-  const styles = useStyles();
-  const waiting = useWaitingCount() + useUnsentPhotoCount();
-  if (outdated && !brief) {
-    return (
-      <Notice
-        tone="late"
-        icon="refresh-cw"
-        title={t`This app needs an update`}
-        body={
-          Platform.OS === 'web'
-            ? t`Close its other tabs and reload this one. Your changes are saved here until then.`
-            : t`Get the new version from your app store. Your changes are saved here until then.`
-        }
-      />
-    );
-  }
-  const counted = brief
-    ? t`You're offline · ${waiting} to send`
-    : t`You're offline · ${plural(waiting, { one: '# change', other: '# changes' })} saved here`;
-  const whyOffline = waiting === 0 ? t`You're offline` : counted;
+  const { obstacle, cause } = useSyncObstacle();
+  if (obstacle === null) return children;
+  if (obstacle === 'offline') return <Waiting why={t`You're offline`} brief={brief} />;
+  if (obstacle === 'trouble') return <Waiting why={t`Server trouble`} brief={brief} />;
+
+  // These do not pass by themselves, so they say what to do.
+  const outdated = obstacle === 'outdated';
+  const icon = outdated ? 'refresh-cw' : 'circle-alert';
+  const title = outdated ? t`This app needs an update` : t`Changes are not being sent`;
+  if (brief) return <Pill icon={icon} words={title} />;
+  const howToUpdate =
+    Platform.OS === 'web'
+      ? t`Close its other tabs and reload this one. Your changes are saved here until then.`
+      : t`Get the new version from your app store. Your changes are saved here until then.`;
+  const reason = failureMessage(cause);
+  const body = {
+    outdated: howToUpdate,
+    refused: t`${reason} Your changes are saved here until then.`,
+    storage: reason,
+  }[obstacle];
   return (
-    <View aria-live="polite" style={styles.pill}>
-      <Icon name={outdated ? 'refresh-cw' : 'cloud-off'} color="soft" size="small" />
-      <Text variant="caption" color="soft" style={styles.words}>
-        {outdated ? t`This app needs an update` : whyOffline}
+    <View aria-live="polite" style={SHRINKS}>
+      <Notice tone="late" icon={icon} title={title} body={body} />
+    </View>
+  );
+}
+
+function Waiting({ why, brief }: { why: string; brief: boolean }): ReactElement {
+  const { t } = useLingui();
+  const waiting = useWaitingCount() + useUnsentPhotoCount();
+  const counted = brief
+    ? t`${why} · ${waiting} to send`
+    : t`${why} · ${plural(waiting, { one: '# change', other: '# changes' })} saved here`;
+  return <Pill icon="cloud-off" words={waiting === 0 ? why : counted} />;
+}
+
+function Pill({ icon, words }: { icon: IconName; words: string }): ReactElement {
+  return (
+    <View aria-live="polite" style={useStyles().pill}>
+      <Icon name={icon} color="soft" size="small" />
+      <Text variant="caption" color="soft" style={SHRINKS}>
+        {words}
       </Text>
     </View>
   );
 }
+
+const SHRINKS = { flexShrink: 1 };
 
 const useStyles = themedStyles((colors) => ({
   pill: {
@@ -63,5 +77,4 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.card,
     backgroundColor: colors.sunken,
   },
-  words: { flexShrink: 1 },
 }));

@@ -1,7 +1,14 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { useConnection, useJourneyArrival, useJourneys, type Trouble } from '@/data/journey';
+import { failureMessage } from '@/data/failure-message';
+import {
+  useConnection,
+  useJourneyArrival,
+  useJourneys,
+  useSyncObstacle,
+  type SyncObstacle,
+} from '@/data/journey';
 import { useUser } from '@/data/session';
 import { useJourneysUpkeep } from '@/data/together/use-journeys-upkeep';
 import { SignOutButton } from '@/features/sign-in';
@@ -39,28 +46,30 @@ function Fetching(): ReactElement {
 }
 
 interface ObstacleProps {
-  state: Trouble;
+  state: SyncObstacle;
   retry: () => void;
 }
 
 function Obstacle({ state, retry }: ObstacleProps): ReactElement {
   const { t } = useLingui();
   const journeys = useJourneys();
+  const { cause } = useSyncObstacle();
   const elsewhere = useConnection().journeyId !== useUser().journeyId;
   const { title, body } = {
     offline: {
       title: t`You're offline`,
       body: t`This device needs a connection once, to fetch your checklists. After that they work anywhere.`,
     },
-    refused: {
-      title: t`Your checklists did not arrive`,
-      body: t`They are safe on the server. Try again shortly.`,
+    trouble: {
+      title: t`The server is having trouble`,
+      body: t`Your checklists will be here once it is back. Try again shortly.`,
     },
+    refused: { title: t`Your checklists did not arrive`, body: failureMessage(cause) },
     outdated: {
       title: t`This app needs an update`,
       body: t`It is too old for the server. Your checklists will be here once you have updated it.`,
     },
-    unreadable: {
+    storage: {
       title: t`This device’s storage cannot be opened`,
       body: t`Check that it has some free space and that it lets this app store data.`,
     },

@@ -39,11 +39,3 @@ const ownJourney = statement<[ownerId: string], OwnJourney>(`
 export async function findOwnJourney(sql: Sql, ownerId: string): Promise<OwnJourney | null> {
   return (await ownJourney(sql, ownerId))[0] ?? null;
 }
-
-const endedJourneys = statement<[ownerId: string]>(
-  'SELECT FROM journeys WHERE owner_id = $1 AND ended_at IS NOT NULL',
-);
-
-export async function hasBegunAnew(sql: Sql, ownerId: string): Promise<boolean> {
-  return (await endedJourneys(sql, ownerId)).length > 0;
-}

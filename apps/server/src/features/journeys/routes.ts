@@ -1,11 +1,9 @@
-import { ApiError, SEVERAL_JOURNEYS_PROTOCOL } from '@tidy/api';
 import { journeySeenBy } from '@tidy/sync/server';
 import type { Context } from '../../context.ts';
 import type { Handlers } from '../../http/handlers.ts';
 import { syncJourney } from './actions.ts';
 import type { Ledgers } from './ledgers.ts';
 import { noSuchJourney, requireMembership } from './policy.ts';
-import { hasBegunAnew } from './queries.ts';
 
 export function journeyRoutes(
   { db }: Context,
@@ -19,11 +17,8 @@ export function journeyRoutes(
       return view;
     },
 
-    async 'POST /api/journeys/:id/sync'({ caller, params, body, now, protocol }) {
+    async 'POST /api/journeys/:id/sync'({ caller, params, body, now }) {
       const membership = await requireMembership(db, caller.userId, params.id);
-      if (protocol < SEVERAL_JOURNEYS_PROTOCOL && (await hasBegunAnew(db, caller.userId))) {
-        throw new ApiError('app_too_old', 'Update the app to go on with your new journey.');
-      }
       return syncJourney(ledgers, membership, body, now);
     },
   };

@@ -7,7 +7,7 @@ import { download, outcome, photosOf, put } from './testing/uploading.ts';
 
 const server = await startTestServer();
 
-it('serves a photo and its smaller thumbnail, to be cached only privately', async () => {
+it('serves a photo and its smaller thumbnail, never to be cached', async () => {
   const robin = await newPhotographer(server);
   const photo = await robin.add(await quarters(UPRIGHT, 1200, 900).png().toBuffer());
   expect(photo).toMatchObject({ width: 1200, height: 900 });
@@ -18,7 +18,7 @@ it('serves a photo and its smaller thumbnail, to be cached only privately', asyn
   expect(Object.fromEntries((await fetch(photo.url, { method: 'HEAD' })).headers)).toMatchObject({
     'content-type': 'image/jpeg',
     'content-length': String(full.length),
-    'cache-control': 'private, max-age=1200, immutable',
+    'cache-control': 'no-store',
     'x-content-type-options': 'nosniff',
   });
 });
