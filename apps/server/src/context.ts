@@ -22,4 +22,5 @@ export interface Context {
   clock: () => number;
   signInCodeKey: Buffer;
   urlSigningKey: Buffer;
+  suspensionKey: Buffer;
 }

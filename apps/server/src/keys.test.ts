@@ -7,7 +7,7 @@ const { settings, db } = await startTestServer();
 it('gives all who start at once the same keys, and another for each purpose', async () => {
   const [first, ...others] = await Promise.all([1, 2, 3, 4].map(() => loadKeys(settings, db)));
   expect(others).toEqual([first, first, first]);
-  expect(new Set(Object.values({ ...first }).map((key) => key.toString('hex'))).size).toBe(3);
+  expect(new Set(Object.values({ ...first }).map((key) => key.toString('hex'))).size).toBe(4);
 });
 
 it('derives them from SECRET_KEY alone when that is set', async () => {

@@ -10,6 +10,7 @@ export interface Keys {
   signInCodeKey: Buffer;
   urlSigningKey: Buffer;
   mailOutboxKey: Buffer;
+  suspensionKey: Buffer;
 }
 
 export const SharedSecrets = new EntitySchema<{ name: string; secret: string }>({
@@ -39,5 +40,6 @@ export async function loadKeys({ secretKey, dataDir }: Settings, db: Database): 
     signInCodeKey: keyFor('sign-in-code'),
     urlSigningKey: keyFor('url-signing'),
     mailOutboxKey: keyFor('mail-outbox'),
+    suspensionKey: keyFor('suspended-address'),
   };
 }

@@ -10,7 +10,7 @@ import { Content, Seeds } from './content/index.ts';
 import { Encouragements } from './encouragements/index.ts';
 import { Follows } from './follows/index.ts';
 import { Guests, JourneyRecords, Journeys, SyncEpoch } from './journeys/index.ts';
-import { ListedWords, ModerationLog, Reports } from './moderation/index.ts';
+import { ListedWords, ModerationLog, Reports, SuspendedAddresses } from './moderation/index.ts';
 import { Notifications } from './notifications/index.ts';
 import { Photos } from './photos/index.ts';
 import { Posts } from './posts/index.ts';
@@ -55,4 +55,5 @@ export const entities: EntitySchema[] = [
   Reports,
   ListedWords,
   ModerationLog,
+  SuspendedAddresses,
 ];

@@ -18,7 +18,7 @@ import { allJobs } from './jobs.ts';
 import { journeyRoutes, Ledgers } from './journeys/index.ts';
 import { linkRoutes } from './links/index.ts';
 import { liveUpgrades } from './live/index.ts';
-import { createWordScreen, moderationRoutes } from './moderation/index.ts';
+import { createWordScreen, moderationRoutes, resumeSuspension } from './moderation/index.ts';
 import { pageRoutes } from './pages/index.ts';
 import { photoRoutes } from './photos/index.ts';
 import { postRoutes } from './posts/index.ts';
@@ -48,7 +48,7 @@ export function createFeatures(context: Context, stopping?: AbortSignal): Featur
       ...statusRoutes(context, stopping),
       ...signInRoutes(context),
       ...sessionRoutes(context),
-      ...accountRoutes(context, ledgers),
+      ...accountRoutes(context, ledgers, resumeSuspension),
       ...accountDeletionRoutes(context),
       ...addressChangeRoutes(context),
       ...exportRoutes(context, ledgers),

@@ -7,7 +7,7 @@ import { purgeDeletedAccounts } from './account-deletion/index.ts';
 import { purgeAddressChanges } from './address-change/index.ts';
 import { announceNews } from './content/index.ts';
 import { eraseLongDeleted, type Ledgers } from './journeys/index.ts';
-import { closeReportsOfDeleted } from './moderation/index.ts';
+import { closeReportsOfDeleted, purgeSuspendedAddresses } from './moderation/index.ts';
 import { purgeNotifications } from './notifications/index.ts';
 import { cleanUpPhotos } from './photos/index.ts';
 import { pushJobs } from './push/index.ts';
@@ -32,6 +32,7 @@ export function allJobs(context: Context, ledgers: Ledgers): Job[] {
           purgeAddressChanges,
           purgeInvitations,
           purgeNotifications,
+          purgeSuspendedAddresses,
           purgeMails,
           purgeRateLimits,
         ]) {

@@ -6,6 +6,7 @@ import { startTestServer } from '../testing/test-server.ts';
 
 const server = await startTestServer(WITH_EDITOR);
 const [editor, member] = [await newEditor(server), await newMember(server)];
+const post = await member.post();
 const table: [string, Route][] = Object.entries(routes);
 const forEditors = table.filter(([, route]) => route.access === 'editor');
 
@@ -27,6 +28,8 @@ it.each(forEditors.filter(([, route]) => !route.body))(
   '%s lets an editor in',
   async (name, route) => {
     const { id } = await editor.write();
+    const decision = { id, action: 'hide', targetType: 'post', targetId: post.id };
+    if (name.includes('decisions')) await editor.ok('POST /api/editor/decisions', '', decision);
     const reply = await editor.send(name, id).expect(route.reply ? 200 : 204);
     expect(route.reply?.allows(reply.body) ?? reply.text === '').toBe(true);
   },
@@ -42,6 +45,7 @@ const samples = {
     targetType: 'profile',
     targetId: member.userId,
   },
+  'POST /api/editor/suspended-addresses/removal': { email: 'sam@example.org' },
   'POST /api/editor/words': { words: [] },
 };
 

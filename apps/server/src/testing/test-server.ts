@@ -95,6 +95,7 @@ export async function startTestServer({ env = {}, timeout = DATABASE_TIMEOUT } =
     vapidPublicKey: 'none',
     log,
     clock: () => now,
+    suspensionKey: randomBytes(32),
     signInCodeKey: randomBytes(32),
     urlSigningKey: randomBytes(32),
     ...(await openDiskMedia(settings.dataDir)),

@@ -1,12 +1,14 @@
 import { type } from 'arktype';
 import { MAX_LISTED_WORDS, REPORT_REASONS, REPORT_TARGETS, textRules } from '@tidy/domain';
-import { id, text } from '@tidy/domain/schemas';
+import { email, id, text } from '@tidy/domain/schemas';
 import { nextCursor, pageQuery } from './paging.ts';
 import { idParams, type RouteTable } from './route.ts';
 
 const targetType = type.enumerated(...REPORT_TARGETS);
 const reason = type.enumerated(...REPORT_REASONS);
 const action = type("'hide' | 'restore' | 'dismiss' | 'suspend' | 'reinstate'");
+
+const photos = type({ url: 'string', thumbnailUrl: 'string' }).array();
 
 /** A post, comment or profile, with the latest of its open reports. */
 const moderationCase = type({
@@ -15,7 +17,9 @@ const moderationCase = type({
   state: "'visible' | 'held' | 'hidden'",
   author: { id: 'string', displayName: 'string', suspended: 'boolean' },
   text: 'string',
-  photos: type({ url: 'string', thumbnailUrl: 'string' }).array(),
+  photos,
+  /** For a comment, the post that it answers. */
+  post: type({ authorName: 'string', text: 'string', photos }).or('null'),
   listedWords: 'string[]',
   reportCount: 'number.integer',
   reports: type({ id: 'string', reason, note: 'string', reporterName: 'string' }).array(),
@@ -25,11 +29,12 @@ const moderationCase = type({
 /** Whatever has since been deleted is null. */
 const logEntry = type({
   id: 'string',
-  action: action.or("'approve' | 'add_word' | 'remove_word'"),
+  action: action.or("'approve' | 'suspend_again' | 'lift' | 'add_word' | 'remove_word'"),
   editorEmail: 'string | null',
   targetType: targetType.or('null'),
   memberName: 'string | null',
   excerpt: 'string | null',
+  undone: 'boolean',
   createdAt: 'string',
 });
 
@@ -56,7 +61,18 @@ export const moderationRoutes = {
   'POST /api/editor/decisions': {
     summary: 'Act on a target, or on its author to suspend or reinstate. Safe to repeat',
     access: 'editor',
-    body: type({ '+': 'reject', action, targetType, targetId: id }),
+    body: type({ '+': 'reject', 'id?': id, action, targetType, targetId: id }),
+  },
+  'DELETE /api/editor/decisions/:id': {
+    summary: "Take one of the caller's decisions back, and reopen its reports. Safe to repeat",
+    access: 'editor',
+    params: idParams,
+  },
+  'POST /api/editor/suspended-addresses/removal': {
+    summary: 'Lift the suspension that a deleted account left on its address',
+    access: 'editor',
+    body: type({ '+': 'reject', email }),
+    reply: type({ lifted: 'boolean' }),
   },
   'GET /api/editor/log': {
     summary: 'List which editor did what, newest first',

@@ -14,9 +14,9 @@ interface CaseCardProps {
 
 export function CaseCard(props: CaseCardProps): ReactNode {
   const { t } = useLingui();
-  const { targetType, author, state, text, photos, reports, reportCount, listedWords, since } =
-    props.item;
+  const { targetType, author, state, post, reports, reportCount, listedWords, since } = props.item;
   const title = targetTitle(targetType, author.displayName);
+  const postAuthor = post?.authorName ?? '';
   const words = listedWords.join(', ');
   return (
     <article className="card stack" aria-label={title}>
@@ -46,18 +46,12 @@ export function CaseCard(props: CaseCardProps): ReactNode {
           </span>
         )}
       </div>
-      {text && <p className="as-typed">{text}</p>}
-      {photos.length > 0 && (
-        <div className="row photos">
-          {photos.map(({ url, thumbnailUrl }, index) => {
-            const number = index + 1;
-            return (
-              <a key={url} href={url} target="_blank" rel="noreferrer">
-                <img src={thumbnailUrl} alt={t`Photo ${number}, opens at full size`} />
-              </a>
-            );
-          })}
-        </div>
+      <Writing {...props.item} />
+      {post && (
+        <blockquote className="stack answered">
+          <p className="small">{t`On this post by ${postAuthor}`}</p>
+          <Writing {...post} />
+        </blockquote>
       )}
       {(words || reports.length > 0) && (
         <ul className="notice grounds">
@@ -77,6 +71,27 @@ export function CaseCard(props: CaseCardProps): ReactNode {
       )}
       <Decisions {...props} />
     </article>
+  );
+}
+
+function Writing({ text, photos }: Pick<ModerationCase, 'text' | 'photos'>): ReactNode {
+  const { t } = useLingui();
+  return (
+    <>
+      {text && <p className="as-typed">{text}</p>}
+      {photos.length > 0 && (
+        <div className="row photos">
+          {photos.map(({ url, thumbnailUrl }, index) => {
+            const number = index + 1;
+            return (
+              <a key={url} href={url} target="_blank" rel="noreferrer">
+                <img src={thumbnailUrl} alt={t`Photo ${number}, opens at full size`} />
+              </a>
+            );
+          })}
+        </div>
+      )}
+    </>
   );
 }
 

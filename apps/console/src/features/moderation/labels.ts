@@ -27,6 +27,8 @@ export function actionName(action: ModerationLogEntry['action']): string {
     approve: t`Approved`,
     dismiss: t`Reports dismissed`,
     suspend: t`Member suspended`,
+    suspend_again: t`Suspended for an address that was suspended before`,
+    lift: t`Suspension of an address lifted`,
     reinstate: t`Member reinstated`,
     add_word: t`Added to the word list`,
     remove_word: t`Taken off the word list`,

@@ -21,15 +21,21 @@ export function LogPage(): ReactNode {
           </Empty>
         }
       >
-        {({ id, action, targetType, memberName, excerpt, editorEmail, createdAt }) => (
+        {({ id, action, targetType, memberName, excerpt, editorEmail, undone, createdAt }) => (
           <li key={id}>
             <p>
               <strong>{actionName(action)}</strong>
-              {targetType && ` · ${targetTitle(targetType, memberName ?? t`a former member`)}`}
+              {targetType && ` · ${targetTitle(targetType, memberName ?? t`a former member`)}`}{' '}
+              {undone && (
+                <span className="badge">
+                  <Trans>Undone</Trans>
+                </span>
+              )}
             </p>
             <p>{excerpt}</p>
             <p className="small">
-              {editorEmail ?? t`A former editor`} · {formatMoment(createdAt)}
+              {action === 'suspend_again' ? t`Automatic` : (editorEmail ?? t`A former editor`)} ·{' '}
+              {formatMoment(createdAt)}
             </p>
           </li>
         )}

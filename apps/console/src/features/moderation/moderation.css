@@ -18,6 +18,16 @@
   border-radius: var(--radius-control);
   object-fit: contain;
 }
+.answered {
+  gap: var(--space-xs);
+  margin: 0;
+  padding-inline-start: var(--space-lg);
+  border-inline-start: var(--hairline);
+  border-inline-start-width: var(--space-xs);
+  .photos img {
+    height: var(--size-textArea);
+  }
+}
 .words li {
   display: flex;
   align-items: center;

@@ -12,6 +12,7 @@ import { PostsByCopy1799330438000 } from './1799330438000-posts-by-copy.ts';
 import { OldNotifications1799331172000 } from './1799331172000-old-notifications.ts';
 import { EditorsLists1799339692000 } from './1799339692000-editors-lists.ts';
 import { NotificationKinds1799400100000 } from './1799400100000-notification-kinds.ts';
+import { LastingDecisions1799400200000 } from './1799400200000-lasting-decisions.ts';
 
 export const migrations = [
   FirstTables1799215200000,
@@ -28,4 +29,5 @@ export const migrations = [
   OldNotifications1799331172000,
   EditorsLists1799339692000,
   NotificationKinds1799400100000,
+  LastingDecisions1799400200000,
 ];

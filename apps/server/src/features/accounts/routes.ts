@@ -1,18 +1,27 @@
 import type { Context } from '../../context.ts';
+import type { Sql } from '../../db/database.ts';
 import type { Handlers } from '../../http/handlers.ts';
 import type { Ledgers } from '../journeys/index.ts';
 import { onboard, updateAccount } from './actions.ts';
 import { presentAccount } from './presenter.ts';
-import { getAccount } from './queries.ts';
+import { getAccount, type Account } from './queries.ts';
+
+/** It is handed in, because moderation itself builds on accounts. */
+type ResumeSuspension = (tx: Sql, key: Buffer, account: Account, now: number) => Promise<void>;
 
 export function accountRoutes(
   context: Context,
   ledgers: Ledgers,
+  resumeSuspension: ResumeSuspension,
 ): Handlers<'POST /api/onboarding' | 'GET /api/me' | 'PATCH /api/me'> {
-  const { db } = context;
+  const { db, suspensionKey } = context;
   return {
     async 'POST /api/onboarding'({ caller, body, now }) {
-      const journeyId = await db.transaction((tx) => onboard(tx, caller.userId, body, now));
+      const journeyId = await db.transaction(async (tx) => {
+        const account = await getAccount(tx, { id: caller.userId });
+        if (!account.onboarded) await resumeSuspension(tx, suspensionKey, account, now);
+        return onboard(tx, caller.userId, body, now);
+      });
       return { journeyId };
     },
 

@@ -4,6 +4,7 @@ import type { Sql } from '../../db/database.ts';
 import { wordsIn } from '../../languages/index.ts';
 import { errorCode } from '../../error-facts.ts';
 import { lockAccount, Users } from '../accounts/index.ts';
+import { leaveSuspension } from '../moderation/index.ts';
 import {
   CODE_LIFETIME,
   codeRefusal,
@@ -40,7 +41,7 @@ export function requestChange(
 }
 
 export async function confirmChange(
-  { db, mailer, signInCodeKey, publicUrl }: Context,
+  { db, mailer, signInCodeKey, suspensionKey, publicUrl }: Context,
   userId: string,
   code: string,
   now: number,
@@ -58,6 +59,7 @@ export async function confirmChange(
       return codeRefusal('wrong');
     }
     await forgetSignIns(tx, oldAddress);
+    await leaveSuspension(tx, suspensionKey, { id: userId, email: oldAddress }, now);
     await takeAddress(tx, userId, change.email);
     await tx.manager.delete(AddressChanges, { userId });
     await mailer.send(

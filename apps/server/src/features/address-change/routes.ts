@@ -4,6 +4,7 @@ import type { Handlers } from '../../http/handlers.ts';
 import { rateLimit } from '../../http/rate-limit.ts';
 import { hashToken } from '../../secrets.ts';
 import { getAccount, presentAccount } from '../accounts/index.ts';
+import { resumeSuspension } from '../moderation/index.ts';
 import { confirmChange, requestChange } from './actions.ts';
 
 const PER_USER = {
@@ -37,7 +38,12 @@ export function addressChangeRoutes(
     async 'POST /api/me/address/confirmation'(request) {
       const { caller, body, now } = request;
       await confirmChange(context, caller.userId, body.code, now);
-      return presentAccount(await getAccount(db, { id: caller.userId }), context, request);
+      const id = caller.userId;
+      // Apart from the change, which holds one member's lock where a suspension needs several.
+      await db.transaction(async (tx) =>
+        resumeSuspension(tx, context.suspensionKey, await getAccount(tx, { id }), now),
+      );
+      return presentAccount(await getAccount(db, { id }), context, request);
     },
   };
 }

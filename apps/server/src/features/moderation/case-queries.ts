@@ -11,6 +11,8 @@ export interface CaseRow extends Pick<
   'targetType' | 'state' | 'text' | 'reportCount' | 'reports'
 > {
   id: string;
+  /** The target itself, or the post of a comment. Null for a profile. */
+  postId: string | null;
   author: MemberRow;
   createdAt: Date;
   total: number;
@@ -41,7 +43,8 @@ function view({ found, condition, total, first }: View): ReadPage {
     WITH cases AS (
       SELECT found.type AS "targetType", found.id, found.at AS "createdAt", shown.*
       FROM (${found}) found (type, id, at), LATERAL (
-        SELECT target.state, target.text, ${memberJson('author')} AS author
+        SELECT target.state, target.text, target.post_id AS "postId",
+          ${memberJson('author')} AS author
         FROM ${targetAt('found.type', 'found.id')}
         JOIN users author ON author.id = target.author_id AND author.deleted_at IS NULL
         WHERE ${condition} LIMIT 1
@@ -79,7 +82,7 @@ export const casesPage: Record<CaseView, ReadPage> = {
         UNION ALL SELECT 'post', id, created_at FROM posts WHERE state = 'held'
         UNION ALL SELECT 'comment', id, created_at FROM comments WHERE state = 'held'
       ) source (type, id, at) GROUP BY type, id`,
-    condition: 'true',
+    condition: 'NOT author.suspended',
     total: 'SELECT count(*) FROM cases',
     first: 'oldest',
   }),

@@ -1,8 +1,7 @@
 import type { CaseView, ModerationCase, RouteReply } from '@tidy/api';
 import type { Sql } from '../../db/database.ts';
 import { pageOf } from '../../db/paging.ts';
-import { presentMember } from '../members/index.ts';
-import type { MediaLink } from '../photos/index.ts';
+import { avatarUrl, type MediaLink } from '../photos/index.ts';
 import { postsForReview } from '../posts/index.ts';
 import { casesPage, type CaseRow } from './case-queries.ts';
 import { wordList } from './word-list.ts';
@@ -14,18 +13,17 @@ export async function readCases(
   link: MediaLink,
 ): Promise<RouteReply<'GET /api/editor/cases'>> {
   const rows = await casesPage[view](sql, cursor);
-  const posts = await postsForReview(
-    sql,
-    rows.map(({ id }) => id),
-    link,
-  );
+  const postIds = rows.flatMap(({ postId }) => postId ?? []);
+  const posts = await postsForReview(sql, postIds, link);
+  const postOf = ({ postId }: CaseRow): ModerationCase['post'] =>
+    (postId && posts.get(postId)) || null;
   const words = await wordList(sql);
 
-  function photosOf({ targetType, id, author }: CaseRow): ModerationCase['photos'] {
-    if (targetType === 'comment') return [];
-    if (targetType === 'post') return posts.find((post) => post.id === id)?.photos ?? [];
-    const { avatarUrl } = presentMember(author, link);
-    return avatarUrl ? [{ url: avatarUrl, thumbnailUrl: avatarUrl }] : [];
+  function photosOf(row: CaseRow): ModerationCase['photos'] {
+    if (row.targetType === 'comment') return [];
+    if (row.targetType === 'post') return postOf(row)?.photos ?? [];
+    const url = avatarUrl(row.author, link);
+    return url ? [{ url, thumbnailUrl: url }] : [];
   }
 
   const page = pageOf(rows, (row) => ({
@@ -39,6 +37,7 @@ export async function readCases(
     },
     text: row.text,
     photos: photosOf(row),
+    post: row.targetType === 'comment' ? postOf(row) : null,
     listedWords: listedIn(row.text, words).map(({ word }) => word),
     reportCount: row.reportCount,
     reports: row.reports,

@@ -2,6 +2,7 @@ import type { ModerationLogEntry } from '@tidy/api';
 import type { ReportReason, ReportTarget } from '@tidy/domain';
 import { EntitySchema, type EntitySchemaColumnOptions } from 'typeorm';
 import { belongsTo, createdAt } from '../../db/columns.ts';
+import type { ModerationState } from '../visibility/index.ts';
 
 export interface Target {
   targetType: ReportTarget;
@@ -15,6 +16,8 @@ interface ReportRow extends Target {
   reason: ReportReason;
   note: string;
   status: 'open' | 'resolved';
+  /** The log entry of the decision that closed it. */
+  decisionId?: string | null;
   createdAt: Date;
 }
 
@@ -29,6 +32,7 @@ export const Reports = new EntitySchema<ReportRow>({
     reason: { type: 'text' },
     note: { type: 'text' },
     status: { type: 'text' },
+    decisionId: { name: 'decision_id', type: 'uuid', nullable: true },
     createdAt,
   },
   indices: [
@@ -38,6 +42,7 @@ export const Reports = new EntitySchema<ReportRow>({
       unique: true,
       where: `status = 'open'`,
     },
+    { name: 'reports_by_decision', columns: ['decisionId'], where: 'decision_id IS NOT NULL' },
   ],
 });
 
@@ -59,10 +64,15 @@ export const ListedWords = new EntitySchema<ListedWord>({
 /** It copies no member's name or text, so deleting those leaves nothing behind here. */
 export interface LogRow extends Partial<Target> {
   id: string;
-  editorId: string;
-  action: ModerationLogEntry['action'];
+  editorId: string | null;
+  action: Exclude<ModerationLogEntry['action'], 'suspend_again'>;
   memberId?: string;
   words?: string;
+  /** Of a post or a comment whose state the decision changed. */
+  stateBefore?: ModerationState;
+  undone?: boolean;
+  /** No editor made this suspension: the address brought it along from an earlier account. */
+  automatic?: boolean;
   createdAt: Date;
 }
 
@@ -83,6 +93,9 @@ export const ModerationLog = new EntitySchema<LogRow>({
     targetId: { name: 'target_id', type: 'uuid', nullable: true },
     memberId: formerUser('member_id', 'moderation_log_member'),
     words: { type: 'text', nullable: true },
+    stateBefore: { name: 'state_before', type: 'text', nullable: true },
+    undone: { type: 'boolean', default: false },
+    automatic: { type: 'boolean', default: false },
     createdAt,
   },
   indices: [
@@ -90,4 +103,18 @@ export const ModerationLog = new EntitySchema<LogRow>({
     { name: 'moderation_log_by_action', columns: ['action', 'createdAt'] },
     { name: 'moderation_log_by_member', columns: ['memberId', 'createdAt'] },
   ],
+});
+
+/** The addresses that suspended members have left behind, each as a keyed hash. */
+export const SuspendedAddresses = new EntitySchema<{
+  hash: string;
+  memberId: string;
+  createdAt: Date;
+}>({
+  name: 'suspended_addresses',
+  columns: {
+    hash: { type: 'text', primary: true },
+    memberId: formerUser('member_id', 'suspended_addresses_member'),
+    createdAt,
+  },
 });

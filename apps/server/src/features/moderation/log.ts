@@ -8,14 +8,15 @@ import { targetAt } from './targets.ts';
 /** Which editor is acting, and when. */
 export type Act = Pick<LogRow, 'editorId' | 'createdAt'>;
 
-export async function record(tx: Sql, entry: Omit<LogRow, 'id'>): Promise<void> {
+export async function record(tx: Sql, entry: Omit<LogRow, 'id'> & { id?: string }): Promise<void> {
   await tx.manager.insert(ModerationLog, { id: randomUUID(), ...entry });
 }
 
 const EXCERPT_LENGTH = 200;
 
 const entries = statement<Position, Omit<ModerationLogEntry, 'createdAt'> & { createdAt: Date }>(`
-  SELECT entry.id, entry.action, entry.target_type AS "targetType", entry.created_at AS "createdAt",
+  SELECT entry.id, CASE WHEN entry.automatic THEN 'suspend_again' ELSE entry.action END AS action,
+    entry.undone, entry.target_type AS "targetType", entry.created_at AS "createdAt",
     editor.email AS "editorEmail", member.display_name AS "memberName",
     coalesce(entry.words, left(target.text, ${EXCERPT_LENGTH})) AS excerpt
   FROM moderation_log entry

@@ -3,8 +3,9 @@ import { statement, type Sql } from '../../db/database.ts';
 import { insertNew } from '../../db/insert-new.ts';
 import { idTaken } from '../../http/errors.ts';
 import { seenComment } from '../comments/index.ts';
-import { requireSeenMember } from '../members/index.ts';
+import { lockMembers, requireSeenMember } from '../members/index.ts';
 import { requireSeenPost } from '../posts/index.ts';
+import { requirePresent } from '../visibility/index.ts';
 import { Reports, type Target } from './entities.ts';
 import { authorOf, noSuchTarget, targetAt } from './targets.ts';
 
@@ -21,17 +22,19 @@ async function requireSeen(
 
 /** A member has one open report per target, and a repeat never reopens a settled one. */
 export async function fileReport(
-  sql: Sql,
+  tx: Sql,
   reporterId: string,
   report: RouteInput<'POST /api/reports'>['body'],
   now: number,
 ): Promise<void> {
-  const earlier = await sql.manager.findOneBy(Reports, { id: report.id });
+  // Under this lock, a suspension either refuses the report or finds it and closes it.
+  requirePresent((await lockMembers(tx, [reporterId]))[0]);
+  const earlier = await tx.manager.findOneBy(Reports, { id: report.id });
   if (earlier?.reporterId === reporterId && earlier.targetId === report.targetId) return;
-  await requireSeen(sql, reporterId, report);
+  await requireSeen(tx, reporterId, report);
   if (earlier) throw idTaken();
 
-  const authorId = await authorOf(sql, report);
+  const authorId = await authorOf(tx, report);
   if (authorId === reporterId) {
     throw new ApiError(
       'invalid_input',
@@ -39,7 +42,7 @@ export async function fileReport(
       'targetId',
     );
   }
-  await insertNew(sql, Reports, {
+  await insertNew(tx, Reports, {
     note: '',
     ...report,
     reporterId,
@@ -54,12 +57,16 @@ export const closeReportsOfDeleted = statement<[]>(`
   UPDATE reports report SET status = 'resolved' WHERE status = 'open'
     AND NOT EXISTS (SELECT FROM ${targetAt('report.target_type', 'report.target_id')})`);
 
-/** Returns whether any was open. */
-export async function resolveReports(sql: Sql, { targetType, targetId }: Target): Promise<boolean> {
+/** Closes the open reports of a target, or by a member. Returns whether there were any. */
+export async function resolveReports(
+  sql: Sql,
+  which: Target | { reporterId: string },
+  decisionId: string,
+): Promise<boolean> {
   const { affected } = await sql.manager.update(
     Reports,
-    { targetType, targetId, status: 'open' },
-    { status: 'resolved' },
+    { ...which, status: 'open' },
+    { status: 'resolved', decisionId },
   );
   return Boolean(affected);
 }

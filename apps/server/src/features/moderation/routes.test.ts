@@ -4,6 +4,7 @@ import { idsOf, newMember } from '../../testing/community.ts';
 import { EDITOR, newEditor, WITH_EDITOR } from '../../testing/editorial.ts';
 import { startTestServer } from '../../testing/test-server.ts';
 import { outcome, photosOf } from '../photos/testing/uploading.ts';
+import { setPostState } from '../posts/index.ts';
 
 const server = await startTestServer(WITH_EDITOR);
 const editor = await newEditor(server);
@@ -149,4 +150,40 @@ it('closes the reports of what has been deleted, and only those', async () => {
   await server.runJob('purge-expired');
   const open = `SELECT target_id AS id FROM reports WHERE status = 'open' AND target_id = ANY($1)`;
   expect(idsOf(await server.rows(open, [gone.id, kept.id]))).toEqual([kept.id]);
+});
+
+it('shows the post that a reported comment answers', async () => {
+  const sam = await newMember(server, 'Sam');
+  const post = await sam.post({ photoIds: [(await photosOf(server, sam).add()).id] });
+  const comment = await jo.comment(post.id);
+  await report(sam, 'comment', comment.id);
+  const shown = await caseOf(comment.id);
+  expect(shown).toMatchObject({ photos: [], post: { authorName: 'Sam', text: post.text } });
+  expect(await outcome(fetch(shown.post.photos[0].url))).toBe('200');
+});
+
+it("takes all of a member's cases from the queue with one suspension, and refuses their reports", async () => {
+  const [sam, kim] = [await newMember(server), await newMember(server)];
+  const [own, held, smeared, doubted] = [
+    await sam.post(),
+    await sam.post(),
+    await kim.post(),
+    await kim.post(),
+  ];
+  await server.db.transaction((tx) => setPostState(tx, held.id, 'held'));
+  for (const { id } of [own, doubted]) await report(jo, 'post', id);
+  for (const { id } of [smeared, doubted]) await report(sam, 'post', id);
+  const reportCounts = () =>
+    Promise.all(
+      [own, held, smeared, doubted].map(async ({ id }) => (await caseOf(id))?.reportCount),
+    );
+
+  await decide('suspend', 'profile', sam.userId);
+  expect(await reportCounts()).toEqual([undefined, undefined, undefined, 1]);
+  expect(await sam.refusal('POST /api/reports', '', reportOf('post', smeared.id))).toBe(
+    '403 suspended',
+  );
+
+  await decide('reinstate', 'profile', sam.userId);
+  expect(await reportCounts()).toEqual([1, 0, undefined, 1]);
 });

@@ -5,12 +5,14 @@ import type { Target } from './entities.ts';
 /** A FROM item: the post, comment or profile of that type and id, in any state, as `target`. */
 export function targetAt(type: string, id: string): string {
   return `LATERAL (
-    SELECT author_id, state, text FROM posts WHERE ${type} = 'post' AND id = ${id}
-    UNION ALL SELECT author_id, state, text FROM comments WHERE ${type} = 'comment' AND id = ${id}
+    SELECT author_id, state, text, id AS post_id FROM posts
+    WHERE ${type} = 'post' AND id = ${id}
+    UNION ALL SELECT author_id, state, text, post_id FROM comments
+    WHERE ${type} = 'comment' AND id = ${id}
     UNION ALL SELECT id, 'visible', concat_ws(E'\\n', bio,
       CASE WHEN NOT goals_private THEN concat_ws(E'\\n', ideal_life_goal,
         (SELECT string_agg(text, E'\\n' ORDER BY created_at) FROM goals WHERE user_id = users.id))
-      END)
+      END), NULL
     FROM users WHERE ${type} = 'profile' AND id = ${id} AND onboarded
   ) target`;
 }
