@@ -14,6 +14,12 @@ function renewCalendar({ account }) {
 /** Push tokens, devices, the account's own controls and the operator's pages. */
 export const accountRoutes = {
   'PUT /api/device-token': ({ token, body }) => void backend.pushTokens.set(token, body),
+  'GET /api/sessions': ({ account, token }) => ({
+    items: sessionsOf(account).map((id) => {
+      const { createdAt } = account.user;
+      return { id, label: 'iPhone', current: id === token, createdAt, lastUsedAt: createdAt };
+    }),
+  }),
   'DELETE /api/me'({ account }) {
     for (const token of sessionsOf(account)) backend.sessions.delete(token);
     backend.accounts.delete(account.user.email);

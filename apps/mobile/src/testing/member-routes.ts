@@ -82,6 +82,8 @@ export const memberRoutes = {
     page(backend.posts.filter(({ author }) => author.id === params.id)),
   'GET /api/users/:id/followers': ({ params, account }) =>
     page(followers(params.id).map((id) => profile(id, account))),
+  'GET /api/users/:id/following': ({ params, account }) =>
+    page(backend.follows.filter(([id]) => id === params.id).map(([, id]) => profile(id, account))),
   'PUT /api/users/:id/follow': (request) => follow(request, true),
   'DELETE /api/users/:id/follow': (request) => follow(request, false),
   'POST /api/goals'({ account, body }) {

@@ -1,4 +1,5 @@
 import { t } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react';
 import {
   awaitsKomonoAnswers,
   dayOfJourney,
@@ -61,6 +62,8 @@ const Latest = lazyPart(
 );
 
 export function DashboardScreen(): ReactElement {
+  // Home stays mounted beneath Settings, and must draw again when the language changes there.
+  useLingui();
   const journey = useJourney();
   const today = useToday();
   const hour = useSyncExternalStore(onVisibilityChange, () => new Date().getHours());
