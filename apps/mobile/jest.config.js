@@ -43,7 +43,7 @@ function project(platform) {
   return {
     ...Object.fromEntries(Object.entries(preset).filter(([name]) => !ROOT_OPTIONS.has(name))),
     roots: ['<rootDir>/src'],
-    resolver: 'react-native-reanimated/jest/resolver',
+    resolver: '<rootDir>/src/testing/native/resolver.js',
     transform: {
       ...preset.transform,
       '\\.mjs$': preset.transform['\\.[jt]sx?$'],
@@ -53,8 +53,10 @@ function project(platform) {
       `/node_modules/(?!.*(${ESM_PACKAGES.join('|')}))`,
       ...preset.transformIgnorePatterns.slice(1),
     ],
+    setupFiles: ['<rootDir>/src/testing/native/hermes.js', ...preset.setupFiles],
     setupFilesAfterEnv: ['<rootDir>/src/testing/setup.ts'],
-    fakeTimers: { doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] },
+    // A faked Intl would bring back what hermes.js hides.
+    fakeTimers: { doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask', 'Intl'] },
   };
 }
 

@@ -1,8 +1,13 @@
+import { plural } from '@lingui/core/macro';
+import { setLocale } from '@/testing/phone';
 import { formatDay, spokenDay } from '@/ui/day-format';
 import { formatCount } from '@/ui/number-format';
 import { chooseLanguage, chosenLanguage, currentLanguage, i18n } from './i18n';
 
-afterEach(() => chooseLanguage(undefined));
+afterEach(() => {
+  setLocale('en-GB');
+  return chooseLanguage(undefined);
+});
 
 it.each([
   ['de', 'Montag', '15. März 2027', '12.500'],
@@ -26,6 +31,22 @@ it.each([
 ])('has the plural rules of %s on a phone', async (language, count, form) => {
   await chooseLanguage(language);
   expect(new Intl.PluralRules(i18n.locales).select(count)).toBe(form);
+});
+
+it.each([
+  ['en-GB', '12,500'],
+  ['en-DE', '12.500'],
+  ['de-AT', '12\u00a0500'],
+  ['es-MX', '12,500'],
+  ['es-419', '12,500'],
+  ['es', '12.500'],
+  ['ja-BR', '12,500'],
+  ['fr-CA', '12,500'],
+])('writes a plural and its number on a phone set to %s', async (locale, written) => {
+  setLocale(locale);
+  await chooseLanguage(undefined);
+  const count = 12_500;
+  expect(plural(count, { one: '# item', other: '# items' })).toContain(written);
 });
 
 it('gives a weekday or a date its article in a Spanish sentence, and tomorrow none', async () => {

@@ -20,6 +20,11 @@ export function setTimeZone(timeZone: string): void {
   surroundings.timeZone = timeZone;
 }
 
+/** The phone's own language and region, such as `es-MX`. The app reads it when it picks a language. */
+export function setLocale(locale: string): void {
+  surroundings.locale = locale;
+}
+
 export async function leaveAndReturn(): Promise<void> {
   for (const state of ['background', 'active']) {
     appState.currentState = state;
@@ -33,7 +38,7 @@ export async function pass(ms: number): Promise<void> {
 }
 
 export function resetPhone(): void {
-  Object.assign(surroundings, { online: true, timeZone: 'Europe/London' });
+  Object.assign(surroundings, { online: true, timeZone: 'Europe/London', locale: 'en-GB' });
   keychain.clear();
   preferences.clear();
   emptyDatabases();

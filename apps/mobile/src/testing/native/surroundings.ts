@@ -1,5 +1,5 @@
 /** What the phone's system tells the app. Tests change it through `testing/phone.ts`. */
-export const surroundings = { online: true, timeZone: 'Europe/London' };
+export const surroundings = { online: true, timeZone: 'Europe/London', locale: 'en-GB' };
 
 export const networkListeners = new Set<(state) => void>();
 export const appStateListeners = new Set<(state) => void>();
@@ -14,7 +14,10 @@ export const netInfo = {
 };
 
 export const localization = {
-  getLocales: () => [{ languageTag: 'en-GB', languageCode: 'en', regionCode: 'GB' }],
+  getLocales() {
+    const [languageCode, regionCode = null] = surroundings.locale.split('-');
+    return [{ languageTag: surroundings.locale, languageCode, regionCode }];
+  },
   getCalendars: () => [{ timeZone: surroundings.timeZone }],
 };
 
