@@ -24,6 +24,7 @@ const ESM_PACKAGES = [
   'lucide',
   'marked',
   'msw',
+  'node-diff3',
   'ofetch',
   'pure-rand',
   'react-native',
