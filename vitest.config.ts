@@ -1,12 +1,4 @@
 import { defineConfig } from 'vitest/config';
-import { findPostgres } from './scripts/postgres.ts';
-import { findSeaweed } from './scripts/seaweed.ts';
-
-const withPostgres = Boolean(process.env.CI) || findPostgres() !== undefined;
-if (!withPostgres)
-  console.warn('Postgres was not found: API tests use the embedded database only.');
-const withS3 = Boolean(process.env.CI) || findSeaweed() !== undefined;
-if (!withS3) console.warn('SeaweedFS was not found: the S3 store is not tested.');
 
 // Generous, because creating a database on a busy two-core machine takes seconds.
 const timeouts = { testTimeout: 30_000, hookTimeout: 60_000 };
@@ -38,13 +30,6 @@ const serverS3 = {
 
 export default defineConfig({
   test: {
-    projects: [
-      packages,
-      serverEmbedded,
-      ...(withPostgres ? [serverPostgres] : []),
-      ...(withS3 ? [serverS3] : []),
-    ].map((test) => ({
-      test,
-    })),
+    projects: [packages, serverEmbedded, serverPostgres, serverS3].map((test) => ({ test })),
   },
 });

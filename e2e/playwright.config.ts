@@ -1,18 +1,24 @@
 import { defineConfig } from '@playwright/test';
-import { launchOptions, PHONE } from '../scripts/harness/browser.ts';
+import { PHONE, shellLaunchOptions } from '../scripts/harness/browser.ts';
+
+/** Many tests run in two looks, and this names the second. */
+const SECOND_LOOK = /a desktop in dark/;
 
 export default defineConfig({
   testMatch: '*.test.ts',
+  projects: [
+    { name: 'main', grepInvert: SECOND_LOOK },
+    { name: 'desktop-dark', grep: SECOND_LOOK },
+  ],
   fullyParallel: true,
+  workers: '100%',
   forbidOnly: true,
-  // A test that passes only on its second try is listed as flaky.
-  retries: process.env.CI ? 1 : 0,
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
   outputDir: '../test-results',
   use: {
-    launchOptions,
+    launchOptions: shellLaunchOptions,
     viewport: PHONE,
     locale: 'en-GB',
     timezoneId: 'UTC',

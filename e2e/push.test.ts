@@ -1,10 +1,13 @@
-import { signIn, untilInstalled } from '../scripts/harness/browser.ts';
+import { launchOptions, signIn, untilInstalled } from '../scripts/harness/browser.ts';
 import { newAddress } from '../scripts/harness/member.ts';
 import { expectAccessible, LOOKS } from './testing/accessibility.ts';
 import { expect, test } from './testing/fixtures.ts';
 import { deliverPush, shownPushes, stubPushService, tapShownPush } from './testing/pushes.ts';
 import { postWithReply } from './testing/replies.ts';
 import { button, field, heading, signInWithCode, text } from './testing/screens.ts';
+
+// The headless shell shows no notifications.
+test.use({ launchOptions });
 
 const registration = (page) =>
   page.waitForResponse((reply) => reply.url().endsWith('/api/device-token') && reply.ok());

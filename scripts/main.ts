@@ -19,9 +19,9 @@ const commands: Record<string, (args: string[]) => Promise<void>> = {
   },
 
   async test(names) {
-    const checks = selectChecks(names);
+    const lanes = selectChecks(names);
     await installDependencies();
-    if (!(await runChecks(checks))) process.exitCode = 1;
+    if (!(await runChecks(lanes))) process.exitCode = 1;
   },
 
   async dev() {

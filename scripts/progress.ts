@@ -4,7 +4,11 @@ export function announce(activity: string): void {
   console.log(styleText('bold', `> ${activity}`));
 }
 
-export function reportFailure(error: unknown): void {
+export function failureText(error: unknown): string {
   const message = error instanceof Error ? error.message : String(error);
-  console.error(styleText('red', message, { stream: process.stderr }));
+  return styleText('red', message, { stream: process.stderr });
+}
+
+export function reportFailure(error: unknown): void {
+  console.error(failureText(error));
 }

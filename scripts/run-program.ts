@@ -10,6 +10,8 @@ interface RunOptions {
   env?: NodeJS.ProcessEnv;
   /** Asks the program to stop. */
   signal?: AbortSignal;
+  /** Takes what the program prints, which is otherwise shown. */
+  print?: (text: string) => void;
 }
 
 const running = new Set<ChildProcess>();
@@ -30,19 +32,24 @@ function exitIfInterrupted(): void {
   if (interruption && running.size === 0) process.exit(128 + constants.signals[interruption]);
 }
 
-/** Runs a program in the project's root with its output shown, and throws if it fails. */
-export async function run(command: Command, { env, signal }: RunOptions = {}): Promise<void> {
+/** Runs a program in the project's root, and throws if it fails. */
+export async function run(
+  command: Command,
+  { env, signal, print }: RunOptions = {},
+): Promise<void> {
   const [program, ...args] = command;
   const PATH = [join(projectRoot, 'node_modules/.bin'), process.env.PATH].join(delimiter);
   const child = spawn(program, args, {
     cwd: projectRoot,
     env: { ...process.env, PATH, ...env },
-    stdio: 'inherit',
+    stdio: print ? ['ignore', 'pipe', 'pipe'] : 'inherit',
   });
+  if (print)
+    for (const pipe of [child.stdout, child.stderr]) pipe?.setEncoding('utf8').on('data', print);
   signal?.addEventListener('abort', () => child.kill());
   running.add(child);
   try {
-    await once(child, 'exit');
+    await once(child, 'close');
   } catch (cause) {
     throw new Error(`Could not run \`${program}\`. Is it installed?`, { cause });
   } finally {

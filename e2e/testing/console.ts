@@ -20,7 +20,7 @@ export async function openSection(page: Page, name: string) {
   await expect(page.getByRole('heading', { level: 1 })).toHaveText(name);
 }
 
-/** Its server is apart from other tests', since what editors do reaches every member. */
+/** Each test has its own server, since what editors do reaches every member. */
 export const test = base.extend<{ desk: Page }>({
   server: serverWith({ EDITOR_EMAILS: EDITOR }),
   /** The console, signed in as an editor. */

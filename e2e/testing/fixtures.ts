@@ -3,13 +3,15 @@ import {
   expect,
   type BrowserContextOptions,
   type Page,
-  type WorkerFixture,
+  type TestFixture,
 } from '@playwright/test';
 import { signIn } from '../../scripts/harness/browser.ts';
 import { createMember, type Member } from '../../scripts/harness/member.ts';
 import { startServer, type RunningServer } from '../../scripts/harness/running-server.ts';
 
 interface Fixtures {
+  /** Shared with other tests, whose members and posts are on it too. */
+  server: RunningServer;
   /** Ada, who started her journey today. */
   member: Member;
   /** Her phone, on the Dashboard. */
@@ -27,20 +29,18 @@ function watchForFaults(page: Page, faults: string[]) {
   });
 }
 
-/** A `server` fixture. Each use of this gets servers of its own, one for each worker. */
-export const serverWith = (
-  settings: Record<string, string>,
-): [WorkerFixture<RunningServer, { browserName: string }>, { scope: 'worker' }] => [
+/** A `server` fixture that gives each test a new server. */
+export const serverWith =
+  (settings: Record<string, string>): TestFixture<RunningServer, { browserName: string }> =>
   async ({ browserName: _ }, provide) => {
     const server = await startServer(settings);
     await provide(server);
     await server.stop();
-  },
-  { scope: 'worker' },
-];
+  };
 
-export const test = base.extend<Fixtures, { server: RunningServer }>({
-  server: serverWith({}),
+export const test = base.extend<Fixtures, { sharedServer: RunningServer }>({
+  sharedServer: [serverWith({}), { scope: 'worker' }],
+  server: ({ sharedServer }, provide) => provide(sharedServer),
   baseURL: ({ server }, provide) => provide(server.url),
   pageFaults: [
     async ({ page }, provide) => {

@@ -1,46 +1,105 @@
 import { join } from 'node:path';
 import { projectRoot } from '../project-paths.ts';
-import { run, workspaceScript } from '../run-program.ts';
+import { workspaceScript, type Command } from '../run-program.ts';
 import { buildWhatIsStale } from '../setup/builds.ts';
 import { provideChromium } from '../setup/chromium.ts';
 import { contentHash } from '../setup/content-hash.ts';
 import { providePostgres } from '../setup/postgres-binaries.ts';
 import { provideSeaweed } from '../setup/seaweed-binary.ts';
 import { checkFirstLoad } from './bundle-size.ts';
-import type { Check } from './run-checks.ts';
+import type { Output, Step } from './run-checks.ts';
 
-const checks: readonly Check[] = [
-  { name: 'format', run: () => run(['prettier', '--check', '.']) },
-  { name: 'lint', run: () => run(['oxlint']) },
-  {
-    name: 'types',
-    run: () =>
-      run(['tsc', '--build', '--force', '.', 'apps/mobile', 'apps/console', 'bench/bare-app']),
-  },
-  { name: 'imports', run: () => run(['depcruise', '.']) },
-  { name: 'unused', run: () => run(['knip']) },
-  { name: 'catalog', run: checkCatalog },
-  { name: 'unit', run: runUnitAndApiTests },
-  { name: 'stress', run: runShortStress },
-  { name: 'screens', run: () => run(workspaceScript('@tidy/mobile', 'test')) },
-  { name: 'web', run: buildWhatIsStale },
-  { name: 'size', run: checkSize },
-  { name: 'package', run: checkPackage },
-  { name: 'browser', run: runBrowserTests },
-  { name: 'phone', run: () => run(workspaceScript('@tidy/mobile', 'build:native')) },
+type Part = 'quick' | 'slow';
+
+/** Runs the command once all that it needs is there. */
+const command =
+  (words: Command, ...needs: (() => Promise<void>)[]) =>
+  async ({ run }: Output): Promise<void> => {
+    for (const provide of needs) await provide();
+    await run(words);
+  };
+
+const vitest = (...projects: string[]): Command => [
+  'vitest',
+  'run',
+  ...projects.map((name) => `--project=${name}`),
+];
+const TYPE_CHECK: Command = [
+  'tsc',
+  '--build',
+  '--force',
+  '.',
+  'apps/mobile',
+  'apps/console',
+  'bench/bare-app',
+];
+const browserTests = (project: string): Step['check'] =>
+  command(
+    [
+      'playwright',
+      'test',
+      '--config=e2e',
+      `--project=${project}`,
+      `--output=test-results/${project}`,
+    ],
+    provideChromium,
+    buildWhatIsStale,
+  );
+const screenTests = (platform: string): Step['check'] =>
+  command([...workspaceScript('@tidy/mobile', 'test'), '--', `--selectProjects=${platform}`]);
+
+/** Whatever makes or uses the web build is in the first lane, so that no two steps build at once. */
+const lanes: readonly (readonly (Step & { part: Part })[])[] = [
+  [
+    { name: 'catalog', part: 'quick', check: checkCatalog },
+    { name: 'web', part: 'quick', check: buildWhatIsStale },
+    { name: 'size', part: 'quick', check: checkSize },
+    { name: 'browser', part: 'quick', check: browserTests('main') },
+    { name: 'desktop-dark', part: 'slow', check: browserTests('desktop-dark') },
+    { name: 'package', part: 'slow', check: checkPackage },
+    {
+      name: 'phone',
+      part: 'slow',
+      check: command(workspaceScript('@tidy/mobile', 'build:native')),
+    },
+  ],
+  [
+    { name: 'format', part: 'quick', check: command(['prettier', '--check', '.']) },
+    { name: 'lint', part: 'quick', check: command(['oxlint']) },
+    { name: 'types', part: 'quick', check: command(TYPE_CHECK) },
+    { name: 'imports', part: 'quick', check: command(['depcruise', '.']) },
+    { name: 'unused', part: 'quick', check: command(['knip']) },
+    { name: 'unit', part: 'quick', check: command(vitest('packages', 'server-embedded')) },
+    { name: 'screens', part: 'quick', check: screenTests('iOS') },
+    { name: 'android', part: 'slow', check: screenTests('Android') },
+    { name: 'postgres', part: 'slow', check: command(vitest('server-postgres'), providePostgres) },
+    { name: 's3', part: 'slow', check: command(vitest('server-s3'), provideSeaweed) },
+    {
+      name: 'stress',
+      part: 'slow',
+      check: command(
+        [process.execPath, 'stress/run.ts', '--short'],
+        providePostgres,
+        provideSeaweed,
+      ),
+    },
+  ],
 ];
 
-/** The named checks in their usual order, or all of them when none is named. */
-export function selectChecks(names: readonly string[]): readonly Check[] {
-  const known = checks.map(({ name }) => name);
+/** The steps that are named, by themselves or by their part. Naming none gives the quick part. */
+export function selectChecks(names: readonly string[]): Step[][] {
+  const known = ['quick', 'slow', 'all', ...lanes.flat().map(({ name }) => name)];
   const unknown = names.find((name) => !known.includes(name));
   if (unknown !== undefined) {
-    throw new Error(`There is no step "${unknown}". The steps are: ${known.join(', ')}.`);
+    throw new Error(`There is no step "${unknown}". Name any of: ${known.join(', ')}.`);
   }
-  return names.length === 0 ? checks : checks.filter(({ name }) => names.includes(name));
+  const wanted = names.length > 0 ? names : ['quick'];
+  return lanes.map((lane) =>
+    lane.filter(({ name, part }) => [name, part, 'all'].some((word) => wanted.includes(word))),
+  );
 }
 
-async function checkCatalog(): Promise<void> {
+async function checkCatalog({ run }: Output): Promise<void> {
   const catalogs = ['apps/*/src/locales/*.po'];
   const before = contentHash(projectRoot, catalogs);
   for (const app of ['@tidy/mobile', '@tidy/console']) await run(workspaceScript(app, 'i18n'));
@@ -50,36 +109,13 @@ async function checkCatalog(): Promise<void> {
   await run(workspaceScript('@tidy/mobile', 'i18n:check'));
 }
 
-/** CI must test against both. Elsewhere each is used if it is found. */
-async function provideServicesInCi(): Promise<void> {
-  if (!process.env.CI) return;
-  await providePostgres();
-  await provideSeaweed();
-}
-
-async function runShortStress(): Promise<void> {
-  await provideServicesInCi();
-  await run([process.execPath, 'stress/run.ts', '--short']);
-}
-
-async function runUnitAndApiTests(): Promise<void> {
-  await provideServicesInCi();
-  await run(['vitest', 'run']);
-}
-
-async function checkSize(): Promise<void> {
+async function checkSize({ print }: Output): Promise<void> {
   await buildWhatIsStale();
-  console.log(checkFirstLoad(join(projectRoot, 'apps/mobile/dist')));
+  print(checkFirstLoad(join(projectRoot, 'apps/mobile/dist')));
 }
 
 async function checkPackage(): Promise<void> {
   await buildWhatIsStale();
   await (await import('../package/bundle.ts')).bundleCommand();
   await (await import('../package/try-package.ts')).tryPackage();
-}
-
-async function runBrowserTests(): Promise<void> {
-  await provideChromium();
-  await buildWhatIsStale();
-  await run(['playwright', 'test', '--config', 'e2e']);
 }

@@ -1,25 +1,52 @@
-import { expect, test, vi } from 'vitest';
-import { run } from '../run-program.ts';
+import { beforeEach, expect, test, vi } from 'vitest';
 import { selectChecks } from './checks.ts';
 import { runChecks } from './run-checks.ts';
 
-test('a failing step fails the run without stopping the steps after it', async () => {
-  const log = vi.spyOn(console, 'log').mockReturnValue();
-  const error = vi.spyOn(console, 'error').mockReturnValue();
+let log;
+beforeEach(() => {
+  log = vi.spyOn(console, 'log').mockClear().mockReturnValue();
+});
 
+const command = (name, ...words) => ({ name, check: ({ run }) => run(words) });
+const chosen = (...names) =>
+  selectChecks(names)
+    .flat()
+    .map(({ name }) => name);
+
+test('a failing step fails the run without stopping the steps after it', async () => {
   const passed = await runChecks([
-    { name: 'exits', run: () => run(['false']) },
-    { name: 'missing', run: () => run(['no-such-program']) },
-    { name: 'works', run: () => run(['true']) },
+    [command('exits', 'false'), command('missing', 'no-such-program'), command('works', 'true')],
   ]);
 
   expect(passed).toBe(false);
   expect(log).toHaveBeenLastCalledWith('1 passed, 2 failed');
-  expect(error).toHaveBeenCalledWith(expect.stringContaining('`false` failed (exit code 1)'));
-  expect(error).toHaveBeenCalledWith(expect.stringContaining('Could not run `no-such-program`'));
+  expect(log).toHaveBeenCalledWith(expect.stringContaining('`false` failed (exit code 1)'));
+  expect(log).toHaveBeenCalledWith(expect.stringContaining('Could not run `no-such-program`'));
+});
+
+test('lanes run side by side, and each step shows its output in one piece', async () => {
+  const other = Promise.withResolvers();
+  const waits = async ({ print }) => {
+    print('before, ');
+    await other.promise;
+    print('after');
+  };
+  const goesAhead = ({ run }) => run(['echo', 'meanwhile']).then(other.resolve);
+
+  await runChecks([[{ name: 'waits', check: waits }], [{ name: 'goes', check: goesAhead }]]);
+
+  expect(log).toHaveBeenCalledWith('before, after');
+  expect(log).toHaveBeenCalledWith('meanwhile');
 });
 
 test('only the named steps are chosen, and a misspelt name is refused', () => {
-  expect(selectChecks(['types', 'lint']).map(({ name }) => name)).toEqual(['lint', 'types']);
-  expect(() => selectChecks(['lnit'])).toThrow('There is no step "lnit"');
+  expect(chosen('types', 'lint')).toEqual(['lint', 'types']);
+  expect(() => chosen('lnit')).toThrow('There is no step "lnit"');
+});
+
+test('the slow part runs only when it is asked for', () => {
+  expect(chosen()).toContain('browser');
+  expect(chosen()).not.toContain('stress');
+  expect(chosen('slow')).toContain('stress');
+  expect(chosen('all').toSorted()).toEqual([...chosen(), ...chosen('slow')].toSorted());
 });

@@ -1,9 +1,16 @@
-import { announce, reportFailure } from '../progress.ts';
+import { announce, failureText } from '../progress.ts';
+import { run, type Command } from '../run-program.ts';
 
-export interface Check {
+/** Steps run side by side, so what each prints is kept and shown when it ends. */
+export interface Output {
+  print: (text: string) => void;
+  run: (command: Command) => Promise<void>;
+}
+
+export interface Step {
   name: string;
   /** Rejects when the check fails. */
-  run: () => Promise<void>;
+  check: (output: Output) => Promise<void>;
 }
 
 interface Outcome {
@@ -12,14 +19,17 @@ interface Outcome {
   seconds: number;
 }
 
-/** Runs every check, even after a failure, prints a summary and tells whether all passed. */
-export async function runChecks(checks: readonly Check[]): Promise<boolean> {
+/**
+ * Runs the lanes side by side and each lane's steps in turn, even after a failure. Prints a
+ * summary and tells whether all passed.
+ */
+export async function runChecks(lanes: readonly (readonly Step[])[]): Promise<boolean> {
   const outcomes: Outcome[] = [];
-  for (const check of checks) {
-    const outcome = await attempt(check);
-    console.log(`${summaryLine(outcome)}\n`);
-    outcomes.push(outcome);
-  }
+  await Promise.all(
+    lanes.map(async (lane) => {
+      for (const step of lane) outcomes.push(await attempt(step));
+    }),
+  );
 
   const failed = outcomes.filter(({ passed }) => !passed).length;
   announce('Summary');
@@ -28,19 +38,24 @@ export async function runChecks(checks: readonly Check[]): Promise<boolean> {
   return failed === 0;
 }
 
-async function attempt({ name, run }: Check): Promise<Outcome> {
-  announce(name);
+async function attempt({ name, check }: Step): Promise<Outcome> {
+  announce(`Starting ${name}`);
   const start = performance.now();
+  let printed = '';
+  const print = (text: string): void => void (printed += text);
   let passed = true;
   try {
-    await run();
+    await check({ print, run: (command) => run(command, { print }) });
   } catch (error) {
-    reportFailure(error);
+    print(`\n${failureText(error)}`);
     passed = false;
   }
-  return { name, passed, seconds: (performance.now() - start) / 1000 };
+  const outcome = { name, passed, seconds: (performance.now() - start) / 1000 };
+  if (printed.trim()) console.log(printed.trim());
+  console.log(summaryLine(outcome));
+  return outcome;
 }
 
 function summaryLine({ name, passed, seconds }: Outcome): string {
-  return `${passed ? 'ok  ' : 'FAIL'} ${name.padEnd(8)} ${seconds.toFixed(1).padStart(6)} s`;
+  return `${passed ? 'ok  ' : 'FAIL'} ${name.padEnd(14)} ${seconds.toFixed(1).padStart(6)} s`;
 }

@@ -1,8 +1,14 @@
 import type { LaunchOptions, Page } from '@playwright/test';
 import { createClient } from '@tidy/api';
+import { findProgram } from '../find-program.ts';
 import type { RunningServer } from './running-server.ts';
 
 export const launchOptions: LaunchOptions = { executablePath: process.env.CHROMIUM_PATH };
+
+/** The headless shell draws no window around the page, and so needs far less of the processor. */
+export const shellLaunchOptions: LaunchOptions = {
+  executablePath: findProgram(['chromium-headless-shell']) ?? launchOptions.executablePath,
+};
 
 export const PHONE = { width: 390, height: 844 };
 export const DESKTOP = { width: 1280, height: 800 };
