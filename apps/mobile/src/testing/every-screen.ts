@@ -23,7 +23,7 @@ export const ROUTES = [
       .filter((file) => file.endsWith('.tsx') && !file.endsWith('_layout.tsx'))
       .map(routeOf),
   ),
-].sort();
+].sort((a, b) => a.localeCompare(b));
 
 /** A member who is behind their plan and has something of every kind, so that no screen is empty. */
 function busyMember() {

@@ -1,4 +1,4 @@
-import { spokenDay } from './day-format';
+import { briefDay, daySpan, spokenDay } from './day-format';
 
 test.each([
   ['2026-08-15', '15 August 2026'],
@@ -13,4 +13,16 @@ test.each([
   ['2028-01-05', '5 January 2028'],
 ])('on Monday 1 March 2027, %s is said as "%s"', (day, words) => {
   expect(spokenDay(day, '2027-03-01')).toBe(words);
+});
+
+test('a far date keeps its day in a narrow place', () => {
+  expect(briefDay('2028-01-05', '2027-03-01')).toBe('5 Jan 2028');
+});
+
+test.each([
+  ['2026-12-01', '1 December 2026 to 5 January 2027'],
+  ['2027-01-01', '1 January to 5 January 2027'],
+  ['2027-01-05', '5 January 2027'],
+])('the span from %s reads "%s"', (from, words) => {
+  expect(daySpan(from, '2027-01-05')).toBe(words);
 });

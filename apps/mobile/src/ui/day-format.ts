@@ -11,20 +11,22 @@ const formats = {
   shortWeekday: formatter({ weekday: 'short' }),
   date: formatter({ day: 'numeric', month: 'long' }),
   short: formatter({ day: 'numeric', month: 'short' }),
-  month: formatter({ month: 'short', year: 'numeric' }),
+  shortFull: formatter({ day: 'numeric', month: 'short', year: 'numeric' }),
   full: formatter({ day: 'numeric', month: 'long', year: 'numeric' }),
 };
 
-/** "Monday", "Mon", "15 March", "15 Mar", "Mar 2027" or "15 March 2027", in the reader's locale. */
+/** "Monday", "Mon", "15 March", "15 Mar", "15 Mar 2027" or "15 March 2027", in the reader's locale. */
 export function formatDay(day: string, format: keyof typeof formats): string {
   return formats[format]().format(new Date(day));
 }
 
 const HALF_A_YEAR = 183;
 
+const isSameYear = (a: string, b: string): boolean => a.slice(0, 4) === b.slice(0, 4);
+
 /** Nobody says the year of a day in this one, nor in January that of last December. */
 function yearIsPlain(day: string, today: string): boolean {
-  return day.slice(0, 4) === today.slice(0, 4) || Math.abs(daysBetween(today, day)) <= HALF_A_YEAR;
+  return isSameYear(day, today) || Math.abs(daysBetween(today, day)) <= HALF_A_YEAR;
 }
 
 /** "15 March", with the year only when it would be in doubt. */
@@ -32,9 +34,16 @@ export function calendarDay(day: string, today: string): string {
   return formatDay(day, yearIsPlain(day, today) ? 'date' : 'full');
 }
 
-/** For a narrow place: "15 Mar", or "Mar 2026" when the year would be in doubt. */
+/** For a narrow place: "15 Mar", or "15 Mar 2026" when the year would be in doubt. */
 export function briefDay(day: string, today: string): string {
-  return formatDay(day, yearIsPlain(day, today) ? 'short' : 'month');
+  return formatDay(day, yearIsPlain(day, today) ? 'short' : 'shortFull');
+}
+
+/** For what is read in any later year: "1 March to 5 April 2027", with both years if they differ. */
+export function daySpan(from: string, until: string): string {
+  const first = formatDay(from, isSameYear(from, until) ? 'date' : 'full');
+  const last = formatDay(until, 'full');
+  return from === until ? last : t`${first} to ${last}`;
 }
 
 /** A day as one says it inside a sentence: "tomorrow", "Thursday", "15 March". */

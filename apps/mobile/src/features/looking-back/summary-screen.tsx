@@ -6,7 +6,8 @@ import { useJourney } from '@/data/journey';
 import { useToday } from '@/data/today';
 import { shortCategoryName } from '@/features/journey';
 import { SummaryComposer } from '@/features/share';
-import { calendarDay, formatDay, goBack } from '@/ui';
+import { goBack } from '@/ui';
+import { daySpan } from '@/ui/day-format';
 import { journeyFigures } from './journey-figures';
 
 export function SummaryScreen(): ReactElement {
@@ -15,12 +16,11 @@ export function SummaryScreen(): ReactElement {
   const today = useToday();
   const { from, done } = progressAgainstPlan(journey, today);
   const until = done.at(-1)?.day ?? today;
-  const [first, last] = [calendarDay(from, until), formatDay(until, 'full')];
   return (
     <SummaryComposer
       onBack={() => goBack('/profile')}
       summary={{
-        period: from === until ? last : t`${first} to ${last}`,
+        period: daySpan(from, until),
         title: isFinished(journey) ? t`My home is in order` : t`My tidying so far`,
         categories: journey.categories.map(({ kind, percent }) => ({
           kind,

@@ -9,64 +9,65 @@ export interface Collage<Photo> extends Size {
   readonly cells: readonly { photo: Photo; frame: Rect }[];
 }
 
-type Cells<Photo> = Collage<Photo>['cells'];
+/** Some photos fitted edge to edge. In an area of its own `aspect`, each shows whole. */
+interface Arrangement<Photo> {
+  /** Width divided by height. */
+  readonly aspect: number;
+  readonly fill: (area: Rect) => Collage<Photo>['cells'];
+}
 
 const GAP = 12;
-/** A photo can lose the rest of its area, at its edges, before anyone misses it. */
-const KEPT_ENOUGH = 0.75;
-const SHRINKINGS = [1, 0.9, 0.8, 0.7, 0.6, 0.5];
+/** To fill the room better, each photo may lose about a tenth of its area at its edges. */
+const MOST_STRETCH = 1.1;
+/** A panorama is cut to this, since a thinner strip has no room for its label. */
+const LONGEST_ASPECT = 3;
 
-/** Larger is better, and cutting much off a photo costs more than showing it smaller. */
-function merit(cells: Cells<Shaped>): number {
-  return cells.reduce((sum, { photo, frame }) => {
-    const stretch = (frame.width / frame.height) * (photo.height / photo.width);
-    const kept = Math.min(stretch, 1 / stretch);
-    const size = Math.log(frame.width * frame.height);
-    // A sliver suits a panorama, but has no room for its label.
-    const sliver = Math.min(frame.width, frame.height) < 150 ? 100 : 0;
-    return sum + size + 2 * Math.log(Math.min(1, kept / KEPT_ENOUGH)) + kept / 10 - sliver;
-  }, 0);
+function alone<Photo extends Shaped>(photo: Photo): Arrangement<Photo> {
+  const aspect = Math.min(Math.max(photo.width / photo.height, 1 / LONGEST_ASPECT), LONGEST_ASPECT);
+  return { aspect, fill: (frame) => [{ photo, frame }] };
 }
 
-function best<Option>(options: Option[], cellsOf: (option: Option) => Cells<Shaped>): Option {
-  return options.reduce((a, b) => (merit(cellsOf(b)) > merit(cellsOf(a)) ? b : a));
+function sideBySide<Photo>(
+  left: Arrangement<Photo>,
+  right: Arrangement<Photo>,
+): Arrangement<Photo> {
+  const aspect = left.aspect + right.aspect;
+  function fill(area: Rect) {
+    const width = Math.round(((area.width - GAP) * left.aspect) / aspect);
+    const rest = { ...area, x: area.x + width + GAP, width: area.width - width - GAP };
+    return [...left.fill({ ...area, width }), ...right.fill(rest)];
+  }
+  return { aspect, fill };
 }
 
-/** Side by side, and one above the other. */
-function cuts(area: Rect, share: number): [Rect, Rect][] {
-  const width = Math.round((area.width + GAP) * share) - GAP;
-  const height = Math.round((area.height + GAP) * share) - GAP;
-  return [
-    [
-      { ...area, width },
-      { ...area, x: area.x + width + GAP, width: area.width - width - GAP },
-    ],
-    [
-      { ...area, height },
-      { ...area, y: area.y + height + GAP, height: area.height - height - GAP },
-    ],
-  ];
+function stacked<Photo>(upper: Arrangement<Photo>, lower: Arrangement<Photo>): Arrangement<Photo> {
+  const aspect = 1 / (1 / upper.aspect + 1 / lower.aspect);
+  function fill(area: Rect) {
+    const height = Math.round(((area.height - GAP) * aspect) / upper.aspect);
+    const rest = { ...area, y: area.y + height + GAP, height: area.height - height - GAP };
+    return [...upper.fill({ ...area, height }), ...lower.fill(rest)];
+  }
+  return { aspect, fill };
 }
 
-function fill<Photo extends Shaped>(photos: readonly Photo[], area: Rect): Cells<Photo> {
-  if (photos.length <= 1) return photos.map((photo) => ({ photo, frame: area }));
-  // Before and after get half each, however many photos they have.
+/** Every arrangement that keeps the photos in order, with before and after each in one piece. */
+function arrangements<Photo extends Shaped>(photos: readonly Photo[]): Arrangement<Photo>[] {
+  if (photos.length <= 1) return photos.map(alone);
   const turn = photos.findIndex(({ phase }) => phase !== photos[0]?.phase);
-  const splits =
-    turn > 0
-      ? [{ at: turn, share: 0.5 }]
-      : photos.slice(1).flatMap((_, index) => [
-          { at: index + 1, share: 0.5 },
-          { at: index + 1, share: (index + 1) / photos.length },
-        ]);
-  const options = splits.flatMap(({ at, share }) =>
-    cuts(area, share).map(([first, second]) => [
-      ...fill(photos.slice(0, at), first),
-      ...fill(photos.slice(at), second),
-    ]),
+  const splits = turn > 0 ? [turn] : photos.slice(1).map((_, index) => index + 1);
+  return splits.flatMap((at) =>
+    arrangements(photos.slice(0, at)).flatMap((first) =>
+      arrangements(photos.slice(at)).flatMap((second) => [
+        sideBySide(first, second),
+        stacked(first, second),
+      ]),
+    ),
   );
-  return best(options, (cells) => cells);
 }
+
+/** A product, so that one large photo cannot make up for a sliver. */
+const merit = ({ cells }: Collage<unknown>): number =>
+  cells.reduce((product, { frame }) => product * Math.min(frame.width, frame.height), 1);
 
 /** Tiles a rectangle no larger than `room` with the photos, those from before first. */
 export function collage<Photo extends Shaped>(
@@ -77,9 +78,11 @@ export function collage<Photo extends Shaped>(
     ...photos.filter(({ phase }) => phase === 'before'),
     ...photos.filter(({ phase }) => phase === 'after'),
   ];
-  const options = SHRINKINGS.flatMap((share) => [
-    { width: room.width, height: Math.round(room.height * share) },
-    { width: Math.round(room.width * share), height: room.height },
-  ]).map((size) => ({ ...size, cells: fill(ordered, { x: 0, y: 0, ...size }) }));
-  return best(options, ({ cells }) => cells);
+  return arrangements(ordered)
+    .map(({ aspect, fill }) => {
+      const width = Math.min(room.width, Math.round(room.height * aspect * MOST_STRETCH));
+      const height = Math.min(room.height, Math.round((room.width / aspect) * MOST_STRETCH));
+      return { width, height, cells: fill({ x: 0, y: 0, width, height }) };
+    })
+    .reduce((best, each) => (merit(each) > merit(best) ? each : best));
 }

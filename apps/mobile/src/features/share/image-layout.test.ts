@@ -136,3 +136,22 @@ test.each(['square', 'story'])(
     expect(cut.join('')).toMatch(/^(👨‍👩‍👧)+…$/u);
   },
 );
+
+test('photos of unlike shapes each keep at least 85% of their picture', async () => {
+  const size = fc.constantFrom([4, 3], [3, 4], [16, 9], [9, 16], [1, 1], [9, 20]);
+  const sizes = fc.array(fc.tuple(fc.constantFrom('before', 'after'), size), {
+    minLength: 1,
+    maxLength: 4,
+  });
+  await fc.assert(
+    fc.property(compositions, sizes, (composition, chosen) => {
+      const photos = chosen.map(([phase, sides], nth) => photo(`photo${nth}`, phase, ...sides));
+      for (const { frame, picture } of photoMarks(layOutImage({ ...composition, photos }))) {
+        expect((frame.width * frame.height) / (picture.width * picture.height)).toBeGreaterThan(
+          0.85,
+        );
+      }
+    }),
+    { seed: 1, numRuns: 100 },
+  );
+});

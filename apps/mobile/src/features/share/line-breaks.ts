@@ -39,7 +39,7 @@ function piecesOf(word: string): string[] {
 }
 
 /** Breaks between words, and inside only those that are longer than a line. */
-function breakLines(text: string, ems: number): string[] {
+function wrap(text: string, ems: number): string[] {
   const lines: string[] = [];
   let room = 0;
   for (const word of text.split(/\s+/).filter((each) => each !== '')) {
@@ -54,6 +54,21 @@ function breakLines(text: string, ems: number): string[] {
   return lines;
 }
 
+/** Each typed line begins a new one, and a blank line stays blank. */
+function breakLines(typed: readonly string[], ems: number): string[] {
+  return typed.flatMap((line) => (line === '' ? [''] : wrap(line, ems)));
+}
+
+/** As typed, then without blank lines, then run together: the words matter more than their layout. */
+function settingsOf(text: string): string[][] {
+  const lines = text
+    .trim()
+    .split(/\r\n?|\n/)
+    .map((line) => line.trim());
+  const written = lines.filter((line) => line !== '');
+  return [lines.filter((line, nth) => line !== '' || lines[nth - 1]), written, [written.join(' ')]];
+}
+
 export interface Paragraph {
   readonly lines: readonly string[];
   readonly fontSize: number;
@@ -63,27 +78,41 @@ export interface Paragraph {
 const LEADING = 1.3;
 const NARROWINGS = [0.6, 0.7, 0.8, 0.9];
 
+/** The narrowest setting with no more lines leaves no word alone on the last one. */
+function evenLines(typed: readonly string[], ems: number): string[] {
+  return typed.flatMap((line) => {
+    const lines = breakLines([line], ems);
+    const isUnspaced = !/\s/.test(line);
+    const even = NARROWINGS.map((share) => wrap(line, ems * share)).find(
+      (each) => each.length === lines.length && (isUnspaced || each.join(' ') === lines.join(' ')),
+    );
+    return even ?? lines;
+  });
+}
+
 /** Sets text in the largest of the sizes that fits. What even the last cannot hold ends in "…". */
 export function fitParagraph(
   text: string,
   room: { width: number; height: number },
-  [fontSize, ...smaller]: readonly [number, ...number[]],
+  sizes: readonly [number, ...number[]],
 ): Paragraph {
-  const lineHeight = Math.round(fontSize * LEADING);
-  const ems = room.width / fontSize;
-  const lines = breakLines(text, ems);
-  const most = Math.floor(room.height / lineHeight);
-  if (lines.length <= most) {
-    // The narrowest setting with no more lines leaves no word alone on the last one.
-    const isUnspaced = !/\s/.test(text);
-    const even = NARROWINGS.map((share) => breakLines(text, ems * share)).find(
-      (each) => each.length === lines.length && (isUnspaced || each.join(' ') === lines.join(' ')),
-    );
-    return { lines: even ?? lines, fontSize, lineHeight };
+  function measure(fontSize: number) {
+    const lineHeight = Math.round(fontSize * LEADING);
+    return {
+      fontSize,
+      lineHeight,
+      ems: room.width / fontSize,
+      most: Math.floor(room.height / lineHeight),
+    };
   }
 
-  const [next, ...rest] = smaller;
-  if (next !== undefined) return fitParagraph(text, room, [next, ...rest]);
-  const [last = ''] = breakLines(lines[most - 1] ?? '', ems - emWidth('…'));
-  return { lines: [...lines.slice(0, most - 1), `${last}…`], fontSize, lineHeight };
+  for (const typed of settingsOf(text)) {
+    for (const { ems, most, ...type } of sizes.map(measure)) {
+      if (breakLines(typed, ems).length <= most) return { lines: evenLines(typed, ems), ...type };
+    }
+  }
+  const { ems, most, ...type } = measure(Math.min(...sizes));
+  const lines = wrap(text, ems);
+  const [last = ''] = wrap(lines[most - 1] ?? '', ems - emWidth('…'));
+  return { lines: [...lines.slice(0, most - 1), `${last}…`], ...type };
 }
