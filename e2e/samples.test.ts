@@ -35,7 +35,7 @@ for (const name of readdirSync(SAMPLES)) {
     browser,
   }) => {
     await using site = await ownServer();
-    await site.command('restore', join(SAMPLES, name, 'backup.tar.gz'));
+    await site.command('restore', join(SAMPLES, name, 'backup.tar.gz'), '--yes');
     const server = await site.start();
     const stored = JSON.parse(
       String(gunzipSync(await readFile(join(SAMPLES, name, 'web-store.json.gz')))),

@@ -69,7 +69,7 @@ export async function tryPackage(): Promise<void> {
     } finally {
       await server.stop();
     }
-    await command(['restore', 'tidy.tar.gz']);
+    await command(['restore', 'tidy.tar.gz', '--yes']);
   } finally {
     await rm(folder, { recursive: true, force: true });
   }

@@ -31,9 +31,10 @@ commands
 
 commands
   .command('restore')
-  .argument('<file>', 'an archive that backup made')
+  .argument('<file>', 'an archive that backup made, or the folder of an automatic backup')
   .option('--replace', 'put it in the place of data that is there')
+  .option('--yes', 'go on even if accounts that were deleted since may come back')
   .description('restore a backup into the database that the settings name, with the server stopped')
-  .action(async (file: string, options: { replace?: boolean }) =>
+  .action(async (file: string, options: { replace?: boolean; yes?: boolean }) =>
     (await import('./backup/restore-command.ts')).restoreCommand(file, options),
   );

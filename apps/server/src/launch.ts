@@ -1,3 +1,4 @@
+import { createInterface } from 'node:readline/promises';
 import { createLog, type Log } from './log.ts';
 import { readPushSettings, type PushSettings } from './services/push/settings.ts';
 import { readSettings, type Settings } from './settings.ts';
@@ -9,6 +10,17 @@ export interface Launch {
   log: Log;
   /** Writes a line for the operator. */
   print: (line: string) => void;
+  /** Asks the operator. Without a terminal, the answer is no. */
+  confirm: (question: string) => Promise<boolean>;
+}
+
+async function confirm(question: string): Promise<boolean> {
+  if (!process.stdin.isTTY) return false;
+  const terminal = createInterface(process.stdin, process.stdout);
+  // Ctrl+C and Ctrl+D reject.
+  const answer = await terminal.question(`${question} [y/N] `).catch(() => '');
+  terminal.close();
+  return /^y(es)?$/i.test(answer.trim());
 }
 
 export function readLaunch(environment = process.env): Launch {
@@ -20,5 +32,6 @@ export function readLaunch(environment = process.env): Launch {
     pushSettings: readPushSettings(environment),
     log: createLog(settings.logLevel, process.stderr),
     print: (line) => void process.stdout.write(`${line}\n`),
+    confirm,
   };
 }

@@ -1,4 +1,4 @@
-import { keepBackupBeforeUpgrade } from './backup/automatic.ts';
+import { keepBackupBeforeUpgrade } from './backup/schedule.ts';
 import type { Context } from './context.ts';
 import { prepareDataFolder } from './data-folder.ts';
 import { DATABASE_TIMEOUT, type Database } from './db/database.ts';

@@ -1,16 +1,18 @@
 import { setTimeout } from 'node:timers/promises';
 import { createApp } from './app.ts';
-import { dailyBackupJob } from './backup/automatic.ts';
-import { openHatch } from './backup/hatch.ts';
+import { dump } from './backup/dump.ts';
+import { dailyBackupJob } from './backup/schedule.ts';
 import { startJobQueue, type JobQueue } from './db/job-queue.ts';
 import { isOutage } from './db/outage.ts';
 import { seedStarterArticles } from './features/content/index.ts';
 import { createFeatures } from './features/index.ts';
+import { saveDeletions } from './features/tombstones/index.ts';
 import { listen, originOf } from './http/listen.ts';
 import { readLaunch } from './launch.ts';
 import { settleDown } from './lean-launch.ts';
 import { closeContext, openContext } from './open-context.ts';
 import { requireSafeAddress } from './public-address.ts';
+import { answerCommand } from './services/command-sockets.ts';
 import { MediaOutage } from './services/media-store.ts';
 
 /** The listeners stay, because npm passes on a Ctrl+C that the terminal has already delivered. */
@@ -45,7 +47,7 @@ export async function runServer(
   const jobs = metrics ? allJobs.map(metrics.timeJob) : allJobs;
   const jobQueue = settings.role === 'serve' ? null : await startJobQueue(context.db, jobs, log);
   if (jobQueue) onStart?.(jobQueue);
-  const closeHatch = await openHatch(context);
+  const closeBackupSocket = await answerCommand(context, 'backup', () => dump(context, clock()));
   const stopped = stopSignal();
   listener.serve(createApp(context, features, metrics?.timeRequests), features.upgrades);
   settleDown();
@@ -55,7 +57,10 @@ export async function runServer(
   // `/ready` fails from here on, and a load balancer is given time to notice.
   stopping.abort();
   await setTimeout(settings.drainTime);
-  closeHatch();
+  closeBackupSocket();
   await Promise.all([listener.close(), jobQueue?.stop(), metrics?.close()]);
+  await saveDeletions(context).catch((err: unknown) => {
+    log.warn({ err }, 'The last deletions will be saved beside the database at the next start');
+  });
   await closeContext(context);
 }

@@ -1,125 +1,89 @@
-import { mkdir, readdir, rm, statfs } from 'node:fs/promises';
-import { join } from 'node:path';
-import type { Job } from '../db/job-queue.ts';
-import { DAY, MINUTE } from '../durations.ts';
-import { unlessMissing } from '../services/missing-file.ts';
+import { link, mkdir, rename, rm, writeFile } from 'node:fs/promises';
+import { buffer } from 'node:stream/consumers';
+import { SECOND } from '../durations.ts';
+import { diskPathOf } from '../services/disk-media-store.ts';
+import { syncFolder } from '../services/sync-folder.ts';
 import type { Settings } from '../settings.ts';
-import { StartupError } from '../startup-error.ts';
-import { dataTables, rowsOf } from './catalog.ts';
+import {
+  backupPath,
+  backupsFolder,
+  listBackups,
+  photoIn,
+  photosIn,
+  tablesIn,
+  type Occasion,
+} from './backups-folder.ts';
 import { dump, type Holdings } from './dump.ts';
 import type { Progress } from './format.ts';
-import { progressLines } from './progress-lines.ts';
+import { bytesForTables, requireRoom } from './room.ts';
 import { DRAFT_SUFFIX, saveArchive } from './save.ts';
 
 export interface BackupSite extends Holdings {
-  settings: Pick<Settings, 'dataDir' | 'dailyBackups' | 'diskReserveBytes'>;
+  settings: Pick<Settings, 'dataDir' | 'databaseUrl' | 'dailyBackups' | 'diskReserveBytes'>;
   clock: () => number;
 }
 
-type Occasion = 'daily' | 'before-upgrade' | 'before-restore';
+/** On Postgres, backups are the operator's own business. */
+export const makesBackups = ({ databaseUrl, dailyBackups }: BackupSite['settings']): boolean =>
+  !databaseUrl && dailyBackups > 0;
 
-const LOOK_EVERY = 15 * MINUTE;
-/** A deleted account is promised to be out of these backups within 28 days. */
-const KEPT_FOR = 28 * DAY - 2 * LOOK_EVERY;
-
-const NAME = /^(daily|before-upgrade|before-restore)-([\d-]{10}T\d\d)(\d\d)(\d\d)Z\.tar\.gz$/;
-
-const folderOf = ({ settings }: BackupSite): string => join(settings.dataDir, 'backups');
-
-const namesIn = async (folder: string): Promise<string[]> =>
-  (await unlessMissing(readdir(folder))) ?? [];
-
-/** Newest first. Files that the operator put there are none of these. */
-async function kept(site: BackupSite): Promise<{ path: string; occasion: string; age: number }[]> {
-  const folder = folderOf(site);
-  return (await namesIn(folder))
-    .flatMap((name) => {
-      const [, occasion, ...time] = NAME.exec(name) ?? [];
-      const age = site.clock() - Date.parse(`${time.join(':')}Z`);
-      return occasion ? { path: join(folder, name), occasion, age } : [];
-    })
-    .sort((a, b) => a.age - b.age);
+/**
+ * A key always names the same picture, so a hard link to the store's file does for a copy and takes
+ * no room. A photo in a bucket or on another volume is copied once, and later backups link to that.
+ */
+async function addPhoto(
+  { media, settings }: BackupSite,
+  key: string,
+  backup: string,
+  earlier: string[],
+): Promise<void> {
+  const target = photoIn(backup, key);
+  const sources = [diskPathOf(settings.dataDir, key), ...earlier.map((path) => photoIn(path, key))];
+  for (const source of sources) {
+    const [linking] = await Promise.allSettled([link(source, target)]);
+    if (linking.status === 'fulfilled') return;
+  }
+  const file = await media.open(key);
+  if (!file) return;
+  const content = await buffer(file.stream);
+  await requireRoom(settings, content.length);
+  await writeFile(target, content, { flag: 'wx', flush: true });
 }
 
-async function requireRoom(site: BackupSite): Promise<void> {
-  const hasPhotos = (await dataTables(site.db)).includes('photos');
-  const photos = hasPhotos ? '(SELECT coalesce(sum(bytes), 0) FROM photos)' : '0';
-  const [size] = await rowsOf<{ bytes: number }>(
-    site.db,
-    `SELECT (pg_database_size(current_database()) + ${photos})::float8 AS bytes`,
-  );
-  const needed = (size?.bytes ?? 0) + site.settings.diskReserveBytes;
-  const { bavail, bsize } = await statfs(folderOf(site));
-  if (bavail * bsize >= needed) return;
-  throw new StartupError(
-    `A backup needs ${Math.ceil(needed / 1e6)} MB free in ${folderOf(site)}. Make room, or set DAILY_BACKUPS=0 and make backups yourself.`,
-  );
+/** Saves the tables and the photos in a folder, which gets its name only once it is whole. */
+export async function saveFolder(
+  site: BackupSite,
+  { occasion, madeAt }: { occasion: string; madeAt: number },
+  progress: Progress,
+): Promise<string> {
+  const { dataDir } = site.settings;
+  const earlier = (await listBackups(dataDir)).map(({ path }) => path);
+  const path = backupPath(dataDir, occasion, madeAt);
+  // Names tell only the second, and a folder cannot take the place of another in one step.
+  if (earlier.includes(path))
+    return saveFolder(site, { occasion, madeAt: madeAt + SECOND }, progress);
+
+  const draft = path + DRAFT_SUFFIX;
+  try {
+    await mkdir(photosIn(draft), { recursive: true, mode: 0o700 });
+    const tables = dump(site, madeAt, (key) => addPhoto(site, key, draft, earlier));
+    await saveArchive(tables, tablesIn(draft), progress);
+    await syncFolder(photosIn(draft));
+    await rename(draft, path);
+    await syncFolder(backupsFolder(dataDir));
+    return path;
+  } finally {
+    await rm(draft, { recursive: true, force: true });
+  }
 }
 
-/** Gives the new file's path, or null where backups are the operator's own business. */
+/** Gives the new backup's path, or null where none are made. */
 export async function keepBackup(
   site: BackupSite,
   occasion: Occasion,
   progress: Progress = () => {},
 ): Promise<string | null> {
-  if (site.db.kind !== 'embedded' || site.settings.dailyBackups === 0) return null;
-  await mkdir(folderOf(site), { recursive: true, mode: 0o700 });
-  await requireRoom(site);
-  const now = site.clock();
-  const time = new Date(now).toISOString().replaceAll(/:|\.\d+/g, '');
-  const path = join(folderOf(site), `${occasion}-${time}.tar.gz`);
-  await saveArchive(dump(site, now), path, progress);
-  return path;
-}
-
-async function prune(site: BackupSite): Promise<void> {
-  const all = await kept(site);
-  const surplus = [...Map.groupBy(all, ({ occasion }) => occasion).values()].flatMap((alike) =>
-    alike.slice(site.settings.dailyBackups || Infinity),
-  );
-  const drafts = (await namesIn(folderOf(site))).filter(
-    (name) => name.endsWith(DRAFT_SUFFIX) && NAME.test(name.replace(/\.\d+\.\w+$/, '')),
-  );
-  const paths = [
-    ...[...surplus, ...all.filter(({ age }) => age >= KEPT_FOR)].map(({ path }) => path),
-    ...drafts.map((name) => join(folderOf(site), name)),
-  ];
-  for (const path of paths) await rm(path, { force: true });
-}
-
-/** Prunes too, since a server that fails to migrate may be started again and again. */
-export async function keepBackupBeforeUpgrade(
-  site: BackupSite,
-  print: (line: string) => void,
-): Promise<void> {
-  const former = await keepBackup(
-    site,
-    'before-upgrade',
-    progressLines('Backing up before the upgrade', print),
-  );
-  if (former) print(`The data from before the upgrade is kept in ${former}`);
-  await prune(site);
-}
-
-/** Looks often, because a server at home may be switched off at any given time of day. */
-export function dailyBackupJob(site: BackupSite): Job {
-  const startedAt = site.clock();
-  return {
-    name: 'daily-backup',
-    every: LOOK_EVERY,
-    async run(stopping) {
-      await prune(site);
-      const isFresh = (await kept(site)).some(
-        ({ occasion, age }) => occasion === 'daily' && age < DAY,
-      );
-      // A start is busy enough.
-      if (isFresh || site.clock() - startedAt < MINUTE) return;
-      try {
-        await keepBackup(site, 'daily', () => stopping?.throwIfAborted());
-      } catch (error) {
-        if (!stopping?.aborted) throw error;
-      }
-      await prune(site);
-    },
-  };
+  if (!makesBackups(site.settings)) return null;
+  await requireRoom(site.settings, await bytesForTables(site.db));
+  return saveFolder(site, { occasion, madeAt: site.clock() }, progress);
 }

@@ -5,11 +5,11 @@ import { appliedMigrations } from '../db/data-source.ts';
 import { withDatabaseAsItIs } from '../db/open.ts';
 import { readLaunch, type Launch } from '../launch.ts';
 import { openMedia } from '../open-context.ts';
+import { askRunningServer } from '../services/command-sockets.ts';
 import { StartupError } from '../startup-error.ts';
 import type { Bytes } from './archive.ts';
 import { dump } from './dump.ts';
 import type { Contents } from './format.ts';
-import { askRunningServer } from './hatch.ts';
 import { progressLines } from './progress-lines.ts';
 import { saveArchive } from './save.ts';
 
@@ -23,7 +23,7 @@ async function save(launch: Launch, path: string): Promise<Contents> {
 
   if (!databaseUrl) {
     if (!existsSync(join(dataDir, 'database'))) throw nothing(`DATA_DIR ${dataDir}`);
-    const served = await askRunningServer(dataDir);
+    const served = await askRunningServer(dataDir, 'backup');
     if (served) return toFile(served);
   }
   return withDatabaseAsItIs(launch, [], async (db) => {

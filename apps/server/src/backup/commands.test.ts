@@ -3,7 +3,7 @@ import { dirname, join } from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { Readable } from 'node:stream';
 import { gzipSync } from 'node:zlib';
-import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { migrateWithin } from '../db/data-source.ts';
 import { migrations } from '../db/migrations/index.ts';
 import { newPhotographer } from '../features/photos/testing/photographer.ts';
@@ -14,8 +14,7 @@ import { spawnServer } from '../testing/server-process.ts';
 import { onPostgres } from '../testing/storage.ts';
 import { startTestServer } from '../testing/test-server.ts';
 import { packEntries, unpackEntries, type Entry } from './archive.ts';
-import { openHatch } from './hatch.ts';
-import { allRows, newArchivePath, newSite, siteOf } from './testing/sites.ts';
+import { allRows, backupOf, newArchivePath, newSite } from './testing/sites.ts';
 
 // A restore rebuilds every table, which takes a while on a busy machine.
 vi.setConfig({ testTimeout: 180_000 });
@@ -31,14 +30,6 @@ await bo.comment((await bo.post()).id);
 await server.rows(`
   INSERT INTO quotes (id, text, source_book, active, fingerprint)
   SELECT gen_random_uuid(), repeat('Keep it. ', 100), 'A book', true, n FROM generate_series(1, 900) n`);
-
-/** Of the running test server, as the command makes it. */
-async function backupOfServer() {
-  onTestFinished(await openHatch(server));
-  const { dataDir, databaseUrl = '' } = server.settings;
-  const site = siteOf({ DATA_DIR: dataDir, DATABASE_URL: databaseUrl });
-  return { ...site, path: await site.backup() };
-}
 
 async function rewritten(bytes: Buffer, change: (entries: Entry[]) => Entry[]) {
   const entries = await Array.fromAsync(unpackEntries(Readable.from([bytes])));
@@ -58,7 +49,7 @@ const withManifest = (fields: object) => (bytes: Buffer) =>
 
 describe('a backup of a running server', () => {
   it('is one private file, made with its progress shown, and never replaces another', async () => {
-    const { path, printed, backup } = await backupOfServer();
+    const { path, printed, backup } = await backupOf(server);
     expect(await readdir(dirname(path))).toEqual(['tidy.tar.gz']);
     expect((await stat(path)).mode & 0o777).toBe(0o600);
     expect(printed).toContain('Backing up: 100%');
@@ -76,7 +67,7 @@ describe('a backup of a running server', () => {
   it.for(directions)(
     'arrives whole by way of $kinds',
     async ({ kinds }) => {
-      let { path } = await backupOfServer();
+      let { path } = await backupOf(server);
       const original = await allRows(server.db);
       for (const kind of kinds) {
         const site = await newSite(kind);
@@ -101,7 +92,7 @@ describe('a backup of a running server', () => {
 });
 
 it('refuses by name an archive that it cannot restore, and changes nothing', async () => {
-  const good = await readFile((await backupOfServer()).path);
+  const good = await readFile((await backupOf(server)).path);
   const site = await newSite();
   const flipped = Buffer.from(good);
   flipped[good.length - 6] = ~(good.at(-6) ?? 0);
@@ -133,7 +124,7 @@ it('refuses by name an archive that it cannot restore, and changes nothing', asy
 });
 
 it('replaces data only when asked, and never under a running server', async () => {
-  const { path, restore } = await backupOfServer();
+  const { path, restore } = await backupOf(server);
   await expect(restore(path, { replace: true })).rejects.toThrow(/Stop (it|every server)/);
 
   const site = await newSite();

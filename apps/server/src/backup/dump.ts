@@ -7,7 +7,7 @@ import type { MediaStore } from '../services/media-store.ts';
 import { packEntries, type Bytes, type Entry } from './archive.ts';
 import { dataTables, quoted, rowsOf } from './catalog.ts';
 import { entryOf } from './format.ts';
-import { freeze, keysOf, slicesOf, type FrozenTable } from './frozen-table.ts';
+import { freeze, slicesOf, type FrozenTable } from './frozen-table.ts';
 
 export interface Holdings {
   /** It must have a single connection, since that is where temporary tables live. */
@@ -18,11 +18,10 @@ export interface Holdings {
 interface Snapshot {
   migrations: string[];
   tables: Map<string, FrozenTable>;
-  photos: FrozenTable;
+  fileKeys: string[];
 }
 
 const STORED_PHOTOS = `SELECT key FROM photos WHERE state = 'stored'`;
-const NO_PHOTOS = `SELECT '' AS key WHERE false`;
 
 /**
  * Copying within the database is far quicker than reading it out. So the embedded database is
@@ -37,42 +36,54 @@ async function takeSnapshot(tx: Sql): Promise<Snapshot> {
     const limit = table === SharedSecrets.options.name ? 0 : 'ALL';
     tables.set(table, await freeze(tx, `TABLE ${quoted(table)} LIMIT ${limit}`));
   }
-  const photos = await freeze(tx, tables.has('photos') ? STORED_PHOTOS : NO_PHOTOS);
-  return { migrations, tables, photos };
+  const photos = tables.has('photos') ? await rowsOf<{ key: string }>(tx, STORED_PHOTOS) : [];
+  return { migrations, tables, fileKeys: photos.flatMap(({ key }) => fileKeysOf(key)) };
 }
 
-async function* entriesOf({ db, media }: Holdings, now: number): AsyncIterable<Entry> {
-  const { migrations, tables, photos } = await db.transaction(takeSnapshot);
+/** Yields the manifest and the tables, and returns the keys of the files that must follow. */
+async function* databaseEntries(db: Database, now: number): AsyncGenerator<Entry, string[]> {
+  // The embedded database must not wait for the reading. A pooler in front of Postgres must, since
+  // it hands the temporary tables to another client when the transaction ends.
+  const staysOpen = db.kind === 'postgres';
+  if (staysOpen) await rowsOf(db, 'BEGIN');
+  const { migrations, tables, fileKeys } = await (staysOpen
+    ? takeSnapshot(db)
+    : db.transaction(takeSnapshot));
   try {
     const slices = [...tables.values()].reduce((sum, table) => sum + table.slices, 0);
-    const parts = slices + photos.rows * fileKeysOf('').length;
+    const parts = slices + fileKeys.length;
     const createdAt = new Date(now).toISOString();
     yield entryOf({ kind: 'manifest', manifest: { createdAt, migrations, parts } });
 
     for (const [table, frozen] of tables) {
       let nth = 0;
-      for await (const json of slicesOf<string>(
-        db,
-        frozen,
-        `coalesce(json_agg(slice), '[]')::text`,
-      )) {
+      for await (const json of slicesOf(db, frozen)) {
         yield entryOf({ kind: 'rows', table, nth: nth++, json });
       }
     }
-    for await (const photoKey of keysOf(db, photos)) {
-      for (const key of fileKeysOf(photoKey)) {
-        const file = await media.open(key);
-        const content = file && (await buffer(file.stream));
-        yield entryOf(content ? { kind: 'file', key, content } : { kind: 'missing', key });
-      }
-    }
+    return fileKeys;
   } finally {
-    const names = [...tables.values(), photos].map(({ name }) => name);
-    await rowsOf(db, `DROP TABLE IF EXISTS ${names.join()}`);
+    const names = [...tables.values()].map(({ name }) => name);
+    await rowsOf(db, staysOpen ? 'ROLLBACK' : `DROP TABLE IF EXISTS ${names.join()}`);
   }
 }
 
-/** The archive of a database at any migration, and of its photos. */
-export function dump(holdings: Holdings, now: number): Bytes {
-  return packEntries(entriesOf(holdings, now));
+/**
+ * The archive of a database at any migration, and of its photos. With `keepApart`, each file is
+ * left to that function, and the archive lists it as missing.
+ */
+export function dump(
+  { db, media }: Holdings,
+  now: number,
+  keepApart?: (key: string) => Promise<void>,
+): Bytes {
+  async function* entries(): AsyncIterable<Entry> {
+    for (const key of yield* databaseEntries(db, now)) {
+      await keepApart?.(key);
+      const file = keepApart ? null : await media.open(key);
+      const content = file && (await buffer(file.stream));
+      yield entryOf(content ? { kind: 'file', key, content } : { kind: 'missing', key });
+    }
+  }
+  return packEntries(entries());
 }

@@ -24,7 +24,7 @@ export type Part =
   | { kind: 'manifest'; manifest: Manifest }
   | { kind: 'rows'; table: string; nth: number; json: string }
   | { kind: 'file'; key: string; content: Buffer }
-  /** The database names this file, and the media store did not have it. */
+  /** The database names this file, and the archive does not hold it. */
   | { kind: 'missing'; key: string };
 
 export type Progress = (done: number, total: number) => void;
@@ -86,15 +86,41 @@ export async function* readParts(
 export interface Contents extends Manifest {
   files: number;
   missingFiles: number;
+  /** The sync epoch, which names the database that it was made of. */
+  epoch: string;
+  accountIds: string[];
 }
+
+const parseRows = type('string.json.parse').to(type({ id: 'string', 'email?': 'string' }).array());
+
+/** Rows that cannot be read give none, and the checksum at the archive's end then refuses it. */
+function rowsIn(json: string): typeof parseRows.infer {
+  const rows = parseRows(json);
+  return rows instanceof type.errors ? [] : rows;
+}
+
+/** A closed account has its id for an address. The user that owns the library's pictures has neither. */
+const accountIdsIn = (json: string): string[] =>
+  rowsIn(json).flatMap(({ id, email }) => (email === id || email?.includes('@') ? id : []));
 
 /** Reads an archive to its end, and rejects unless it is whole. */
 export async function inspect(bytes: Bytes, name: string, progress: Progress): Promise<Contents> {
-  const contents: Contents = { createdAt: '', migrations: [], parts: 0, files: 0, missingFiles: 0 };
+  const contents: Contents = {
+    createdAt: '',
+    migrations: [],
+    parts: 0,
+    files: 0,
+    missingFiles: 0,
+    epoch: '',
+    accountIds: [],
+  };
   for await (const part of readParts(bytes, name, progress)) {
     if (part.kind === 'manifest') Object.assign(contents, part.manifest);
     if (part.kind === 'file') contents.files += 1;
     if (part.kind === 'missing') contents.missingFiles += 1;
+    if (part.kind !== 'rows') continue;
+    if (part.table === 'users') contents.accountIds.push(...accountIdsIn(part.json));
+    if (part.table === 'sync_epoch') contents.epoch = rowsIn(part.json)[0]?.id ?? '';
   }
   return contents;
 }

@@ -23,27 +23,17 @@ export async function freeze(tx: Sql, query: string): Promise<FrozenTable> {
   return { name, rows: rowCount ?? 0, slices: Math.ceil((size?.pages ?? 0) / PAGES_PER_SLICE) };
 }
 
-/** Gives `aggregate` for each slice of the rows, and leaves the connection free in between. */
-export async function* slicesOf<Value>(
-  sql: Sql,
-  { name, slices }: FrozenTable,
-  aggregate: string,
-): AsyncIterable<Value> {
+/** Gives each slice of the rows as JSON, and leaves the connection free in between. */
+export async function* slicesOf(sql: Sql, { name, slices }: FrozenTable): AsyncIterable<string> {
   for (let nth = 0; nth < slices; nth++) {
-    const rows = await rowsOf<{ value: Value }>(
+    const rows = await rowsOf<{ json: string }>(
       sql,
-      `SELECT ${aggregate} AS value FROM ${name} slice WHERE ctid >= $1 AND ctid < $2`,
+      `SELECT coalesce(json_agg(slice), '[]')::text AS json FROM ${name} slice
+      WHERE ctid >= $1 AND ctid < $2`,
       ...[nth, nth + 1].map((edge) => `(${edge * PAGES_PER_SLICE},0)`),
     );
-    yield* rows.map(({ value }) => value);
+    yield* rows.map(({ json }) => json);
     // The embedded database answers without ever letting the event loop turn.
     await setImmediate();
-  }
-}
-
-/** The keys in a frozen table that has a column `key`. */
-export async function* keysOf(sql: Sql, table: FrozenTable): AsyncIterable<string> {
-  for await (const keys of slicesOf<string[] | null>(sql, table, 'array_agg(key)')) {
-    yield* keys ?? [];
   }
 }

@@ -9,10 +9,16 @@ import { rowsOf } from './catalog.ts';
 
 // Editors find what is hidden, and who is suspended, through the log.
 const LOG_DECISIONS_AGAIN = `
-  INSERT INTO moderation_log (id, editor_id, action, target_type, target_id, member_id, created_at)
+  INSERT INTO moderation_log (id, editor_id, action, target_type, target_id, member_id, created_at,
+    automatic, undone, state_before)
   SELECT id, (SELECT id FROM users WHERE id = editor_id), action, target_type, target_id, member_id,
-    created_at
+    created_at, automatic, undone, state_before
   FROM former_decisions WHERE member_id IN (SELECT id FROM users)
+  ON CONFLICT DO NOTHING`;
+
+const SUSPEND_ADDRESSES_AGAIN = `
+  INSERT INTO suspended_addresses (hash, member_id, created_at)
+  SELECT hash, (SELECT id FROM users WHERE id = member_id), created_at FROM former_suspensions
   ON CONFLICT DO NOTHING`;
 
 /** Sets aside what the outgoing data shows as deleted, hidden, suspended or only watching. */
@@ -20,6 +26,7 @@ export async function noteRemovals(tx: Sql): Promise<void> {
   await rowsOf(
     tx,
     `CREATE TEMP TABLE former_tombstones ON COMMIT DROP AS SELECT hash, created_at FROM tombstones;
+    CREATE TEMP TABLE former_suspensions ON COMMIT DROP AS TABLE suspended_addresses;
     CREATE TEMP TABLE former_watchers ON COMMIT DROP AS
       SELECT journey_id, user_id FROM guests WHERE role = 'watcher';
     CREATE TEMP TABLE formerly_hidden ON COMMIT DROP AS
@@ -60,6 +67,7 @@ export async function repeatRemovals(tx: Sql, now: number): Promise<void> {
   await hide('posts', (id) => setPostState(tx, id, 'hidden'));
   await hide('users', (id) => setPresence(tx, id, { suspended: true }));
   await rowsOf(tx, LOG_DECISIONS_AGAIN);
+  await rowsOf(tx, SUSPEND_ADDRESSES_AGAIN);
   await each('comments', isBuriedSql('comment'), (id) => removeComment(tx, id, now));
   await each('posts', isBuriedSql('post'), (id) => removePost(tx, id, now));
   await each('users', `deleted_at IS NULL AND ${isBuriedSql('account')}`, (id) =>

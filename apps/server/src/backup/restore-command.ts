@@ -4,6 +4,7 @@ import { prepareDataFolder } from '../data-folder.ts';
 import type { Database } from '../db/database.ts';
 import { withDatabaseAsItIs } from '../db/open.ts';
 import { entities } from '../features/entities.ts';
+import { readDeletions, saveDeletions } from '../features/tombstones/index.ts';
 import { readLaunch } from '../launch.ts';
 import { openMedia } from '../open-context.ts';
 import { errorReason } from '../error-facts.ts';
@@ -11,7 +12,9 @@ import { StartupError } from '../startup-error.ts';
 import { keepBackup } from './automatic.ts';
 import { rowsOf } from './catalog.ts';
 import { progressLines } from './progress-lines.ts';
-import { checkBackup, holdsData, restore } from './restore.ts';
+import { checkBackup } from './read-backup.ts';
+import { holdsData, restore } from './restore.ts';
+import { agreeToUnknownDeletions, descendsFrom } from './unknown-deletions.ts';
 
 const OTHER_CLIENTS = `
   SELECT FROM pg_stat_activity WHERE datname = current_database() AND usename = current_user
@@ -25,7 +28,7 @@ async function requireAlone(db: Database): Promise<void> {
 
 export async function restoreCommand(
   file: string,
-  { replace = false }: { replace?: boolean },
+  { replace = false, yes = false }: { replace?: boolean; yes?: boolean },
   launch = readLaunch(),
 ): Promise<void> {
   const { settings, print } = launch;
@@ -39,17 +42,29 @@ export async function restoreCommand(
   await withDatabaseAsItIs(launch, entities, async (db) => {
     await requireAlone(db);
     const site = { db, ...(await openMedia(launch)), settings, clock: Date.now };
-    if (await holdsData(db)) {
-      if (!replace) {
-        throw new StartupError(
-          `The database holds data. Add --replace to put the backup of ${backup.createdAt} in its place.`,
-        );
-      }
+    const isReplacing = await holdsData(db);
+    if (isReplacing && !replace) {
+      throw new StartupError(
+        `The database holds data. Add --replace to put the backup of ${backup.createdAt} in its place.`,
+      );
+    }
+    const { epochs, tombstones } = await readDeletions(settings.dataDir);
+    const knowsDeletions =
+      backup.accountIds.length === 0 ||
+      epochs.includes(backup.epoch) ||
+      (await descendsFrom(db, backup));
+    if (!knowsDeletions) await agreeToUnknownDeletions(launch, backup, yes);
+
+    if (isReplacing) {
       const progress = progressLines('Backing up the present data', print);
       const former = await keepBackup(site, 'before-restore', progress);
       if (former) print(`The present data is kept in ${former}`);
     }
-    await restore(site, backup, Date.now(), progressLines('Restoring', print));
+    const progress = progressLines('Restoring', print);
+    const lostFiles = await restore(site, backup, { tombstones, now: Date.now(), progress });
+    await saveDeletions(site);
+    if (lostFiles > 0)
+      print(`${lostFiles} image files are neither in the backup nor in the media store.`);
   });
   print(`Restored the backup of ${backup.createdAt}. Start the server; everyone signs in again.`);
 }

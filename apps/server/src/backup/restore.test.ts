@@ -14,7 +14,8 @@ import { startTestServer } from '../testing/test-server.ts';
 import { accept, invite, joined } from '../testing/together.ts';
 import { dump } from './dump.ts';
 import type { Progress } from './format.ts';
-import { checkBackup, restore } from './restore.ts';
+import { checkBackup } from './read-backup.ts';
+import { restore } from './restore.ts';
 import { saveArchive } from './save.ts';
 import { allRows, newArchivePath, siteOf } from './testing/sites.ts';
 
@@ -38,7 +39,9 @@ async function backUp(store = media) {
 }
 
 const putBack = (backup: Awaited<ReturnType<typeof backUp>>, progress: Progress = quietly) =>
-  onOneConnection((db) => restore({ db, media }, backup, clock(), progress));
+  onOneConnection((db) =>
+    restore({ db, media }, backup, { tombstones: [], now: clock(), progress }),
+  );
 
 const read = async (reader: { userId: string }, name: string, id = '') =>
   (await server.call(name, { token: `test-${reader.userId}`, params: { id } })).body;
@@ -185,6 +188,17 @@ describe('a restore', () => {
     await server.runJob('purge-accounts');
     expect(await rows('SELECT FROM users WHERE id = $1', leaver.userId)).toEqual([]);
     expect(server.mailsTo(leaver.email)).toHaveLength(1);
+  });
+
+  it('keeps the suspension of a member who has since deleted their account', async () => {
+    const [pest, editor] = [await newMember(server), await newEditor(server)];
+    const backup = await backUp();
+    const decision = { action: 'suspend', targetType: 'profile', targetId: pest.userId };
+    await editor.ok('POST /api/editor/decisions', '', decision);
+    await pest.ok('DELETE /api/me');
+    await putBack(backup);
+    expect(await rows('TABLE suspended_addresses')).toHaveLength(1);
+    await server.runJob('purge-accounts');
   });
 
   it('keeps a newer address, a privacy choice and a switched-off notification', async () => {

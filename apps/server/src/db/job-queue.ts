@@ -20,6 +20,8 @@ interface OutboxJob {
   name: string;
   /** The rest between two runs, in milliseconds. */
   every: number;
+  /** The rest before the first run. */
+  firstAfter?: number;
   run(stopping?: AbortSignal): Promise<void>;
 }
 
@@ -46,7 +48,11 @@ export async function startJobQueue(db: Database, jobs: Job[], log: Log): Promis
   for (const job of jobs) {
     const report = (err: unknown): void => log.error({ err, job: job.name }, 'A job failed');
     if ('every' in job) {
-      stops.push(keepPolling(job.every, (stopping) => job.run(stopping).catch(report)));
+      const run = (stopping: AbortSignal): Promise<void> =>
+        job.run(stopping).catch((err: unknown) => {
+          if (!stopping.aborted) report(err);
+        });
+      stops.push(keepPolling(job.every, run, job.firstAfter));
       continue;
     }
     // Not `stately`, under which a run that died with its worker holds up the next until it expires.

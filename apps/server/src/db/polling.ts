@@ -4,13 +4,17 @@ import { setTimeout } from 'node:timers/promises';
 export function keepPolling(
   rest: number,
   work: (stopping: AbortSignal) => Promise<void>,
+  firstAfter = 0,
 ): () => Promise<void> {
   const stopping = new AbortController();
   const { signal } = stopping;
+  const pause = (length: number): Promise<void> =>
+    setTimeout(length, undefined, { signal }).catch(() => {});
   const running = (async () => {
+    if (firstAfter > 0) await pause(firstAfter);
     while (!signal.aborted) {
       await work(signal);
-      await setTimeout(rest, undefined, { signal }).catch(() => {});
+      await pause(rest);
     }
   })();
   return () => {

@@ -1,5 +1,6 @@
 import type { Context } from '../context.ts';
 import type { Job } from '../db/job-queue.ts';
+import { MINUTE } from '../durations.ts';
 import { purgeRateLimits } from '../http/rate-limit.ts';
 import { MAIL_POLLING } from '../services/mail/outbox-mailer.ts';
 import { purgeMails } from '../services/mail/outbox.ts';
@@ -15,7 +16,7 @@ import { sendDueReminders } from './reminders/index.ts';
 import { purgeSessions } from './sessions/index.ts';
 import { cancelSignIn, purgeSignIns } from './sign-in/index.ts';
 import { purgeInvitations } from './together/index.ts';
-import { purgeTombstones } from './tombstones/index.ts';
+import { purgeTombstones, saveDeletions } from './tombstones/index.ts';
 import { sendWeeklyMails } from './weekly-mail/index.ts';
 
 export function allJobs(context: Context, ledgers: Ledgers): Job[] {
@@ -55,6 +56,7 @@ export function allJobs(context: Context, ledgers: Ledgers): Job[] {
     },
     ...pushJobs(context),
     { name: 'purge-accounts', cron: '* * * * *', run: () => purgeDeletedAccounts(context) },
+    { name: 'save-deletions', every: MINUTE, run: () => saveDeletions(context) },
     { name: 'weekly-mail', cron: '*/15 * * * *', run: () => sendWeeklyMails(context, ledgers) },
     {
       name: 'send-mail',

@@ -5,13 +5,19 @@ import { unlessMissing } from './missing-file.ts';
 import { openScratchFolder, type ScratchFolder } from './scratch-folder.ts';
 import { syncFolder } from './sync-folder.ts';
 
+const rootOf = (dataDir: string): string => join(dataDir, 'media');
+
+export const diskPathOf = (dataDir: string, key: string): string =>
+  join(rootOf(dataDir), checkedKey(key));
+
+/** Automatic backups link to these files, so one is only ever replaced, and never written into. */
 export async function openDiskMedia(
   dataDir: string,
 ): Promise<{ media: MediaStore; scratch: ScratchFolder }> {
-  const root = join(dataDir, 'media');
+  const root = rootOf(dataDir);
   // Inside the store, because a rename is only atomic within one volume.
   const scratch = await openScratchFolder(join(root, '.scratch'));
-  const pathOf = (key: string): string => join(root, checkedKey(key));
+  const pathOf = (key: string): string => diskPathOf(dataDir, key);
 
   const media: MediaStore = {
     async put(key, content) {

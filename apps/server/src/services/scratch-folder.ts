@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, readdir, rm, stat, statfs } from 'node:fs/promises';
+import { mkdir, readdir, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
+import { freeBytesIn } from './disk-space.ts';
 import { unlessMissing } from './missing-file.ts';
 
 /** A place on this machine for files that are not finished. */
@@ -20,10 +21,7 @@ export async function openScratchFolder(folder: string): Promise<ScratchFolder> 
       return work(path).finally(() => rm(path, { force: true }));
     },
 
-    async freeBytes() {
-      const { bavail, bsize } = await statfs(folder);
-      return bavail * bsize;
-    },
+    freeBytes: () => freeBytesIn(folder),
 
     async clear(untouchedSince) {
       for (const name of await readdir(folder)) {

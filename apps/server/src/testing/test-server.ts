@@ -35,9 +35,10 @@ export function callerOf(url: string) {
 }
 
 async function serve(base: Context, env: Record<string, string>) {
+  const { dataDir, databaseUrl } = base.settings;
   const context = {
     ...base,
-    settings: readSettings(env),
+    settings: readSettings({ DATA_DIR: dataDir, DATABASE_URL: databaseUrl, ...env }),
     publicUrl: env.PUBLIC_URL ?? base.publicUrl,
   };
   const features = createFeatures(context);

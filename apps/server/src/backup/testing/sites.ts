@@ -4,10 +4,13 @@ import type { Database } from '../../db/database.ts';
 import { withDatabaseAsItIs } from '../../db/open.ts';
 import { entities } from '../../features/entities.ts';
 import { readLaunch } from '../../launch.ts';
+import { answerCommand } from '../../services/command-sockets.ts';
 import { createStorage, onPostgres } from '../../testing/storage.ts';
 import { tempFolder } from '../../testing/temp-folder.ts';
+import type { TestServer } from '../../testing/test-server.ts';
 import { backupCommand } from '../backup-command.ts';
 import { dataTables } from '../catalog.ts';
+import { dump } from '../dump.ts';
 import { restoreCommand } from '../restore-command.ts';
 
 const KIND_UNDER_TEST = onPostgres ? 'postgres' : 'embedded';
@@ -34,8 +37,17 @@ export function siteOf(env: Record<string, string>) {
       await backupCommand(path, launch);
       return path;
     },
-    restore: (path: string, options = {}) => restoreCommand(path, options, launch),
+    restore: (path: string, options = {}) =>
+      restoreCommand(path, { yes: true, ...options }, launch),
   };
+}
+
+/** A backup of the running test server, as the command makes it. */
+export async function backupOf(server: TestServer) {
+  onTestFinished(await answerCommand(server, 'backup', () => dump(server, server.clock())));
+  const { dataDir, databaseUrl = '' } = server.settings;
+  const site = siteOf({ DATA_DIR: dataDir, DATABASE_URL: databaseUrl });
+  return { ...site, path: await site.backup() };
 }
 
 /** Every row of every table, in a form that is the same on both kinds of database. */

@@ -1,3 +1,3 @@
 export { closeAccount } from './close.ts';
-export { purgeDeletedAccounts } from './purge.ts';
+export { deleteAccountRows, purgeDeletedAccounts } from './purge.ts';
 export { accountDeletionRoutes } from './routes.ts';

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { Language } from '@tidy/domain/languages';
+import { erasePhotosFromBackups } from '../../backup/erase-photos.ts';
 import type { Context } from '../../context.ts';
-import { statement } from '../../db/database.ts';
+import { statement, type Sql } from '../../db/database.ts';
 import { DAY } from '../../durations.ts';
 import { forgetRates } from '../../http/rate-limit.ts';
 import { wordsIn, type Words } from '../../languages/index.ts';
@@ -19,8 +20,13 @@ const blankModerationLog = statement<[userId: string]>(
   'UPDATE moderation_log SET target_id = NULL WHERE member_id = $1',
 );
 
+interface FormerMember {
+  address: string | null;
+  language: Language;
+}
+
 // Every other row goes with this one, by its foreign key.
-const deleteUser = statement<[userId: string], { address: string | null; language: Language }>(
+const deleteUser = statement<[userId: string], FormerMember>(
   'DELETE FROM users WHERE id = $1 RETURNING former_email AS address, language',
 );
 
@@ -40,14 +46,25 @@ function confirmation(to: string, { language, deleted }: Words): Mail {
   };
 }
 
-async function purge({ db, media, mailer }: Context, userId: string): Promise<void> {
+export async function deleteAccountRows(
+  tx: Sql,
+  userId: string,
+): Promise<FormerMember | undefined> {
+  await blankModerationLog(tx, userId);
+  await forgetRates(tx, userId);
+  return (await deleteUser(tx, userId))[0];
+}
+
+async function purge(context: Context, userId: string): Promise<void> {
+  const { db, media, mailer } = context;
+  const photos = `u/${userId}`;
+  // No new backup takes them, since closing the account has discarded them.
+  await erasePhotosFromBackups(context, photos);
   while ((await deleteSomePosts(db, userId)).length > 0);
   // The account stays for the next run unless its files are gone too.
   await db.transaction(async (tx) => {
-    await blankModerationLog(tx, userId);
-    await forgetRates(tx, userId);
-    const [user] = await deleteUser(tx, userId);
-    await media.removeFolder(`u/${userId}`);
+    const user = await deleteAccountRows(tx, userId);
+    await media.removeFolder(photos);
     if (user?.address)
       await mailer.send(tx, confirmation(user.address, await wordsIn(user.language)));
   });

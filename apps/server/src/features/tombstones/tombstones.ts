@@ -1,10 +1,10 @@
 import { EntitySchema, LessThanOrEqual } from 'typeorm';
-import { createdAt } from '../../db/columns.ts';
+import { createdAt, epochMs } from '../../db/columns.ts';
 import { statement, type Sql } from '../../db/database.ts';
 import { DAY } from '../../durations.ts';
 import { hashToken } from '../../secrets.ts';
 
-const KEPT_FOR = 365 * DAY;
+export const TOMBSTONES_KEPT_FOR = 365 * DAY;
 
 /** All that stays of a deleted account, post or comment, or of a guest who has gone: hashes. */
 export const Tombstones = new EntitySchema<{ hash: string; createdAt: Date }>({
@@ -67,5 +67,27 @@ export function isBuried(sql: Sql, tokenOrUserId: string): Promise<boolean> {
 }
 
 export async function purgeTombstones(sql: Sql, now: number): Promise<void> {
-  await sql.manager.delete(Tombstones, { createdAt: LessThanOrEqual(new Date(now - KEPT_FOR)) });
+  await sql.manager.delete(Tombstones, {
+    createdAt: LessThanOrEqual(new Date(now - TOMBSTONES_KEPT_FOR)),
+  });
+}
+
+export interface Tombstone {
+  hash: string;
+  /** Epoch milliseconds. */
+  createdAt: number;
+}
+
+export const listTombstones = statement<[], Tombstone>(
+  `SELECT hash, ${epochMs('created_at')} AS "createdAt" FROM tombstones`,
+);
+
+const insertTombstones = statement<[tombstones: string]>(`
+  INSERT INTO tombstones (hash, created_at)
+  SELECT hash, to_timestamp("createdAt" / 1000)
+  FROM json_to_recordset($1) AS given (hash text, "createdAt" float8)
+  ON CONFLICT DO NOTHING`);
+
+export async function addTombstones(sql: Sql, tombstones: Tombstone[]): Promise<void> {
+  await insertTombstones(sql, JSON.stringify(tombstones));
 }
