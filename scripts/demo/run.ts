@@ -26,7 +26,12 @@ async function printMails(server: RunningServer, email: string, name: string): P
 }
 
 announce('Starting a sample server, apart from your own data');
-const server = await startServer({ EDITOR_EMAILS: EDITOR });
+const server = await startServer({ EDITOR_EMAILS: EDITOR, PORT: process.env.PORT || '0' }).catch(
+  (error: unknown) => {
+    reportFailure(error);
+    process.exit(1);
+  },
+);
 const interruption = new AbortController();
 for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
   process.on(signal, () => {
