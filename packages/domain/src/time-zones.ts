@@ -14,11 +14,19 @@ export function isTimeZone(name: string): boolean {
   }
 }
 
+/** For many instants in one zone, since making a formatter costs far more than using it. */
+export function daysInZone(timeZone: string): (instant: Date) => Day {
+  const format = dayFormat(timeZone);
+  return (instant) => {
+    const parts = format.formatToParts(instant);
+    return ['year', 'month', 'day']
+      .map((name) => parts.find((part) => part.type === name)?.value)
+      .join('-');
+  };
+}
+
 export function dayInZone(instant: Date, timeZone: string): Day {
-  const parts = dayFormat(timeZone).formatToParts(instant);
-  return ['year', 'month', 'day']
-    .map((name) => parts.find((part) => part.type === name)?.value)
-    .join('-');
+  return daysInZone(timeZone)(instant);
 }
 
 /** How far a zone's clocks are ahead of UTC at any instant, in milliseconds. */

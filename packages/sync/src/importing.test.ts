@@ -24,6 +24,12 @@ const plan = (device, text, options = {}) =>
     ...options,
   });
 const bring = (device, text, options?) => device.edit(plan(device, text, options).additions);
+const undo = (device, additions, spared = []) =>
+  takeOut(
+    device.journey(),
+    additions.map(({ id }) => id),
+    { subCategoryName: ({ name }) => name, spared },
+  );
 const ownLists = (device) =>
   categoryOf(device.journey(), 'clothing').subCategories.filter(({ isCustom }) => isCustom);
 const own = (device) =>
@@ -47,7 +53,7 @@ it('knows an imported item again months later, though it was renamed', async () 
   await bring(phone, LIST);
   await phone.edit(renameItem(ownLists(phone)[0].items[0], 'Red ski suit'));
   const later = { now: new Date('2027-09-01') };
-  expect(plan(phone, LIST, later)).toMatchObject({ additions: [], knownCount: 3 });
+  expect(plan(phone, LIST, later)).toMatchObject({ additions: [], known: { length: 3 } });
 });
 
 it.each([1, 28, 400])('adds a list once from two offline devices %i days apart', async (days) => {
@@ -140,14 +146,52 @@ it('takes an import out later, and leaves what has joined it', async () => {
   const { additions } = plan(phone, `${LIST}\n# Hall\n- Capes`);
   await phone.edit(additions);
   await phone.edit(addItem(ownLists(phone)[0], phone.newId(), 'Waders'));
-  await phone.edit(
-    takeOut(
-      phone.journey(),
-      additions.map(({ id }) => id),
-    ),
-  );
+  await phone.edit(undo(phone, additions).edits);
   expect(own(phone)).toEqual([['Loft', 'Waders']]);
 });
+
+it.each([
+  ['a note', (item) => writeNotes(item, 'Mine')],
+  ['a tick', (item) => tickItem(item, now)],
+  ['a new title', (item) => renameItem(item, 'Red ski suit')],
+  ['a date', ({ id }) => [{ type: 'item', id, set: { dueDate: '2027-05-01' } }]],
+  ['a home', ({ id }) => [{ type: 'item', id, set: { home: 'Attic' } }]],
+])('leaves an item that gained %s, and importing again does not change it', async (_, work) => {
+  const phone = await household().addDevice();
+  const list = '# Loft\n- [Ski suit](https://example.com)\n- [x] Wetsuit 📅 2027-03-15';
+  const { additions } = plan(phone, list);
+  await phone.edit(additions);
+  await phone.edit(work(ownLists(phone)[0].items[0]));
+  const [workedOn] = ownLists(phone)[0].items;
+
+  const { edits, keptCount } = undo(phone, additions);
+  await phone.edit(edits);
+  expect([keptCount, ...ownLists(phone)[0].items]).toEqual([1, workedOn]);
+  await bring(phone, list);
+  expect(ownLists(phone)[0].items).toMatchObject([workedOn, { title: 'Wetsuit' }]);
+});
+
+it('leaves an item whose photo has not been sent yet', async () => {
+  const phone = await household().addDevice();
+  const { additions } = plan(phone, LIST);
+  await phone.edit(additions);
+  await phone.edit(undo(phone, additions, [ownLists(phone)[0].items[1].id]).edits);
+  expect(own(phone)).toEqual([['Loft', 'Wetsuit']]);
+});
+
+it.each(['Ski suit\nWetsuit', '# Loft\n- Ski suit\n- Wetsuit'])(
+  'knows %j again in another category, renamed or changed',
+  async (list) => {
+    const phone = await household().addDevice();
+    await bring(phone, list, { kind: 'komono' });
+    const [suit] = categoryOf(phone.journey(), 'komono').subCategories.at(-1).items;
+    await phone.edit(renameItem(suit, 'Red ski suit'));
+    expect(plan(phone, `${list} 📅 2027-03-15`)).toMatchObject({
+      additions: [],
+      known: [{ match: { kind: 'komono', item: { id: suit.id } } }, { match: { kind: 'komono' } }],
+    });
+  },
+);
 
 it('fills a journey to its limits and no further', async () => {
   const phone = await household().addDevice();

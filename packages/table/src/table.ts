@@ -1,11 +1,11 @@
 export const MAX_TABLE_BYTES = 2_000_000;
+/** Reading stops here, to bound its memory. Callers accept far fewer, so they refuse such a file. */
+export const MAX_ROWS = 20_000;
 
 export interface Column {
   /** The headings that mean this column. Case, accents, spaces and dashes do not count. */
   readonly headings: readonly string[];
   readonly optional?: boolean;
-  /** A file of one column without a heading is taken to hold this one. */
-  readonly alone?: boolean;
 }
 
 export type Columns<Key extends string> = Readonly<Record<Key, Column>>;
@@ -21,16 +21,17 @@ export interface TableRow<Key extends string> {
 
 export interface TableRows<Key extends string> {
   readonly rows: readonly TableRow<Key>[];
-  /** The columns that the header names. */
-  readonly keys: readonly Key[];
   /** What else the file holds, by name. */
-  readonly unread: { readonly columns: readonly string[]; readonly sheets: readonly string[] };
+  readonly unread: { readonly sheets: readonly string[] };
+}
+
+export interface FileProblem {
+  readonly problem: 'too_large' | 'unpacks_too_large' | 'unknown_format';
 }
 
 export type TableProblem =
-  | { readonly problem: 'too_large' | 'unpacks_too_large' | 'unknown_format' | 'no_header' }
+  | FileProblem
+  | { readonly problem: 'no_header' }
   | { readonly problem: 'broken_quotes' | 'repeated_column'; readonly row: number };
 
 export type Table<Key extends string> = TableRows<Key> | TableProblem;
-
-export type Grid = readonly (readonly string[])[];

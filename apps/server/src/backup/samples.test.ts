@@ -3,8 +3,8 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { brotliDecompressSync } from 'node:zlib';
 import { creationRules, itemsOf } from '@tidy/domain';
-import { LIST_COLUMNS, listFromRows } from '@tidy/domain/import';
-import { readTable } from '@tidy/table';
+import { guessSource, listFrom } from '@tidy/domain/import';
+import { gridsOfFile } from '@tidy/table';
 import { strFromU8, unzipSync } from 'fflate';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import type { Database } from '../db/database.ts';
@@ -149,10 +149,11 @@ describe.each(releases.filter((name) => name !== FIRST_RELEASE))('of release %s'
   });
 
   it("the export's checklist reads back", async () => {
-    const { rows } = await readTable(exported['checklist.csv'], LIST_COLUMNS);
-    const { entries, faults } = listFromRows(rows, '2027-03-01');
+    const today = '2027-03-01';
+    const source = guessSource(await gridsOfFile(exported['checklist.csv']), today);
+    const { entries, leftOut } = listFrom(source, { today, timeZone: 'UTC' });
     const items = exportedJourney('journey.json').categories.flatMap(itemsOf);
-    expect(faults).toEqual([]);
+    expect(leftOut).toEqual([]);
     expect(
       entries.map(({ title, notes, home, done }) => [title, notes, home, done !== 'no']),
     ).toEqual(items.map(({ title, notes, home, done }) => [title, notes, home, done]));

@@ -22,17 +22,24 @@ it.each([
   '２０２７年３月１５日(月)',
   '3月15日',
   '15 March',
+  'by Mar 15 at 10am',
   '46461',
 ])('reads %s', (value) => {
   expect(read([value])).toEqual({ days: ['2027-03-15'], question: null });
 });
 
-it.each(['soon', '2027-02-30', '13/13/2027', 'March 2027', '7', 'in 2 or 3 days', '2027-03'])(
-  'does not guess at %s',
-  (value) => {
-    expect(read([value]).days).toEqual([undefined]);
-  },
-);
+it.each([
+  'soon',
+  'every 15 March',
+  '2027-02-30',
+  '13/13/2027',
+  'March 2027',
+  '7',
+  'in 2 or 3 days',
+  '2027-03',
+])('does not guess at %s', (value) => {
+  expect(read([value]).days).toEqual([undefined]);
+});
 
 it('lets one date settle the order of the others', () => {
   expect(read(['04/03/2027', '03/25/2027'])).toEqual({

@@ -1,5 +1,5 @@
 import { addDays, daysBetween, isDay, type Day } from '../days.ts';
-import { monthNamed, plain } from './words.ts';
+import { isDateFiller, monthNamed, plain } from './words.ts';
 
 const DATE_ORDERS = ['dayFirst', 'monthFirst', 'yearFirst'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
@@ -13,7 +13,7 @@ export interface DateQuestion {
 }
 
 const LONGEST_DATE = 60;
-const TIME = /(?:t|\s)\d{1,2}:\d\d.*$/;
+const TIME = /(?:t|\s)\d{1,2}(?::\d\d| ?[ap]m\b).*$/;
 const SPREADSHEET_DAY_ZERO = '1899-12-30';
 /** A year of two digits is taken for one only this near to today. */
 const NEAR_YEARS = 6;
@@ -41,8 +41,10 @@ function meaningOf(value: string, today: Day): Day | undefined | Reading[] {
 
   const [a, b, c, extra] = text.match(/\d+/g) ?? [];
   if (!a || extra) return undefined;
+  const words = text.match(/[a-z]+/g) ?? [];
+  if (!words.every((word) => monthNamed(word) ?? isDateFiller(word))) return undefined;
   // The last, since Spanish shortens Tuesday to "mar" too.
-  const month = (text.match(/[a-z]+/g) ?? []).map(monthNamed).findLast(Boolean);
+  const month = words.map(monthNamed).findLast(Boolean);
   if (month && !c) {
     const [year, date] = a.length === 4 ? [a, b] : [b, a];
     return date && dayOf(year, String(month), date, today);
@@ -57,6 +59,10 @@ function meaningOf(value: string, today: Day): Day | undefined | Reading[] {
     yearFirst: c && dayOf(a, b, c, today),
   };
   return DATE_ORDERS.flatMap((order) => (days[order] ? [{ order, day: days[order] }] : []));
+}
+
+export function isDate(value: string, today: Day): boolean {
+  return Boolean(meaningOf(value, today)?.length);
 }
 
 /** Reads a list's dates together, since 25/03 tells how to read 04/03. */

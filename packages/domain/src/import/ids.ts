@@ -1,4 +1,7 @@
 import { v5 } from 'uuid';
+import type { CategoryKind } from '../categories.ts';
+import type { Entry } from './list.ts';
+import { sameness } from './words.ts';
 
 const ROUND_DIGITS = 3;
 const LAST_ROUND = 16 ** ROUND_DIGITS - 1;
@@ -11,6 +14,28 @@ export function stemOf(id: string): string {
 export function stemFor(content: readonly unknown[]): string {
   return stemOf(v5(JSON.stringify(content), v5.URL));
 }
+
+/** Stored items carry these stems, so what goes into one must never change. */
+export function itemStem(
+  journeyId: string,
+  kind: CategoryKind,
+  entry: Omit<Entry, 'number' | 'kind' | 'doneOn'>,
+): string {
+  const { subCategory, title, notes, home, done, dueDate } = entry;
+  return stemFor([
+    journeyId,
+    kind,
+    sameness(subCategory),
+    sameness(title),
+    notes,
+    home,
+    done,
+    dueDate,
+  ]);
+}
+
+/** An id that was made from content is a UUID of version 5, and a random one is not. */
+export const hasStem = (id: string): boolean => id[14] === '5';
 
 /**
  * Two devices that import one list make the same ids, whenever they do it, so their items merge.

@@ -1,6 +1,10 @@
+export { bodyOf, firstWideRow, tableUnder, valuesIn, withColumnUse } from './columns.ts';
+export type { ColumnUse, Table } from './columns.ts';
 export type { DateOrder, DateQuestion } from './dates.ts';
-export type { Entry, Fault, List } from './list.ts';
-export { hasListMarks, listFromLines } from './lines.ts';
-export { planImport, takeOut, type ImportPlan, type Added, type Planned } from './plan.ts';
-export { listFromRows, type ListRow } from './rows.ts';
-export { LIST_COLUMNS } from './words.ts';
+export { headingReader, isRuleRow, ROWS_ABOVE_HEADER } from './grid.ts';
+export type { Contents, Grid, Row } from './grid.ts';
+export { listFromLines } from './lines.ts';
+export type { Entry, LeftOut, List } from './list.ts';
+export { planImport, type ImportPlan, type Known, type Planned } from './plan.ts';
+export { guessSource, listFrom, type Source, type SourceProblem } from './source.ts';
+export { takeOut, type Added } from './take-out.ts';

@@ -41,8 +41,46 @@ it('ends a nested list where its indentation ends', () => {
   expect(read('# Hall\n- Shoes\n  - Boots\n- Coats')).toEqual(['Shoes/Boots', 'Hall/Coats']);
 });
 
-it('names the line that is too long, and counts an emoji as one character', () => {
-  const { entries, faults } = listFromLines(`${'👩‍👧'.repeat(80)}\n\n${'a'.repeat(81)}`);
-  expect(entries).toHaveLength(1);
-  expect(faults).toEqual([{ number: 3, cause: 'title', value: 'a'.repeat(81) }]);
+it('keeps a long line whole in the notes, and counts an emoji as one character', () => {
+  const [fits, long] = listFromLines(`${'👩‍👧'.repeat(80)}\n\n${'a'.repeat(81)}`).entries;
+  expect(fits).toMatchObject({ title: '👩‍👧'.repeat(80), notes: '' });
+  expect(long).toMatchObject({ number: 3, title: `${'a'.repeat(79)}…`, notes: 'a'.repeat(81) });
 });
+
+it('names the end of a text that not even the notes can hold', () => {
+  const { entries, leftOut } = listFromLines(`${'a'.repeat(999)}the end`);
+  expect(entries).toMatchObject([{ notes: `${'a'.repeat(999)}…` }]);
+  expect(leftOut).toEqual([{ number: 1, cause: 'notes_cut', text: 'the end' }]);
+});
+
+it.each(['Coats\n Boots\nHats', '- Coats\n - Boots\n- Hats'])(
+  'ignores the stray space in %j',
+  (text) => {
+    expect(read(text)).toEqual(['Coats', 'Boots', 'Hats']);
+  },
+);
+
+it.each([
+  '# Kitchen\n## Drawers\n- Top\n# Bedroom\n## Drawers\n- Top',
+  'Kitchen:\nDrawers:\nTop\nBedroom:\nDrawers:\nTop',
+  'Kitchen\n  Drawers\n    Top\nBedroom\n  Drawers\n    Top',
+])('tells like headings apart in %j', (text) => {
+  expect(read(text)).toEqual(['Kitchen · Drawers/Top', 'Bedroom · Drawers/Top']);
+});
+
+it('tells like sub-tasks apart by their notes', () => {
+  const { entries } = listFromLines('- [ ] Hall\n  - [ ] Dust\n- [ ] Loft\n  - [ ] Dust');
+  expect(entries.map(({ title, notes }) => `${title}/${notes}`)).toEqual([
+    'Hall/',
+    'Dust/Hall',
+    'Loft/',
+    'Dust/Loft',
+  ]);
+});
+
+it.each(['snake_case_name', '2 * 3 * 4 boxes', '"Best" hats', 'Box [2]'])(
+  'leaves %s as it is',
+  (text) => {
+    expect(read(text)).toEqual([text]);
+  },
+);

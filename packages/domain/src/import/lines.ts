@@ -1,87 +1,134 @@
 import type { CategoryKind } from '../categories.ts';
-import { listOf, type Entry, type List } from './list.ts';
-import { kindNamed } from './words.ts';
+import { textProblem, textRules } from '../text.ts';
+import { readLine, type Line } from './line.ts';
+import { BARE_ENTRY, joinNotes, withinLimits, type Entry, type List } from './list.ts';
+import { kindNamed, sameness } from './words.ts';
 
-const BULLET =
-  /^(?:[-*+–—](?:\s+|$|(?=\D))|[•◦▪▫‣⁃·・●○①-⑳]\s*|[(（]?[\d０-９]{1,4}[.)．）、](?!\d)\s*)/;
-const BOX = /^(?:\[([ x✓]?)\]|([☑☒✓✔✅])|[☐□◻⬜])\uFE0F?\s*/i;
-const HEADING = /^(?:#{1,6}\s+|■\s*)(.+)$|^(?:\*\*|__|【)(.+?):?(?:\*\*|__|】):?$|^(.+)[:：]$/;
-const RULE = /^(?:[-=_*~─━–—―⸻＝`] ?){3,}$|^[⸻—―─]+$/;
-const EMPHASIS = /^(\*\*|__|~~)(.+)\1$/;
-const TAB_WIDTH = 4;
-
-interface Line {
-  readonly number: number;
-  readonly indent: number;
-  readonly mark: 'heading' | 'box' | 'bullet' | 'rule' | 'none';
-  readonly text: string;
-  readonly done: boolean;
+/** A line with what stands above it: the headings, outermost first, and the item that it is part of. */
+interface Placed {
+  readonly line: Line;
+  readonly kind: CategoryKind | null;
+  readonly path: readonly string[];
+  readonly partOf: string;
 }
 
-function readLine(typed: string, index: number): Line {
-  const whole = typed.trim();
-  const margin = typed.slice(0, typed.length - typed.trimStart().length);
-  const indent = margin.replaceAll('\t', ' '.repeat(TAB_WIDTH)).length;
-  const line = { number: index + 1, indent, done: false };
-  if (RULE.test(whole)) return { ...line, mark: 'rule', text: whole };
+const DEEPEST_MARKDOWN_HEADING = 6;
+/** How many of its headings a sub-category's name can hold. */
+const LONGEST_PATH = 3;
 
-  const [bullet = ''] = whole.startsWith('**') ? [] : (BULLET.exec(whole) ?? []);
-  const [box = '', cross, tick] = BOX.exec(whole.slice(bullet.length)) ?? [];
-  const rest = whole.slice(bullet.length + box.length);
-  const heading = bullet || box ? undefined : HEADING.exec(rest)?.slice(1).find(Boolean);
-  const [, emphasis, text = heading ?? rest] = EMPHASIS.exec(heading ?? rest) ?? [];
-  if (heading) return { ...line, mark: 'heading', text: text.replace(/[:：]$/, '').trim() };
-  const done = Boolean(cross?.trim() || tick) || emphasis === '~~';
-  if (box) return { ...line, mark: 'box', text, done };
-  return { ...line, mark: bullet ? 'bullet' : 'none', text, done };
-}
+/** One stray space is no indentation. */
+const isIndented = (line: Line, under: Line): boolean => line.indent > under.indent + 1;
+const nameOf = ({ text }: Line): string => text.replace(/[:：]$/, '').trim();
 
 /** Notes apps drop a heading's style when it is copied, so what follows a line tells too. */
-function isHeading(line: Line, next: Line | undefined): boolean {
+function looksLikeHeading(line: Line, next: Line | undefined, isMarkedList: boolean): boolean {
+  // A heading has no place for a date, a tick, a link or a whole paragraph.
+  if (line.dueDate || line.done || line.notes) return false;
+  if (textProblem(textRules.subCategoryName, nameOf(line))) return false;
   if (line.mark === 'heading') return true;
-  if (!next || line.mark === 'box' || next.mark === 'heading') return false;
+  if (!next || line.mark === 'box') return false;
   if (next.mark === 'rule') return line.mark === 'none' && next.number === line.number + 1;
-  return next.indent > line.indent || (line.mark === 'none' && next.mark !== 'none');
+  const isAboveMarks = isMarkedList && (next.mark === 'bullet' || next.mark === 'box');
+  return isIndented(next, line) || (line.mark === 'none' && isAboveMarks);
 }
 
-/** Reads pasted text: an item on each line, under headings that name its (sub-)category. */
-export function listFromLines(text: string): List {
-  const lines = text
-    .split(/\r\n|[\n\r\u2028\u2029]/)
-    .map(readLine)
-    .filter((line) => line.text);
-  const entries: Entry[] = [];
-  const nothingMore = { notes: '', home: '', doneOn: null, dueDate: null };
+/** A heading ends at the next one that is no deeper. */
+function depthOf({ typed, indent, mark }: Line): number {
+  const hashes = /^#+(?=\s)/.exec(typed)?.[0].length;
+  return hashes ?? DEEPEST_MARKDOWN_HEADING + 1 + indent * 2 + (mark === 'bullet' ? 1 : 0);
+}
+
+function place(lines: readonly Line[], headings: ReadonlySet<Line>): Placed[] {
+  const placed: Placed[] = [];
   let kind: CategoryKind | null = null;
-  let headings: Line[] = [];
+  let open: { heading: Line; depth: number; endsWithIndent: boolean }[] = [];
+  let outerItem: Line | undefined;
   for (const [at, line] of lines.entries()) {
-    if (line.mark === 'rule') continue;
-    // A bullet heads only what is indented beneath it.
-    headings = headings.filter(({ mark, indent }) => mark !== 'bullet' || indent < line.indent);
-    if (isHeading(line, lines[at + 1])) {
-      const named = kindNamed(line.text);
-      kind = named ?? kind;
-      headings = named ? [] : [...headings.slice(-1), line];
-    } else {
-      const subCategory = headings.at(-1)?.text ?? '';
-      const done = line.done ? 'yes' : 'no';
-      entries.push({
-        number: line.number,
-        kind,
-        subCategory,
-        title: line.text,
-        done,
-        ...nothingMore,
-      });
+    open = open.filter(
+      ({ heading, endsWithIndent }) => !endsWithIndent || isIndented(line, heading),
+    );
+    if (!headings.has(line)) {
+      if (!outerItem || !isIndented(line, outerItem)) outerItem = line;
+      const path = open.slice(-LONGEST_PATH).map(({ heading }) => nameOf(heading));
+      const partOf = outerItem === line ? '' : outerItem.text.slice(0, textRules.itemTitle.max);
+      placed.push({ line, kind, path, partOf });
+      continue;
     }
+    const next = lines[at + 1] ?? line;
+    // Of two like headings in a row, the first is the outer one.
+    const isOuter = headings.has(next) && depthOf(next) === depthOf(line);
+    const depth = depthOf(line) - (isOuter ? 0.5 : 0);
+    const endsWithIndent = line.mark !== 'heading' && isIndented(next, line);
+    const named = kindNamed(nameOf(line));
+    const outer = open.filter((each) => each.depth < depth);
+    kind = named ?? kind;
+    open = named ? [] : [...outer, { heading: line, depth, endsWithIndent }];
+    outerItem = undefined;
   }
-  return listOf(entries, null);
+  return placed;
 }
 
-/** Whether a file is a note with bullets, boxes or Markdown headings, and no table. */
-export function hasListMarks(text: string): boolean {
-  return text.split('\n', 50).some((line) => {
-    const { mark } = readLine(line, 0);
-    return mark === 'bullet' || mark === 'box' || /^#+ /.test(line);
+/** Tells whether a line's name is also used with another meaning, such as under other headings. */
+function ambiguity(
+  placed: readonly Placed[],
+  name: (each: Placed) => string,
+  meaning: (each: Placed) => string,
+): (each: Placed) => boolean {
+  const meanings = new Map<string, Set<string>>();
+  for (const each of placed) {
+    const key = sameness(name(each));
+    meanings.set(key, (meanings.get(key) ?? new Set<string>()).add(sameness(meaning(each))));
+  }
+  return (each) => meanings.get(sameness(name(each)))?.size !== 1;
+}
+
+/** The kitchen's "Drawers" and the bedroom's stay apart, or one's items would pass for repeats. */
+function entriesOf(placed: readonly Placed[]): Entry[] {
+  const innermost = ({ path }: Placed): string => path.at(-1) ?? '';
+  const wholePath = ({ path }: Placed): string => path.join(' · ');
+  const sharesHeading = ambiguity(placed, innermost, wholePath);
+  const sharesTitle = ambiguity(
+    placed,
+    (each) => `${wholePath(each)} · ${each.line.text}`,
+    ({ partOf }) => partOf,
+  );
+  return placed.map((each) => {
+    const { number, text, notes, done, doneOn, dueDate } = each.line;
+    return {
+      ...BARE_ENTRY,
+      number,
+      kind: each.kind,
+      subCategory: sharesHeading(each) ? wholePath(each) : innermost(each),
+      title: text,
+      notes: joinNotes(sharesTitle(each) ? each.partOf : '', notes),
+      done: done ? 'yes' : 'no',
+      doneOn,
+      dueDate,
+    };
+  });
+}
+
+export const splitLines = (text: string): string[] => text.split(/\r\n|[\n\r\u2028\u2029]/);
+
+/**
+ * Reads a note: an item on each line, under headings that name its category or sub-category.
+ * `isHeading` holds the user's own word on a line, by its number.
+ */
+export function listFromLines(text: string, isHeading?: ReadonlyMap<number, boolean>): List {
+  const all = splitLines(text).flatMap((typed, at) => (typed.trim() ? [readLine(typed, at)] : []));
+  const isMarkedList = all.some(({ isListed }) => isListed);
+  const headings = all.filter(
+    (line, at) =>
+      line.text &&
+      (isHeading?.get(line.number) ?? looksLikeHeading(line, all[at + 1], isMarkedList)),
+  );
+  const worded = all.filter((line) => line.text);
+  return withinLimits({
+    entries: entriesOf(place(worded, new Set(headings))),
+    headings: headings.map((line) => ({ number: line.number, text: nameOf(line) })),
+    leftOut: all
+      .filter((line) => !line.text)
+      .map(({ number, typed }) => ({ number, cause: 'no_title', text: typed })),
+    question: null,
   });
 }

@@ -1,6 +1,6 @@
 import type { CategoryKind } from '../categories.ts';
 import type { Day } from '../days.ts';
-import { cleanText, textProblem, textRules } from '../text.ts';
+import { cleanText, splitCharacters, textProblem, textRules, type TextRule } from '../text.ts';
 import type { DateQuestion } from './dates.ts';
 import type { Done } from './words.ts';
 
@@ -19,48 +19,82 @@ export interface Entry {
   readonly dueDate: Day | null;
 }
 
-/** A line or row that is left out, with the text that is the cause. */
-export interface Fault {
+/** An entry of which only the title is known. */
+export const BARE_ENTRY = {
+  kind: null,
+  subCategory: '',
+  notes: '',
+  home: '',
+  done: 'no',
+  doneOn: null,
+  dueDate: null,
+} as const;
+
+export interface Heading {
   readonly number: number;
-  readonly cause: 'no_title' | 'overflows' | 'date' | 'done' | 'unreadable' | TextField;
-  readonly value: string;
+  readonly text: string;
 }
 
+/** Text that does not come in. With `notes_cut` it is only the end of an item's notes. */
+export interface LeftOut {
+  readonly number: number;
+  readonly cause: 'no_title' | 'repeated_header' | 'notes_cut';
+  readonly text: string;
+}
+
+/** Every line that holds something is in one of these, or is a table's header. */
 export interface List {
   readonly entries: readonly Entry[];
-  readonly faults: readonly Fault[];
+  readonly headings: readonly Heading[];
+  readonly leftOut: readonly LeftOut[];
   /** Until this is answered, the dates are provisional. */
   readonly question: DateQuestion | null;
 }
 
-const TEXT_FIELDS = [
-  ['title', textRules.itemTitle],
-  ['subCategory', textRules.subCategoryName],
-  ['notes', textRules.notes],
-  ['home', textRules.home],
-] as const;
-type TextField = (typeof TEXT_FIELDS)[number][0];
+export const joinNotes = (...parts: string[]): string => parts.filter(Boolean).join('\n');
 
-function checked(entry: Entry): Entry | Fault {
-  const { number } = entry;
-  const cleaned = { ...entry };
-  for (const [field, rule] of TEXT_FIELDS) {
-    const value = entry[field].normalize('NFC');
-    const problem = textProblem(rule, value);
-    if (problem === 'too_long') return { number, cause: field, value };
-    if (problem === 'unreadable') return { number, cause: 'unreadable', value: entry.title };
-    if (problem && field === 'title') return { number, cause: 'no_title', value: entry.notes };
-    cleaned[field] = problem ? '' : cleanText(rule, value);
-  }
-  return cleaned;
+const storable = (text: string): string =>
+  text
+    .normalize('NFC')
+    .replaceAll('\0', '')
+    .replace(/[\uD800-\uDFFF]/gu, '\uFFFD');
+
+/** As much of a text as its rule allows, cut between words where it can be, and what is left. */
+function cut(rule: TextRule, whole: string): { kept: string; rest: string } {
+  const text = cleanText(rule, storable(whole));
+  const problem = textProblem(rule, text);
+  if (problem !== 'too_long') return { kept: problem ? '' : text, rest: '' };
+  const start = splitCharacters(text.slice(0, rule.max * 4))
+    .slice(0, rule.max)
+    .slice(0, -1)
+    .join('');
+  const lastSpace = start.lastIndexOf(' ');
+  const end = lastSpace > start.length / 2 ? lastSpace : start.length;
+  return { kept: `${text.slice(0, end)}…`, rest: text.slice(end).trim() };
 }
 
-/** Holds each entry to the rules for an item's text. */
-export function listOf(read: readonly (Entry | Fault)[], question: DateQuestion | null): List {
-  const all = read.map((each) => ('cause' in each ? each : checked(each)));
-  return {
-    entries: all.filter((each) => 'title' in each),
-    faults: all.filter((each) => 'cause' in each),
-    question,
-  };
+/** Holds each entry to the rules for an item's text. A text that is shortened is whole in the notes. */
+export function withinLimits(list: List): List {
+  const entries: Entry[] = [];
+  const leftOut = [...list.leftOut];
+  for (const entry of list.entries) {
+    const { number } = entry;
+    const shortened: string[] = [];
+    const fit = (rule: TextRule, text: string): string => {
+      const { kept, rest } = cut(rule, text);
+      if (rest) shortened.push(text);
+      return kept;
+    };
+    const title = fit(textRules.itemTitle, entry.title);
+    const subCategory = fit(textRules.subCategoryName, entry.subCategory);
+    const home = fit(textRules.home, entry.home);
+    const notes = cut(textRules.notes, joinNotes(...shortened, entry.notes));
+    if (!title) {
+      leftOut.push({ number, cause: 'no_title', text: notes.kept });
+      continue;
+    }
+    entries.push({ ...entry, title, subCategory, home, notes: notes.kept });
+    if (notes.rest) leftOut.push({ number, cause: 'notes_cut', text: notes.rest });
+  }
+  return { ...list, entries, leftOut: leftOut.sort((a, b) => a.number - b.number) };
 }

@@ -1,14 +1,13 @@
 import { generateKeyBetween } from 'fractional-indexing';
 import type { CategoryKind } from '../categories.ts';
-import { deleteItem, deleteSubCategory } from '../edits.ts';
 import type { Journey, SubCategory } from '../journey.ts';
-import { roomForItems, roomForSubCategories, subCategoriesOf } from '../journey-queries.ts';
+import { roomForItems, roomForSubCategories } from '../journey-queries.ts';
 import { orderAfter } from '../order.ts';
 import type { Edit } from '../records.ts';
 import { missingFrom, newItemFields } from './fields.ts';
-import { idFrom, stemFor } from './ids.ts';
+import { idFrom, itemStem, stemFor } from './ids.ts';
 import type { Entry } from './list.ts';
-import { matcherFor, type Wording } from './matching.ts';
+import { matcherFor, type Match, type Wording } from './matching.ts';
 import { sameness } from './words.ts';
 
 export interface ImportOptions extends Wording {
@@ -27,14 +26,16 @@ export interface Planned {
   readonly items: { readonly id: string; readonly entry: Entry }[];
 }
 
-/** The ids of the items and sub-categories that an import added. */
-export type Added = readonly string[];
+/** An entry that the journey has already, or without a match one that repeats an earlier entry. */
+export interface Known {
+  readonly entry: Entry;
+  readonly match: Match | undefined;
+}
 
 export interface ImportPlan {
   readonly groups: readonly Planned[];
   readonly newCount: number;
-  /** Entries that the journey has already, or that repeat an earlier one. */
-  readonly knownCount: number;
+  readonly known: readonly Known[];
   readonly additions: readonly Edit[];
   /** Ticks, notes and homes for items that are already there, one edit for each. */
   readonly fillings: readonly Edit[];
@@ -45,33 +46,37 @@ export interface ImportPlan {
 function sortOut(journey: Journey, entries: readonly Entry[], options: ImportOptions) {
   const find = matcherFor(journey, options);
   const groups = new Map<string, Planned>();
+  const known: Known[] = [];
   const fillings: Edit[] = [];
   const seen = new Set<string>();
   for (const entry of entries) {
-    const { subCategory, title, notes, home, done, dueDate } = entry;
     const kind = entry.kind ?? options.kind;
-    const place = [journey.id, kind, sameness(subCategory)];
-    const stem = stemFor([...place, sameness(title), notes, home, done, dueDate]);
-    if (seen.has(stem)) continue;
+    const stem = itemStem(journey.id, kind, entry);
+    if (seen.has(stem)) {
+      known.push({ entry, match: undefined });
+      continue;
+    }
     seen.add(stem);
 
-    const name = subCategory || options.subCategory;
-    const existing = find.subCategory(kind, name);
-    const within = subCategory ? existing?.id : kind;
-    const namesakes = within ? find.titled(within, title) : [];
-    const known = find.imported(stem) ?? namesakes.find(({ id }) => !seen.has(id));
-    if (known) {
-      seen.add(known.id);
-      const set = missingFrom(known, entry, options.now);
-      if (Object.keys(set).length > 0) fillings.push({ type: 'item', id: known.id, set });
+    const match =
+      find.imported(entry, kind, stem) ??
+      find.namesakes(entry, kind).find(({ item }) => !seen.has(item.id));
+    if (match) {
+      const { item } = match;
+      seen.add(item.id);
+      known.push({ entry, match });
+      const set = missingFrom(item, entry, options.now);
+      if (Object.keys(set).length > 0) fillings.push({ type: 'item', id: item.id, set });
     } else {
+      const name = entry.subCategory || options.subCategory;
+      const existing = find.subCategory(kind, name);
       const key = existing?.id ?? `${kind} ${sameness(name)}`;
       const group = groups.get(key) ?? { kind, name, existing, items: [] };
       group.items.push({ id: idFrom(stem, options.isErased), entry });
       groups.set(key, group);
     }
   }
-  return { groups: [...groups.values()], fillings };
+  return { groups: [...groups.values()], known, fillings };
 }
 
 function additionsOf(
@@ -117,19 +122,9 @@ export function planImport(
   entries: readonly Entry[],
   options: ImportOptions,
 ): ImportPlan {
-  const { groups, fillings } = sortOut(journey, entries, options);
+  const { groups, known, fillings } = sortOut(journey, entries, options);
   const newCount = groups.reduce((sum, { items }) => sum + items.length, 0);
   const overflow = overflowOf(journey, newCount, groups.filter(({ existing }) => !existing).length);
   const additions = overflow ? [] : additionsOf(journey, groups, options);
-  return { groups, newCount, knownCount: entries.length - newCount, additions, fillings, overflow };
-}
-
-/** Deletes what still stands of an import. A sub-category stays if other items have joined it. */
-export function takeOut(journey: Journey, added: Added): Edit[] {
-  const ids = new Set(added);
-  return subCategoriesOf(journey).flatMap((list) => {
-    const items = list.items.filter(({ id }) => ids.has(id));
-    const isEmptied = ids.has(list.id) && items.length === list.items.length;
-    return [...items.flatMap(deleteItem), ...(isEmptied ? deleteSubCategory(list) : [])];
-  });
+  return { groups, newCount, known, additions, fillings, overflow };
 }

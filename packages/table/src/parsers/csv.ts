@@ -1,12 +1,22 @@
+import type { Grid, Row } from '@tidy/domain/import';
 import Papa from 'papaparse';
-import type { Grid } from '../table.ts';
+import { rowOf } from '../row.ts';
+import { MAX_ROWS } from '../table.ts';
 
-/** With `rows`, only that many from the top. */
-export function split(
-  text: string,
-  delimiter: string,
-  rows = 0,
-): { grid: Grid; brokenRow: number | undefined } {
-  const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: '\n', preview: rows });
-  return { grid: data, brokenRow: errors[0] && (errors[0].row ?? 0) + 1 };
+export function split(text: string, separator: string): Grid {
+  const rows: Row[] = [];
+  let number = 0;
+  let brokenRow: number | undefined;
+  Papa.parse<string[]>(text, {
+    delimiter: separator,
+    newline: '\n',
+    step({ data, errors }, parser) {
+      number += 1;
+      if (errors.length > 0) brokenRow ??= number;
+      const row = rowOf(data, number);
+      if (row) rows.push(row);
+      if (rows.length === MAX_ROWS) parser.abort();
+    },
+  });
+  return { name: '', separator, rows, brokenRow };
 }

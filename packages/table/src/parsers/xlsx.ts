@@ -1,9 +1,12 @@
+import type { Grid } from '@tidy/domain/import';
 import { strFromU8, Unzip, UnzipInflate, zipSync } from 'fflate';
 import readWorkbook from 'read-excel-file/universal';
-import type { Grid, TableProblem } from '../table.ts';
+import { rowOf } from '../row.ts';
+import { MAX_ROWS, type FileProblem } from '../table.ts';
 
 const MAX_UNPACKED_BYTES = 20_000_000;
 const MAX_CELLS = 2_000_000;
+const MAX_CHARACTERS = 10_000_000;
 /** A byte can unpack to a thousand, so this is how far past the limit unpacking can get. */
 const STEP_BYTES = 4096;
 
@@ -61,20 +64,34 @@ function cellText(value: unknown): string {
   return typeof value === 'number' || typeof value === 'boolean' ? String(value) : '';
 }
 
-export async function readSheets(
-  bytes: Uint8Array,
-): Promise<{ name: string; grid: Grid }[] | TableProblem> {
+/** A workbook stores a repeated text once, so its cells can hold far more than it unpacks to. */
+function characterCount(rows: readonly (readonly unknown[])[]): number {
+  let count = 0;
+  for (const row of rows) {
+    for (const value of row) count += typeof value === 'string' ? value.length : 0;
+  }
+  return count;
+}
+
+/** The sheets that hold something. */
+export async function readSheets(bytes: Uint8Array): Promise<Grid[] | FileProblem> {
   try {
     const parts = unpack(bytes);
     if (!parts || [...parts.values()].reduce((sum, part) => sum + cellCount(part), 0) > MAX_CELLS) {
       return { problem: 'unpacks_too_large' };
     }
     // The reader would unpack without a limit, and in a worker, which phones do not have.
-    const sheets = await readWorkbook(zipSync(Object.fromEntries(parts), { level: 0 }).buffer);
-    return sheets.map(({ sheet, data }) => ({
-      name: sheet,
-      grid: data.map((row) => row.map(cellText)),
-    }));
+    const stored = zipSync(Object.fromEntries(parts), { level: 0 }).buffer;
+    const sheets = await readWorkbook(stored, { trim: false });
+    if (characterCount(sheets.flatMap(({ data }) => data)) > MAX_CHARACTERS) {
+      return { problem: 'unpacks_too_large' };
+    }
+    return sheets
+      .map(({ sheet, data }) => ({
+        name: sheet,
+        rows: data.flatMap((row, at) => rowOf(row.map(cellText), at + 1) ?? []).slice(0, MAX_ROWS),
+      }))
+      .filter(({ rows }) => rows.length > 0);
   } catch {
     return { problem: 'unknown_format' };
   }

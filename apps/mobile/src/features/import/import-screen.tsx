@@ -1,29 +1,25 @@
 import { useLingui } from '@lingui/react/macro';
 import { activeCategory, CATEGORY_KINDS, isCategoryKind } from '@tidy/domain';
-import type { Added } from '@tidy/domain/import';
+import type { Added, Source } from '@tidy/domain/import';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDraft, useJsonDraft } from '@/data/drafts';
 import { useJourney } from '@/data/journey';
-import { pickFile } from '@/platform/file-picker';
+import { useToday } from '@/data/today';
 import { Button, goBack, Header, Notice, Screen, size, Stack, Text, TextField, TopBar } from '@/ui';
 import { refusalWords } from './import-words';
 import { LastImport } from './last-import';
 import { Preview } from './preview';
-import { readFile, readPasted, type Refusal, type Source } from './source';
+import { readChosenFile, readPasted, type Refusal } from './source';
 
 type Origin = 'pasted' | 'file';
-
-async function readChosenFile(): Promise<Source | Refusal | null> {
-  const file = await pickFile('.csv,.tsv,.txt,.md,.xlsx');
-  return file && readFile(file);
-}
 
 export function ImportScreen(): ReactElement {
   const { t } = useLingui();
   const { into } = useLocalSearchParams<{ into?: string }>();
   const journey = useJourney();
+  const today = useToday();
 
   const [text, setText, discardText] = useDraft('pasted-list');
   const [lastAdded, setLastAdded] = useJsonDraft<Added>(`last-import.${journey.id}`, []);
@@ -39,11 +35,11 @@ export function ImportScreen(): ReactElement {
     });
   }
 
-  if (result && result !== 'busy' && 'list' in result) {
+  if (result && result !== 'busy' && 'tables' in result) {
     const active = activeCategory(journey);
     return (
       <Preview
-        source={result}
+        guess={result}
         firstKind={isCategoryKind(into) ? into : (active?.kind ?? CATEGORY_KINDS[0])}
         onBack={() => setRead(undefined)}
         onAdded={(added) => {
@@ -64,7 +60,7 @@ export function ImportScreen(): ReactElement {
         <Button
           label={t`Preview`}
           busy={busy && from === 'pasted'}
-          onPress={() => void begin('pasted', readPasted(text))}
+          onPress={() => void begin('pasted', readPasted(text, today))}
         />
       }
     >
@@ -86,13 +82,13 @@ export function ImportScreen(): ReactElement {
           icon="file-text"
           label={t`Choose a CSV or Excel file`}
           busy={busy && from === 'file'}
-          onPress={() => void begin('file', readChosenFile())}
+          onPress={() => void begin('file', readChosenFile(today))}
         />
         {from === 'file' && refusal && (
           <Notice tone="danger" title={t`This file wasn’t read`} body={refusal} />
         )}
         <Text variant="small" color="soft">
-          {t`It needs a column headed Item. Category, Sub-category, Done, Due date, Notes and Home are read too.`}
+          {t`A spreadsheet of your own, or an export from another app. You can choose what each column means.`}
         </Text>
       </Stack>
       <LastImport added={lastAdded} />

@@ -1,23 +1,35 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { takeOut, type Added } from '@tidy/domain/import';
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useJourney } from '@/data/journey';
-import { useChange } from '@/features/journey';
+import { useQueuedPhotos } from '@/data/photos';
+import { subCategoryName, useChange } from '@/features/journey';
 import { Button, Notice } from '@/ui';
 
 /** A toast is gone before a long list has been looked over, so the way back stays here. */
 export function LastImport({ added }: { added: Added }): ReactElement | null {
   const { t } = useLingui();
   const change = useChange();
-  const edits = takeOut(useJourney(), added);
+  const journey = useJourney();
+  const unsentPhotos = useQueuedPhotos();
+  const { edits, keptCount } = useMemo(() => {
+    const spared = unsentPhotos.flatMap(({ itemId }) => itemId ?? []);
+    return takeOut(journey, added, { subCategoryName, spared });
+  }, [journey, added, unsentPhotos]);
   const count = edits.filter(({ type }) => type === 'item').length;
   if (count === 0) return null;
+  const addedCount = count + keptCount;
   const removed = plural(count, { one: '# item taken out', other: '# items taken out' });
+  const kept = plural(keptCount, {
+    one: '# has been worked on since, and will stay.',
+    other: '# have been worked on since, and will stay.',
+  });
   return (
     <Notice
       icon="rotate-ccw"
-      title={plural(count, {
+      body={keptCount > 0 ? kept : undefined}
+      title={plural(addedCount, {
         one: 'Your last import added # item',
         other: 'Your last import added # items',
       })}

@@ -1,9 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
 import type { Day } from '@tidy/domain';
-import type { Planned } from '@tidy/domain/import';
+import type { Entry, Planned } from '@tidy/domain/import';
 import { useState, type ReactElement } from 'react';
 import { categoryName, subCategoryName } from '@/features/journey';
-import { Button, calendarDay, Row, RowGroup, Section } from '@/ui';
+import { Button, calendarDay, Icon, Menu, Row, RowGroup, Section } from '@/ui';
 
 const FIRST_ITEMS = 30;
 const MORE_ITEMS = 200;
@@ -12,6 +12,8 @@ interface NewItemsProps {
   groups: readonly Planned[];
   today: Day;
   showsDates: boolean;
+  /** Null where a row holds several items, and so cannot be one heading. */
+  onMakeHeading: ((number: number) => void) | null;
 }
 
 function firstOf(groups: readonly Planned[], count: number): Planned[] {
@@ -23,9 +25,15 @@ function firstOf(groups: readonly Planned[], count: number): Planned[] {
   });
 }
 
-export function NewItems({ groups, today, showsDates }: NewItemsProps): ReactElement {
+export function NewItems({
+  groups,
+  today,
+  showsDates,
+  onMakeHeading,
+}: NewItemsProps): ReactElement {
   const { t } = useLingui();
   const [shown, setShown] = useState(FIRST_ITEMS);
+  const [open, setOpen] = useState<Entry>();
   const count = groups.reduce((sum, { items }) => sum + items.length, 0);
   return (
     <>
@@ -35,7 +43,8 @@ export function NewItems({ groups, today, showsDates }: NewItemsProps): ReactEle
           title={`${categoryName(kind)} · ${existing ? subCategoryName(existing) : name}`}
         >
           <RowGroup>
-            {items.map(({ id, entry: { title, notes, home, done, dueDate } }) => {
+            {items.map(({ id, entry }) => {
+              const { title, notes, home, done, dueDate } = entry;
               const due = showsDates && dueDate ? calendarDay(dueDate, today) : undefined;
               return (
                 <Row
@@ -44,6 +53,8 @@ export function NewItems({ groups, today, showsDates }: NewItemsProps): ReactEle
                   detail={[notes, home].filter(Boolean).join(' · ') || undefined}
                   value={done === 'no' ? due : t`Done`}
                   valueColor={done === 'no' ? 'soft' : 'accent'}
+                  trailing={onMakeHeading && <Icon name="ellipsis" color="soft" />}
+                  onPress={onMakeHeading ? () => setOpen(entry) : undefined}
                 />
               );
             })}
@@ -52,6 +63,19 @@ export function NewItems({ groups, today, showsDates }: NewItemsProps): ReactEle
       ))}
       {count > shown && (
         <Button variant="quiet" label={t`Show more`} onPress={() => setShown(shown + MORE_ITEMS)} />
+      )}
+      {open && onMakeHeading && (
+        <Menu
+          title={open.title}
+          actions={[
+            {
+              label: t`Make it a heading`,
+              icon: 'folder-input',
+              onPress: () => onMakeHeading(open.number),
+            },
+          ]}
+          onClose={() => setOpen(undefined)}
+        />
       )}
     </>
   );

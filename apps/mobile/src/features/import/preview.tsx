@@ -1,7 +1,7 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { CATEGORY_KINDS, type CategoryKind } from '@tidy/domain';
-import { planImport, type Added, type DateOrder } from '@tidy/domain/import';
+import { listFrom, planImport, type Added, type DateOrder, type Source } from '@tidy/domain/import';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useIsErased, useJourney } from '@/data/journey';
 import { useToday } from '@/data/today';
@@ -12,21 +12,24 @@ import {
   subCategoryName,
   useChange,
 } from '@/features/journey';
+import { deviceTimeZone } from '@/platform/time-zone';
 import { Button, Header, RowGroup, Screen, Section, TopBar } from '@/ui';
 import { Chips } from '@/ui/choices';
 import { SwitchRow } from '@/ui/switch-row';
+import { ColumnChoices } from './column-choices';
+import { summaryWords } from './import-words';
 import { NewItems } from './new-items';
-import { DateChoice, Faults, Remarks } from './remarks';
-import type { Source } from './source';
+import { HeadingLines, KnownLines, LeftOutLines } from './other-lines';
+import { DateChoice, Remarks } from './remarks';
 
 interface PreviewProps {
-  source: Source;
+  guess: Source;
   firstKind: CategoryKind;
   onBack: () => void;
   onAdded: (added: Added) => void;
 }
 
-export function Preview({ source, firstKind, onBack, onAdded }: PreviewProps): ReactElement {
+export function Preview({ guess, firstKind, onBack, onAdded }: PreviewProps): ReactElement {
   const { t } = useLingui();
   const today = useToday();
   const change = useChange();
@@ -35,16 +38,18 @@ export function Preview({ source, firstKind, onBack, onAdded }: PreviewProps): R
   // Held still while saving, or the preview would turn into "nothing new" on its way out.
   const [savedOnto, setSavedOnto] = useState<typeof current>();
   const journey = savedOnto ?? current;
+  const [source, setSource] = useState(guess);
   const [kind, setKind] = useState(firstKind);
   const [order, setOrder] = useState<DateOrder>();
   const [fills, setFills] = useState(true);
   const [now] = useState(() => new Date());
   const subCategory = t`My list`;
 
-  const { entries, faults, question } = useMemo(
-    () => source.list(today, order),
+  const list = useMemo(
+    () => listFrom(source, { today, timeZone: deviceTimeZone(), order }),
     [source, today, order],
   );
+  const { entries, question } = list;
   const plan = useMemo(
     () =>
       planImport(journey, entries, {
@@ -57,10 +62,14 @@ export function Preview({ source, firstKind, onBack, onAdded }: PreviewProps): R
       }),
     [journey, entries, kind, subCategory, now, isErased],
   );
-  const { newCount, knownCount, additions } = plan;
+  const { newCount, additions } = plan;
   const fillCount = plan.fillings.length;
   const edits = fills ? [...additions, ...plan.fillings] : additions;
   const undecided = question !== null && order === undefined;
+
+  function setIsHeading(number: number, isHeading: boolean): void {
+    setSource({ ...source, isHeading: new Map(source.isHeading).set(number, isHeading) });
+  }
 
   async function add(): Promise<void> {
     setSavedOnto(journey);
@@ -74,8 +83,6 @@ export function Preview({ source, firstKind, onBack, onAdded }: PreviewProps): R
   }
 
   const title = t`Check your list`;
-  const fresh = plural(newCount, { 0: 'Nothing new', one: '# new item', other: '# new items' });
-  const known = plural(knownCount, { one: '# is already there', other: '# are already there' });
   const action =
     newCount > 0
       ? plural(newCount, { one: 'Add # item', other: 'Add # items' })
@@ -93,7 +100,10 @@ export function Preview({ source, firstKind, onBack, onAdded }: PreviewProps): R
         />
       }
     >
-      <Header title={title} below={knownCount > 0 ? `${fresh} · ${known}` : fresh} />
+      <Header
+        title={title}
+        below={summaryWords(newCount, plan.known.length, list.leftOut.length)}
+      />
       {question && <DateChoice question={question} order={order} onChange={setOrder} />}
       {entries.some((entry) => entry.kind === null) && (
         <Section title={t`Add to`} gap="xs">
@@ -105,7 +115,7 @@ export function Preview({ source, firstKind, onBack, onAdded }: PreviewProps): R
           />
         </Section>
       )}
-      <Remarks journey={journey} plan={plan} unread={source.unread} />
+      <Remarks journey={journey} plan={plan} />
       {fillCount > 0 && (
         <RowGroup>
           <SwitchRow
@@ -119,8 +129,18 @@ export function Preview({ source, firstKind, onBack, onAdded }: PreviewProps): R
           />
         </RowGroup>
       )}
-      <Faults faults={faults} counts={source.counts} />
-      <NewItems groups={plan.groups} today={today} showsDates={!undecided} />
+      <ColumnChoices source={source} today={today} onChange={setSource} />
+      <LeftOutLines list={list} isTable={source.table !== null} />
+      <HeadingLines list={list} onMakeItem={(number) => setIsHeading(number, false)} />
+      <NewItems
+        groups={plan.groups}
+        today={today}
+        showsDates={!undecided}
+        onMakeHeading={
+          source.table?.uses.includes('ownList') ? null : (number) => setIsHeading(number, true)
+        }
+      />
+      <KnownLines known={plan.known} />
     </Screen>
   );
 }

@@ -1,15 +1,11 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { findCategory, type Journey } from '@tidy/domain';
-import type { DateOrder, DateQuestion, Fault, ImportPlan } from '@tidy/domain/import';
-import { useState, type ReactElement } from 'react';
-import { Button, Card, formatDay, Icon, Notice, Row, RowGroup, Section, Stack, Text } from '@/ui';
+import type { DateOrder, DateQuestion, ImportPlan } from '@tidy/domain/import';
+import type { ReactElement } from 'react';
+import { Card, formatDay, Notice, Stack, Text } from '@/ui';
 import { Chips } from '@/ui/choices';
-import { faultCause, faultPlace, overflowWords } from './import-words';
-import type { Source } from './source';
-
-const FIRST_FAULTS = 3;
-const MORE_FAULTS = 50;
+import { overflowWords } from './import-words';
 
 interface DateChoiceProps {
   question: DateQuestion;
@@ -45,10 +41,9 @@ export function DateChoice({ question, order, onChange }: DateChoiceProps): Reac
 interface RemarksProps {
   journey: Journey;
   plan: ImportPlan;
-  unread: Source['unread'];
 }
 
-export function Remarks({ journey, plan, unread }: RemarksProps): ReactElement {
+export function Remarks({ journey, plan }: RemarksProps): ReactElement | null {
   const { t } = useLingui();
   if (plan.overflow) {
     return (
@@ -58,59 +53,15 @@ export function Remarks({ journey, plan, unread }: RemarksProps): ReactElement {
   const locked = plan.groups
     .filter(({ kind }) => findCategory(journey, kind)?.status === 'locked')
     .reduce((sum, { items }) => sum + items.length, 0);
-  const columns = unread.columns.join(', ');
-  const sheets = unread.sheets.join(', ');
-  const lines = [columns && t`Columns: ${columns}`, sheets && t`Sheets: ${sheets}`].filter(Boolean);
+  if (locked === 0) return null;
   return (
-    <>
-      {locked > 0 && (
-        <Notice
-          icon="lock"
-          title={plural(locked, {
-            one: '# item goes into a locked category',
-            other: '# items go into a locked category',
-          })}
-          body={t`What’s there stays read-only until its category unlocks.`}
-        />
-      )}
-      {lines.length > 0 && <Notice title={t`Not read from this list`} body={lines.join('\n')} />}
-    </>
-  );
-}
-
-interface FaultsProps {
-  faults: readonly Fault[];
-  counts: Source['counts'];
-}
-
-export function Faults({ faults, counts }: FaultsProps): ReactElement | null {
-  const { t } = useLingui();
-  const [shown, setShown] = useState(FIRST_FAULTS);
-  if (faults.length === 0) return null;
-  return (
-    <Section
-      title={plural(faults.length, { one: '# item is left out', other: '# items are left out' })}
-    >
-      <RowGroup>
-        {faults.slice(0, shown).map((fault) => (
-          <Row
-            key={fault.number}
-            label={faultPlace(fault, counts)}
-            detail={faultCause(fault)}
-            trailing={<Icon name="circle-alert" color="late" />}
-          />
-        ))}
-      </RowGroup>
-      {faults.length > shown && (
-        <Button
-          variant="quiet"
-          label={t`Show more that are left out`}
-          onPress={() => setShown(shown + MORE_FAULTS)}
-        />
-      )}
-      <Text variant="small" color="soft">
-        {t`You can correct the list and bring it again. Nothing is added twice.`}
-      </Text>
-    </Section>
+    <Notice
+      icon="lock"
+      title={plural(locked, {
+        one: '# item goes into a locked category',
+        other: '# items go into a locked category',
+      })}
+      body={t`What’s there stays read-only until its category unlocks.`}
+    />
   );
 }

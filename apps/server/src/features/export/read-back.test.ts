@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { buildJourney, creationRules, itemsOf } from '@tidy/domain';
 import { startingRecords } from '@tidy/domain/default-checklist';
-import { LIST_COLUMNS, listFromRows, planImport } from '@tidy/domain/import';
-import { readTable } from '@tidy/table';
+import { guessSource, listFrom, planImport } from '@tidy/domain/import';
+import { gridsOfFile } from '@tidy/table';
 import { expect, it } from 'vitest';
 import { checklistCsv } from './checklist.ts';
 
@@ -21,8 +21,10 @@ function newJourney() {
 }
 
 async function editsFor(csv, { view }) {
-  const { rows } = await readTable(Buffer.from(csv), LIST_COLUMNS);
-  const { additions, fillings } = planImport(view(), listFromRows(rows, '2027-03-10').entries, {
+  const today = '2027-03-10';
+  const source = guessSource(await gridsOfFile(Buffer.from(csv)), today);
+  const { entries } = listFrom(source, { today, timeZone: ZONE });
+  const { additions, fillings } = planImport(view(), entries, {
     kind: 'clothing',
     subCategory: 'My list',
     now: new Date('2027-03-10'),
