@@ -52,7 +52,7 @@ export const space = { xs: 4, sm: 8, md: 12, lg: 16, margin: 20, xl: 24, xxl: 32
 export const radius = { control: 12, card: 16, sheet: 24, round: 999 };
 export const stroke = { hairline: 1, control: 1.5, focus: 2, icon: 1.75, ring: 4, bold: 2.5 };
 export const opacity = { pressed: 0.6, disabled: 0.45 };
-export const duration = { quick: 180, calm: 600, toast: 6000 };
+export const duration = { quick: 180, doubleTap: 400, calm: 600, toast: 6000 };
 
 export const size = {
   touch: 44,

@@ -1,5 +1,8 @@
-import { useState } from 'react';
+import { useSyncExternalStore } from 'react';
+import { createStore } from 'zustand';
+import { onStoreChangedElsewhere } from '@/platform/device-store';
 import { parseOwnJson } from '@/platform/own-json';
+import type { TextStore } from '@/platform/text-store';
 import { accountStore, GUEST } from './account-store';
 import { NO_JOURNEY, useConnection } from './journey';
 import { isPersonalDraft } from './journey-storage';
@@ -10,36 +13,71 @@ type Draft<Value = string> = [value: Value, setValue: (value: Value) => void, di
 /** A draft's key in its store. */
 export const draftKey = (name: string): string => `draft.${name}`;
 
-/** The photos of a post or a farewell that is still being written are named only in these drafts. */
-export const POST_PHOTOS_DRAFT = 'post-photos';
-export const FAREWELL_PHOTO_DRAFT = 'farewell-photo';
+/** Where one draft is kept. It goes on working after its screen has closed. */
+export interface DraftPlace {
+  /** Tells it from the same draft of another account or journey. */
+  readonly id: string;
+  readonly store: TextStore;
+  readonly read: () => string | null;
+  readonly write: (text: string | null) => void;
+}
 
-/**
- * Like `useState` for typed text, but the text survives leaving the screen and restarts. Until
- * something is typed, and again after `discard`, it is `initial`.
- */
-export function useDraft(name: string, initial = ''): Draft {
+/** What the device had no room for, by its place's id. Every write tells this store's listeners. */
+const unstored = createStore<Partial<Record<string, string | null>>>(() => ({}));
+
+function onDraftChange(listener: () => void): () => void {
+  const stops = [unstored.subscribe(listener), onStoreChangedElsewhere(listener)];
+  return () => stops.forEach((stop) => stop());
+}
+
+function placeIn(store: TextStore, key: string, id: string): DraftPlace {
+  return {
+    id,
+    store,
+    read() {
+      const text = unstored.getState()[id];
+      return text === undefined ? store.get(key) : text;
+    },
+    write(text) {
+      try {
+        if (text === null) store.remove(key);
+        else store.set(key, text);
+        unstored.setState({ [id]: undefined });
+      } catch (error) {
+        // A full disk must not stop the typing; saving the text will report it.
+        console.warn(error);
+        unstored.setState({ [id]: text });
+      }
+    },
+  };
+}
+
+/** Finds a draft by its key: with the account if it is personal, and else with the shown journey. */
+export function useDraftPlaces(): (key: string) => DraftPlace {
   const userId = useSession()?.user.id ?? GUEST;
   const connection = useConnection();
-  const key = draftKey(name);
-  const personal = connection === NO_JOURNEY || isPersonalDraft(key);
-  const store = personal ? accountStore(userId) : connection.storage.store;
-  const id = personal ? key : `${connection.journeyId} ${key}`;
-  const [draft, setDraft] = useState(() => ({ id, text: store.get(key) }));
-  if (draft.id !== id) setDraft({ id, text: store.get(key) });
+  return (key) =>
+    connection === NO_JOURNEY || isPersonalDraft(key)
+      ? placeIn(accountStore(userId), key, `${userId} ${key}`)
+      : placeIn(connection.storage.store, key, `${userId} ${connection.journeyId} ${key}`);
+}
 
-  function keep(text: string | null): void {
-    setDraft({ id, text });
-    try {
-      if (text === null || text === initial) store.remove(key);
-      else store.set(key, text);
-    } catch (error) {
-      // A full disk must not stop the typing; saving the text will report it.
-      console.warn(error);
-    }
-  }
+/** Follows a draft, whichever screen or tab writes it. */
+export function useDraftText({ read }: Pick<DraftPlace, 'read'>): string | null {
+  return useSyncExternalStore(onDraftChange, read);
+}
 
-  return [draft.text ?? initial, keep, () => keep(null)];
+/**
+ * Like `useState`, but the text survives leaving the screen and restarts. Until it is set, and
+ * again after `discard`, it is `initial`. What has a Save or Send button is a `useForm` instead.
+ */
+export function useDraft(name: string, initial = ''): Draft {
+  const place = useDraftPlaces()(draftKey(name));
+  return [
+    useDraftText(place) ?? initial,
+    (text) => place.write(text === initial ? null : text),
+    () => place.write(null),
+  ];
 }
 
 export function useJsonDraft<Value>(name: string, initial: Value): Draft<Value> {

@@ -1,5 +1,14 @@
-import { useRef, useState } from 'react';
+import { QueryClient, useIsMutating, useMutation, useMutationState } from '@tanstack/react-query';
+import type { MutationState } from '@tanstack/react-query';
+import { useId } from 'react';
 import { failureMessage } from './failure-message';
+
+// Some of these never leave the device, and for the rest trying is how we learn that we are offline.
+const mutations = new QueryClient({
+  defaultOptions: { mutations: { networkMode: 'always', gcTime: 1000 } },
+});
+// A change that waits for its turn while the tab is hidden goes on when the tab is shown.
+mutations.mount();
 
 export interface Request {
   readonly busy: boolean;
@@ -7,30 +16,65 @@ export interface Request {
   readonly error: unknown;
   /** That error in words. */
   readonly failure: string | undefined;
-  /** Does nothing while a run is under way, so a double tap sends once. */
+  /** Does nothing while a run is under way, so pressing twice sends once. */
   readonly run: (action: () => Promise<unknown>) => void;
   readonly reset: () => void;
 }
 
-/** The state of something that a button starts, and that takes a while and may fail. */
-export function useRequest(explain: (error: unknown) => string = failureMessage): Request {
-  const running = useRef(false);
-  const [busy, setBusy] = useState(false);
-  const [error, setError] = useState<unknown>();
+export const isRunning = (name: string): boolean =>
+  mutations.isMutating({ mutationKey: [name] }) > 0;
 
-  function run(action: () => Promise<unknown>): void {
-    if (running.current) return;
-    running.current = true;
-    setBusy(true);
-    setError(undefined);
-    void action()
-      .catch(setError)
-      .finally(() => {
-        running.current = false;
-        setBusy(false);
-      });
-  }
+/**
+ * The state of something that a button starts, and that takes a while and may fail. With a `name`,
+ * it is still busy when its screen is left and opened again.
+ */
+export function useRequest(
+  explain: (error: unknown) => string = failureMessage,
+  name?: string,
+): Request {
+  const ownName = useId();
+  const key = name ?? ownName;
+  const mutationKey = [key];
+  const { mutate, error, reset } = useMutation(
+    { mutationKey, mutationFn: (action: () => Promise<unknown>) => action() },
+    mutations,
+  );
+  return {
+    busy: useIsMutating({ mutationKey }, mutations) > 0,
+    error: error ?? undefined,
+    failure: error ? explain(error) : undefined,
+    run(action) {
+      if (!isRunning(key)) mutate(action);
+    },
+    reset() {
+      // Resetting a run that is under way would hide its failure.
+      if (!isRunning(key)) reset();
+    },
+  };
+}
 
-  const failure = error === undefined ? undefined : explain(error);
-  return { busy, error, failure, run, reset: () => setError(undefined) };
+/**
+ * For switches, which have no Save button. Gives `stored` with the changes that are on their way
+ * laid over it. Those of one `name` are sent in order, so the last tap wins, and one that fails is
+ * taken back. `send` has to bring `stored` up to date.
+ */
+export function useInstantChanges<Values extends object>(
+  name: string,
+  stored: Values,
+  send: (change: Partial<Values>) => Promise<unknown>,
+  onError: (error: unknown, change: Partial<Values>) => void,
+): [values: Values, change: (change: Partial<Values>) => void] {
+  const mutationKey = [name];
+  const { mutate } = useMutation(
+    { mutationKey, scope: { id: name }, mutationFn: send, onError },
+    mutations,
+  );
+  const underWay = useMutationState<MutationState<unknown, Error, Partial<Values>>>(
+    { filters: { mutationKey, status: 'pending' } },
+    mutations,
+  );
+  return [
+    underWay.reduce((values, { variables }) => ({ ...values, ...variables }), stored),
+    mutate,
+  ];
 }

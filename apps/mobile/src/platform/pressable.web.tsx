@@ -19,10 +19,11 @@ export function Pressable({ onPress, disabled, style, ...props }: PressableProps
     if (!disabled) onPress();
   }
 
-  // Only a `<button>` turns these keys into a click.
   function pressOnKey(event: KeyDownEvent): void {
     const { key, repeat } = event.nativeEvent;
-    if (disabled || props.role === 'button' || (key !== ' ' && key !== 'Enter')) return;
+    if (disabled || (key !== ' ' && key !== 'Enter')) return;
+    // A `<button>` turns these keys into clicks by itself, and would go on while Enter is held.
+    if (props.role === 'button' && !(repeat && key === 'Enter')) return;
     event.preventDefault();
     if (!repeat) onPress();
   }

@@ -9,6 +9,17 @@ export async function press(name: string | RegExp, role = 'button'): Promise<voi
   await userEvent.press(await screen.findByRole(role, { name }));
 }
 
+/** Taps one and the same spot of the screen each time, where `press` taps no spot in particular. */
+export async function tapSpot(name: string | RegExp, role = 'button'): Promise<void> {
+  const [control] = await screen.findAllByRole(role, { name });
+  const touch = { nativeEvent: { pageX: 200, pageY: 600 } };
+  for (let view = control.parent; view; view = view.parent) {
+    if (view.props.onStartShouldSetResponderCapture?.name !== 'isSecondTap') continue;
+    if (view.props.onStartShouldSetResponderCapture(touch)) return;
+  }
+  await userEvent.press(control);
+}
+
 export async function fill(label: string, text: string): Promise<void> {
   await fireEvent.changeText(await screen.findByLabelText(label), text);
 }

@@ -65,6 +65,8 @@ export const postRoutes = {
   'GET /api/posts/:id/comments': ({ params }) =>
     page(backend.comments.filter(({ postId }) => postId === params.id)),
   'POST /api/posts/:id/comments'({ account, params, body }) {
+    const earlier = backend.comments.find(({ id }) => id === body.id);
+    if (earlier) return earlier;
     postOf(params).commentCount += 1;
     backend.comments.push(writing(account.user, { ...body, postId: params.id, canDelete: true }));
     return backend.comments.at(-1);

@@ -5,7 +5,7 @@ import type { IconName } from './icons';
 import { Text } from './text';
 import { opacity, radius, size, space, stroke, themedStyles, useColors } from './theme';
 import type { ColorName } from './theme';
-import { Touchable } from './touchable';
+import { Touchable, type Repeatable } from './touchable';
 
 const inks = {
   primary: 'onAccent',
@@ -14,7 +14,7 @@ const inks = {
   danger: 'onAccent',
 } satisfies Record<string, ColorName>;
 
-interface ButtonProps {
+interface ButtonProps extends Repeatable {
   label: string;
   onPress: () => void;
   variant?: keyof typeof inks;
@@ -25,7 +25,7 @@ interface ButtonProps {
 }
 
 export function Button(props: ButtonProps): ReactElement {
-  const { label, onPress, variant = 'primary', icon, disabled, busy } = props;
+  const { label, onPress, variant = 'primary', icon, disabled, busy, repeats } = props;
   const styles = useStyles();
   const colors = useColors();
   const ink = inks[variant];
@@ -34,6 +34,7 @@ export function Button(props: ButtonProps): ReactElement {
       aria-label={label}
       aria-busy={busy}
       disabled={disabled}
+      repeats={repeats}
       onPress={() => {
         if (!busy) onPress();
       }}
@@ -48,7 +49,7 @@ export function Button(props: ButtonProps): ReactElement {
   );
 }
 
-interface IconButtonProps {
+interface IconButtonProps extends Repeatable {
   label: string;
   icon: IconName;
   onPress: () => void;

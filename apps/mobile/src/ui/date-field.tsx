@@ -1,11 +1,13 @@
 import { isDay } from '@tidy/domain';
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { formattingLocale } from '@/i18n';
 import { DatePicker } from '@/platform/date-picker';
 import { formatDay } from './day-format';
 import { Field, useInputStyle } from './field';
 import type { FieldWords } from './field';
-import { useColors, useScheme } from './theme';
+import { Locked } from './locked';
+import { opacity, useColors, useScheme } from './theme';
 
 interface DateFieldProps extends FieldWords {
   /** `YYYY-MM-DD`, or an empty string while what is typed in a browser is no real day. */
@@ -16,20 +18,25 @@ interface DateFieldProps extends FieldWords {
 
 export function DateField({ value, onChange, onSubmit, ...words }: DateFieldProps): ReactElement {
   const invalid = words.error !== undefined;
+  const locked = use(Locked);
   return (
     <Field {...words}>
-      <DatePicker
-        label={words.label}
-        value={value}
-        onChange={onChange}
-        onSubmit={onSubmit}
-        spoken={isDay(value) ? formatDay(value, 'full') : ''}
-        locale={formattingLocale()}
-        invalid={invalid}
-        scheme={useScheme()}
-        accentColor={useColors().accent}
-        fieldStyle={useInputStyle(invalid)}
-      />
+      <View style={locked && styles.locked}>
+        <DatePicker
+          label={words.label}
+          value={value}
+          onChange={onChange}
+          onSubmit={onSubmit}
+          spoken={isDay(value) ? formatDay(value, 'full') : ''}
+          locale={formattingLocale()}
+          invalid={invalid}
+          scheme={useScheme()}
+          accentColor={useColors().accent}
+          fieldStyle={useInputStyle(invalid)}
+        />
+      </View>
     </Field>
   );
 }
+
+const styles = StyleSheet.create({ locked: { pointerEvents: 'none', opacity: opacity.disabled } });

@@ -1,7 +1,7 @@
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useLayoutEffect, type ReactElement } from 'react';
 import { Modal, View, type ModalProps, type ViewProps } from 'react-native';
 import { leaveEscapeToInputMethod } from '@/platform/input-method';
-import { DoubleTapGuard, useSwallowsSecondTap } from './double-tap-guard';
+import { coverLastTap, DoubleTapGuard } from './double-tap-guard';
 import { useSafePadding } from './safe-area';
 import { themedStyles } from './theme';
 
@@ -19,7 +19,11 @@ export function Overlay({
   ...props
 }: Closable & Pick<ModalProps, 'transparent' | 'onShow' | 'children'>): ReactElement {
   useEffect(() => leaveEscapeToInputMethod(), []);
-  useSwallowsSecondTap(title);
+  // A tick can open it and its backdrop closes it, and neither of those covers the tap.
+  useLayoutEffect(() => {
+    coverLastTap();
+    return coverLastTap;
+  }, []);
   return (
     <Modal
       aria-label={title}

@@ -2,18 +2,19 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { RowContent, rowStyle, type RowContentProps } from './row';
 import { opacity, radius, size, stroke, themedStyles } from './theme';
-import { Touchable } from './touchable';
+import { Touchable, type Repeatable } from './touchable';
 
 // Not in this folder's index, which is part of the web's first load.
 
-interface SwitchRowProps extends Pick<RowContentProps, 'label' | 'icon' | 'detail'> {
+interface SwitchRowProps extends Pick<RowContentProps, 'label' | 'icon' | 'detail'>, Repeatable {
   on: boolean;
   onChange: (on: boolean) => void;
   disabled?: boolean;
 }
 
 /** The whole row is the switch, so that it is one stop with one name. */
-export function SwitchRow({ on, onChange, disabled, ...content }: SwitchRowProps): ReactElement {
+export function SwitchRow(props: SwitchRowProps): ReactElement {
+  const { on, onChange, disabled, repeats, ...content } = props;
   return (
     <Touchable
       role="switch"
@@ -21,6 +22,7 @@ export function SwitchRow({ on, onChange, disabled, ...content }: SwitchRowProps
       accessibilityHint={content.detail}
       aria-checked={on}
       disabled={disabled}
+      repeats={repeats}
       onPress={() => onChange(!on)}
       style={rowStyle}
     >

@@ -1,15 +1,16 @@
 import { useLingui } from '@lingui/react/macro';
-import { useId } from 'react';
+import { use, useId } from 'react';
 import type { ReactElement, Ref } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import type { TextInputInstance, TextInputProps } from 'react-native';
 import { Field, useInputStyle } from './field';
 import type { FieldWords } from './field';
+import { Locked } from './locked';
 import { formatCount } from './number-format';
 import { Text } from './text';
 import { maxTextScale, size, space, stroke, typography, useColors, useHasLargeText } from './theme';
 
-interface TextFieldProps extends FieldWords, TextInputProps {
+export interface TextFieldProps extends FieldWords, TextInputProps {
   /** Shown as "12 of 80". Typing is never cut off at the limit: an error says so instead. */
   count?: { used: number; limit: number };
   ref?: Ref<TextInputInstance>;
@@ -20,6 +21,7 @@ export function TextField(props: TextFieldProps): ReactElement {
   const { t } = useLingui();
   const colors = useColors();
   const messageId = useId();
+  const readOnly = use(Locked) || input.readOnly;
   // A field cuts its placeholder short, so in large text it lies on top as words that wrap.
   const wraps = useHasLargeText() && input.placeholder !== undefined;
   const invalid = error !== undefined;
@@ -45,11 +47,12 @@ export function TextField(props: TextFieldProps): ReactElement {
             styles.layer,
             { outlineColor: invalid ? colors.danger : colors.accent },
             input.multiline && styles.multiline,
-            input.readOnly && { borderColor: colors.line },
+            readOnly && { borderColor: colors.line },
             style,
           ]}
           {...described}
           {...input}
+          readOnly={readOnly}
         />
         {wraps && (
           <Text

@@ -1,5 +1,5 @@
 import type { Journey } from '@tidy/domain';
-import { draftKey, FAREWELL_PHOTO_DRAFT, POST_PHOTOS_DRAFT } from '../drafts';
+import { formDraftKey, formDraftNames } from '../form-drafts';
 import { storedJson } from '../stored-json';
 import type { DevicePhotos } from './device-photos';
 import { uploadedPhotos } from './places';
@@ -20,8 +20,9 @@ export async function sweepFiles(
 
   const photos = uploadedPhotos(journey);
   const claimed = new Set([...photos, ...queue.state.getState()].map(({ id }) => id));
-  const drafts = [POST_PHOTOS_DRAFT, FAREWELL_PHOTO_DRAFT]
-    .map((name) => store.get(draftKey(name)))
+  // The photos of a post or a farewell that is still being written are named only in its draft.
+  const drafts = formDraftNames(store)
+    .map((name) => store.get(formDraftKey(name)))
     .join();
   const isClaimed = (id: string): boolean => claimed.has(id) || drafts.includes(id);
   const marks = storedJson<Record<string, number>>(store, 'unclaimed-files');

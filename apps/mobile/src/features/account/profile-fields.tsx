@@ -1,22 +1,19 @@
 import { useLingui } from '@lingui/react/macro';
-import { textRules } from '@tidy/domain';
-import type { ComponentProps, ReactElement } from 'react';
-import { characterCount, RowGroup, Stack, TextField } from '@/ui';
-import { SwitchRow } from '@/ui/switch-row';
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
+import type { TextBinding } from '@/data/use-form';
+import { Stack, TextField } from '@/ui';
 import { goalsAudience } from './goals-audience';
 
 type FieldProps = ComponentProps<typeof TextField>;
-type Typed = Pick<FieldProps, 'ref' | 'error' | 'onChangeText'> & { value: string };
 
 export function NameField(
-  props: Typed & Pick<FieldProps, 'enterKeyHint' | 'submitBehavior' | 'onSubmitEditing'>,
+  props: TextBinding & Pick<FieldProps, 'enterKeyHint' | 'submitBehavior' | 'onSubmitEditing'>,
 ): ReactElement {
   const { t } = useLingui();
   return (
     <TextField
       label={t`Your name`}
       hint={t`What other members will call you.`}
-      count={characterCount(textRules.displayName, props.value)}
       autoComplete="given-name"
       autoCapitalize="words"
       enterKeyHint="next"
@@ -26,23 +23,17 @@ export function NameField(
   );
 }
 
-interface GoalFieldProps extends Typed, Pick<FieldProps, 'label' | 'placeholder'> {
+interface GoalFieldProps extends TextBinding, Pick<FieldProps, 'label' | 'placeholder'> {
+  goalsPrivate: boolean;
   /** The switch that keeps the goal private. */
-  privacy: Omit<ComponentProps<typeof SwitchRow>, 'icon'>;
+  children: ReactNode;
 }
 
-export function GoalField({ privacy, ...field }: GoalFieldProps): ReactElement {
+export function GoalField({ goalsPrivate, children, ...field }: GoalFieldProps): ReactElement {
   return (
     <Stack>
-      <TextField
-        hint={goalsAudience(privacy.on)}
-        count={characterCount(textRules.idealLifeGoal, field.value)}
-        multiline
-        {...field}
-      />
-      <RowGroup>
-        <SwitchRow icon="lock" {...privacy} />
-      </RowGroup>
+      <TextField hint={goalsAudience(goalsPrivate)} multiline {...field} />
+      {children}
     </Stack>
   );
 }

@@ -4,7 +4,7 @@ import { changeBag, deleteBag, markBagGone, suggestedLeaveBy } from '@tidy/domai
 import type { ReactElement } from 'react';
 import { useMay } from '@/data/journey';
 import { useChange } from '@/features/journey';
-import { Menu, Sheet } from '@/ui';
+import { Menu } from '@/ui';
 import { BagForm } from './bag-form';
 import { bagName } from './bag-words';
 
@@ -30,16 +30,16 @@ export function BagSheets({ bag, today, sheet, onSheet }: BagSheetsProps): React
     const leaveBy = suggestedLeaveBy('donate', today);
     const lettingGo = sheet === 'letGo';
     return (
-      <Sheet title={lettingGo ? t`Where does it go?` : name} onClose={close}>
-        <BagForm
-          initial={lettingGo ? { label: bag.label, destination: 'donate', leaveBy } : bag}
-          destinations={lettingGo ? WAYS_OUT : DESTINATIONS}
-          draftName={`bag.${bag.id}`}
-          submitLabel={t`Save`}
-          toEdits={(details) => changeBag(bag, details)}
-          onSaved={close}
-        />
-      </Sheet>
+      <BagForm
+        title={lettingGo ? t`Where does it go?` : name}
+        initial={lettingGo ? { label: bag.label, destination: 'donate', leaveBy } : bag}
+        destinations={lettingGo ? WAYS_OUT : DESTINATIONS}
+        draftName={`${lettingGo ? 'let-go' : 'bag'}.${bag.id}`}
+        submitLabel={t`Save`}
+        toEdits={(details) => changeBag(bag, details)}
+        onSaved={close}
+        onClose={close}
+      />
     );
   }
 

@@ -8,6 +8,7 @@ import {
   press,
   renderApp,
   setOnline,
+  tapSpot,
 } from '@/testing';
 
 async function addBag(label, destination = 'Donate', day = null) {
@@ -105,11 +106,9 @@ test('a double tap sends one bag out, and not the one that moves up', async () =
   await openWithBag('Coats');
   await addBag('Boots');
   await screen.findByText('2 bags are waiting');
-  const clock = jest.spyOn(performance, 'now').mockReturnValue(1000);
-  await userEvent.press(screen.getAllByRole('button', { name: 'It’s gone' })[0]);
+  await tapSpot('It’s gone');
   await screen.findByText('1 bag has gone');
-  await press('It’s gone');
-  clock.mockRestore();
+  await tapSpot('It’s gone');
   await pass(1000);
   expect(screen.getByText('1 bag is waiting')).toBeOnTheScreen();
 });

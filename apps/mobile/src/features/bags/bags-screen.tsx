@@ -17,7 +17,6 @@ import {
   Screen,
   Section,
   TopBar,
-  useSingleTap,
 } from '@/ui';
 import { BagCard } from './bag-card';
 import { BagSheets, type BagSheet } from './bag-sheets';
@@ -34,7 +33,6 @@ export function BagsScreen(): ReactElement {
   const role = useRole();
   const today = useToday();
   const change = useChange();
-  const once = useSingleTap();
   const [adding, setAdding] = useState(false);
   const [open, setOpen] = useState<{ id: string; sheet: BagSheet }>();
   const [shown, setShown] = useState(AT_ONCE);
@@ -87,7 +85,7 @@ export function BagsScreen(): ReactElement {
           bag={bag}
           today={today}
           first={place === 0}
-          onChange={(edits, confirmation) => once(() => change(edits, confirmation))}
+          onChange={(edits, confirmation) => void change(edits, confirmation)}
           onSheet={(sheet) => setOpen({ id: bag.id, sheet })}
         />
       ))}

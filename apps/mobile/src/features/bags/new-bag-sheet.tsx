@@ -20,22 +20,26 @@ export function NewBagSheet({ label = '', onAdded, onClose }: NewBagSheetProps):
   const journey = useJourney();
   const today = useToday();
   const [id] = useState(newId);
-  return (
-    <Sheet title={t`New bag`} onClose={onClose}>
-      {journey.bags.length < MAX_BAGS ? (
-        <BagForm
-          initial={{ label, destination: 'donate', leaveBy: suggestedLeaveBy('donate', today) }}
-          draftName={`new-bag.${journey.id}`}
-          submitLabel={t`Add bag`}
-          toEdits={(details) => addBag(journey, id, details)}
-          onSaved={() => {
-            onAdded?.(id);
-            onClose();
-          }}
-        />
-      ) : (
+  if (journey.bags.filter((bag) => bag.id !== id).length >= MAX_BAGS) {
+    return (
+      <Sheet title={t`New bag`} onClose={onClose}>
         <Notice title={t`A journey holds up to ${MAX_BAGS} bags. Delete one to make room.`} />
-      )}
-    </Sheet>
+      </Sheet>
+    );
+  }
+  return (
+    <BagForm
+      title={t`New bag`}
+      initial={{ label, destination: 'donate', leaveBy: suggestedLeaveBy('donate', today) }}
+      // What was typed for one item's bag must not turn up in another's.
+      draftName={label ? `bag-for.${label}` : `new-bag.${journey.id}`}
+      submitLabel={t`Add bag`}
+      toEdits={(details) => addBag(journey, id, details)}
+      onSaved={() => {
+        onAdded?.(id);
+        onClose();
+      }}
+      onClose={onClose}
+    />
   );
 }

@@ -13,7 +13,7 @@ import { itemPhotos, useQueuedPhotos } from '@/data/photos';
 import { categoryName, itemTitle, openItem, useChange } from '@/features/journey';
 import { PhotoSlot, SlotGrid } from '@/features/photos';
 import { newId } from '@/platform/ids';
-import { Button, Card, Inline, Stack, Text, useSingleTap } from '@/ui';
+import { Button, Card, Inline, Stack, Text } from '@/ui';
 import { CreptBackSheet } from './crept-back-sheet';
 
 const MOST_PHOTOS = 6;
@@ -23,9 +23,8 @@ export function CheckUpCard({ due, today }: { due: DueCheckUp; today: Day }): Re
   const change = useChange();
   const queued = useQueuedPhotos();
   const [creptBack, setCreptBack] = useState(false);
-  const once = useSingleTap();
   const answer = (given: CheckUpAnswer, confirmation: string) =>
-    once(() => change(answerCheckUp(due, newId(), given), confirmation));
+    void change(answerCheckUp(due, newId(), given), confirmation);
   const { category } = due;
   const name = categoryName(category.kind);
   const days = daysBetween(due.completedOn, today);

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { addDays, DAY_MS, itemsOf, localDay, markAllDone } from '@tidy/domain';
-import { addMember, pass, press, renderApp } from '@/testing';
+import { addMember, pass, press, renderApp, tapSpot } from '@/testing';
 
 const QUESTION = 'Is it still as you left it?';
 
@@ -56,11 +56,9 @@ test('Undo of a reopened item keeps the day of completion, and so the check-up',
 test('a double tap leaves the next category’s check-up unanswered', async () => {
   const { journey } = await openAMonthOn('/', 2);
   await screen.findByText(/^Check-up · Clothing/);
-  const clock = jest.spyOn(performance, 'now').mockReturnValue(1000);
-  await press('Still tidy');
+  await tapSpot('Still tidy');
   await screen.findByText(/^Check-up · Books/);
-  await press('Still tidy');
-  clock.mockRestore();
+  await tapSpot('Still tidy');
   await pass(5000);
   expect(journey().checkUps).toHaveLength(1);
 });

@@ -9,6 +9,7 @@ import {
   press,
   renderApp,
   setOnline,
+  tapSpot,
 } from '@/testing';
 import { bundledQuotes } from './bundled-quotes';
 
@@ -43,14 +44,12 @@ test('a double tap on Mark done ticks one item, and a later tap the next', async
   const items = itemsOf(clothingOf(ada));
   await renderApp('/', { as: ada });
   await screen.findByRole('heading', { name: items[0].title });
-  const clock = jest.spyOn(performance, 'now').mockReturnValue(1000);
 
-  await press('Mark done');
+  await tapSpot('Mark done');
   await screen.findByRole('heading', { name: items[1].title });
-  await press('Mark done');
-  clock.mockReturnValue(2000);
-  await press('Mark done');
-  clock.mockRestore();
+  await tapSpot('Mark done');
+  await pass(1000);
+  await tapSpot('Mark done');
   expect(await screen.findByRole('heading', { name: items[2].title })).toBeOnTheScreen();
   await waitFor(() => expect(clothingOf(ada).doneCount).toBe(2));
 });

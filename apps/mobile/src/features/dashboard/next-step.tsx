@@ -38,7 +38,6 @@ import {
   space,
   Stack,
   Text,
-  useSingleTap,
   type ColorName,
 } from '@/ui';
 
@@ -130,8 +129,7 @@ function NextItem({ item, category, today, unfinished }: NextItemProps) {
   const paused = usePaused(today);
   const due = duePhrase(item.dueDate, today, paused);
   const title = itemTitle(item);
-  const once = useSingleTap();
-  const markDone = () => once(() => setDone(item, true));
+  const markDone = () => void setDone(item, true);
 
   return (
     <StepCard

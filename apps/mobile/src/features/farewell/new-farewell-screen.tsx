@@ -1,17 +1,15 @@
 import { useLingui } from '@lingui/react/macro';
-import { MAX_FAREWELLS, textRules } from '@tidy/domain';
+import { MAX_FAREWELLS } from '@tidy/domain';
 import { useState, type ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { useJourneyPart } from '@/data/journey';
-import { useRequest } from '@/data/request';
-import { notSavedMessage } from '@/features/journey';
 import { ImageSourceSheet, Picture } from '@/features/photos';
 import { DropZone } from '@/platform/image-drop';
 import {
   Button,
-  characterCount,
   Failure,
   formatCount,
+  FormFields,
   goBack,
   Header,
   Icon,
@@ -23,7 +21,6 @@ import {
   space,
   stroke,
   Text,
-  textError,
   TextField,
   themedStyles,
   TopBar,
@@ -38,21 +35,14 @@ export function NewFarewellScreen(): ReactElement {
   const { t } = useLingui();
   const styles = useStyles();
   const { soft } = useColors();
-  const { line, setLine, photo, preparing, problem, choose, save } = useFarewellDraft();
+  const { form, preparing, problem, choose } = useFarewellDraft(() => {
+    leave();
+    showToast(t`Kept in your farewell album`);
+  });
+  const { photo } = form.values;
   const full = useJourneyPart(({ farewells }) => farewells.length >= MAX_FAREWELLS);
-  const request = useRequest(notSavedMessage);
   const [choosing, setChoosing] = useState(false);
-  const lineError = textError(textRules.farewellLine, line);
   const most = formatCount(MAX_FAREWELLS);
-
-  function submit(): void {
-    if (!photo) return setChoosing(true);
-    request.run(async () => {
-      await save(photo);
-      leave();
-      showToast(t`Kept in your farewell album`);
-    });
-  }
 
   return (
     <Screen
@@ -60,12 +50,12 @@ export function NewFarewellScreen(): ReactElement {
       topBar={<TopBar onBack={leave} />}
       footer={
         <>
-          <Failure reason={request.failure} />
+          <Failure reason={form.failure} />
           <Button
             label={t`Keep in my album`}
-            busy={request.busy}
-            disabled={full || preparing || lineError !== undefined}
-            onPress={submit}
+            busy={form.busy}
+            disabled={full || preparing || !form.valid}
+            onPress={photo ? form.submit : () => setChoosing(true)}
           />
         </>
       }
@@ -78,46 +68,45 @@ export function NewFarewellScreen(): ReactElement {
           body={t`It holds ${most} farewells. Delete one to add another.`}
         />
       )}
-      <DropZone onImages={choose}>
-        {(hovering) => (
-          <Touchable
-            aria-label={photo ? t`Change the photo` : t`Add photo`}
-            disabled={preparing}
-            onPress={() => setChoosing(true)}
-            style={[
-              styles.slot,
-              !photo && styles.dashed,
-              (photo !== null || hovering) && styles.sunken,
-            ]}
-          >
-            {preparing && <ActivityIndicator aria-label={t`Preparing a photo`} color={soft} />}
-            {!preparing && photo && (
-              <Picture
-                photo={{ id: photo.id, placeholder: '' }}
-                variant="full"
-                fit="contain"
-                style={styles.picture}
-              />
-            )}
-            {!preparing && !photo && (
-              <>
-                <Icon name="camera" color="accent" size="large" />
-                <Text color="accent">{t`Add photo`}</Text>
-              </>
-            )}
-          </Touchable>
-        )}
-      </DropZone>
-      <Failure title={t`A photo was not added`} reason={problem} />
-      <TextField
-        label={t`One line`}
-        hint={t`What it meant to you, or what you thank it for.`}
-        error={lineError}
-        count={characterCount(textRules.farewellLine, line)}
-        value={line}
-        onChangeText={setLine}
-        enterKeyHint="done"
-      />
+      <FormFields form={form}>
+        <DropZone onImages={choose}>
+          {(hovering) => (
+            <Touchable
+              aria-label={photo ? t`Change the photo` : t`Add photo`}
+              disabled={preparing}
+              onPress={() => setChoosing(true)}
+              style={[
+                styles.slot,
+                !photo && styles.dashed,
+                (photo !== null || hovering) && styles.sunken,
+              ]}
+            >
+              {preparing && <ActivityIndicator aria-label={t`Preparing a photo`} color={soft} />}
+              {!preparing && photo && (
+                <Picture
+                  photo={{ id: photo.id, placeholder: '' }}
+                  variant="full"
+                  fit="contain"
+                  style={styles.picture}
+                />
+              )}
+              {!preparing && !photo && (
+                <>
+                  <Icon name="camera" color="accent" size="large" />
+                  <Text color="accent">{t`Add photo`}</Text>
+                </>
+              )}
+            </Touchable>
+          )}
+        </DropZone>
+        <Failure title={t`A photo was not added`} reason={problem} />
+        <TextField
+          label={t`One line`}
+          hint={t`What it meant to you, or what you thank it for.`}
+          enterKeyHint="done"
+          {...form.text('line')}
+        />
+      </FormFields>
       {choosing && (
         <ImageSourceSheet
           title={t`Add a photo of it`}

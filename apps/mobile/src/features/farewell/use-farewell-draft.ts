@@ -1,8 +1,9 @@
-import { addFarewell, type Size } from '@tidy/domain';
+import { addFarewell, textRules, type Size } from '@tidy/domain';
 import { useState } from 'react';
-import { FAREWELL_PHOTO_DRAFT, useDraft, useJsonDraft } from '@/data/drafts';
 import { useEditJourney, useJourneyPart } from '@/data/journey';
 import { useDevicePhotos } from '@/data/photos';
+import { useForm, type Form } from '@/data/use-form';
+import { notSavedMessage } from '@/features/journey';
 import { storeImage } from '@/features/photos';
 import type { ChosenImage } from '@/platform/chosen-image';
 import { newId } from '@/platform/ids';
@@ -14,28 +15,37 @@ interface DraftPhoto extends Size {
   readonly farewellId: string;
 }
 
-interface FarewellDraft {
+interface Farewell {
   readonly line: string;
-  readonly setLine: (line: string) => void;
   readonly photo: DraftPhoto | null;
+}
+
+interface FarewellDraft {
+  readonly form: Form<Farewell>;
   readonly preparing: boolean;
   /** Why the last file could not be used. */
   readonly problem: string | undefined;
   readonly choose: (images: readonly ChosenImage[]) => void;
-  /** Rejects when the device cannot store it, and the draft then stays. */
-  readonly save: (photo: DraftPhoto) => Promise<void>;
 }
 
 /** The photo and the line stay on the device until they are in the album. */
-export function useFarewellDraft(): FarewellDraft {
+export function useFarewellDraft(onSaved: () => void): FarewellDraft {
   const { files, queue } = useDevicePhotos();
   const journeyId = useJourneyPart(({ id }) => id);
   const editJourney = useEditJourney();
-  const [line, setLine, discardLine] = useDraft('farewell-line');
-  const [photo, setPhoto, discardPhoto] = useJsonDraft<DraftPhoto | null>(
-    FAREWELL_PHOTO_DRAFT,
-    null,
-  );
+  const form = useForm<Farewell>({
+    draft: 'farewell',
+    stored: { line: '', photo: null },
+    rules: { line: textRules.farewellLine },
+    async send({ values: { line, photo } }) {
+      if (!photo) throw new Error('A farewell needs a photo.');
+      const madeAt = new Date().toISOString();
+      await editJourney(addFarewell({ id: journeyId }, { id: photo.farewellId, line, madeAt }));
+      queue.put({ ...photo, takenAt: madeAt, failures: 0 });
+    },
+    onSent: onSaved,
+    explain: notSavedMessage,
+  });
   const [preparing, setPreparing] = useState(false);
   const [problem, setProblem] = useState<string>();
 
@@ -46,27 +56,13 @@ export function useFarewellDraft(): FarewellDraft {
       const stored = await storeImage(files, chosen);
       setProblem(typeof stored === 'string' ? stored : undefined);
       if (typeof stored !== 'string')
-        setPhoto({ ...stored, farewellId: photo?.farewellId ?? newId() });
+        form.change(({ photo }) => ({
+          photo: { ...stored, farewellId: photo?.farewellId ?? newId() },
+        }));
       setPreparing(false);
     }
     images.forEach(releaseImage);
   }
 
-  async function save(saved: DraftPhoto): Promise<void> {
-    const madeAt = new Date().toISOString();
-    await editJourney(addFarewell({ id: journeyId }, { id: saved.farewellId, line, madeAt }));
-    queue.put({ ...saved, takenAt: madeAt, failures: 0 });
-    discardPhoto();
-    discardLine();
-  }
-
-  return {
-    line,
-    setLine,
-    photo,
-    preparing,
-    problem,
-    choose: (images) => void choose(images),
-    save,
-  };
+  return { form, preparing, problem, choose: (images) => void choose(images) };
 }

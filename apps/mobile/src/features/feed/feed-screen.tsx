@@ -16,7 +16,6 @@ import { Suggestions } from './suggestions';
 type Scope = 'following' | 'everyone';
 
 const renderPost = (post: Post): ReactElement => <PostCard post={post} />;
-const writePost = (): void => router.navigate('/posts/new');
 
 export function FeedScreen(): ReactElement {
   const { t } = useLingui();
@@ -28,6 +27,8 @@ export function FeedScreen(): ReactElement {
   const [type, setType] = useState<PostType | ''>('');
   const scope = everyoneFeed ? wantedScope : 'following';
   const posts = usePaged('GET /api/feed', { query: { scope, type } });
+  const writePost = (): void =>
+    router.navigate(type === 'question' ? '/posts/new?type=question' : '/posts/new');
 
   const refresh = (): Promise<unknown> =>
     Promise.all([

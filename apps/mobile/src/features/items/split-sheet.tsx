@@ -1,13 +1,11 @@
 import { plural, t } from '@lingui/core/macro';
 import { MAX_ITEMS, roomForItems, textRules, type PlacedItem } from '@tidy/domain';
 import { MAX_PIECES, pieceTitles, splitItem } from '@tidy/domain/split';
-import { useRef, type ReactElement } from 'react';
-import type { TextInputInstance } from 'react-native';
-import { useDraft } from '@/data/drafts';
+import type { ReactElement } from 'react';
 import { useJourneyPart } from '@/data/journey';
-import { itemTitle, useChange, useEditForm } from '@/features/journey';
+import { itemTitle, useEditForm } from '@/features/journey';
 import { newId } from '@/platform/ids';
-import { Button, Sheet, textError, TextField } from '@/ui';
+import { FormSheet, textError, TextField } from '@/ui';
 
 function splitError(titles: readonly string[], room: number): string | undefined {
   if (titles.length === 0) return t`Name at least one smaller item.`;
@@ -28,38 +26,32 @@ interface SplitSheetProps {
 }
 
 export function SplitSheet({ placed, onClose }: SplitSheetProps): ReactElement {
-  const change = useChange();
-  const field = useRef<TextInputInstance>(null);
-  const [text, setText, discard] = useDraft(`split.${placed.item.id}`);
-
-  const title = itemTitle(placed.item);
-  const titles = pieceTitles(text);
-  const problem = splitError(titles, useJourneyPart(roomForItems));
-  const { refused, failure, submit } = useEditForm({
-    problem,
-    save: () =>
-      change(
-        splitItem(placed, titles, newId),
-        plural(titles.length, { one: '# item added', other: '# items added' }),
-      ),
-    onSaved() {
-      discard();
-      onClose();
-    },
+  const room = useJourneyPart(roomForItems);
+  const form = useEditForm({
+    draft: `split.${placed.item.id}`,
+    stored: { text: '' },
+    check: ({ text }) => ({ text: splitError(pieceTitles(text), room) }),
+    toEdits: ({ text }) => splitItem(placed, pieceTitles(text), newId),
+    confirmation: ({ text }) =>
+      plural(pieceTitles(text).length, { one: '# item added', other: '# items added' }),
+    onSent: onClose,
   });
+  const title = itemTitle(placed.item);
 
   return (
-    <Sheet title={t`Split “${title}”`} onClose={onClose} onShow={() => field.current?.focus()}>
+    <FormSheet
+      form={form}
+      title={t`Split “${title}”`}
+      submitLabel={t`Split`}
+      onClose={onClose}
+      onShow={() => form.focus('text')}
+    >
       <TextField
-        ref={field}
         label={t`Smaller items, one on each line`}
         hint={t`They go right below this item, which keeps its notes and photos.`}
-        error={(refused || titles.length > 0 ? problem : undefined) ?? failure}
         multiline
-        value={text}
-        onChangeText={setText}
+        {...form.text('text')}
       />
-      <Button label={t`Split`} onPress={submit} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,9 +1,19 @@
 import { useLingui } from '@lingui/react/macro';
 import { addDays, type Day, type Edit, type Item } from '@tidy/domain';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useToday } from '@/data/today';
-import { Button, DateField, dayError, Inline, Sheet, spokenDay, Stack } from '@/ui';
-import { useChange } from './use-change';
+import {
+  Button,
+  DateField,
+  dayError,
+  Failure,
+  FormFields,
+  Inline,
+  Sheet,
+  spokenDay,
+  Stack,
+} from '@/ui';
+import { useEditForm } from './use-edit-form';
 
 interface DueDateSheetProps {
   title: string;
@@ -19,21 +29,21 @@ export function DueDateSheet(props: DueDateSheetProps): ReactElement {
   const { title, subject, hint, toEdits, onClose } = props;
   const { t } = useLingui();
   const today = useToday();
-  const change = useChange();
-  const [picked, setPicked] = useState(subject.dueDate);
-  const [error, setError] = useState<string>();
+  const form = useEditForm<{ dueDate: Day | null }>({
+    stored: { dueDate: subject.dueDate },
+    check: ({ dueDate }) => ({ dueDate: dueDate === null ? undefined : dayError(dueDate) }),
+    // Saving the suggested day makes it the user's own, which a new plan leaves where it is.
+    toEdits: ({ dueDate }, changed) => (changed || !subject.dueDateEdited ? toEdits(dueDate) : []),
+    confirmation({ dueDate }) {
+      const day = dueDate && spokenDay(dueDate, today);
+      return day ? t`Now due ${day}` : t`Back to the suggested date`;
+    },
+    onSent: onClose,
+  });
 
-  function save(dueDate: Day | null) {
-    const day = dueDate && spokenDay(dueDate, today);
-    onClose();
-    void change(toEdits(dueDate), day ? t`Now due ${day}` : t`Back to the suggested date`);
-  }
-
-  function savePicked() {
-    const problem = dayError(picked);
-    if (problem) setError(problem);
-    else if (picked === subject.dueDate) onClose();
-    else save(picked);
+  function save(dueDate: Day | null): void {
+    form.change({ dueDate });
+    form.submit();
   }
 
   return (
@@ -43,19 +53,18 @@ export function DueDateSheet(props: DueDateSheetProps): ReactElement {
         <Button variant="secondary" label={t`Tomorrow`} onPress={() => save(addDays(today, 1))} />
         <Button variant="secondary" label={t`In a week`} onPress={() => save(addDays(today, 7))} />
       </Inline>
-      <DateField
-        label={t`Due date`}
-        hint={hint}
-        error={error}
-        value={picked}
-        onSubmit={savePicked}
-        onChange={(day) => {
-          setPicked(day);
-          setError(undefined);
-        }}
-      />
+      <FormFields form={form}>
+        <DateField
+          label={t`Due date`}
+          hint={hint}
+          {...form.field('dueDate')}
+          value={form.values.dueDate ?? subject.dueDate}
+          onSubmit={form.submit}
+        />
+      </FormFields>
+      <Failure reason={form.failure} />
       <Stack gap="sm">
-        <Button label={t`Save`} onPress={savePicked} />
+        <Button label={t`Save`} busy={form.busy} onPress={form.submit} />
         {subject.dueDateEdited && (
           <Button
             variant="quiet"

@@ -1,9 +1,6 @@
 import type { Edit, TextRule } from '@tidy/domain';
-import { useRef, type ReactElement } from 'react';
-import type { TextInputInstance } from 'react-native';
-import { useDraft } from '@/data/drafts';
-import { Button, characterCount, Sheet, textError, TextField } from '@/ui';
-import { useChange } from './use-change';
+import type { ReactElement } from 'react';
+import { FormSheet, submitsOnEnter, TextField } from '@/ui';
 import { useEditForm } from './use-edit-form';
 
 interface NameSheetProps {
@@ -24,34 +21,25 @@ interface NameSheetProps {
 /** Asks for one line of text: the name of something new, or a new name. */
 export function NameSheet(props: NameSheetProps): ReactElement {
   const { title, label, submitLabel, rule, refusal, toEdits, confirmation, onClose } = props;
-  const change = useChange();
-  const field = useRef<TextInputInstance>(null);
-  const [text, setText, discard] = useDraft(props.draftName, props.initial);
-
-  const problem = refusal ?? textError(rule, text);
-  const { refused, failure, submit } = useEditForm({
-    problem,
-    save: () => change(toEdits(text), confirmation(text.trim())),
-    onSaved() {
-      discard();
-      onClose();
-    },
+  const form = useEditForm({
+    draft: props.draftName,
+    stored: { text: props.initial ?? '' },
+    rules: { text: rule },
+    check: () => ({ text: refusal }),
+    toEdits: ({ text }, changed) => (changed ? toEdits(text) : []),
+    confirmation: ({ text }) => confirmation(text.trim()),
+    onSent: onClose,
   });
 
   return (
-    <Sheet title={title} onClose={onClose} onShow={() => field.current?.focus()}>
-      <TextField
-        ref={field}
-        label={label}
-        value={text}
-        onChangeText={setText}
-        error={(refused || text.trim() !== '' ? problem : undefined) ?? failure}
-        count={characterCount(rule, text)}
-        enterKeyHint="done"
-        submitBehavior="submit"
-        onSubmitEditing={submit}
-      />
-      <Button label={submitLabel} onPress={submit} />
-    </Sheet>
+    <FormSheet
+      form={form}
+      title={title}
+      submitLabel={submitLabel}
+      onClose={onClose}
+      onShow={() => form.focus('text')}
+    >
+      <TextField label={label} {...form.text('text')} {...submitsOnEnter(form)} />
+    </FormSheet>
   );
 }

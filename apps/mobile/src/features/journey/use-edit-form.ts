@@ -1,37 +1,28 @@
-import { useState } from 'react';
-import { notSavedMessage } from './use-change';
+import type { Edit } from '@tidy/domain';
+import { mayMake, NotAllowedError, useRole } from '@/data/journey';
+import { useForm, type Form, type FormOptions } from '@/data/use-form';
+import { notAllowedMessage, notSavedMessage, useChange } from './use-change';
 
-interface EditFormNeeds {
-  /** What keeps the form from being saved as it stands. */
-  problem: string | undefined;
-  /** Gives whether it was saved. */
-  save: () => Promise<boolean>;
-  onSaved: () => void;
+interface EditFormOptions<Values> extends Omit<FormOptions<Values>, 'send' | 'explain'> {
+  /** With no edits, the form closes without a word. */
+  toEdits: (values: Values, changed: boolean) => Edit[];
+  confirmation: (values: Values) => string;
 }
 
-interface EditForm {
-  /** The last try met a problem, so even an untouched field may show its own. */
-  refused: boolean;
-  /** Shown in the sheet, since a toast would lie beneath it. */
-  failure: string | undefined;
-  submit: () => void;
-}
-
-/** A sheet's form that edits the journey. It saves once, however often it is submitted. */
-export function useEditForm({ problem, save, onSaved }: EditFormNeeds): EditForm {
-  const [attempt, setAttempt] = useState<'none' | 'refused' | 'saving' | 'failed'>('none');
-
-  async function submit(): Promise<void> {
-    if (attempt === 'saving') return;
-    if (problem) return setAttempt('refused');
-    setAttempt('saving');
-    if (await save()) onSaved();
-    else setAttempt('failed');
-  }
-
-  return {
-    refused: attempt === 'refused',
-    failure: attempt === 'failed' ? notSavedMessage() : undefined,
-    submit: () => void submit(),
-  };
+/** A form that edits the journey, and confirms that with Undo in a toast. */
+export function useEditForm<Values extends object>(options: EditFormOptions<Values>): Form<Values> {
+  const change = useChange();
+  const role = useRole();
+  return useForm({
+    ...options,
+    async send({ values, changes }) {
+      const edits = options.toEdits(values, Object.keys(changes).length > 0);
+      if (edits.length === 0) return;
+      // The role may have changed while the form was open.
+      if (!mayMake(role, edits)) throw new NotAllowedError();
+      if (!(await change(edits, options.confirmation(values)))) throw new Error('Not stored.');
+    },
+    explain: (error) =>
+      error instanceof NotAllowedError ? notAllowedMessage() : notSavedMessage(),
+  });
 }

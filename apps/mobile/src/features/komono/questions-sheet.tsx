@@ -1,19 +1,21 @@
 import { msg, plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
-import { KOMONO_TOPICS } from '@tidy/domain';
+import { KOMONO_TOPICS, type Journey } from '@tidy/domain';
 import {
   changeKomono,
   komonoChanges,
   saveKomonoAnswers,
   type KomonoChanges,
 } from '@tidy/domain/komono';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useJourney } from '@/data/journey';
 import { useQueuedPhotos } from '@/data/photos';
-import { useChange } from '@/features/journey';
-import { Button, Inline, Sheet, Stack, Text } from '@/ui';
+import { useEditForm } from '@/features/journey';
+import { FormSheet, Inline, Stack, Text } from '@/ui';
 import { Chips } from '@/ui/choices';
+
+type KomonoAnswers = NonNullable<Journey['komonoAnswers']>;
 
 const questions = {
   children: msg`Children at home?`,
@@ -27,19 +29,25 @@ const questions = {
 export function QuestionsSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useLingui();
   const journey = useJourney();
-  const change = useChange();
-  const [answers, setAnswers] = useState(journey.komonoAnswers ?? {});
   const withUnsentPhotos = useQueuedPhotos().flatMap(({ itemId }) => itemId ?? []);
-  const changes = komonoChanges(journey, answers, withUnsentPhotos);
-
-  function save() {
-    const edits = changeKomono(journey, changes, new Date());
-    onClose();
-    void change([...saveKomonoAnswers(journey, answers), ...edits], t`Komono now fits your home`);
-  }
+  const changesFor = (answers: KomonoAnswers) => komonoChanges(journey, answers, withUnsentPhotos);
+  const form = useEditForm<KomonoAnswers>({
+    stored: journey.komonoAnswers ?? {},
+    toEdits: (answers) => [
+      ...saveKomonoAnswers(journey, answers),
+      ...changeKomono(journey, changesFor(answers), new Date()),
+    ],
+    confirmation: () => t`Komono now fits your home`,
+    onSent: onClose,
+  });
 
   return (
-    <Sheet title={t`Make komono fit your home`} onClose={onClose}>
+    <FormSheet
+      form={form}
+      submitLabel={t`Update my list`}
+      title={t`Make komono fit your home`}
+      onClose={onClose}
+    >
       <Text color="soft">{t`Answer any you like. Items you have worked on stay as they are.`}</Text>
       <Stack gap="xs">
         {KOMONO_TOPICS.map((topic) => (
@@ -51,15 +59,13 @@ export function QuestionsSheet({ onClose }: { onClose: () => void }): ReactEleme
                 { value: true, label: t`Yes` },
                 { value: false, label: t`No` },
               ]}
-              value={answers[topic]}
-              onChange={(answer) => setAnswers({ ...answers, [topic]: answer })}
+              {...form.field(topic)}
             />
           </Inline>
         ))}
       </Stack>
-      <Outcome {...changes} />
-      <Button label={t`Update my list`} onPress={save} />
-    </Sheet>
+      <Outcome {...changesFor(form.values)} />
+    </FormSheet>
   );
 }
 

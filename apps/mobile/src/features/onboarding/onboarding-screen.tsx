@@ -1,14 +1,12 @@
 import { useLingui } from '@lingui/react/macro';
 import { cleanText, EVERY_WEEKDAY, textRules } from '@tidy/domain';
 import { settledChoice, type PlanChoice } from '@tidy/domain/planner';
-import { useRef, useState, type ReactElement } from 'react';
-import type { TextInputInstance } from 'react-native';
-import { useDraft, useJsonDraft } from '@/data/drafts';
+import { useState, type ReactElement } from 'react';
 import { offerPushesNext } from '@/data/offer-pushes-next';
-import { useRequest } from '@/data/request';
 import { earlierOutset } from '@/data/restore/earlier-journey';
 import { beginJourney, useUser } from '@/data/session';
 import { useToday } from '@/data/today';
+import { useForm } from '@/data/use-form';
 import { DeleteAccountSheet, GoalField, NameField } from '@/features/account';
 import { PaceFields } from '@/features/plan';
 import { SignOutButton } from '@/features/sign-in';
@@ -17,14 +15,16 @@ import {
   DateField,
   dayError,
   Failure,
+  FormFields,
   Header,
   Inline,
   Notice,
+  RowGroup,
   Screen,
   Stack,
   Text,
-  textError,
 } from '@/ui';
+import { SwitchRow } from '@/ui/switch-row';
 import { DueDatePreview } from './due-date-preview';
 import { startingDates } from './starting-dates';
 
@@ -34,60 +34,52 @@ export function OnboardingScreen(): ReactElement {
   const { t } = useLingui();
   const { id, email } = useUser();
   const today = useToday();
-  const request = useRequest();
-  const nameField = useRef<TextInputInstance>(null);
-  const goalField = useRef<TextInputInstance>(null);
   const [earlier] = useState(() => earlierOutset(id));
-  const [name, setName] = useDraft('onboarding.name', earlier?.user.displayName ?? '');
-  const [goal, setGoal] = useDraft('onboarding.goal', earlier?.user.idealLifeGoal ?? '');
-  // A goal that outlives a restart must not come back without its privacy.
-  const [audience, setAudience] = useDraft(
-    'onboarding.audience',
-    earlier?.user.goalsPrivate ? 'private' : 'members',
-  );
-  const [startDate, setStartDate] = useDraft('onboarding.start', earlier?.startDate ?? today);
-  const [choice, setChoice] = useJsonDraft('onboarding.plan', WEEK_EACH);
-  const [tried, setTried] = useState(false);
   const [deleting, setDeleting] = useState(false);
-
-  const goalsPrivate = audience === 'private';
-  const nameError = textError(textRules.displayName, name);
-  const goalError = textError(textRules.idealLifeGoal, goal);
-  const dateError = dayError(startDate);
   // A plan that is still on this device goes back in with the rest of the work.
-  const plans = !dateError && !earlier?.hasPlan;
-  const { problem, categories } = plans ? startingDates(startDate, choice, today) : {};
-
-  function begin(): void {
-    setTried(true);
-    if (nameError) nameField.current?.focus();
-    else if (goalError) goalField.current?.focus();
-    else if (!dateError && !problem) {
-      const displayName = cleanText(textRules.displayName, name);
-      const idealLifeGoal = goal.trim();
-      request.run(async () => {
-        await offerPushesNext(id);
-        await beginJourney({
-          displayName,
-          startDate,
-          goalsPrivate,
-          ...(plans && choice.pace !== 'weekEach' && settledChoice(choice)),
-          ...(idealLifeGoal && { idealLifeGoal }),
-        });
+  const plansFrom = (startDate: string): boolean => !dayError(startDate) && !earlier?.hasPlan;
+  const datesOf = ({ startDate, choice }: { startDate: string; choice: PlanChoice }) =>
+    plansFrom(startDate) ? startingDates(startDate, choice, today) : undefined;
+  const form = useForm({
+    draft: 'onboarding',
+    stored: {
+      displayName: earlier?.user.displayName ?? '',
+      idealLifeGoal: earlier?.user.idealLifeGoal ?? '',
+      goalsPrivate: earlier?.user.goalsPrivate ?? false,
+      startDate: earlier?.startDate ?? today,
+      choice: WEEK_EACH,
+    },
+    rules: { displayName: textRules.displayName, idealLifeGoal: textRules.idealLifeGoal },
+    check: (values) => ({
+      startDate: dayError(values.startDate),
+      choice: datesOf(values)?.problem && t`Check your pace first.`,
+    }),
+    async send({ values: { startDate, goalsPrivate, choice, ...typed } }) {
+      const idealLifeGoal = typed.idealLifeGoal.trim();
+      await offerPushesNext(id);
+      await beginJourney({
+        displayName: cleanText(textRules.displayName, typed.displayName),
+        startDate,
+        goalsPrivate,
+        ...(plansFrom(startDate) && choice.pace !== 'weekEach' && settledChoice(choice)),
+        ...(idealLifeGoal && { idealLifeGoal }),
       });
-    }
-  }
+    },
+  });
+  const { startDate, choice, goalsPrivate } = form.values;
+  const plans = plansFrom(startDate);
+  const { problem, categories } = datesOf(form.values) ?? {};
 
   return (
     <Screen
       title={t`Plan your journey`}
       footer={
         <>
-          <Failure reason={request.failure} />
+          <Failure reason={form.failure} />
           {/* On a small phone the date field may lie out of view. */}
-          {tried && dateError && <Notice tone="danger" title={t`Check the start date first.`} />}
-          {tried && problem && <Notice tone="danger" title={t`Check your pace first.`} />}
-          <Button label={t`Start my journey`} busy={request.busy} onPress={begin} />
+          <Failure reason={form.field('startDate').error && t`Check the start date first.`} />
+          <Failure reason={form.field('choice').error} />
+          <Button label={t`Start my journey`} busy={form.busy} onPress={form.submit} />
         </>
       }
     >
@@ -103,45 +95,46 @@ export function OnboardingScreen(): ReactElement {
             body={t`The server no longer has your journey. Start it again, and your ticks, notes and photos go back in.`}
           />
         )}
-        <NameField
-          ref={nameField}
-          error={tried ? nameError : undefined}
-          value={name}
-          onChangeText={setName}
-          enterKeyHint="done"
-          submitBehavior="blurAndSubmit"
-        />
-        <DateField
-          label={t`Start date`}
-          hint={t`Already begun? Pick a day in the past.`}
-          error={dateError}
-          value={startDate}
-          onChange={setStartDate}
-        />
-        {plans && (
-          <PaceFields
-            choice={choice}
-            problem={problem}
-            from={startDate > today ? startDate : today}
-            onChange={(change) => setChoice({ ...choice, ...change })}
+        <FormFields form={form}>
+          <NameField
+            {...form.text('displayName')}
+            enterKeyHint="done"
+            submitBehavior="blurAndSubmit"
           />
-        )}
-        {categories && (
-          <DueDatePreview categories={categories} pace={choice.pace} startDate={startDate} />
-        )}
-        <GoalField
-          ref={goalField}
-          label={t`Your ideal life (optional)`}
-          placeholder={t`Slow breakfasts at a clear table, and friends who can drop by`}
-          error={goalError}
-          value={goal}
-          onChangeText={setGoal}
-          privacy={{
-            label: t`Keep my goal private`,
-            on: goalsPrivate,
-            onChange: (on) => setAudience(on ? 'private' : 'members'),
-          }}
-        />
+          <DateField
+            label={t`Start date`}
+            hint={t`Already begun? Pick a day in the past.`}
+            {...form.field('startDate')}
+            error={dayError(startDate)}
+          />
+          {plans && (
+            <PaceFields
+              choice={choice}
+              problem={problem}
+              from={startDate > today ? startDate : today}
+              onChange={(change) => form.change({ choice: { ...choice, ...change } })}
+            />
+          )}
+          {categories && (
+            <DueDatePreview categories={categories} pace={choice.pace} startDate={startDate} />
+          )}
+          <GoalField
+            label={t`Your ideal life (optional)`}
+            placeholder={t`Slow breakfasts at a clear table, and friends who can drop by`}
+            goalsPrivate={goalsPrivate}
+            {...form.text('idealLifeGoal')}
+          >
+            <RowGroup>
+              <SwitchRow
+                icon="lock"
+                label={t`Keep my goal private`}
+                on={goalsPrivate}
+                repeats={false}
+                onChange={(on) => form.change({ goalsPrivate: on })}
+              />
+            </RowGroup>
+          </GoalField>
+        </FormFields>
         <Stack gap="xs" centered>
           <Text variant="small" color="soft" centered>{t`Signed in as ${email}`}</Text>
           <Inline centered>

@@ -52,9 +52,19 @@ export function PhotoPager<Photo>(props: PhotoPagerProps<Photo>): ReactElement {
         {notes}
         {count > 1 && (
           <Inline centered>
-            <IconButton label={t`Previous photo`} icon="chevron-left" onPress={() => step(-1)} />
+            <IconButton
+              label={t`Previous photo`}
+              icon="chevron-left"
+              repeats
+              onPress={() => step(-1)}
+            />
             <Text variant="small" color="soft">{t`${number} of ${count}`}</Text>
-            <IconButton label={t`Next photo`} icon="chevron-right" onPress={() => step(1)} />
+            <IconButton
+              label={t`Next photo`}
+              icon="chevron-right"
+              repeats
+              onPress={() => step(1)}
+            />
           </Inline>
         )}
       </View>

@@ -1,14 +1,14 @@
 import { useLingui } from '@lingui/react/macro';
 import type { Comment } from '@tidy/api';
-import { textProblem, textRules } from '@tidy/domain';
+import { textRules } from '@tidy/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDraft, useJsonDraft } from '@/data/drafts';
 import { useOffline, useRemoteClient } from '@/data/remote';
-import { useRequest } from '@/data/request';
-import { communityFailure } from '@/features/community';
+import { useForm } from '@/data/use-form';
 import { newId } from '@/platform/ids';
-import { Button, characterCount, size, space, textError, TextField } from '@/ui';
+import { Button, FormFields, size, space, TextField } from '@/ui';
+import { EarlierTryArrived, sendingFailure } from './earlier-try';
+import { EarlierTrySheet } from './earlier-try-sheet';
 import { useAfterRules } from './rules-sheet';
 
 interface CommentFormProps {
@@ -20,50 +20,51 @@ export function CommentForm({ postId, onSent }: CommentFormProps): ReactElement 
   const { t } = useLingui();
   const { api } = useRemoteClient();
   const offline = useOffline();
-  const request = useRequest(communityFailure);
-  const [text, setText, discardText] = useDraft(`comment.${postId}`);
-  const [tried, setTried, discardTry] = useJsonDraft<{ id: string; text: string } | null>(
-    `comment-try.${postId}`,
-    null,
-  );
-  const problem = textProblem(textRules.comment, text);
-  const { failure } = request;
+  const form = useForm({
+    draft: `comment.${postId}`,
+    stored: { text: '' },
+    rules: { text: textRules.comment },
+    async send({ values: { text }, attempt }) {
+      // Every try goes under one id, and the server answers with the first that arrived.
+      const tried = attempt<{ id: string }>().read();
+      const body = { id: tried?.id ?? newId(), text };
+      attempt().write({ id: body.id });
+      const comment = await api('POST /api/posts/:id/comments', { params: { id: postId }, body });
+      onSent(comment);
+      if (tried && comment.text !== text) throw new EarlierTryArrived(comment.id);
+    },
+    explain: sendingFailure,
+  });
+  const { failure } = form;
+  const field = form.text('text');
 
-  async function send(): Promise<void> {
-    // The same words go under the same id, so sending them again never doubles them.
-    const body = tried?.text === text ? tried : { id: newId(), text };
-    setTried(body);
-    const comment = await api('POST /api/posts/:id/comments', { params: { id: postId }, body });
-    discardText();
-    discardTry();
-    onSent(comment);
-  }
-
-  const [start, rulesSheet] = useAfterRules(() => request.run(send));
+  const [start, rulesSheet] = useAfterRules(form.submit);
   return (
     <>
-      <TextField
-        multiline
-        label={t`Add a comment`}
-        readOnly={request.busy}
-        error={problem === 'blank' ? undefined : (textError(textRules.comment, text) ?? failure)}
-        count={characterCount(textRules.comment, text)}
-        value={text}
-        onChangeText={setText}
-        style={styles.input}
-      />
-      {text !== '' && (
+      <FormFields form={form}>
+        <TextField
+          multiline
+          label={t`Add a comment`}
+          {...field}
+          error={field.error ?? failure}
+          // Emptying the field gives that comment up, and what is typed next is another.
+          onChangeText={(text) => (text === '' ? form.discard() : form.change({ text }))}
+          style={styles.input}
+        />
+      </FormFields>
+      {form.changed && (
         <View style={styles.send}>
           <Button
             icon="send"
             label={failure ? t`Retry` : t`Send`}
-            disabled={problem !== null || offline}
-            busy={request.busy}
+            disabled={!form.valid || offline}
+            busy={form.busy}
             onPress={start}
           />
         </View>
       )}
       {rulesSheet}
+      <EarlierTrySheet kind="comment" form={form} />
     </>
   );
 }

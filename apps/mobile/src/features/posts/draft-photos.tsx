@@ -24,6 +24,8 @@ export interface DraftPhoto {
 interface DraftPhotosProps {
   photos: readonly DraftPhoto[];
   onChange: (photos: readonly DraftPhoto[]) => void;
+  /** Called when a photo has been prepared, by which time the others may have changed. */
+  onAdd: (photo: DraftPhoto) => void;
   preparing: boolean;
   onPreparing: (preparing: boolean) => void;
 }
@@ -31,6 +33,7 @@ interface DraftPhotosProps {
 export function DraftPhotos({
   photos,
   onChange,
+  onAdd,
   preparing,
   onPreparing,
 }: DraftPhotosProps): ReactElement {
@@ -42,16 +45,12 @@ export function DraftPhotos({
   const close = (): void => setSheet(undefined);
 
   async function add(images: readonly ChosenImage[]): Promise<void> {
-    let all = photos;
     onPreparing(true);
     setProblem(images.length > room ? explainProblem('no_room') : undefined);
     for (const chosen of images.slice(0, room)) {
       const stored = await storeImage(files, chosen);
       if (typeof stored === 'string') setProblem(stored);
-      else {
-        all = [...all, { id: stored.id, phase: null }];
-        onChange(all);
-      }
+      else onAdd({ id: stored.id, phase: null });
     }
     onPreparing(false);
     images.forEach(releaseImage);

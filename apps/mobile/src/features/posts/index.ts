@@ -5,3 +5,4 @@ export { PostScreen } from './post-screen';
 export type { OutgoingPhoto } from './send-post';
 export { SuspendedNotice } from './suspended-notice';
 export { photoRows } from './photo-rows';
+export { usePostForm } from './use-post-form';

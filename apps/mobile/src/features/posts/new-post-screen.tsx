@@ -1,48 +1,53 @@
 import { useLingui } from '@lingui/react/macro';
 import {
   CATEGORY_KINDS,
-  isEmptyPost,
-  textRules,
+  MAX_PHOTOS_PER_POST,
   type CategoryKind,
   type PostType,
 } from '@tidy/domain';
+import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { POST_PHOTOS_DRAFT, useJsonDraft } from '@/data/drafts';
 import { readImage, useDevicePhotos } from '@/data/photos';
+import { useIdleDraftName } from '@/data/use-form-draft';
 import { categoryName } from '@/features/journey';
-import { characterCount, goBack, Screen, Section, Text, textError, TextField, TopBar } from '@/ui';
+import { FormFields, goBack, Screen, Section, Text, TextField, TopBar } from '@/ui';
 import { Chips, Segmented } from '@/ui/choices';
 import { DraftPhotos, type DraftPhoto } from './draft-photos';
 import { PostButton } from './post-button';
 import type { OutgoingPhoto } from './send-post';
 import { SuspendedNotice } from './suspended-notice';
+import { usePostForm } from './use-post-form';
 
-interface Words {
+interface NewPost {
   type: PostType;
   text: string;
   categoryKind: CategoryKind | null;
+  photos: readonly DraftPhoto[];
 }
-
-const BLANK: Words = { type: 'progress', text: '', categoryKind: null };
 
 export function NewPostScreen(): ReactElement {
   const { t } = useLingui();
   const { files } = useDevicePhotos();
-  const [words, setWords, discardWords] = useJsonDraft('post', BLANK);
-  const [photos, setPhotos, discardPhotos] = useJsonDraft<readonly DraftPhoto[]>(
-    POST_PHOTOS_DRAFT,
-    [],
-  );
+  const asked = useLocalSearchParams<{ type?: string }>().type;
   const [preparing, setPreparing] = useState(false);
-  const { type, text, categoryKind } = words;
-  const error = textError(textRules.postText, text);
-  const question = type === 'question';
 
   const outgoing = ({ id, phase }: DraftPhoto): OutgoingPhoto => ({
     id,
     phase,
     jpeg: () => readImage(files, id, 'full'),
   });
+  const form = usePostForm<NewPost>({
+    draft: useIdleDraftName('post'),
+    stored: {
+      type: asked === 'question' ? asked : 'progress',
+      text: '',
+      categoryKind: null,
+      photos: [],
+    },
+    toPost: (values) => ({ ...values, photos: values.photos.map(outgoing) }),
+    ready: !preparing,
+  });
+  const question = form.values.type === 'question';
 
   return (
     <Screen
@@ -52,57 +57,49 @@ export function NewPostScreen(): ReactElement {
           <Text variant="heading" level={1}>{t`New post`}</Text>
         </TopBar>
       }
-      footer={
-        <PostButton
-          draft="post"
-          post={{ ...words, photos: photos.map(outgoing) }}
-          ready={!preparing && error === undefined && !isEmptyPost(type, text, photos.length)}
-          onPosted={() => {
-            discardWords();
-            discardPhotos();
-          }}
-        />
-      }
+      footer={<PostButton form={form} />}
     >
       <SuspendedNotice />
-      <Segmented<PostType>
-        label={t`Kind of post`}
-        options={[
-          { value: 'progress', label: t`Progress` },
-          { value: 'question', label: t`Question` },
-        ]}
-        value={type}
-        onChange={(next) => setWords({ ...words, type: next })}
-      />
-      <TextField
-        multiline
-        label={question ? t`Your question` : t`A few words`}
-        placeholder={
-          question ? t`What would you like help with?` : t`What changed, and how it feels`
-        }
-        hint={question ? t`A question needs words.` : t`Words, a photo, or both.`}
-        error={error}
-        count={characterCount(textRules.postText, text)}
-        value={text}
-        onChangeText={(next) => setWords({ ...words, text: next })}
-      />
-      <DraftPhotos
-        photos={photos}
-        onChange={setPhotos}
-        preparing={preparing}
-        onPreparing={setPreparing}
-      />
-      <Section title={t`Category`} gap="xs">
-        <Chips
-          label={t`Category`}
-          options={[null, ...CATEGORY_KINDS].map((value) => ({
-            value,
-            label: value ? categoryName(value) : t`None`,
-          }))}
-          value={categoryKind}
-          onChange={(next) => setWords({ ...words, categoryKind: next })}
+      <FormFields form={form}>
+        <Segmented<PostType>
+          label={t`Kind of post`}
+          options={[
+            { value: 'progress', label: t`Progress` },
+            { value: 'question', label: t`Question` },
+          ]}
+          {...form.field('type')}
         />
-      </Section>
+        <TextField
+          multiline
+          label={question ? t`Your question` : t`A few words`}
+          placeholder={
+            question ? t`What would you like help with?` : t`What changed, and how it feels`
+          }
+          hint={question ? t`A question needs words.` : t`Words, a photo, or both.`}
+          {...form.text('text')}
+        />
+        <DraftPhotos
+          photos={form.values.photos}
+          onChange={(photos) => form.change({ photos })}
+          onAdd={(photo) =>
+            form.change(({ photos }) => ({
+              photos: [...photos, photo].slice(0, MAX_PHOTOS_PER_POST),
+            }))
+          }
+          preparing={preparing}
+          onPreparing={setPreparing}
+        />
+        <Section title={t`Category`} gap="xs">
+          <Chips
+            label={t`Category`}
+            options={[null, ...CATEGORY_KINDS].map((value) => ({
+              value,
+              label: value ? categoryName(value) : t`None`,
+            }))}
+            {...form.field('categoryKind')}
+          />
+        </Section>
+      </FormFields>
     </Screen>
   );
 }

@@ -1,8 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useRequest } from '@/data/request';
 import { changeUser, useUser } from '@/data/session';
+import { useForm } from '@/data/use-form';
 import { communityFailure } from '@/features/community';
 import { Button, Failure, Row, RowGroup, Sheet, Text } from '@/ui';
 
@@ -18,13 +18,16 @@ export function useAfterRules(write: () => void): [start: () => void, sheet: Rea
 
 function RulesSheet({ onAccepted, onClose }: { onAccepted: () => void; onClose: () => void }) {
   const { t } = useLingui();
-  const request = useRequest(communityFailure);
-
-  async function accept(): Promise<void> {
-    await changeUser({ rulesAccepted: true });
-    onClose();
-    onAccepted();
-  }
+  const form = useForm({
+    stored: {},
+    send: () => changeUser({ rulesAccepted: true }),
+    // Whoever closed the sheet meanwhile has gone back to writing, so nothing is posted then.
+    onSent() {
+      onClose();
+      onAccepted();
+    },
+    explain: communityFailure,
+  });
 
   function readRules(): void {
     onClose();
@@ -53,8 +56,8 @@ function RulesSheet({ onAccepted, onClose }: { onAccepted: () => void; onClose: 
         />
       </RowGroup>
       <Button label={t`Read the community rules`} variant="quiet" onPress={readRules} />
-      <Failure reason={request.failure} />
-      <Button label={t`Agree and post`} busy={request.busy} onPress={() => request.run(accept)} />
+      <Failure reason={form.failure} />
+      <Button label={t`Agree and post`} busy={form.busy} onPress={form.submit} />
     </Sheet>
   );
 }

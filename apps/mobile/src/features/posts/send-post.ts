@@ -3,6 +3,7 @@ import type { CategoryKind, PhotoPhase, PostType } from '@tidy/domain';
 import type { StoredJson } from '@/data/stored-json';
 import type { Bytes } from '@/platform/file-store';
 import { newId } from '@/platform/ids';
+import { EarlierTryArrived } from './earlier-try';
 
 export interface OutgoingPhoto {
   readonly id: string;
@@ -23,7 +24,7 @@ export interface OutgoingPost {
 }
 
 /** The last try, which may have reached the server without its reply reaching us. */
-export interface Attempt {
+interface Attempt {
   readonly content: string;
   readonly id: string;
   readonly photoIds: string[];
@@ -41,20 +42,21 @@ async function wasPosted(api: Api, { id }: Attempt): Promise<boolean> {
 }
 
 /**
- * Trying again uses the same ids, so it never doubles. Gives null, and sends nothing, when the
- * post was changed after a try that turns out to have arrived.
+ * Trying again uses the same ids, so it never doubles. Sends nothing, and throws
+ * `EarlierTryArrived`, when the post was changed after a try that turns out to have arrived.
  */
 export async function sendPost(
   api: Api,
   stored: StoredJson<Attempt>,
   post: OutgoingPost,
-): Promise<Post | null> {
+): Promise<Post> {
   const { photos, ...words } = post;
   const content = JSON.stringify(post);
+  // A covered photo is taken from the screen, which the user may leave during the uploads.
+  const jpegs = await Promise.all(photos.map(async ({ jpeg }) => jpeg?.()));
   const earlier = stored.read();
   if (earlier && earlier.content !== content && (await wasPosted(api, earlier))) {
-    stored.write(null);
-    return null;
+    throw new EarlierTryArrived(earlier.id);
   }
   const attempt =
     earlier?.content === content
@@ -67,13 +69,13 @@ export async function sendPost(
         };
   stored.write(attempt);
 
-  for (const [nth, { phase, jpeg, copyOf }] of photos.entries()) {
-    const id = attempt.photoIds[nth];
+  for (const [nth, { phase, copyOf }] of photos.entries()) {
+    const [id, jpeg] = [attempt.photoIds[nth], jpegs[nth]];
     if (!id || !jpeg || nth < attempt.uploaded) continue;
     const { url } = await api('POST /api/uploads', {
       body: { id, purpose: 'post', phase, copyOf },
     });
-    await sendImage(url, await jpeg());
+    await sendImage(url, jpeg);
     stored.write({ ...attempt, uploaded: nth + 1 });
   }
 

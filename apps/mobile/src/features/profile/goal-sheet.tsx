@@ -1,13 +1,13 @@
 import { useLingui } from '@lingui/react/macro';
 import type { Goal } from '@tidy/api';
 import { cleanText, textRules } from '@tidy/domain';
-import { useRef, useState, type ReactElement } from 'react';
-import type { TextInputInstance } from 'react-native';
-import { useDraft } from '@/data/drafts';
-import { useRequest } from '@/data/request';
-import { communityFailure } from '@/features/community';
-import { newId } from '@/platform/ids';
-import { Button, characterCount, Sheet, textError, TextField } from '@/ui';
+import type { ReactElement } from 'react';
+import { useUser } from '@/data/session';
+import { useForm } from '@/data/use-form';
+import { useRetryId } from '@/data/use-retry-id';
+import { goalsAudience } from '@/features/account';
+import { FormSheet, submitsOnEnter, TextField } from '@/ui';
+import { profileFailure, requireSameAudience } from './same-audience';
 import { useGoalActions } from './use-goal-actions';
 
 interface GoalSheetProps {
@@ -19,44 +19,39 @@ interface GoalSheetProps {
 export function GoalSheet({ goal, onClose }: GoalSheetProps): ReactElement {
   const { t } = useLingui();
   const goals = useGoalActions();
-  const request = useRequest(communityFailure);
-  const field = useRef<TextInputInstance>(null);
-  const [id] = useState(newId);
-  const [typed, setTyped, discard] = useDraft(`goal.${goal?.id ?? 'new'}`, goal?.text);
-  const [tried, setTried] = useState(false);
-  const problem = textError(textRules.goal, typed);
-  const { failure } = request;
-
-  function submit(): void {
-    setTried(true);
-    if (problem) return;
-    const text = cleanText(textRules.goal, typed);
-    request.run(async () => {
-      await (goal ? goals.reword(goal, text) : goals.add({ id, text, achieved: false }));
-      discard();
-      onClose();
-    });
-  }
+  const { goalsPrivate } = useUser();
+  const idFor = useRetryId();
+  const form = useForm({
+    draft: `goal.${goal?.id ?? 'new'}`,
+    stored: { text: goal?.text ?? '' },
+    rules: { text: textRules.goal },
+    async send(submission) {
+      const { changes } = submission;
+      if (changes.text === undefined) return;
+      const text = cleanText(textRules.goal, changes.text);
+      await requireSameAudience();
+      if (goal) return goals.reword(goal, text);
+      return goals.add({ id: idFor(submission), text, achieved: false });
+    },
+    onSent: onClose,
+    explain: profileFailure,
+  });
 
   return (
-    <Sheet
+    <FormSheet
+      form={form}
       title={goal ? t`Edit goal` : t`Add a goal`}
+      submitLabel={goal ? t`Save` : t`Add`}
       onClose={onClose}
-      onShow={() => field.current?.focus()}
+      onShow={() => form.focus('text')}
     >
       <TextField
-        ref={field}
         label={t`Goal`}
+        hint={goalsAudience(goalsPrivate)}
         placeholder={t`Have friends over without a rush to clear up`}
-        value={typed}
-        onChangeText={setTyped}
-        error={(tried || typed.trim() !== '' ? problem : undefined) ?? failure}
-        count={characterCount(textRules.goal, typed)}
-        enterKeyHint="done"
-        submitBehavior="submit"
-        onSubmitEditing={submit}
+        {...form.text('text')}
+        {...submitsOnEnter(form)}
       />
-      <Button label={goal ? t`Save` : t`Add`} busy={request.busy} onPress={submit} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useOffline } from '@/data/remote';
 import { Checkbox, IconButton, Menu, Row, RowGroup, space, Text } from '@/ui';
 import { GoalSheet } from './goal-sheet';
-import { useGoalActions } from './use-goal-actions';
+import { useGoalActions, useGoalTick } from './use-goal-actions';
 
 type Open = { sheet: 'menu'; goal: Goal } | { sheet: 'words'; goal?: Goal };
 
@@ -24,29 +24,9 @@ export function OwnGoals({ goals }: { goals: readonly Goal[] }): ReactElement {
   return (
     <>
       <RowGroup>
-        {goals.map((goal) => {
-          const { id, text: title, achieved } = goal;
-          return (
-            <View key={id} style={styles.row}>
-              <Checkbox
-                label={title}
-                checked={achieved}
-                disabled={offline}
-                onChange={(on) => actions.tick(goal, on)}
-              />
-              <Text color={achieved ? 'soft' : 'ink'} style={styles.words}>
-                {title}
-              </Text>
-              <IconButton
-                label={t`Options for ${title}`}
-                icon="ellipsis"
-                color="soft"
-                disabled={offline}
-                onPress={() => setOpen({ sheet: 'menu', goal })}
-              />
-            </View>
-          );
-        })}
+        {goals.map((goal) => (
+          <GoalRow key={goal.id} goal={goal} onOptions={() => setOpen({ sheet: 'menu', goal })} />
+        ))}
         {obstacle ? (
           <Row icon="info" color="soft" label={obstacle} />
         ) : (
@@ -58,7 +38,12 @@ export function OwnGoals({ goals }: { goals: readonly Goal[] }): ReactElement {
           />
         )}
       </RowGroup>
-      {open?.sheet === 'words' && <GoalSheet goal={open.goal} onClose={close} />}
+      {open?.sheet === 'words' && (
+        <GoalSheet
+          goal={goals.find(({ id }) => id === open.goal?.id) ?? open.goal}
+          onClose={close}
+        />
+      )}
       {open?.sheet === 'menu' && (
         <Menu
           title={open.goal.text}
@@ -75,6 +60,32 @@ export function OwnGoals({ goals }: { goals: readonly Goal[] }): ReactElement {
         />
       )}
     </>
+  );
+}
+
+function GoalRow({ goal, onOptions }: { goal: Goal; onOptions: () => void }) {
+  const { t } = useLingui();
+  const offline = useOffline();
+  const [{ text: title, achieved }, change] = useGoalTick(goal);
+  return (
+    <View style={styles.row}>
+      <Checkbox
+        label={title}
+        checked={achieved}
+        disabled={offline}
+        onChange={(on) => change({ achieved: on })}
+      />
+      <Text color={achieved ? 'soft' : 'ink'} style={styles.words}>
+        {title}
+      </Text>
+      <IconButton
+        label={t`Options for ${title}`}
+        icon="ellipsis"
+        color="soft"
+        disabled={offline}
+        onPress={onOptions}
+      />
+    </View>
   );
 }
 

@@ -5,8 +5,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useJourney } from '@/data/journey';
 import { useRemote } from '@/data/remote';
-import { useUser } from '@/data/session';
 import { useToday } from '@/data/today';
+import { useFreshUser } from '@/data/use-fresh-user';
 import { Skeleton } from '@/features/community';
 import { AlbumRow } from '@/features/farewell';
 import { LookingBack } from '@/features/looking-back';
@@ -21,7 +21,7 @@ import { OwnGoals } from './own-goals';
 /** Only the counts, the goals and the posts need the server. */
 export function OwnProfile({ heading }: { heading: ReactNode }): ReactElement {
   const { t } = useLingui();
-  const user = useUser();
+  const user = useFreshUser();
   const { startDate, overallPercent, categories } = useJourney();
   const today = useToday();
   const { data: profile, error } = useRemote('GET /api/users/:id', { params: { id: user.id } });

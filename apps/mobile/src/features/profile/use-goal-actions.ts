@@ -1,6 +1,7 @@
 import { t } from '@lingui/core/macro';
-import type { Goal, Profile } from '@tidy/api';
+import { hasErrorCode, type Goal, type Profile } from '@tidy/api';
 import { useRemoteClient } from '@/data/remote';
+import { useInstantChanges } from '@/data/request';
 import { useUser } from '@/data/session';
 import { communityFailure } from '@/features/community';
 import { newId } from '@/platform/ids';
@@ -10,7 +11,6 @@ interface GoalActions {
   /** These two reject, so that their form can show why. */
   add: (goal: Goal) => Promise<void>;
   reword: (goal: Goal, text: string) => Promise<void>;
-  tick: (goal: Goal, achieved: boolean) => void;
   remove: (goal: Goal) => void;
 }
 
@@ -36,13 +36,14 @@ export function useGoalActions(): GoalActions {
     void refresh('GET /api/users/:id');
   }
 
-  /** One scope sends its ticks one after the other, so the last tap wins. */
-  function sendInOrder(id: string, achieved: boolean): Promise<Goal> {
-    const mutationFn = () => api('PATCH /api/goals/:id', { params: { id }, body: { achieved } });
-    return queries
-      .getMutationCache()
-      .build(queries, { mutationFn, scope: { id }, networkMode: 'always', gcTime: 0 })
-      .execute(undefined);
+  async function erase(id: string): Promise<void> {
+    try {
+      await api('DELETE /api/goals/:id', { params: { id } });
+    } catch (error) {
+      // Another device was first, or an earlier try arrived without its reply.
+      if (!hasErrorCode(error, 'not_found')) throw error;
+    }
+    forget(id);
   }
 
   return {
@@ -50,22 +51,26 @@ export function useGoalActions(): GoalActions {
     async reword({ id }, text) {
       patch(id, await api('PATCH /api/goals/:id', { params: { id }, body: { text } }));
     },
-    tick({ id }, achieved) {
-      patch(id, { achieved });
-      sendInOrder(id, achieved).catch((error: unknown) => {
-        patch(id, { achieved: !achieved });
-        report(error);
-        void refresh('GET /api/users/:id');
-      });
-    },
     remove(goal) {
       const goals = queries.getQueryData<Profile>(profileKey)?.goals ?? [];
       const next = goals[goals.findIndex(({ id }) => id === goal.id) + 1];
       const undo = undoAction(() => void add({ ...goal, id: newId() }, next?.id).catch(report));
-      api('DELETE /api/goals/:id', { params: { id: goal.id } }).then(() => {
-        forget(goal.id);
-        showToast(t`Goal deleted`, undo);
-      }, report);
+      erase(goal.id).then(() => showToast(t`Goal deleted`, undo), report);
     },
   };
+}
+
+/** A goal with the ticks that are on their way, and the way to tick it. */
+export function useGoalTick(goal: Goal): [goal: Goal, change: (change: Partial<Goal>) => void] {
+  const { api, patch, refresh } = useRemoteClient();
+  const { id } = goal;
+  return useInstantChanges(
+    id,
+    goal,
+    async (body) => patch(id, await api('PATCH /api/goals/:id', { params: { id }, body })),
+    (error) => {
+      report(error);
+      void refresh('GET /api/users/:id');
+    },
+  );
 }

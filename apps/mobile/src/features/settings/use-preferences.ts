@@ -1,7 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
 import type { User } from '@tidy/api';
 import { useEffect, useRef, useState } from 'react';
-import { changeUser, currentSession, useUser } from '@/data/session';
+import { useInstantChanges } from '@/data/request';
+import { changeUser, currentSession } from '@/data/session';
+import { useFreshUser } from '@/data/use-fresh-user';
 import { showToast } from '@/ui';
 
 export type Preferences = User['notifyPrefs'] & Pick<User, 'reminderHour'>;
@@ -17,10 +19,8 @@ interface PreferenceEditor {
 
 export function usePreferences(): PreferenceEditor {
   const { t } = useLingui();
-  const user = useUser();
-  const [sending, setSending] = useState<Change[]>([]);
+  const user = useFreshUser();
   const [failure, setFailure] = useState<PreferenceEditor['failure']>();
-  const queue = useRef(Promise.resolve());
   const shown = useRef(true);
   useEffect(() => {
     shown.current = true;
@@ -30,31 +30,23 @@ export function usePreferences(): PreferenceEditor {
   async function send(wanted: Change): Promise<void> {
     if (currentSession()?.user.id !== user.id) return;
     const { reminderHour, ...notifyPrefs } = wanted;
-    try {
-      await changeUser({ notifyPrefs, ...(reminderHour !== undefined && { reminderHour }) });
-      setFailure((earlier) => {
-        const left = Object.entries(earlier?.change ?? {}).filter(([name]) => !(name in wanted));
-        return earlier && left.length > 0
-          ? { ...earlier, change: Object.fromEntries(left) }
-          : undefined;
-      });
-    } catch (error) {
-      setFailure((earlier) => ({ change: { ...earlier?.change, ...wanted }, error }));
-      if (!shown.current) showToast(t`Your change to Settings was not saved`);
-    }
-    setSending((changes) => changes.slice(1));
+    await changeUser({ notifyPrefs, ...(reminderHour !== undefined && { reminderHour }) });
+    setFailure((earlier) => {
+      const left = Object.entries(earlier?.change ?? {}).filter(([name]) => !(name in wanted));
+      return earlier && left.length > 0
+        ? { ...earlier, change: Object.fromEntries(left) }
+        : undefined;
+    });
   }
 
-  return {
-    preferences: sending.reduce<Preferences>((all, each) => ({ ...all, ...each }), {
-      ...user.notifyPrefs,
-      reminderHour: user.reminderHour,
-    }),
-    change(wanted) {
-      setSending((changes) => [...changes, wanted]);
-      // One after another, so that the last tap wins.
-      queue.current = queue.current.then(() => send(wanted));
+  const [preferences, change] = useInstantChanges<Preferences>(
+    `${user.id} preferences`,
+    { ...user.notifyPrefs, reminderHour: user.reminderHour },
+    send,
+    (error, wanted) => {
+      setFailure((earlier) => ({ change: { ...earlier?.change, ...wanted }, error }));
+      if (!shown.current) showToast(t`Your change to Settings was not saved`);
     },
-    failure,
-  };
+  );
+  return { preferences, change, failure };
 }

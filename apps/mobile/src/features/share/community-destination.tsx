@@ -1,9 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
-import type { PlacedItem } from '@tidy/domain';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { phaseName, Tag } from '@/features/photos';
-import { photoRows, PostButton, type OutgoingPhoto } from '@/features/posts';
+import { photoRows, type OutgoingPhoto } from '@/features/posts';
 import { capturedBytes } from '@/platform/captured-bytes';
 import { CombinedImage } from '@/platform/combined-image';
 import type { CombinedImageHandle, CombinedImageProps } from '@/platform/combined-image-scene';
@@ -53,46 +52,19 @@ export function CommunityPreview({ photos, uris, copies }: CommunityPreviewProps
   );
 }
 
-interface CommunityDestinationProps {
-  placed: PlacedItem;
-  photos: readonly OfferedPhoto[];
-  copies: Copies;
-  text: string;
-  ready: boolean;
-  onPosted: () => void;
-}
-
 /** The server's own file has no covers, and a photo that is still pending has no file there. */
 const needsCopy = ({ covers, state }: OfferedPhoto): boolean =>
   covers.length > 0 || state !== 'uploaded';
 
-export function CommunityDestination(props: CommunityDestinationProps): ReactElement {
-  const { placed, photos, copies, text, ready, onPosted } = props;
-
-  function outgoing(photo: OfferedPhoto): OutgoingPhoto {
-    const { id, phase, covers } = photo;
-    if (!needsCopy(photo)) return { id, phase };
-    async function jpeg() {
-      const copy = copies.get(id);
-      if (!copy) throw new Error('The photo has not been drawn.');
-      return capturedBytes(await copy.capture());
-    }
-    return { id, phase, copyOf: id, look: covers, jpeg };
+export function outgoingPhoto(photo: OfferedPhoto, copies: Copies): OutgoingPhoto {
+  const { id, phase, covers } = photo;
+  if (!needsCopy(photo)) return { id, phase };
+  async function jpeg() {
+    const copy = copies.get(id);
+    if (!copy) throw new Error('The photo has not been drawn.');
+    return capturedBytes(await copy.capture());
   }
-
-  return (
-    <PostButton
-      draft={`share.${placed.item.id}`}
-      post={{
-        type: 'progress',
-        text,
-        categoryKind: placed.category.kind,
-        photos: photos.map(outgoing),
-      }}
-      ready={ready}
-      onPosted={onPosted}
-    />
-  );
+  return { id, phase, copyOf: id, look: covers, jpeg };
 }
 
 const styles = StyleSheet.create({

@@ -17,6 +17,7 @@ export function CoverButtons({ cover, onChange }: CoverButtonsProps): ReactEleme
     <IconButton
       label={label}
       icon={icon}
+      repeats
       disabled={!cover}
       onPress={() => cover && onChange(adjust(cover, across, down))}
     />

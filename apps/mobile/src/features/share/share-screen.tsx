@@ -1,27 +1,27 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
-import { findItem, textRules, type PlacedItem } from '@tidy/domain';
+import { findItem, type PlacedItem } from '@tidy/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { useRef, useState, type ReactElement } from 'react';
 import { useJourney } from '@/data/journey';
 import { NoLongerAvailable } from '@/features/journey';
+import { PostButton, usePostForm } from '@/features/posts';
 import type { CombinedImageHandle } from '@/platform/combined-image-scene';
 import {
   Button,
-  characterCount,
   EmptyState,
+  FormFields,
   goBack,
   Notice,
   Row,
   RowGroup,
   Screen,
   Text,
-  textError,
   TextField,
   TopBar,
 } from '@/ui';
 import { Segmented } from '@/ui/choices';
-import { CommunityDestination, CommunityPreview, type Copies } from './community-destination';
+import { CommunityPreview, outgoingPhoto, type Copies } from './community-destination';
 import { CoverEditor } from './cover-editor';
 import { DeviceDestination } from './device-destination';
 import { PhotoChoice } from './photo-choice';
@@ -38,14 +38,26 @@ export function ShareScreen(): ReactElement {
 
 function Composer({ placed }: { placed: PlacedItem }) {
   const { t } = useLingui();
-  const { composition, offered, chosen, ...edit } = useComposition(placed);
+  const { composition: arranged, offered, chosen, ...edit } = useComposition(placed);
   const files = useFullPhotos(chosen);
   const image = useRef<CombinedImageHandle>(null);
   const [copies] = useState<Copies>(() => new Map());
   const [toCommunity, setToCommunity] = useState(false);
   const [covering, setCovering] = useState(false);
+  const hasPhotos = chosen.length > 0 && files.state === 'ready';
+  const form = usePostForm({
+    draft: `share.${placed.item.id}`,
+    stored: { text: '' },
+    toPost: ({ text }) => ({
+      type: 'progress',
+      text,
+      categoryKind: placed.category.kind,
+      photos: chosen.map((photo) => outgoingPhoto(photo, copies)),
+    }),
+    ready: hasPhotos,
+  });
+  const composition = { ...arranged, ...form.values };
   const { text, shape } = composition;
-  const error = textError(textRules.postText, text);
   const boxes = chosen.flatMap(({ covers }) => covers).length;
   const leave = () => goBack(`/items/${placed.item.id}`);
 
@@ -63,7 +75,7 @@ function Composer({ placed }: { placed: PlacedItem }) {
     );
   }
 
-  const ready = chosen.length > 0 && files.state === 'ready' && error === undefined;
+  const ready = hasPhotos && form.valid;
   return (
     <Screen
       title={t`Share`}
@@ -74,68 +86,60 @@ function Composer({ placed }: { placed: PlacedItem }) {
       }
       footer={
         toCommunity ? (
-          <CommunityDestination
-            placed={placed}
-            photos={chosen}
-            copies={copies}
-            text={text}
-            ready={ready}
-            onPosted={() => edit.setText('')}
-          />
+          <PostButton form={form} />
         ) : (
           <DeviceDestination image={image} text={text} ready={ready} />
         )
       }
     >
-      <Segmented
-        label={t`Where to share`}
-        options={[
-          { value: false, label: t`As an image` },
-          { value: true, label: t`To the community` },
-        ]}
-        value={toCommunity}
-        onChange={setToCommunity}
-      />
-      <PhotoChoice offered={offered} composition={composition} onToggle={edit.toggle} />
-      {files.state === 'unavailable' && (
-        <Notice
-          tone="late"
-          icon="cloud-off"
-          title={t`A photo is not on this device yet`}
-          body={t`Fetching it needs a connection. You can also leave it out.`}
-        >
-          <Button variant="secondary" label={t`Try again`} onPress={files.retry} />
-        </Notice>
-      )}
-      {toCommunity ? (
-        <CommunityPreview photos={chosen} uris={files.uris} copies={copies} />
-      ) : (
-        <>
-          <ShapeChoice value={shape} onChange={edit.setShape} />
-          <Preview ref={image} composition={composition} uris={files.uris} />
-        </>
-      )}
-      {chosen.length > 0 && (
-        <RowGroup>
-          <Row
-            icon="eye-off"
-            label={t`Cover private details`}
-            detail={t`An address, a face, a letter`}
-            value={boxes > 0 ? plural(boxes, { one: '# box', other: '# boxes' }) : undefined}
-            onPress={() => setCovering(true)}
-          />
-        </RowGroup>
-      )}
-      <TextField
-        label={t`A few words`}
-        placeholder={t`What changed, and how it feels`}
-        hint={toCommunity ? t`Optional.` : t`Optional. They appear beneath the photos.`}
-        error={error}
-        count={characterCount(textRules.postText, text)}
-        multiline
-        value={text}
-        onChangeText={edit.setText}
-      />
+      <FormFields form={form}>
+        <Segmented
+          label={t`Where to share`}
+          options={[
+            { value: false, label: t`As an image` },
+            { value: true, label: t`To the community` },
+          ]}
+          value={toCommunity}
+          onChange={setToCommunity}
+        />
+        <PhotoChoice offered={offered} composition={composition} onToggle={edit.toggle} />
+        {files.state === 'unavailable' && (
+          <Notice
+            tone="late"
+            icon="cloud-off"
+            title={t`A photo is not on this device yet`}
+            body={t`Fetching it needs a connection. You can also leave it out.`}
+          >
+            <Button variant="secondary" label={t`Try again`} onPress={files.retry} />
+          </Notice>
+        )}
+        {toCommunity ? (
+          <CommunityPreview photos={chosen} uris={files.uris} copies={copies} />
+        ) : (
+          <>
+            <ShapeChoice value={shape} onChange={edit.setShape} />
+            <Preview ref={image} composition={composition} uris={files.uris} />
+          </>
+        )}
+        {chosen.length > 0 && (
+          <RowGroup>
+            <Row
+              icon="eye-off"
+              label={t`Cover private details`}
+              detail={t`An address, a face, a letter`}
+              value={boxes > 0 ? plural(boxes, { one: '# box', other: '# boxes' }) : undefined}
+              onPress={() => setCovering(true)}
+            />
+          </RowGroup>
+        )}
+        <TextField
+          label={t`A few words`}
+          placeholder={t`What changed, and how it feels`}
+          hint={toCommunity ? t`Optional.` : t`Optional. They appear beneath the photos.`}
+          multiline
+          {...form.text('text')}
+        />
+      </FormFields>
       {covering && (
         <CoverEditor photos={chosen} onChange={edit.setCovers} onClose={() => setCovering(false)} />
       )}

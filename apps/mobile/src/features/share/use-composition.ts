@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { PHOTO_PHASES, type PlacedItem } from '@tidy/domain';
 import { useState } from 'react';
-import { useDraft, useJsonDraft } from '@/data/drafts';
+import { useJsonDraft } from '@/data/drafts';
 import { type ItemPhoto } from '@/data/photos';
 import { categoryName, itemTitle } from '@/features/journey';
 import { numberedName, phaseName, usePlacedPhotos } from '@/features/photos';
@@ -17,23 +17,21 @@ export interface OfferedPhoto extends ItemPhoto {
 }
 
 interface Composing {
-  /** All that a destination needs. It must send the photos only with their covers drawn on. */
-  composition: Composition;
+  /** All but the words. A destination must send the photos only with their covers drawn on. */
+  composition: Omit<Composition, 'text'>;
   offered: readonly OfferedPhoto[];
   chosen: readonly OfferedPhoto[];
   toggle: (photoId: string) => void;
   setShape: (shape: Shape) => void;
-  setText: (text: string) => void;
   setCovers: (photoId: string, covers: readonly Cover[]) => void;
 }
 
-/** The words and covers are kept on the device. The choice of photos is not: it is made each time. */
+/** The covers are kept on the device. The choice of photos is not: it is made each time. */
 export function useComposition({ item, category: { kind } }: PlacedItem): Composing {
   const { t } = useLingui();
   const photos = usePlacedPhotos(item);
   const [ids, setIds] = useState<readonly string[]>([]);
   const [shape, setShape] = useState<Shape>('square');
-  const [text, setText] = useDraft(`share.${item.id}`);
   const [covers, keepCovers] = useJsonDraft<Record<string, readonly Cover[]>>(
     `covers.${item.id}`,
     {},
@@ -51,7 +49,6 @@ export function useComposition({ item, category: { kind } }: PlacedItem): Compos
   return {
     composition: {
       shape,
-      text,
       photos: chosen,
       title: itemTitle(item),
       category: { kind, name: categoryName(kind) },
@@ -65,7 +62,6 @@ export function useComposition({ item, category: { kind } }: PlacedItem): Compos
       setIds(ids.includes(photoId) ? others : [...others, photoId]);
     },
     setShape,
-    setText,
     setCovers: (photoId, next) => keepCovers({ ...covers, [photoId]: next }),
   };
 }

@@ -1,7 +1,8 @@
 import { I18nProvider } from '@lingui/react';
 import { DefaultTheme, Slot, SplashScreen, ThemeProvider, type Theme } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
+import { convertOldDrafts } from '@/data/convert-old-drafts';
 import { JourneyProvider, useJourneyArrival } from '@/data/journey';
 import { useSessionUpkeep } from '@/data/session';
 import { i18n } from '@/i18n';
@@ -42,6 +43,8 @@ function Screens(): ReactElement {
 export function AppRoot(): ReactElement {
   const theme = THEMES[useScheme()];
   const canDrawText = useCanDrawText();
+  // Once, and before any form is drawn.
+  useState(convertOldDrafts);
   useSessionUpkeep();
   useEffect(() => afterFirstScreen(installOfflineShell), []);
 

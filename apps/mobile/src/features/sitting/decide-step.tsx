@@ -49,6 +49,7 @@ export function DecideStep(props: StepProps): ReactElement {
             variant="quiet"
             icon="rotate-ccw"
             label={t`Take one back`}
+            repeats
             disabled={last === undefined}
             onPress={() => {
               tapHaptic();
@@ -89,7 +90,7 @@ function Counter({ decision, name, count, onPress }: CounterProps) {
   const large = useHasLargeText();
   const color = decision === 'keep' ? 'accent' : 'ink';
   return (
-    <Touchable onPress={onPress} style={[styles.counter, styles[decision], { minHeight }]}>
+    <Touchable repeats onPress={onPress} style={[styles.counter, styles[decision], { minHeight }]}>
       <Text variant={large ? 'label' : 'heading'} color={color} centered selectable={false}>
         {name}
       </Text>

@@ -1,9 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
 import type { JourneySummary } from '@tidy/api';
-import type { GuestRole } from '@tidy/domain';
 import { useState, type ReactElement } from 'react';
 import { useJourneys } from '@/data/journey';
-import { useRequest } from '@/data/request';
+import { useInstantChanges, useRequest } from '@/data/request';
 import { Button, Failure, Sheet, showToast, Stack, Text } from '@/ui';
 import { RoleChoice } from './role-choice';
 import { togetherFailure } from './together-failure';
@@ -22,9 +21,17 @@ export function GuestSheet({ summary, guest, onClose }: GuestSheetProps): ReactE
   const name = guest.displayName;
   const params = { id: summary.id, userId: guest.id };
 
-  async function changeRole(role: GuestRole): Promise<void> {
-    put(await api('PATCH /api/journeys/:id/guests/:userId', { params, body: { role } }));
-  }
+  const [roleFailure, setRoleFailure] = useState<string>();
+  const [{ role }, change] = useInstantChanges(
+    `${summary.id} ${guest.id}`,
+    { role: guest.role },
+    async (wanted) => {
+      setRoleFailure(undefined);
+      const body = { role: guest.role, ...wanted };
+      put(await api('PATCH /api/journeys/:id/guests/:userId', { params, body }));
+    },
+    (error) => setRoleFailure(togetherFailure(error)),
+  );
 
   async function remove(): Promise<void> {
     await api('DELETE /api/journeys/:id/guests/:userId', { params });
@@ -38,9 +45,9 @@ export function GuestSheet({ summary, guest, onClose }: GuestSheetProps): ReactE
       {removing ? (
         <Text color="soft">{t`Their access ends at once, and this journey leaves their devices. Their ticks, notes and photos stay with you.`}</Text>
       ) : (
-        <RoleChoice role={guest.role} onChange={(role) => request.run(() => changeRole(role))} />
+        <RoleChoice role={role} onChange={(next) => change({ role: next })} />
       )}
-      <Failure reason={request.failure} />
+      <Failure reason={removing ? request.failure : roleFailure} />
       {removing ? (
         <Stack gap="sm">
           <Button

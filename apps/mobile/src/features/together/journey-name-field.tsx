@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { cleanText, textRules } from '@tidy/domain';
 import type { ReactElement } from 'react';
+import type { TextBinding } from '@/data/use-form';
 import { characterCount, textError, TextField } from '@/ui';
 
 const RULE = textRules.journeyName;
@@ -10,9 +11,7 @@ export const nameError = (typed: string): string | undefined =>
 
 export const nameFrom = (typed: string): string | null => cleanText(RULE, typed) || null;
 
-interface JourneyNameFieldProps {
-  value: string;
-  onChangeText: (text: string) => void;
+interface JourneyNameFieldProps extends TextBinding {
   onSubmitEditing: () => void;
 }
 
@@ -22,9 +21,8 @@ export function JourneyNameField(props: JourneyNameFieldProps): ReactElement {
     <TextField
       label={t`Name (optional)`}
       placeholder={t`The new flat`}
-      count={characterCount(RULE, props.value)}
-      error={nameError(props.value)}
       {...props}
+      count={characterCount(RULE, props.value)}
     />
   );
 }

@@ -1,9 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
 import type { JourneySummary } from '@tidy/api';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useJourneys } from '@/data/journey';
-import { useRequest } from '@/data/request';
-import { Button, Failure, Sheet } from '@/ui';
+import { useForm } from '@/data/use-form';
+import { FormSheet } from '@/ui';
 import { JourneyNameField, nameError, nameFrom } from './journey-name-field';
 import { togetherFailure } from './together-failure';
 
@@ -15,23 +15,22 @@ interface RenameSheetProps {
 export function RenameSheet({ summary, onClose }: RenameSheetProps): ReactElement {
   const { t } = useLingui();
   const { api, put } = useJourneys();
-  const request = useRequest(togetherFailure);
-  const [name, setName] = useState(summary.name ?? '');
-
-  function save(): void {
-    if (nameError(name)) return;
-    request.run(async () => {
+  const form = useForm({
+    draft: `journey-name.${summary.id}`,
+    stored: { name: summary.name ?? '' },
+    check: ({ name }) => ({ name: nameError(name) }),
+    async send({ changes: { name } }) {
+      if (name === undefined) return;
       const params = { id: summary.id };
       put(await api('PATCH /api/journeys/:id', { params, body: { name: nameFrom(name) } }));
-      onClose();
-    });
-  }
+    },
+    onSent: onClose,
+    explain: togetherFailure,
+  });
 
   return (
-    <Sheet title={t`Name this journey`} onClose={onClose}>
-      <JourneyNameField value={name} onChangeText={setName} onSubmitEditing={save} />
-      <Failure reason={request.failure} />
-      <Button label={t`Save`} busy={request.busy} onPress={save} />
-    </Sheet>
+    <FormSheet form={form} title={t`Name this journey`} submitLabel={t`Save`} onClose={onClose}>
+      <JourneyNameField {...form.text('name')} onSubmitEditing={form.submit} />
+    </FormSheet>
   );
 }

@@ -1,0 +1,63 @@
+import { deviceStore } from '@/platform/device-store';
+import { attemptKey, formDraftKey, type StoredDraft } from './form-drafts';
+import { parseStored } from './stored-json';
+
+type Conversion = [name: RegExp, form: string, fields: (text: string) => object | null];
+
+/** Up to 0.2.0 each field had a draft of its own. These say which form it belongs to, and as what. */
+const CONVERSIONS: Conversion[] = [
+  [/^post$/, 'post', (json) => parseStored<object>(json)],
+  [/^post-photos$/, 'post', (json) => ({ photos: parseStored(json) ?? [] })],
+  [/^farewell-line$/, 'farewell', (line) => ({ line })],
+  [/^farewell-photo$/, 'farewell', (json) => ({ photo: parseStored(json) })],
+  [/^(profile|onboarding)\.name$/, '$1', (displayName) => ({ displayName })],
+  [/^(profile|onboarding)\.goal$/, '$1', (idealLifeGoal) => ({ idealLifeGoal })],
+  [/^profile\.bio$/, 'profile', (bio) => ({ bio })],
+  // This switch now acts at once, and a position that was never saved must not come into force.
+  [/^profile\.audience$/, 'profile', () => null],
+  [/^onboarding\.audience$/, 'onboarding', (text) => ({ goalsPrivate: text === 'private' })],
+  [/^onboarding\.start$/, 'onboarding', (startDate) => ({ startDate })],
+  [/^onboarding\.plan$/, 'onboarding', (json) => ({ choice: parseStored(json) ?? undefined })],
+  [/^(new-)?bag\.[^.]+$/, '$&', (label) => ({ label })],
+  [/^report\.[^.]+$/, '$&', (note) => ({ note })],
+  [
+    /^(comment|farewell-line|goal|name|new-item|new-sub-category|share|split|title)\.[^.]+$/,
+    '$&',
+    (text) => ({ text }),
+  ],
+];
+
+/** Onboarding's answers used to stay on the device after they had been sent. */
+function wasSent(prefix: string, form: string): boolean {
+  const user = parseStored<{ journeyId: string | null }>(deviceStore.get(`${prefix}user`));
+  return form === 'onboarding' && user?.journeyId !== null;
+}
+
+function convert(key: string): void {
+  const [, prefix, name] = /^(account\..+?\.)draft\.(.+)$/.exec(key) ?? [];
+  if (!prefix || !name) return;
+  const conversion = CONVERSIONS.find(([pattern]) => pattern.test(name));
+  if (conversion) {
+    const [pattern, replacement, fieldsOf] = conversion;
+    const form = name.replace(pattern, replacement);
+    const fields = fieldsOf(deviceStore.get(key) ?? '');
+    const target = prefix + formDraftKey(form);
+    const others = parseStored<StoredDraft<object>>(deviceStore.get(target))?.changes;
+    if (fields && !wasSent(prefix, form))
+      deviceStore.set(target, JSON.stringify({ changes: { ...others, ...fields } }));
+    deviceStore.remove(key);
+  } else if (name.startsWith('comment-try.')) {
+    deviceStore.set(prefix + attemptKey(name.replace('-try', '')), deviceStore.get(key) ?? 'null');
+    deviceStore.remove(key);
+  }
+}
+
+/** Runs at every start. An old draft goes only once its successor is stored. */
+export function convertOldDrafts(): void {
+  try {
+    deviceStore.keys().forEach(convert);
+  } catch (error) {
+    // The app still starts on a full disk, and the rest is converted the next time.
+    console.warn(error);
+  }
+}
