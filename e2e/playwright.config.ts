@@ -7,8 +7,9 @@ const SECOND_LOOK = /a desktop in dark/;
 export default defineConfig({
   testMatch: '*.test.ts',
   projects: [
-    { name: 'main', grepInvert: SECOND_LOOK },
+    { name: 'main', grepInvert: SECOND_LOOK, testIgnore: 'other-browsers/*' },
     { name: 'desktop-dark', grep: SECOND_LOOK },
+    { name: 'other-browsers', testDir: 'other-browsers' },
   ],
   fullyParallel: true,
   workers: '100%',

@@ -4,6 +4,7 @@ import { workspaceScript, type Command } from '../run-program.ts';
 import { buildWhatIsStale } from '../setup/builds.ts';
 import { provideChromium } from '../setup/chromium.ts';
 import { contentHash } from '../setup/content-hash.ts';
+import { provideOtherBrowsers } from '../setup/other-browsers.ts';
 import { providePostgres } from '../setup/postgres-binaries.ts';
 import { provideSeaweed } from '../setup/seaweed-binary.ts';
 import { checkFirstLoad } from './bundle-size.ts';
@@ -33,7 +34,7 @@ const TYPE_CHECK: Command = [
   'apps/console',
   'bench/bare-app',
 ];
-const browserTests = (project: string): Step['check'] =>
+const browserTests = (project: string, provideBrowser = provideChromium): Step['check'] =>
   command(
     [
       'playwright',
@@ -42,7 +43,7 @@ const browserTests = (project: string): Step['check'] =>
       `--project=${project}`,
       `--output=test-results/${project}`,
     ],
-    provideChromium,
+    provideBrowser,
     buildWhatIsStale,
   );
 const screenTests = (platform: string): Step['check'] =>
@@ -56,6 +57,11 @@ const lanes: readonly (readonly (Step & { part: Part })[])[] = [
     { name: 'size', part: 'quick', check: checkSize },
     { name: 'browser', part: 'quick', check: browserTests('main') },
     { name: 'desktop-dark', part: 'slow', check: browserTests('desktop-dark') },
+    {
+      name: 'other-browsers',
+      part: 'slow',
+      check: browserTests('other-browsers', provideOtherBrowsers),
+    },
     { name: 'package', part: 'slow', check: checkPackage },
     {
       name: 'phone',

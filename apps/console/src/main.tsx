@@ -18,7 +18,7 @@ import { applyTokens } from './styles/tokens.ts';
 configure({ jitless: true });
 
 // Dates follow the browser's region. Its language would bring foreign plural rules.
-const { region } = new Intl.Locale(navigator.language);
+const { region } = new Intl.Locale(new Intl.DateTimeFormat().resolvedOptions().locale);
 i18n.loadAndActivate({ locale: 'en', locales: [region ? `en-${region}` : 'en'], messages });
 
 applyTokens();

@@ -20,7 +20,11 @@
       #root {
         height: 100%;
       }
+      /* Sheets and toasts are placed within the body, so they follow when it fits the keyboard. */
       body {
+        position: fixed;
+        width: 100%;
+        contain: layout;
         overflow: hidden;
         background: #faf7f2;
       }

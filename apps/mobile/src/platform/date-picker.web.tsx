@@ -20,6 +20,8 @@ export function DatePicker(props: DatePickerProps): ReactElement {
       }}
       style={{
         ...fieldStyle,
+        // Otherwise Safari on an iPhone ignores the width and height.
+        appearance: 'none',
         width: '100%',
         boxSizing: 'border-box',
         borderStyle: 'solid',

@@ -30,5 +30,5 @@ function viewThatHidesBy(style: CSSProperties): NavigatorView {
 
 export const stackView = viewThatHidesBy({ display: 'none' });
 
-/** A hidden tab keeps its layout, so it comes back at once. */
-export const tabsView = viewThatHidesBy({ contentVisibility: 'hidden', pointerEvents: 'none' });
+/** A hidden tab keeps its layout, so it comes back at once. Safari before 18 knows only `visibility`. */
+export const tabsView = viewThatHidesBy({ contentVisibility: 'hidden', visibility: 'hidden' });

@@ -3,9 +3,13 @@ import { DecoderMissingError, type CheckedImage, type RenderedImage } from './ch
 import type { Bytes } from './file-store';
 
 /** Both decoders turn the image upright. */
-async function decode({ bytes, format }: CheckedImage): Promise<ImageBitmap> {
+async function decode({ bytes, format, size }: CheckedImage): Promise<ImageBitmap> {
+  // A hundred megapixels take 400 MB, so the decoder is asked for fewer. Either side may become
+  // the width once the image is upright, and this width is enough for both.
+  const isHuge = Math.min(size.width, size.height) > 2 * PHOTO_LONGEST_SIDE;
+  const smaller = { resizeWidth: PHOTO_LONGEST_SIDE, resizeQuality: 'high' } as const;
   try {
-    return await createImageBitmap(new Blob([bytes]));
+    return await createImageBitmap(new Blob([bytes]), isHuge ? smaller : {});
   } catch (error) {
     // Safari reads HEIC itself, and so never fetches the decoder.
     if (format !== 'heic') throw error;

@@ -1,5 +1,6 @@
 import { useEffect, useLayoutEffect, type ReactElement } from 'react';
 import { Modal, View, type ModalProps, type ViewProps } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { leaveEscapeToInputMethod } from '@/platform/input-method';
 import { coverLastTap, DoubleTapGuard } from './double-tap-guard';
 import { useSafePadding } from './safe-area';
@@ -34,7 +35,10 @@ export function Overlay({
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       {...props}
     >
-      <DoubleTapGuard>{children}</DoubleTapGuard>
+      {/* It covers the tab bar too, so the insets of the screen that opened it do not hold. */}
+      <SafeAreaProvider>
+        <DoubleTapGuard>{children}</DoubleTapGuard>
+      </SafeAreaProvider>
     </Modal>
   );
 }

@@ -160,6 +160,8 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.control,
     borderColor: colors.line,
     backgroundColor: colors.card,
+    // WebKit would take a drag for selecting the titles.
+    userSelect: 'none',
   },
   grip: { width: size.touch, height: size.row, alignItems: 'center', justifyContent: 'center' },
   title: { flex: 1, paddingVertical: space.sm },

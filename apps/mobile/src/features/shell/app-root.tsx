@@ -2,6 +2,7 @@ import { I18nProvider } from '@lingui/react';
 import { DefaultTheme, Slot, SplashScreen, ThemeProvider, type Theme } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { convertOldDrafts } from '@/data/convert-old-drafts';
 import { JourneyProvider, useJourneyArrival } from '@/data/journey';
 import { useSessionUpkeep } from '@/data/session';
@@ -54,10 +55,13 @@ export function AppRoot(): ReactElement {
       {canDrawText && (
         <I18nProvider i18n={i18n}>
           <ThemeProvider value={theme}>
-            <UiRoot>
-              <StatusBar />
-              <Screens />
-            </UiRoot>
+            {/* The router's own provider reports no insets in a browser. */}
+            <SafeAreaProvider>
+              <UiRoot>
+                <StatusBar />
+                <Screens />
+              </UiRoot>
+            </SafeAreaProvider>
           </ThemeProvider>
         </I18nProvider>
       )}
