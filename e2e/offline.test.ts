@@ -55,7 +55,10 @@ test('a 503 keeps the queue, which is sent when the server is back', async ({ ph
     .toBe(1);
 });
 
-test('a note that lost to another device is offered back', async ({ phone, member }) => {
+test('a note that was also written on another device keeps both texts', async ({
+  phone,
+  member,
+}) => {
   const [item] = await clothesOf(member);
   await phone.goto(`/items/${item.id}`);
   await untilInstalled(phone);
@@ -65,8 +68,7 @@ test('a note that lost to another device is offered back', async ({ phone, membe
   await member.edit(writeNotes(item, 'Two bags by the door'));
   await phone.context().setOffline(false);
 
-  await button(phone, 'Keep both').click();
-  await expect(field(phone, 'Notes')).toHaveValue(/Two bags by the door\s+Mend the blue one/);
+  await expect(field(phone, 'Notes')).toHaveValue('Mend the blue one\nTwo bags by the door');
 });
 
 test("two tabs show each other's ticks without a connection", async ({ phone, member }) => {

@@ -102,8 +102,9 @@ export function renameSubCategory(subCategory: Identified, name: string): Edit[]
   return ofSubCategory(subCategory, { name: cleanText(textRules.subCategoryName, name) });
 }
 
-export function deleteSubCategory(subCategory: Identified): Edit[] {
-  return ofSubCategory(subCategory, { deleted: true });
+/** Each item is deleted by name, so that the list can stay for any that this device has not seen. */
+export function deleteSubCategory(list: Identified & { items: readonly Identified[] }): Edit[] {
+  return [...list.items.flatMap(deleteItem), ...ofSubCategory(list, { deleted: true })];
 }
 
 export function moveSubCategory(subCategory: Identified, within: Category, index: number): Edit[] {

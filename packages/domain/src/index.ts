@@ -20,6 +20,7 @@ export * from './reminders/times.ts';
 export * from './reports.ts';
 export * from './roles.ts';
 export * from './sign-in.ts';
+export * from './text-fields.ts';
 export * from './text.ts';
 export * from './time-zones.ts';
 export * from './unlocking.ts';

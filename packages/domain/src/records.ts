@@ -13,12 +13,19 @@ export interface RecordOf<T extends RecordType> {
   readonly id: string;
   readonly fields: Readonly<FieldsOf<T>>;
   readonly stamps: Stamps;
+  /** For each text field, the fingerprints of the last texts that were replaced without being seen. */
+  readonly overwritten?: Readonly<Record<string, number[]>>;
 }
 
 export interface EditOf<T extends RecordType> {
   readonly type: T;
   readonly id: string;
   readonly set: (typeof settableFields)[T]['infer'];
+  /**
+   * What its author saw of the fields that it replaces, or null for nothing. A deletion also has
+   * `children`, their ids with spaces between. The replica fills in whatever an edit leaves out.
+   */
+  readonly base?: Readonly<Record<string, string | null>>;
 }
 
 export type JourneyRecord = { [T in RecordType]: RecordOf<T> }[RecordType];

@@ -14,7 +14,15 @@ import {
 import { adoptPlan, planFrom, takePause } from '@tidy/domain/planner';
 import { addBag } from '@tidy/domain/bags';
 import { expect, it } from 'vitest';
-import { categoryOf, clothes, household, noon, wardrobe } from './testing/household.ts';
+import {
+  categoryOf,
+  clothes,
+  household,
+  lostTexts,
+  noon,
+  twoDevices,
+  wardrobe,
+} from './testing/household.ts';
 
 const content = ({ categories }: Journey) =>
   categories.map(({ status, subCategories }) => ({
@@ -74,9 +82,23 @@ it('undoes nothing that was done in the new journey meanwhile', async () => {
 
   await fresh.edit(carryOver(withOtherIds(old.journey()), fresh.journey()).edits);
   expect(clothes(fresh.journey()).slice(0, 2)).toMatchObject([
-    { done: true, notes: 'Later\n\nEarlier' },
+    { done: true, notes: 'Earlier\nLater' },
     { id: now[1].id, done: true },
   ]);
+});
+
+it('keeps the tick and both texts when two devices bring notes too long to join', async () => {
+  const { phone, tablet, syncBoth, server } = await twoDevices();
+  const notes = ['a'.repeat(600), 'b'.repeat(600)];
+  for (const [nth, device] of [phone, tablet].entries()) {
+    const old = await household().addDevice();
+    const [item] = clothes(old.journey());
+    await old.edit([...writeNotes(item, notes[nth]), ...(nth === 1 ? tickItem(item, noon) : [])]);
+    await device.edit(carryOver(withOtherIds(old.journey()), device.journey()).edits);
+    await syncBoth();
+  }
+  expect(clothes(server.journey())[0]).toMatchObject({ done: true, notes: notes[1] });
+  expect([lostTexts(phone), lostTexts(tablet)]).toEqual([[notes[0]], []]);
 });
 
 it('brings the plan along, with its pause and the day of each item', async () => {
@@ -116,7 +138,12 @@ it('brings along what the first release set aside, and sets nothing that it lack
   );
 
   expect(carryOver(withAddedFields(JSON.parse(stored)), fresh.journey()).edits).toStrictEqual([
-    { type: 'item', id: clothes(fresh.journey())[0].id, set: { notes: 'Two bags' } },
+    {
+      type: 'item',
+      id: clothes(fresh.journey())[0].id,
+      set: { notes: 'Two bags' },
+      base: { notes: '' },
+    },
   ]);
 });
 

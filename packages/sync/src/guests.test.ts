@@ -76,7 +76,7 @@ it('lets a helper neither delete, revive, move nor re-plan', () => {
     { type: 'category', id: books.id, set: { completedAt: noon.toISOString() } },
     { type: 'farewell', id: newId(), set: { planId: journey.id, madeAt: noon.toISOString() } },
     ...domain.addItem(wardrobe(journey), newId(), 'Hats'),
-    ...domain.deleteSubCategory(wardrobe(journey)),
+    ...domain.deleteSubCategory(wardrobe(before)),
     ...domain.deletePhoto({ id: photoId }),
     ...domain.setStartDate(journey, '2030-01-01'),
   ];
@@ -167,7 +167,7 @@ it('sends a guest nothing of what the owner has deleted, even when asked by its 
     ofItem({ notes: 'Secret note', deleted: true }),
     domain.addSubCategory(categoryOf(journey, 'clothing'), listId, 'Secret list'),
     domain.addItem({ id: listId, items: [] }, lettersId, 'Secret letters'),
-    domain.deleteSubCategory({ id: listId }),
+    { type: 'subCategory', id: listId, set: { deleted: true } },
   );
   expect(JSON.stringify(send(owner)).match(/Secret/g)).toHaveLength(3);
   for (const guest of [helper, watcher]) {
@@ -186,7 +186,7 @@ it.each([
   server.addPhoto(newId(), item.id);
   send(owner, sitting);
   const early = await deviceOf(helper);
-  send(owner, domain.deleteSubCategory(list));
+  send(owner, { type: 'subCategory', id: list.id, set: { deleted: true } });
   const late = await deviceOf(watcher);
   await early.sync();
   for (const device of [early, late]) expect(device.journey()).toEqual(server.journey());

@@ -7,6 +7,9 @@ export const MAX_REQUEST_LENGTH = 300_000;
 /** How far a stamp may lie ahead of the server's clock. */
 export const CLOCK_TOLERANCE_MS = 5000;
 
+/** How many texts that were replaced unseen a field remembers, for devices that are still away. */
+export const MAX_OVERWRITTEN = 16;
+
 /** Deleted and erased ones included, so that adding and deleting cannot grow a journey for ever. */
 export const MAX_RECORDS = 50_000;
 

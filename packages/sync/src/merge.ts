@@ -4,14 +4,18 @@ import {
   fieldOf,
   isDeleted,
   parentIdOf,
+  textFieldsOf,
   type Edit,
   type JourneyRecord,
 } from '@tidy/domain';
+import { CLOCK_TOLERANCE_MS, MAX_OVERWRITTEN } from './limits.ts';
 
 /** An edit with its stamp, in epoch milliseconds. */
 export type Change = Edit & { readonly at: number };
 
 export type FindRecord = (id: string) => JourneyRecord | undefined;
+
+export const isDeletion = ({ set }: Edit): boolean => 'deleted' in set && set.deleted === true;
 
 function wins(record: JourneyRecord, field: string, value: unknown, at: number): boolean {
   const stamp = record.stamps[field] ?? -1;
@@ -34,7 +38,25 @@ export function mergeFields<R extends JourneyRecord>(record: R, set: object, at:
 
 /** The latest stamp on the fields that `set` names, or -1. A new edit must be stamped above it. */
 export function stampSeen(record: JourneyRecord | undefined, set: object): number {
-  return Math.max(-1, ...Object.keys(set).map((field) => record?.stamps[field] ?? -1));
+  const stamps = Object.entries(record?.stamps ?? {});
+  return Math.max(-1, ...stamps.map(([field, stamp]) => (field in set ? stamp : -1)));
+}
+
+/**
+ * The latest stamp that the server takes for a change. It follows the stamps that the change must
+ * beat, so that an edit on top of a value still wins after the server's clock has stepped back.
+ */
+export function latestStamp(record: JourneyRecord | undefined, set: object, now: number): number {
+  return Math.max(now, stampSeen(record, set)) + CLOCK_TOLERANCE_MS;
+}
+
+function revived(record: JourneyRecord, at: number): JourneyRecord {
+  const set = { deleted: false };
+  return mergeFields(
+    record,
+    set,
+    isDeleted(record) ? Math.max(at, stampSeen(record, set) + 1) : at,
+  );
 }
 
 /**
@@ -49,10 +71,8 @@ export function revivedAncestors(
   const parentId = parentIdOf(child);
   const parent = parentId === null ? undefined : find(parentId);
   if (!parent || !creationRules[parent.type]) return [];
-  const set = { deleted: false };
-  const stamp = isDeleted(parent) ? Math.max(at, stampSeen(parent, set) + 1) : at;
-  const revived = mergeFields(parent, set, stamp);
-  return [...revivedAncestors(find, parent, at), ...(revived === parent ? [] : [revived])];
+  const after = revived(parent, at);
+  return [...revivedAncestors(find, parent, at), ...(after === parent ? [] : [after])];
 }
 
 function blankFor({ type, id, at, set }: Change): JourneyRecord | undefined {
@@ -60,14 +80,71 @@ function blankFor({ type, id, at, set }: Change): JourneyRecord | undefined {
   return creates ? creationRules[type]?.byDevice?.blank(id, at) : undefined;
 }
 
-/** The one merge of device and server: the records that a change alters, parents first. */
-export function applyChange(find: FindRecord, change: Change): JourneyRecord[] {
+/** A note that was written on top of another text than the present one is for its device to merge. */
+function withoutStaleNote(record: JourneyRecord, { set, base }: Change): object {
+  const isStale = typeof base?.notes === 'string' && base.notes !== fieldOf(record, 'notes');
+  return isStale
+    ? Object.fromEntries(Object.entries(set).filter(([field]) => field !== 'notes'))
+    : set;
+}
+
+/** The text fields that a change has altered, of those whose `base` it names. */
+function typedFields(before: JourneyRecord, after: JourneyRecord, { base }: Change): string[] {
+  return textFieldsOf(before.type).filter(
+    (field) => base?.[field] !== undefined && fieldOf(before, field) !== fieldOf(after, field),
+  );
+}
+
+/** Lets a text's author recognise it, without the record keeping a text that was replaced. */
+export function fingerprint(text: string): number {
+  let hash = 0;
+  for (let nth = 0; nth < text.length; nth += 1)
+    hash = (hash * 31 + text.charCodeAt(nth)) % 2 ** 32;
+  return hash;
+}
+
+/** Notes the texts that a change replaced unseen, so that their authors get them back. */
+function withOverwritten(
+  before: JourneyRecord,
+  after: JourneyRecord,
+  change: Change,
+): JourneyRecord {
+  return typedFields(before, after, change).reduce((record, field) => {
+    const [was, now] = [String(fieldOf(before, field)), String(fieldOf(after, field))];
+    const all = [...(record.overwritten?.[field] ?? [])];
+    if (field in before.stamps && change.base?.[field] !== was) all.push(fingerprint(was));
+    if (all.length === 0) return record;
+    const stillLost = all.filter((each) => each !== fingerprint(now)).slice(-MAX_OVERWRITTEN);
+    return { ...record, overwritten: { ...record.overwritten, [field]: stillLost } };
+  }, after);
+}
+
+/** Whether neither the record nor any above it is deleted. */
+export function isAlive(find: FindRecord, id: string): boolean {
+  const record = find(id);
+  if (!record || isDeleted(record)) return false;
+  const parentId = parentIdOf(record);
+  return parentId === null || isAlive(find, parentId);
+}
+
+/**
+ * The one merge of device and server: the records that a change alters, parents first. Work on
+ * something that was deleted meanwhile brings it back, unless the sender may not revive anything.
+ */
+export function applyChange(find: FindRecord, change: Change, mayRevive = true): JourneyRecord[] {
   const existing = find(change.id);
   const start = existing ?? blankFor(change);
   if (!start) return [];
 
-  const merged = mergeFields(start, change.set, change.at);
+  const merged = mergeFields(start, withoutStaleNote(start, change), change.at);
   if (merged === existing) return [];
-  const arrives = !existing || parentIdOf(merged) !== parentIdOf(existing);
-  return arrives ? [...revivedAncestors(find, merged, change.at), merged] : [merged];
+  const record = withOverwritten(start, merged, change);
+  if (!mayRevive) return [record];
+
+  const isMoved = parentIdOf(record) !== parentIdOf(start);
+  const isWorkedOn = change.base && (isMoved || typedFields(start, record, change).length > 0);
+  const revives = existing && isWorkedOn && !isDeletion(change) && !isAlive(find, record.id);
+  const after = revives ? revived(record, change.at) : record;
+  const arrives = isMoved || revives || (isDeleted(start) && !isDeleted(after));
+  return arrives ? [...revivedAncestors(find, after, change.at), after] : [after];
 }

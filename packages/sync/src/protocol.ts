@@ -10,6 +10,8 @@ const sentChange = type({
   id: 'string <= 40',
   at: '0 <= number.integer <= 9007199254740991',
   set: 'Record<string, unknown>',
+  /** What the device saw of the record's texts, parent and children when it made the change. */
+  'base?': 'Record<string, unknown>',
 });
 
 export const syncRequest = type({
@@ -30,15 +32,24 @@ const refusal = type({
   'field?': 'string',
 });
 
+/** A newer server may have more choices. They pass as text, and `buildJourney` shows what it can. */
+const sentFields = {
+  ...recordFields,
+  plan: recordFields.plan.merge({ 'pace?': 'string' }).onDeepUndeclaredKey('ignore'),
+  category: recordFields.category.merge({ kind: 'string' }),
+  photo: recordFields.photo.merge({ phase: 'string' }),
+  bag: recordFields.bag.merge({ destination: 'string' }),
+  checkUp: recordFields.checkUp.merge({ answer: 'string' }),
+};
+
 /** A newer server may send types that this build does not know. They pass, and are skipped. */
 const sentRecord = type({
   type: 'string',
   id: 'string',
   fields: 'object',
   stamps: 'Record<string, number>',
-}).narrow(
-  (record) => !isRecordType(record.type) || recordFields[record.type].allows(record.fields),
-);
+  'overwritten?': 'Record<string, number[]>',
+}).narrow((record) => !isRecordType(record.type) || sentFields[record.type].allows(record.fields));
 
 export const syncReply = type({
   cursor: 'string',
@@ -58,7 +69,7 @@ export type SyncReply = typeof syncReply.infer;
 export type Refusal = typeof refusal.infer;
 
 export type RefusalCode =
-  'invalid_input' | 'not_found' | 'erased' | 'journey_full' | 'no_room' | 'forbidden';
+  'invalid_input' | 'not_found' | 'erased' | 'journey_full' | 'no_room' | 'forbidden' | 'changed';
 
 /** Why a whole request was turned back, with none of its changes applied. */
 export type TurnBackCode = 'clock_ahead' | 'stale_cursor';

@@ -1,9 +1,9 @@
 import type { ReplicaStorage, Write } from '@tidy/sync/device';
-import { deleteDB, openDB, type DBSchema, type IDBPDatabase, type IDBPObjectStore } from 'idb';
+import { deleteDB, openDB, type DBSchema, type IDBPDatabase } from 'idb';
 
 interface Schema extends DBSchema {
   rows: { key: [table: string, key: string]; value: Write };
-  counters: { key: 'revision' | number | `block ${number}`; value: number };
+  counters: { key: 'revision'; value: number };
 }
 
 const STORES = ['rows', 'counters'] as const;
@@ -12,26 +12,6 @@ const databaseName = (account: string): string => `replica.${account}`;
 
 // A channel delivers to every tab but the one that posts.
 const commits = new BroadcastChannel('replica-commits');
-
-type Counters = IDBPObjectStore<Schema, typeof STORES, 'counters', 'readwrite'>;
-
-const REVISIONS_PER_BLOCK = 100;
-
-/**
- * Aborts the transaction if another tab has made this revision. Reading the counter would hold the
- * write up until the screen is drawn, so each revision adds a mark, which fails where one exists.
- * The marks of a full block give way to one.
- */
-function claim(counters: Counters, revision: number): Promise<unknown>[] {
-  const block = `block ${Math.ceil(revision / REVISIONS_PER_BLOCK)}` as const;
-  const fillsBlock = revision % REVISIONS_PER_BLOCK === 0;
-  return [
-    counters.add(revision, revision),
-    counters.add(revision, block),
-    counters.delete(fillsBlock ? IDBKeyRange.upperBound(revision) : block),
-    counters.put(revision, 'revision'),
-  ];
-}
 
 export async function openReplicaStorage(account: string): Promise<ReplicaStorage> {
   // Without this a browser may clear the store when the disk is short. It is free to refuse.
@@ -63,25 +43,25 @@ export async function openReplicaStorage(account: string): Promise<ReplicaStorag
       const transaction = (await connect()).transaction(STORES, 'readwrite', {
         durability: 'strict',
       });
-      const rows = transaction.objectStore('rows');
-      const written = Promise.all([
-        ...claim(transaction.objectStore('counters'), expected + 1),
-        ...writes.map((write) =>
-          write.value === null
-            ? rows.delete([write.table, write.key])
-            : rows.put(write, [write.table, write.key]),
-        ),
-        transaction.done,
-      ]);
-      transaction.commit();
-      try {
-        await written;
-      } catch (error) {
-        if (error instanceof DOMException && error.name === 'ConstraintError') return false;
-        throw error;
+      const [rows, counters] = [
+        transaction.objectStore('rows'),
+        transaction.objectStore('counters'),
+      ];
+      async function writeIfCurrent(): Promise<boolean> {
+        if (((await counters.get('revision')) ?? 0) !== expected) return false;
+        await Promise.all([
+          counters.put(expected + 1, 'revision'),
+          ...writes.map((write) =>
+            write.value === null
+              ? rows.delete([write.table, write.key])
+              : rows.put(write, [write.table, write.key]),
+          ),
+        ]);
+        return true;
       }
-      commits.postMessage(null);
-      return true;
+      const [written] = await Promise.all([writeIfCurrent(), transaction.done]);
+      if (written) commits.postMessage(null);
+      return written;
     },
   };
 }

@@ -57,14 +57,13 @@ function itemChanges(
   now: Item | undefined,
   subCategoryId: string,
 ): EditOf<'item'>['set'] {
-  const { title, order, done, doneAt, noneOwned, dueDate, home, templateKey } = was;
-  const notes = now?.notes ?? '';
+  const { title, notes, order, done, doneAt, noneOwned, dueDate, home, templateKey } = was;
   return {
     ...((!now || (was.renamed && !now.renamed)) && { title }),
     ...(!now?.updatedAt && now?.subCategoryId !== subCategoryId && { subCategoryId }),
     ...(!now?.updatedAt && now?.order !== order && { order }),
     ...(done && !now?.done && { done, doneAt, noneOwned }),
-    ...(!notes.includes(was.notes) && { notes: notes ? `${notes}\n\n${was.notes}` : was.notes }),
+    ...(!(now?.notes ?? '').includes(notes) && { notes }),
     ...(!now && !was.renamed && templateKey !== null && { templateKey }),
     ...(home !== '' && !now?.home && { home }),
     ...(was.dueDateEdited && !now?.dueDateEdited && { dueDate }),
@@ -104,7 +103,8 @@ export function carryChecklist(earlier: Journey, present: Journey): CarryOver {
         const now = items.take(was);
         const id = now?.id ?? was.id;
         itemIds.set(was.id, id);
-        edits.push({ type: 'item', id, set: itemChanges(was, now, listId) });
+        // The earlier note never saw the present one, so the replica merges the two.
+        edits.push({ type: 'item', id, set: itemChanges(was, now, listId), base: { notes: '' } });
       }
     }
   }

@@ -81,7 +81,7 @@ const item = type({
   subCategoryId: id,
   title: text(textRules.itemTitle),
   notes: text(textRules.notes),
-  /** The edits that `notes` was written on top of, so that a device can tell when it lost. */
+  /** Only apps up to 0.2.0 wrote it. Their stored records and waiting changes still hold it. */
   noteLineage: type(/^[\w-]{1,64}$/)
     .array()
     .atMostLength(NOTE_LINEAGE_LENGTH),

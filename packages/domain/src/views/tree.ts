@@ -1,5 +1,6 @@
 import type { Bag, CheckUp, Farewell, Sitting } from '../journey.ts';
 import type { JourneyRecord, RecordOf } from '../records.ts';
+import { withKnownValues } from './known-values.ts';
 
 /** The records that are not deleted, with the children listed under their parents' ids. */
 export interface Tree {
@@ -50,7 +51,9 @@ export function growTree(records: Iterable<JourneyRecord>): Tree {
     farewells: [],
     farewellPhotos: new Map(),
   };
-  for (const record of records) {
+  for (const stored of records) {
+    const record = withKnownValues(stored);
+    if (!record) continue;
     if (record.type === 'plan') tree.plan = record;
     else if (record.type === 'category') tree.categories.push(record);
     else if (record.fields.deleted) continue;

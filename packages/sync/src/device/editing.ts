@@ -1,9 +1,10 @@
 import { fieldOf, followUpEdits, type Category, type Edit, type Journey } from '@tidy/domain';
 import { MAX_REQUEST_LENGTH } from '../limits.ts';
-import { stampSeen, type FindRecord } from '../merge.ts';
-import { traceNote } from './notes.ts';
-import { Overlay, project } from './projection.ts';
+import { isDeletion, stampSeen, type Change, type FindRecord } from '../merge.ts';
+import { withBase } from './basing.ts';
+import { project } from './projection.ts';
 import { queueOf, queueWrite, serverTime, type QueuedChange, type Write } from './state.ts';
+import { textsIn } from './texts.ts';
 import type { Transaction } from './transaction.ts';
 
 export interface Surroundings {
@@ -12,52 +13,49 @@ export interface Surroundings {
   readonly newId: () => string;
 }
 
-/** A pause in typing longer than this begins a new queue entry. */
-const TYPING_PAUSE_MS = 60_000;
+/** Whether an edit sets one text and nothing else. */
+export const isTyping = (edit: Edit): boolean =>
+  edit.base !== undefined && Object.keys(edit.set).length === 1 && textsIn(edit).length === 1;
 
-const isTyping = ({ set }: Edit): boolean => Object.keys(set).join() === 'notes,noteLineage';
-
-/** Notes save at each key, and only the last of a run needs to be sent. */
-function continues(last: QueuedChange, next: QueuedChange): boolean {
-  return (
-    last.change.id === next.change.id &&
-    isTyping(last.change) &&
-    isTyping(next.change) &&
-    next.seen === last.change.at &&
-    next.change.at - last.change.at < TYPING_PAUSE_MS
+/** Text is saved at each key, and only the last of a run needs to be sent. */
+function continues({ change, sent, implied }: QueuedChange, next: Edit): boolean {
+  if (sent || implied || change.id !== next.id || !isTyping(change) || !isTyping(next))
+    return false;
+  return textsIn(change).every(
+    ({ field, text }) => field in next.set && next.base?.[field] === text,
   );
 }
 
-function enqueue(
+export function enqueue(
   transaction: Transaction,
   edits: readonly Edit[],
   { now, newId }: Surroundings,
   implied: boolean,
 ): void {
   const { state } = transaction;
-  const overlay = new Overlay(project(state).find);
+  const overlay = project(state).fork();
   const madeAt = now();
   const writes: Write[] = [];
+  const stamped = (edit: Edit, seen: number): Change => ({
+    ...edit,
+    at: Math.max(serverTime(state, madeAt), seen + 1),
+  });
+  const seenBy = ({ id, set }: Edit): number => stampSeen(overlay.find(id), set);
+  // What is deleted together gets one stamp, by which it can be brought back together.
+  const seenByDeletions = Math.max(-1, ...edits.filter(isDeletion).map(seenBy));
   let last = queueOf(state).at(-1);
   for (const each of edits) {
-    const key = newId();
-    const { edit, writes: noteWrites } = traceNote(state, overlay.find, each, key);
-    const seen = stampSeen(overlay.find(edit.id), edit.set);
-    const change = { ...edit, at: Math.max(serverTime(state, madeAt), seen + 1) };
-    let queued: QueuedChange = {
-      key,
-      position: (last?.position ?? 0) + 1,
-      change,
-      madeAt,
-      seen,
-      implied,
-    };
-    if (last && continues(last, queued)) {
+    const edit = withBase(each, overlay);
+    const seen = Math.max(seenBy(edit), isDeletion(edit) ? seenByDeletions : -1);
+    const position = (last?.position ?? 0) + 1;
+    let queued = { key: newId(), position, change: stamped(edit, seen), madeAt, seen, implied };
+    overlay.apply(queued.change);
+    if (last && continues(last, edit)) {
+      const change = stamped({ ...edit, base: last.change.base }, last.seen);
       writes.push({ table: 'queue', key: last.key, value: null });
-      queued = { ...queued, seen: last.seen };
+      queued = { ...queued, change, seen: last.seen };
     }
-    writes.push(queueWrite(queued), ...noteWrites);
-    overlay.apply(change);
+    writes.push(queueWrite(queued));
     last = queued;
   }
   transaction.write(writes);
@@ -78,7 +76,7 @@ export function queueFollowUps(
 
 function withFormerValues<E extends Edit>(edit: E, former: (field: string) => unknown): E {
   const values = Object.keys(edit.set).map((field): [string, unknown] => [field, former(field)]);
-  return { ...edit, set: { ...edit.set, ...Object.fromEntries(values) } };
+  return { ...edit, base: undefined, set: { ...edit.set, ...Object.fromEntries(values) } };
 }
 
 function undoOf(edit: Edit, find: FindRecord): Edit[] {

@@ -1,22 +1,26 @@
 import { creationRules, isPhotoRecord, isRecordType, type JourneyRecord } from '@tidy/domain';
-import { MAX_CHANGES_PER_REQUEST, MAX_REQUEST_LENGTH } from '../limits.ts';
-import type { Refusal, SentRecord, SyncReply, SyncRequest } from '../protocol.ts';
-import { queueFollowUps, type Surroundings } from './editing.ts';
-import { settleNotes } from './notes.ts';
+import { MAX_CHANGES_PER_REQUEST } from '../limits.ts';
+import type { SentRecord, SyncReply, SyncRequest } from '../protocol.ts';
+import { isTyping, queueFollowUps, type Surroundings } from './editing.ts';
 import { project } from './projection.ts';
+import { refusalWrites } from './refusals.ts';
 import {
   progressOf,
   progressWrite,
   queueOf,
+  queueWrite,
   type QueuedChange,
   type ReplicaState,
   type Write,
 } from './state.ts';
+import { settleTexts } from './text-conflicts.ts';
 import type { Transaction } from './transaction.ts';
 
 export interface Outgoing {
   readonly request: SyncRequest;
   readonly batch: readonly QueuedChange[];
+  /** Of the changes, in UTF-16 units of JSON. */
+  readonly length: number;
 }
 
 const KNOWN_TYPES = Object.keys(creationRules).join();
@@ -24,20 +28,26 @@ const KNOWN_TYPES = Object.keys(creationRules).join();
 /** Less than this is the network's delay, and not worth a write to the disk. */
 const CLOCK_DRIFT_MS = 1000;
 
-/** The next request, with as much of the queue as fits, up to `most` changes. */
-export function nextOutgoing(state: ReplicaState, most = MAX_CHANGES_PER_REQUEST): Outgoing {
+/** The next request, with as much of the queue as fits into `room`. One change always fits, unless that is 0. */
+export function nextOutgoing(transaction: Transaction, room: number): Outgoing {
+  const { state } = transaction;
   const batch: QueuedChange[] = [];
   let length = 0;
-  for (const queued of queueOf(state).slice(0, most)) {
-    length += JSON.stringify(queued.change).length;
-    if (length > MAX_REQUEST_LENGTH && batch.length > 0) break;
+  for (const queued of room > 0 ? queueOf(state).slice(0, MAX_CHANGES_PER_REQUEST) : []) {
+    const longer = length + JSON.stringify(queued.change).length;
+    if (longer > room && batch.length > 0) break;
     batch.push(queued);
+    length = longer;
+  }
+  const last = batch.at(-1);
+  if (last && !last.sent && isTyping(last.change)) {
+    transaction.write([queueWrite({ ...last, sent: true })]);
   }
   const { cursor, types } = progressOf(state);
   const request: SyncRequest = { cursor, changes: batch.map(({ change }) => change) };
   // An older build skipped the types that it did not know.
   if (cursor !== null && types !== KNOWN_TYPES) request.fromStart = true;
-  return { request, batch };
+  return { request, batch, length };
 }
 
 // The reply's schema has checked the fields of every type that this build knows.
@@ -65,29 +75,6 @@ function recordWrites(state: ReplicaState, { batch }: Outgoing, reply: SyncReply
   ];
 }
 
-function setbackWrites(
-  { ownNotes }: ReplicaState,
-  { key, change, implied }: QueuedChange,
-  refusal: Refusal,
-): Write[] {
-  const set: Readonly<Record<string, unknown>> = change.set;
-  const typed = [set.title, set.name, set.notes, set.line].filter(
-    (text) => typeof text === 'string',
-  );
-  const text = typed.join('\n') || null;
-  // After a restore a guest's device offers the owner's words too, and has lost nothing of its own.
-  if (implied && (text === null || refusal.code === 'forbidden')) return [];
-  // Without text there is nothing to keep apart, so one line per reason is enough.
-  const id = text === null ? refusal.code : key;
-  const { type, id: recordId } = change;
-  const value = { id, type, recordId, reason: refusal.code, message: refusal.message, text };
-  const writes: Write[] = [{ table: 'setbacks', key: id, value }];
-  // The setback now holds this note. One that was written after it is still watched.
-  if (ownNotes.get(recordId)?.editId === key)
-    writes.push({ table: 'ownNotes', key: recordId, value: null });
-  return writes;
-}
-
 function progressWrites(state: ReplicaState, reply: SyncReply, receivedAt: number): Write[] {
   const before = progressOf(state);
   const clockOffset = reply.now - receivedAt;
@@ -112,16 +99,19 @@ export function takeReply(
   surroundings: Surroundings,
 ): void {
   const { state } = transaction;
+  const refusals = reply.refused.flatMap((refusal) => {
+    // One that has left the queue was answered through another tab.
+    const queued = state.queue.get(outgoing.batch[refusal.index]?.key ?? '');
+    return queued ? [{ queued, refusal }] : [];
+  });
   transaction.write([
     ...progressWrites(state, reply, receivedAt),
     ...recordWrites(state, outgoing, reply),
     ...outgoing.batch.map(({ key }): Write => ({ table: 'queue', key, value: null })),
-    ...reply.refused.flatMap((refusal) => {
-      const queued = outgoing.batch[refusal.index];
-      return queued ? setbackWrites(state, queued, refusal) : [];
-    }),
+    ...refusals.flatMap(({ queued, refusal }) => refusalWrites(state, queued, refusal)),
   ]);
-  transaction.write(settleNotes(transaction.state, project(transaction.state).find));
+  const refused = new Set(refusals.map(({ queued }) => queued.key));
+  settleTexts(transaction, { waited: queueOf(state), refused }, surroundings);
   // Between pages the records are a mix of old and new, which may only look like a completion.
   if (!reply.more && transaction.state.queue.size > 0) {
     queueFollowUps(transaction, project(state).journey, surroundings);

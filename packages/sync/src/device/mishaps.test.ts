@@ -12,9 +12,9 @@ import {
   YEAR,
 } from '../testing/household.ts';
 
-describe('a note that lost unseen is offered back', () => {
-  it('when the connection drops between pages and the winner is typed over', async () => {
-    const { phone, tablet, items, time } = await twoDevices();
+describe('a note that met another is kept', () => {
+  it('when the connection drops between pages and the typing goes on', async () => {
+    const { phone, tablet, server, items, time } = await twoDevices();
     await phone.edit(domain.writeNotes(items[0], 'From the phone'));
     time.now += MINUTE;
     await tablet.edit(domain.writeNotes(items[0], 'From the tablet'));
@@ -29,10 +29,13 @@ describe('a note that lost unseen is offered back', () => {
       return phone.direct(request);
     };
     await expect(phone.sync()).rejects.toThrow('No connection');
-    await phone.edit(domain.writeNotes(items[0], 'From the tablet, and more'));
+    const { notes } = itemOf(phone.journey(), items[0].id);
+    await phone.edit(domain.writeNotes(items[0], `${notes}, and more`));
     phone.link.send = phone.direct;
     await phone.sync();
-    expect(lostTexts(phone)).toEqual(['From the phone']);
+    expect(itemOf(server.journey(), items[0].id).notes).toBe(
+      'From the phone\nFrom the tablet, and more',
+    );
   });
 
   it('when an earlier note on the item was refused', async () => {
@@ -44,7 +47,8 @@ describe('a note that lost unseen is offered back', () => {
     time.now += MINUTE;
     await tablet.edit(domain.writeNotes(items[0], 'From the tablet'));
     await syncBoth();
-    expect(lostTexts(phone)).toEqual([overlong, 'Shorter']);
+    expect(itemOf(phone.journey(), items[0].id).notes).toBe('From the tablet\nShorter');
+    expect(lostTexts(phone)).toEqual([]);
   });
 });
 
@@ -68,6 +72,60 @@ describe('the queue keeps moving', () => {
     await phone.edit(domain.tickItem(items[1], noon));
     await phone.sync();
     expect(categoryOf(server.journey(), 'clothing').doneCount).toBe(2);
+  });
+
+  it('on an uplink too slow for a full request, in smaller ones', async () => {
+    const { phone, server, time } = await twoDevices();
+    const list = wardrobe(phone.journey());
+    await phone.edit(
+      Array.from({ length: 500 }, () => domain.addItem(list, phone.newId(), 'Sock')).flat(),
+    );
+    const [bytesPerMs, timeoutMs] = [4, 12_000];
+    phone.link.send = async (request) => {
+      const takes = JSON.stringify(request).length / bytesPerMs;
+      time.now += Math.min(Math.ceil(takes), timeoutMs);
+      if (takes > timeoutMs) throw new Error('Timed out');
+      return phone.direct(request);
+    };
+    await expect(phone.sync()).rejects.toThrow('Timed out');
+    await phone.sync();
+    expect(categoryOf(server.journey(), 'clothing').itemCount).toBe(510);
+  });
+
+  it('when a newer server has choices that this build lacks, which it keeps', async () => {
+    const { phone, server, items } = await twoDevices();
+    const [bagId, photoId] = [phone.newId(), phone.newId()];
+    const bag = { planId: server.journeyId, destination: 'sell', leaveBy: '2027-03-22' };
+    server.edit([
+      { type: 'bag', id: bagId, set: bag },
+      ...domain.setStartDate(phone.journey(), '2027-03-02'),
+    ]);
+    server.addPhoto(photoId, items[0].id);
+    const newer = {
+      bag: { destination: 'storage', worth: 40 },
+      photo: { phase: 'during' },
+      plan: { pace: 'oneYear', komonoAnswers: { pets: true, boats: true } },
+    };
+    phone.link.send = async (request) => {
+      const reply = await phone.direct(request);
+      const records = reply.records.map((each) => ({
+        ...each,
+        fields: { ...each.fields, ...newer[each.type] },
+      }));
+      return syncReply.assert({ ...reply, records });
+    };
+    await phone.sync();
+    await phone.restart();
+
+    expect(phone.journey()).toMatchObject({ pace: 'weekEach', bags: [{ destination: 'notSure' }] });
+    expect(itemOf(phone.journey(), items[0].id).photos).toEqual([]);
+    const held = Object.fromEntries(
+      phone
+        .replica()
+        .records()
+        .map(({ type, fields }) => [type, fields]),
+    );
+    expect(held).toMatchObject(newer);
   });
 
   it('when a newer server allows longer text', async () => {

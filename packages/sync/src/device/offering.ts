@@ -5,7 +5,7 @@ import {
   parentIdOf,
   type JourneyRecord,
 } from '@tidy/domain';
-import type { Change } from '../merge.ts';
+import { isDeletion, type Change } from '../merge.ts';
 import {
   progressOf,
   progressWrite,
@@ -14,6 +14,7 @@ import {
   type ReplicaState,
   type Write,
 } from './state.ts';
+import { textsIn } from './texts.ts';
 
 function changeOf(record: JourneyRecord, fields: readonly string[], at: number): Change {
   const set = Object.fromEntries(fields.map((field) => [field, fieldOf(record, field)]));
@@ -43,6 +44,13 @@ function historyOf(record: JourneyRecord): Change[] {
   );
 }
 
+/** The restored server may hold text that this device never saw, whose author must get it back. */
+function withUnknownBase(change: Change): Change {
+  const texts = isDeletion(change) ? [] : textsIn(change);
+  if (texts.length === 0) return change;
+  return { ...change, base: Object.fromEntries(texts.map(({ field }) => [field, null])) };
+}
+
 /**
  * For a server that was restored from a backup: queues all that the device holds, with the
  * original stamps and ahead of what is already waiting, and pulls from the start.
@@ -52,12 +60,11 @@ export function offerEverything(state: ReplicaState, newId: () => string): Write
     record ? 1 + depthOf(state.records.get(parentIdOf(record) ?? '')) : 0;
   const records = [...state.records.values()].sort((a, b) => depthOf(a) - depthOf(b));
   // Deletions come last, because a child that arrives after one would bring its parent back.
-  const history = records.flatMap(historyOf);
-  const deletes = ({ set }: Change): boolean => 'deleted' in set && set.deleted === true;
+  const history = records.flatMap(historyOf).map(withUnknownBase);
   const changes = [
     ...records.flatMap(creationOf),
-    ...history.filter((change) => !deletes(change)),
-    ...history.filter(deletes),
+    ...history.filter((change) => !isDeletion(change)),
+    ...history.filter(isDeletion),
   ];
 
   const first = (queueOf(state)[0]?.position ?? 0) - changes.length;

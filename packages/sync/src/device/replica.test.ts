@@ -123,6 +123,21 @@ describe('two tabs on one store', () => {
   });
 });
 
+it('stores the journey anew when the browser has cleared its store under the open app', async () => {
+  const { addDevice, server } = household();
+  const storage = memoryStorage();
+  const phone = await addDevice(0, storage);
+  const items = clothes(phone.journey());
+  await phone.edit(domain.tickItem(items[0], noon));
+  Object.assign(storage, memoryStorage());
+  await phone.edit(domain.tickItem(items[1], noon));
+  await phone.restart();
+
+  expect(categoryOf(phone.journey(), 'clothing').doneCount).toBe(2);
+  await phone.sync();
+  expect(phone.journey()).toEqual(server.journey());
+});
+
 describe('a server restored from a backup', () => {
   it('gets back what was done since, deletions included', async () => {
     const { phone, server, items, time } = await twoDevices();

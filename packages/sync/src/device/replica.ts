@@ -1,7 +1,14 @@
-import type { Edit, Journey, PhotoRecord } from '@tidy/domain';
+import type { Edit, Journey, JourneyRecord, PhotoRecord } from '@tidy/domain';
+import { BatchSize } from './batch-size.ts';
 import { queueEdits, type Surroundings } from './editing.ts';
 import { project } from './projection.ts';
-import { progressOf, type ReplicaState, type ReplicaStorage, type Setback } from './state.ts';
+import {
+  progressOf,
+  setbackWrite,
+  type ReplicaState,
+  type ReplicaStorage,
+  type Setback,
+} from './state.ts';
 import { openStore } from './store.ts';
 import { syncFully, type Send } from './syncing.ts';
 
@@ -22,6 +29,8 @@ export interface Snapshot {
 export interface Replica {
   /** The same object until something changes, and so is each of its parts. */
   readonly snapshot: () => Snapshot;
+  /** Deleted ones too, with the waiting changes on top. The same array until something changes. */
+  readonly records: () => readonly JourneyRecord[];
   readonly subscribe: (listener: () => void) => () => void;
   /** Shows at once. Resolves once it is on the disk, with the edits that would undo it. */
   readonly edit: (edits: readonly Edit[]) => Promise<Edit[]>;
@@ -31,8 +40,8 @@ export interface Replica {
   readonly refresh: () => Promise<void>;
   /** Whether the owner can no longer make a record with this id. */
   readonly isErased: (id: string) => boolean;
-  readonly dismissSetback: (id: string) => Promise<void>;
-  /** Takes over those of a journey that this one replaces. */
+  readonly dismissSetback: (...ids: string[]) => Promise<void>;
+  /** Takes some that arose elsewhere: in a journey that this one replaces, or in a field. */
   readonly keepSetbacks: (setbacks: readonly Setback[]) => Promise<void>;
   /** Photos that a restored server turned out to lack. Only an upload can bring one back. */
   readonly lostPhotos: () => PhotoRecord[];
@@ -48,6 +57,7 @@ function countWaiting({ queue }: ReplicaState): number {
 export async function openReplica({ storage, send, ...device }: ReplicaOptions): Promise<Replica> {
   const listeners = new Set<() => void>();
   const store = await openStore(storage, () => listeners.forEach((listener) => listener()));
+  const batchSize = new BatchSize();
   let last: { state: ReplicaState; snapshot: Snapshot } | undefined;
   let running: Promise<void> | undefined;
   let asked = false;
@@ -57,7 +67,7 @@ export async function openReplica({ storage, send, ...device }: ReplicaOptions):
     try {
       while (asked) {
         asked = false;
-        await syncFully(store, send, device);
+        await syncFully(store, send, device, batchSize);
       }
     } finally {
       running = undefined;
@@ -76,11 +86,16 @@ export async function openReplica({ storage, send, ...device }: ReplicaOptions):
     return last.snapshot;
   }
 
-  const dropFrom = (table: 'setbacks' | 'lostPhotos') => (key: string) =>
-    store.transact((transaction) => transaction.write([{ table, key, value: null }]));
+  const dropFrom =
+    (table: 'setbacks' | 'lostPhotos') =>
+    (...keys: string[]) =>
+      store.transact((transaction) =>
+        transaction.write(keys.map((key) => ({ table, key, value: null }))),
+      );
 
   return {
     snapshot,
+    records: () => project(store.state()).records,
     subscribe: (listener) => {
       listeners.add(listener);
       return () => listeners.delete(listener);
@@ -94,9 +109,7 @@ export async function openReplica({ storage, send, ...device }: ReplicaOptions):
     isErased: (id) => store.state().erased.has(id),
     dismissSetback: dropFrom('setbacks'),
     keepSetbacks: (setbacks) =>
-      store.transact((transaction) =>
-        transaction.write(setbacks.map((value) => ({ table: 'setbacks', key: value.id, value }))),
-      ),
+      store.transact((transaction) => transaction.write(setbacks.map(setbackWrite))),
     lostPhotos: () => [...store.state().lostPhotos.values()],
     forgetLostPhoto: dropFrom('lostPhotos'),
   };

@@ -1,4 +1,4 @@
-import { CLOCK_TOLERANCE_MS } from '../limits.ts';
+import { latestStamp } from '../merge.ts';
 import { queueOf, queueWrite, serverTime, type ReplicaState, type Write } from './state.ts';
 
 /**
@@ -7,7 +7,6 @@ import { queueOf, queueWrite, serverTime, type ReplicaState, type Write } from '
  * win a second time with a new stamp.
  */
 export function restamp(state: ReplicaState, serverNow: number): Write[] {
-  const isAhead = (stamp: number): boolean => stamp > serverNow + CLOCK_TOLERANCE_MS;
   const latest = new Map<string, number>();
   const writes: Write[] = [];
   // A new child stamps its parents too, so order matters even between different records.
@@ -15,12 +14,13 @@ export function restamp(state: ReplicaState, serverNow: number): Write[] {
   for (const queued of queueOf(state)) {
     const { change, madeAt } = queued;
     const fields = Object.keys(change.set).map((field) => `${change.id} ${field}`);
+    const limit = latestStamp(state.records.get(change.id), change.set, serverNow);
     let { at } = change;
-    if (isAhead(at)) {
+    if (at > limit) {
       const earlier = fields.map((field) => latest.get(field) ?? -1);
-      const seen = Math.max(isAhead(queued.seen) ? -1 : queued.seen, ...earlier);
+      const seen = Math.max(queued.seen > limit ? -1 : queued.seen, ...earlier);
       at = Math.max(Math.min(serverTime(state, madeAt), serverNow), seen + 1, previous);
-      previous = at;
+      previous = Math.min(at, serverNow);
       writes.push(queueWrite({ ...queued, seen, change: { ...change, at } }));
     }
     for (const field of fields) latest.set(field, at);

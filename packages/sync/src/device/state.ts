@@ -1,5 +1,6 @@
-import type { JourneyRecord, PhotoRecord, RecordType } from '@tidy/domain';
+import type { JourneyRecord, PhotoRecord, RecordType, TextField } from '@tidy/domain';
 import type { Change } from '../merge.ts';
+import type { PlacedText } from './texts.ts';
 
 export interface Progress {
   readonly cursor: string | null;
@@ -20,12 +21,14 @@ export interface QueuedChange {
   readonly seen: number;
   /** It follows from another change, so the user does not think of it as one of theirs. */
   readonly implied: boolean;
+  /** The server may have it already, so further typing must go into a change of its own. */
+  readonly sent?: boolean;
 }
 
-/** The note that this device last wrote on an item, kept until another is knowingly written. */
-export interface OwnNote {
-  readonly editId: string;
-  readonly text: string;
+/** A text that this device wrote and the server took, kept until another replaces it. */
+export interface OwnText extends PlacedText {
+  /** Of a note from 0.2.0 or earlier: its id in the item's `noteLineage`. */
+  readonly editId?: string;
 }
 
 /** Something the user did that did not hold, with their text intact. */
@@ -33,7 +36,11 @@ export interface Setback {
   readonly id: string;
   readonly type: RecordType;
   readonly recordId: string;
-  /** `note_overwritten`, or the server's `RefusalCode`. */
+  /** For a record that shows only as part of another, as a photo does on its item. */
+  readonly parentId?: string | null;
+  /** Where `text` was typed. */
+  readonly field?: TextField;
+  /** `overwritten`, or the server's `RefusalCode`. */
   readonly reason: string;
   /** The server's words, for a reason that this build does not know. */
   readonly message: string | null;
@@ -47,7 +54,9 @@ interface Values {
   /** The ids that the server has called gone for good. */
   erased: true;
   queue: QueuedChange;
-  ownNotes: OwnNote;
+  ownTexts: OwnText;
+  /** Only in stores of 0.2.0 and earlier, until `upgradeWrites` has moved them to `ownTexts`. */
+  ownNotes: { readonly editId: string; readonly text: string };
   setbacks: Setback;
   /** Entries that a restored server lacked, kept until the app has queued their files again. */
   lostPhotos: PhotoRecord;
@@ -77,6 +86,7 @@ export const emptyState: ReplicaState = {
   records: new Map(),
   erased: new Map(),
   queue: new Map(),
+  ownTexts: new Map(),
   ownNotes: new Map(),
   setbacks: new Map(),
   lostPhotos: new Map(),
@@ -93,6 +103,15 @@ export function applyWrites(state: ReplicaState, writes: readonly Write[]): Repl
   };
   writes.forEach(apply);
   return { ...state, ...copies };
+}
+
+const isTable = (name: string): name is Table => name in emptyState;
+
+/** The writes that store a whole state from nothing. */
+export function rowsOf(state: ReplicaState): Write[] {
+  const rowsIn = <T extends Table>(table: T): Write<T>[] =>
+    [...state[table]].map(([key, value]) => ({ table, key, value }));
+  return Object.keys(state).filter(isTable).flatMap(rowsIn);
 }
 
 const PROGRESS_KEY = 'journey';
@@ -112,6 +131,10 @@ export function progressWrite(state: ReplicaState, changed: Partial<Progress>): 
 
 export function queueWrite(queued: QueuedChange): Write {
   return { table: 'queue', key: queued.key, value: queued };
+}
+
+export function setbackWrite(setback: Setback): Write {
+  return { table: 'setbacks', key: setback.id, value: setback };
 }
 
 export function queueOf({ queue }: ReplicaState): QueuedChange[] {

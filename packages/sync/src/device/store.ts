@@ -1,5 +1,13 @@
-import { applyWrites, emptyState, type ReplicaState, type ReplicaStorage } from './state.ts';
+import {
+  applyWrites,
+  emptyState,
+  rowsOf,
+  type ReplicaState,
+  type ReplicaStorage,
+  type Write,
+} from './state.ts';
 import { Transaction } from './transaction.ts';
+import { upgradeWrites } from './upgrade.ts';
 
 export interface Store {
   readonly state: () => ReplicaState;
@@ -14,6 +22,8 @@ export interface Store {
 export async function openStore(storage: ReplicaStorage, onChange: () => void): Promise<Store> {
   let revision = 0;
   let stored = emptyState;
+  /** Part of `stored` that the disk lacks. It goes there with the next commit. */
+  let owed: Write[] = [];
   let shown = emptyState;
   let lastTurn: Promise<unknown> = Promise.resolve();
 
@@ -27,7 +37,14 @@ export async function openStore(storage: ReplicaStorage, onChange: () => void): 
     const loaded = await storage.load();
     if (loaded.revision === revision) return;
     revision = loaded.revision;
-    stored = applyWrites(emptyState, loaded.rows);
+    if (revision === 0) {
+      // The browser has cleared the store under the open app, which now holds the only copy.
+      owed = rowsOf(stored);
+    } else {
+      const found = applyWrites(emptyState, loaded.rows);
+      owed = upgradeWrites(found);
+      stored = applyWrites(found, owed);
+    }
   }
 
   async function commit<Result>(step: (transaction: Transaction) => Result): Promise<Result> {
@@ -35,10 +52,11 @@ export async function openStore(storage: ReplicaStorage, onChange: () => void): 
     const result = step(transaction);
     if (transaction.writes.length === 0) return result;
     // The write starts first, so that the disk works while the screen draws.
-    const committing = storage.commit(revision, transaction.writes);
+    const committing = storage.commit(revision, [...owed, ...transaction.writes]);
     show(transaction.state);
     if (await committing) {
       revision += 1;
+      owed = [];
       stored = transaction.state;
       return result;
     }

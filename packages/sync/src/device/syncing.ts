@@ -1,4 +1,5 @@
 import type { SyncReply, SyncRequest, TurnBackCode } from '../protocol.ts';
+import type { BatchSize } from './batch-size.ts';
 import type { Surroundings } from './editing.ts';
 import { isCurrent, nextOutgoing, takeReply } from './exchange.ts';
 import { offerEverything } from './offering.ts';
@@ -17,16 +18,23 @@ function turnBackCode(error: unknown): TurnBackCode | null {
 }
 
 /** Sends and pulls until both sides have all, or rejects with the queue intact. */
-export async function syncFully(store: Store, send: Send, device: Surroundings): Promise<void> {
+export async function syncFully(
+  store: Store,
+  send: Send,
+  device: Surroundings,
+  size: BatchSize,
+): Promise<void> {
   let turnBacks = 0;
   let askingTheTime = false;
   let finished = false;
   while (!finished) {
-    const most = askingTheTime ? 0 : undefined;
-    const outgoing = await store.transact(({ state }) => nextOutgoing(state, most));
+    const room = askingTheTime ? 0 : size.length;
+    const outgoing = await store.transact((transaction) => nextOutgoing(transaction, room));
     try {
+      const sentAt = device.now();
       const reply = await send(outgoing.request);
       const receivedAt = device.now();
+      size.passed(receivedAt - sentAt);
       const mustRestamp: boolean = askingTheTime;
       finished = await store.transact((transaction) => {
         if (!isCurrent(transaction.state, outgoing)) return false;
@@ -37,6 +45,7 @@ export async function syncFully(store: Store, send: Send, device: Surroundings):
       askingTheTime = false;
     } catch (error) {
       const code = turnBackCode(error);
+      if (code === null) size.failed(outgoing.length);
       turnBacks += 1;
       if (code === null || turnBacks > MAX_TURN_BACKS) throw error;
       askingTheTime = code === 'clock_ahead';

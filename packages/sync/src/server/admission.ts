@@ -14,14 +14,15 @@ import {
 } from '@tidy/domain';
 import { firstProblem, id, settableFields, type InputProblem } from '@tidy/domain/schemas';
 import { MAX_RECORDS, MAX_TEXT_LENGTH } from '../limits.ts';
-import { applyChange, type Change } from '../merge.ts';
+import { isAlive, type Change } from '../merge.ts';
 import type { RefusalCode, SentChange } from '../protocol.ts';
+import { deletesUnseenWork } from './deletion.ts';
 import { Draft } from './draft.ts';
 import { textLengthOf, type Ledger, type LedgerEntry } from './ledger.ts';
 import { attributed, permitFor, type Sender } from './senders.ts';
 
-export interface Objection extends InputProblem {
-  readonly code: RefusalCode;
+export interface Objection<Code = Exclude<RefusalCode, 'changed'>> extends InputProblem {
+  readonly code: Code;
 }
 
 const invalid = (problem: InputProblem): Objection => ({ code: 'invalid_input', ...problem });
@@ -36,6 +37,9 @@ function parseEdit<T extends RecordType>(kind: T, sent: SentChange): Edit<T> | A
   return edit;
 }
 
+const isBase = (base: SentChange['base']): base is Change['base'] =>
+  Object.values(base ?? {}).every((value) => value === null || typeof value === 'string');
+
 function parse(sent: SentChange): Change | Objection {
   if (!isRecordType(sent.type)) {
     const known = Object.keys(settableFields).join(', ');
@@ -44,10 +48,11 @@ function parse(sent: SentChange): Change | Objection {
   if (!id.allows(sent.id)) {
     return invalid({ message: 'id must be a UUID in lower case.', field: 'id' });
   }
+  const { at, base } = sent;
+  if (!isBase(base))
+    return invalid({ message: 'base must hold only text or null.', field: 'base' });
   const edit = parseEdit(sent.type, sent);
-  return edit instanceof type.errors
-    ? invalid(firstProblem(edit, 'set'))
-    : { ...edit, at: sent.at };
+  return edit instanceof type.errors ? invalid(firstProblem(edit, 'set')) : { ...edit, at, base };
 }
 
 function absence(draft: Draft, recordId: string, what: string, field: string): Objection {
@@ -103,19 +108,30 @@ function forbidden(role: Role): Objection {
   return { code: 'forbidden', message };
 }
 
+const CHANGED: Objection<RefusalCode> = {
+  code: 'changed',
+  message: 'It was not deleted, because it holds something that is not in base.',
+  field: 'base',
+};
+
 /** For one request: applies each of a device's changes to the draft, or says why not. */
-export function admission(draft: Draft, sender: Sender): (sent: SentChange) => Objection | null {
+export function admission(
+  draft: Draft,
+  sender: Sender,
+): (sent: SentChange) => Objection<RefusalCode> | null {
   const permits = permitFor(draft);
   return (sent) => {
     const parsed = parse(sent);
     if ('code' in parsed) return parsed;
     if (!maySee(sender.role, parsed.type)) return forbidden(sender.role);
     const change = attributed(draft, parsed, sender);
-    const after = applyChange(draft.find, change).at(-1) ?? draft.find(change.id);
+    const after = draft.alteredBy(change).at(-1) ?? draft.find(change.id);
     if (after?.type !== change.type || draft.isErased(change.id) || draft.isHidden(change.id)) {
       return noTarget(draft, change);
     }
-    const objection = permits(after) ? objectionTo(draft, after) : forbidden(sender.role);
+    if (!permits(after)) return forbidden(sender.role);
+    if (isDeleted(after) && deletesUnseenWork(draft, change)) return CHANGED;
+    const objection = objectionTo(draft, after);
     if (!objection) draft.apply(change);
     return objection;
   };
@@ -137,5 +153,7 @@ export function addRecord(
   const objection = objectionTo(draft, record);
   if (objection) return objection;
   draft.add(record, now);
+  // A guest's photo revives nothing. It is refused, so that their device keeps it and says so.
+  if (!isAlive(draft.find, record.id)) return { code: 'erased', message: 'That item was deleted.' };
   return draft.finish().entries;
 }

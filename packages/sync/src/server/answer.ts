@@ -1,10 +1,11 @@
 import type { JourneyRecord, Role } from '@tidy/domain';
-import { CLOCK_TOLERANCE_MS, MAX_RECORDS_PER_REPLY } from '../limits.ts';
+import { MAX_RECORDS_PER_REPLY } from '../limits.ts';
+import { latestStamp } from '../merge.ts';
 import type { Refusal, SyncReply, SyncRequest, TurnBackCode } from '../protocol.ts';
 import { admission } from './admission.ts';
 import { cursorAt, versionAt, type Position } from './cursor.ts';
 import { Draft } from './draft.ts';
-import { isSeenBy, type Ledger, type LedgerEntry } from './ledger.ts';
+import { isSeenBy, recordIn, type Ledger, type LedgerEntry } from './ledger.ts';
 import type { Sender } from './senders.ts';
 import { isStanding } from './standing.ts';
 
@@ -46,7 +47,7 @@ export function answerSync(
     return { turnedBack: 'stale_cursor', message };
   }
   // Rewriting such a stamp would let a repeated request win twice.
-  if (request.changes.some(({ at }) => at > now + CLOCK_TOLERANCE_MS)) {
+  if (request.changes.some(({ id, at, set }) => at > latestStamp(recordIn(before, id), set, now))) {
     const message = `A change is stamped ahead of the server's clock, which reads ${now}.`;
     return { turnedBack: 'clock_ahead', message };
   }

@@ -7,6 +7,7 @@ import {
   type JourneyRecord,
   type Role,
 } from '@tidy/domain';
+import { ChildIndex } from '../children.ts';
 import { applyChange, revivedAncestors, stampSeen, type Change } from '../merge.ts';
 import {
   entriesFor,
@@ -45,6 +46,7 @@ export class Draft {
   readonly role: Role;
   readonly #written = new Map<string, JourneyRecord>();
   #standing: Map<string, number> | undefined;
+  #children: ChildIndex | undefined;
   #created = 0;
   #textAdded = 0;
   #latest = 0;
@@ -90,14 +92,18 @@ export class Draft {
     return this.#standing.get(limitKey(record)) ?? 0;
   }
 
-  /** Parents come first. Only the owner brings them back: a guest's record waits under them. */
+  livingChildren(id: string): string[] {
+    return (this.#children ??= new ChildIndex(this.records())).of(id);
+  }
+
   #write(records: readonly JourneyRecord[], at: number): void {
-    for (const record of this.role === 'owner' ? records : records.slice(-1)) {
+    for (const record of records) {
       const before = this.find(record.id);
       if (this.#standing) {
         tally(this.#standing, before, -1);
         tally(this.#standing, record, 1);
       }
+      this.#children?.replace(before, record);
       if (!before) this.#created += 1;
       this.#textAdded += textLengthOf(record) - textLengthOf(before);
       this.#written.set(record.id, record);
@@ -105,12 +111,18 @@ export class Draft {
     }
   }
 
+  /** Only the owner's work brings back what was deleted. A guest's waits beneath it. */
+  alteredBy(change: Change): JourneyRecord[] {
+    return applyChange(this.find, change, this.role === 'owner');
+  }
+
   apply(change: Change): void {
-    this.#write(applyChange(this.find, change), change.at);
+    this.#write(this.alteredBy(change), change.at);
   }
 
   add(record: JourneyRecord, now: number): void {
-    this.#write([...revivedAncestors(this.find, record, now), record], now);
+    const ancestors = this.role === 'owner' ? revivedAncestors(this.find, record, now) : [];
+    this.#write([...ancestors, record], now);
   }
 
   /** An edit of the server's own, which wins over all that it has seen. */

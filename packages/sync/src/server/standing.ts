@@ -1,12 +1,10 @@
-import { isDeleted, parentIdOf, type JourneyRecord } from '@tidy/domain';
+import type { JourneyRecord } from '@tidy/domain';
+import { isAlive } from '../merge.ts';
 import { recordIn, recordsOf, type Ledger } from './ledger.ts';
 
 /** Whether neither the record nor any above it is deleted. */
 export function isStanding(ledger: Ledger, id: string): boolean {
-  const record = recordIn(ledger, id);
-  if (!record || isDeleted(record)) return false;
-  const parentId = parentIdOf(record);
-  return parentId === null || isStanding(ledger, parentId);
+  return isAlive((each) => recordIn(ledger, each), id);
 }
 
 /** What stands again after a write to `writtenIds`, such as all beneath a list that is back. */

@@ -23,8 +23,8 @@ export const wardrobe = (journey: Journey) =>
 
 /** A server and the devices of its members, on a clock that only the test moves. */
 export function household() {
-  const time = { now: Date.parse('2027-03-01T09:00:00Z') };
-  const server = memoryServer({ now: () => time.now });
+  const time = { now: Date.parse('2027-03-01T09:00:00Z'), serverError: 0 };
+  const server = memoryServer({ now: () => time.now + time.serverError });
   let devices = 0;
 
   async function addDevice(

@@ -1,4 +1,4 @@
-import type { Edit, Journey, JourneyRecord, PhotoPhase, PhotoRecord } from '@tidy/domain';
+import type { Edit, Journey, JourneyRecord, PhotoPhase, PhotoRecord, Role } from '@tidy/domain';
 import { startingRecords } from '@tidy/domain/default-checklist';
 import { syncReply, syncRequest, type SyncReply, type SyncRequest } from '../protocol.ts';
 import {
@@ -40,8 +40,8 @@ export function memoryServer(options: Options = {}) {
   }
 
   /** Gives the objection, if there is one. */
-  function upload(record: PhotoRecord) {
-    const entries = addRecord(ledger, record, now());
+  function upload(record: PhotoRecord, role?: Role) {
+    const entries = addRecord(ledger, record, now(), role);
     if ('code' in entries) return entries;
     ledger = foldEntries(ledger, entries);
     return null;
@@ -69,8 +69,8 @@ export function memoryServer(options: Options = {}) {
     edit(edits: readonly Edit[]): void {
       ledger = foldEntries(ledger, editLedger(ledger, edits, now()));
     },
-    addPhoto: (id: string, itemId: string, phase: PhotoPhase = 'before') =>
-      upload({ type: 'photo', id, fields: { itemId, phase, ...image() }, stamps: {} }),
+    addPhoto: (id: string, itemId: string, phase: PhotoPhase = 'before', role?: Role) =>
+      upload({ type: 'photo', id, fields: { itemId, phase, ...image() }, stamps: {} }, role),
     addFarewellPhoto: (id: string, farewellId: string) =>
       upload({ type: 'farewellPhoto', id, fields: { farewellId, ...image() }, stamps: {} }),
     erase(...ids: string[]): void {

@@ -64,14 +64,16 @@ export function useSyncObstacle(): { obstacle: SyncObstacle | null; cause: unkno
   return { obstacle: useOffline() ? 'offline' : obstacle, cause };
 }
 
-/** What the user did that did not hold: a refused change, or a note that another device replaced. */
+/** What the user did that did not hold: a refused change, or a text that another device replaced. */
 export function useSetbacks(): {
   setbacks: readonly Setback[];
-  dismiss: (id: string) => Promise<void>;
+  dismiss: Replica['dismissSetback'];
+  keep: Replica['keepSetbacks'];
 } {
   return {
     setbacks: useSelected(({ setbacks }) => setbacks),
     dismiss: useReplica().dismissSetback,
+    keep: useReplica().keepSetbacks,
   };
 }
 

@@ -66,7 +66,7 @@ test('a note that the device cannot store stays in the field, and is saved once 
   await waitFor(() => expect(stored().notes).toBe('Top shelf'));
 });
 
-test('a note that lost to another device is offered back', async () => {
+test('a note that was also written on another device keeps both texts', async () => {
   const { ada, item, stored } = await openItem();
   await setOnline(false);
   await user.paste(await notes(), 'From the phone');
@@ -74,10 +74,8 @@ test('a note that lost to another device is offered back', async () => {
   ada.server.edit(writeNotes(item, 'From the tablet'));
   await setOnline(true);
 
-  expect(await screen.findByText('From the phone')).toBeOnTheScreen();
-  expect(await notes()).toHaveDisplayValue('From the tablet');
-  await press('Keep both');
-  await waitFor(() => expect(stored().notes).toBe('From the tablet\n\nFrom the phone'));
+  await waitFor(() => expect(stored().notes).toBe('From the phone\nFrom the tablet'));
+  expect(await screen.findByDisplayValue(/From the phone\sFrom the tablet/)).toBeOnTheScreen();
   expect(screen.queryByText(/^Another device/)).toBeNull();
 });
 

@@ -4,63 +4,43 @@ import {
   addItem,
   addSubCategory,
   findItem,
-  isPrivateType,
   textProblem,
   textRules,
   writeNotes,
+  writeText,
 } from '@tidy/domain';
-import type { Edit, Journey } from '@tidy/domain';
+import type { Edit, Item, Journey } from '@tidy/domain';
 import type { Setback } from '@tidy/sync/device';
 import { categoryName } from './categories';
-import { itemTitle } from './checklist-text';
-import { notAllowedMessage } from './use-change';
+import { subjectOf } from './setback-words';
 
 export interface Remedy {
   label: string;
   toEdits: (newId: string) => Edit[];
 }
 
-export function explainSetback({ reason, recordId, message }: Setback, journey: Journey): string {
-  const placed = findItem(journey, recordId);
-  switch (reason) {
-    case 'note_overwritten': {
-      const title = placed && itemTitle(placed.item);
-      return title
-        ? t`Another device changed the note on ${title}`
-        : t`Another device changed a note of yours`;
-    }
-    case 'journey_full':
-      return t`Not saved: your checklists are full`;
-    case 'no_room':
-      return t`A deleted photo could not come back: another has taken its place`;
-    case 'forbidden':
-      return notAllowedMessage();
-    case 'not_found':
-    case 'erased':
-      return t`Not saved: what you changed is no longer available`;
-    default:
-      return message ? t`Not saved: ${message}` : t`A change could not be saved`;
-  }
+function addingToNotes(item: Item, text: string, label: string): Remedy[] {
+  const both = `${item.notes}\n\n${text}`.trim();
+  return textProblem(textRules.notes, both)
+    ? []
+    : [{ label, toEdits: () => writeNotes(item, both) }];
 }
 
 /** The ways to get the user's text back into their checklists. Each one keeps all of it. */
-export function remediesFor({ text, type, recordId, reason }: Setback, journey: Journey): Remedy[] {
+export function remediesFor(setback: Setback, journey: Journey): Remedy[] {
+  const { text, type, recordId, field, reason } = setback;
   if (text === null || textProblem(textRules.notes, text)) return [];
-  // Private words are shown to be copied, and never moved into the checklist.
-  if (isPrivateType(type)) return [];
 
   const item = findItem(journey, recordId)?.item;
-  if (item) {
-    const both = `${item.notes}\n\n${text}`.trim();
-    const overwritten = reason === 'note_overwritten';
-    const remedies: Remedy[] = [];
-    if (!textProblem(textRules.notes, both)) {
-      const label = overwritten ? t`Keep both` : t`Add to its notes`;
-      remedies.push({ label, toEdits: () => writeNotes(item, both) });
-    }
-    if (overwritten) remedies.push({ label: t`Use mine`, toEdits: () => writeNotes(item, text) });
-    return remedies;
+  if (reason === 'overwritten' && field && subjectOf(setback, journey) !== undefined) {
+    return [
+      ...(item && field === 'notes' ? addingToNotes(item, text, t`Keep both`) : []),
+      { label: t`Use mine`, toEdits: () => writeText({ type, recordId, field }, text) },
+    ];
   }
+  if (item) return addingToNotes(item, text, t`Add to its notes`);
+  // Other words, such as a farewell's private ones, are shown to be copied and never become items.
+  if (type !== 'item' && type !== 'subCategory') return [];
 
   const category = activeCategory(journey) ?? journey.categories[0];
   const subCategory = category?.subCategories[0];
@@ -70,7 +50,10 @@ export function remediesFor({ text, type, recordId, reason }: Setback, journey: 
   if (type === 'subCategory')
     return [{ label, toEdits: (id) => addSubCategory(category, id, text) }];
 
-  const fitsTitle = !text.includes('\n') && !textProblem(textRules.itemTitle, text);
+  const fitsTitle =
+    (field ?? 'title') === 'title' &&
+    !text.includes('\n') &&
+    !textProblem(textRules.itemTitle, text);
   const toEdits = (id: string) =>
     fitsTitle
       ? addItem(subCategory, id, text)

@@ -5,19 +5,29 @@ import { StyleSheet } from 'react-native';
 import { mayMake, useJourney, useRole, useSetbacks } from '@/data/journey';
 import { newId } from '@/platform/ids';
 import { Button, Card, ConfirmDialog, Notice, showToast, Text } from '@/ui';
-import { explainSetback, remediesFor, type Remedy } from './setback-remedies';
+import { remediesFor, type Remedy } from './setback-remedies';
+import { explainSetback } from './setback-words';
 import { notSavedMessage, useChange } from './use-change';
 
-/** What the user did that did not hold, all of it or only that `about` one item and photos. */
+type Alike = [Setback, ...Setback[]];
+
+/** What the user did that did not hold, all of it or only that `about` one item or farewell. */
 export function Setbacks({ about }: { about?: string }): ReactElement[] {
-  return useSetbacks()
-    .setbacks.filter(
-      ({ recordId, type }) => about === undefined || recordId === about || type === 'photo',
-    )
-    .map((setback) => <SetbackNotice key={setback.id} setback={setback} />);
+  const notices = new Map<string, Alike>();
+  for (const setback of useSetbacks().setbacks) {
+    const { id, recordId, parentId, reason, text } = setback;
+    if (about !== undefined && recordId !== about && parentId !== about) continue;
+    // Each text needs its own answer, whereas ten refused ticks need one notice.
+    const key = text === null ? reason : id;
+    const alike = notices.get(key);
+    if (alike) alike.push(setback);
+    else notices.set(key, [setback]);
+  }
+  return [...notices].map(([key, alike]) => <SetbackNotice key={key} alike={alike} />);
 }
 
-function SetbackNotice({ setback }: { setback: Setback }) {
+function SetbackNotice({ alike }: { alike: Alike }) {
+  const [setback] = alike;
   const { t } = useLingui();
   const journey = useJourney();
   const change = useChange();
@@ -28,7 +38,9 @@ function SetbackNotice({ setback }: { setback: Setback }) {
   const remedies = remediesFor(setback, journey).filter(({ toEdits }) =>
     mayMake(role, toEdits(id)),
   );
-  const letGo = () => void dismiss(id).catch(() => showToast(notSavedMessage()));
+  const title = explainSetback(setback, alike.length - 1, journey);
+  const letGo = () =>
+    void dismiss(...alike.map((each) => each.id)).catch(() => showToast(notSavedMessage()));
 
   async function apply({ toEdits }: Remedy) {
     if (await change(toEdits(newId()), t`Your text is back`)) letGo();
@@ -36,13 +48,13 @@ function SetbackNotice({ setback }: { setback: Setback }) {
 
   if (text === null) {
     return (
-      <Notice tone="late" title={explainSetback(setback, journey)}>
+      <Notice tone="late" title={title}>
         <Button variant="secondary" label={t`Dismiss`} onPress={letGo} />
       </Notice>
     );
   }
   return (
-    <Notice tone="late" title={explainSetback(setback, journey)} body={t`Here is what you wrote.`}>
+    <Notice tone="late" title={title} body={t`Here is what you wrote.`}>
       <Card style={styles.text}>
         <Text selectable>{text}</Text>
       </Card>

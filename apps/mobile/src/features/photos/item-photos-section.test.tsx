@@ -141,7 +141,7 @@ test('an Undo that finds no room says so', async () => {
   await waitFor(() => expect(stored()).toHaveLength(3));
   addElsewhere('before');
   await press('Undo');
-  expect(await screen.findByText(/A deleted photo could not come back/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^A deleted photo of Tops could not come back/)).toBeOnTheScreen();
 });
 
 test('a pending photo whose item is deleted waits on the Dashboard, and can bring it back', async () => {

@@ -49,12 +49,14 @@ it("gives a helper's photo to the owner, who alone can post it and keeps it for 
   expect((await ada.post({ photoIds: [id] })).photos).toHaveLength(1);
 });
 
-it('brings no deleted item back with a photo', async () => {
+it('brings no deleted item back with a photo, which is refused until the item is back', async () => {
   const { ada, samsPhotos } = await household();
+  const { url } = await samsPhotos.begin();
   await write(server, ada, 'item', ada.item.id, { deleted: true });
-  expect(await outcome(put((await samsPhotos.begin()).url, await smallJpeg()))).toBe('204');
+  expect(await outcome(put(url, await smallJpeg()))).toBe('410 erased');
   expect(await ada.clothes()).toHaveLength(9);
   await write(server, ada, 'item', ada.item.id, { deleted: false });
+  await samsPhotos.add();
   expect((await ada.clothes())[0]?.photos).toHaveLength(1);
 });
 

@@ -1,0 +1,136 @@
+import { basedOn, fieldOf, writeText, type Edit, type JourneyRecord } from '@tidy/domain';
+import { fingerprint } from '../merge.ts';
+import { mergedNote } from './basing.ts';
+import { enqueue, type Surroundings } from './editing.ts';
+import { project } from './projection.ts';
+import {
+  queueWrite,
+  setbackWrite,
+  type OwnText,
+  type QueuedChange,
+  type ReplicaState,
+  type Write,
+} from './state.ts';
+import { placeKey, textsIn, type PlacedText } from './texts.ts';
+import type { Transaction } from './transaction.ts';
+import { isMissingFromLineage } from './upgrade.ts';
+
+/** The changes to one text field that were waiting when a reply came, with the text they end on. */
+interface Typing extends PlacedText {
+  readonly first: QueuedChange;
+  readonly last: QueuedChange;
+}
+
+function typingIn({ ownTexts }: ReplicaState, queue: readonly QueuedChange[]): Map<string, Typing> {
+  const typings = new Map<string, Typing>();
+  for (const queued of queue) {
+    for (const placed of textsIn(queued.change)) {
+      const key = placeKey(placed);
+      // After a restore the queue also holds what other people wrote.
+      const isOwn = !queued.implied || ownTexts.get(key)?.text === placed.text;
+      if (!isOwn || queued.change.base?.[placed.field] === undefined) continue;
+      typings.set(key, { ...placed, first: typings.get(key)?.first ?? queued, last: queued });
+    }
+  }
+  return typings;
+}
+
+function offerBack(
+  { type, recordId, field, text }: PlacedText,
+  record: JourneyRecord | undefined,
+  id: string,
+): Write[] {
+  const shown = record ? String(fieldOf(record, field)) : '';
+  const isKept = field === 'notes' ? shown.includes(text.trim()) : shown === text.trim();
+  if (isKept || text === '') return [];
+  const reason = record ? 'overwritten' : 'erased';
+  return [setbackWrite({ id, type, recordId, field, reason, message: null, text })];
+}
+
+/** A text that the server took is watched until another replaces it, knowingly or not. */
+function settleOwnText(state: ReplicaState, own: OwnText, newId: () => string): Write[] {
+  const record = project(state).find(own.recordId);
+  if (record && fieldOf(record, own.field) === own.text) return [];
+  const isUnseen =
+    record?.overwritten?.[own.field]?.includes(fingerprint(own.text)) ||
+    isMissingFromLineage(own, record);
+  return [
+    { table: 'ownTexts', key: placeKey(own), value: null },
+    ...(isUnseen ? offerBack(own, record, newId()) : []),
+  ];
+}
+
+/** The edit that puts a note which lost on top of the one that stands. None if it cannot go there. */
+function noteAnew(typing: Typing, record: JourneyRecord | undefined): Edit[] {
+  const base = typing.first.change.base?.notes;
+  if (typing.field !== 'notes' || record?.type !== 'item' || typeof base !== 'string') return [];
+  const theirs = record.fields.notes;
+  const merged = mergedNote(typing.text, base, theirs);
+  if (merged !== null) return basedOn(writeText(typing, merged), { notes: theirs });
+  const isLatest = typing.last.change.at > (record.stamps.notes ?? -1);
+  return isLatest ? basedOn(writeText(typing, typing.text), { notes: null }) : [];
+}
+
+/** Takes the texts that lost out of the changes that are still waiting. */
+function withdrawals({ queue }: ReplicaState, lost: readonly Typing[]): Write[] {
+  const keys = new Set(lost.map(placeKey));
+  return [...queue.values()].flatMap((queued): Write[] => {
+    const { change } = queued;
+    const gone = textsIn(change).filter((placed) => keys.has(placeKey(placed)));
+    if (gone.length === 0) return [];
+    const rest = Object.entries(change.set).filter(([name]) =>
+      gone.every(({ field }) => field !== name),
+    );
+    if (rest.length === 0) return [{ table: 'queue', key: queued.key, value: null }];
+    return [queueWrite({ ...queued, change: { ...change, set: Object.fromEntries(rest) } })];
+  });
+}
+
+/** Begins to watch a text once the server has it. */
+function watching({ queue }: ReplicaState, typing: Typing): Write[] {
+  const { type, recordId, field, text, last } = typing;
+  if (queue.has(last.key)) return [];
+  return [{ table: 'ownTexts', key: placeKey(typing), value: { type, recordId, field, text } }];
+}
+
+/**
+ * After a reply, finds the texts of this device that no longer show. A note is merged into the one
+ * that stands, and anything else is offered back. `waited` is the queue as the reply found it, and
+ * `refused` has the keys of the changes whose text is offered back already.
+ */
+export function settleTexts(
+  transaction: Transaction,
+  { waited, refused }: { waited: readonly QueuedChange[]; refused: ReadonlySet<string> },
+  surroundings: Surroundings,
+): void {
+  const { state } = transaction;
+  const typings = typingIn(state, waited);
+  const writes = [...state.ownTexts].flatMap(([key, own]) =>
+    typings.has(key) ? [] : settleOwnText(state, own, surroundings.newId),
+  );
+  const lost: Typing[] = [];
+  for (const [key, typing] of typings) {
+    const record = project(state).find(typing.recordId);
+    if (record && fieldOf(record, typing.field) === typing.text) {
+      writes.push(...watching(state, typing));
+    } else {
+      writes.push({ table: 'ownTexts', key, value: null });
+      if (!refused.has(typing.last.key)) lost.push(typing);
+    }
+  }
+  transaction.write(writes);
+  if (lost.length === 0) return;
+
+  transaction.write(withdrawals(state, lost));
+  const { find } = project(transaction.state);
+  const edits: Edit[] = [];
+  const offers: Write[] = [];
+  for (const typing of lost) {
+    const record = find(typing.recordId);
+    const anew = noteAnew(typing, record);
+    edits.push(...anew);
+    if (anew.length === 0) offers.push(...offerBack(typing, record, surroundings.newId()));
+  }
+  transaction.write(offers);
+  enqueue(transaction, edits, surroundings, false);
+}
