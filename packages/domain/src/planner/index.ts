@@ -7,7 +7,9 @@ export {
   type PlanProblem,
 } from './choice.ts';
 export { forecast } from './forecast.ts';
+export { giveUpOwnDates, ownDates, type OwnDates } from './own-dates.ts';
 export { comingPause, endPause, pauseProblem, takePause, type PauseProblem } from './pausing.ts';
 export { adoptPlan, isAdopted, planFrom, type Plan } from './plan.ts';
-export { handSetCount, openCount } from './progress.ts';
+export { openCount } from './progress.ts';
 export { withStartingPlan } from './starting-plan.ts';
+export { suggestDate } from './suggest-date.ts';

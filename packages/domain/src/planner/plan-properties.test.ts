@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { expect, it } from 'vitest';
 import * as domain from '../index.ts';
-import { isAdopted } from './index.ts';
+import { giveUpOwnDates, isAdopted, ownDates } from './index.ts';
 import { newHome } from './testing/home.ts';
 
 const dayFrom = (min: number, max: number) =>
@@ -52,14 +52,14 @@ const holds = (check) =>
 
 /** In the method's order. An item that only follows its category's hand-set date is left out. */
 const plannedDates = ({ categories }, plan) => {
-  const scheduled = new Set(plan.days().flatMap(({ ids }) => ids));
+  const scheduled = new Map(plan.days().flatMap(({ day, ids }) => ids.map((id) => [id, day])));
   return categories
     .filter(({ percent }) => percent < 100)
     .flatMap((category) => [
       ...domain
         .itemsOf(category)
         .filter(({ done, dueDateEdited }) => !done && !dueDateEdited)
-        .filter(({ id }) => !category.dueDateEdited || scheduled.has(id)),
+        .filter(({ id, dueDate }) => !category.dueDateEdited || scheduled.get(id) === dueDate),
       ...(category.dueDateEdited ? [] : [category]),
     ])
     .map(({ dueDate }) => dueDate);
@@ -88,6 +88,28 @@ it('leaves hand-set dates, and those of what is done, as they are', () =>
         .filter(({ dueDateEdited, done }) => dueDateEdited || done)
         .map(({ id, dueDate, dueDateEdited }) => [id, dueDate, dueDateEdited]);
     expect(kept(after)).toEqual(kept(before));
+  }));
+
+it('leaves nothing late or on a day off, locked or not, once passed own dates are given up', () =>
+  holds(({ home, before, after, today }) => {
+    const { passed, ahead } = ownDates(before, today);
+    home.edit(giveUpOwnDates(passed));
+    const caughtUp = home.journey();
+    const open = home.items().filter(({ done }) => !done);
+    const unfinished = caughtUp.categories.filter(({ percent }) => percent < 100);
+    expect([...open, ...unfinished].filter(({ dueDate }) => dueDate < today)).toEqual([]);
+
+    const planned = unfinished
+      .flatMap((category) => (category.dueDateEdited ? [] : domain.itemsOf(category)))
+      .filter(({ done, dueDateEdited }) => !done && !dueDateEdited);
+    const isOff = ({ dueDate }) => !caughtUp.weekdays.includes(domain.weekdayOf(dueDate));
+    expect(planned.filter(isOff)).toEqual([]);
+
+    const idsOf = ({ categories, items }) => [...categories, ...items].map(({ id }) => id);
+    expect(idsOf(ownDates(caughtUp, today).ahead)).toEqual(idsOf(ahead));
+    const doneIn = ({ categories }) =>
+      categories.flatMap(domain.itemsOf).filter(({ done }) => done);
+    expect(doneIn(caughtUp)).toEqual(doneIn(after));
   }));
 
 it('changes nothing when it plans a second time', () =>

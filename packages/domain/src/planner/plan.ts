@@ -22,8 +22,6 @@ const WEEKS = { threeMonths: 13, sixMonths: 26 };
 
 interface Work extends Stage {
   readonly category: Category;
-  /** Its own date has passed, so its items go on following that date. */
-  readonly stranded: boolean;
 }
 
 function openIdsOf({ subCategories }: Category): string[] {
@@ -36,10 +34,10 @@ function workOf({ categories }: Journey, firstDay: Day): Work[] {
   return categories
     .filter(({ percent }) => percent < 100)
     .map((category) => {
-      const { itemCount, doneCount } = category;
-      const stranded = category.dueDateEdited && category.dueDate < firstDay;
-      const fixedDate = category.dueDateEdited && !stranded ? category.dueDate : null;
-      return { category, stranded, fixedDate, openCount: itemCount - doneCount };
+      const { itemCount, doneCount, dueDate, dueDateEdited } = category;
+      // An own date that has passed fixes nothing. The new dates wait behind it until it is given up.
+      const fixedDate = dueDateEdited && dueDate >= firstDay ? dueDate : null;
+      return { category, fixedDate, openCount: itemCount - doneCount };
     });
 }
 
@@ -65,11 +63,11 @@ function planOf(journey: Journey, choice: PlanChoice, today: Day): Plan {
 
   const categories = standingCategoryDates(journey);
   const toDeal: { category: Category; span: Span }[] = [];
-  for (const [nth, { category, stranded }] of work.entries()) {
+  for (const [nth, { category }] of work.entries()) {
     const span = spans[nth];
     if (!span) continue;
     categories[category.kind] = days.at(span.last);
-    if (spreads && !stranded) toDeal.push({ category, span });
+    if (spreads) toDeal.push({ category, span });
   }
 
   function placeItems(): DayOfItems[] {
@@ -80,7 +78,7 @@ function planOf(journey: Journey, choice: PlanChoice, today: Day): Plan {
     }
     // What is done keeps the date that it had, so that looking back compares like with like.
     for (const category of journey.categories) {
-      const followed = category.dueDateEdited ? category.dueDate : categories[category.kind];
+      const followed = category.dueDateEdited ? null : categories[category.kind];
       for (const { id, dueDate, dueDateEdited } of doneItemsOf(category)) {
         if (!dueDateEdited && (spreads || dueDate !== followed)) place(dueDate, [id]);
       }

@@ -3,14 +3,15 @@ import {
   addDays,
   answerCheckUp,
   itemsOf,
-  setItemDueDate,
   untickItem,
   type Day,
   type DueCheckUp,
   type Edit,
   type Item,
 } from '@tidy/domain';
+import { suggestDate } from '@tidy/domain/planner';
 import { useState, type ReactElement } from 'react';
+import { useJourney } from '@/data/journey';
 import { categoryName, itemTitle, useChange } from '@/features/journey';
 import { newId } from '@/platform/ids';
 import { Button, Icon, Row, RowGroup, Sheet, Text } from '@/ui';
@@ -26,6 +27,7 @@ interface CreptBackSheetProps {
 
 export function CreptBackSheet({ due, today, onClose }: CreptBackSheetProps): ReactElement {
   const { t } = useLingui();
+  const journey = useJourney();
   const change = useChange();
   const [rows, setRows] = useState(0);
   const name = categoryName(due.category.kind);
@@ -41,7 +43,7 @@ export function CreptBackSheet({ due, today, onClose }: CreptBackSheetProps): Re
     // With its old date it would be months overdue from the first moment.
     const dueDate = addDays(today, DAYS_FOR_ANOTHER_LOOK);
     answer(
-      [...untickItem(item), ...setItemDueDate(item, dueDate)],
+      [...untickItem(item), ...suggestDate(journey, item, dueDate)],
       t`${title} is back on your list`,
     );
   }

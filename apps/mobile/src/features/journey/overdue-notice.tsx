@@ -1,16 +1,12 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
-import { addDays, overdueItems } from '@tidy/domain';
-import type { Category, CategoryKind, Day, Journey } from '@tidy/domain';
+import { overdueItems } from '@tidy/domain';
+import type { Category, CategoryKind, Journey } from '@tidy/domain';
 import type { ReactElement } from 'react';
-import { useJourney, useJourneyPart, useJourneySummary, useMay } from '@/data/journey';
+import { useJourneyPart, useJourneySummary, useMay } from '@/data/journey';
 import { useToday } from '@/data/today';
-import { Button, Notice, OpeningRow, RowGroup, spokenDay } from '@/ui';
+import { Button, Notice, OpeningRow, RowGroup } from '@/ui';
 import { openPlan } from './journey-links';
-import { postponeLate } from './postpone-late';
-import { useChange } from './use-change';
-
-const DAYS_OF_GRACE = 7;
 
 interface OverdueNoticeProps {
   /** Narrows the notice to one category. */
@@ -30,7 +26,7 @@ export function OverdueNotice({ only, brief }: OverdueNoticeProps): ReactElement
   // An earlier journey is for looking back, so nothing in it is urged.
   const ended = Boolean(useJourneySummary()?.endedAt);
   if (!useMay().plan || ended || count === 0) return null;
-  return brief ? <LateLine count={count} /> : <LateItems only={only} count={count} today={today} />;
+  return brief ? <LateLine count={count} /> : <LateItems count={count} />;
 }
 
 const slipped = (count: number): string =>
@@ -50,33 +46,16 @@ function LateLine({ count }: { count: number }) {
   );
 }
 
-function LateItems({ only, count, today }: OverdueNoticeProps & { count: number; today: Day }) {
+function LateItems({ count }: { count: number }) {
   const { t } = useLingui();
-  const journey = useJourney();
-  const change = useChange();
-  const newDate = addDays(today, DAYS_OF_GRACE);
-  const day = spokenDay(newDate, today);
-
   return (
     <Notice
       tone="late"
       icon="calendar"
       title={slipped(count)}
-      body={t`That happens. Carry on, re-plan what is left, or give these another week.`}
+      body={t`That happens. Carry on, or let your plan move to meet you.`}
     >
       <Button variant="secondary" label={t`Re-plan from today`} onPress={openPlan} />
-      <Button
-        variant="quiet"
-        label={t`Move to ${day}`}
-        onPress={() =>
-          void change(
-            narrowed(journey, only).flatMap((category) =>
-              postponeLate(journey, category, today, newDate),
-            ),
-            t`Now due ${day}`,
-          )
-        }
-      />
     </Notice>
   );
 }

@@ -1,7 +1,7 @@
 import { plural, t } from '@lingui/core/macro';
 import { type Category, type Day, type Journey } from '@tidy/domain';
-import { handSetCount, openCount, type Plan } from '@tidy/domain/planner';
-import { useMemo, type ReactElement } from 'react';
+import { openCount, type Plan } from '@tidy/domain/planner';
+import type { ReactElement } from 'react';
 import { categoryLooks, categoryName } from '@/features/journey';
 import { calendarDay, Row, RowGroup, Section, Text } from '@/ui';
 import { datesAhead } from './dates-ahead';
@@ -11,17 +11,19 @@ interface PlanPreviewProps {
   plan: Plan;
   /** Whether the journey already follows this plan. */
   adopted: boolean;
+  /** How many open items have a date of the user's own that lies ahead. */
+  keptCount: number;
   today: Day;
 }
 
 function detailOf(category: Category, newDate: Day, today: Day): string | undefined {
-  if (category.dueDateEdited) return t`Set by you`;
+  if (category.dueDateEdited) return newDate < today ? t`Set by you, and now past` : t`Set by you`;
   const day = calendarDay(category.dueDate, today);
   return newDate === category.dueDate ? undefined : t`Instead of ${day}`;
 }
 
-export function PlanPreview({ journey, plan, adopted, today }: PlanPreviewProps): ReactElement {
-  const keptCount = useMemo(() => handSetCount(journey), [journey]);
+export function PlanPreview(props: PlanPreviewProps): ReactElement {
+  const { journey, plan, adopted, keptCount, today } = props;
   return (
     <Section title={adopted ? t`Your dates` : t`If you re-plan from today`}>
       <RowGroup>

@@ -1,30 +1,30 @@
 import { useLingui } from '@lingui/react/macro';
 import { plannedFinish, type Day } from '@tidy/domain';
 import {
-  adoptPlan,
   comingPause,
   firstDayOf,
   isAdopted,
+  ownDates,
   planFrom,
   type PlanChoice,
 } from '@tidy/domain/planner';
 import { memo, useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useJourney } from '@/data/journey';
 import { useToday } from '@/data/today';
-import { SyncPill, useChange } from '@/features/journey';
-import { Button, calendarDay, goBack, Header, Row, RowGroup, Screen, Stack, TopBar } from '@/ui';
+import { SyncPill } from '@/features/journey';
+import { calendarDay, goBack, Header, Row, RowGroup, Screen, Stack, TopBar } from '@/ui';
 import { ForecastNote } from './forecast-note';
 import { PaceFields } from './pace-fields';
 import { PauseNotice } from './pause-notice';
 import { PauseSheet } from './pause-sheet';
 import { PlanPreview } from './plan-preview';
+import { ReplanButton } from './replan-button';
 import { StretchNote } from './stretch-note';
 
 export function PlanScreen(): ReactElement {
   const { t } = useLingui();
   const journey = useJourney();
   const today = useToday();
-  const change = useChange();
   const [picked, setPicked] = useState<Partial<PlanChoice>>();
   const pick = useCallback(
     (answers: Partial<PlanChoice>) => setPicked((was) => ({ ...was, ...answers })),
@@ -38,18 +38,22 @@ export function PlanScreen(): ReactElement {
   );
   const adopted = useMemo(() => plan !== undefined && isAdopted(journey, plan), [journey, plan]);
   const finish = plannedFinish(journey);
-
-  function replan(): void {
-    if (plan) void change(adoptPlan(journey, plan), t`Your plan has new dates`);
-  }
+  const { passed, ahead } = useMemo(() => ownDates(journey, today), [journey, today]);
+  const hasPassed = passed.categories.length + passed.items.length > 0;
 
   return (
     <Screen
       title={t`Your plan`}
       topBar={<PlanBar />}
       footer={
-        finish && !adopted ? (
-          <Button label={t`Use these dates`} disabled={!plan} onPress={replan} />
+        finish && (!adopted || hasPassed) ? (
+          <ReplanButton
+            journey={journey}
+            plan={plan}
+            adopted={adopted}
+            passed={passed}
+            today={today}
+          />
         ) : undefined
       }
     >
@@ -65,7 +69,15 @@ export function PlanScreen(): ReactElement {
             onChange={pick}
           />
           {plan && !adopted && <StretchNote journey={journey} plan={plan} today={today} />}
-          {plan && <PlanPreview journey={journey} plan={plan} adopted={adopted} today={today} />}
+          {plan && (
+            <PlanPreview
+              journey={journey}
+              plan={plan}
+              adopted={adopted}
+              keptCount={ahead.items.length}
+              today={today}
+            />
+          )}
 
           {!comingPause(journey, today) && <PauseOffer today={today} />}
         </Stack>
