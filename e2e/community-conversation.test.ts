@@ -4,9 +4,9 @@ import { card, openFeed, writePost } from './testing/feed.ts';
 import { expect, test } from './testing/fixtures.ts';
 import { button, choose, field, heading, text } from './testing/screens.ts';
 
-async function writeComments(author, { id }, count: number) {
+async function writeComments(author, { id }, count: number, first = 1) {
   await author.api('PATCH /api/me', { body: { rulesAccepted: true } });
-  for (let number = 1; number <= count; number++) {
+  for (let number = first; number < first + count; number++) {
     const body = { id: randomUUID(), text: `Remark ${number}.` };
     await author.api('POST /api/posts/:id/comments', { params: { id }, body });
   }
@@ -18,7 +18,8 @@ test('a long conversation is read to its end, and a new comment comes last', asy
   phone,
 }) => {
   const post = await writePost(member, 'Where do cables go?');
-  await writeComments(await createMember(server, { displayName: 'Mina' }), post, 45);
+  await writeComments(await createMember(server, { displayName: 'Mina' }), post, 25);
+  await writeComments(await createMember(server, { displayName: 'Jo' }), post, 20, 26);
   await phone.goto(`/posts/${post.id}`);
   await expect(heading(phone, '45 comments')).toBeVisible();
   await card(phone, 'Remark 1.').hover();

@@ -80,8 +80,10 @@ test('a draft with its photo survives a restart, and a retry after a lost reply 
   await expect(field(phone, 'A few words')).toHaveValue('');
 });
 
-test('a refresh at the top of a long feed shows what is new', async ({ member, phone }) => {
-  for (let nth = 1; nth <= 8; nth++) await writePost(member, `Drawer ${nth}`);
+test('a refresh at the top of a long feed shows what is new', async ({ server, member, phone }) => {
+  const authors = [await createMember(server), await createMember(server)];
+  for (const { id } of authors) await member.api('PUT /api/users/:id/follow', { params: { id } });
+  for (let nth = 1; nth <= 8; nth++) await writePost(authors[nth % 2], `Drawer ${nth}`);
   await openFeed(phone, 'Following');
   await card(phone, 'Drawer 8').waitFor();
   for (const room of ['Kitchen', 'Hall', 'Attic']) await writePost(member, room);

@@ -13,6 +13,9 @@ import { findPostgres, startPostgres, type ThrowAwayPostgres } from '../scripts/
 export type DatabaseKind = 'embedded' | 'Postgres';
 type Settings = Record<string, string>;
 
+/** The writers here comment without pause, and each of their comments must be seen pushed. */
+const AT_FULL_SPEED = { SLOW_BURSTS: 'off' };
+
 /** This machine lacks what the scenario needs. */
 export class Skipped extends Error {}
 
@@ -61,11 +64,11 @@ export class Stage {
   }
 
   async server(settings: Settings): Promise<RunningServer> {
-    return this.#adopt(await startServer(settings));
+    return this.#adopt(await startServer({ ...AT_FULL_SPEED, ...settings }));
   }
 
   async clockedServer(settings: Settings): Promise<ClockedServer> {
-    return this.#adopt(await startClockedServer(settings));
+    return this.#adopt(await startClockedServer({ ...AT_FULL_SPEED, ...settings }));
   }
 
   /** One of each kind, from the servers that still run. */

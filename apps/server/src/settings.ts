@@ -60,6 +60,7 @@ const parseEnvironment = type({
   PHOTO_QUOTA_MB: wholeNumber(1, 1_000_000_000).default('5000'),
   DAILY_BACKUPS: wholeNumber(0, 28).default('3'),
   DISK_RESERVE_MB: wholeNumber(0, 1_000_000_000).default('200'),
+  SLOW_BURSTS: "'on' | 'off' = 'on'",
   FLAG_EVERYONE_FEED: "'on' | 'off' = 'on'",
   FLAG_CONTENT: "'on' | 'off' = 'on'",
   LOG_LEVEL: "'debug' | 'info' | 'warn' | 'error' | 'silent' = 'info'",
@@ -85,6 +86,7 @@ export interface Settings extends ScalingSettings {
   photoQuotaBytes: number;
   diskReserveBytes: number;
   dailyBackups: number;
+  slowBursts: boolean;
   flags: { everyoneFeed: boolean; content: boolean };
   logLevel: string;
 }
@@ -121,6 +123,7 @@ export function readSettings(environment: Record<string, string | undefined>): S
     photoQuotaBytes: env.PHOTO_QUOTA_MB * 1e6,
     dailyBackups: env.DAILY_BACKUPS,
     diskReserveBytes: env.DISK_RESERVE_MB * 1e6,
+    slowBursts: env.SLOW_BURSTS === 'on',
     flags: { everyoneFeed: env.FLAG_EVERYONE_FEED === 'on', content: env.FLAG_CONTENT === 'on' },
     logLevel: env.LOG_LEVEL,
   };

@@ -9,6 +9,7 @@ export * from './finishing/check-ups.ts';
 export * from './finishing/farewells.ts';
 export * from './journey-queries.ts';
 export type * from './journey.ts';
+export * from './names.ts';
 export * from './pages.ts';
 export * from './pause.ts';
 export * from './photos.ts';

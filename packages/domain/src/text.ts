@@ -1,14 +1,17 @@
 import { countGraphemes, splitGraphemes } from 'unicode-segmenter/grapheme';
+import { cleanName } from './names.ts';
 
 /** Lengths count characters as people see them: one emoji is one. */
 export interface TextRule {
   readonly min: number;
   readonly max: number;
   readonly multiline?: boolean;
+  /** Takes the place of the usual cleaning. */
+  readonly clean?: (typed: string) => string;
 }
 
 export const textRules = {
-  displayName: { min: 2, max: 40 },
+  displayName: { min: 2, max: 40, clean: cleanName },
   deviceLabel: { min: 1, max: 60 },
   idealLifeGoal: { min: 0, max: 300, multiline: true },
   bio: { min: 0, max: 300, multiline: true },
@@ -51,6 +54,7 @@ export function splitCharacters(text: string): string[] {
 
 /** Text as it is stored. Multiline text is saved while it is typed, so it stays as it is. */
 export function cleanText(rule: TextRule, text: string): string {
+  if (rule.clean) return rule.clean(text);
   return rule.multiline ? text : text.replace(/[\t\n\r\u2028\u2029]+/g, ' ').trim();
 }
 

@@ -15,7 +15,7 @@ import { Notifications } from './notifications/index.ts';
 import { Photos } from './photos/index.ts';
 import { Posts } from './posts/index.ts';
 import { Goals } from './profiles/index.ts';
-import { DeviceTokens, Pushes, WebPushKeys } from './push/index.ts';
+import { DeviceTokens, Pushes, RecentInteractions, WebPushKeys } from './push/index.ts';
 import { Quotes } from './quotes/index.ts';
 import { Sessions } from './sessions/index.ts';
 import { SignIns } from './sign-in/index.ts';
@@ -48,6 +48,7 @@ export const entities: EntitySchema[] = [
   Notifications,
   DeviceTokens,
   Pushes,
+  RecentInteractions,
   WebPushKeys,
   Content,
   Seeds,

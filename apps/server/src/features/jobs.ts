@@ -11,7 +11,7 @@ import { eraseLongDeleted, type Ledgers } from './journeys/index.ts';
 import { closeReportsOfDeleted, purgeSuspendedAddresses } from './moderation/index.ts';
 import { purgeNotifications } from './notifications/index.ts';
 import { cleanUpPhotos } from './photos/index.ts';
-import { pushJobs } from './push/index.ts';
+import { purgeRecentInteractions, pushJobs } from './push/index.ts';
 import { sendDueReminders } from './reminders/index.ts';
 import { purgeSessions } from './sessions/index.ts';
 import { cancelSignIn, purgeSignIns } from './sign-in/index.ts';
@@ -33,6 +33,7 @@ export function allJobs(context: Context, ledgers: Ledgers): Job[] {
           purgeAddressChanges,
           purgeInvitations,
           purgeNotifications,
+          purgeRecentInteractions,
           purgeSuspendedAddresses,
           purgeMails,
           purgeRateLimits,

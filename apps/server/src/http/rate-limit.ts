@@ -46,13 +46,14 @@ const NOW = epochMs('now()');
 /**
  * Counts one use for each row of `keys`, and returns a `Tally`. It is in the database so that a
  * limit holds across servers, and can be part of the statement that it limits to save a trip.
+ * `weight` is an SQL expression for how many uses this one counts as.
  */
-export function tallySql({ name, count, per }: Limit, keys: string): string {
+export function tallySql({ name, count, per }: Limit, keys: string, weight = '1'): string {
   const ifOver = (fresh: string, running: string): string =>
     `CASE WHEN used.expire <= ${NOW} THEN ${fresh} ELSE ${running} END`;
   return `INSERT INTO rate_limits AS used (key, points, expire)
-    SELECT '${name}:' || key, 1, ${NOW} + ${per} FROM (${keys}) counted (key)
-    ON CONFLICT (key) DO UPDATE SET points = ${ifOver('1', 'used.points + 1')},
+    SELECT '${name}:' || key, ${weight}, ${NOW} + ${per} FROM (${keys}) counted (key)
+    ON CONFLICT (key) DO UPDATE SET points = ${ifOver('excluded.points', 'used.points + excluded.points')},
       expire = ${ifOver('excluded.expire', 'used.expire')}
     RETURNING CASE WHEN points > ${count} THEN expire - ${NOW} END AS wait`;
 }

@@ -22,6 +22,8 @@ export interface Texts {
     encouraged: (name: string) => Note;
     commented: (name: string) => string;
     followed: (name: string) => Note;
+    /** `name` is the latest member, and `others` counts the rest. */
+    gathered: (several: number, name: string, others: number) => Note;
     joined: (name: string) => string;
     joinedToHelp: string;
     joinedToWatch: string;

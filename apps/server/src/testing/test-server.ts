@@ -38,7 +38,13 @@ async function serve(base: Context, env: Record<string, string>) {
   const { dataDir, databaseUrl } = base.settings;
   const context = {
     ...base,
-    settings: readSettings({ DATA_DIR: dataDir, DATABASE_URL: databaseUrl, ...env }),
+    // Most tests write far faster than people do.
+    settings: readSettings({
+      DATA_DIR: dataDir,
+      DATABASE_URL: databaseUrl,
+      SLOW_BURSTS: 'off',
+      ...env,
+    }),
     publicUrl: env.PUBLIC_URL ?? base.publicUrl,
   };
   const features = createFeatures(context);

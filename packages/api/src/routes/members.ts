@@ -10,6 +10,8 @@ export const member = type({
   displayName: 'string',
   avatarPhotoId: 'string | null',
   avatarUrl: 'string | null',
+  /** There, and true, for an editor. */
+  'editor?': 'boolean',
 });
 
 /** `following` is whether the caller follows them. */

@@ -1,5 +1,6 @@
 import { Plural, Trans, useLingui } from '@lingui/react/macro';
 import type { Decision, ModerationCase } from '@tidy/api';
+import { isolateName } from '@tidy/domain';
 import { useState, type ReactNode } from 'react';
 import { formatMoment } from '../../data/messages.ts';
 import { Button } from '../../ui/button.tsx';
@@ -99,7 +100,7 @@ function Decisions({ item, busy, onDecide }: CaseCardProps): ReactNode {
   const { t } = useLingui();
   const [asking, setAsking] = useState(false);
   const { targetType, state, reportCount, author } = item;
-  const name = author.displayName;
+  const name = isolateName(author.displayName);
   const does = (action: Decision['action']) => ({ busy, onClick: () => onDecide(action) });
   return (
     <div className="row">

@@ -1,8 +1,9 @@
 import { t } from '@lingui/core/macro';
 import type { ModerationLogEntry } from '@tidy/api';
-import type { ReportReason, ReportTarget } from '@tidy/domain';
+import { isolateName, type ReportReason, type ReportTarget } from '@tidy/domain';
 
-export function targetTitle(type: ReportTarget, name: string): string {
+export function targetTitle(type: ReportTarget, author: string): string {
+  const name = isolateName(author);
   return {
     post: t`Post by ${name}`,
     comment: t`Comment by ${name}`,

@@ -1,11 +1,11 @@
 import { t } from '@lingui/core/macro';
 import type { JourneySummary } from '@tidy/api';
-import { localDay, type Role } from '@tidy/domain';
+import { isolateName, localDay, type Role } from '@tidy/domain';
 import { formatDay } from '@/ui';
 
 /** Always says whose it is, unless it is the user's. */
 export function journeyTitle({ name, role, owner, endedAt, createdAt }: JourneySummary): string {
-  const ownerName = owner.displayName;
+  const ownerName = isolateName(owner.displayName);
   if (role !== 'owner')
     return name ? t`${ownerName}’s journey: ${name}` : t`${ownerName}’s journey`;
   if (name) return name;

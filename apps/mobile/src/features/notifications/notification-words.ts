@@ -1,6 +1,6 @@
 import { plural, t } from '@lingui/core/macro';
 import type { Notification } from '@tidy/api';
-import type { Destination } from '@tidy/domain';
+import { isolateName, type Destination } from '@tidy/domain';
 import { bagName } from '@/features/bags';
 import { categoryName, itemTitle } from '@/features/journey';
 
@@ -12,7 +12,7 @@ function bagsText(count: number, first: Destination): string {
 
 /** What happened, in a sentence. */
 export function notificationText(notification: Notification): string {
-  const name = notification.actor?.displayName ?? t`Someone`;
+  const name = isolateName(notification.actor?.displayName ?? t`Someone`);
   switch (notification.kind) {
     case 'encourage':
       return t`${name} encouraged your post`;

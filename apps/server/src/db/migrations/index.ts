@@ -13,6 +13,8 @@ import { OldNotifications1799331172000 } from './1799331172000-old-notifications
 import { EditorsLists1799339692000 } from './1799339692000-editors-lists.ts';
 import { NotificationKinds1799400100000 } from './1799400100000-notification-kinds.ts';
 import { LastingDecisions1799400200000 } from './1799400200000-lasting-decisions.ts';
+import { GatheredPushes1799400300000 } from './1799400300000-gathered-pushes.ts';
+import { CleanNames1799400400000 } from './1799400400000-clean-names.ts';
 
 export const migrations = [
   FirstTables1799215200000,
@@ -30,4 +32,6 @@ export const migrations = [
   EditorsLists1799339692000,
   NotificationKinds1799400100000,
   LastingDecisions1799400200000,
+  GatheredPushes1799400300000,
+  CleanNames1799400400000,
 ];

@@ -1,11 +1,12 @@
 import { ApiError } from '@tidy/api';
-import { statement, type Sql } from '../../db/database.ts';
+import { statement, type Sql, type Statement } from '../../db/database.ts';
 import { HOUR } from '../../durations.ts';
 import { idTaken } from '../../http/errors.ts';
-import { limiter, type Tally } from '../../http/rate-limit.ts';
+import { limiter, tallySql, type Tally } from '../../http/rate-limit.ts';
+import type { Settings } from '../../settings.ts';
 import { lockMembers, type MemberRow } from '../members/index.ts';
 import { notifySql } from '../notifications/index.ts';
-import { noSuchPost, Posts, respondingTo } from '../posts/index.ts';
+import { noSuchPost, Posts, respondingTo, slowBursts, type WritingLimit } from '../posts/index.ts';
 import { buryWriting } from '../tombstones/index.ts';
 import {
   countChange,
@@ -23,7 +24,8 @@ const COMMENTS_PER_USER = {
   cause: 'You have written too many comments.',
 };
 
-const withinLimit = limiter(COMMENTS_PER_USER);
+export const commentLimit = (settings: Pick<Settings, 'slowBursts'>): WritingLimit =>
+  slowBursts(COMMENTS_PER_USER, settings);
 
 const tellPostAuthor = (comments: string, posts: string, at: string): string =>
   notifySql({
@@ -39,11 +41,15 @@ const tellPostAuthor = (comments: string, posts: string, at: string): string =>
     at,
   });
 
-export const insertComment = statement<
+type InsertComment = Statement<
   [userId: string, postId: string, id: string, text: string, state: ModerationState, now: Date],
   Standing & Tally & { member: MemberRow; found: boolean; added: boolean }
->(`
-  ${respondingTo('present AND "rulesAccepted"', COMMENTS_PER_USER)}, added AS (
+>;
+
+export const insertCommentWithin = (limit: WritingLimit): InsertComment =>
+  statement(`
+  ${respondingTo('present AND "rulesAccepted"', tallySql(limit, 'SELECT $1 FROM actor', limit.weight('$1', '$6')))},
+  added AS (
     INSERT INTO comments (id, post_id, author_id, text, state, created_at)
     SELECT $3, id, $1, $4, $5, $6 FROM target ON CONFLICT DO NOTHING RETURNING *
   ), told AS (${tellPostAuthor('added', 'target', 'said.created_at')}),
@@ -58,19 +64,27 @@ const tellOfRelease = statement<[id: string, now: Date]>(
   tellPostAuthor('(SELECT * FROM comments WHERE id = $1)', 'posts', '$2'),
 );
 
-/** Costs one statement. A repeat changes nothing and gives the comment as it was first made. */
-export async function addComment(sql: Sql, comment: CommentRow): Promise<SeenComment> {
-  const { id, postId, authorId, text, state, createdAt } = comment;
-  const outcome = await withinLimit(authorId, () =>
-    insertComment(sql, authorId, postId, id, text, state, createdAt),
-  );
-  const { member, found, added } = requireWriter(outcome);
-  if (!found) throw noSuchPost();
-  if (added) return { ...comment, author: member, canDelete: true };
+/** Adding costs one statement. A repeat changes nothing and gives the comment as first made. */
+export function commentAdder(
+  settings: Settings,
+): (sql: Sql, comment: CommentRow) => Promise<SeenComment> {
+  const limit = commentLimit(settings);
+  const withinLimit = limiter(limit);
+  const insertComment = insertCommentWithin(limit);
 
-  const [earlier] = await seenComment(sql, authorId, id);
-  if (earlier?.author.id !== authorId || earlier.postId !== postId) throw idTaken();
-  return earlier;
+  return async (sql, comment) => {
+    const { id, postId, authorId, text, state, createdAt } = comment;
+    const outcome = await withinLimit(authorId, () =>
+      insertComment(sql, authorId, postId, id, text, state, createdAt),
+    );
+    const { member, found, added } = requireWriter(outcome);
+    if (!found) throw noSuchPost();
+    if (added) return { ...comment, author: member, canDelete: true };
+
+    const [earlier] = await seenComment(sql, authorId, id);
+    if (earlier?.author.id !== authorId || earlier.postId !== postId) throw idTaken();
+    return earlier;
+  };
 }
 
 /** Moves the post's count as the comment's coming change demands, and holds the locks for it. */

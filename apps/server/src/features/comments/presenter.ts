@@ -1,13 +1,12 @@
 import type { Comment } from '@tidy/api';
-import { presentMember } from '../members/index.ts';
-import type { MediaLink } from '../photos/index.ts';
+import { presentMember, type Presenting } from '../members/index.ts';
 import type { SeenComment } from './queries.ts';
 
-export function presentComment(comment: SeenComment, link: MediaLink): Comment {
+export function presentComment(comment: SeenComment, presenting: Presenting): Comment {
   return {
     id: comment.id,
     postId: comment.postId,
-    author: presentMember(comment.author, link),
+    author: presentMember(comment.author, presenting),
     text: comment.text,
     held: comment.state === 'held',
     canDelete: comment.canDelete,

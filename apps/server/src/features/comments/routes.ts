@@ -1,25 +1,27 @@
 import type { Context } from '../../context.ts';
 import { pageOf, positionOf } from '../../db/paging.ts';
 import type { Handlers } from '../../http/handlers.ts';
-import { mediaLinks } from '../photos/index.ts';
+import { presentingFor } from '../members/index.ts';
 import { requireSeenPost } from '../posts/index.ts';
 import type { ScreenText } from '../visibility/index.ts';
-import { addComment, deleteComment } from './actions.ts';
+import { commentAdder, deleteComment } from './actions.ts';
 import { presentComment } from './presenter.ts';
 import { commentsPage } from './queries.ts';
 
 export function commentRoutes(
-  { db, urlSigningKey }: Context,
+  context: Context,
   screenText: ScreenText,
 ): Handlers<`${'GET' | 'POST'} /api/posts/:id/comments` | 'DELETE /api/comments/:id'> {
+  const { db, settings } = context;
+  const addComment = commentAdder(settings);
   return {
     async 'GET /api/posts/:id/comments'(request) {
       const { caller, params, query } = request;
       const position = positionOf(query.cursor, 'oldest');
       const comments = await commentsPage(db, caller.userId, ...position, params.id);
       if (comments.length === 0) await requireSeenPost(db, caller.userId, params.id);
-      const link = mediaLinks(urlSigningKey, request);
-      return pageOf(comments, (comment) => presentComment(comment, link));
+      const presenting = presentingFor(context, request);
+      return pageOf(comments, (comment) => presentComment(comment, presenting));
     },
 
     async 'POST /api/posts/:id/comments'(request) {
@@ -32,7 +34,7 @@ export function commentRoutes(
         state: (await screenText(body.text)) ? 'held' : 'visible',
         createdAt: new Date(now),
       });
-      return presentComment(comment, mediaLinks(urlSigningKey, request));
+      return presentComment(comment, presentingFor(context, request));
     },
 
     'DELETE /api/comments/:id': ({ caller, params, now }) =>

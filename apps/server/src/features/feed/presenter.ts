@@ -1,10 +1,11 @@
 import type { Post } from '@tidy/api';
 import { LRUCache } from 'lru-cache';
+import type { Context } from '../../context.ts';
 import { pageOf, type Page } from '../../db/paging.ts';
 import type { Arrival } from '../../http/handlers.ts';
 import { Json } from '../../http/json.ts';
 import { expiryAt } from '../../http/signed-urls.ts';
-import { mediaLinks } from '../photos/index.ts';
+import { presentingFor } from '../members/index.ts';
 import { presentPost, type SeenPost } from '../posts/index.ts';
 import type { FeedRow } from './queries.ts';
 
@@ -22,7 +23,7 @@ interface Presented extends Pick<SeenPost, 'id' | 'createdAt'> {
  * whole row that the database has just given this reader, so nothing stale or hidden can be served.
  */
 export function feedPresenter(
-  urlSigningKey: Buffer,
+  context: Context,
 ): (rows: FeedRow[], reading: Arrival) => Json<Page<Post>> {
   const shown = new LRUCache<string, Presented>({
     maxSize: CACHE_SIZE,
@@ -36,7 +37,7 @@ export function feedPresenter(
       const known = shown.get(seen);
       if (known?.signedFor === signedFor) return known;
       const post = readPost(seen);
-      const json = Json.of(presentPost(post, mediaLinks(urlSigningKey, reading)));
+      const json = Json.of(presentPost(post, presentingFor(context, reading)));
       const presented = { id: post.id, createdAt: post.createdAt, signedFor, json };
       shown.set(seen, presented);
       return presented;

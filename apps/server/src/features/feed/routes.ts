@@ -6,12 +6,11 @@ import { requireSeenMember } from '../members/index.ts';
 import { feedPresenter } from './presenter.ts';
 import { feeds, ownPostsWithCopy, postsByAuthor } from './queries.ts';
 
-export function feedRoutes({
-  db,
-  settings,
-  urlSigningKey,
-}: Context): Handlers<'GET /api/feed' | `GET /api/${'users' | 'photos'}/:id/posts`> {
-  const present = feedPresenter(urlSigningKey);
+export function feedRoutes(
+  context: Context,
+): Handlers<'GET /api/feed' | `GET /api/${'users' | 'photos'}/:id/posts`> {
+  const { db, settings } = context;
+  const present = feedPresenter(context);
 
   return {
     async 'GET /api/feed'(request) {

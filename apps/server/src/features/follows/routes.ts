@@ -4,8 +4,7 @@ import { pageOf, positionOf, type Page } from '../../db/paging.ts';
 import { HOUR } from '../../durations.ts';
 import type { Arrival, Handlers } from '../../http/handlers.ts';
 import { rateLimit } from '../../http/rate-limit.ts';
-import { presentMember, requireSeenMember } from '../members/index.ts';
-import { mediaLinks } from '../photos/index.ts';
+import { presentingFor, presentMember, requireSeenMember } from '../members/index.ts';
 import { setFollowing } from './actions.ts';
 import { followersPage, followingPage, suggestedPeople, type PersonRow } from './queries.ts';
 
@@ -18,18 +17,16 @@ const FOLLOWS_PER_USER = {
 
 type ListRoute = `GET /api/users/:id/${'followers' | 'following'}`;
 
-export function followRoutes({
-  db,
-  urlSigningKey,
-}: Context): Handlers<
-  `${'PUT' | 'DELETE'} /api/users/:id/follow` | ListRoute | 'GET /api/suggestions'
-> {
+export function followRoutes(
+  context: Context,
+): Handlers<`${'PUT' | 'DELETE'} /api/users/:id/follow` | ListRoute | 'GET /api/suggestions'> {
+  const { db } = context;
   const countFollow = rateLimit(db, FOLLOWS_PER_USER);
 
   function present(rows: PersonRow[], arrival: Arrival): Page<Person> {
-    const link = mediaLinks(urlSigningKey, arrival);
+    const presenting = presentingFor(context, arrival);
     return pageOf(rows, ({ member, bio, following }) => ({
-      ...presentMember(member, link),
+      ...presentMember(member, presenting),
       bio,
       following,
     }));

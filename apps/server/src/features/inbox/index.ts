@@ -1,2 +1,2 @@
-export { entriesSeenBy, type EntryRow } from './queries.ts';
+export { entriesSeenBy, INTERACTION_KINDS, type EntryRow } from './queries.ts';
 export { inboxRoutes } from './routes.ts';

@@ -43,6 +43,8 @@ export const entriesSeenBy = (reader: string, now: string): string => `
       AND (entry.post_id IS NULL OR about.text IS NOT NULL)
       AND (entry.comment_id IS NULL OR said.text IS NOT NULL) END`;
 
+export const INTERACTION_KINDS = `('encourage', 'comment', 'follow')`;
+
 type Reading = [userId: string, now: Date];
 
 const ENTRIES = entriesSeenBy('$1', '$2');
@@ -55,7 +57,7 @@ export const entriesPage = statement<[...Reading, ...Position], EntryRow>(
 );
 
 export const latestInteractions = statement<Reading, EntryRow>(
-  latest(`entry.kind IN ('encourage', 'comment', 'follow')`, 5),
+  latest(`entry.kind IN ${INTERACTION_KINDS}`, 5),
 );
 
 export const unreadHighlights = statement<Reading, EntryRow>(

@@ -2,9 +2,8 @@ import { ApiError, type Notification, type RouteName } from '@tidy/api';
 import type { Context } from '../../context.ts';
 import { pageOf, positionOf, type Page } from '../../db/paging.ts';
 import type { Arrival, Handlers } from '../../http/handlers.ts';
-import { presentMember } from '../members/index.ts';
+import { presentingFor, presentMember } from '../members/index.ts';
 import { Notifications } from '../notifications/index.ts';
-import { mediaLinks } from '../photos/index.ts';
 import {
   entriesPage,
   latestInteractions,
@@ -13,15 +12,16 @@ import {
   type EntryRow,
 } from './queries.ts';
 
-export function inboxRoutes({
-  db,
-  urlSigningKey,
-}: Context): Handlers<Extract<RouteName, `${string} /api/notifications${string}`>> {
+export function inboxRoutes(
+  context: Context,
+): Handlers<Extract<RouteName, `${string} /api/notifications${string}`>> {
+  const { db } = context;
+
   function present(rows: EntryRow[], arrival: Arrival): Page<Notification> {
-    const link = mediaLinks(urlSigningKey, arrival);
+    const presenting = presentingFor(context, arrival);
     return pageOf(rows, (row) => ({
       ...row,
-      actor: row.actor && presentMember(row.actor, link),
+      actor: row.actor && presentMember(row.actor, presenting),
       createdAt: row.createdAt.toISOString(),
     }));
   }

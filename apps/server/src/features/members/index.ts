@@ -1,3 +1,9 @@
 export { setPresence } from './presence.ts';
-export { memberJson, presentMember, type MemberRow } from './presenter.ts';
+export {
+  memberJson,
+  presentingFor,
+  presentMember,
+  type MemberRow,
+  type Presenting,
+} from './presenter.ts';
 export { lockMembers, noSuchMember, requireSeenMember, standingsOf } from './queries.ts';

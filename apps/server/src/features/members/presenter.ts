@@ -1,15 +1,33 @@
 import type { Member } from '@tidy/api';
-import { avatarUrl, type MediaLink } from '../photos/index.ts';
+import type { Context } from '../../context.ts';
+import type { Arrival } from '../../http/handlers.ts';
+import { avatarUrl, mediaLinks, type MediaLink } from '../photos/index.ts';
 
-export type MemberRow = Omit<Member, 'avatarUrl'> & { suspended: boolean };
+/** The address is here only to tell editors by. A row leaves the server by `presentMember` alone. */
+export type MemberRow = Omit<Member, 'avatarUrl' | 'editor'> & {
+  email: string;
+  suspended: boolean;
+};
 
 /** The only columns of `users` that are read beside what a member did. */
 export function memberJson(user: string): string {
   return `json_build_object('id', ${user}.id, 'displayName', ${user}.display_name,
-    'avatarPhotoId', ${user}.avatar_photo_id, 'suspended', ${user}.suspended)`;
+    'avatarPhotoId', ${user}.avatar_photo_id, 'suspended', ${user}.suspended,
+    'email', ${user}.email)`;
 }
 
-export function presentMember(row: MemberRow, link: MediaLink): Member {
-  const { id, displayName, avatarPhotoId } = row;
-  return { id, displayName, avatarPhotoId, avatarUrl: avatarUrl(row, link) };
+/** What it takes to show members, and what they wrote, in the reply to one request. */
+export interface Presenting {
+  link: MediaLink;
+  editorEmails: string[];
+}
+
+export function presentingFor({ settings, urlSigningKey }: Context, arrival: Arrival): Presenting {
+  return { link: mediaLinks(urlSigningKey, arrival), editorEmails: settings.editorEmails };
+}
+
+export function presentMember(row: MemberRow, { link, editorEmails }: Presenting): Member {
+  const { id, displayName, avatarPhotoId, email } = row;
+  const member = { id, displayName, avatarPhotoId, avatarUrl: avatarUrl(row, link) };
+  return editorEmails.includes(email) ? { ...member, editor: true } : member;
 }

@@ -1,4 +1,5 @@
 export { removePost, setPostState } from './actions.ts';
+export { slowBursts, type WritingLimit } from './bursts.ts';
 export { Posts } from './entities.ts';
 export { presentPost } from './presenter.ts';
 export {

@@ -1,16 +1,16 @@
 import type { Post } from '@tidy/api';
-import { presentMember } from '../members/index.ts';
-import { presentPostedPhoto, type MediaLink } from '../photos/index.ts';
+import { presentMember, type Presenting } from '../members/index.ts';
+import { presentPostedPhoto } from '../photos/index.ts';
 import type { SeenPost } from './queries.ts';
 
-export function presentPost(post: SeenPost, link: MediaLink): Post {
+export function presentPost(post: SeenPost, presenting: Presenting): Post {
   return {
     id: post.id,
-    author: presentMember(post.author, link),
+    author: presentMember(post.author, presenting),
     type: post.type,
     text: post.text,
     categoryKind: post.categoryKind,
-    photos: post.photos.map((photo) => presentPostedPhoto(post.author, photo, link)),
+    photos: post.photos.map((photo) => presentPostedPhoto(post.author, photo, presenting.link)),
     encourageCount: post.encourageCount,
     commentCount: post.commentCount,
     encouraged: post.encouraged,

@@ -1,6 +1,5 @@
 import { ApiError } from '@tidy/api';
 import { statement, type Sql } from '../../db/database.ts';
-import { tallySql, type Limit } from '../../http/rate-limit.ts';
 import { memberJson, type MemberRow } from '../members/index.ts';
 import {
   isPresent,
@@ -47,12 +46,12 @@ export async function requireSeenPost(sql: Sql, viewerId: string, id: string): P
 
 /**
  * Opens a statement by which member `$1` responds to post `$2`, and locks both. `actor` is their
- * standing. `target` is the post, if they see it and `allowed` holds for `actor`. With a `limit`,
- * `tally` counts the response, and past that limit there is no `target`.
+ * standing. `target` is the post, if they see it and `allowed` holds for `actor`. With `counting`,
+ * which comes from `tallySql`, `tally` counts the response. Past the limit there is no `target`.
  */
-export function respondingTo(allowed: string, limit?: Limit): string {
-  const tally = limit ? `tally AS (${tallySql(limit, 'SELECT $1 FROM actor')}),` : '';
-  const inLimit = limit ? 'AND (SELECT wait FROM tally) IS NULL' : '';
+export function respondingTo(allowed: string, counting?: string): string {
+  const tally = counting ? `tally AS (${counting}),` : '';
+  const inLimit = counting ? 'AND (SELECT wait FROM tally) IS NULL' : '';
   return `WITH actor AS (
     SELECT ${STANDING_COLUMNS}, ${memberJson('users')} AS member FROM users WHERE id = $1 FOR SHARE
   ), ${tally} target AS (

@@ -1,14 +1,16 @@
 import { ApiError, type Post } from '@tidy/api';
 import { isEmptyPost } from '@tidy/domain';
 import type { Context } from '../../context.ts';
+import { statement } from '../../db/database.ts';
 import { HOUR } from '../../durations.ts';
 import type { Arrival, Caller, Handlers } from '../../http/handlers.ts';
-import { rateLimit } from '../../http/rate-limit.ts';
+import { limiter, tallySql, type Tally } from '../../http/rate-limit.ts';
 import type { Ledgers } from '../journeys/index.ts';
-import { standingsOf } from '../members/index.ts';
-import { mediaLinks, preparePostPhotos } from '../photos/index.ts';
+import { presentingFor, standingsOf } from '../members/index.ts';
+import { preparePostPhotos } from '../photos/index.ts';
 import { requireWriter, type ScreenText } from '../visibility/index.ts';
 import { createPost, deletePost } from './actions.ts';
+import { slowBursts } from './bursts.ts';
 import { presentPost } from './presenter.ts';
 import { requireSeenPost, seenPost } from './queries.ts';
 
@@ -24,13 +26,17 @@ export function postRoutes(
   ledgers: Ledgers,
   screenText: ScreenText,
 ): Handlers<'POST /api/posts' | `${'GET' | 'DELETE'} /api/posts/:id`> {
-  const { db, urlSigningKey } = context;
-  const countPost = rateLimit(db, POSTS_PER_USER);
+  const { db, settings } = context;
+  const limit = slowBursts(POSTS_PER_USER, settings);
+  const withinLimit = limiter(limit);
+  const countPost = statement<[authorId: string, now: Date], Tally>(
+    tallySql(limit, 'SELECT $1::uuid', limit.weight('$1', '$2')),
+  );
 
   async function show(request: Arrival & { caller: Caller }, id: string): Promise<Post> {
     const { userId } = request.caller;
     const post = await requireSeenPost(db, userId, id);
-    return presentPost(post, mediaLinks(urlSigningKey, request));
+    return presentPost(post, presentingFor(context, request));
   }
 
   return {
@@ -46,11 +52,11 @@ export function postRoutes(
       if (earlier?.author.id === authorId) return show(request, id);
 
       requireWriter((await standingsOf(db, [authorId]))[0]);
-      await countPost(authorId);
+      const createdAt = new Date(request.now);
+      await withinLimit(authorId, () => countPost(db, authorId, createdAt));
       const state = (await screenText(text)) ? 'held' : 'visible';
       const photos = await preparePostPhotos(context, ledgers, authorId, photoIds);
       const content = { type, text: text.trim(), categoryKind, photos };
-      const createdAt = new Date(request.now);
       await db.transaction((tx) => createPost(tx, { id, authorId, ...content, state, createdAt }));
       return show(request, id);
     },

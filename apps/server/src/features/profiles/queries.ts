@@ -4,7 +4,7 @@ import { PERSON_COLUMNS } from '../follows/index.ts';
 import type { MemberRow } from '../members/index.ts';
 import { seesMember } from '../visibility/index.ts';
 
-type ProfileRow = Omit<Profile, keyof MemberRow | 'avatarUrl' | 'overallPercent'> & {
+type ProfileRow = Omit<Profile, keyof MemberRow | 'avatarUrl' | 'editor' | 'overallPercent'> & {
   member: MemberRow;
   /** Of the current journey. A badge stays, whichever journey earned it. */
   completedCount: number;

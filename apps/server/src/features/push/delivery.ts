@@ -5,8 +5,9 @@ import type { Job } from '../../db/job-queue.ts';
 import { DAY, MINUTE, SECOND } from '../../durations.ts';
 import { wordsIn } from '../../languages/index.ts';
 import { PLATFORMS, type Platform, type PushOutcome } from '../../services/push/pusher.ts';
+import { addressGathered, addressPushes } from './addressing.ts';
 import { forgetDeadToken } from './device-tokens.ts';
-import { addressPushes, claimPushes, settlePushes, type ClaimedPush } from './outbox.ts';
+import { claimPushes, settlePushes, type ClaimedPush } from './outbox.ts';
 import { wordsFor } from './words.ts';
 
 /** Longer than any gateway is given to answer. */
@@ -50,8 +51,10 @@ async function attempt(
   const now = clock();
   const words = isWanted(push, now) && wordsFor(push, await wordsIn(push.language));
   if (!words) return null;
-  const { to, notificationId } = push;
-  const data = { ...targetOf(push), notificationId };
+  const { to, kind, gathered, notificationId } = push;
+  // With no one target, a tap opens the list of notifications.
+  const target = gathered && gathered.targets > 1 ? { kind, refId: null } : targetOf(push);
+  const data = { ...target, notificationId };
   const outcome = await pusher.send({ to, ...words, data });
   if (outcome.status === 'unregistered') await forgetDeadToken(db, to.token, outcome.since ?? now);
   return outcome;
@@ -85,9 +88,12 @@ async function sendDue(
   platform: Platform,
   stopping?: AbortSignal,
 ): Promise<void> {
-  const { db, clock } = context;
+  const { db, clock, settings } = context;
   while (!stopping?.aborted) {
-    const addressed = await addressPushes(db);
+    const addressed = [
+      ...(await addressPushes(db, settings.slowBursts)),
+      ...(await addressGathered(db, new Date(clock()))),
+    ];
     const now = clock();
     const pushes = await claimPushes(db, platform, new Date(now), new Date(now + LEASE));
     if (pushes.length > 0) await sendBatch(context, platform, pushes);

@@ -1,5 +1,5 @@
 import { EntitySchema } from 'typeorm';
-import { belongsTo } from '../../db/columns.ts';
+import { belongsTo, createdAt } from '../../db/columns.ts';
 import type { Device, Platform } from '../../services/push/pusher.ts';
 import type { VapidKeys } from '../../services/push/web-push.ts';
 
@@ -19,6 +19,13 @@ export const DeviceTokens = new EntitySchema<
   indices: [{ name: 'device_tokens_by_user', columns: ['userId'] }],
 });
 
+/** How many entries one push stands for, and how many members and targets they have. */
+export interface Gathered {
+  count: number;
+  members: number;
+  targets: number;
+}
+
 /** The outbox: a notification that has yet to reach a device. It dies with either. */
 export const Pushes = new EntitySchema<{
   sessionId: string;
@@ -26,6 +33,7 @@ export const Pushes = new EntitySchema<{
   platform: Platform;
   attempts: number;
   dueAt: Date;
+  gathered: Gathered | null;
 }>({
   name: 'pushes',
   columns: {
@@ -37,10 +45,42 @@ export const Pushes = new EntitySchema<{
     platform: { type: 'text' },
     attempts: { type: 'integer', default: 0 },
     dueAt: { name: 'due_at', type: 'timestamptz' },
+    gathered: { type: 'jsonb', nullable: true },
   },
   indices: [
     { name: 'pushes_by_time', columns: ['platform', 'dueAt'] },
     { name: 'pushes_by_notification', columns: ['notificationId'] },
+  ],
+});
+
+/**
+ * The encouragements, comments and follows that were lately pushed, or wait to be gathered. A row
+ * has its notification's id but outlives it, so deleting a comment earns nobody another push.
+ */
+export const RecentInteractions = new EntitySchema<{
+  id: string;
+  userId: string;
+  actorId: string;
+  postId: string | null;
+  waitsUntil: Date | null;
+  createdAt: Date;
+}>({
+  name: 'recent_interactions',
+  columns: {
+    id: { type: 'uuid', primary: true },
+    userId: belongsTo('users', 'user_id', 'recent_interactions_user'),
+    actorId: belongsTo('users', 'actor_id', 'recent_interactions_actor'),
+    postId: { name: 'post_id', type: 'uuid', nullable: true },
+    waitsUntil: { name: 'waits_until', type: 'timestamptz', nullable: true },
+    createdAt,
+  },
+  indices: [
+    { name: 'recent_interactions_by_user', columns: ['userId', 'createdAt'] },
+    {
+      name: 'recent_interactions_waiting',
+      columns: ['waitsUntil'],
+      where: 'waits_until IS NOT NULL',
+    },
   ],
 });
 

@@ -1,4 +1,5 @@
+export { purgeRecentInteractions } from './addressing.ts';
 export { pushJobs } from './delivery.ts';
-export { DeviceTokens, Pushes, WebPushKeys } from './entities.ts';
+export { DeviceTokens, Pushes, RecentInteractions, WebPushKeys } from './entities.ts';
 export { pushRoutes } from './routes.ts';
 export { loadVapidKeys } from './vapid-keys.ts';

@@ -4,32 +4,16 @@ import { statement } from '../../db/database.ts';
 import type { Device, Platform } from '../../services/push/pusher.ts';
 import { entriesSeenBy, type EntryRow } from '../inbox/index.ts';
 import { remindingJourneysSql } from '../journeys/index.ts';
+import type { Gathered } from './entities.ts';
 
 /** How many pushes are on their way to one gateway at a time. */
 const BATCH_SIZE = 100;
-
-// Both statements take the newest first, so a comment never waits behind a wave of reminders.
-
-/** Turns notifications that wait for a push into one push for each of their reader's devices. */
-export const addressPushes = statement<[]>(`
-  WITH taken AS (
-    UPDATE notifications SET push_pending = false WHERE id = ANY (ARRAY(
-      SELECT id FROM notifications WHERE push_pending
-      ORDER BY created_at DESC LIMIT ${BATCH_SIZE} FOR NO KEY UPDATE SKIP LOCKED))
-    RETURNING id, user_id, created_at
-  ), addressed AS (
-    INSERT INTO pushes (session_id, notification_id, platform, due_at)
-    SELECT device.session_id, taken.id, device.platform, taken.created_at
-    FROM taken, LATERAL (
-      SELECT session_id, platform FROM device_tokens WHERE user_id = taken.user_id FOR KEY SHARE
-    ) device
-  )
-  SELECT FROM taken LIMIT 1`);
 
 export type ClaimedPush = EntryRow & {
   sessionId: string;
   notificationId: string;
   attempts: number;
+  gathered: Gathered | null;
   to: Device;
   notifyPrefs: User['notifyPrefs'];
   language: Language;
@@ -43,7 +27,10 @@ const TARGET_STANDS = `CASE WHEN seen.kind IN ('reminder', 'bags') THEN EXISTS (
       agenda, '$.*.itemId ? (@ == $id)', coalesce(seen.payload -> 'next', seen.payload -> 'bag')))
   ELSE seen.kind IS NOT NULL END`;
 
-/** Takes due pushes until `leasedUntil`. Should this server die, they come up again then. */
+/**
+ * Takes due pushes until `leasedUntil`. Should this server die, they come up again then. The
+ * newest go first, so a comment never waits behind a wave of reminders.
+ */
 export const claimPushes = statement<[Platform, now: Date, leasedUntil: Date], ClaimedPush>(`
   WITH push AS (
     UPDATE pushes SET attempts = attempts + 1, due_at = $3 WHERE ctid = ANY (ARRAY(
@@ -52,6 +39,7 @@ export const claimPushes = statement<[Platform, now: Date, leasedUntil: Date], C
     RETURNING *
   )
   SELECT push.session_id AS "sessionId", push.notification_id AS "notificationId", push.attempts,
+    push.gathered,
     jsonb_build_object('platform', device.platform, 'token', device.token, 'keys', device.keys) AS "to",
     reader.notify_prefs AS "notifyPrefs", reader.language, seen.*,
     reader.deleted_at IS NULL AND session.expires_at > $2 AND ${TARGET_STANDS} AS standing

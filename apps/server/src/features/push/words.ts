@@ -1,6 +1,8 @@
+import { isolateName } from '@tidy/domain';
 import type { Words } from '../../languages/index.ts';
 import type { Note } from '../../languages/texts.ts';
 import type { EntryRow } from '../inbox/index.ts';
+import type { ClaimedPush } from './outbox.ts';
 
 type Bags = Extract<EntryRow, { kind: 'bags' }>['payload'];
 
@@ -20,9 +22,12 @@ function bagsNote({ reason, count, bag }: Bags, { push }: Words): Note {
   return due ? push.bagDue(bag.label) : push.bagOverdue(bag.label);
 }
 
-function fullNote(entry: EntryRow, words: Words): Note | null {
+function fullNote(entry: ClaimedPush, words: Words): Note | null {
   const { push } = words;
-  const name = entry.actor?.displayName ?? push.someone;
+  const name = isolateName(entry.actor?.displayName ?? push.someone);
+  const { gathered } = entry;
+  if (gathered && gathered.count > 1)
+    return push.gathered(gathered.count, name, gathered.members - 1);
   switch (entry.kind) {
     case 'reminder': {
       const { reason, count, next } = entry.payload;
@@ -50,7 +55,7 @@ function fullNote(entry: EntryRow, words: Words): Note | null {
 }
 
 /** All that any push says. Null for a kind that is never pushed. */
-export function wordsFor(entry: EntryRow, words: Words): Note | null {
+export function wordsFor(entry: ClaimedPush, words: Words): Note | null {
   const note = fullNote(entry, words);
   return note && { title: clip(note.title), body: clip(note.body) };
 }

@@ -3,7 +3,7 @@ import type { togetherRoutes as table } from '@tidy/api/routes';
 import type { Context } from '../../context.ts';
 import type { Arrival, Caller, Handlers } from '../../http/handlers.ts';
 import { Journeys, requireOwner } from '../journeys/index.ts';
-import { mediaLinks } from '../photos/index.ts';
+import { presentingFor } from '../members/index.ts';
 import type { Invitation } from './entities.ts';
 import { changeRole, removeGuest } from './guests.ts';
 import {
@@ -22,18 +22,15 @@ function presentInvitation({ id, role, expiresAt }: Invitation): ShownInvitation
   return { id, role, expiresAt: expiresAt.toISOString() };
 }
 
-export function togetherRoutes({
-  db,
-  publicUrl,
-  urlSigningKey,
-}: Context): Handlers<RouteName & keyof typeof table> {
+export function togetherRoutes(context: Context): Handlers<RouteName & keyof typeof table> {
+  const { db, publicUrl } = context;
   const summary = (request: Arrival & { caller: Caller }, journeyId: string) =>
-    summaryFor(db, request.caller.userId, journeyId, mediaLinks(urlSigningKey, request));
+    summaryFor(db, request.caller.userId, journeyId, presentingFor(context, request));
 
   return {
     async 'GET /api/journeys'(request) {
-      const link = mediaLinks(urlSigningKey, request);
-      return { items: await summariesFor(db, request.caller.userId, link) };
+      const presenting = presentingFor(context, request);
+      return { items: await summariesFor(db, request.caller.userId, presenting) };
     },
 
     async 'POST /api/journeys'(request) {

@@ -2,8 +2,7 @@ import type { JourneySummary, Member } from '@tidy/api';
 import { CATEGORY_KINDS, percentDone, type GuestRole, type Role } from '@tidy/domain';
 import { statement, type Sql } from '../../db/database.ts';
 import { journeysOfSql, noSuchJourney } from '../journeys/index.ts';
-import { memberJson, presentMember, type MemberRow } from '../members/index.ts';
-import type { MediaLink } from '../photos/index.ts';
+import { memberJson, presentMember, type MemberRow, type Presenting } from '../members/index.ts';
 
 interface SummaryRow {
   id: string;
@@ -32,13 +31,13 @@ const summaryRows = statement<[userId: string], SummaryRow>(`
 export async function summariesFor(
   sql: Sql,
   userId: string,
-  link: MediaLink,
+  presenting: Presenting,
 ): Promise<JourneySummary[]> {
   // A suspended member's avatar is served only at URLs that are meant for them alone.
   const present = (member: MemberRow): Member =>
     presentMember(
       member.suspended && member.id !== userId ? { ...member, avatarPhotoId: null } : member,
-      link,
+      presenting,
     );
   return (await summaryRows(sql, userId)).map((row) => ({
     id: row.id,
@@ -61,9 +60,9 @@ export async function summaryFor(
   sql: Sql,
   userId: string,
   journeyId: string,
-  link: MediaLink,
+  presenting: Presenting,
 ): Promise<JourneySummary> {
-  const summary = (await summariesFor(sql, userId, link)).find(({ id }) => id === journeyId);
+  const summary = (await summariesFor(sql, userId, presenting)).find(({ id }) => id === journeyId);
   if (!summary) throw noSuchJourney();
   return summary;
 }

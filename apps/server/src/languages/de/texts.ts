@@ -58,6 +58,13 @@ export const texts: Texts = {
       title: `${name} folgt dir jetzt`,
       body: 'Schau doch mal im Profil vorbei.',
     }),
+    gathered: (several, name, others) => ({
+      title: `${several} weitere Reaktionen in der Community`,
+      body:
+        others === 0
+          ? `Von ${name}`
+          : `Von ${name} und ${plural(others, { one: 'einem weiteren Mitglied', other: '# weiteren Mitgliedern' })}`,
+    }),
     joined: (name) => `${name} ist deiner Reise beigetreten`,
     joinedToHelp: 'Ihr könnt jetzt gemeinsam aufräumen.',
     joinedToWatch: 'Dein Gast kann jetzt zuschauen, wie es vorangeht.',

@@ -52,6 +52,13 @@ export const texts: Texts = {
       title: `${name} started following you`,
       body: 'See how their tidying is going.',
     }),
+    gathered: (several, name, others) => ({
+      title: `${several} more responses in the community`,
+      body:
+        others === 0
+          ? `From ${name}`
+          : `From ${name} and ${plural(others, { one: '# other member', other: '# other members' })}`,
+    }),
     joined: (name) => `${name} joined your journey`,
     joinedToHelp: 'You can now tidy together.',
     joinedToWatch: 'They can now follow along.',

@@ -55,6 +55,13 @@ export const texts: Texts = {
       title: `${name} empezó a seguirte`,
       body: 'Mira cómo va su recorrido.',
     }),
+    gathered: (several, name, others) => ({
+      title: `${several} reacciones más en la comunidad`,
+      body:
+        others === 0
+          ? `De ${name}`
+          : `De ${name} y ${plural(others, { one: 'otra persona', other: 'otras # personas' })}`,
+    }),
     joined: (name) => `${name} se unió a tu recorrido`,
     joinedToHelp: 'Ya puedes ordenar en compañía.',
     joinedToWatch: 'Ya puede seguir tus avances.',

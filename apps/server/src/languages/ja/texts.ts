@@ -53,6 +53,10 @@ export const texts: Texts = {
       title: `${name}さんにフォローされました`,
       body: '片づけの様子を見てみましょう。',
     }),
+    gathered: (several, name, others) => ({
+      title: `コミュニティでさらに${several}件の反応がありました`,
+      body: others === 0 ? `${name}さんから` : `${name}さんほか${others}人から`,
+    }),
     joined: (name) => `${name}さんが片づけに参加しました`,
     joinedToHelp: 'これからは一緒に片づけられます。',
     joinedToWatch: 'これからは進み具合を見守ってもらえます。',
