@@ -12,6 +12,14 @@ export interface ChosenImage {
 
 export type ImageSource = 'camera' | 'library';
 
+export interface PickRequest {
+  readonly source: ImageSource;
+  /** How many images may be chosen. */
+  readonly most: number;
+  /** The screen to come back to if the system closes the app behind the picker. */
+  readonly screen: { pathname: string; params: Record<string, string | string[] | undefined> };
+}
+
 /** The images, none when the user backed out, or what stood in the way. */
 export type Picked = readonly ChosenImage[] | 'denied' | 'unavailable';
 

@@ -1,39 +1,78 @@
-import { File } from 'expo-file-system';
 import { Linking, Platform } from 'react-native';
-import { launchCamera, launchImageLibrary, type Asset } from 'react-native-image-picker';
+import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { PERMISSIONS, request } from 'react-native-permissions';
-import type { ChosenImage, ImageSource, Picked } from './chosen-image';
+import { create } from 'zustand';
+import type { ImageSource, Picked, PickRequest } from './chosen-image';
+import { deviceStore } from './device-store';
+import { parseOwnJson } from './own-json';
+import { deleteStrayCopies, holdImage } from './picker-files';
+
+export { releaseImage } from './picker-files';
 
 const CAMERA = Platform.OS === 'ios' ? PERMISSIONS.IOS.CAMERA : PERMISSIONS.ANDROID.CAMERA;
+
+// As a sheet, iOS's library answers twice when it is swiped away, and React Native then aborts.
+const OPTIONS = { mediaType: 'photo', presentationStyle: 'fullScreen' } as const;
 
 /** iOS's library answers while it is still sliding away, when a sheet beneath it cannot close. */
 const SLIDE_AWAY_MS = 500;
 
-function toChosen({ uri, fileName = '' }: Asset): ChosenImage[] {
-  if (uri === undefined) return [];
-  const file = new File(uri);
-  return [{ name: fileName, uri, byteLength: file.size, bytes: () => file.bytes() }];
-}
+const UNDER_WAY_KEY = 'pick-under-way';
+/** After this long, someone who opens the app has come for something else. */
+const RETURN_WITHIN_MS = 30 * 60_000;
+
+/** The picker that is showing, or that has closed and is still loading what was chosen. */
+export const useOpenPicker = create<ImageSource | undefined>(() => undefined);
 
 /** The system's photo picker hands over only what the user chose, so it needs no permission. */
-export async function pickImages(source: ImageSource, most: number): Promise<Picked> {
+async function launch({ source, most }: PickRequest): Promise<Picked> {
   if (source === 'camera') {
     const status = await request(CAMERA);
     if (status !== 'granted') return status === 'unavailable' ? status : 'denied';
   }
   const { assets = [], errorCode } = await (source === 'camera'
-    ? launchCamera({ mediaType: 'photo' })
-    : launchImageLibrary({ mediaType: 'photo', selectionLimit: most }));
-  if (errorCode) return errorCode === 'permission' ? 'denied' : 'unavailable';
-  if (Platform.OS === 'ios' && source === 'library' && assets.length > 0) {
+    ? launchCamera(OPTIONS)
+    : launchImageLibrary({ ...OPTIONS, selectionLimit: most }));
+  if (Platform.OS === 'ios' && source === 'library') {
     await new Promise((resolve) => setTimeout(resolve, SLIDE_AWAY_MS));
   }
-  return assets.flatMap(toChosen);
+  if (errorCode) return errorCode === 'permission' ? 'denied' : 'unavailable';
+  return assets.flatMap(holdImage);
 }
 
-/** The picker's copy still holds the photo's location, so it goes once the app has its own. */
-export function releaseImage({ uri }: ChosenImage): void {
-  if (uri?.startsWith('file:') && new File(uri).exists) new File(uri).delete();
+function noteUnderWay(pick: PickRequest | null): void {
+  try {
+    if (pick) deviceStore.set(UNDER_WAY_KEY, JSON.stringify({ pick, at: Date.now() }));
+    else deviceStore.remove(UNDER_WAY_KEY);
+  } catch (error) {
+    // A full device is reported when the photo is stored, where it can be tried again.
+    console.warn(error);
+  }
+}
+
+/** One at a time: the library keeps only the latest callback, and would call that one twice. */
+export async function pickImages(pick: PickRequest): Promise<Picked> {
+  if (useOpenPicker.getState()) return [];
+  useOpenPicker.setState(pick.source);
+  noteUnderWay(pick);
+  try {
+    return await launch(pick);
+  } finally {
+    noteUnderWay(null);
+    deleteStrayCopies();
+    useOpenPicker.setState(undefined);
+  }
+}
+
+/** Clears up after the app's last run, and gives the pick that it did not live to finish. */
+export function takeInterruptedPick(): PickRequest | undefined {
+  if (useOpenPicker.getState()) return undefined;
+  deleteStrayCopies();
+  const stored = deviceStore.get(UNDER_WAY_KEY);
+  if (stored === null) return undefined;
+  noteUnderWay(null);
+  const { pick, at } = parseOwnJson<{ pick: PickRequest; at: number }>(stored);
+  return Date.now() - at < RETURN_WITHIN_MS ? pick : undefined;
 }
 
 /** Null where the app cannot open them. */

@@ -1,4 +1,4 @@
-import type { ChosenImage, ImageSource, Picked } from './chosen-image';
+import type { ChosenImage, ImageSource, Picked, PickRequest } from './chosen-image';
 import { chooseFiles } from './file-dialog.web';
 
 export function toChosen(files: FileList | null | undefined): ChosenImage[] {
@@ -15,12 +15,22 @@ async function isCameraDenied(): Promise<boolean> {
   return status?.state === 'denied';
 }
 
-export async function pickImages(source: ImageSource, most: number): Promise<Picked> {
+export async function pickImages({ source, most }: PickRequest): Promise<Picked> {
   if (source === 'camera' && (await isCameraDenied())) return 'denied';
 
   const camera = { accept: 'image/*', capture: 'environment' };
   const library = { accept: 'image/*,.heic,.heif', ...(most > 1 && { multiple: '' }) };
   return toChosen(await chooseFiles(source === 'camera' ? camera : library));
+}
+
+/** A browser allows one dialog at a time by itself, and hands the files over at once. */
+export function useOpenPicker(): ImageSource | undefined {
+  return undefined;
+}
+
+/** A browser reopens a discarded tab at its own address. */
+export function takeInterruptedPick(): PickRequest | undefined {
+  return undefined;
 }
 
 /** The file is the user's own, and stays. */

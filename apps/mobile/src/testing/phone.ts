@@ -1,10 +1,11 @@
-import { act } from '@testing-library/react-native';
+import { setTimeout as reallyWait } from 'node:timers/promises';
+import { act, cleanup } from '@testing-library/react-native';
 import { reloadSession } from '@/data/session/session-state';
-import { resetCamera } from './native/camera';
-import { emptyDisk } from './native/files';
+import { dropPhoto, resetCamera } from './native/camera';
+import { disk, emptyDisk } from './native/files';
 import { resetPushSystem } from './native/notifications';
 import { emptyDatabases } from './native/sqlite';
-import { keychain, preferences } from './native/stores';
+import { keychain, keystore, preferences } from './native/stores';
 import { appState, appStateListeners, networkListeners, surroundings } from './native/surroundings';
 
 export { setDiskFull } from './native/sqlite';
@@ -25,10 +26,29 @@ export function setLocale(locale: string): void {
   surroundings.locale = locale;
 }
 
+async function setAppState(state: string): Promise<void> {
+  appState.currentState = state;
+  await act(() => appStateListeners.forEach((listener) => listener(state)));
+}
+
 export async function leaveAndReturn(): Promise<void> {
-  for (const state of ['background', 'active']) {
-    appState.currentState = state;
-    await act(() => appStateListeners.forEach((listener) => listener(state)));
+  await setAppState('background');
+  await setAppState('active');
+}
+
+/**
+ * Leaves the app and waits until `expectation` holds. As on Android, requests and storage go on
+ * meanwhile, but no timer fires.
+ */
+export async function leaveUntil(expectation: () => void): Promise<void> {
+  await setAppState('background');
+  for (let triesLeft = 1000; ; triesLeft -= 1) {
+    try {
+      return expectation();
+    } catch (error) {
+      if (triesLeft === 0) throw error;
+      await reallyWait(10);
+    }
   }
 }
 
@@ -37,8 +57,25 @@ export async function pass(ms: number): Promise<void> {
   await act(() => jest.advanceTimersByTimeAsync(ms));
 }
 
+/**
+ * Ends the process while the camera is open. Modules outlive that in a test, so the app's call is
+ * cancelled to free them, and the storage is then put back to how the dead process left it.
+ */
+export async function dieBehindCamera(): Promise<void> {
+  dropPhoto();
+  const left = [preferences, disk.files].map((store) => [store, new Map(store)]);
+  await cleanup();
+  await act(async () => resetCamera());
+  for (const [store, entries] of left) {
+    store.clear();
+    entries.forEach((value, key) => store.set(key, value));
+  }
+}
+
 export function resetPhone(): void {
   Object.assign(surroundings, { online: true, timeZone: 'Europe/London', locale: 'en-GB' });
+  appState.currentState = 'active';
+  keystore.broken = false;
   keychain.clear();
   preferences.clear();
   emptyDatabases();

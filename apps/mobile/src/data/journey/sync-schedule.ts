@@ -30,7 +30,10 @@ export function createSyncSchedule({ sync, isVisible, isShared, random }: Needs)
 
   function runIn(delay: number): void {
     clearTimeout(timer);
-    if (!stopped && !running) timer = setTimeout(() => void run(), delay);
+    if (stopped || running) return;
+    // Android stops every timer when the app leaves the screen, even one of no length.
+    if (delay === 0 && !isVisible()) void run();
+    else timer = setTimeout(() => void run(), delay);
   }
 
   async function run(): Promise<void> {
@@ -48,7 +51,9 @@ export function createSyncSchedule({ sync, isVisible, isShared, random }: Needs)
     else if (isVisible()) runIn(POLL_MS);
   }
 
-  const editDelay = (): number => AFTER_EDIT_MS[isShared() ? 'shared' : 'alone'];
+  // An edit that is stored while the app leaves is the last of its burst.
+  const editDelay = (): number =>
+    isVisible() ? AFTER_EDIT_MS[isShared() ? 'shared' : 'alone'] : 0;
 
   // Spread at random, so that devices do not all return together after an outage.
   function retryDelay(): number {

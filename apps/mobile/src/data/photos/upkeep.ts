@@ -1,6 +1,6 @@
 import { sendImage } from '@tidy/api';
 import { onConnectivityChange } from '@/platform/connectivity';
-import { onVisibilityChange } from '@/platform/visibility';
+import { isVisible, onVisibilityChange } from '@/platform/visibility';
 import type { Connection } from '../journey';
 import { notingReach } from '../reach';
 import { bringBack } from '../restore/bring-back';
@@ -52,7 +52,9 @@ export function startPhotoUpkeep(photos: DevicePhotos, { state }: Connection): (
 
   function runIn(delay: number): void {
     clearTimeout(timer);
-    timer = setTimeout(() => void run(), Math.max(0, delay));
+    // Android stops every timer when the app leaves the screen, so what is due starts without one.
+    if (delay <= 0 && !isVisible()) void run();
+    else timer = setTimeout(() => void run(), Math.max(0, delay));
   }
 
   const hasWork = (): boolean => queue.state.getState().length + replica.lostPhotos().length > 0;
@@ -65,7 +67,8 @@ export function startPhotoUpkeep(photos: DevicePhotos, { state }: Connection): (
   function wakeAndSweep(): void {
     wake();
     const { journey } = state.getState();
-    if (journey) sweepFiles(photos, journey, Date.now()).catch(console.warn);
+    // A sweep begun on leaving freezes in WebKit's back/forward cache, and blocks later writes.
+    if (journey && isVisible()) sweepFiles(photos, journey, Date.now()).catch(console.warn);
   }
 
   const stops = [

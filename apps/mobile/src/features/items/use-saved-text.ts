@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useRef, useState, type ComponentProps } from
 import { useDraft } from '@/data/drafts';
 import { useEditJourney } from '@/data/journey';
 import { notSavedMessage } from '@/features/journey';
+import { onVisibilityChange } from '@/platform/visibility';
 import { characterCount, textError, type TextField } from '@/ui';
 
 const PAUSE_MS = 400;
@@ -50,6 +51,8 @@ export function useSavedText(
     return () => clearTimeout(pause);
   }, [rule, text]);
   useEffect(() => () => saveNow(), []);
+  // Android stops the pause's timer when the app leaves the screen.
+  useEffect(() => onVisibilityChange(() => saveNow()), []);
 
   return {
     value: text,

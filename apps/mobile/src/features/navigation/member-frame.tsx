@@ -7,6 +7,7 @@ import { lazyPart, size, space, stroke, themedStyles, useIsWide } from '@/ui';
 import { Destinations } from './destinations';
 import { SkipLink } from './skip-link';
 import { useHomeAfterLeaving } from './use-home-after-leaving';
+import { useReturnToPicker } from './use-return-to-picker';
 
 const BestPair = lazyPart(
   () => import('@/features/photos'),
@@ -19,6 +20,7 @@ export function MemberFrame({ children }: { children: ReactNode }): ReactElement
   const { top, left } = useSafeAreaInsets();
   usePhotoUpkeep();
   useHomeAfterLeaving();
+  useReturnToPicker();
   return (
     <View style={styles.frame}>
       {useIsWide() && (

@@ -1,7 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useLocalSearchParams, usePathname } from 'expo-router';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import type { ChosenImage, ImageSource } from '@/platform/chosen-image';
-import { openAppSettings, pickImages } from '@/platform/image-picker';
+import { openAppSettings, pickImages, releaseImage, useOpenPicker } from '@/platform/image-picker';
 import { Button, Notice, Sheet, Stack, Text } from '@/ui';
 
 interface ImageSourceSheetProps {
@@ -25,29 +26,43 @@ export function ImageSourceSheet(props: ImageSourceSheetProps): ReactElement {
   const { t } = useLingui();
   const [obstacle, setObstacle] = useState<Obstacle>();
   const noCamera = obstacle?.source === 'camera';
+  const screen = { pathname: usePathname(), params: useLocalSearchParams() };
+  const openPicker = useOpenPicker();
+  const gaveUp = useRef(false);
+
+  /** A photo from iCloud can take minutes, and must not turn up after the user has moved on. */
+  function giveUp(): void {
+    gaveUp.current = true;
+    onClose();
+  }
 
   async function pick(source: ImageSource): Promise<void> {
-    const picked = await pickImages(source, most).catch(() => 'unavailable' as const);
+    const picked = await pickImages({ source, most, screen }).catch(() => 'unavailable' as const);
     if (typeof picked === 'string') return setObstacle({ source, kind: picked });
     if (picked.length === 0) return setObstacle(undefined);
+    if (gaveUp.current) return picked.forEach(releaseImage);
     onClose();
     onImages(picked);
   }
 
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet title={title} onClose={giveUp}>
       {obstacle ? <ObstacleNotice {...obstacle} /> : children}
       <Stack gap="sm">
         <Button
           variant={noCamera ? 'secondary' : 'primary'}
           icon="camera"
           label={t`Take photo`}
+          busy={openPicker === 'camera'}
+          disabled={openPicker === 'library'}
           onPress={() => void pick('camera')}
         />
         <Button
           variant={noCamera ? 'primary' : 'secondary'}
           icon="images"
           label={t`Choose from library`}
+          busy={openPicker === 'library'}
+          disabled={openPicker === 'camera'}
           onPress={() => void pick('library')}
         />
       </Stack>

@@ -8,8 +8,6 @@ export function emptyDisk(): void {
   folders.clear();
 }
 
-export const Paths = { document: { uri: 'file:///documents' }, cache: { uri: 'file:///cache' } };
-
 const join = (parts) => parts.map((part) => part.uri ?? part).join('/');
 
 export class File {
@@ -64,3 +62,8 @@ export class Directory {
     folders.delete(this.uri);
   }
 }
+
+export const Paths = {
+  document: new Directory('file:///documents'),
+  cache: new Directory('file:///cache'),
+};
