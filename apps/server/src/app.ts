@@ -16,7 +16,7 @@ export function createApp(
   { handlers, authenticate }: Features,
   timeRequests?: Middleware,
 ): RequestListener {
-  const { settings, publicUrl, log } = context;
+  const { settings, log } = context;
   const { trustedProxies, devOrigin, webDir, consoleDir } = settings;
   const app = new Koa({ proxy: trustedProxies > 0, maxIpsCount: trustedProxies });
 
@@ -26,7 +26,7 @@ export function createApp(
   app.use(requestLog(log));
   app.use(errorReplies(context));
   if (settings.role === 'work') app.use(probesOnly);
-  app.use(securityHeaders(publicUrl));
+  app.use(securityHeaders(context));
   if (devOrigin) {
     app.use(cors({ origin: (ctx) => (ctx.get('Origin') === devOrigin ? devOrigin : '') }));
   }

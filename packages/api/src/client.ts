@@ -1,4 +1,5 @@
 import type { FetchResponse } from 'ofetch';
+import { ORIGIN_HEADER } from './origin-header.ts';
 import { PROTOCOL_HEADER, PROTOCOL_VERSION } from './protocol-version.ts';
 import { failureIn, loadSchemas } from './replies.ts';
 import {
@@ -46,6 +47,7 @@ function send(
       query,
       body,
       headers: {
+        [ORIGIN_HEADER]: baseUrl,
         [PROTOCOL_HEADER]: String(PROTOCOL_VERSION),
         ...(bearer && { authorization: `Bearer ${bearer}` }),
       },

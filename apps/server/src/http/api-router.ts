@@ -11,6 +11,7 @@ import type { Arrival, Authenticate, Caller, DocumentReply, Handlers } from './h
 import { readImageBody, sendImage } from './image-body.ts';
 import { readJsonBody } from './json-body.ts';
 import { sendJson } from './json-reply.ts';
+import { requestOrigin } from './request-origin.ts';
 import { matchRoute } from './route-tree.ts';
 import { verifyUrl } from './signed-urls.ts';
 
@@ -43,6 +44,7 @@ export function apiRouter(
     const grant = route.access === 'signed' && verifyUrl(urlSigningKey, name, ctx.query, clock());
     const caller = needsSession(route) && (await guard(ctx, authenticate, clock()));
     if (caller && route.access === 'editor') await requireEditor(context, caller.userId);
+    const origin = requestOrigin(ctx, settings.publicUrl);
     const request = {
       grant,
       caller,
@@ -52,7 +54,8 @@ export function apiRouter(
       image: route.image === 'in' && readImageBody(ctx),
       network: () => clientNetwork(ctx.ip),
       userAgent: ctx.get('User-Agent'),
-      origin: settings.publicUrl ?? `${ctx.protocol}://${ctx.host}`,
+      origin,
+      linkOrigin: settings.publicUrl ?? origin,
       now: clock(),
     };
     const reply = await handle(request);

@@ -28,6 +28,8 @@ export interface Arrival {
   network: () => string;
   /** Where this caller reaches the server. Fit only for URLs that go back to the same caller. */
   origin: string;
+  /** For an address that the caller passes on to others: `PUBLIC_URL`, or else `origin`. */
+  linkOrigin: string;
   now: number;
 }
 

@@ -41,9 +41,9 @@ export function calendarRoutes(
     return { userId, journeyId: params.id };
   }
 
-  const present = (feed: Pick<Feed, 'id'> | null | undefined, { origin }: Arrival) => ({
+  const present = (feed: Pick<Feed, 'id'> | null | undefined, { linkOrigin }: Arrival) => ({
     url: feed
-      ? `${origin}/api/calendars/${signId(urlSigningKey, 'calendar', feed.id)}/tidying.ics`
+      ? `${linkOrigin}/api/calendars/${signId(urlSigningKey, 'calendar', feed.id)}/tidying.ics`
       : null,
   });
 
@@ -66,7 +66,7 @@ export function calendarRoutes(
       await db.manager.delete(CalendarFeeds, await holderOf(request));
     },
 
-    async 'GET /api/calendars/:token/tidying.ics'({ params, origin }) {
+    async 'GET /api/calendars/:token/tidying.ics'({ params, linkOrigin: origin }) {
       const id = signedIdIn(urlSigningKey, 'calendar', params.token);
       const [feed] = id ? await liveFeed(db, id) : [];
       if (!feed) throw noSuchCalendar();
