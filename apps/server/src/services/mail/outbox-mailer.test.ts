@@ -33,6 +33,7 @@ it.each([
   ['MAIL', 550],
   ['RCPT', 451],
   ['RCPT', 530],
+  ['RCPT', '554 5.7.1 Relay access denied'],
   ['DATA', 452],
   ['RCPT', 'hang up'],
   ['DATA', 'hang up'],

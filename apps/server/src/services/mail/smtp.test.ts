@@ -29,3 +29,19 @@ it.each(['required', 'implicit'] as const)(
     expect(smtp.received).toEqual([]);
   },
 );
+
+it.each([
+  ['554 5.7.1 <b@example.com>: Relay access denied', 'will not relay', false],
+  ['454 4.7.1 <b@example.com>: Relay access denied', 'will not relay', false],
+  ['550 relay not permitted', 'will not relay', false],
+  ['553 5.7.1 <a@tidy.test>: Sender address rejected: not owned by user', 'will not relay', false],
+  ['450 4.7.1 Greylisted', 'try later', false],
+  ['550 5.1.1 <b@example.com>: User unknown in relay recipient table', 'the recipient', true],
+  ['550 <b@relay.example>: No such user', 'the recipient', true],
+] as const)('tells whose fault "%s" is', async (reply, cause, permanent) => {
+  const smtp = await startSmtpServer();
+  smtp.faults.RCPT.push(reply);
+  const relay = smtpRelay(serverAt(smtp.env.SMTP_URL), { name: '', address: 'a@tidy.test' });
+  const failure = await relay('1', { to: 'b@example.com', subject: 'A', title: 'A', blocks: [] });
+  expect(failure).toMatchObject({ permanent, cause: expect.stringContaining(cause) });
+});

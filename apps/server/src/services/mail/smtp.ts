@@ -83,8 +83,20 @@ export function smtpRelay(server: SmtpServer, from: Sender, timeout = SILENCE_AL
   };
 }
 
+type SmtpError = Error & { command?: unknown; response?: unknown; responseCode?: unknown };
+
+// Enhanced status codes, of RFC 3463: a bad or full mailbox, and a bad sender or a matter of policy.
+const ABOUT_THE_RECIPIENT = /\b[45]\.(1\.([1-6]|10)|2\.\d+)\b/;
+const ABOUT_THIS_SERVER = /\b5\.(1\.[78]|7\.\d+)\b|\b(relay|rcpthosts|authenticat|sender)/i;
+
+/** Mail servers wait for the recipient before they turn a client away, so only their words tell. */
+function refusesThisServer(reply: string): boolean {
+  const words = reply.replaceAll(/\S+@\S+/g, '');
+  return ABOUT_THIS_SERVER.test(words) && !ABOUT_THE_RECIPIENT.test(words);
+}
+
 function diagnose(error: unknown, place: string): Omit<SmtpFailure, 'detail'> {
-  const { command, responseCode }: Error & { command?: unknown; responseCode?: unknown } =
+  const { command, response, responseCode }: SmtpError =
     error instanceof Error ? error : new Error(String(error));
   const code = errorCode(error);
   const status = Number(responseCode ?? 0);
@@ -96,6 +108,11 @@ function diagnose(error: unknown, place: string): Omit<SmtpFailure, 'detail'> {
   if (code === 'ETLS' || /certificate|ssl|tls/i.test(status ? '' : errorReason(error))) {
     return passing(
       `No trusted TLS connection to ${place} could be made. Check its certificate, and use smtps:// for port 465 and smtp:// for 587.`,
+    );
+  }
+  if (command === 'RCPT TO' && refusesThisServer(String(response))) {
+    return passing(
+      `${place} will not relay mail for this server (${status}). Check the user and password in SMTP_URL, and that it lets this machine and MAIL_FROM send.`,
     );
   }
   if (status >= 400 && status < 500) return passing(`${place} asked to try later (${status}).`);

@@ -5,8 +5,8 @@ import { SMTPServer } from 'smtp-server';
 import { onTestFinished } from 'vitest';
 
 type Step = 'MAIL' | 'RCPT' | 'DATA';
-/** A status to refuse with, or a way to fail without one. */
-export type Fault = number | 'stall' | 'hang up';
+/** A status or a whole reply to refuse with, or a way to fail without one. */
+export type Fault = number | `${number} ${string}` | 'stall' | 'hang up';
 
 const SMTP_LOGIN = { user: 'tidy', pass: 'p@ss word' };
 
@@ -21,7 +21,10 @@ export async function startSmtpServer(tls?: { key: string; cert: string }) {
       accept();
       done();
     } else if (fault === 'hang up') for (const each of server.connections) each.close();
-    else if (fault !== 'stall') done(Object.assign(new Error('Not so'), { responseCode: fault }));
+    else if (fault !== 'stall') {
+      const [status, ...words] = String(fault).split(' ');
+      done(Object.assign(new Error(words.join(' ') || 'Not so'), { responseCode: Number(status) }));
+    }
   }
 
   const server: SMTPServer = new SMTPServer({
