@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { S3mini } from 's3mini';
 import { expect, it, onTestFinished } from 'vitest';
 import { listen } from '../http/listen.ts';
 import { MediaOutage } from './media-store.ts';
 import { createS3Media } from './s3-media-store.ts';
+import { keepsErasedPhotos } from './s3-old-versions.ts';
 import { readS3Settings, type S3Settings } from './s3-settings.ts';
 import { itIsAMediaStore } from './testing/media-store-contract.ts';
 
@@ -33,4 +35,20 @@ it('gives up on a store that does not answer', async () => {
   onTestFinished(() => silent.close());
   const store = createS3Media({ ...settings, endpoint: `${silent.url}/photos` }, 200);
   await expect(store.open('u/a/1.jpg')).rejects.toThrow(MediaOutage);
+});
+
+it('finds that a versioned bucket keeps erased photos, until a rule expires them', async () => {
+  const own = { ...settings, endpoint: `${settings.endpoint}-versioned` };
+  const bucket = new S3mini(own);
+  await bucket.createBucket();
+  expect(await keepsErasedPhotos(own)).toBe(false);
+  await bucket.setBucketVersioning('Enabled');
+  expect(await keepsErasedPhotos(own)).toBe(true);
+
+  const body = `<LifecycleConfiguration><Rule><ID>old</ID><Status>Enabled</Status><Filter></Filter>
+    <NoncurrentVersionExpiration><NoncurrentDays>7</NoncurrentDays></NoncurrentVersionExpiration>
+    </Rule></LifecycleConfiguration>`;
+  const url = await bucket.getPresignedUrl('PUT', '/', 60, { lifecycle: '' });
+  expect((await fetch(url, { method: 'PUT', body })).status).toBe(200);
+  expect(await keepsErasedPhotos(own)).toBe(false);
 });

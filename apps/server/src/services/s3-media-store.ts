@@ -1,6 +1,6 @@
 import { Readable } from 'node:stream';
 import pLimit from 'p-limit';
-import { S3mini } from 's3mini';
+import { S3mini, S3ServiceError } from 's3mini';
 import { DATABASE_TIMEOUT } from '../db/database.ts';
 import { errorReason } from '../error-facts.ts';
 import { checkedFolder, checkedKey, MediaOutage, type MediaStore } from './media-store.ts';
@@ -14,11 +14,18 @@ function reaching<Result>(attempt: Promise<Result>): Promise<Result> {
   });
 }
 
+/** Amazon answers 204 to deleting a file that is not there, and some other stores answer 404. */
+function unlessGone(error: unknown): void {
+  const isGone =
+    error instanceof S3ServiceError && error.status === 404 && error.serviceCode !== 'NoSuchBucket';
+  if (!isGone) throw error;
+}
+
 /** The default time limit is the database's, since files are written inside its transactions. */
 export function createS3Media(settings: S3Settings, timeout = DATABASE_TIMEOUT): MediaStore {
   const bucket = new S3mini({ ...settings, requestAbortTimeout: timeout });
   const remove = async (key: string): Promise<void> => {
-    await reaching(bucket.deleteObject(key));
+    await reaching(bucket.deleteObject(key).catch(unlessGone));
   };
 
   return {
