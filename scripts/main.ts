@@ -7,6 +7,7 @@ import { becomeNodeScript, run, stopProgramsOnSignal } from './run-program.ts';
 import { buildWhatIsStale } from './setup/builds.ts';
 import { provideChromium } from './setup/chromium.ts';
 import { installDependencies } from './setup/dependencies.ts';
+import { providePgBouncer } from './setup/pgbouncer-binary.ts';
 import { providePostgres } from './setup/postgres-binaries.ts';
 import { provideSeaweed } from './setup/seaweed-binary.ts';
 
@@ -52,6 +53,7 @@ const commands: Record<string, (args: string[]) => Promise<void>> = {
   async stress(args) {
     await installDependencies();
     await providePostgres();
+    await providePgBouncer();
     await provideSeaweed();
     becomeNodeScript('stress/run.ts', args);
   },

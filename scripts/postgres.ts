@@ -27,7 +27,9 @@ export interface ThrowAwayPostgres {
 export const cachedPostgresDir = join(cacheDir, 'postgres');
 
 const host = '127.0.0.1';
-const nobody = { uid: 65534, gid: 65534 };
+
+/** Postgres and PgBouncer refuse to run as root, so root starts them as `nobody`. */
+export const unprivileged = process.getuid?.() === 0 ? { uid: 65534, gid: 65534 } : undefined;
 
 /** The folder that holds `initdb` and `postgres`. Debian keeps it off PATH. */
 export function findPostgres(): string | undefined {
@@ -52,10 +54,8 @@ export async function startPostgres({
   const folder = await mkdtemp(join(within, 'tidy-postgres-'));
   const removeFolder = (): Promise<void> => rm(folder, { recursive: true, force: true });
   try {
-    // Postgres refuses to run as root.
-    const account = process.getuid?.() === 0 ? nobody : undefined;
-    if (account) await chown(folder, account.uid, account.gid);
-    const options = { ...account, cwd: folder };
+    if (unprivileged) await chown(folder, unprivileged.uid, unprivileged.gid);
+    const options = { ...unprivileged, cwd: folder };
 
     const password = randomUUID();
     await writeFile(join(folder, 'password'), password);
@@ -68,7 +68,7 @@ export async function startPostgres({
         stdio: ['ignore', 'ignore', 'pipe'],
       });
       const exited = once(server, 'exit');
-      await untilReady(server.stderr);
+      await untilLogged(server.stderr, 'ready to accept connections', 'Postgres');
       return { server, exited };
     };
     let running = await launch();
@@ -111,15 +111,15 @@ function serverArguments(port: number, durable: boolean): string[] {
   return ['-D', 'data', ...settings.map((setting) => `--${setting}`)];
 }
 
-function untilReady(log: Readable): Promise<void> {
+export function untilLogged(log: Readable, readyWords: string, program: string): Promise<void> {
   return new Promise((resolve, reject) => {
     let text = '';
     log.on('data', function watch(chunk) {
       text += String(chunk);
-      if (!text.includes('ready to accept connections')) return;
+      if (!text.includes(readyWords)) return;
       log.off('data', watch).resume();
       resolve();
     });
-    log.on('end', () => reject(new Error(`Postgres did not start:\n${text}`)));
+    log.on('end', () => reject(new Error(`${program} did not start:\n${text}`)));
   });
 }

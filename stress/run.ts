@@ -3,6 +3,7 @@ import { parseArgs } from 'node:util';
 import { fullDisk } from './full-disk.ts';
 import { generatedRequests } from './generated-requests.ts';
 import { kills } from './kills.ts';
+import { behindPgBouncer } from './pgbouncer.ts';
 import { postgresOutages } from './postgres-outages.ts';
 import { seededRandom } from './random.ts';
 import type { Scenario, Sizes } from './scenario.ts';
@@ -25,7 +26,12 @@ const onBoth = (
 /** The lanes run side by side. No scenario shares anything with another but the processor. */
 const lanes = [
   ...Object.entries({ ...onBoth('kills', kills), ...onBoth('soak', soak) }).map((one) => [one]),
-  Object.entries({ 'postgres-outages': postgresOutages, 'two-servers': twoServers }),
+  Object.entries({
+    'postgres-outages': postgresOutages,
+    'two-servers': twoServers,
+    'pgbouncer-session': behindPgBouncer('session'),
+    'pgbouncer-transaction': behindPgBouncer('transaction'),
+  }),
   Object.entries({ ...onBoth('full-disk', fullDisk), ...onBoth('requests', generatedRequests) }),
 ];
 

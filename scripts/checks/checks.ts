@@ -5,6 +5,7 @@ import { buildWhatIsStale } from '../setup/builds.ts';
 import { provideChromium } from '../setup/chromium.ts';
 import { contentHash } from '../setup/content-hash.ts';
 import { provideOtherBrowsers } from '../setup/other-browsers.ts';
+import { providePgBouncer } from '../setup/pgbouncer-binary.ts';
 import { providePostgres } from '../setup/postgres-binaries.ts';
 import { provideSeaweed } from '../setup/seaweed-binary.ts';
 import { checkFirstLoad } from './bundle-size.ts';
@@ -86,6 +87,7 @@ const lanes: readonly (readonly (Step & { part: Part })[])[] = [
       check: command(
         [process.execPath, 'stress/run.ts', '--short'],
         providePostgres,
+        providePgBouncer,
         provideSeaweed,
       ),
     },

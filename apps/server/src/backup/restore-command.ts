@@ -1,7 +1,6 @@
 import { access, constants } from 'node:fs/promises';
 import { resolve } from 'node:path';
 import { prepareDataFolder } from '../data-folder.ts';
-import type { Database } from '../db/database.ts';
 import { withDatabaseAsItIs } from '../db/open.ts';
 import { entities } from '../features/entities.ts';
 import { readDeletions, saveDeletions } from '../features/tombstones/index.ts';
@@ -10,21 +9,11 @@ import { openMedia } from '../open-context.ts';
 import { errorReason } from '../error-facts.ts';
 import { StartupError } from '../startup-error.ts';
 import { keepBackup } from './automatic.ts';
-import { rowsOf } from './catalog.ts';
 import { progressLines } from './progress-lines.ts';
 import { checkBackup } from './read-backup.ts';
+import { requireAlone } from './require-alone.ts';
 import { holdsData, restore } from './restore.ts';
 import { agreeToUnknownDeletions, descendsFrom } from './unknown-deletions.ts';
-
-const OTHER_CLIENTS = `
-  SELECT FROM pg_stat_activity WHERE datname = current_database() AND usename = current_user
-    AND backend_type = 'client backend' AND pid <> pg_backend_pid()`;
-
-/** The embedded database has its folder's lock for this. */
-async function requireAlone(db: Database): Promise<void> {
-  if (db.kind === 'embedded' || (await rowsOf(db, OTHER_CLIENTS)).length === 0) return;
-  throw new StartupError('Something else is connected to this database. Stop every server first.');
-}
 
 export async function restoreCommand(
   file: string,

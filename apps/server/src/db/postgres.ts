@@ -3,6 +3,7 @@ import { errorReason } from '../error-facts.ts';
 import { StartupError } from '../startup-error.ts';
 import { connect, migrate, type DatabaseOptions } from './data-source.ts';
 import { databaseOver, type Database } from './database.ts';
+import { isBehindPooler, throughPooler } from './pooler.ts';
 
 /** Lets Postgres cancel a slow statement before the client gives the connection up as stalled. */
 const STALL_MARGIN = 250;
@@ -23,15 +24,22 @@ export async function openPostgres(
   { entities, timeout }: DatabaseOptions,
 ): Promise<Database> {
   const unhurried = await connectUnhurried(url, { entities: [], timeout });
-  await migrate(unhurried).finally(() => unhurried.destroy());
+  const isPooled = await migrate(unhurried)
+    .then(() => isBehindPooler(unhurried))
+    .finally(() => unhurried.destroy());
 
+  const timeLimits = {
+    statement_timeout: timeout,
+    // A server that hangs must not keep a journey locked for the others.
+    idle_in_transaction_session_timeout: 2 * timeout,
+  };
   const source = await connect(entities, {
     connectionString: url,
     connectionTimeoutMillis: timeout,
-    statement_timeout: timeout,
     query_timeout: timeout + STALL_MARGIN,
-    // A server that hangs must not keep a journey locked for the others.
-    idle_in_transaction_session_timeout: 2 * timeout,
+    // PgBouncer turns away a connection that brings settings of its own.
+    ...(!isPooled && timeLimits),
   });
-  return databaseOver(source, 'postgres');
+  const db = databaseOver(source, 'postgres');
+  return isPooled ? throughPooler(db, timeLimits) : db;
 }
