@@ -96,6 +96,7 @@ it('forbids inline script, and insists on HTTPS only where it has it', async () 
   const secure = await server.another({ PUBLIC_URL: 'https://tidy.test' });
   await secure.http
     .get('/')
+    .set('Host', 'tidy.test')
     .expect('Strict-Transport-Security', /max-age/)
     .expect('Content-Security-Policy', /upgrade-insecure-requests/);
   await secure.http.get('/health').expect('Strict-Transport-Security', /max-age/);
