@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it, vi } from 'vitest';
-import type { Database } from '../db/database.ts';
 import { DAY } from '../durations.ts';
 import { addFarewell } from '../features/photos/testing/farewells.ts';
 import { newPhotographer } from '../features/photos/testing/photographer.ts';
@@ -12,39 +11,16 @@ import { askForMail, itemChange, newTidier } from '../testing/people.ts';
 import { onPostgres } from '../testing/storage.ts';
 import { startTestServer } from '../testing/test-server.ts';
 import { accept, invite, joined } from '../testing/together.ts';
-import { dump } from './dump.ts';
 import type { Progress } from './format.ts';
-import { checkBackup } from './read-backup.ts';
-import { restore } from './restore.ts';
-import { saveArchive } from './save.ts';
-import { allRows, newArchivePath, siteOf } from './testing/sites.ts';
+import { inPlace } from './testing/in-place.ts';
+import { allRows } from './testing/sites.ts';
 
 // A restore rebuilds every table, which takes a while on a busy machine.
 vi.setConfig({ testTimeout: 180_000 });
 
 const server = await startTestServer(WITH_EDITOR);
-const { media, clock, rows } = server;
-const { dataDir, databaseUrl = '' } = server.settings;
-const quietly = () => {};
-
-const onOneConnection = (work: (db: Database) => Promise<unknown>) =>
-  onPostgres
-    ? siteOf({ DATA_DIR: dataDir, DATABASE_URL: databaseUrl }).open(work)
-    : work(server.db);
-
-async function backUp(store = media) {
-  const path = newArchivePath();
-  await onOneConnection((db) => saveArchive(dump({ db, media: store }, clock()), path, quietly));
-  return checkBackup(path, quietly);
-}
-
-const putBack = (backup: Awaited<ReturnType<typeof backUp>>, progress: Progress = quietly) =>
-  onOneConnection((db) =>
-    restore({ db, media }, backup, { tombstones: [], now: clock(), progress }),
-  );
-
-const read = async (reader: { userId: string }, name: string, id = '') =>
-  (await server.call(name, { token: `test-${reader.userId}`, params: { id } })).body;
+const { clock, rows } = server;
+const { backUp, putBack, read } = inPlace(server);
 
 const postsOf = async (author: TestMember) =>
   idsOf((await read(author, 'GET /api/users/:id/posts', author.userId)).items);
@@ -271,34 +247,5 @@ describe('a restore', () => {
 
     await putBack(backup);
     expect(await ada.files()).toEqual(ada.keys(older.id));
-  });
-});
-
-describe('a backup', () => {
-  it('holds the moment at which it began, while requests go on being answered', async () => {
-    const ada = await newPhotographer(server);
-    await ada.add();
-    const backup = await backUp({
-      ...media,
-      async open(key) {
-        await ada.sync([itemChange(server, ada.item.id, { done: true })]).expect(200);
-        return media.open(key);
-      },
-    });
-    expect((await ada.clothes())[0]?.done).toBe(true);
-    await putBack(backup);
-    const journey = await read(ada, 'GET /api/journeys/:id', ada.journeyId);
-    expect(journey.categories[0].doneCount).toBe(0);
-  });
-
-  it('counts the files that the store lacks, and fails when the store does', async () => {
-    await (await newPhotographer(server)).add();
-    const { files } = await backUp();
-    expect(await backUp({ ...media, open: async () => null })).toMatchObject({
-      files: 0,
-      missingFiles: files,
-    });
-    const broken = { ...media, open: () => Promise.reject(new Error('The disk is gone.')) };
-    await expect(backUp(broken)).rejects.toThrow('was not made: The disk is gone.');
   });
 });
