@@ -88,10 +88,9 @@ function withoutStaleNote(record: JourneyRecord, { set, base }: Change): object 
     : set;
 }
 
-/** The text fields that a change has altered, of those whose `base` it names. */
-function typedFields(before: JourneyRecord, after: JourneyRecord, { base }: Change): string[] {
+function alteredTexts(before: JourneyRecord, after: JourneyRecord): string[] {
   return textFieldsOf(before.type).filter(
-    (field) => base?.[field] !== undefined && fieldOf(before, field) !== fieldOf(after, field),
+    (field) => fieldOf(before, field) !== fieldOf(after, field),
   );
 }
 
@@ -103,13 +102,13 @@ export function fingerprint(text: string): number {
   return hash;
 }
 
-/** Notes the texts that a change replaced unseen, so that their authors get them back. */
+/** Notes the texts that a change replaced without naming them in `base`, so that their authors get them back. */
 function withOverwritten(
   before: JourneyRecord,
   after: JourneyRecord,
   change: Change,
 ): JourneyRecord {
-  return typedFields(before, after, change).reduce((record, field) => {
+  return alteredTexts(before, after).reduce((record, field) => {
     const [was, now] = [String(fieldOf(before, field)), String(fieldOf(after, field))];
     const all = [...(record.overwritten?.[field] ?? [])];
     if (field in before.stamps && change.base?.[field] !== was) all.push(fingerprint(was));
@@ -142,7 +141,7 @@ export function applyChange(find: FindRecord, change: Change, mayRevive = true):
   if (!mayRevive) return [record];
 
   const isMoved = parentIdOf(record) !== parentIdOf(start);
-  const isWorkedOn = change.base && (isMoved || typedFields(start, record, change).length > 0);
+  const isWorkedOn = change.base && (isMoved || alteredTexts(start, record).length > 0);
   const revives = existing && isWorkedOn && !isDeletion(change) && !isAlive(find, record.id);
   const after = revives ? revived(record, change.at) : record;
   const arrives = isMoved || revives || (isDeleted(start) && !isDeleted(after));

@@ -34,7 +34,9 @@ it('refuses an Undo once another photo has taken the place', async () => {
   await phone.sync();
 
   expect(shown()).toEqual([...ids.slice(1), newer]);
-  expect(phone.replica().snapshot().setbacks).toMatchObject([{ reason: 'no_room' }]);
+  expect(phone.replica().snapshot().setbacks).toMatchObject([
+    { reason: 'no_room', parentId: item.id },
+  ]);
 });
 
 it('brings back the deleted item and list of a new photo', async () => {

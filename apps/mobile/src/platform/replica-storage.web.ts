@@ -1,5 +1,6 @@
 import type { ReplicaStorage, Write } from '@tidy/sync/device';
 import { deleteDB, openDB, type DBSchema, type IDBPDatabase } from 'idb';
+import { isWiped } from './wiped-accounts';
 
 interface Schema extends DBSchema {
   rows: { key: [table: string, key: string]; value: Write };
@@ -40,6 +41,9 @@ export async function openReplicaStorage(account: string): Promise<ReplicaStorag
     },
 
     async commit(expected, writes) {
+      // A dropped connection hears of no erasing, and would take it for the browser's own clearing.
+      if (expected === 0 && isWiped(account))
+        throw new Error('This account was erased from the device.');
       const transaction = (await connect()).transaction(STORES, 'readwrite', {
         durability: 'strict',
       });

@@ -44,7 +44,7 @@ function historyOf(record: JourneyRecord): Change[] {
   );
 }
 
-/** The restored server may hold text that this device never saw, whose author must get it back. */
+/** The restored server may hold text that this device never saw. Either side that loses is offered back. */
 function withUnknownBase(change: Change): Change {
   const texts = isDeletion(change) ? [] : textsIn(change);
   if (texts.length === 0) return change;

@@ -81,6 +81,31 @@ it('offers back a title that arrived behind an open Rename sheet', async () => {
   expect(lostTexts(phone)).toEqual(['Shirts']);
 });
 
+it('offers back a note that a program replaced without naming its base', async () => {
+  const { phone, server, items } = await twoDevices();
+  await phone.edit(domain.writeNotes(items[0], 'Ask Jo'));
+  await phone.sync();
+  server.edit(domain.writeNotes(items[0], 'Two bags'));
+  await phone.sync();
+  expect(lostTexts(phone)).toEqual(['Ask Jo']);
+});
+
+it('offers back a note that a restore lost and another device wrote over', async () => {
+  const { phone, tablet, server, items, time } = await twoDevices();
+  const backup = server.ledger();
+  await phone.edit(domain.writeNotes(items[0], 'Ask Jo'));
+  await phone.sync();
+  server.restore(backup);
+  time.now += MINUTE;
+  await tablet.edit(domain.writeNotes(items[0], 'Two bags'));
+  await tablet.sync();
+  await phone.sync();
+  expect([itemOf(phone.journey(), items[0].id).notes, ...lostTexts(phone)]).toEqual([
+    'Two bags',
+    'Ask Jo',
+  ]);
+});
+
 it('does not take its own note for another’s after a lost reply', async () => {
   const { phone, server, items } = await twoDevices();
   await phone.edit(domain.writeNotes(items[0], 'Two bgas'));

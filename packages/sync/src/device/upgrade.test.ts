@@ -46,6 +46,11 @@ it.each([
     await phone.sync();
     await holding(rows.own);
     server.edit([{ type: 'item', id, set: { notes: 'Two bags', noteLineage } }]);
+    // The server of that release noted nothing of what was overwritten.
+    phone.link.send = async (request) => {
+      const reply = await phone.direct(request);
+      return { ...reply, records: reply.records.map(({ overwritten: _, ...record }) => record) };
+    };
     await phone.sync();
     expect(lostTexts(phone)).toEqual(offered);
   },

@@ -1,9 +1,11 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { findItem, itemsOf, writeNotes } from '@tidy/domain';
+import { findItem, itemsOf, setHome, writeNotes } from '@tidy/domain';
+import { accountStore } from '@/data/account-store';
 import { addMember, pass, pickDay, press, renderApp, setDiskFull, setOnline } from '@/testing';
 
 const user = userEvent.setup();
 const notes = () => screen.findByLabelText('Notes');
+const home = () => screen.findByLabelText('Where it lives');
 
 async function openItem(categoryIndex = 0) {
   const ada = addMember();
@@ -77,6 +79,77 @@ test('a note that was also written on another device keeps both texts', async ()
   await waitFor(() => expect(stored().notes).toBe('From the phone\nFrom the tablet'));
   expect(await screen.findByDisplayValue(/From the phone\sFrom the tablet/)).toBeOnTheScreen();
   expect(screen.queryByText(/^Another device/)).toBeNull();
+});
+
+test('another device’s words wait for a pause in the typing, and leave the caret where it was', async () => {
+  const { ada, item, stored } = await openItem();
+  await setOnline(false);
+  await fireEvent.changeText(await notes(), 'Men');
+  ada.server.edit(writeNotes(item, 'Two bags'));
+  await setOnline(true);
+  await waitFor(() => expect(stored().notes).toBe('Men\nTwo bags'));
+  expect(await notes()).toHaveDisplayValue('Men');
+
+  await fireEvent.changeText(await notes(), 'Mend');
+  const selection = { start: 4, end: 4 };
+  await fireEvent(await notes(), 'selectionChange', { nativeEvent: { selection } });
+  await pass(5000);
+  await waitFor(() => expect(stored().notes).toBe('Mend\nTwo bags'));
+  expect((await screen.findByDisplayValue(/^Mend\sTwo bags$/)).props).toMatchObject({ selection });
+});
+
+test('a home is saved without any timer, also with a space at its end', async () => {
+  const { path } = await openItem();
+  await setOnline(false);
+  await fireEvent.changeText(await home(), 'Old place ');
+  await pass(0);
+  expect(screen.getByText(/1 change saved here/)).toBeOnTheScreen();
+  await pass(5000);
+  expect((await home()).props.value).toBe('Old place ');
+  await renderApp(path);
+  expect((await home()).props.value).toBe('Old place');
+});
+
+test('a home that lost to another device is offered back', async () => {
+  const { ada, item, stored } = await openItem();
+  await setOnline(false);
+  await user.paste(await home(), 'Hall');
+  await pass(5000);
+  ada.server.edit(setHome(item, 'Loft'));
+  await setOnline(true);
+
+  await screen.findByText(`Another device changed “Where it lives” on ${item.title}`);
+  await screen.findByDisplayValue('Loft');
+  await press('Use mine');
+  await waitFor(() => expect(stored().home).toBe('Hall'));
+});
+
+test('a home that was never saved does not replace a newer one, and is offered back', async () => {
+  const { ada, item, path, stored } = await openItem();
+  ada.server.edit(setHome(item, 'New place'));
+  await pass(60_000);
+  await renderApp('/');
+  accountStore(ada.user.id).set(`draft.home.${item.id}`, 'Old place ');
+  await renderApp(path);
+
+  expect(await screen.findByText('Old place')).toBeOnTheScreen();
+  await screen.findByDisplayValue('New place');
+  await press('Back');
+  await pass(5000);
+  expect(stored().home).toBe('New place');
+});
+
+test('an overlong note says so in the footer, and leaving asks', async () => {
+  await openItem();
+  await user.paste(await notes(), 'x'.repeat(1050));
+  expect(screen.getByText(/^Not saved: This is too long/, { hidden: true })).toBeOnTheScreen();
+  await press('Back');
+  await press('Keep editing');
+  expect(await notes()).toHaveDisplayValue('x'.repeat(1050));
+
+  await press('Back');
+  await press('Discard it');
+  await waitFor(() => expect(screen.queryByLabelText('Notes')).toBeNull());
 });
 
 test('an item of a locked category shows its tip and offers no change', async () => {

@@ -54,6 +54,8 @@ import { HomeField } from './home-field';
 import { ItemElsewhere } from './item-elsewhere';
 import { ItemSheets, type ItemSheet } from './item-sheets';
 import { NotesField } from './notes-field';
+import { useAskBeforeLeaving } from './use-ask-before-leaving';
+import { useSavedText } from './use-saved-text';
 
 export function ItemScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -84,7 +86,16 @@ function ItemDetail({ placed }: { placed: PlacedItem }) {
   const late = isLate(item, locked || paused, today);
   const place = [categoryName(category.kind)];
   if (category.subCategories.length > 1) place.push(subCategoryName(subCategory));
+  const homeText = useSavedText(item, 'home');
+  const notesText = useSavedText(item, 'notes');
+  const { abandon, question } = useAskBeforeLeaving([homeText, notesText]);
+  const message = notesText.input.error ?? homeText.input.error;
   const leave = () => goBack(`/checklists/${category.kind}`);
+
+  function leaveDeleted(): void {
+    abandon();
+    leave();
+  }
 
   const buttons = (
     <Inline gap="xs">
@@ -112,7 +123,17 @@ function ItemDetail({ placed }: { placed: PlacedItem }) {
           </SyncPill>
         </TopBar>
       }
-      footer={ticks && <DoneButton item={item} />}
+      // A field's own error may lie behind the footer or the keyboard, so the footer repeats it.
+      footer={
+        (ticks || message) && (
+          <>
+            {message && (
+              <Text variant="small" color="danger" aria-hidden>{t`Not saved: ${message}`}</Text>
+            )}
+            {ticks && <DoneButton item={item} />}
+          </>
+        )
+      }
     >
       <Header title={title} />
       {summary && summary.role !== 'owner' && <JourneySwitch />}
@@ -152,8 +173,10 @@ function ItemDetail({ placed }: { placed: PlacedItem }) {
           />
         )}
       </RowGroup>
-      {(notes || item.home !== '') && <HomeField item={item} readOnly={!notes} />}
-      {(notes || item.notes !== '') && <NotesField item={item} readOnly={!notes} />}
+      {(notes || homeText.input.value !== '') && (
+        <HomeField item={item} text={homeText} readOnly={!notes} />
+      )}
+      {(notes || notesText.input.value !== '') && <NotesField text={notesText} readOnly={!notes} />}
       {ticks && !item.done && (
         <Button
           variant="quiet"
@@ -162,7 +185,10 @@ function ItemDetail({ placed }: { placed: PlacedItem }) {
           onPress={() => void change(markNoneOwned(item, new Date()), t`${title} done`)}
         />
       )}
-      {sheet && <ItemSheets placed={placed} sheet={sheet} onSheet={setSheet} onDelete={leave} />}
+      {sheet && (
+        <ItemSheets placed={placed} sheet={sheet} onSheet={setSheet} onDelete={leaveDeleted} />
+      )}
+      {question}
     </Screen>
   );
 }

@@ -1,15 +1,19 @@
 import { useLingui } from '@lingui/react/macro';
-import { textRules, writeNotes, type Item } from '@tidy/domain';
 import type { ReactElement } from 'react';
 import { usePeople } from '@/data/journey';
 import { TextField } from '@/ui';
-import { useSavedText } from './use-saved-text';
+import type { SavedText } from './use-saved-text';
+import { useSteadyCaret } from './use-steady-caret';
 
-export function NotesField({ item, readOnly }: { item: Item; readOnly: boolean }): ReactElement {
+export function NotesField({
+  text,
+  readOnly,
+}: {
+  text: SavedText;
+  readOnly: boolean;
+}): ReactElement {
   const { t } = useLingui();
-  const field = useSavedText(`notes.${item.id}`, textRules.notes, item.notes, (notes) =>
-    writeNotes(item, notes),
-  );
+  const caret = useSteadyCaret(text.input);
   const hint = usePeople()
     ? t`Everyone in this journey can read this. It is saved as you type.`
     : t`Private to you, and saved as you type.`;
@@ -20,7 +24,8 @@ export function NotesField({ item, readOnly }: { item: Item; readOnly: boolean }
       hint={readOnly ? undefined : hint}
       multiline
       readOnly={readOnly}
-      {...field}
+      {...text.input}
+      {...caret}
     />
   );
 }

@@ -29,7 +29,7 @@ export { OverdueNotice } from './overdue-notice';
 export { Setbacks } from './setbacks';
 export { categoryStatusLabel, dueLabel, duePhrase, isLate, overallLabel } from './status-labels';
 export { SyncPill } from './sync-pill';
-export { notSavedMessage, useChange } from './use-change';
+export { editFailureMessage, notSavedMessage, useChange } from './use-change';
 export { useEditForm } from './use-edit-form';
 export { usePaused } from './use-paused';
 export { useSetDone } from './use-set-done';

@@ -13,6 +13,10 @@ export function notAllowedMessage(): string {
   return t`Not saved: your role in this journey doesn’t allow that`;
 }
 
+export function editFailureMessage(error: unknown): string {
+  return error instanceof NotAllowedError ? notAllowedMessage() : notSavedMessage();
+}
+
 /**
  * Makes the user's edits and answers them: with `confirmation` and Undo in a toast, with the
  * completion moment if they complete a category, or with an error. Gives whether they were saved.
@@ -24,9 +28,7 @@ export function useChange(): (edits: readonly Edit[], confirmation?: string) => 
   return useCallback(
     async (edits, confirmation) => {
       const save = (these: readonly Edit[]) =>
-        editJourney(these).catch((error: unknown) =>
-          showToast(error instanceof NotAllowedError ? notAllowedMessage() : notSavedMessage()),
-        );
+        editJourney(these).catch((error: unknown) => showToast(editFailureMessage(error)));
 
       const before = read().journey;
       const undoEdits = await save(edits);

@@ -13,13 +13,18 @@ const filesIn = (folder) => [...disk.files.keys()].filter((uri) => uri.includes(
 
 async function openItem(phases = []) {
   const ada = addMember();
-  const [item] = itemsOf(ada.server.journey().categories[0]);
+  const [item, other] = itemsOf(ada.server.journey().categories[0]);
   const addElsewhere = (phase) => ada.server.addPhoto(randomUUID(), item.id, phase);
   phases.forEach(addElsewhere);
   const path = `/items/${item.id}`;
   await renderApp(path, { as: ada });
   await screen.findByRole('heading', { name: item.title });
-  return { path, addElsewhere, stored: () => findItem(ada.server.journey(), item.id).item.photos };
+  return {
+    path,
+    otherPath: `/items/${other.id}`,
+    addElsewhere,
+    stored: () => findItem(ada.server.journey(), item.id).item.photos,
+  };
 }
 
 async function add(how = 'Choose from library') {
@@ -134,14 +139,19 @@ test('a pending photo can be deleted and brought back', async () => {
   expect(await slot('Before photo 1, Pending')).toBeOnTheScreen();
 });
 
-test('an Undo that finds no room says so', async () => {
-  const { stored, addElsewhere } = await openItem(Array(4).fill('before'));
+test('an Undo that finds no room says so, by name and only on its item', async () => {
+  const { stored, otherPath, addElsewhere } = await openItem(Array(4).fill('before'));
   await press('Before photo 1');
   await press('Delete photo');
   await waitFor(() => expect(stored()).toHaveLength(3));
   addElsewhere('before');
   await press('Undo');
-  expect(await screen.findByText(/^A deleted photo of Tops could not come back/)).toBeOnTheScreen();
+  expect(
+    await screen.findByText(/^A deleted photo of Tops and shirts could not come back/),
+  ).toBeOnTheScreen();
+  await renderApp(otherPath);
+  await screen.findByLabelText('Notes');
+  expect(screen.queryByText(/could not come back/)).toBeNull();
 });
 
 test('a pending photo whose item is deleted waits on the Dashboard, and can bring it back', async () => {

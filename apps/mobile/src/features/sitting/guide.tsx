@@ -1,11 +1,11 @@
 import { useLingui } from '@lingui/react/macro';
 import { touch } from '@tidy/domain/sitting';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
-import { HomeField } from '@/features/items';
 import { itemTip } from '@/features/journey';
-import { Notice, useHasLargeText } from '@/ui';
+import { Notice } from '@/ui';
 import { DecideStep } from './decide-step';
 import { DoneStep, type DoneStepProps } from './done-step';
+import { HomeStep } from './home-step';
 import { PhotoStep } from './photo-step';
 import { StepFrame } from './step-frame';
 import { useSittingActions } from './use-sitting-actions';
@@ -15,7 +15,6 @@ export function Guide({ onEnd, ...props }: DoneStepProps): ReactElement {
   const { step } = props.sitting;
   const { item } = props.placed;
   const tip = itemTip(item);
-  const roomless = useHasLargeText();
   const { update } = useSittingActions();
   // Coming back to a sitting is going on with it.
   const resume = useEffectEvent(() => update(touch));
@@ -24,22 +23,14 @@ export function Guide({ onEnd, ...props }: DoneStepProps): ReactElement {
   if (step === 'before' || step === 'after') return <PhotoStep phase={step} {...props} />;
   if (step === 'decide') return <DecideStep {...props} />;
   if (step === 'done') return <DoneStep onEnd={onEnd} {...props} />;
-  return step === 'gather' ? (
+  if (step === 'home') return <HomeStep {...props} />;
+  return (
     <StepFrame
       title={t`Gather everything`}
       advice={t`Bring it from every room into one pile, so that you see how much there is.`}
       {...props}
     >
       {tip !== undefined && <Notice title={t`A tip for this one`} body={tip} />}
-    </StepFrame>
-  ) : (
-    <StepFrame
-      title={t`Give what stays a home`}
-      advice={t`Put it all away in one place. Note where, and you can search for it later.`}
-      controls={!roomless && <HomeField item={item} />}
-      {...props}
-    >
-      {roomless && <HomeField item={item} />}
     </StepFrame>
   );
 }

@@ -51,6 +51,18 @@ test('the item on offer fits the time, and another can be picked; the screen sta
   await waitFor(() => expect(mockScreen.awake).toBe(false));
 });
 
+test('going on from a home that is too long asks first', async () => {
+  await reachCounters(addMember());
+  await press('Skip');
+  await fill('Where it lives', 'x'.repeat(89));
+  await press('Next');
+  await press('Keep editing');
+  expect(screen.getByRole('alert')).toHaveTextContent(/Shorten it to 80 characters/);
+  await press('Next');
+  await press('Discard it');
+  await waitFor(() => expect(screen.queryByLabelText('Where it lives')).toBeNull());
+});
+
 test('a whole sitting counts, notes a home, makes a bag and ticks the item', async () => {
   const ada = addMember();
   await reachCounters(ada);

@@ -47,11 +47,22 @@ interface StepFrameProps extends StepProps {
   controls?: ReactNode;
   /** Whether the controls are what to press now, so that moving on is a skip. */
   pending?: boolean;
+  /** Decides whether a move to another step goes ahead. */
+  guard?: (go: () => void) => void;
   children?: ReactNode;
 }
 
 export function StepFrame(props: StepFrameProps): ReactElement {
-  const { sitting, placed, title, advice, controls, pending, children } = props;
+  const {
+    sitting,
+    placed,
+    title,
+    advice,
+    controls,
+    pending,
+    guard = (go) => go(),
+    children,
+  } = props;
   const { t } = useLingui();
   const { goTo, update } = useSittingActions();
   const index = SITTING_STEPS.indexOf(sitting.step);
@@ -82,7 +93,11 @@ export function StepFrame(props: StepFrameProps): ReactElement {
           <View style={styles.row}>
             {previous && (
               <View style={styles.share}>
-                <Button variant="quiet" label={t`Previous`} onPress={() => goTo(previous)} />
+                <Button
+                  variant="quiet"
+                  label={t`Previous`}
+                  onPress={() => guard(() => goTo(previous))}
+                />
               </View>
             )}
             {next && (
@@ -90,7 +105,7 @@ export function StepFrame(props: StepFrameProps): ReactElement {
                 <Button
                   variant={pending ? 'secondary' : 'primary'}
                   label={pending ? t`Skip` : t`Next`}
-                  onPress={() => goTo(next)}
+                  onPress={() => guard(() => goTo(next))}
                 />
               </View>
             )}
