@@ -66,6 +66,7 @@ test('a tick, a note and a photo come back after a restore, also to an account t
 
   await bosPhone.reload();
   await signInWithCode(bosPhone, server, bo.email);
+  await button(bosPhone, 'Bring it back').click();
   await expect(text(bosPhone, 'Your work is still on this device')).toBeVisible();
   await expectAccessible(bosPhone, 'onboarding after a restore');
   await button(bosPhone, 'Start my journey').click();

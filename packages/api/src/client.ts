@@ -30,6 +30,8 @@ interface AnyRequest {
 
 /** Above the server's own 8 s, so that its 503 arrives first. */
 const TIMEOUT_MS = 12_000;
+/** 24 kbit/s. A large body gets the time that it needs to leave on so slow an uplink. */
+const SLOWEST_BYTES_PER_MS = 3;
 const RETRY_DELAY_MS = 300;
 
 function send(
@@ -53,7 +55,7 @@ function send(
       },
       // ofetch repeats a read once when it got no answer, and never a write.
       retryDelay: RETRY_DELAY_MS,
-      timeout: TIMEOUT_MS,
+      timeout: TIMEOUT_MS + Math.floor(JSON.stringify(body ?? '').length / SLOWEST_BYTES_PER_MS),
     },
   );
 }

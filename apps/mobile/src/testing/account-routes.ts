@@ -23,6 +23,12 @@ export const accountRoutes = {
   'DELETE /api/me'({ account }) {
     for (const token of sessionsOf(account)) backend.sessions.delete(token);
     backend.accounts.delete(account.user.email);
+    backend.deletedIds.add(account.user.id);
+  },
+  'GET /api/accounts/:id/state'({ params: { id } }) {
+    if (backend.deletedIds.has(id)) return { state: 'deleted' };
+    const exists = [...backend.accounts.values()].some(({ user }) => user.id === id);
+    return { state: exists ? 'exists' : 'missing' };
   },
   'POST /api/me/address': ({ body }) => void sendMail(body.email),
   'POST /api/me/address/confirmation'({ account, body }) {

@@ -22,6 +22,7 @@ interface Mail {
 const emptyBackend = () => ({
   accounts: new Map<string, Account>(),
   sessions: new Map<string, Account>(),
+  deletedIds: new Set<string>(),
   mails: [] as Mail[],
   /** Uploads by photo id, with their bytes once those have come. */
   uploads: new Map(),

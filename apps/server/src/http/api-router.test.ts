@@ -62,6 +62,7 @@ it('opens only the status, sign-in, unsubscribing, pages, link files, invitation
     'POST /api/sign-in',
     'POST /api/sign-in/link',
     'POST /api/sessions',
+    'GET /api/accounts/:id/state',
     'GET /api/unsubscribe',
     'POST /api/unsubscribe',
     'GET /api/pages/:name',

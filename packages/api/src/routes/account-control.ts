@@ -25,6 +25,15 @@ export const accountControlRoutes = {
     summary: 'Delete the account. Its tokens get `account_deleted` from then on',
     access: 'member',
   },
+  'GET /api/accounts/:id/state': {
+    summary:
+      'Tell a signed-out device whether its account exists, was deleted, or is missing since a restore',
+    access: 'public',
+    params: idParams,
+    reply: type({
+      state: type("'exists' | 'deleted' | 'missing'").configure({ default: 'exists' }),
+    }),
+  },
   'POST /api/me/address': {
     summary: 'Mail a code to a new address. Known and unknown addresses get the same reply',
     access: 'member',

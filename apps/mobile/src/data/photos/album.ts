@@ -1,6 +1,7 @@
 import { fetchImage, type Api } from '@tidy/api';
 import type { RenderedImage } from '@/platform/chosen-image';
 import type { Bytes, FileStore } from '@/platform/file-store';
+import { dataUri } from './data-uri';
 
 export type PhotoVariant = 'thumbnail' | 'full';
 
@@ -40,11 +41,10 @@ export function openAlbum(api: Api, files: FileStore): Album {
     let uri = await files.uri(name);
     if (uri === null) {
       const { url, thumbnailUrl } = await api('GET /api/photos/:id', { params: { id } });
-      const remote = variant === 'full' ? url : thumbnailUrl;
-      const kept = files.write(name, await fetchImage(remote)).then(() => files.uri(name));
-      // A full device can still show the photo while it is online.
+      const jpeg = await fetchImage(variant === 'full' ? url : thumbnailUrl);
+      const kept = files.write(name, jpeg).then(() => files.uri(name));
       uri = await kept.catch(() => null);
-      if (uri === null) return remote;
+      if (uri === null) return dataUri(jpeg);
     }
     found.set(name, uri);
     return uri;

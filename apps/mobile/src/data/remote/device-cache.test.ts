@@ -66,3 +66,10 @@ test('pictures are kept up to a count and a size, and the longest unseen goes fi
   await pictures.find('huge', `${MAX_BYTES}`);
   expect(await files.names()).toEqual(['huge']);
 });
+
+test('a picture that a full device cannot keep is shown from memory, never by its URL', async () => {
+  const full = { ...openPhotoFiles('bo'), write: () => Promise.reject(new Error('Full.')) };
+  const ledger = storedJson(deviceStore, 'ledger');
+  const pictures = openSeenPictures(full, ledger, async () => new Uint8Array([255, 216, 255]));
+  expect(await pictures.find('1', 'https://example.com/1')).toBe('data:image/jpeg;base64,/9j/');
+});

@@ -1,4 +1,5 @@
 import type { Bytes, FileStore } from '@/platform/file-store';
+import { dataUri } from '../photos/data-uri';
 import type { StoredJson } from '../stored-json';
 
 export const MAX_PICTURES = 300;
@@ -43,10 +44,12 @@ export function openSeenPictures(
   }
 
   async function search(name: string, url: string): Promise<string> {
-    // A full device can still show the picture while it is online.
-    const uri =
-      (await files.uri(name)) ?? (await keep(name, await fetchImage(url)).catch(() => null));
-    if (uri === null) return url;
+    let uri = await files.uri(name);
+    if (uri === null) {
+      const jpeg = await fetchImage(url);
+      uri = await keep(name, jpeg).catch(() => null);
+      if (uri === null) return dataUri(jpeg);
+    }
     markSeen(name);
     found.set(name, uri);
     return uri;

@@ -1,9 +1,7 @@
 import type { User } from '@tidy/api';
-import { openReplica } from '@tidy/sync/device';
-import { newId } from '@/platform/ids';
-import { openReplicaStorage } from '@/platform/replica-storage';
 import { NO_LIST, storedJourneyList, summaryIn } from '../journey-list';
 import { journeyStorage } from '../journey-storage';
+import { readHeldJourney } from '../read-held-journey';
 import { outsetOf, storedOutset, type EarlierOutset } from './earlier-journey';
 import { moveAccount } from './move-account';
 
@@ -22,19 +20,16 @@ function listAsOwn(former: User, id: string): void {
 
 async function heldOutset(former: User): Promise<EarlierOutset | null> {
   if (former.journeyId === null) return storedOutset(former.id).read();
-  const storage = await openReplicaStorage(journeyStorage(former, former.journeyId).name);
-  const send = (): Promise<never> => Promise.reject(new Error('This replica is only read.'));
-  const { journey } = (await openReplica({ storage, send, now: Date.now, newId })).snapshot();
+  const { journey } = await readHeldJourney(journeyStorage(former, former.journeyId));
   return journey && outsetOf({ user: former, journey });
 }
 
 /**
- * After a restore, an address may lead to another account than before, or to one without its
- * journeys. Call it before the session begins, with the users whom this device remembers.
+ * Readies for `user` the work that a restore may have lost: their own account's, and that of lost
+ * accounts which they have said are theirs. Call it before the session begins.
  */
-export async function keepLostWork(user: User, remembered: readonly User[]): Promise<void> {
-  for (const former of remembered) {
-    if (former.id !== user.id && former.email !== user.email) continue;
+export async function keepLostWork(user: User, formers: readonly User[]): Promise<void> {
+  for (const former of formers) {
     if (former.journeyId !== null) listAsOwn(former, former.journeyId);
     if (user.journeyId === null) storedOutset(user.id).write(await heldOutset(former));
     if (former.id !== user.id) await moveAccount(former, user);

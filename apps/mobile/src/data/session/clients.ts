@@ -2,7 +2,7 @@ import { createClient, hasErrorCode, type Api } from '@tidy/api';
 import { serverUrl } from '@/platform/server-url';
 import { notingReach } from '../reach';
 import { currentSession, forgetSession, reloadSession } from './session-state';
-import { wipeAccount } from './wipe-account';
+import { wipeDeletedAccount } from './wipe-account';
 
 function clientWith(token: string | null): Api {
   const api = createClient({ baseUrl: serverUrl, token: () => token });
@@ -34,6 +34,6 @@ export async function loseSession(token: string, accountDeleted: boolean): Promi
   reloadSession();
   const session = currentSession();
   if (session?.token !== token) return;
-  forgetSession(accountDeleted ? { accountDeleted } : { expiredEmail: session.user.email });
-  if (accountDeleted) await wipeAccount(session.user.id);
+  if (accountDeleted) await wipeDeletedAccount(session.user.id);
+  else forgetSession();
 }

@@ -2,12 +2,20 @@ export { publicApi, sessionApi } from './clients';
 export {
   currentSession,
   useAccountDeleted,
-  useExpiredEmail,
+  useKeptUsers,
   useSession,
   useUser,
   type Session,
 } from './session-state';
-export { codeAddress, linkAddress, requestSignInMail, signIn, stopAwaitingCode } from './sign-in';
+export {
+  codeAddress,
+  linkAddress,
+  requestSignInMail,
+  signIn,
+  stopAwaitingCode,
+  type LostWorkQuestion,
+} from './sign-in';
 export { signOut } from './sign-out';
 export { catchUpWithServer, useSessionUpkeep } from './upkeep';
 export { refreshUser, beginJourney, changeUser } from './user';
+export { wipeAccount } from './wipe-account';

@@ -14,8 +14,9 @@ export interface Session {
 
 interface SessionState {
   readonly session: Session | null;
-  /** Whose session the server just ended, so that sign-in can say so. */
-  readonly expiredEmail: string | null;
+  /** The users whose session the server ended, and whose work waits here for their return. */
+  readonly kept: readonly User[];
+  /** An account has just been wiped because it was deleted, which sign-in then says. */
   readonly accountDeleted: boolean;
 }
 
@@ -27,18 +28,18 @@ export function rememberedUsers(): User[] {
   return storedAccountIds().flatMap((id) => cachedUser(id).read() ?? []);
 }
 
+function stateOf(session: Session | null): SessionState {
+  const kept = rememberedUsers().filter(({ id }) => id !== session?.user.id);
+  return { session, kept, accountDeleted: false };
+}
+
 function readSession(): Session | null {
   const stored = credentials.read();
   const user = stored && cachedUser(stored.userId).read();
   return user && { token: stored.token, user };
 }
 
-const NOTHING_TO_TELL = { expiredEmail: null, accountDeleted: false };
-
-const useSessionState = create<SessionState>(() => ({
-  session: readSession(),
-  ...NOTHING_TO_TELL,
-}));
+const useSessionState = create(() => stateOf(readSession()));
 
 export function currentSession(): Session | null {
   return useSessionState.getState().session;
@@ -49,32 +50,46 @@ export function saveSession(session: Session): void {
   pinFirstJourney(session.user, cachedUser(session.user.id).read());
   cachedUser(session.user.id).write(session.user);
   credentials.write({ token: session.token, userId: session.user.id });
-  useSessionState.setState({ session, ...NOTHING_TO_TELL });
+  useSessionState.setState(stateOf(session));
 }
 
-export function forgetSession(why: Partial<Omit<SessionState, 'session'>> = {}): void {
+export function forgetSession(): void {
   credentials.write(null);
-  useSessionState.setState({ session: null, ...NOTHING_TO_TELL, ...why });
+  useSessionState.setState(stateOf(null));
   // The server may not hear of this for a while, and the next person here must get none of them.
   endPushes().catch(console.warn);
+}
+
+export function noteAccountDeleted(): void {
+  useSessionState.setState({ accountDeleted: true });
+}
+
+export function keptUsers(): readonly User[] {
+  return stateOf(currentSession()).kept;
+}
+
+export function reloadKeptUsers(): void {
+  const kept = keptUsers();
+  if (JSON.stringify(kept) !== JSON.stringify(useSessionState.getState().kept))
+    useSessionState.setState({ kept });
 }
 
 /** Takes up the session that is on the device now, which another tab may have changed. */
 export function reloadSession(): void {
   const [session, former] = [readSession(), currentSession()];
-  if (JSON.stringify(session) === JSON.stringify(former)) return;
+  if (JSON.stringify(session) === JSON.stringify(former)) return reloadKeptUsers();
   if (session) readmit(session.user.id);
   // The tab that ended the session may still be wiping. One that only expired stores nothing more.
   if (former && former.user.id !== session?.user.id) markWiped(former.user.id);
-  useSessionState.setState({ session, ...NOTHING_TO_TELL });
+  useSessionState.setState(stateOf(session));
 }
 
 export function useSession(): Session | null {
   return useSessionState((state) => state.session);
 }
 
-export function useExpiredEmail(): string | null {
-  return useSessionState((state) => state.expiredEmail);
+export function useKeptUsers(): readonly User[] {
+  return useSessionState((state) => state.kept);
 }
 
 export function useAccountDeleted(): boolean {

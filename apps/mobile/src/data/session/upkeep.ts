@@ -5,10 +5,12 @@ import { onStoreChangedElsewhere } from '@/platform/device-store';
 import { afterFirstScreen } from '@/platform/first-screen';
 import { isVisible, onVisibilityChange } from '@/platform/visibility';
 import { watchReach } from '../reach';
+import { checkAccounts } from './check-accounts';
 import { publicApi } from './clients';
-import { currentSession, reloadSession, useSession } from './session-state';
+import { currentSession, keptUsers, reloadSession, useSession } from './session-state';
 import { endAbandonedSessions } from './sign-out';
 import { refreshUser, reportZoneAndLanguage } from './user';
+import { finishWipes } from './wipe-account';
 
 function ignoreServerTrouble(error: unknown): void {
   if (obstacleOf(error) === null) console.error(error);
@@ -18,6 +20,7 @@ function ignoreServerTrouble(error: unknown): void {
 export function catchUpWithServer(): void {
   if (!isVisible()) return;
   void endAbandonedSessions();
+  checkAccounts(keptUsers()).catch(ignoreServerTrouble);
   const session = currentSession();
   if (!session) return;
   reportZoneAndLanguage(session).catch(ignoreServerTrouble);
@@ -27,6 +30,7 @@ export function catchUpWithServer(): void {
 /** Keeps the session in step with other tabs and with the server. Goes once, at the root. */
 export function useSessionUpkeep(): void {
   const token = useSession()?.token;
+  useEffect(() => void finishWipes().catch(console.warn), []);
   useEffect(() => watchReach(() => publicApi('GET /health')), []);
   useEffect(() => {
     const stops = [

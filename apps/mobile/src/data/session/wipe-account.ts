@@ -1,11 +1,40 @@
+import { deviceStore } from '@/platform/device-store';
 import { markWiped } from '@/platform/wiped-accounts';
 import { accountStore } from '../account-store';
 import { eraseStorage, storageNames } from '../journey-storage';
+import {
+  currentSession,
+  forgetSession,
+  noteAccountDeleted,
+  reloadKeptUsers,
+} from './session-state';
+
+/** Under this prefix, a key names each storage that has yet to be erased. */
+const TO_ERASE = 'to-erase.';
+
+/** Erases what a wipe has left, because it failed or the app was closed in the middle of it. */
+export async function finishWipes(): Promise<void> {
+  const keys = deviceStore.keys().filter((key) => key.startsWith(TO_ERASE));
+  await Promise.all(
+    keys.map(async (key) => {
+      await eraseStorage(key.slice(TO_ERASE.length));
+      deviceStore.remove(key);
+    }),
+  );
+}
 
 /** Removes all that the device holds of an account. Its stores stay shut until it signs in again. */
 export async function wipeAccount(userId: string): Promise<void> {
   const names = storageNames(userId);
   markWiped(userId);
   accountStore(userId).clear();
-  await Promise.all(names.map(eraseStorage));
+  reloadKeptUsers();
+  for (const name of names) deviceStore.set(TO_ERASE + name, '');
+  await finishWipes();
+}
+
+export function wipeDeletedAccount(userId: string): Promise<void> {
+  if (currentSession()?.user.id === userId) forgetSession();
+  noteAccountDeleted();
+  return wipeAccount(userId);
 }

@@ -5,7 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { failureMessage } from '@/data/failure-message';
 import { useRemoteClient } from '@/data/remote';
 import { useRequest } from '@/data/request';
-import { useUnsentWork } from '@/data/together/unsent-work';
+import { useUnsentWork } from '@/data/unsent-work';
 import { download } from '@/platform/download';
 import { Button, Failure, Notice, Sheet, Text } from '@/ui';
 

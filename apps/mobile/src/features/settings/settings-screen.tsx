@@ -5,12 +5,12 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useJourney, useMay } from '@/data/journey';
 import { useUser } from '@/data/session';
-import { useUnsentWork } from '@/data/together/unsent-work';
+import { useUnsentWork } from '@/data/unsent-work';
 import { DeleteAccountSheet, DownloadSheet } from '@/features/account';
 import { CheckUpsSwitch } from '@/features/check-ups';
 import { JourneySwitch, openPlan, SyncPill } from '@/features/journey';
 import { LanguageSheet } from '@/features/language';
-import { PageLinks, SignOutButton } from '@/features/sign-in';
+import { PageLinks, SignOutButton, unfinishedWork } from '@/features/sign-in';
 import { currentLanguage } from '@/i18n';
 import {
   formatDay,
@@ -31,8 +31,8 @@ export function SettingsScreen(): ReactElement {
   const { email } = useUser();
   const journey = useJourney();
   const may = useMay();
-  const { changes, photos } = useUnsentWork();
-  const waiting = changes + photos;
+  const unsent = useUnsentWork();
+  const waiting = unsent.total;
   const [sheet, setSheet] = useState<'start' | 'language' | 'download' | 'delete'>();
   const close = (): void => setSheet(undefined);
 
@@ -78,6 +78,7 @@ export function SettingsScreen(): ReactElement {
           <Row
             icon="refresh-cw"
             label={t`Your changes`}
+            detail={unfinishedWork(unsent) || undefined}
             value={plural(waiting, { 0: 'All sent', one: '# waiting', other: '# waiting' })}
           />
         </RowGroup>

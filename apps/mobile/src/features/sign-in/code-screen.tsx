@@ -1,10 +1,17 @@
 import { useLingui } from '@lingui/react/macro';
 import { Redirect } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { codeAddress, requestSignInMail, signIn, stopAwaitingCode } from '@/data/session';
+import {
+  codeAddress,
+  requestSignInMail,
+  signIn,
+  stopAwaitingCode,
+  type LostWorkQuestion,
+} from '@/data/session';
 import { goBack, Header, Stack, Text } from '@/ui';
 import { CodeForm } from './code-form';
 import { EntryScreen } from './entry-screen';
+import { LostWorkOffer } from './lost-work-offer';
 import { MailMark } from './mail-mark';
 
 function changeAddress(): void {
@@ -15,7 +22,15 @@ function changeAddress(): void {
 export function CodeScreen(): ReactElement {
   const { t } = useLingui();
   const [email] = useState(codeAddress);
+  const [question, setQuestion] = useState<LostWorkQuestion | null>(null);
   if (email === null) return <Redirect href="/sign-in" />;
+  if (question) {
+    return (
+      <EntryScreen title={t`Sign in`}>
+        <LostWorkOffer question={question} />
+      </EntryScreen>
+    );
+  }
   return (
     <EntryScreen title={t`Check your e-mail`}>
       <Stack>
@@ -25,7 +40,7 @@ export function CodeScreen(): ReactElement {
       </Stack>
       <CodeForm
         action={t`Sign in`}
-        submit={(code) => signIn({ email, code })}
+        submit={(code) => signIn(email, { code }).then(setQuestion)}
         sendAgain={() => requestSignInMail(email)}
         onChangeAddress={changeAddress}
       />

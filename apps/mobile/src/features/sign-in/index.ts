@@ -6,3 +6,4 @@ export { LinkScreen } from './link-screen';
 export { PageLinks } from './page-links';
 export { SignOutButton } from './sign-out-button';
 export { WelcomeScreen } from './welcome-screen';
+export { lossWarning, unfinishedWork } from './unsent-words';

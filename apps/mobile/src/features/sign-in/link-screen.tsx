@@ -1,15 +1,17 @@
 import { useLingui } from '@lingui/react/macro';
 import { hasErrorCode } from '@tidy/api';
 import { router } from 'expo-router';
-import { type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { useRequest } from '@/data/request';
-import { linkAddress, signIn, useSession } from '@/data/session';
+import { linkAddress, signIn, useSession, type LostWorkQuestion } from '@/data/session';
+import { useUnsentWork } from '@/data/unsent-work';
 import { useLoaded } from '@/data/use-loaded';
 import { Button, EmptyState, Failure, Notice, Stack, Text, useColors } from '@/ui';
 import { EntryScreen } from './entry-screen';
+import { LostWorkOffer } from './lost-work-offer';
 import { MailMark } from './mail-mark';
-import { useUnsyncedWarning } from './unsynced-warning';
+import { lossWarning } from './unsent-words';
 
 /** The guard there sends each visitor on: to the form, to onboarding or to a link's target. */
 const moveOn = (): void => router.replace('/sign-in');
@@ -52,19 +54,23 @@ export function LinkScreen({ linkToken }: { linkToken: string }): ReactElement {
 function Question({ email, linkToken }: { email: string; linkToken: string }): ReactElement {
   const { t } = useLingui();
   const current = useSession()?.user.email;
-  const { warning, wouldLoseWork } = useUnsyncedWarning();
+  const unsent = useUnsentWork();
+  const warning = lossWarning(unsent);
   const request = useRequest();
+  const [lostWork, setLostWork] = useState<LostWorkQuestion | null>(null);
   const switching = current !== undefined && current !== email;
 
   function accept(): void {
     request.run(async () => {
       // The warning shows by then, and a second press goes ahead.
-      if (switching && warning === null && (await wouldLoseWork())) return;
-      await signIn({ linkToken });
-      moveOn();
+      if (switching && warning === null && (await unsent.counted()).total > 0) return;
+      const question = await signIn(email, { linkToken });
+      if (question) setLostWork(question);
+      else moveOn();
     });
   }
 
+  if (lostWork) return <LostWorkOffer question={lostWork} onSignedIn={moveOn} />;
   return (
     <>
       <Stack>

@@ -1,13 +1,15 @@
 import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactElement } from 'react';
 import { signOut } from '@/data/session';
+import { useUnsentWork } from '@/data/unsent-work';
 import { Button, ConfirmDialog, showToast } from '@/ui';
-import { useUnsyncedWarning } from './unsynced-warning';
+import { lossWarning } from './unsent-words';
 
 /** Asks first only when there is work that exists nowhere else. */
 export function SignOutButton({ variant }: { variant: 'secondary' | 'quiet' }): ReactElement {
   const { t } = useLingui();
-  const { warning, wouldLoseWork } = useUnsyncedWarning();
+  const unsent = useUnsentWork();
+  const warning = lossWarning(unsent);
   const [asking, setAsking] = useState(false);
 
   function leave(): void {
@@ -15,7 +17,7 @@ export function SignOutButton({ variant }: { variant: 'secondary' | 'quiet' }): 
   }
 
   async function leaveOrAsk(): Promise<void> {
-    if (await wouldLoseWork()) setAsking(true);
+    if ((await unsent.counted()).total > 0) setAsking(true);
     else leave();
   }
 

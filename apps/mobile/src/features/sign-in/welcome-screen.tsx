@@ -5,11 +5,12 @@ import { router } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useDraft } from '@/data/drafts';
 import { cameToJoin } from '@/data/link-target';
-import { requestSignInMail, useAccountDeleted, useExpiredEmail } from '@/data/session';
+import { requestSignInMail, useAccountDeleted, useKeptUsers } from '@/data/session';
 import { categoryLooks } from '@/features/journey';
 import { Header, Icon, Inline, Notice, Ring, Stack, Text } from '@/ui';
 import { AddressForm } from './address-form';
 import { EntryScreen } from './entry-screen';
+import { KeptWork } from './kept-work';
 import { LanguageButton } from './language-button';
 import { PageLinks } from './page-links';
 
@@ -20,8 +21,8 @@ async function sendCode(email: string): Promise<void> {
 
 export function WelcomeScreen(): ReactElement {
   const { t } = useLingui();
-  const expiredEmail = useExpiredEmail();
-  const [email, setEmail] = useDraft('email', expiredEmail ?? '');
+  const kept = useKeptUsers();
+  const [email, setEmail] = useDraft('email', kept[0]?.email ?? '');
   const accountDeleted = useAccountDeleted();
   const [invited] = useState(() => cameToJoin(Date.now()));
   // They arrive while the address is typed, ahead of the other screens. The reply tries again.
@@ -47,16 +48,13 @@ export function WelcomeScreen(): ReactElement {
             : t`Go through all you own in five steps, from clothing to keepsakes. We keep the list and the dates. It is free, and it works offline.`}
         </Text>
       </Stack>
-      {expiredEmail !== null && (
-        <Notice
-          title={t`Please sign in again`}
-          body={t`Your session has ended. Changes made on this device are kept, and will be sent once you are back.`}
-        />
-      )}
+      {kept.map((user) => (
+        <KeptWork key={user.id} user={user} />
+      ))}
       {accountDeleted && (
         <Notice
           title={t`Your account is deleted`}
-          body={t`It is gone from this device. We will write to you once the server has erased it too, within a day.`}
+          body={t`It is gone from this device. The server erases it within a day of the deletion, and confirms that by e-mail.`}
         />
       )}
       <Stack>

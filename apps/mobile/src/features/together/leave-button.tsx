@@ -4,7 +4,8 @@ import { useState, type ReactElement } from 'react';
 import { useConnection, useJourneys } from '@/data/journey';
 import { useRequest } from '@/data/request';
 import { clearJourney } from '@/data/together/clear-journey';
-import { unsentIn } from '@/data/together/unsent-work';
+import { unsentIn, type UnsentWork } from '@/data/unsent-work';
+import { lossWarning } from '@/features/sign-in';
 import { Button, ConfirmDialog, Failure, showToast } from '@/ui';
 import { togetherFailure } from './together-failure';
 
@@ -13,12 +14,9 @@ export function LeaveButton(): ReactElement {
   const journeys = useJourneys();
   const connection = useConnection();
   const request = useRequest(togetherFailure);
-  const [asking, setAsking] = useState<{ unsent: boolean }>();
-
-  function ask(): void {
-    const { changes, photos } = unsentIn(journeys, connection);
-    setAsking({ unsent: changes + photos > 0 });
-  }
+  const [asking, setAsking] = useState<UnsentWork>();
+  const ask = (): void => setAsking(unsentIn(connection));
+  const warning = asking && lossWarning(asking);
 
   async function leave(): Promise<void> {
     const params = { id: connection.journeyId, userId: journeys.session.user.id };
@@ -42,8 +40,8 @@ export function LeaveButton(): ReactElement {
           destructive
           title={t`Leave this journey?`}
           body={
-            asking.unsent
-              ? t`Some of your work here has not reached the server yet, and would be lost. To come back, you need a new link.`
+            warning
+              ? t`${warning} To come back, you need a new link.`
               : t`It leaves your devices. Your ticks, notes and photos stay with its owner. To come back, you need a new link.`
           }
           confirmLabel={t`Leave`}

@@ -10,6 +10,7 @@ import { askForMail, itemChange, newAddress, signIn } from '../../testing/people
 import { startTestServer } from '../../testing/test-server.ts';
 import { createFeatures } from '../index.ts';
 import { photosOf } from '../photos/testing/uploading.ts';
+import { purgeDeletedAccounts } from './purge.ts';
 
 const EDITOR = 'editor@example.com';
 const server = await startTestServer({ env: { EDITOR_EMAILS: EDITOR } });
@@ -137,3 +138,16 @@ it('leaves nothing of the user in any table or media folder after the purge', as
   expect(await refusalOf(leaver)).toBe('account_deleted');
   expect(await friend.read(friendsPost.id)).toMatchObject({ commentCount: 0, encourageCount: 0 });
 }, 60_000);
+
+it('tells a device without a session that its account is deleted, also after the purge', async () => {
+  const stateOf = async (id: string) =>
+    (await server.call('GET /api/accounts/:id/state', { params: { id } }).expect(200)).body;
+  const leaver = await newMember(server);
+  expect(await stateOf(leaver.userId)).toEqual({ state: 'exists' });
+  await leaver.ok('DELETE /api/me');
+  expect(await stateOf(leaver.userId)).toEqual({ state: 'deleted' });
+  await purgeDeletedAccounts(server);
+  expect(await server.rows('SELECT FROM users WHERE id = $1', [leaver.userId])).toEqual([]);
+  expect(await stateOf(leaver.userId)).toEqual({ state: 'deleted' });
+  expect(await stateOf(randomUUID())).toEqual({ state: 'missing' });
+});

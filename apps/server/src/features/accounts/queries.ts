@@ -1,6 +1,7 @@
 import { ApiError } from '@tidy/api';
 import type { Sql } from '../../db/database.ts';
 import { findOwnJourney, type OwnJourney } from '../journeys/index.ts';
+import { isBuried } from '../tombstones/index.ts';
 import { Users, type UserRow } from './entities.ts';
 
 export interface Account extends UserRow {
@@ -23,4 +24,15 @@ export async function lockAccount(tx: Sql, id: string): Promise<Account> {
   if (!user || user.deletedAt)
     throw new ApiError('account_deleted', 'This account has been deleted.');
   return { ...user, journey: await findOwnJourney(tx, id) };
+}
+
+/** An account that has left neither a row nor a tombstone was lost in a restore. */
+export async function accountState(
+  sql: Sql,
+  id: string,
+): Promise<'exists' | 'deleted' | 'missing'> {
+  // The row is looked for first: a deletion between the two reads has left its tombstone.
+  const hasRow = await sql.manager.existsBy(Users, { id });
+  if (await isBuried(sql, id)) return 'deleted';
+  return hasRow ? 'exists' : 'missing';
 }

@@ -13,7 +13,9 @@ export function accountRoutes(
   context: Context,
   ledgers: Ledgers,
   resumeSuspension: ResumeSuspension,
-): Handlers<'POST /api/onboarding' | 'GET /api/me' | 'PATCH /api/me'> {
+): Handlers<
+  'POST /api/onboarding' | 'GET /api/me' | 'PATCH /api/me' | 'GET /api/accounts/:id/state'
+> {
   const { db, suspensionKey } = context;
   return {
     async 'POST /api/onboarding'({ caller, body, now }) {
@@ -27,6 +29,10 @@ export function accountRoutes(
 
     async 'GET /api/me'(request) {
       return presentAccount(await getAccount(db, { id: request.caller.userId }), context, request);
+    },
+
+    async 'GET /api/accounts/:id/state'({ params }) {
+      return { state: await accountState(db, params.id) };
     },
 
     async 'PATCH /api/me'(request) {

@@ -17,8 +17,10 @@ export async function tidy(account, notes = WORK.notes) {
 }
 
 export async function afterRestoreSignIn({ user }) {
+  const isLost = !backend.accounts.has(user.email);
   backend.sessions.clear();
   await renderApp();
   await waitFor(() => expect(currentSession()).toBeNull());
   await signInByLink(user.email);
+  if (isLost) await press('Bring it back');
 }
