@@ -1,5 +1,5 @@
 import { resolve } from 'node:path';
-import { cleanEmail } from '@tidy/domain';
+import { cleanEmail, isEmail } from '@tidy/domain';
 import { email, language } from '@tidy/domain/schemas';
 import { SOURCE_LANGUAGE, type Language } from '@tidy/domain/languages';
 import { type } from 'arktype';
@@ -37,6 +37,16 @@ const addressList = listOf(/^[^@]+@[^@]+$/, 'e-mail addresses');
 const iosAppIds = listOf(/^[A-Z\d]{10}(\.[\w-]+)+$/, 'ids such as ABCDE12345.app.example');
 const fingerprints = listOf(/^[\dA-F]{2}(:[\dA-F]{2}){31}$/i, 'SHA-256 fingerprints with colons');
 
+// `invitation` is the empty list, since an invitation admits its guest under any list.
+const signUp = type('string').pipe((text, ctx) => {
+  if (text === 'open') return text;
+  const entries = text === 'invitation' ? [] : text.split(/[\s,]+/).filter(Boolean);
+  const listed = entries.map((entry) => cleanEmail(entry.includes('@') ? entry : `@${entry}`));
+  const wrong = listed.findIndex((entry) => !isEmail(entry.replace(/^@/, 'anyone@')));
+  const message = `must be open, invitation, or a list of addresses and domains, and "${entries[wrong]}" is none`;
+  return wrong < 0 ? listed : ctx.error({ message });
+});
+
 const parseEnvironment = type({
   PORT: wholeNumber(0, 65_535).default('3000'),
   HOST: 'string = "127.0.0.1"',
@@ -55,6 +65,7 @@ const parseEnvironment = type({
   ANDROID_PACKAGE: 'string = "app.hometidying.organizer"',
   ANDROID_CERT_FINGERPRINTS: fingerprints.default(''),
   EDITOR_EMAILS: addressList.default(''),
+  SIGN_UP: signUp.default('open'),
   TRUST_PROXY: wholeNumber(0, 10).default('0'),
   SIGN_IN_LIMIT_PER_IP: wholeNumber(1, 1_000_000_000).default('1000'),
   PHOTO_QUOTA_MB: wholeNumber(1, 1_000_000_000).default('5000'),
@@ -81,6 +92,8 @@ export interface Settings extends ScalingSettings {
   pagesDir: string;
   appLinks: { iosAppIds: string[]; androidPackage: string; androidFingerprints: string[] };
   editorEmails: string[];
+  /** Unless it is open, the addresses and `@domains` that need no invitation. */
+  signUp: 'open' | string[];
   trustedProxies: number;
   signInLimitPerIp: number;
   photoQuotaBytes: number;
@@ -118,6 +131,7 @@ export function readSettings(environment: Record<string, string | undefined>): S
       androidFingerprints: env.ANDROID_CERT_FINGERPRINTS.map((print) => print.toUpperCase()),
     },
     editorEmails: env.EDITOR_EMAILS.map(cleanEmail),
+    signUp: env.SIGN_UP,
     trustedProxies: env.TRUST_PROXY,
     signInLimitPerIp: env.SIGN_IN_LIMIT_PER_IP,
     photoQuotaBytes: env.PHOTO_QUOTA_MB * 1e6,

@@ -39,6 +39,7 @@ export const errorStatuses = {
   rate_limited: 429,
   internal: 500,
   unavailable: 503,
+  mail_delayed: 503,
   storage_full: 507,
 } as const;
 
@@ -107,4 +108,9 @@ export function obstacleOf(error: unknown): Obstacle | null {
 export function isOutage(error: unknown): boolean {
   const obstacle = obstacleOf(error);
   return obstacle === 'offline' || obstacle === 'trouble';
+}
+
+/** Whether a request for a sign-in mail was refused in a way after which a code may still work. */
+export function leavesCodeToEnter(error: unknown): error is ApiError {
+  return hasErrorCode(error, 'rate_limited', 'mail_delayed') && error.field === 'email';
 }

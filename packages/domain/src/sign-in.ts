@@ -1,3 +1,5 @@
+import punycode from 'punycode.js';
+
 export const CODE_LENGTH = 6;
 export const SIGN_IN_MINUTES = 10;
 
@@ -5,11 +7,30 @@ const MAX_EMAIL_LENGTH = 254;
 // No quotes, commas, brackets or spaces, so an address can never read as two in a mail header.
 const EMAIL = /^[\w!#$%&'*+/=?^`{|}~-]+(\.[\w!#$%&'*+/=?^`{|}~-]+)*@([a-z\d-]+\.)+[a-z\d-]{2,}$/;
 
+// Only what can be seen, so that an invisible character is refused and not made part of a name.
+const DOMAIN = /@([\p{L}\p{M}\p{N}.。-]{1,253})$/u;
+
+/**
+ * The one ASCII form of an address, which names its account. Full-width letters, as Japanese
+ * keyboards type them, become plain ones, and a domain such as müller.example its `xn--` form.
+ */
 export function cleanEmail(typed: string): string {
-  return typed.trim().toLowerCase();
+  const folded = typed.normalize('NFKC').trim().toLowerCase();
+  return folded.replace(DOMAIN, (_, domain: string) => `@${punycode.toASCII(domain)}`);
 }
 
 export function isEmail(typed: string): boolean {
   const email = cleanEmail(typed);
   return email.length <= MAX_EMAIL_LENGTH && EMAIL.test(email);
+}
+
+export const MAX_TARGET_LENGTH = 200;
+
+/** Whether a sign-in link may carry this: a path in the app, which may be an invitation's. */
+export function isSignInTarget(path: string): boolean {
+  return path.length <= MAX_TARGET_LENGTH && /^((\/[\w-]+)+|\/join#token=[\w-]+)$/.test(path);
+}
+
+export function invitationTokenIn(target: string): string | undefined {
+  return /^\/join#token=(.+)/.exec(target)?.[1];
 }

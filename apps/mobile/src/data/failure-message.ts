@@ -16,6 +16,7 @@ const MESSAGES: Partial<Record<ErrorCode, MessageDescriptor>> = {
   too_many_tries: msg`That code has had too many tries. Ask for a new one.`,
   codes_paused: msg`Codes are paused for this address after many wrong tries. Use the link in the e-mail instead.`,
   storage_full: msg`The server has run out of space. Try again later.`,
+  mail_delayed: msg`The server cannot send e-mail at the moment. It keeps trying to send yours.`,
   rate_limited: msg`That was a lot in a short time. Try again in a little while.`,
 };
 

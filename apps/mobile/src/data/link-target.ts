@@ -1,3 +1,4 @@
+import { invitationTokenIn, isSignInTarget } from '@tidy/domain';
 import { deviceStore } from '@/platform/device-store';
 import { storedJson } from './stored-json';
 
@@ -7,8 +8,8 @@ const KEPT_MS = 60 * 60 * 1000;
 const target = storedJson<{ path: string; at: number }>(deviceStore, 'link-target');
 
 export function rememberTarget(path: string, now: number): void {
-  // Merely opening the app again, to enter the code, does not replace a link's target.
-  if (path !== '/') target.write({ path, at: now });
+  // Home is none, so opening the app again to enter the code does not replace a link's target.
+  if (isSignInTarget(path)) target.write({ path, at: now });
 }
 
 /** Where someone was going when sign-in came between, or else Home. */
@@ -18,7 +19,7 @@ export function rememberedTarget(now: number): string {
 }
 
 export function cameToJoin(now: number): boolean {
-  return rememberedTarget(now).startsWith('/join#');
+  return invitationTokenIn(rememberedTarget(now)) !== undefined;
 }
 
 export function forgetTarget(): void {

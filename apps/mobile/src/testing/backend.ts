@@ -15,6 +15,7 @@ interface Mail {
   email: string;
   code: string;
   linkToken: string;
+  target?: string;
   spent: boolean;
 }
 
@@ -102,9 +103,9 @@ export function addMember({ email = 'ada@example.com', ...answers } = {}): Accou
   return account;
 }
 
-export function sendMail(email: string): Mail {
+export function sendMail(email: string, target?: string): Mail {
   const code = String(123_456 + backend.mails.length);
-  const mail = { email, code, linkToken: randomUUID(), spent: false };
+  const mail = { email, code, target, linkToken: randomUUID(), spent: false };
   backend.mails.push(mail);
   return mail;
 }

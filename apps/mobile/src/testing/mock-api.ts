@@ -39,7 +39,7 @@ export const mockApi = setupServer(
   ...Object.entries({ ...postRoutes, ...memberRoutes, ...accountRoutes, ...togetherRoutes }).map(
     ([name, answer]) => handle(name, answer),
   ),
-  handle('POST /api/sign-in', ({ body }) => void sendMail(body.email)),
+  handle('POST /api/sign-in', ({ body }) => void sendMail(body.email, body.target)),
   handle('POST /api/sign-in/link', ({ body }) => ({ email: findMail(body).email })),
   handle('POST /api/sessions', ({ body }) => {
     const mail = findMail(body);

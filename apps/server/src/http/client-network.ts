@@ -12,3 +12,11 @@ export function clientNetwork(ip: string): string {
   const network = ipaddr.IPv6.networkAddressFromCIDR(`${address.toString()}/${IPV6_NETWORK_BITS}`);
   return `${network.toString()}/${IPV6_NETWORK_BITS}`;
 }
+
+/** Whether it is this machine or a private network, and so may be a proxy that all visitors share. */
+export function isLocalNetwork(network: string): boolean {
+  const [address = ''] = network.split('/');
+  // The /64 of IPv6's loopback is the unspecified address.
+  const local = ['loopback', 'unspecified', 'private', 'uniqueLocal', 'carrierGradeNat'];
+  return ipaddr.isValid(address) && local.includes(ipaddr.parse(address).range());
+}

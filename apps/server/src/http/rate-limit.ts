@@ -18,10 +18,14 @@ export const RateLimits = new EntitySchema<{ key: string; points: number; expire
 export class RateLimited extends ApiError {
   readonly waitSeconds: number;
 
-  constructor(cause: string, wait: number) {
+  constructor(cause: string, wait: number, field?: string) {
     const [unit, length] = wait > 2 * HOUR ? ['hour', HOUR] : ['minute', MINUTE];
     const count = Math.max(1, Math.ceil(wait / length));
-    super('rate_limited', `${cause} Try again in ${count} ${unit}${count === 1 ? '' : 's'}.`);
+    super(
+      'rate_limited',
+      `${cause} Try again in ${count} ${unit}${count === 1 ? '' : 's'}.`,
+      field,
+    );
     this.waitSeconds = Math.ceil(wait / SECOND);
   }
 }

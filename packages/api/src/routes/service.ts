@@ -20,6 +20,8 @@ export const serviceRoutes = {
       flags: { 'everyoneFeed?': 'boolean', 'content?': 'boolean' },
       /** What a browser subscribes with: its `applicationServerKey`, in base64url. */
       'vapidPublicKey?': 'string',
+      /** There when only invited or listed addresses can make an account. */
+      'signUpClosed?': 'boolean',
     }),
   },
 } satisfies RouteTable;

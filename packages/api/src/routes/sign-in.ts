@@ -1,5 +1,5 @@
 import { type } from 'arktype';
-import { CODE_LENGTH, textRules } from '@tidy/domain';
+import { CODE_LENGTH, isSignInTarget, MAX_TARGET_LENGTH, textRules } from '@tidy/domain';
 import { email, language, stringThat, text } from '@tidy/domain/schemas';
 import { user } from './account.ts';
 import type { RouteTable } from './route.ts';
@@ -9,6 +9,11 @@ const linkToken = type('1 <= string <= 200');
 export const code = stringThat(
   (value) => value.length === CODE_LENGTH && /^\d+$/.test(value),
   `must be ${CODE_LENGTH} digits`,
+);
+
+/** Where the link leads after signing in. An invitation there also admits a newcomer. */
+const target = stringThat(isSignInTarget, 'must be a path in the app, such as /plan').atMostLength(
+  MAX_TARGET_LENGTH,
 );
 
 type Proof = { deviceLabel?: string } & (
@@ -33,7 +38,13 @@ export const signInRoutes = {
   'POST /api/sign-in': {
     summary: 'Mail a sign-in link and code. Known and unknown addresses get the same reply',
     access: 'public',
-    body: type({ '+': 'reject', email, 'opens?': "'app' | 'console'", 'language?': language }),
+    body: type({
+      '+': 'reject',
+      email,
+      'opens?': "'app' | 'console'",
+      'language?': language,
+      'target?': target,
+    }),
   },
   'POST /api/sign-in/link': {
     summary: 'Tell whose a sign-in link is, without spending it',

@@ -1,4 +1,5 @@
 import { Trans, useLingui } from '@lingui/react/macro';
+import { leavesCodeToEnter } from '@tidy/api';
 import { cleanEmail, isEmail } from '@tidy/domain';
 import { useState, type ReactNode } from 'react';
 import { failureMessage } from '../../data/messages.ts';
@@ -17,7 +18,11 @@ export function SignIn(): ReactNode {
   const [tried, setTried] = useState(false);
   const [sentTo, setSentTo] = useState<string>();
   const mail = useAction(
-    (email: string) => api('POST /api/sign-in', { body: { email, opens: 'console' } }),
+    (email: string) =>
+      api('POST /api/sign-in', { body: { email, opens: 'console' } }).catch((error: unknown) => {
+        if (leavesCodeToEnter(error)) setSentTo(email);
+        throw error;
+      }),
     {
       inForm: true,
       onDone: (_, email) => setSentTo(email),

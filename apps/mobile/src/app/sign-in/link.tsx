@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useLinkToken } from '@/features/shell';
+import { useLinkTarget, useLinkToken } from '@/features/shell';
 import { LinkScreen } from '@/features/sign-in';
 
 export default function LinkRoute(): ReactElement {
   const linkToken = useLinkToken();
-  return <LinkScreen key={linkToken} linkToken={linkToken} />;
+  return <LinkScreen key={linkToken} linkToken={linkToken} target={useLinkTarget()} />;
 }

@@ -8,7 +8,8 @@ export {
   type Session,
 } from './session-state';
 export {
-  codeAddress,
+  awaitedCode,
+  beginSignIn,
   linkAddress,
   requestSignInMail,
   signIn,

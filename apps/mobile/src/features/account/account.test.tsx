@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import {
   accountOf,
+  addGuest,
   addMember,
   backend,
   fill,
@@ -13,6 +14,8 @@ import {
   setOnline,
 } from '@/testing';
 import { preferences } from '@/testing/native/stores';
+
+jest.mock('@tidy/api/live', () => ({ openLive: () => () => {} }));
 
 const keptOf = ({ user }) => [...preferences.keys()].filter((key) => key.includes(user.id));
 
@@ -37,6 +40,14 @@ test('deleting wipes the device, but only once the server has agreed', async () 
   await screen.findByText('Your account is deleted');
   expect(backend.accounts.size).toBe(0);
   expect(keptOf(ada)).toEqual([]);
+});
+
+test('an owner with guests is told that they lose the journey', async () => {
+  const ada = addMember();
+  addGuest(ada, addMember({ email: 'ben@example.com', displayName: 'Ben' }), 'helper');
+  await renderApp('/settings', { as: ada });
+  await press(/Delete account/);
+  expect(await screen.findByText('Your guests lose your journey')).toBeOnTheScreen();
 });
 
 test('an account can be deleted without finishing Onboarding', async () => {

@@ -1,5 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactElement } from 'react';
+import { useJourneyList } from '@/data/journey';
+import { hasGuests } from '@/data/journey-list';
 import { useRequest } from '@/data/request';
 import { useUser } from '@/data/session';
 import { deleteAccount } from '@/data/session/account';
@@ -10,6 +12,9 @@ import { Download } from './download';
 export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useLingui();
   const { email, journeyId } = useUser();
+  const hosts = useJourneyList(({ items }) =>
+    items.some((each) => each.role === 'owner' && hasGuests(each)),
+  );
   const [understood, setUnderstood] = useState(false);
   const request = useRequest();
 
@@ -21,6 +26,13 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactE
           label={t`At once`}
           detail={t`Every device is signed out, and other members stop seeing you.`}
         />
+        {hosts && (
+          <Row
+            icon="users"
+            label={t`Your guests lose your journey`}
+            detail={t`It leaves their devices, with the notes and photos that they added.`}
+          />
+        )}
         <Row
           icon="trash"
           label={t`Within a day`}

@@ -1,7 +1,7 @@
 import { Redirect, usePathname } from 'expo-router';
 import { Fragment, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { cameToJoin, forgetTarget, rememberedTarget, rememberTarget } from '@/data/link-target';
-import { codeAddress, useSession, type Session } from '@/data/session';
+import { awaitedCode, useSession, type Session } from '@/data/session';
 
 /** A newcomer has signed in, but has not begun a journey. */
 type Visitor = 'guest' | 'newcomer' | 'member';
@@ -12,7 +12,7 @@ function visitorOf(session: Session | null): Visitor {
 }
 
 function placeOf(visitor: Visitor): string {
-  if (visitor === 'guest') return codeAddress() === null ? '/sign-in' : '/sign-in/code';
+  if (visitor === 'guest') return awaitedCode() === null ? '/sign-in' : '/sign-in/code';
   const now = Date.now();
   // Someone who came only to join a journey is asked there for no more than a name.
   return visitor === 'newcomer' && !cameToJoin(now) ? '/onboarding' : rememberedTarget(now);

@@ -8,4 +8,4 @@ export { linkRoute } from './link-route';
 export { NotFoundScreen } from './not-found-screen';
 export { PushGate } from './push-gate';
 export { ScreenStack } from './screen-stack';
-export { useLinkToken } from './use-link-token';
+export { useLinkTarget, useLinkToken } from './use-link-token';

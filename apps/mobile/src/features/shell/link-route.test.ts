@@ -11,6 +11,8 @@ test.each([
   ['https://tidy.example.com/sign-in/link#token=a_B-1', '/sign-in/link#token=a_B-1'],
   ['hometidying://sign-in/link?x=1#token=a_B-1', '/sign-in/link#token=a_B-1'],
   ['hometidying://sign-in/link#token=%E0%A4%A', '/sign-in/link'],
+  ['https://t.example/sign-in/link#token=a&to=%2Fplan', '/sign-in/link#token=a&to=%2Fplan'],
+  ['https://t.example/sign-in/link#token=a&to=%2Fpush%2Fnews', '/sign-in/link#token=a'],
   ['exp+home-tidying-organizer://expo-development-client/?url=x', '/'],
 ])('%s opens %s', (link, route) => {
   expect(linkRoute(link)).toBe(route);

@@ -15,6 +15,7 @@ interface CodeFormProps {
   onChangeAddress: () => void;
   /** Words for a failure to send again. */
   explain?: (error: unknown) => string;
+  explainRefusal?: (error: unknown) => string;
 }
 
 /** Takes a mailed code, and submits it as soon as it is whole. */
@@ -23,7 +24,7 @@ export function CodeForm(props: CodeFormProps): ReactElement {
   const { t } = useLingui();
   const [code, setCode] = useState('');
   const [incomplete, setIncomplete] = useState(false);
-  const entering = useRequest();
+  const entering = useRequest(props.explainRefusal);
   const resending = useRequest(explain);
 
   function enter(digits: string): void {

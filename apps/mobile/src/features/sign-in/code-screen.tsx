@@ -2,16 +2,19 @@ import { useLingui } from '@lingui/react/macro';
 import { Redirect } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import {
-  codeAddress,
+  awaitedCode,
+  publicApi,
   requestSignInMail,
   signIn,
   stopAwaitingCode,
   type LostWorkQuestion,
 } from '@/data/session';
-import { goBack, Header, Stack, Text } from '@/ui';
+import { useLoaded } from '@/data/use-loaded';
+import { goBack, Header, Notice, Stack, Text } from '@/ui';
 import { CodeForm } from './code-form';
 import { EntryScreen } from './entry-screen';
 import { LostWorkOffer } from './lost-work-offer';
+import { codeFailure } from './mail-failure';
 import { MailMark } from './mail-mark';
 
 function changeAddress(): void {
@@ -21,9 +24,10 @@ function changeAddress(): void {
 
 export function CodeScreen(): ReactElement {
   const { t } = useLingui();
-  const [email] = useState(codeAddress);
+  const [awaited, setAwaited] = useState(awaitedCode);
+  const config = useLoaded(() => publicApi('GET /config')).value;
   const [question, setQuestion] = useState<LostWorkQuestion | null>(null);
-  if (email === null) return <Redirect href="/sign-in" />;
+  if (awaited === null) return <Redirect href="/sign-in" />;
   if (question) {
     return (
       <EntryScreen title={t`Sign in`}>
@@ -31,19 +35,34 @@ export function CodeScreen(): ReactElement {
       </EntryScreen>
     );
   }
+
+  const { email, heldUp } = awaited;
+  const whyHeldUp =
+    heldUp === 'mail_delayed'
+      ? t`The server cannot send e-mail at the moment. It keeps trying, and a code for ${email} works here once it comes.`
+      : t`After many requests, a new e-mail to ${email} may not come. Enter the code from the newest one, or try again later.`;
   return (
     <EntryScreen title={t`Check your e-mail`}>
       <Stack>
         <MailMark />
         <Header title={t`Check your e-mail`} />
-        <Text color="soft">{t`We sent a code and a link to ${email}. Either one signs you in.`}</Text>
+        <Text color="soft">
+          {heldUp ? whyHeldUp : t`We sent a code and a link to ${email}. Either one signs you in.`}
+        </Text>
       </Stack>
       <CodeForm
         action={t`Sign in`}
         submit={(code) => signIn(email, { code }).then(setQuestion)}
-        sendAgain={() => requestSignInMail(email)}
+        sendAgain={() => requestSignInMail(email).then(() => setAwaited(awaitedCode()))}
+        explainRefusal={codeFailure}
         onChangeAddress={changeAddress}
       />
+      {config?.signUpClosed && (
+        <Notice
+          title={t`This server is by invitation`}
+          body={t`It writes only to its members and to those who may join. If nothing comes, ask a member for an invitation, and begin with its link.`}
+        />
+      )}
     </EntryScreen>
   );
 }

@@ -3,6 +3,7 @@ import { hasErrorCode } from '@tidy/api';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
+import { rememberTarget } from '@/data/link-target';
 import { useRequest } from '@/data/request';
 import { linkAddress, signIn, useSession, type LostWorkQuestion } from '@/data/session';
 import { useUnsentWork } from '@/data/unsent-work';
@@ -16,12 +17,17 @@ import { lossWarning } from './unsent-words';
 /** The guard there sends each visitor on: to the form, to onboarding or to a link's target. */
 const moveOn = (): void => router.replace('/sign-in');
 
+interface Link {
+  linkToken: string;
+  target: string;
+}
+
 /** Opening a link spends nothing, because mail scanners open links too. */
-export function LinkScreen({ linkToken }: { linkToken: string }): ReactElement {
+export function LinkScreen(link: Link): ReactElement {
   const { t } = useLingui();
   const colors = useColors();
   const signedIn = useSession() !== null;
-  const { value: email, error, failure, retry } = useLoaded(() => linkAddress(linkToken));
+  const { value: email, error, failure, retry } = useLoaded(() => linkAddress(link.linkToken));
 
   let content = (
     <Stack centered>
@@ -29,7 +35,7 @@ export function LinkScreen({ linkToken }: { linkToken: string }): ReactElement {
       <Text color="soft" level={1}>{t`Checking your link`}</Text>
     </Stack>
   );
-  if (email !== undefined) content = <Question email={email} linkToken={linkToken} />;
+  if (email !== undefined) content = <Question email={email} {...link} />;
   else if (hasErrorCode(error, 'link_expired', 'invalid_input')) {
     content = (
       <EmptyState
@@ -51,7 +57,7 @@ export function LinkScreen({ linkToken }: { linkToken: string }): ReactElement {
   return <EntryScreen title={t`Sign in`}>{content}</EntryScreen>;
 }
 
-function Question({ email, linkToken }: { email: string; linkToken: string }): ReactElement {
+function Question({ email, linkToken, target }: Link & { email: string }): ReactElement {
   const { t } = useLingui();
   const current = useSession()?.user.email;
   const unsent = useUnsentWork();
@@ -64,6 +70,7 @@ function Question({ email, linkToken }: { email: string; linkToken: string }): R
     request.run(async () => {
       // The warning shows by then, and a second press goes ahead.
       if (switching && warning === null && (await unsent.counted()).total > 0) return;
+      rememberTarget(target, Date.now());
       const question = await signIn(email, { linkToken });
       if (question) setLostWork(question);
       else moveOn();

@@ -1,5 +1,19 @@
 import { screen } from '@testing-library/react-native';
-import { addMember, backend, fill, press, refuse, renderApp, sendMail, setOnline } from '@/testing';
+import { http, HttpResponse } from 'msw';
+import { linkRoute } from '@/features/shell';
+import { serverUrl } from '@/platform/server-url';
+import {
+  addInvitation,
+  addMember,
+  mockApi,
+  backend,
+  fill,
+  press,
+  refuse,
+  renderApp,
+  sendMail,
+  setOnline,
+} from '@/testing';
 import { keychain, preferences } from '@/testing/native/stores';
 import { readCode } from './read-code';
 
@@ -64,6 +78,33 @@ describe('by code', () => {
     expect(await screen.findByRole('alert')).toHaveTextContent(message);
   });
 
+  test.each([
+    ['rate_limited', /a new e-mail to ada@example.com may not come/],
+    ['mail_delayed', /cannot send e-mail at the moment/],
+  ])('after %s it says what is so, and takes an earlier code', async (refusal, words) => {
+    const { code } = sendMail(addMember().user.email);
+    refuse('POST /api/sign-in', refusal, 'email');
+    await renderApp('/sign-in');
+    await askForCode();
+    expect(screen.getByText(words)).toBeOnTheScreen();
+    expect(screen.queryByText(/We sent a code/)).toBeNull();
+    await fill('Six-digit code', code);
+    expect(await screen.findByText('Good morning, Ada')).toBeOnTheScreen();
+  });
+
+  test('an address with an umlaut is sent in its ASCII form', async () => {
+    await renderApp('/sign-in');
+    expect((await askForCode('ｍａｘ@müller.example')).email).toBe('max@xn--mller-kva.example');
+  });
+
+  test('where sign-up is closed, it says why no e-mail may come', async () => {
+    const config = () => HttpResponse.json({ flags: {}, signUpClosed: true });
+    mockApi.use(http.get(`${serverUrl}/config`, config));
+    await renderApp('/sign-in');
+    await askForCode();
+    expect(await screen.findByText('This server is by invitation')).toBeOnTheScreen();
+  });
+
   test('typing on after a wrong code begins a new one', async () => {
     addMember();
     await renderApp('/sign-in');
@@ -110,6 +151,18 @@ describe('by link', () => {
 
     await press('Sign in');
     expect(await screen.findByText('Good morning, Ada')).toBeOnTheScreen();
+  });
+
+  test('it leads to the invitation that was opened on another device', async () => {
+    await renderApp(`/join#token=${addInvitation(addMember(), 'helper').token}`);
+    await press('Sign in to join');
+    const { linkToken, target } = await askForCode('ben@example.com');
+    preferences.clear();
+
+    const fragment = new URLSearchParams({ token: linkToken, to: target }).toString();
+    await renderApp(linkRoute(`https://tidy.test/sign-in/link#${fragment}`));
+    await press('Sign in');
+    expect(await screen.findByRole('button', { name: 'Join this journey' })).toBeOnTheScreen();
   });
 
   test('it switches a signed-in account only when told to', async () => {

@@ -5,7 +5,7 @@ import { router } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useDraft } from '@/data/drafts';
 import { cameToJoin } from '@/data/link-target';
-import { requestSignInMail, useAccountDeleted, useKeptUsers } from '@/data/session';
+import { beginSignIn, useAccountDeleted, useKeptUsers } from '@/data/session';
 import { categoryLooks } from '@/features/journey';
 import { Header, Icon, Inline, Notice, Ring, Stack, Text } from '@/ui';
 import { AddressForm } from './address-form';
@@ -15,7 +15,7 @@ import { LanguageButton } from './language-button';
 import { PageLinks } from './page-links';
 
 async function sendCode(email: string): Promise<void> {
-  await requestSignInMail(email);
+  await beginSignIn(email);
   router.push('/sign-in/code');
 }
 

@@ -15,6 +15,7 @@ import { NotificationKinds1799400100000 } from './1799400100000-notification-kin
 import { LastingDecisions1799400200000 } from './1799400200000-lasting-decisions.ts';
 import { GatheredPushes1799400300000 } from './1799400300000-gathered-pushes.ts';
 import { CleanNames1799400400000 } from './1799400400000-clean-names.ts';
+import { WhoMayJoin1799400900000 } from './1799400900000-who-may-join.ts';
 
 export const migrations = [
   FirstTables1799215200000,
@@ -34,4 +35,5 @@ export const migrations = [
   LastingDecisions1799400200000,
   GatheredPushes1799400300000,
   CleanNames1799400400000,
+  WhoMayJoin1799400900000,
 ];

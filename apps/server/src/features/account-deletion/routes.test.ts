@@ -147,7 +147,7 @@ it('tells a device without a session that its account is deleted, also after the
   await leaver.ok('DELETE /api/me');
   expect(await stateOf(leaver.userId)).toEqual({ state: 'deleted' });
   await purgeDeletedAccounts(server);
-  expect(await server.rows('SELECT FROM users WHERE id = $1', [leaver.userId])).toEqual([]);
+  expect(await server.rows('SELECT FROM users WHERE id = $1', leaver.userId)).toEqual([]);
   expect(await stateOf(leaver.userId)).toEqual({ state: 'deleted' });
   expect(await stateOf(randomUUID())).toEqual({ state: 'missing' });
 });

@@ -4,7 +4,7 @@ import type { Handlers } from '../../http/handlers.ts';
 import type { Ledgers } from '../journeys/index.ts';
 import { onboard, updateAccount } from './actions.ts';
 import { presentAccount } from './presenter.ts';
-import { getAccount, type Account } from './queries.ts';
+import { accountState, getAccount, type Account } from './queries.ts';
 
 /** It is handed in, because moderation itself builds on accounts. */
 type ResumeSuspension = (tx: Sql, key: Buffer, account: Account, now: number) => Promise<void>;

@@ -11,6 +11,8 @@ export interface SignInRow {
   /** One wrong code costs every open mail a try, but is counted here on only one of them. */
   wrongCodes: number;
   used: boolean;
+  /** Of the invitation with which the mail was asked for. */
+  invitationHash: string | null;
   createdAt: Date;
 }
 
@@ -24,6 +26,7 @@ export const SignIns = new EntitySchema<SignInRow>({
     tries: { type: 'smallint' },
     wrongCodes: { name: 'wrong_codes', type: 'smallint' },
     used: { type: 'boolean' },
+    invitationHash: { name: 'invitation_hash', type: 'text', nullable: true },
     createdAt: { name: 'created_at', type: 'timestamptz' },
   },
   uniques: [{ name: 'sign_ins_link', columns: ['linkHash'] }],

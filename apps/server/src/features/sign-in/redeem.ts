@@ -3,8 +3,10 @@ import { In } from 'typeorm';
 import type { Context } from '../../context.ts';
 import type { Sql } from '../../db/database.ts';
 import { hashToken } from '../../secrets.ts';
+import type { Settings } from '../../settings.ts';
 import { findOrCreateAccount, type Account } from '../accounts/index.ts';
 import { startSession } from '../sessions/index.ts';
+import { admit } from './admission.ts';
 import { hashCode } from './code.ts';
 import { SignIns, type SignInRow } from './entities.ts';
 import { lockMails } from './queries.ts';
@@ -40,20 +42,21 @@ export async function findMailByLink(sql: Sql, linkToken: string, now: number): 
 }
 
 export function redeemLink(
-  { db }: Context,
+  { db, settings }: Context,
   linkToken: string,
   label: string | null,
   now: number,
 ): Promise<SignedIn> {
   return db.transaction(async (tx) => {
-    const signedIn = await spend(tx, await findMailByLink(tx, linkToken, now), label, now);
+    const mail = await findMailByLink(tx, linkToken, now);
+    const signedIn = await spend(tx, settings, mail, label, now);
     if (!signedIn) throw linkExpired();
     return signedIn;
   });
 }
 
 export async function redeemCode(
-  { db, signInCodeKey }: Context,
+  { db, settings, signInCodeKey }: Context,
   { email, code }: { email: string; code: string },
   label: string | null,
   now: number,
@@ -63,7 +66,8 @@ export async function redeemCode(
   // The refusal is thrown only after the commit, or the count of tries would be rolled back.
   const outcome = await db.transaction(async (tx) => {
     const verdict = judgeCode(await lockMails(tx, email, now), codeHash, now);
-    if (verdict.kind === 'right') return (await spend(tx, verdict.mail, label, now)) ?? 'expired';
+    if (verdict.kind === 'right')
+      return (await spend(tx, settings, verdict.mail, label, now)) ?? 'expired';
     if (verdict.kind === 'wrong') {
       await tx.manager.increment(
         SignIns,
@@ -79,15 +83,17 @@ export async function redeemCode(
   throw codeRefusal(outcome);
 }
 
-/** Null when another request spent the mail first. */
+/** Null when another request spent the mail first, or its address may no longer sign up. */
 async function spend(
   tx: Sql,
-  { id, email }: SignInRow,
+  settings: Settings,
+  mail: SignInRow,
   label: string | null,
   now: number,
 ): Promise<SignedIn | null> {
+  const { id, email } = mail;
   const { affected } = await tx.manager.update(SignIns, { id, used: false }, { used: true });
-  if (affected !== 1) return null;
+  if (affected !== 1 || !(await admit(tx, settings, mail, now))) return null;
   const account = await findOrCreateAccount(tx, email, now);
   return { account, token: await startSession(tx, account.id, label, now) };
 }

@@ -1,5 +1,6 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { DAY, HOUR, MINUTE } from '../../durations.ts';
+import { mailingServer } from '../../services/mail/testing/mailing-server.ts';
 import { askForMail, newAddress, signIn } from '../../testing/people.ts';
 import { startTestServer } from '../../testing/test-server.ts';
 
@@ -23,6 +24,24 @@ describe('a sign-in mail', () => {
     await requestMail('  Robin@Example.COM ').expect(204);
     const reply = await redeem({ email: 'ROBIN@example.com ', code: server.mails.at(-1)?.code });
     expect(reply.body.user).toMatchObject({ id: first.userId, displayName: null, journeyId: null });
+  });
+
+  it.each([
+    ['max@xn--mller-kva.example', 'Max@Müller.example'],
+    ['ana@example.com', 'ａｎａ＠ｅｘａｍｐｌｅ．ｃｏｍ'],
+  ])('signs %s in as %s', async (ascii, email) => {
+    const { userId } = await signIn(server, ascii);
+    await requestMail(email).expect(204);
+    const reply = await redeem({ email, code: server.mails.at(-1)?.code });
+    expect(reply.body.user).toMatchObject({ id: userId, email: ascii });
+  });
+
+  it('carries its target in the link, and only one inside the app', async () => {
+    const ask = (target: string) =>
+      server.call('POST /api/sign-in', { body: { email: newAddress(), target } });
+    await ask('/join#token=abc').expect(204);
+    expect(server.mails.at(-1)?.link).toMatch(/#token=[\w-]+&to=%2Fjoin%23token%3Dabc$/);
+    await ask('//evil.example').expect(400);
   });
 
   it('works once, by code or by link, even when both arrive together', async () => {
@@ -115,11 +134,24 @@ describe('a code', () => {
 });
 
 describe('the limit per address', () => {
+  it('says that mail is stuck, and not that a link works, while the relay is down', async () => {
+    const { call, smtp, drain } = await mailingServer(server);
+    await smtp.close();
+    const body = { email: newAddress() };
+    await atOnce(5, () => call('POST /api/sign-in', { body }).expect(204));
+    await drain();
+    server.advance(MINUTE);
+    await drain();
+    const refused = await call('POST /api/sign-in', { body }).expect(503);
+    expect(refused.body.error).toMatchObject({ code: 'mail_delayed', field: 'email' });
+  });
+
   it('is five mails an hour, and one more whenever no link works', async () => {
     const email = newAddress();
     const replies = await atOnce(8, () => requestMail(email));
     expect(replies.filter(({ status }) => status === 204)).toHaveLength(5);
     const refused = await requestMail(email).expect(429).expect('Retry-After', '600');
+    expect(refused.body.error.field).toBe('email');
     expect(refused.body.error.message).toMatch(/link still works\. Try again in 10 minutes\.$/);
 
     server.advance(10 * MINUTE);
@@ -162,6 +194,33 @@ describe('the limit per IP', () => {
     await call('POST /api/sign-in/link', { body }).expect(400);
     await call('POST /api/sessions', { body }).expect(400);
     await call('POST /api/sessions', { body }).expect(429);
+  });
+
+  it('lets a member in behind an unnamed proxy whose limits a stranger has used up', async () => {
+    const { email, userId } = await signIn(server);
+    const { call } = await server.another({ SIGN_IN_LIMIT_PER_IP: '3' });
+    const ask = (address: string) => call('POST /api/sign-in', { body: { email: address } });
+    await atOnce(3, () => ask(newAddress()));
+    await atOnce(6, () => call('POST /api/sessions', { body: { linkToken: 'guess' } }));
+
+    const sent = server.mails.length;
+    const [member, stranger] = [await ask(email), await ask(newAddress())];
+    expect([member.status, member.body]).toEqual([stranger.status, stranger.body]);
+    expect(server.mails.slice(sent).map(({ to }) => to)).toEqual([email]);
+    const body = { linkToken: server.mails.at(-1)?.link.replace(/.*#token=/, '') };
+    await call('POST /api/sign-in/link', { body }).expect(200, { email });
+    expect((await call('POST /api/sessions', { body })).body.user.id).toBe(userId);
+  });
+
+  it('mails nobody for a caller on the internet who is past it', async () => {
+    const { email } = await signIn(server);
+    const { call } = await server.another({ SIGN_IN_LIMIT_PER_IP: '1', TRUST_PROXY: '1' });
+    const ask = () =>
+      call('POST /api/sign-in', { body: { email } }).set('X-Forwarded-For', '192.0.2.1');
+    await ask().expect(204);
+    const sent = server.mails.length;
+    await ask().expect(429);
+    expect(server.mails).toHaveLength(sent);
   });
 
   it('has its rows purged once they expire', async () => {

@@ -1,15 +1,19 @@
 import { randomUUID } from 'node:crypto';
-import type { RouteInput } from '@tidy/api';
-import { SIGN_IN_MINUTES } from '@tidy/domain';
+import { ApiError, type RouteInput } from '@tidy/api';
+import { invitationTokenIn, SIGN_IN_MINUTES } from '@tidy/domain';
+import { In } from 'typeorm';
 import type { Context } from '../../context.ts';
 import { RateLimited } from '../../http/rate-limit.ts';
 import { wordsIn, type Words } from '../../languages/index.ts';
 import { hashToken, newToken } from '../../secrets.ts';
 import type { Mail } from '../../services/mail/mailer.ts';
+import { MailOutbox } from '../../services/mail/outbox.ts';
+import type { Settings } from '../../settings.ts';
+import { maySignIn } from './admission.ts';
 import { hashCode, newCode } from './code.ts';
-import { SignIns } from './entities.ts';
+import { SignIns, type SignInRow } from './entities.ts';
 import { lockMails } from './queries.ts';
-import { CODE_LIFETIME, waitBeforeNextMail } from './rules.ts';
+import { CODE_LIFETIME, isLive, waitBeforeNextMail } from './rules.ts';
 
 const LINK_PATHS = { app: '/sign-in/link', console: '/console/' };
 
@@ -37,10 +41,31 @@ function signInMail(
   };
 }
 
-/** Never looks at the accounts, so nothing in the reply can tell whether the address has one. */
+/** The refusal for an address that has had its mails. Its field says that a code may still work. */
+async function tooManyMails(
+  tx: Sql,
+  { signUp }: Settings,
+  live: readonly SignInRow[],
+  wait: number,
+): Promise<ApiError> {
+  const waiting = await tx.manager.findBy(MailOutbox, { id: In(live.map(({ id }) => id)) });
+  const isStuck = waiting.length === live.length && waiting.some(({ attempts }) => attempts > 1);
+  // Where sign-up is closed only some addresses get mail, and this would tell which.
+  if (isStuck && signUp === 'open') {
+    const message = 'The server cannot send mail at the moment. It keeps trying to send yours.';
+    return new ApiError('mail_delayed', message, 'email');
+  }
+  const cause = 'Several mails were asked for this address. If one has come, its link still works.';
+  return new RateLimited(cause, wait, 'email');
+}
+
+/**
+ * An address that may not sign up gets no mail, but is counted like any other. So nothing in this
+ * reply, or in those to its codes, can tell whether it has an account.
+ */
 export async function sendSignInMail(
-  { db, mailer, publicUrl, signInCodeKey }: Context,
-  { email, opens = 'app', language }: RouteInput<'POST /api/sign-in'>['body'],
+  { db, mailer, publicUrl, settings, signInCodeKey }: Context,
+  { email, opens = 'app', language, target }: RouteInput<'POST /api/sign-in'>['body'],
   now: number,
 ): Promise<void> {
   const words = await wordsIn(language);
@@ -48,16 +73,16 @@ export async function sendSignInMail(
   const code = newCode();
   const linkToken = newToken();
   // A fragment is never sent to a server, so the token stays out of logs and referrers.
-  const link = `${publicUrl}${LINK_PATHS[opens]}#token=${linkToken}`;
+  const fragment = new URLSearchParams({ token: linkToken, ...(target && { to: target }) });
+  const link = `${publicUrl}${LINK_PATHS[opens]}#${fragment.toString()}`;
+  const invitation = invitationTokenIn(target ?? '');
+  const invitationHash = invitation ? hashToken(invitation) : null;
 
   await db.transaction(async (tx) => {
-    const wait = waitBeforeNextMail(await lockMails(tx, email, now), now);
-    if (wait > 0) {
-      throw new RateLimited(
-        'This address was sent several mails, and a recent link still works.',
-        wait,
-      );
-    }
+    const mails = await lockMails(tx, email, now);
+    const wait = waitBeforeNextMail(mails, now);
+    const live = mails.filter((mail) => isLive(mail, now));
+    if (wait > 0) throw await tooManyMails(tx, settings, live, wait);
     await tx.manager.insert(SignIns, {
       id,
       email,
@@ -66,8 +91,11 @@ export async function sendSignInMail(
       tries: 0,
       wrongCodes: 0,
       used: false,
+      invitationHash,
       createdAt: new Date(now),
     });
-    await mailer.send(tx, signInMail(id, email, code, link, words));
+    if (await maySignIn(tx, settings, { email, invitationHash }, now)) {
+      await mailer.send(tx, signInMail(id, email, code, link, words));
+    }
   });
 }

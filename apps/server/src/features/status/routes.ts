@@ -20,7 +20,11 @@ export function statusRoutes(
     },
 
     async 'GET /config'() {
-      return { flags: settings.flags, vapidPublicKey };
+      return {
+        flags: settings.flags,
+        vapidPublicKey,
+        ...(settings.signUp !== 'open' && { signUpClosed: true }),
+      };
     },
   };
 }

@@ -9,6 +9,8 @@ export interface Invitation {
   role: GuestRole;
   /** The row stays until it expires, so that its guest can repeat a request whose reply was lost. */
   spent: boolean;
+  /** Someone has made an account with it while sign-up was closed. It does that only once. */
+  hasAdmitted?: boolean;
   expiresAt: Date;
 }
 
@@ -20,6 +22,7 @@ export const Invitations = new EntitySchema<Invitation>({
     tokenHash: { name: 'token_hash', type: 'text' },
     role: { type: 'text' },
     spent: { type: 'boolean' },
+    hasAdmitted: { name: 'has_admitted', type: 'boolean', default: false },
     expiresAt: { name: 'expires_at', type: 'timestamptz' },
   },
   uniques: [{ name: 'invitations_token', columns: ['tokenHash'] }],

@@ -1,4 +1,4 @@
-export { Invitations } from './entities.ts';
+export { Invitations, type Invitation } from './entities.ts';
 export { endVisit, partWithEveryone, type Guest } from './guests.ts';
 export { purgeInvitations } from './invitations.ts';
 export { togetherRoutes } from './routes.ts';
