@@ -2,8 +2,11 @@ import { createClient } from '@tidy/api';
 import { itemsOf } from '@tidy/domain';
 import { signIn, untilInstalled } from '../scripts/harness/browser.ts';
 import { createMember, newAddress } from '../scripts/harness/member.ts';
-import { expect, test } from './testing/fixtures.ts';
+import { expect, serverWith, test } from './testing/fixtures.ts';
 import { button, field, heading, openTab, signInWithCode, text } from './testing/screens.ts';
+
+const storedIn = async (page) =>
+  JSON.stringify(await page.context().storageState({ indexedDB: true }));
 
 test('without a connection, signing in says to try again shortly and keeps the address', async ({
   page,
@@ -77,9 +80,48 @@ test('signing out warns of unsynced work, then leaves nothing for the next perso
   await expect(field(phone, 'E-mail address')).toBeVisible();
 
   await phone.context().setOffline(false);
-  const stored = async () =>
-    JSON.stringify(await phone.context().storageState({ indexedDB: true }));
-  await expect.poll(stored).not.toContain(member.journeyId);
+  await expect.poll(() => storedIn(phone)).not.toContain(member.journeyId);
   await signIn(phone, server, (await createMember(server, { displayName: 'Bo' })).email);
   await expect(button(phone, 'Clothing, 0% done')).toBeVisible();
+});
+
+test('a device that was signed out from elsewhere learns of the deletion, and wipes', async ({
+  phone,
+  member,
+}) => {
+  await member.api('DELETE /api/sessions/others');
+  await phone.reload();
+  await expect(button(phone, 'Remove from this device')).toBeVisible();
+  await member.api('DELETE /api/me');
+  await phone.reload();
+  await expect(text(phone, 'Your account is deleted')).toBeVisible();
+  await expect.poll(() => storedIn(phone)).not.toContain(member.id);
+});
+
+test.describe('on a server that is by invitation', () => {
+  const host = 'host@example.com';
+  test.use({ server: serverWith({ SIGN_UP: 'invitation', EDITOR_EMAILS: host }) });
+
+  test('an invitation admits its guest, who opens the mail in another browser', async ({
+    page,
+    browser,
+    server,
+  }) => {
+    const { api, journeyId } = await createMember(server, { email: host });
+    const { url } = await api('POST /api/journeys/:id/invitations', {
+      params: { id: journeyId },
+      body: { role: 'helper' },
+    });
+    await page.goto(url);
+    await button(page, 'Sign in to join').click();
+    await field(page, 'E-mail address').pressSequentially('max@müller.example');
+    await button(page, 'Send me a code').click();
+    await expect(text(page, 'This server is by invitation')).toBeVisible();
+
+    await using mailApp = await browser.newContext();
+    const other = await mailApp.newPage();
+    await other.goto((await server.readMail('max@xn--mller-kva.example')).link);
+    await button(other, 'Sign in').click();
+    await expect(button(other, 'Join this journey')).toBeVisible();
+  });
 });

@@ -11,7 +11,6 @@ import { devicePhotos } from './photos/device-photos';
 import { isUnsent, openPhotoQueue } from './photos/queue';
 import { readHeldJourney } from './read-held-journey';
 import { hasSitting } from './sitting';
-import { countUnsavedTexts } from './unsaved-text';
 
 /** All that exists only on this device, and so all that a wipe would lose. */
 export interface UnsentWork {
@@ -27,6 +26,10 @@ export interface UnsentWork {
 interface HeldJourney extends Pick<Snapshot, 'waiting' | 'setbacks'> {
   readonly storage: JourneyStorage;
 }
+
+/** These keys exist only while a field's text is not in the replica. */
+const countUnsavedTexts = (store: JourneyStorage['store']): number =>
+  store.keys().filter((key) => /^draft\.(notes|home)\./.test(key)).length;
 
 /** With `userId`, it also counts that user's drafts that belong to no journey. */
 function count(journeys: readonly HeldJourney[], userId?: string): UnsentWork {

@@ -10,7 +10,7 @@ import { storedJson } from '../stored-json';
 import { checkAccounts } from './check-accounts';
 import { publicApi } from './clients';
 import { chooseFirstShown } from './first-shown';
-import { currentSession, rememberedUsers, saveSession } from './session-state';
+import { currentSession, rememberedUsers, saveSession, type Session } from './session-state';
 import { abandonSession, endAbandonedSessions } from './sign-out';
 import { forgetReports } from './user';
 import { finishWipes, wipeAccount } from './wipe-account';

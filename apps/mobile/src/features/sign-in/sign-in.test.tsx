@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
 import { http, HttpResponse } from 'msw';
-import { linkRoute } from '@/features/shell';
 import { serverUrl } from '@/platform/server-url';
 import {
   addInvitation,
@@ -160,7 +159,7 @@ describe('by link', () => {
     preferences.clear();
 
     const fragment = new URLSearchParams({ token: linkToken, to: target }).toString();
-    await renderApp(linkRoute(`https://tidy.test/sign-in/link#${fragment}`));
+    await renderApp(`/sign-in/link#${fragment}`);
     await press('Sign in');
     expect(await screen.findByRole('button', { name: 'Join this journey' })).toBeOnTheScreen();
   });

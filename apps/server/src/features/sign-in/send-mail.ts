@@ -3,6 +3,7 @@ import { ApiError, type RouteInput } from '@tidy/api';
 import { invitationTokenIn, SIGN_IN_MINUTES } from '@tidy/domain';
 import { In } from 'typeorm';
 import type { Context } from '../../context.ts';
+import type { Sql } from '../../db/database.ts';
 import { RateLimited } from '../../http/rate-limit.ts';
 import { wordsIn, type Words } from '../../languages/index.ts';
 import { hashToken, newToken } from '../../secrets.ts';
