@@ -24,6 +24,11 @@ async function pasteAList(ada) {
   await fill('Paste from your notes', 'Oilskins');
 }
 
+async function beginAPost(ada) {
+  await renderApp('/posts/new', { as: ada });
+  await fill('A few words', 'Two bags');
+}
+
 async function beginASitting(ada) {
   await openItem(ada);
   await press('Start tidying');
@@ -33,7 +38,8 @@ async function beginASitting(ada) {
 test.each([
   ['an unanswered conflict', '1 unsaved text', loseAConflict],
   ['an overlong note', '1 unsaved text', typeTooMuch],
-  ['a draft', '1 draft', pasteAList],
+  ['a post', '1 draft', beginAPost],
+  ['a pasted list', '1 draft', pasteAList],
   ['a sitting', '1 sitting under way', beginASitting],
 ])('%s is counted, and both ways of signing out warn of it', async (_, words, work) => {
   await work(addMember());
