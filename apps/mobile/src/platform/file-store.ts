@@ -7,6 +7,8 @@ export interface FileStore {
   read(name: string): Promise<Bytes | null>;
   /** What an image's source takes, or null when there is no such file. */
   uri(name: string): Promise<string | null>;
+  /** The URI if it is at hand, so that a photo that was shown lately is there in the first frame. */
+  knownUri(name: string): string | undefined;
   remove(name: string): Promise<void>;
   names(): Promise<string[]>;
 }

@@ -8,6 +8,8 @@ const folderOf = (userId: string, shelf: Shelf): Directory =>
 export function openPhotoFiles(userId: string, shelf: Shelf = 'own'): FileStore {
   const folder = folderOf(userId, shelf);
   const file = (name: string): File => new File(folder, name);
+  const knownUri = (name: string): string | undefined =>
+    file(name).exists ? file(name).uri : undefined;
   // Made only here, so that a write that comes after a wipe cannot bring the folder back.
   try {
     if (!isWiped(userId)) folder.create({ intermediates: true, idempotent: true });
@@ -23,7 +25,8 @@ export function openPhotoFiles(userId: string, shelf: Shelf = 'own'): FileStore 
       await partial.move(file(name), { overwrite: true });
     },
     read: async (name) => (file(name).exists ? file(name).bytes() : null),
-    uri: async (name) => (file(name).exists ? file(name).uri : null),
+    uri: async (name) => knownUri(name) ?? null,
+    knownUri,
     remove: async (name) => file(name).delete(),
     names: async () => folder.list().map(({ name }) => name),
   });

@@ -1,4 +1,5 @@
 import { deleteDB, openDB, type DBSchema, type IDBPDatabase } from 'idb';
+import { LRUCache } from 'lru-cache';
 import { shelfName, SHELVES, type Bytes, type FileStore, type Shelf } from './file-store';
 import { unlessWiped } from './wiped-accounts';
 
@@ -9,8 +10,14 @@ interface Schema extends DBSchema {
 
 const databaseName = (userId: string, shelf: Shelf): string => `photos.${shelfName(userId, shelf)}`;
 
+/** A blob URL keeps its bytes in memory until it is revoked. What is drawn already stays drawn. */
+export const MAX_BLOB_BYTES = 40_000_000;
+
 export function openPhotoFiles(userId: string, shelf: Shelf = 'own'): FileStore {
-  const uris = new Map<string, string>();
+  const uris = new LRUCache<string, string>({
+    maxSize: MAX_BLOB_BYTES,
+    dispose: (uri) => URL.revokeObjectURL(uri),
+  });
   let database: Promise<IDBPDatabase<Schema>> | undefined;
 
   const connect = (): Promise<IDBPDatabase<Schema>> =>
@@ -18,7 +25,7 @@ export function openPhotoFiles(userId: string, shelf: Shelf = 'own'): FileStore 
       upgrade: (db) => db.createObjectStore('files'),
       // The account is being erased. Staying closed keeps a late download from bringing it back.
       blocking() {
-        uris.forEach((uri) => URL.revokeObjectURL(uri));
+        uris.clear();
         void database?.then((db) => db.close());
       },
       terminated: () => (database = undefined),
@@ -28,8 +35,9 @@ export function openPhotoFiles(userId: string, shelf: Shelf = 'own'): FileStore 
     (await (await connect()).get('files', name)) ?? null;
 
   function giveUri(name: string, bytes: Bytes): void {
-    if (!uris.has(name))
-      uris.set(name, URL.createObjectURL(new Blob([bytes], { type: 'image/jpeg' })));
+    if (uris.has(name)) return;
+    const uri = URL.createObjectURL(new Blob([bytes], { type: 'image/jpeg' }));
+    uris.set(name, uri, { size: Math.max(1, bytes.length) });
   }
 
   return unlessWiped(userId, {
@@ -47,9 +55,9 @@ export function openPhotoFiles(userId: string, shelf: Shelf = 'own'): FileStore 
       if (bytes) giveUri(name, bytes);
       return uris.get(name) ?? null;
     },
+    knownUri: (name) => uris.get(name),
     async remove(name) {
       await (await connect()).delete('files', name);
-      URL.revokeObjectURL(uris.get(name) ?? '');
       uris.delete(name);
     },
     names: async () => (await connect()).getAllKeys('files'),

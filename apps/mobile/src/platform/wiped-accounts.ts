@@ -25,6 +25,7 @@ export function unlessWiped(userId: string, files: FileStore): FileStore {
     },
     read: async (name) => (isWiped(userId) ? null : files.read(name)),
     uri: async (name) => (isWiped(userId) ? null : files.uri(name)),
+    knownUri: (name) => (isWiped(userId) ? undefined : files.knownUri(name)),
     remove: async (name) => (isWiped(userId) ? undefined : files.remove(name)),
     names: async () => (isWiped(userId) ? [] : files.names()),
   };

@@ -26,14 +26,12 @@ export async function readImage(
 
 /** The photos that this device has seen, kept by id. */
 export interface Album {
-  /** The URI if it was found before, so that a photo shown once is there in the first frame. */
   readonly known: (id: string, variant: PhotoVariant) => string | undefined;
   /** Fetches the file when the device lacks it, and rejects when that fails. */
   readonly find: (id: string, variant: PhotoVariant) => Promise<string>;
 }
 
 export function openAlbum(api: Api, files: FileStore): Album {
-  const found = new Map<string, string>();
   const searches = new Map<string, Promise<string>>();
 
   async function search(id: string, variant: PhotoVariant): Promise<string> {
@@ -46,12 +44,11 @@ export function openAlbum(api: Api, files: FileStore): Album {
       uri = await kept.catch(() => null);
       if (uri === null) return dataUri(jpeg);
     }
-    found.set(name, uri);
     return uri;
   }
 
   return {
-    known: (id, variant) => found.get(fileName(id, variant)),
+    known: (id, variant) => files.knownUri(fileName(id, variant)),
     find(id, variant) {
       const name = fileName(id, variant);
       const running =

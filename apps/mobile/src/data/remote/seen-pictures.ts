@@ -20,7 +20,6 @@ export function openSeenPictures(
   fetchImage: (url: string) => Promise<Bytes>,
 ): SeenPictures {
   const sizes = new Map(ledger.read());
-  const found = new Map<string, string>();
   const searches = new Map<string, Promise<string>>();
 
   function markSeen(name: string, bytes = sizes.get(name) ?? 0): void {
@@ -36,7 +35,6 @@ export function openSeenPictures(
       if (sizes.size <= MAX_PICTURES && total <= MAX_BYTES) break;
       total -= bytes;
       sizes.delete(oldest);
-      found.delete(oldest);
       files.remove(oldest).catch(console.warn);
     }
     ledger.write([...sizes]);
@@ -51,12 +49,11 @@ export function openSeenPictures(
       if (uri === null) return dataUri(jpeg);
     }
     markSeen(name);
-    found.set(name, uri);
     return uri;
   }
 
   return {
-    known: (name) => found.get(name),
+    known: (name) => files.knownUri(name),
     find(name, url) {
       const running = searches.get(name) ?? search(name, url).finally(() => searches.delete(name));
       searches.set(name, running);

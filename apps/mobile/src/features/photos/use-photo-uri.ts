@@ -14,7 +14,7 @@ export function usePhotoUri(id: string, variant: PhotoVariant): PhotoUri {
   const key = `${id} ${variant}`;
   const [outcome, setOutcome] = useState<{ key: string; uri?: string }>();
   const settled = outcome?.key === key ? outcome : undefined;
-  const uri = settled?.uri ?? album.known(id, variant);
+  const uri = album.known(id, variant) ?? settled?.uri;
   const missing = uri === undefined;
 
   useEffect(() => {
