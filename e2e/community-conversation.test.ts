@@ -35,6 +35,22 @@ test('a long conversation is read to its end, and a new comment comes last', asy
   await expect(card(phone, 'Remark 45.')).toBeInViewport();
 });
 
+test("a comment's notification opens that comment, deep in a long conversation", async ({
+  server,
+  member,
+  phone,
+}) => {
+  const post = await writePost(member, 'Where do cables go?');
+  await writeComments(await createMember(server, { displayName: 'Mina' }), post, 25);
+  await writeComments(await createMember(server, { displayName: 'Jo' }), post, 22, 26);
+  await phone.goto('/notifications');
+  for (const number of [47, 44]) {
+    await button(phone, new RegExp(`Remark ${number}`)).click();
+    await expect(card(phone, `Remark ${number}.`)).toBeInViewport({ ratio: 1 });
+    await button(phone, 'Back').click();
+  }
+});
+
 test("an author deletes another member's comment, and the counts follow", async ({
   server,
   member,

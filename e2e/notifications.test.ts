@@ -35,7 +35,7 @@ for (const { name, ...look } of LOOKS) {
     await heading(page, 'New to read').waitFor();
     await expectAccessible(page, 'the Dashboard’s cards');
     await button(page, /^Ben commented on your post/).click();
-    await expect(page).toHaveURL(`/posts/${params.id}`);
+    await expect(page).toHaveURL(new RegExp(`/posts/${params.id}\\?comment=`));
     await button(page, 'Back').click();
 
     await button(page, 'Notifications, 3 unread').click();

@@ -82,7 +82,7 @@ test('a push is shown once and refreshes the bell, and its tap opens the post as
   await expect.poll(() => shownPushes(page)).toEqual([{ title, body }]);
 
   await tapShownPush(page);
-  await expect(page).toHaveURL(`/posts/${postId}`);
+  await expect(page).toHaveURL(new RegExp(`/posts/${postId}\\?comment=`));
   await expect(text(page, 'Socks are paired')).toBeVisible();
   await button(page, 'Back').click();
   await expect(button(page, 'Notifications')).toBeVisible();

@@ -27,7 +27,10 @@ async function show({ title = 'Home Tidying Organizer', body, data }) {
 
 async function follow(data) {
   const parts = [data?.kind, data?.notificationId, data?.refId].filter(Boolean);
-  const query = data?.journeyId ? `?journey=${encodeURIComponent(data.journeyId)}` : '';
+  const details = Object.entries({ journey: data?.journeyId, comment: data?.commentId }).filter(
+    ([, id]) => id,
+  );
+  const query = details.length > 0 ? `?${new URLSearchParams(details).toString()}` : '';
   const path = parts.length > 0 ? `/push/${parts.map(encodeURIComponent).join('/')}${query}` : '/';
   const [app] = await appWindows();
   if (!app) return self.clients.openWindow(path);

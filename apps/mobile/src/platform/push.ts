@@ -65,8 +65,10 @@ export function onPushTapped(listener: (path: string) => void): () => void {
     const parts = [data?.kind, data?.notificationId, data?.refId].filter(
       (part) => typeof part === 'string',
     );
-    const query =
-      typeof data?.journeyId === 'string' ? `?journey=${encodeURIComponent(data.journeyId)}` : '';
+    const details = Object.entries({ journey: data?.journeyId, comment: data?.commentId }).flatMap(
+      ([name, id]) => (typeof id === 'string' ? `${name}=${encodeURIComponent(id)}` : []),
+    );
+    const query = details.length > 0 ? `?${details.join('&')}` : '';
     if (parts.length > 0) listener(`/push/${parts.map(encodeURIComponent).join('/')}${query}`);
   }
   follow(Notifications.getLastNotificationResponse());

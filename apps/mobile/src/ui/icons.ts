@@ -53,6 +53,7 @@ import Split from 'lucide-react-native/icons/split';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Settings from 'lucide-react-native/icons/settings';
 import Share from 'lucide-react-native/icons/share';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Shirt from 'lucide-react-native/icons/shirt';
 import Trash from 'lucide-react-native/icons/trash';
 import Flag from 'lucide-react-native/icons/flag';
@@ -120,6 +121,7 @@ export const icons = {
   'search-x': SearchX,
   settings: Settings,
   share: Share,
+  'shield-check': ShieldCheck,
   shirt: Shirt,
   trash: Trash,
   flag: Flag,

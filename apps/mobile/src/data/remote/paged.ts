@@ -1,4 +1,4 @@
-import { useInfiniteQuery, type InfiniteData } from '@tanstack/react-query';
+import { infiniteQueryOptions, useInfiniteQuery, type InfiniteData } from '@tanstack/react-query';
 import type { RouteName, RouteReply, RouteRequest } from '@tidy/api';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useMemo } from 'react';
@@ -30,7 +30,7 @@ export interface Paged<Item> {
   readonly loadRest: () => Promise<void>;
   /** Brings back the pages that were let go on the way down. */
   readonly loadEarlier: () => void;
-  /** Starts again from the top. */
+  /** Starts again from the top. Until the server has answered, all that was loaded stays. */
   readonly refresh: () => Promise<void>;
   /** Shows something that the user just made, after what has been loaded. */
   append(item: Item): void;
@@ -50,18 +50,21 @@ export function usePaged(name: PagedName, request: { query: object }): Paged<{ i
   const { api, queries } = useRemoteClient();
   const queryKey = [name, request];
   const top: Trail = [];
-  const list = useInfiniteQuery(
-    {
-      queryKey,
-      queryFn: ({ pageParam }): Promise<Page> =>
-        api(name, { ...request, query: { ...request.query, cursor: pageParam.at(-1) } }),
-      initialPageParam: top,
-      getNextPageParam: ({ nextCursor }, _, trail) => (nextCursor ? [...trail, nextCursor] : null),
-      getPreviousPageParam: (_page, _, trail) => (trail.length > 0 ? trail.slice(0, -1) : null),
-      enabled: useIsFocused(),
-    },
-    queries,
-  );
+  const options = infiniteQueryOptions<
+    Page,
+    Error,
+    InfiniteData<Page, Trail>,
+    typeof queryKey,
+    Trail
+  >({
+    queryKey,
+    queryFn: ({ pageParam }) =>
+      api(name, { ...request, query: { ...request.query, cursor: pageParam.at(-1) } }),
+    initialPageParam: top,
+    getNextPageParam: ({ nextCursor }, _, trail) => (nextCursor ? [...trail, nextCursor] : null),
+    getPreviousPageParam: (_page, _, trail) => (trail.length > 0 ? trail.slice(0, -1) : null),
+  });
+  const list = useInfiniteQuery({ ...options, enabled: useIsFocused() }, queries);
   const pages = list.data?.pages;
   const items = useMemo(() => pages && onceEach(pages.flatMap((page) => page.items)), [pages]);
 
@@ -97,8 +100,21 @@ export function usePaged(name: PagedName, request: { query: object }): Paged<{ i
     loadEarlier: () =>
       void (list.hasPreviousPage && list.fetchPreviousPage({ cancelRefetch: false })),
     async refresh() {
-      change((data) => ({ pages: data.pages.slice(0, 1), pageParams: [top] }));
-      await list.refetch();
+      await queries.cancelQueries({ queryKey, exact: true });
+      // A fetch begins at the first page's trail, which is not the top's once pages were let go.
+      const query = queries
+        .getQueryCache()
+        .find<Page, Error, InfiniteData<Page, Trail>>({ queryKey });
+      const [first = top, ...later] = query?.state.data?.pageParams ?? [];
+      function beginAt(trail: Trail): void {
+        const data = query?.state.data;
+        // Unlike `change`, this leaves the list's error and its age as they are.
+        if (data) query.setState({ data: { ...data, pageParams: [trail, ...later] } });
+      }
+      beginAt(top);
+      await queries
+        .infiniteQuery({ ...options, pages: 1, staleTime: 0 })
+        .catch(() => beginAt(first));
     },
     append: (item) =>
       change((data) => ({

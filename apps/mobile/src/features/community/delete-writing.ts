@@ -1,5 +1,6 @@
 import { hasErrorCode } from '@tidy/api';
 import type { RemoteClient } from '@/data/remote';
+import { NOTIFICATION_REPLIES } from './stale-replies';
 
 /** Deletes it on the server and on every screen. One that is gone already counts as deleted. */
 export async function deleteWriting(
@@ -13,5 +14,5 @@ export async function deleteWriting(
     if (!hasErrorCode(error, 'not_found')) throw error;
   }
   forget(id);
-  void refresh('GET /api/posts/:id', 'GET /api/users/:id');
+  void refresh('GET /api/posts/:id', 'GET /api/users/:id', ...NOTIFICATION_REPLIES);
 }

@@ -7,6 +7,7 @@ import { useUser } from '@/data/session';
 import { Button, Card, showToast, space } from '@/ui';
 import { communityFailure } from './community-failure';
 import { MemberLink } from './member';
+import { FOLLOW_REPLIES } from './stale-replies';
 
 /** Nothing for the user themself. */
 export function FollowButton({ person }: { person: Person }): ReactElement | null {
@@ -17,8 +18,7 @@ export function FollowButton({ person }: { person: Person }): ReactElement | nul
     path: '/api/users/:id/follow',
     id: person.id,
     on: person.following,
-    onSaved: () =>
-      void refresh('GET /api/feed', 'GET /api/users/:id', 'GET /api/users/:id/followers'),
+    onSaved: () => void refresh(...FOLLOW_REPLIES),
     onError: (error) => showToast(communityFailure(error)),
   });
   if (useUser().id === person.id) return null;

@@ -1,6 +1,7 @@
 export { communityFailure } from './community-failure';
 export { openPost, openProfile } from './community-links';
 export { deleteWriting } from './delete-writing';
+export { EditorMark } from './editor-mark';
 export { FollowButton, PersonRow } from './follow';
 export { MemberAvatar, MemberLink } from './member';
 export { PagedList } from './paged-list';
@@ -8,4 +9,5 @@ export { RefreshButton } from './refresh-button';
 export { OfflineNotice, Skeleton, Unloaded } from './remote-states';
 export { ReportSheet } from './report-sheet';
 export { ServerPicture } from './server-picture';
+export { NOTIFICATION_REPLIES, NOTIFIED_REPLIES } from './stale-replies';
 export { useTimeAgo } from './time-ago';

@@ -1,9 +1,11 @@
+import { useLingui } from '@lingui/react/macro';
 import type { Member } from '@tidy/api';
 import type { ReactElement, ReactNode } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { usePictureUri } from '@/data/remote';
 import { Avatar, radius, size as sizes, space, Text, Touchable, useHasLargeText } from '@/ui';
 import { openProfile } from './community-links';
+import { EditorMark } from './editor-mark';
 
 interface MemberAvatarProps {
   member: Omit<Member, 'id'>;
@@ -34,14 +36,24 @@ interface MemberLinkProps {
 
 /** A member's avatar and name, which open their profile. Takes the free width of a row. */
 export function MemberLink({ member, detail }: MemberLinkProps): ReactElement {
+  const { t } = useLingui();
   const large = useHasLargeText();
   return (
-    <Touchable role="link" onPress={() => openProfile(member.id)} style={styles.link}>
+    <Touchable
+      role="link"
+      // A phone's screen reader runs the mark into the name, but speaks a hint apart from it.
+      accessibilityHint={member.editor ? t`Editor` : undefined}
+      onPress={() => openProfile(member.id)}
+      style={styles.link}
+    >
       <MemberAvatar member={member} />
       <View style={styles.words}>
-        <Text variant="strong" numberOfLines={large ? 3 : 2}>
-          {member.displayName}
-        </Text>
+        <View style={styles.name}>
+          <Text variant="strong" numberOfLines={large ? 3 : 2}>
+            {member.displayName}
+          </Text>
+          {member.editor && <EditorMark />}
+        </View>
         {Boolean(detail) && (
           <Text variant="small" color="soft" numberOfLines={large ? 4 : 2}>
             {detail}
@@ -62,4 +74,5 @@ const styles = StyleSheet.create({
     minHeight: sizes.touch,
   },
   words: { flex: 1 },
+  name: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
 });

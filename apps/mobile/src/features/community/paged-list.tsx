@@ -27,6 +27,8 @@ interface PagedListProps<Item> {
   footer?: ReactNode;
   /** When the header shows server data too. */
   onRefresh?: () => Promise<unknown>;
+  /** Called once the first rows are laid out. Until then the list cannot scroll to one. */
+  onDrawn?: () => void;
   ref?: RefObject<FlashListRef<Item> | null>;
 }
 
@@ -55,6 +57,7 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
     <FlashList
       ref={view}
       onScroll={({ nativeEvent }) => void (atTop.current = nativeEvent.contentOffset.y < size.row)}
+      onLoad={props.onDrawn}
       data={items}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <Column style={styles.row}>{renderItem(item)}</Column>}

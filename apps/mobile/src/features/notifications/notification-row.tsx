@@ -2,10 +2,11 @@ import { useLingui } from '@lingui/react/macro';
 import type { Notification } from '@tidy/api';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { MemberAvatar, openProfile, useTimeAgo } from '@/features/community';
+import { EditorMark, MemberAvatar, openProfile, useTimeAgo } from '@/features/community';
 import { categoryLooks } from '@/features/journey';
 import {
   Icon,
+  Inline,
   radius,
   size,
   space,
@@ -66,7 +67,10 @@ export function NotificationRow({ notification, brief }: NotificationRowProps): 
               {quoted}
             </Text>
           )}
-          {!inOneLine && when}
+          <Inline gap="sm">
+            {actor?.editor && <EditorMark />}
+            {!inOneLine && when}
+          </Inline>
         </View>
         {inOneLine && when}
         {!read && <View role="img" aria-label={t`Unread`} style={styles.dot} />}

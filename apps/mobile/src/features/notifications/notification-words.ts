@@ -45,9 +45,6 @@ export function notificationText(notification: Notification): string {
             other: '# items slipped past their date',
           });
     }
-    // A newer server has kinds that this app has never heard of.
-    default:
-      return t`Something new. Update the app to see it.`;
   }
 }
 

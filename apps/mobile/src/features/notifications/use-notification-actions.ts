@@ -1,6 +1,7 @@
 import { targetOf, type Notification } from '@tidy/api';
 import { router } from 'expo-router';
 import { useRemoteClient } from '@/data/remote';
+import { NOTIFICATION_REPLIES, NOTIFIED_REPLIES } from '@/features/community';
 import { openTab } from '@/features/journey';
 import { notificationRoute } from './notification-route';
 import { useOpenInJourney } from './use-open-in-journey';
@@ -17,8 +18,6 @@ export function useNotificationActions(): NotificationActions {
   const openInJourney = useOpenInJourney();
   const recount = (): Promise<void> =>
     refresh('GET /api/notifications/unread', 'GET /api/notifications/highlights');
-  const reload = (): Promise<void> =>
-    refresh('GET /api/notifications', 'GET /api/notifications/interactions');
 
   return {
     open(notification) {
@@ -30,6 +29,7 @@ export function useNotificationActions(): NotificationActions {
           patch(id, { read: false }),
         );
       }
+      void refresh(...NOTIFIED_REPLIES);
       const target = targetOf(notification);
       const route = notificationRoute(target);
       openInJourney(target.journeyId, () =>
@@ -38,7 +38,7 @@ export function useNotificationActions(): NotificationActions {
     },
     async readAll() {
       await api('PUT /api/notifications/read');
-      await Promise.all([recount(), reload()]);
+      await refresh(...NOTIFICATION_REPLIES);
     },
   };
 }

@@ -13,13 +13,14 @@ interface PostCardProps {
   post: Post;
   /** On its own screen, where the text is never cut short and leads nowhere. */
   whole?: boolean;
+  onDeleted?: () => void;
 }
 
 const LINES_IN_A_LIST = 8;
 /** A longer question would be a wall of heading. */
 const SHORT_QUESTION = 140;
 
-export const PostCard = memo(function PostCard({ post, whole = false }: PostCardProps) {
+export const PostCard = memo(function PostCard({ post, whole = false, onDeleted }: PostCardProps) {
   const { t } = useLingui();
   const open = useOpenPost(post);
   const { type, text, categoryKind, photos } = post;
@@ -36,7 +37,7 @@ export const PostCard = memo(function PostCard({ post, whole = false }: PostCard
     </>
   );
   return (
-    <WritingCard writing={post} detail={detail}>
+    <WritingCard writing={post} detail={detail} onDeleted={onDeleted}>
       <Stack gap="sm" style={styles.body}>
         {text !== '' && whole && (
           <Text selectable variant={variant}>

@@ -2,32 +2,28 @@ import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { FlashListRef } from '@shopify/flash-list';
 import { hasErrorCode, type Comment } from '@tidy/api';
-import { useLocalSearchParams } from 'expo-router';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { usePaged, useRemote, useRemoteClient } from '@/data/remote';
 import { useUser } from '@/data/session';
-import { PagedList, RefreshButton, Unloaded } from '@/features/community';
+import { PagedList, RefreshButton, Skeleton, Unloaded } from '@/features/community';
 import { openTab } from '@/features/journey';
-import { Button, goBack, Screen, SectionTitle, space, Text, TopBar } from '@/ui';
+import { Button, goBack, Notice, Screen, SectionTitle, space, Text, TopBar } from '@/ui';
 import { CommentForm } from './comment-form';
 import { PostCard } from './post-card';
 import { SuspendedNotice } from './suspended-notice';
+import { useLinkedComment } from './use-linked-comment';
 import { WritingCard } from './writing-card';
 
 const leave = (): void => goBack('/community');
 
-const renderComment = (comment: Comment): ReactElement => (
-  <WritingCard writing={comment}>
-    <Text selectable style={styles.comment}>
-      {comment.text}
-    </Text>
-  </WritingCard>
-);
+/** Whoever has just deleted the linked comment need not be told that it is gone. */
+const unlink = (): void => router.setParams({ comment: undefined });
 
 export function PostScreen(): ReactElement {
   const { t } = useLingui();
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id, comment: linkedId } = useLocalSearchParams<{ id: string; comment?: string }>();
   const { suspended } = useUser();
   const { patch } = useRemoteClient();
   const {
@@ -38,6 +34,8 @@ export function PostScreen(): ReactElement {
   } = useRemote('GET /api/posts/:id', { params: { id } });
   const comments = usePaged('GET /api/posts/:id/comments', { params: { id }, query: {} });
   const list = useRef<FlashListRef<Comment>>(null);
+  const [drawn, setDrawn] = useState(false);
+  const linkedIsGone = useLinkedComment(linkedId, comments, list, drawn);
   const refresh = (): Promise<unknown> => Promise.all([refetch(), comments.refresh()]);
 
   // The lists behind this screen have the same post, with the counts of an earlier moment.
@@ -81,12 +79,20 @@ export function PostScreen(): ReactElement {
       <PagedList
         ref={list}
         list={comments}
-        renderItem={renderComment}
+        renderItem={(comment) => (
+          <WritingCard writing={comment} highlighted={comment.id === linkedId} onDeleted={unlink}>
+            <Text selectable style={styles.comment}>
+              {comment.text}
+            </Text>
+          </WritingCard>
+        )}
+        onDrawn={() => setDrawn(true)}
         onRefresh={refresh}
         header={
           <>
             <SuspendedNotice />
-            <PostCard post={post} whole />
+            <PostCard post={post} whole onDeleted={leave} />
+            {linkedIsGone && <Notice title={t`That comment is no longer available`} />}
           </>
         }
         caption={
@@ -97,7 +103,11 @@ export function PostScreen(): ReactElement {
           )
         }
         empty={
-          <Text color="soft" centered>{t`No comments yet. A kind word goes a long way.`}</Text>
+          comments.fetching && (post.commentCount > 0 || linkedId) ? (
+            <Skeleton rows={1} />
+          ) : (
+            <Text color="soft" centered>{t`No comments yet. A kind word goes a long way.`}</Text>
+          )
         }
       />
     </Screen>

@@ -101,6 +101,6 @@ test('a held post says why, takes no comments and can be deleted', async () => {
   await press('Options for Mina’s post');
   await press('Delete');
   await press('Delete');
-  await screen.findByText('No longer available');
+  await screen.findByText('Post deleted');
   expect(backend.posts).toEqual([]);
 });

@@ -1,12 +1,33 @@
 import { useLingui } from '@lingui/react/macro';
-import { type ReactElement } from 'react';
-import { useUser } from '@/data/session';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, type ReactElement } from 'react';
+import { useRemoteClient } from '@/data/remote';
+import { currentSession, refreshUser, useUser } from '@/data/session';
 import { Notice } from '@/ui';
 
 /** Nothing for a member in good standing. */
 export function SuspendedNotice(): ReactElement | null {
+  return useUser().suspended ? <Suspension /> : null;
+}
+
+function askIfReinstated(): void {
+  const session = currentSession();
+  // Without an answer the notice stays, and the screen says why the server is out of reach.
+  if (session) refreshUser(session).catch(() => {});
+}
+
+function Suspension() {
   const { t } = useLingui();
-  if (!useUser().suspended) return null;
+  const { queries } = useRemoteClient();
+  // It is as current as its screen: asked again on coming into view, and with each refresh.
+  useFocusEffect(
+    useCallback(() => {
+      askIfReinstated();
+      return queries.getQueryCache().subscribe((event) => {
+        if (event.type === 'updated' && event.action.type === 'fetch') askIfReinstated();
+      });
+    }, [queries]),
+  );
   return (
     <Notice
       tone="late"

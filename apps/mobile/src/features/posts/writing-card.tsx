@@ -1,24 +1,29 @@
 import { useLingui } from '@lingui/react/macro';
 import type { Comment, Post } from '@tidy/api';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { MemberLink, useTimeAgo } from '@/features/community';
-import { Card, Notice, space } from '@/ui';
+import { Card, Notice, space, stroke, themedStyles } from '@/ui';
 import { WritingOptions } from './writing-options';
 
 interface WritingCardProps {
   writing: Post | Comment;
   /** Follows the time, beneath the author's name. */
   detail?: ReactNode;
+  /** Sets it off as the one that the user came for. */
+  highlighted?: boolean;
+  onDeleted?: () => void;
   children: ReactNode;
 }
 
 /** What a post and a comment share: who wrote it and when, its menu, and whether it is held. */
-export function WritingCard({ writing, detail, children }: WritingCardProps): ReactElement {
+export function WritingCard(props: WritingCardProps): ReactElement {
+  const { writing, detail, highlighted, onDeleted, children } = props;
+  const styles = useStyles();
   const { t } = useLingui();
   const time = useTimeAgo(writing.createdAt);
   return (
-    <Card role="article" style={styles.card}>
+    <Card role="article" style={[styles.card, highlighted && styles.highlighted]}>
       <View style={styles.top}>
         <MemberLink
           member={writing.author}
@@ -29,7 +34,7 @@ export function WritingCard({ writing, detail, children }: WritingCardProps): Re
             </>
           }
         />
-        <WritingOptions writing={writing} />
+        <WritingOptions writing={writing} onDeleted={onDeleted} />
       </View>
       {writing.held && (
         <Notice
@@ -43,7 +48,8 @@ export function WritingCard({ writing, detail, children }: WritingCardProps): Re
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   card: { gap: space.sm, paddingTop: space.md, paddingBottom: space.xs },
   top: { flexDirection: 'row', alignItems: 'center' },
-});
+  highlighted: { borderColor: colors.accent, borderWidth: stroke.focus },
+}));

@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import type { Comment, Post } from '@tidy/api';
+import { isolateName } from '@tidy/domain';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useOffline, useRemoteClient } from '@/data/remote';
@@ -12,15 +13,20 @@ import { ConfirmDialog, IconButton, Menu, showToast, space } from '@/ui';
 
 type Writing = Post | Comment;
 
+interface WritingOptionsProps {
+  writing: Writing;
+  onDeleted?: () => void;
+}
+
 /** The menu of a post or a comment. It holds on to its target, as a list may reuse the row. */
-export function WritingOptions({ writing }: { writing: Writing }): ReactElement | null {
+export function WritingOptions({ writing, onDeleted }: WritingOptionsProps): ReactElement | null {
   const { t } = useLingui();
   const userId = useUser().id;
   const offline = useOffline();
   const [open, setOpen] = useState<{ sheet: 'menu' | 'report' | 'delete'; target: Writing }>();
   const target = open?.target ?? writing;
   const isPost = !('postId' in target);
-  const name = target.author.displayName;
+  const name = isolateName(target.author.displayName);
   const title = isPost ? t`Options for ${name}’s post` : t`Options for ${name}’s comment`;
   const close = (): void => setOpen(undefined);
 
@@ -76,12 +82,19 @@ export function WritingOptions({ writing }: { writing: Writing }): ReactElement 
           onClose={close}
         />
       )}
-      {open?.sheet === 'delete' && <DeleteDialog target={target} onClose={close} />}
+      {open?.sheet === 'delete' && (
+        <DeleteDialog target={target} onClose={close} onDeleted={onDeleted} />
+      )}
     </View>
   );
 }
 
-function DeleteDialog({ target, onClose }: { target: Writing; onClose: () => void }) {
+interface DeleteDialogProps extends Pick<WritingOptionsProps, 'onDeleted'> {
+  target: Writing;
+  onClose: () => void;
+}
+
+function DeleteDialog({ target, onClose, onDeleted }: DeleteDialogProps) {
   const { t } = useLingui();
   const client = useRemoteClient();
   const request = useRequest(communityFailure);
@@ -90,6 +103,7 @@ function DeleteDialog({ target, onClose }: { target: Writing; onClose: () => voi
   async function remove(): Promise<void> {
     await deleteWriting(client, isPost ? 'post' : 'comment', target.id);
     onClose();
+    onDeleted?.();
     showToast(isPost ? t`Post deleted` : t`Comment deleted`);
   }
 

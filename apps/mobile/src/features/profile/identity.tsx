@@ -4,7 +4,7 @@ import type { Person, Profile } from '@tidy/api';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { MemberAvatar } from '@/features/community';
+import { EditorMark, MemberAvatar } from '@/features/community';
 import { formatCount, Inline, size, space, Stack, Text, Touchable, useHasLargeText } from '@/ui';
 
 interface IdentityProps {
@@ -14,6 +14,14 @@ interface IdentityProps {
   detail?: string;
   /** Undefined until the server has answered. */
   counts: Pick<Profile, 'postCount' | 'followerCount' | 'followingCount'> | undefined;
+}
+
+const BIO_LINES = 6;
+
+/** Without blank lines, and with its last lines run together, so it cannot push Follow away. */
+function compact(bio: string): string {
+  const lines = bio.trim().split(/\s*[\n\r\u2028\u2029]\s*/);
+  return [lines.slice(0, BIO_LINES).join('\n'), ...lines.slice(BIO_LINES)].join(' ');
 }
 
 export function Identity({ person, level, detail, counts }: IdentityProps): ReactElement {
@@ -29,10 +37,15 @@ export function Identity({ person, level, detail, counts }: IdentityProps): Reac
           <Text variant="section" level={level}>
             {displayName}
           </Text>
+          {person.editor && (
+            <Inline>
+              <EditorMark />
+            </Inline>
+          )}
           {detail !== undefined && <Text color="soft">{detail}</Text>}
         </Stack>
       </Inline>
-      {bio ? <Text style={styles.bio}>{bio}</Text> : null}
+      {bio ? <Text style={styles.bio}>{compact(bio)}</Text> : null}
       <Inline gap="lg">
         <View style={styles.count}>
           <Count

@@ -23,9 +23,13 @@ export function TappedPushScreen(): null {
   );
 
   useEffect(() => {
-    // If this fails the entry stays unread, which loses nothing.
-    if (id) api('PUT /api/notifications/:id/read', { params: { id } }).then(refreshBell, () => {});
-    follow(notificationRoute({ kind, refId, commentId: comment }));
+    const route = notificationRoute({ kind, refId, commentId: comment });
+    refreshBell();
+    // An entry is read once it is opened. If this fails it stays unread, which loses nothing.
+    if (id && route !== '/notifications') {
+      api('PUT /api/notifications/:id/read', { params: { id } }).then(refreshBell, () => {});
+    }
+    follow(route);
   }, [api, refreshBell, kind, id, refId, comment]);
   return null;
 }

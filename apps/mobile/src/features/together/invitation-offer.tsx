@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { hasErrorCode, type RouteReply } from '@tidy/api';
-import { cleanText, textRules } from '@tidy/domain';
+import { cleanText, isolateName, textRules } from '@tidy/domain';
 import { router } from 'expo-router';
 import { useRef, useState, type ReactElement } from 'react';
 import type { TextInputInstance } from 'react-native';
@@ -30,7 +30,8 @@ export function InvitationOffer({
   onDone,
 }: InvitationOfferProps): ReactElement {
   const { t } = useLingui();
-  const { ownerName: name, journeyName, role } = preview;
+  const { ownerName, journeyName, role } = preview;
+  const name = isolateName(ownerName);
   const user = useSession()?.user;
   const journeys = useSessionJourneys();
   const today = useToday();

@@ -47,6 +47,8 @@ Deinen Namen, dein Bild und deinen Text unter „Über mich“, deine abgeschlos
 
 Deine Zeitzone, deine Sprache und deine Einstellungen für Erinnerungen. Für jedes angemeldete Gerät sein Name, wann es zuletzt benutzt wurde und seine Adresse für Mitteilungen. Deine Netzwerkadresse für einige Stunden nach einer Anmeldung, um Missbrauch zu begrenzen.
 
+Wenn du dein Konto löschst oder deine Adresse änderst, während deine Teilnahme an der Community ausgesetzt ist, wird ein Jahr lang ein unlesbarer Code aus der Adresse aufbewahrt (ein Hash mit Schlüssel). Er dient nur dazu, auch für ein neues Konto mit dieser Adresse die Teilnahme auszusetzen. Die Redaktion kann ihn entfernen.
+
 ## Was du tun kannst
 
 In den Einstellungen kannst du alles als eine Datei herunterladen, deine Adresse ändern, Geräte abmelden und [dein Konto löschen](/pages/delete-account). Aufgaben und Fotos, die du löschst, werden nach 30 Tagen vom Server entfernt. Was entfernt ist, verschwindet binnen weiterer 28 Tage aus den automatischen Sicherungen des Servers.
@@ -67,7 +69,7 @@ Das lässt sich nicht rückgängig machen. Du kannst dieselbe Adresse sofort fü
 
 ## Was bleibt
 
-Ein Jahr lang bewahrt der Server unlesbare Codes auf, die nur besagen, dass ein Konto gelöscht wurde, damit deine anderen Geräte ihre Kopien bei der nächsten Verbindung löschen. Das Protokoll der Redaktion hält fest, dass eine Entscheidung fiel, aber nicht, über wen. Die automatischen Sicherungen des Servers verfallen innerhalb von 28 Tagen. Über jede andere Sicherung entscheidet, wer den Server betreibt.
+Ein Jahr lang bewahrt der Server unlesbare Codes auf, die nur besagen, dass ein Konto gelöscht wurde, damit deine anderen Geräte ihre Kopien bei der nächsten Verbindung löschen. War deine Teilnahme an der Community ausgesetzt, bleibt außerdem ein Jahr lang ein unlesbarer Code aus deiner Adresse, und die Aussetzung gilt auch für ein neues Konto mit dieser Adresse. Das Protokoll der Redaktion hält fest, dass eine Entscheidung fiel, aber nicht, über wen. Die automatischen Sicherungen des Servers verfallen innerhalb von 28 Tagen. Über jede andere Sicherung entscheidet, wer den Server betreibt.
 
 Wenn du dich nicht mehr anmelden kannst, [schreib uns](/pages/contact).`;
 
