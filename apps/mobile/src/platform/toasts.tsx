@@ -1,7 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Toaster, toast } from 'sonner-native';
+import { announce } from './announce';
 
 export interface ToastRequest {
   content: ReactElement;
@@ -12,6 +14,7 @@ export interface ToastRequest {
 }
 
 export interface ToastRootProps {
+  /** From the window's bottom edge, with the home bar's strip included. */
   offset: number;
   children: ReactNode;
 }
@@ -20,7 +23,7 @@ export interface ToastRootProps {
 export function presentToast({ content, announcement, duration }: ToastRequest): void {
   dismissToast();
   toast.custom(content, { duration });
-  AccessibilityInfo.announceForAccessibility(announcement);
+  announce(announcement);
 }
 
 export function dismissToast(): void {
@@ -28,10 +31,13 @@ export function dismissToast(): void {
 }
 
 export function ToastRoot({ offset, children }: ToastRootProps): ReactElement {
+  const keyboard = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  // The keyboard covers the home bar's strip.
+  const lift = Math.max(0, keyboard - useSafeAreaInsets().bottom);
   return (
     <GestureHandlerRootView>
       {children}
-      <Toaster position="bottom-center" offset={offset} swipeToDismissDirection="left" />
+      <Toaster position="bottom-center" offset={offset + lift} swipeToDismissDirection="left" />
     </GestureHandlerRootView>
   );
 }

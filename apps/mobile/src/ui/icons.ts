@@ -63,6 +63,8 @@ import Send from 'lucide-react-native/icons/send';
 import Users from 'lucide-react-native/icons/users';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import X from 'lucide-react-native/icons/x';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import ZoomOut from 'lucide-react-native/icons/zoom-out';
 
 // One import each: the package's index would bring every Lucide icon into the bundle.
 export const icons = {
@@ -131,6 +133,8 @@ export const icons = {
   users: Users,
   'user-plus': UserPlus,
   x: X,
+  'zoom-in': ZoomIn,
+  'zoom-out': ZoomOut,
 };
 
 export type IconName = keyof typeof icons;

@@ -15,6 +15,7 @@ export { Icon } from './icon';
 export type { IconName } from './icons';
 export { characterCount, dayError, textError } from './input-errors';
 export { lazyPart } from './lazy-part';
+export { LiveRegion } from './live-region';
 export { Menu } from './menu';
 export { Failure, Notice } from './notice';
 export { formatCount } from './number-format';

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from './icon';
 import type { IconName } from './icons';
+import { LiveRegion } from './live-region';
 import { Inline } from './stack';
 import { Text } from './text';
 import { radius, space, themedStyles } from './theme';
@@ -18,8 +19,8 @@ interface NoticeProps {
 
 export function Notice({ title, body, icon, tone = 'soft', children }: NoticeProps): ReactElement {
   const styles = useStyles();
-  return (
-    <View role={tone === 'danger' ? 'alert' : undefined} style={styles.notice}>
+  const content = (
+    <>
       <View style={styles.top}>
         <Icon name={icon ?? (tone === 'soft' ? 'info' : 'circle-alert')} color={tone} />
         <Text variant="strong" style={styles.title}>
@@ -36,7 +37,13 @@ export function Notice({ title, body, icon, tone = 'soft', children }: NoticePro
           {children}
         </Inline>
       )}
-    </View>
+    </>
+  );
+  if (tone !== 'danger') return <View style={styles.notice}>{content}</View>;
+  return (
+    <LiveRegion alert style={styles.notice}>
+      {content}
+    </LiveRegion>
   );
 }
 

@@ -6,6 +6,7 @@ import { focusOpenScreen } from '@/platform/focus';
 import { KeyboardFooter, KeyboardScroll } from '@/platform/keyboard';
 import { PageTitle } from '@/platform/page-title';
 import { useMeasuredFooter } from './footer-height';
+import { ScreenInView } from './live-region';
 import { useSafePadding } from './safe-area';
 import { Column } from './stack';
 import { size, space, themedStyles } from './theme';
@@ -34,22 +35,24 @@ export function Screen(props: ScreenProps): ReactElement {
     if (focused) focusOpenScreen();
   }, [focused]);
   return (
-    <View role="main" aria-hidden={!focused} style={[styles.screen, safeArea]}>
-      <PageTitle title={t`${title} · Home Tidying Organizer`} />
-      {topBar}
-      {scrolls ? (
-        <KeyboardScroll
-          clearance={size.toastOffset + space.xl}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.scroll, centered && styles.centered]}
-        >
-          <Column style={[styles.content, !topBar && styles.headroom]}>{children}</Column>
-        </KeyboardScroll>
-      ) : (
-        children
-      )}
-      {footer && <Footer inView={focused}>{footer}</Footer>}
-    </View>
+    <ScreenInView value={focused}>
+      <View role="main" aria-hidden={!focused} style={[styles.screen, safeArea]}>
+        <PageTitle title={t`${title} · Home Tidying Organizer`} />
+        {topBar}
+        {scrolls ? (
+          <KeyboardScroll
+            clearance={size.toastOffset + space.xl}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.scroll, centered && styles.centered]}
+          >
+            <Column style={[styles.content, !topBar && styles.headroom]}>{children}</Column>
+          </KeyboardScroll>
+        ) : (
+          children
+        )}
+        {footer && <Footer inView={focused}>{footer}</Footer>}
+      </View>
+    </ScreenInView>
   );
 }
 

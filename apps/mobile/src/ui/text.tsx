@@ -5,6 +5,7 @@ import type { TextProps as NativeTextProps } from 'react-native';
 import { currentLanguage } from '@/i18n';
 import { hyphenated } from '@/platform/hyphenation';
 import { titleFontInstead } from '@/platform/title-font';
+import { useAnnouncer } from './live-region';
 import { maxTextScale, maxTitleScale, typography, useColors } from './theme';
 import type { ColorName } from './theme';
 
@@ -37,23 +38,27 @@ export function Text(props: TextProps): ReactElement {
   // What can be copied or is read aloud must stay free of soft hyphens.
   const words = typeof children === 'string' && !rest.selectable ? children : undefined;
   const shown = words && hyphenated(words, language);
+  const announcer = useAnnouncer(props);
   return (
-    <NativeText
-      maxFontSizeMultiplier={variant === 'title' ? maxTitleScale : maxTextScale}
-      style={[
-        styles.contained,
-        variants[variant],
-        fontFamily ? { fontFamily } : null,
-        { color: colors[color] },
-        centered && styles.centered,
-        style,
-      ]}
-      {...LINE_BREAKING[language]}
-      {...(level && { role: 'heading', 'aria-level': level })}
-      {...(shown !== words && { 'aria-label': words })}
-      {...rest}
-    >
-      {shown ?? children}
-    </NativeText>
+    <>
+      <NativeText
+        maxFontSizeMultiplier={variant === 'title' ? maxTitleScale : maxTextScale}
+        style={[
+          styles.contained,
+          variants[variant],
+          fontFamily ? { fontFamily } : null,
+          { color: colors[color] },
+          centered && styles.centered,
+          style,
+        ]}
+        {...LINE_BREAKING[language]}
+        {...(level && { role: 'heading', 'aria-level': level })}
+        {...(shown !== words && { 'aria-label': words })}
+        {...rest}
+      >
+        {shown ?? children}
+      </NativeText>
+      {announcer}
+    </>
   );
 }

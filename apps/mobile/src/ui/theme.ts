@@ -87,3 +87,6 @@ export function useIsWide(): boolean {
 export function useHasLargeText(): boolean {
   return useWindowDimensions().fontScale * textScale > 1.3;
 }
+
+/** Keeps a browser from taking a drag or a pinch for its own. React Native's types do not know it. */
+export const OWN_GESTURES: object = { touchAction: 'none' };

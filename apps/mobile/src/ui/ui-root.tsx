@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { KeyboardRoot } from '@/platform/keyboard';
 import { ToastRoot } from '@/platform/toasts';
 import { DoubleTapGuard } from './double-tap-guard';
@@ -8,9 +9,10 @@ import { size, space } from './theme';
 /** Goes once around the whole app: gestures, toasts and keyboard avoidance need it. */
 export function UiRoot({ children }: { children: ReactNode }): ReactElement {
   const footerHeight = useFooterHeight();
+  const { bottom } = useSafeAreaInsets();
   return (
     <DoubleTapGuard>
-      <ToastRoot offset={Math.max(size.toastOffset, footerHeight + space.sm)}>
+      <ToastRoot offset={bottom + Math.max(size.toastOffset, footerHeight + space.sm)}>
         <KeyboardRoot>{children}</KeyboardRoot>
       </ToastRoot>
     </DoubleTapGuard>

@@ -36,7 +36,10 @@ test('a screen reader finds a row by name, role and state, can tick it, and hear
   expect(screen.getByRole('img', { name: 'Clothing, 10% done' })).toBeOnTheScreen();
   expect(Haptics.impactAsync).toHaveBeenCalledTimes(1);
   await waitFor(() => expect(stored().doneCount).toBe(1));
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(`${titles[0]} done`);
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
+    `${titles[0]} done`,
+    { queue: true },
+  );
 });
 
 test('Undo takes a tick back', async () => {

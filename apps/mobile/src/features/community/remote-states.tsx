@@ -3,7 +3,18 @@ import { hasErrorCode } from '@tidy/api';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useOffline } from '@/data/remote';
-import { Button, Card, EmptyState, Notice, radius, size, space, Stack, themedStyles } from '@/ui';
+import {
+  Button,
+  Card,
+  EmptyState,
+  LiveRegion,
+  Notice,
+  radius,
+  size,
+  space,
+  Stack,
+  themedStyles,
+} from '@/ui';
 import { communityFailure } from './community-failure';
 
 /** Nothing while the server is in reach. */
@@ -11,13 +22,13 @@ export function OfflineNotice({ body }: { body?: string }): ReactElement | null 
   const { t } = useLingui();
   if (!useOffline()) return null;
   return (
-    <View aria-live="polite">
+    <LiveRegion>
       <Notice
         icon="cloud-off"
         title={t`You're offline`}
         body={body ?? t`This is what was here when you last looked.`}
       />
-    </View>
+    </LiveRegion>
   );
 }
 

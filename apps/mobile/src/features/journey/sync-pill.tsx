@@ -1,11 +1,11 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform } from 'react-native';
 import { failureMessage } from '@/data/failure-message';
 import { useSyncObstacle, useWaitingCount } from '@/data/journey';
 import { useUnsentPhotoCount } from '@/data/photos';
-import { Icon, Notice, radius, space, Text, themedStyles, type IconName } from '@/ui';
+import { Icon, LiveRegion, Notice, radius, space, Text, themedStyles, type IconName } from '@/ui';
 
 interface SyncPillProps {
   /** For a bar whose buttons leave little room. */
@@ -37,9 +37,9 @@ export function SyncPill({ children = null, brief = false }: SyncPillProps): Rea
     storage: reason,
   }[obstacle];
   return (
-    <View aria-live="polite" style={SHRINKS}>
+    <LiveRegion style={SHRINKS}>
       <Notice tone="late" icon={icon} title={title} body={body} />
-    </View>
+    </LiveRegion>
   );
 }
 
@@ -54,12 +54,12 @@ function Waiting({ why, brief }: { why: string; brief: boolean }): ReactElement 
 
 function Pill({ icon, words }: { icon: IconName; words: string }): ReactElement {
   return (
-    <View aria-live="polite" style={useStyles().pill}>
+    <LiveRegion style={useStyles().pill}>
       <Icon name={icon} color="soft" size="small" />
       <Text variant="caption" color="soft" style={SHRINKS}>
         {words}
       </Text>
-    </View>
+    </LiveRegion>
   );
 }
 

@@ -12,7 +12,7 @@ import { StyleSheet } from 'react-native';
 import { useJourney } from '@/data/journey';
 import { useQueuedPhotos } from '@/data/photos';
 import { useEditForm } from '@/features/journey';
-import { FormSheet, Inline, Stack, Text } from '@/ui';
+import { FormSheet, Inline, LiveRegion, Stack, Text } from '@/ui';
 import { Chips } from '@/ui/choices';
 
 type KomonoAnswers = NonNullable<Journey['komonoAnswers']>;
@@ -72,22 +72,24 @@ export function QuestionsSheet({ onClose }: { onClose: () => void }): ReactEleme
 /** Always two lines, so that no button moves under the thumb between two answers. */
 function Outcome({ added, reopened, ruledOut }: KomonoChanges) {
   return (
-    <Stack gap="xs" aria-live="polite">
-      <Text variant="small" color="soft">
-        {plural(added.length + reopened.length, {
-          0: 'Adds no items.',
-          one: 'Adds # item to do.',
-          other: 'Adds # items to do.',
-        })}
-      </Text>
-      <Text variant="small" color="soft">
-        {plural(ruledOut.length, {
-          0: 'Ticks nothing off.',
-          one: 'Marks # item “I don’t have any”.',
-          other: 'Marks # items “I don’t have any”.',
-        })}
-      </Text>
-    </Stack>
+    <LiveRegion>
+      <Stack gap="xs">
+        <Text variant="small" color="soft">
+          {plural(added.length + reopened.length, {
+            0: 'Adds no items.',
+            one: 'Adds # item to do.',
+            other: 'Adds # items to do.',
+          })}
+        </Text>
+        <Text variant="small" color="soft">
+          {plural(ruledOut.length, {
+            0: 'Ticks nothing off.',
+            one: 'Marks # item “I don’t have any”.',
+            other: 'Marks # items “I don’t have any”.',
+          })}
+        </Text>
+      </Stack>
+    </LiveRegion>
   );
 }
 

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ItemPhoto } from '@/data/photos';
 import { DropZone } from '@/platform/image-drop';
-import { Button, Notice, SectionTitle, Stack, Text } from '@/ui';
+import { Button, LiveRegion, Notice, SectionTitle, Stack, Text } from '@/ui';
 import { explainProblem, limitNotice, numberedName, phaseName, photoName } from './photo-words';
 import { AddSlot, BusySlot, PhotoSlot, SlotGrid } from './slots';
 import type { ItemAdditions } from './use-additions';
@@ -65,9 +65,11 @@ export function PhasePhotos(props: PhasePhotosProps): ReactElement {
             )}
           </SlotGrid>
           {full && !readOnly && (
-            <Text variant="small" color="soft" aria-live="polite">
-              {limitNotice(phase)}
-            </Text>
+            <LiveRegion>
+              <Text variant="small" color="soft">
+                {limitNotice(phase)}
+              </Text>
+            </LiveRegion>
           )}
           {additions.map((addition) => {
             const { id, chosen, problem } = addition;

@@ -3,7 +3,7 @@ import type { Size } from '@tidy/domain';
 import { useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { GestureResponderEvent, KeyDownEvent, ViewProps } from 'react-native';
-import { palettes, radius, size, stroke, themedStyles } from '@/ui';
+import { OWN_GESTURES, palettes, radius, size, stroke, themedStyles } from '@/ui';
 import { coverOn, moveCover, resizeCover, STEP, type Adjustment, type Cover } from './covers';
 
 const ARROWS: Record<string, [across: number, down: number] | undefined> = {
@@ -12,9 +12,6 @@ const ARROWS: Record<string, [across: number, down: number] | undefined> = {
   ArrowUp: [0, -STEP],
   ArrowDown: [0, STEP],
 };
-
-// Keeps a browser from taking the drag for a scroll. React Native's types do not know it.
-const NO_PANNING = { touchAction: 'none' };
 
 interface CoverBoxProps {
   cover: Cover;
@@ -101,10 +98,10 @@ export function CoverBox(props: CoverBoxProps): ReactElement {
 const { ink, card, accent } = palettes.light;
 
 const useStyles = themedStyles(() => ({
-  box: { ...NO_PANNING, position: 'absolute', backgroundColor: ink },
+  box: { ...OWN_GESTURES, position: 'absolute', backgroundColor: ink },
   selected: { borderWidth: stroke.focus, borderColor: card },
   // Mostly outside the box, so that a small one can still be moved.
-  corner: { ...NO_PANNING, position: 'absolute', width: size.touch, height: size.touch },
+  corner: { ...OWN_GESTURES, position: 'absolute', width: size.touch, height: size.touch },
   knob: {
     width: size.touch / 2,
     height: size.touch / 2,

@@ -10,6 +10,7 @@ import {
   EmptyState,
   goBack,
   Header,
+  LiveRegion,
   Notice,
   Screen,
   Stack,
@@ -88,13 +89,15 @@ export function SetUp({ wanted, unfinished, onBegin }: SetUpProps): ReactElement
       <Header title={t`Start tidying`} below={t`One item, a step at a time. Skip any you like.`} />
       {roomless && time}
       <Card>
-        <Stack gap="xs" aria-live="polite">
-          <Text variant="label" color={kind}>{t`${name} · about ${about}`}</Text>
-          <Text variant="heading" level={2}>
-            {itemTitle(item)}
-          </Text>
-          {tip !== undefined && <Text color="soft">{tip}</Text>}
-        </Stack>
+        <LiveRegion>
+          <Stack gap="xs">
+            <Text variant="label" color={kind}>{t`${name} · about ${about}`}</Text>
+            <Text variant="heading" level={2}>
+              {itemTitle(item)}
+            </Text>
+            {tip !== undefined && <Text color="soft">{tip}</Text>}
+          </Stack>
+        </LiveRegion>
         {offered.length > 1 && (
           <Button variant="secondary" label={t`Pick another`} onPress={() => setPicking(true)} />
         )}

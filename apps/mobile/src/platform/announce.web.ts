@@ -1,0 +1,2 @@
+/** Browsers read alerts and live regions aloud by themselves. */
+export function announce(_words: string): void {}
