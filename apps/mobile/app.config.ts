@@ -1,6 +1,6 @@
+import { APP_LINK_PATHS } from '@tidy/domain';
 import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
-import linkRoutes from './src/features/shell/link-routes.json';
 import systemTexts from './src/locales/system-texts.json';
 
 const APP_ID = 'app.hometidying.organizer';
@@ -10,6 +10,8 @@ const ACCENT = '#2F5D50';
 // Both systems hand an app only links over HTTPS, on the default port.
 const server = URL.parse(process.env.EXPO_PUBLIC_SERVER_URL ?? '');
 const linkHosts = server?.protocol === 'https:' && server.port === '' ? [server.hostname] : [];
+// Android matches a path whole or by its beginning.
+const androidPaths = new Set(APP_LINK_PATHS.map((path) => path.replace(/\*.*/, '*')));
 
 const config: ExpoConfig = {
   name: 'Home Tidying Organizer',
@@ -39,12 +41,10 @@ const config: ExpoConfig = {
       action: 'VIEW',
       autoVerify: true,
       category: ['BROWSABLE', 'DEFAULT'],
-      data: linkRoutes.map((route) => ({
+      data: [...androidPaths].map((path) => ({
         scheme: 'https',
         host,
-        ...(route.endsWith('*')
-          ? { pathPrefix: route.slice(0, route.indexOf('*')) }
-          : { path: route }),
+        ...(path.endsWith('*') ? { pathPrefix: path.slice(0, -1) } : { path }),
       })),
     })),
     adaptiveIcon: {
@@ -53,6 +53,7 @@ const config: ExpoConfig = {
       backgroundColor: ACCENT,
     },
     // A restored backup would hold an account's notes without the session that guards them.
+    // modules/no-backup does the same for iOS, and for Android's transfer to a new phone.
     allowBackup: false,
     permissions: ['android.permission.CAMERA'],
     blockedPermissions: [

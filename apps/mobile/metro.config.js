@@ -1,6 +1,7 @@
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 const { isLeftOutOfWeb } = require('./scripts/left-out-of-web');
+const { checkPhoneServer } = require('./scripts/phone-server');
 
 const config = getDefaultConfig(__dirname);
 
@@ -31,11 +32,7 @@ function resolveForWeb(context, name) {
 }
 
 function resolveForPhone(context, name, platform) {
-  if (name === '@/platform/server-url' && !/^https?:\/\/\S+$/.test(serverUrl)) {
-    throw new Error(
-      "A phone build needs its server's address. Set EXPO_PUBLIC_SERVER_URL, such as https://tidy.example.com.",
-    );
-  }
+  if (name === '@/platform/server-url') checkPhoneServer(serverUrl, context);
   return context.resolveRequest(context, name, platform);
 }
 

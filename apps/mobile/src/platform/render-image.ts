@@ -1,10 +1,10 @@
 import { fitWithin, PHOTO_LONGEST_SIDE, PHOTO_QUALITY, THUMBNAIL_LONGEST_SIDE } from '@tidy/domain';
-import { File, Paths } from 'expo-file-system';
+import { requireNativeModule } from 'expo';
+import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
+import { Platform } from 'react-native';
 import type { CheckedImage, RenderedImage } from './chosen-image';
 import type { Bytes } from './file-store';
-import { newId } from './ids';
-import { whiteBitmap } from './white-bitmap';
 
 const BOUNDS = { maxWidth: PHOTO_LONGEST_SIDE, maxHeight: PHOTO_LONGEST_SIDE };
 
@@ -15,16 +15,27 @@ const load = (uri: string): Promise<ImageRef> =>
 const shrink = (image: ImageRef, longestSide: number): Promise<ImageRef> =>
   ImageManipulator.manipulate(image).resize(fitWithin(image, longestSide)).renderAsync();
 
-async function encode(image: ImageRef, format: SaveFormat): Promise<Bytes> {
-  const file = new File((await image.saveAsync({ format, compress: PHOTO_QUALITY / 100 })).uri);
+async function toJpeg(image: ImageRef): Promise<Bytes> {
+  const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: PHOTO_QUALITY / 100 });
+  const file = new File(uri);
   return file.bytes().finally(() => file.delete());
 }
 
-/** Android's JPEG encoder turns transparency black, and the manipulator cannot paint beneath it. */
+/** The app's own native module, in `modules/on-white`. */
+interface OnWhite {
+  layOnWhite(pngUri: string): Promise<void>;
+}
+
+/** Android's JPEG encoder turns transparency black, where that of iOS turns it white. */
 async function layOnWhite(image: ImageRef): Promise<ImageRef> {
-  const file = new File(Paths.cache, `${newId()}.bmp`);
-  await file.write(whiteBitmap(await encode(image, SaveFormat.PNG)));
-  return load(file.uri).finally(() => file.delete());
+  if (Platform.OS !== 'android') return image;
+  const { uri } = await image.saveAsync({ format: SaveFormat.PNG });
+  try {
+    await requireNativeModule<OnWhite>('OnWhite').layOnWhite(uri);
+    return await load(uri);
+  } finally {
+    new File(uri).delete();
+  }
 }
 
 /** A phone shows the picker's file as it is. */
@@ -40,7 +51,7 @@ export async function renderImage({ chosen, format }: CheckedImage): Promise<Ren
   return {
     width: image.width,
     height: image.height,
-    full: await encode(image, SaveFormat.JPEG),
-    thumbnail: await encode(await shrink(image, THUMBNAIL_LONGEST_SIDE), SaveFormat.JPEG),
+    full: await toJpeg(image),
+    thumbnail: await toJpeg(await shrink(image, THUMBNAIL_LONGEST_SIDE)),
   };
 }

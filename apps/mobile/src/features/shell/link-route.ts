@@ -1,8 +1,8 @@
-import linkRoutes from './link-routes.json';
+import { APP_LINK_PATHS } from '@tidy/domain';
 
 const NOWHERE = '/unknown-link';
 const WITH_TOKEN = ['/sign-in/link', '/join'];
-const LINKED = linkRoutes.map((route) => new RegExp(`^${route.replaceAll('*', '[\\w-]+')}$`));
+const LINKED = APP_LINK_PATHS.map((route) => new RegExp(`^${route.replaceAll('*', '[\\w-]+')}$`));
 
 // What follows "https://" is a host, but what follows the app's own scheme is already the path.
 const LINK = /^(?:https?:\/\/[^/?#]*|[a-z][\w+.-]*:)\/*([^?#]*)[^#]*(#.*)?$/i;

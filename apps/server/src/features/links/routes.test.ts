@@ -9,7 +9,7 @@ it.each([APPLE, ANDROID])('has no %s until an app is named', async (path) => {
   expect((await server.http.get(path).expect(404)).body.error.message).toContain('is not set');
 });
 
-it("hands the apps their screens' addresses, and keeps the console and the API", async () => {
+it('hands the apps the links that they open, and leaves the rest to the browser', async () => {
   const fingerprint = Array(32).fill('ab').join(':');
   const { http } = await server.another({
     IOS_APP_IDS: 'ABCDE12345.app.Example',
@@ -25,14 +25,16 @@ it("hands the apps their screens' addresses, and keeps the console and the API",
 
   const [{ appIDs, components }] = (await read(APPLE)).applinks.details;
   const opensApp = (path: string) =>
-    !components.find((rule: { '/': string }) =>
-      new RegExp(`^${rule['/'].replace('*', '.*')}$`).test(path),
-    ).exclude;
+    components.some((rule: { '/': string }) =>
+      new RegExp(`^${rule['/'].replaceAll('*', '.*')}$`).test(path),
+    );
   expect(appIDs).toEqual(['ABCDE12345.app.Example']);
-  const screens = ['/', '/posts/1', '/sign-in/link', '/pages/contact'];
-  expect([...screens, '/console', '/console/reports', '/api/export'].filter(opensApp)).toEqual(
-    screens,
-  );
+  const screens = ['/', '/posts/1', '/sign-in/link', '/pages/contact', '/calendar'];
+  expect(
+    [...screens, '/console', '/console/reports', '/api/export', '/account/devices'].filter(
+      opensApp,
+    ),
+  ).toEqual(screens);
 
   expect(await read(ANDROID)).toMatchObject([
     {

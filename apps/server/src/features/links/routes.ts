@@ -1,12 +1,9 @@
 import { ApiError } from '@tidy/api';
-import { SERVER_PATHS } from '@tidy/domain';
+import { APP_LINK_PATHS } from '@tidy/domain';
 import type { Context } from '../../context.ts';
 import type { Handlers } from '../../http/handlers.ts';
 
-const BROWSER_ONLY = SERVER_PATHS.flatMap((path) => [`/${path}`, `/${path}/*`]);
-
-// Both systems take the first pattern that matches.
-const components = [...BROWSER_ONLY.map((path) => ({ '/': path, exclude: true })), { '/': '*' }];
+const components = APP_LINK_PATHS.map((path) => ({ '/': path }));
 
 function notSet(setting: string): ApiError {
   return new ApiError('not_found', `This server names no app, because ${setting} is not set.`);

@@ -24,7 +24,7 @@ Wähle „Melden“ im Menü des Beitrags, Kommentars oder Profils. Die betroffe
 
 Wenn du meinst, dass die Redaktion falsch liegt, [melde dich](/pages/contact).`;
 
-const PRIVACY = `Diese App zeigt keine Werbung und hat keine Tracker. Deine Daten liegen auf deinen Geräten und auf diesem Server.
+const PRIVACY = `Diese App zeigt keine Werbung und hat keine Tracker. Deine Daten liegen auf deinen Geräten und auf diesem Server. Die Handy-App nimmt sie von den Sicherungen des Handys aus, etwa denen bei iCloud oder Google.
 
 ## Was andere Mitglieder nicht sehen
 

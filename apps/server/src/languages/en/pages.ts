@@ -24,7 +24,7 @@ Choose Report in the menu of the post, comment or profile. Its author is not tol
 
 If you think an editor got it wrong, [get in touch](/pages/contact).`;
 
-const PRIVACY = `This app shows no advertising and has no trackers. Your data is kept on your devices and on this server.
+const PRIVACY = `This app shows no advertising and has no trackers. Your data is kept on your devices and on this server. The phone app leaves it out of the phone’s own backups, such as those to iCloud or Google.
 
 ## What other members cannot see
 

@@ -24,7 +24,7 @@ Elige «Denunciar» en el menú de la publicación, el comentario o el perfil. S
 
 Si crees que el equipo editorial se equivocó, [escríbenos](/pages/contact).`;
 
-const PRIVACY = `Esta app no muestra publicidad ni tiene rastreadores. Tus datos se guardan en tus dispositivos y en este servidor.
+const PRIVACY = `Esta app no muestra publicidad ni tiene rastreadores. Tus datos se guardan en tus dispositivos y en este servidor. La app del teléfono los deja fuera de las copias de seguridad del propio teléfono, como las de iCloud o Google.
 
 ## Lo que otros miembros no pueden ver
 
