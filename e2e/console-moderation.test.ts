@@ -81,6 +81,36 @@ test('an editor hides, restores, suspends and reinstates, and the log tells of i
   ]);
 });
 
+test('a double click decides one report, and Undo takes that back', async ({
+  desk,
+  server,
+  member,
+}) => {
+  const posts = [await postAs(server, 'Jo', 'One'), await postAs(server, 'Sam', 'Two')];
+  for (const post of posts) await report(member, post, 'An advert');
+  const seen = () => Promise.all(posts.map((post) => sees(member, post)));
+  await desk.clock.install();
+  await openSection(desk, 'Reports');
+  const { x, y } = await button(desk, 'Hide').first().boundingBox();
+  const click = () => desk.mouse.click(x + 10, y + 10);
+
+  // The page's time stands all but still, so the clicks are a double click on any machine.
+  await desk.clock.pauseAt(Date.now() + 10_000);
+  await click();
+  await expect
+    .poll(() => desk.clock.runFor(5).then(() => desk.getByRole('article').count()))
+    .toBe(1);
+  await desk.clock.runFor(200);
+  await click();
+  await desk.clock.resume();
+  await button(desk, 'Hide').click({ trial: true });
+  expect(await seen()).toEqual([false, true]);
+
+  await button(desk, 'Undo').click();
+  await expect(desk.getByRole('article')).toHaveCount(2);
+  expect(await seen()).toEqual([true, true]);
+});
+
 test('a listed word holds a post until it is approved', async ({ desk, server, member }) => {
   await openSection(desk, 'Word list');
   await field(desk, 'Words or phrases').fill('crypto, buy now');

@@ -109,6 +109,45 @@ test("an editor sees another's change before replacing it", async ({ desk, brows
   await other.close();
 });
 
+test('a title that is too long is refused in words of the console’s own', async ({ desk }) => {
+  await write(desk, 'Short');
+  await field(desk, 'Title').fill('a'.repeat(121));
+  await expect(desk.getByText('Nothing is saved until you correct the title.')).toBeVisible();
+});
+
+test("a stale editor undoes none of another's changes to a quote unseen", async ({
+  desk,
+  browser,
+  server,
+}) => {
+  const save = async (page, text) => {
+    await field(page, 'Quote').fill(text);
+    await button(page, 'Save').click();
+  };
+  await openSection(desk, 'Quotes');
+  await button(desk, 'New quote').click();
+  await field(desk, 'Book').fill('Home');
+  await save(desk, 'First');
+  await button(desk, 'Edit').click();
+  await field(desk, 'Quote').fill('Min');
+
+  const other = await browser.newPage();
+  await other.goto(desk.url());
+  await enterConsole(other, server);
+  await other.getByRole('switch').click();
+  await button(other, 'Edit').click();
+  await field(other, 'Book').fill('Their book');
+  await save(other, 'Theirs');
+  await expect(other.getByRole('dialog')).toBeHidden();
+  await other.close();
+
+  await save(desk, 'Mine');
+  await expect(desk.getByRole('region', { name: 'Their version' })).toContainText('Theirs');
+  await button(desk, 'Save').click();
+  await expect(desk.getByRole('main').getByRole('listitem')).toContainText('MineTheir book');
+  await expect(desk.getByRole('switch')).not.toBeChecked();
+});
+
 test("quotes come in from Excel's CSV with a preview, and only once", async ({ desk, member }) => {
   const rows = [
     'Our quotes;;',

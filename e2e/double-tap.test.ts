@@ -23,3 +23,19 @@ test('the second tap of a double tap reaches nothing that the first brought', as
   await button(phone, 'Invite someone').click();
   await expect(button(phone, 'Make a link')).toBeVisible();
 });
+
+test('a double tap begins a sitting at its first step, and marks an item done once', async ({
+  phone,
+}) => {
+  await button(phone, 'Start tidying').click();
+  await button(phone, 'Begin').dblclick({ delay: 75 });
+  await button(phone, 'Skip').click();
+  await expect(heading(phone, 'Gather everything')).toBeVisible();
+  await button(phone, 'Back').click();
+
+  await button(phone, /^Open /).click();
+  await button(phone, 'Mark done').dblclick({ delay: 75 });
+  await button(phone, 'Mark not done').click({ trial: true });
+  await phone.reload();
+  await expect(button(phone, 'Mark not done')).toBeVisible();
+});

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { Redirect, Route, Switch } from 'wouter';
 import { useSession } from './data/session.ts';
 import { ContentList, ContentPage } from './features/content/index.ts';
@@ -6,11 +6,13 @@ import { LogPage, QueuePage, WordsPage } from './features/moderation/index.ts';
 import { QuotesPage } from './features/quotes/index.ts';
 import { LinkSignIn, SignIn, useLinkToken } from './features/sign-in/index.ts';
 import { Navigation } from './navigation.tsx';
+import { guardAgainstDoubleClicks } from './ui/double-click-guard.ts';
 import { Toast } from './ui/toast.tsx';
 
 export function Console(): ReactNode {
   const editor = useSession((session) => session.editor);
   const linkToken = useLinkToken();
+  useEffect(() => guardAgainstDoubleClicks(), []);
   if (linkToken) return <LinkSignIn key={linkToken} linkToken={linkToken} />;
   if (!editor) return <SignIn />;
   return (

@@ -18,7 +18,12 @@ export function failureMessage(error: unknown): string {
       no_room: t`There is room for ${MAX_QUOTES} quotes. Delete some first.`,
     }),
   };
-  return known[error.code] ?? error.message;
+  const refusedFields: Partial<Record<string, string>> = {
+    'draft.title': t`Nothing is saved until you correct the title.`,
+    'draft.bodyMarkdown': t`Nothing is saved until you correct the text.`,
+    'draft.imageDescription': t`Nothing is saved until you correct the picture description.`,
+  };
+  return known[error.code] ?? refusedFields[error.field ?? ''] ?? error.message;
 }
 
 export function textError(rule: TextRule, text: string): string | undefined {

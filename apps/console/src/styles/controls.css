@@ -178,3 +178,8 @@ dialog {
     outline-color: currentColor;
   }
 }
+
+/* Set by `guardAgainstDoubleClicks`. */
+.just-clicked :is(button, a, label) {
+  pointer-events: none;
+}

@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react';
-import { useRef, type ComponentProps, type ReactNode } from 'react';
+import { use, useRef, type ComponentProps, type ReactNode } from 'react';
+import { Locked } from './locked.ts';
 
 interface ButtonProps extends Omit<ComponentProps<'button'>, 'className'> {
   look?: 'primary' | 'outline' | 'quiet' | 'danger' | 'destructive';
@@ -16,12 +17,13 @@ export function Button({
   onClick,
   ...rest
 }: ButtonProps): ReactNode {
+  const ignores = use(Locked) || busy;
   return (
     <button
       type="button"
       className={`button ${look}`}
-      aria-disabled={busy}
-      onClick={busy ? (event) => event.preventDefault() : onClick}
+      aria-disabled={ignores}
+      onClick={ignores ? (event) => event.preventDefault() : onClick}
       {...rest}
     >
       {Icon && <Icon />}

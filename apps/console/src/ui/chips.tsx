@@ -1,4 +1,5 @@
-import { useId, type ReactNode } from 'react';
+import { use, useId, type ReactNode } from 'react';
+import { Locked } from './locked.ts';
 
 interface ChipsProps<Value> {
   label: string;
@@ -11,7 +12,7 @@ interface ChipsProps<Value> {
 export function Chips<Value>({ label, options, value, onChange }: ChipsProps<Value>): ReactNode {
   const group = useId();
   return (
-    <fieldset className="field">
+    <fieldset className="field" disabled={use(Locked)}>
       <legend>{label}</legend>
       <div className="row">
         {options.map(([option, name]) => (

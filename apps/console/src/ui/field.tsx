@@ -1,4 +1,5 @@
-import { useId, type ComponentProps, type ReactNode } from 'react';
+import { use, useId, type ComponentProps, type ReactNode } from 'react';
+import { Locked } from './locked.ts';
 
 interface FieldProps extends Omit<ComponentProps<'input'>, 'onChange'> {
   label: string;
@@ -23,6 +24,7 @@ export function Field({
   const control = {
     id,
     value,
+    readOnly: use(Locked),
     onChange: ({ target }: { target: { value: string } }) => onChange(target.value),
     'aria-invalid': error !== undefined,
     'aria-describedby': `${id}-note`,
@@ -46,23 +48,24 @@ export function ErrorLine({ children }: { children: string }): ReactNode {
   );
 }
 
-export function Form({
-  onSubmit,
-  children,
-}: {
+interface FormProps {
   onSubmit: () => void;
+  /** It is being sent, and so takes no change and no second try. */
+  busy?: boolean;
   children: ReactNode;
-}): ReactNode {
+}
+
+export function Form({ onSubmit, busy = false, children }: FormProps): ReactNode {
   return (
     <form
       noValidate
       className="stack"
       onSubmit={(event) => {
         event.preventDefault();
-        onSubmit();
+        if (!busy) onSubmit();
       }}
     >
-      {children}
+      <Locked value={busy}>{children}</Locked>
     </form>
   );
 }

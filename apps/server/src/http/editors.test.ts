@@ -39,6 +39,7 @@ const samples = {
   'PUT /api/editor/content/:id': { version: 0, draft: draftOf() },
   'PUT /api/editor/content/:id/publication': { version: 1 },
   'PUT /api/editor/quotes/:id': { text: 'Less', sourceBook: 'Home', active: true },
+  'PATCH /api/editor/quotes/:id': { active: false },
   'POST /api/editor/quotes': { quotes: [] },
   'POST /api/editor/decisions': {
     action: 'dismiss',
@@ -53,6 +54,11 @@ it.each(forEditors.filter(([, route]) => route.body))(
   '%s takes its own keys, and no other',
   async (name) => {
     const { id } = await editor.write();
+    await editor.ok('PUT /api/editor/quotes/:id', id, {
+      text: id,
+      sourceBook: 'Home',
+      active: true,
+    });
     await editor.ok(name, id, samples[name]);
     const reply = await editor.send(name, id, { ...samples[name], role: 'editor' }).expect(400);
     expect(reply.body.error).toMatchObject({ code: 'invalid_input', field: 'role' });

@@ -26,10 +26,22 @@ export const quoteRoutes = {
     reply: type({ quotes: quote.merge({ active: 'boolean' }).array() }),
   },
   'PUT /api/editor/quotes/:id': {
-    summary: 'Add or change a quote',
+    summary: 'Add a quote, or replace all of it',
     access: 'editor',
     params: idParams,
     body: quoteFields,
+  },
+  'PATCH /api/editor/quotes/:id': {
+    summary:
+      'Change some fields of a quote, unless one no longer holds the text given in `typedOver`',
+    access: 'editor',
+    params: idParams,
+    body: quoteFields
+      .partial()
+      .merge({
+        '+': 'reject',
+        'typedOver?': { '+': 'reject', 'text?': 'string', 'sourceBook?': 'string' },
+      }),
   },
   'DELETE /api/editor/quotes/:id': {
     summary: 'Delete a quote',

@@ -20,7 +20,7 @@ import { Publishing } from './publishing.tsx';
 export function ContentPage({ id, editorId }: { id: string; editorId: string }): ReactNode {
   const { t } = useLingui();
   const saver = saverFor(editorId, id);
-  const { draft, item, unsaved, theirs, error } = useStore(saver.store);
+  const { draft, item, unsaved, theirs, error, uploading } = useStore(saver.store);
   const keepsCopies = useKeepsCopies();
   const query = useQuery({
     queryKey: ['content', id],
@@ -53,6 +53,7 @@ export function ContentPage({ id, editorId }: { id: string; editorId: string }):
     );
 
   const pending = error || theirs ? t`Not saved` : t`Saving`;
+  const saving = unsaved ? pending : item && t`Saved`;
   return (
     <Page
       wide
@@ -61,7 +62,7 @@ export function ContentPage({ id, editorId }: { id: string; editorId: string }):
         <div className="row">
           <StatusBadges item={item} />
           <span role="status" className="small">
-            {unsaved ? pending : item && t`Saved`}
+            {uploading ? t`Uploading the picture` : saving}
           </span>
         </div>
       }

@@ -9,6 +9,7 @@ import { useAction } from '../../data/use-action.ts';
 import { Button, FileButton } from '../../ui/button.tsx';
 import { Chips } from '../../ui/chips.tsx';
 import { ErrorLine, Field } from '../../ui/field.tsx';
+import { Locked } from '../../ui/locked.ts';
 import type { DraftSaver } from './draft-saver.ts';
 import { categoryName, kindName } from './labels.tsx';
 import { uploadPicture } from './upload-picture.ts';
@@ -19,17 +20,21 @@ interface DraftFormProps {
   required: boolean;
 }
 
-export function DraftForm({ saver: { store, edit }, required }: DraftFormProps): ReactNode {
+export function DraftForm({
+  saver: { store, edit, addPicture },
+  required,
+}: DraftFormProps): ReactNode {
   const { t } = useLingui();
-  const draft = useStore(store, (state) => state.draft);
-  const upload = useAction(uploadPicture, { inForm: true, onDone: (imageId) => edit({ imageId }) });
+  const { draft, uploading, publishing } = useStore(store);
+  const upload = useAction((file: File) => addPicture(uploadPicture(file)), { inForm: true });
   const categories = CATEGORY_KINDS.map((kind): [CategoryKind, string] => [
     kind,
     categoryName(kind),
   ]);
+  const descriptionError = textError(textRules.imageDescription, draft.imageDescription);
   const missing = (text: string): boolean => required && !text.trim();
   return (
-    <>
+    <Locked value={publishing}>
       <Field
         label={t`Title`}
         value={draft.title}
@@ -61,25 +66,25 @@ export function DraftForm({ saver: { store, edit }, required }: DraftFormProps):
         <FileButton
           icon={ImagePlus}
           accept="image/jpeg,image/png,image/webp"
-          busy={upload.isPending}
+          busy={uploading}
           onFile={upload.mutate}
         >
           {draft.imageId ? t`Replace picture` : t`Add a picture`}
         </FileButton>
         {draft.imageId && (
-          <Button look="quiet" onClick={() => edit({ imageId: null })}>
+          <Button look="quiet" busy={uploading} onClick={() => edit({ imageId: null })}>
             <Trans>Remove picture</Trans>
           </Button>
         )}
       </div>
       {upload.error && <ErrorLine>{failureMessage(upload.error)}</ErrorLine>}
-      {draft.imageId && (
+      {(draft.imageId ?? descriptionError) && (
         <Field
           label={t`Picture description`}
           hint={t`For members who cannot see it.`}
           value={draft.imageDescription}
           onChange={(imageDescription) => edit({ imageDescription })}
-          error={textError(textRules.imageDescription, draft.imageDescription)}
+          error={descriptionError}
         />
       )}
       <Field
@@ -94,6 +99,6 @@ export function DraftForm({ saver: { store, edit }, required }: DraftFormProps):
         }
         hint={t`## Heading, **bold**, *italic*, - list, > quotation, [link](https://example.com) or [screen](/checklists/books)`}
       />
-    </>
+    </Locked>
   );
 }

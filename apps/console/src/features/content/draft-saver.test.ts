@@ -8,7 +8,8 @@ afterEach(() => vi.useRealTimers());
 function setUp() {
   const server = { item: { version: 0, draft: null }, losesReply: false };
   const browser = { copy: undefined };
-  async function api(_name, { body }) {
+  async function api(name, { body }) {
+    if (name.endsWith('/publication')) return (server.published = server.item);
     if (body && JSON.stringify(body.draft) !== JSON.stringify(server.item.draft)) {
       if (body.version !== server.item.version) throw new ApiError('edit_conflict', '');
       server.item = { version: body.version + 1, draft: body.draft };
@@ -59,4 +60,43 @@ it("never lets the server's version replace unsaved writing", async () => {
   saver.receive(server.item);
   await vi.runAllTimersAsync();
   expect([server.item.draft.title, browser.copy.draft.title]).toEqual(['Theirs', 'Mine']);
+});
+
+it('publishes with the picture that was still uploading, and takes no edit meanwhile', async () => {
+  const { server, open } = setUp();
+  const saver = open();
+  const upload = Promise.withResolvers();
+  saver.edit({ title: 'One' });
+  void saver.addPicture(upload.promise);
+  const publishing = saver.publish({});
+  saver.edit({ title: 'One tw' });
+  await vi.runAllTimersAsync();
+  expect(server.published).toBeUndefined();
+  upload.resolve('picture');
+  expect(await publishing).toBe(true);
+  expect(server.published.draft).toMatchObject({ title: 'One', imageId: 'picture' });
+});
+
+it('publishes nothing when the picture that it waited for fails', async () => {
+  const { server, open } = setUp();
+  const saver = open();
+  saver.edit({ title: 'One' });
+  void saver.addPicture(Promise.reject(new UnreachableError()));
+  await expect(saver.publish({})).rejects.toBeInstanceOf(UnreachableError);
+  expect(server.published).toBeUndefined();
+});
+
+it('keeps of my version only the fields that I changed, also after a reload', async () => {
+  const { server, open } = setUp();
+  const before = open();
+  before.edit({ title: 'One', bodyMarkdown: 'Text' });
+  await before.save();
+  server.item = { version: 2, draft: { ...server.item.draft, title: 'Their title' } };
+  before.edit({ bodyMarkdown: 'My text' });
+
+  const saver = open();
+  expect(await saver.save()).toBe(false);
+  saver.settleConflict('mine');
+  await saver.save();
+  expect(server.item.draft).toMatchObject({ title: 'Their title', bodyMarkdown: 'My text' });
 });

@@ -5,6 +5,8 @@ import { createStore, type StoreApi } from 'zustand';
 export interface LocalCopy {
   version: number;
   draft: ContentDraft;
+  /** The draft as it was at `version`, which tells this editor's changes from another's. */
+  base?: ContentDraft | undefined;
   /** Sent without an answer. It goes again first, or its arrival would look like a rival's edit. */
   unanswered: ContentDraft | null;
 }
@@ -16,6 +18,9 @@ interface DraftState extends LocalCopy {
   /** Another editor's newer version. Nothing is saved until this editor has chosen. */
   theirs: EditedContent | null;
   error: unknown;
+  uploading: boolean;
+  /** Meanwhile the draft takes no edits. */
+  publishing: boolean;
 }
 
 export interface DraftSaver {
@@ -23,6 +28,10 @@ export interface DraftSaver {
   edit: (change: Partial<ContentDraft>) => void;
   /** Resolves with whether the server now has everything. */
   save: () => Promise<boolean>;
+  /** Makes the picture the draft's, once `upload` has given its id. */
+  addPicture: (upload: Promise<string>) => Promise<void>;
+  /** Waits for the picture and the save. Resolves with false if the draft could not be saved. */
+  publish: (when: { at?: string }) => Promise<boolean>;
   /** Takes in what the server says, unless that would replace unsaved writing. */
   receive: (item: EditedContent) => void;
   settleConflict: (keep: 'mine' | 'theirs') => void;
@@ -48,6 +57,15 @@ const BLANK: ContentDraft = {
   imageDescription: '',
 };
 
+const basedOn = (item: EditedContent) => ({ item, version: item.version, base: item.draft });
+
+function changesSince(base: ContentDraft | undefined, draft: ContentDraft): Partial<ContentDraft> {
+  const before = new Map(Object.entries(base ?? {}));
+  return Object.fromEntries(
+    Object.entries(draft).filter(([name, value]) => before.get(name) !== value),
+  );
+}
+
 export function createDraftSaver({ id, api, copy, keepCopy }: Surroundings): DraftSaver {
   const params = { id };
   const store = createStore<DraftState>(() => ({
@@ -56,14 +74,17 @@ export function createDraftSaver({ id, api, copy, keepCopy }: Surroundings): Dra
     item: null,
     theirs: null,
     error: null,
+    uploading: false,
+    publishing: false,
   }));
   const { getState: state, setState: set } = store;
-  store.subscribe(({ unsaved, version, draft, unanswered }) =>
-    keepCopy(unsaved ? { version, draft, unanswered } : null),
+  store.subscribe(({ unsaved, version, draft, base, unanswered }) =>
+    keepCopy(unsaved ? { version, draft, base, unanswered } : null),
   );
 
   let timer: ReturnType<typeof setTimeout> | undefined;
   let turn = Promise.resolve(true);
+  let picture: Promise<void> | undefined;
 
   function saveAfter(delay: number): void {
     clearTimeout(timer);
@@ -77,11 +98,13 @@ export function createDraftSaver({ id, api, copy, keepCopy }: Surroundings): Dra
     try {
       const item = await api('PUT /api/editor/content/:id', { params, body: { version, draft } });
       const unsaved = state().draft !== draft;
-      set({ item, version: item.version, unanswered: null, unsaved, error: null });
+      set({ ...basedOn(item), unanswered: null, unsaved, error: null });
     } catch (error) {
       if (!isOutage(error)) set({ unanswered: null });
       if (!hasErrorCode(error, 'edit_conflict')) throw error;
-      set({ theirs: await api('GET /api/editor/content/:id', { params }), error: null });
+      const theirs = await api('GET /api/editor/content/:id', { params });
+      const mine = changesSince(state().base, state().draft);
+      set({ theirs, draft: { ...theirs.draft, ...mine }, base: theirs.draft, error: null });
     }
   }
 
@@ -103,15 +126,41 @@ export function createDraftSaver({ id, api, copy, keepCopy }: Surroundings): Dra
   }
 
   function adopt(item: EditedContent): void {
-    set({ item, version: item.version, draft: item.draft, unsaved: false, theirs: null });
+    set({ ...basedOn(item), draft: item.draft, unsaved: false, theirs: null });
+  }
+
+  function edit(change: Partial<ContentDraft>): void {
+    set({ draft: { ...state().draft, ...change }, unsaved: true });
+    saveAfter(PAUSE_MS);
   }
 
   return {
     store,
     save,
     edit(change) {
-      set({ draft: { ...state().draft, ...change }, unsaved: true });
-      saveAfter(PAUSE_MS);
+      if (!state().publishing) edit(change);
+    },
+    addPicture(upload) {
+      set({ uploading: true });
+      picture = upload
+        .then((imageId) => edit({ imageId }))
+        .finally(() => {
+          picture = undefined;
+          set({ uploading: false });
+        });
+      return picture;
+    },
+    async publish(when) {
+      set({ publishing: true });
+      try {
+        await picture;
+        if (!(await save())) return false;
+        const body = { version: state().version, ...when };
+        adopt(await api('PUT /api/editor/content/:id/publication', { params, body }));
+        return true;
+      } finally {
+        set({ publishing: false });
+      }
     },
     receive(item) {
       if (item.version === state().version) set({ item });
@@ -121,16 +170,18 @@ export function createDraftSaver({ id, api, copy, keepCopy }: Surroundings): Dra
       const { theirs } = state();
       if (!theirs) return;
       if (keep === 'theirs') adopt(theirs);
-      else set({ item: theirs, version: theirs.version, theirs: null });
+      else set({ ...basedOn(theirs), theirs: null });
       void save();
     },
     async discard() {
-      // A save that landed after the deletion would bring the draft back.
+      // A picture or a save that landed after the deletion would bring the draft back.
+      await Promise.allSettled([picture]);
       await save();
       await api('DELETE /api/editor/content/:id', { params });
       set({
         version: 0,
         draft: BLANK,
+        base: undefined,
         unanswered: null,
         unsaved: false,
         item: null,

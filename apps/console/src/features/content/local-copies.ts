@@ -31,7 +31,8 @@ function changeCopies(change: (copies: KeptCopy[]) => KeptCopy[]): void {
 const savers = new Map<string, DraftSaver>();
 
 addEventListener('beforeunload', (event) => {
-  if ([...savers.values()].some(({ store }) => store.getState().unsaved)) event.preventDefault();
+  const states = [...savers.values()].map(({ store }) => store.getState());
+  if (states.some(({ unsaved, uploading }) => unsaved || uploading)) event.preventDefault();
 });
 
 /** A saver outlives its page, and so goes on trying through an outage. */

@@ -19,19 +19,19 @@ interface PublishingProps {
 
 export function Publishing({ id, saver, onUnwritten }: PublishingProps): ReactNode {
   const { t } = useLingui();
-  const { draft, item, unsaved } = useStore(saver.store);
+  const { draft, item, unsaved, publishing } = useStore(saver.store);
   const [dialog, setDialog] = useState<'news' | 'schedule' | null>(null);
   const close = (): void => setDialog(null);
   const params = { id };
 
-  const publish = useAction(async (when: { at?: string }) => {
-    if (!(await saver.save())) return showToast(t`This cannot be published until it is saved.`);
-    const body = { version: saver.store.getState().version, ...when };
-    saver.receive(await api('PUT /api/editor/content/:id/publication', { params, body }));
+  async function send(when: { at?: string }): Promise<void> {
+    if (!(await saver.publish(when)))
+      return showToast(t`This cannot be published until it is saved.`);
     if (!when.at) return showToast(t`Members can read it now.`);
     const moment = formatMoment(when.at);
     return showToast(t`Members can read it from ${moment}.`);
-  });
+  }
+  const publish = useAction(send);
   const unpublish = useAction(() => api('DELETE /api/editor/content/:id/publication', { params }), {
     onDone: () => showToast(t`It is a draft again.`),
   });
@@ -41,6 +41,7 @@ export function Publishing({ id, saver, onUnwritten }: PublishingProps): ReactNo
     else onUnwritten();
   }
 
+  const busy = publishing || unpublish.isPending;
   const status = item?.status ?? 'draft';
   const changed = unsaved || item?.changed;
   const notifies = draft.kind === 'news' && !item?.announced;
@@ -48,18 +49,18 @@ export function Publishing({ id, saver, onUnwritten }: PublishingProps): ReactNo
   return (
     <>
       {status !== 'draft' && (
-        <Button look="quiet" busy={unpublish.isPending} onClick={() => unpublish.mutate()}>
+        <Button look="quiet" busy={busy} onClick={() => unpublish.mutate()}>
           {scheduledAt ? t`Cancel schedule` : t`Unpublish`}
         </Button>
       )}
       {status !== 'published' && (
-        <Button onClick={() => whenWritten(() => setDialog('schedule'))}>
+        <Button busy={busy} onClick={() => whenWritten(() => setDialog('schedule'))}>
           {scheduledAt ? t`Reschedule` : t`Schedule`}
         </Button>
       )}
       <Button
         look={scheduledAt ? 'outline' : 'primary'}
-        busy={publish.isPending || (status === 'published' && !changed)}
+        busy={busy || (status === 'published' && !changed)}
         onClick={() => whenWritten(() => (notifies ? setDialog('news') : publish.mutate({})))}
       >
         {{ draft: t`Publish`, scheduled: t`Publish now`, published: t`Publish changes` }[status]}
@@ -67,7 +68,7 @@ export function Publishing({ id, saver, onUnwritten }: PublishingProps): ReactNo
       {scheduledAt && changed && (
         <Button
           look="primary"
-          busy={publish.isPending}
+          busy={busy}
           onClick={() => whenWritten(() => publish.mutate({ at: scheduledAt }))}
         >
           <Trans>Schedule changes</Trans>
@@ -84,11 +85,7 @@ export function Publishing({ id, saver, onUnwritten }: PublishingProps): ReactNo
         </Confirm>
       )}
       {dialog === 'schedule' && (
-        <ScheduleDialog
-          notifies={notifies}
-          onSchedule={(at) => publish.mutate({ at })}
-          onClose={close}
-        />
+        <ScheduleDialog notifies={notifies} onSchedule={(at) => send({ at })} onClose={close} />
       )}
     </>
   );

@@ -3,6 +3,7 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import type { CaseView, Decision, ModerationCase } from '@tidy/api';
 import { CircleCheck } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
+import { v4 as newId } from 'uuid';
 import { useLocation } from 'wouter';
 import { api } from '../../data/session.ts';
 import { useAction } from '../../data/use-action.ts';
@@ -16,6 +17,7 @@ import { actionName, targetTitle } from './labels.ts';
 import './moderation.css';
 
 interface Verdict {
+  id: string;
   action: Decision['action'];
   item: ModerationCase;
 }
@@ -39,13 +41,19 @@ export function QueuePage(): ReactNode {
   const pages = usePages(['cases', view], (query) =>
     api('GET /api/editor/cases', { query: { ...query, view } }),
   );
+  const undo = useAction(
+    (id: string) => api('DELETE /api/editor/decisions/:id', { params: { id } }),
+    { onDone: () => showToast(t`Decision undone`) },
+  );
   const decide = useAction(
-    ({ action, item: { targetType, targetId } }: Verdict) =>
-      api('POST /api/editor/decisions', { body: { action, targetType, targetId } }),
+    ({ id, action, item: { targetType, targetId } }: Verdict) =>
+      api('POST /api/editor/decisions', { body: { id, action, targetType, targetId } }),
     {
-      onDone(_, { action, item }) {
+      onDone(_, { id, action, item }) {
         const done = actionName(action === 'restore' && item.state === 'held' ? 'approve' : action);
-        showToast(`${done} · ${targetTitle(item.targetType, item.author.displayName)}`);
+        showToast(`${done} · ${targetTitle(item.targetType, item.author.displayName)}`, () =>
+          undo.mutate(id),
+        );
         // The card that held the focus is about to leave the list.
         document.querySelector('h1')?.focus({ preventScroll: true });
       },
@@ -92,7 +100,7 @@ export function QueuePage(): ReactNode {
             <CaseCard
               item={item}
               busy={decide.isPending}
-              onDecide={(action) => decide.mutate({ action, item })}
+              onDecide={(action) => decide.mutate({ id: newId(), action, item })}
             />
           </li>
         )}

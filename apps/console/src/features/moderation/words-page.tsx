@@ -2,10 +2,11 @@ import { Trans, useLingui } from '@lingui/react/macro';
 import { useQuery } from '@tanstack/react-query';
 import { textRules } from '@tidy/domain';
 import { SpellCheck, X } from 'lucide-react';
-import { useState, type ReactNode } from 'react';
-import { failureMessage, textError } from '../../data/messages.ts';
+import type { ReactNode } from 'react';
+import { textError } from '../../data/messages.ts';
 import { api } from '../../data/session.ts';
 import { useAction } from '../../data/use-action.ts';
+import { useForm } from '../../data/use-form.ts';
 import { Button } from '../../ui/button.tsx';
 import { Field, Form } from '../../ui/field.tsx';
 import { Empty, Loaded, Page } from '../../ui/page.tsx';
@@ -14,17 +15,25 @@ import { showToast } from '../../ui/toast.tsx';
 const addWords = (words: string[]): Promise<void> =>
   api('POST /api/editor/words', { body: { words } });
 
-export function WordsPage(): ReactNode {
-  const { t } = useLingui();
-  const query = useQuery({ queryKey: ['words'], queryFn: () => api('GET /api/editor/words') });
-  const [typed, setTyped] = useState('');
-  const entries = typed
+const entriesIn = (typed: string): string[] =>
+  typed
     .split(/[,\n]/)
     .map((entry) => entry.trim())
     .filter(Boolean);
-  const problem = entries.map((entry) => textError(textRules.listedWord, entry)).find(Boolean);
 
-  const add = useAction(addWords, { inForm: true, onDone: () => setTyped('') });
+export function WordsPage(): ReactNode {
+  const { t } = useLingui();
+  const query = useQuery({ queryKey: ['words'], queryFn: () => api('GET /api/editor/words') });
+  const form = useForm({
+    stored: { typed: '' },
+    check: ({ typed }) => ({
+      typed: entriesIn(typed)
+        .map((entry) => textError(textRules.listedWord, entry))
+        .find(Boolean),
+    }),
+    send: ({ values }) => addWords(entriesIn(values.typed)),
+  });
+  const field = form.field('typed');
   const putBack = useAction(addWords);
   const remove = useAction(
     ({ id }: { id: string; word: string }) =>
@@ -39,20 +48,19 @@ export function WordsPage(): ReactNode {
       title={t`Word list`}
       lead={t`A new post or comment with one of these waits in Reports, and its author is told so. Only whole words count, whatever their case or accents.`}
     >
-      <Form onSubmit={() => add.mutate(entries)}>
+      <Form {...form}>
         <Field
           label={t`Words or phrases`}
           hint={t`One to a line, or with commas between them.`}
           rows={2}
-          value={typed}
-          onChange={setTyped}
-          error={problem ?? (add.error ? failureMessage(add.error) : undefined)}
+          {...field}
+          error={field.error ?? form.failure}
         />
         <div>
           <Button
             look="primary"
             type="submit"
-            busy={add.isPending || entries.length === 0 || problem !== undefined}
+            busy={entriesIn(field.value).length === 0 || field.error !== undefined}
           >
             <Trans>Add</Trans>
           </Button>

@@ -1,10 +1,10 @@
 import { Trans, useLingui } from '@lingui/react/macro';
-import type { EditedQuote } from '@tidy/api';
+import { hasErrorCode, type EditedQuote } from '@tidy/api';
 import { countCharacters, textRules } from '@tidy/domain';
 import { useState, type ReactNode } from 'react';
-import { failureMessage, textError } from '../../data/messages.ts';
+import { textError } from '../../data/messages.ts';
 import { api } from '../../data/session.ts';
-import { useAction } from '../../data/use-action.ts';
+import { useForm } from '../../data/use-form.ts';
 import { Button } from '../../ui/button.tsx';
 import { Dialog, DialogActions } from '../../ui/dialog.tsx';
 import { ErrorLine, Field, Form } from '../../ui/field.tsx';
@@ -13,54 +13,46 @@ export function saveQuote({ id, ...body }: EditedQuote): Promise<void> {
   return api('PUT /api/editor/quotes/:id', { params: { id }, body });
 }
 
-export function QuoteForm({
-  quote,
-  onClose,
-}: {
-  quote: EditedQuote;
+interface QuoteFormProps {
+  id: string;
+  /** As the list has it now. Without one it is new, or another editor has deleted it. */
+  quote: EditedQuote | undefined;
   onClose: () => void;
-}): ReactNode {
+}
+
+export function QuoteForm({ id, quote, onClose }: QuoteFormProps): ReactNode {
   const { t } = useLingui();
-  const [text, setText] = useState(quote.text);
-  const [sourceBook, setSourceBook] = useState(quote.sourceBook);
-  const [tried, setTried] = useState(false);
-  const save = useAction(saveQuote, { inForm: true, onDone: onClose });
-  const errors = {
-    text: textError(textRules.quote, text),
-    book: textError(textRules.sourceBook, sourceBook),
-  };
-  const used = countCharacters(text);
+  const [opened] = useState(quote);
+  const known = quote ?? opened;
+  const form = useForm({
+    stored: { text: known?.text ?? '', sourceBook: known?.sourceBook ?? '' },
+    check: ({ text, sourceBook }) => ({
+      text: textError(textRules.quote, text),
+      sourceBook: textError(textRules.sourceBook, sourceBook),
+    }),
+    send: ({ values, changes, typedOver }) =>
+      quote
+        ? api('PATCH /api/editor/quotes/:id', { params: { id }, body: { ...changes, typedOver } })
+        : saveQuote({ id, active: true, ...values }),
+    onSent: onClose,
+  });
+  const used = countCharacters(form.values.text);
   const { max } = textRules.quote;
 
-  function submit(): void {
-    setTried(true);
-    if (!errors.text && !errors.book) save.mutate({ ...quote, text, sourceBook });
-  }
-
   return (
-    <Dialog
-      title={quote.text ? t`Edit quote` : t`New quote`}
-      guarded={text !== quote.text || sourceBook !== quote.sourceBook}
-      onClose={onClose}
-    >
-      <Form onSubmit={submit}>
-        <Field
-          label={t`Quote`}
-          rows={4}
-          value={text}
-          onChange={setText}
-          hint={t`${used} of ${max}`}
-          error={tried || used > max ? errors.text : undefined}
-        />
-        <Field
-          label={t`Book`}
-          value={sourceBook}
-          onChange={setSourceBook}
-          error={tried ? errors.book : undefined}
-        />
-        {save.error && <ErrorLine>{failureMessage(save.error)}</ErrorLine>}
+    <Dialog title={quote ? t`Edit quote` : t`New quote`} guarded={form.changed} onClose={onClose}>
+      <Form {...form}>
+        <Field label={t`Quote`} rows={4} hint={t`${used} of ${max}`} {...form.field('text')} />
+        <Field label={t`Book`} {...form.field('sourceBook')} />
+        {form.failure && <ErrorLine>{form.failure}</ErrorLine>}
+        {quote && hasErrorCode(form.error, 'edit_conflict') && (
+          <section className="card" aria-label={t`Their version`}>
+            <p className="quotation">{quote.text}</p>
+            <p className="small">{quote.sourceBook}</p>
+          </section>
+        )}
         <DialogActions onClose={onClose}>
-          <Button look="primary" type="submit" busy={save.isPending}>
+          <Button look="primary" type="submit">
             <Trans>Save</Trans>
           </Button>
         </DialogActions>

@@ -15,19 +15,18 @@ import { QuoteImport } from './quote-import.tsx';
 export function QuotesPage(): ReactNode {
   const { t } = useLingui();
   const query = useQuery({ queryKey: ['quotes'], queryFn: () => api('GET /api/editor/quotes') });
-  const [editing, setEditing] = useState<EditedQuote | null>(null);
+  const [editingId, setEditingId] = useState<string | null>(null);
   const [importing, setImporting] = useState(false);
-  const save = useAction(saveQuote);
+  const putBack = useAction(saveQuote);
   const remove = useAction(
     ({ id }: EditedQuote) => api('DELETE /api/editor/quotes/:id', { params: { id } }),
     {
-      onDone: (_, quote) => showToast(t`Quote deleted`, () => save.mutate(quote)),
+      onDone: (_, quote) => showToast(t`Quote deleted`, () => putBack.mutate(quote)),
     },
   );
 
   function row(quote: EditedQuote): ReactNode {
-    const { id, text, sourceBook } = quote;
-    const { active } = save.isPending && save.variables.id === id ? save.variables : quote;
+    const { id, text, sourceBook, active } = quote;
     return (
       <li key={id} className="row">
         <div className="grow" id={id}>
@@ -35,21 +34,12 @@ export function QuotesPage(): ReactNode {
           <p className="small">{sourceBook}</p>
         </div>
         <div className="row" role="group" aria-labelledby={id}>
-          <label className="switch small">
-            <input
-              type="checkbox"
-              role="switch"
-              checked={active}
-              aria-checked={active}
-              onChange={() => save.mutate({ ...quote, active: !active })}
-            />
-            <Trans>Active</Trans>
-          </label>
+          <ActiveSwitch quote={quote} />
           <Button
             look="quiet"
             icon={Pencil}
             aria-label={t`Edit`}
-            onClick={() => setEditing(quote)}
+            onClick={() => setEditingId(id)}
           />
           <Button
             look="quiet"
@@ -71,11 +61,7 @@ export function QuotesPage(): ReactNode {
           <Button icon={FileUp} onClick={() => setImporting(true)}>
             <Trans>Import a file</Trans>
           </Button>
-          <Button
-            look="primary"
-            icon={Plus}
-            onClick={() => setEditing({ id: newId(), text: '', sourceBook: '', active: true })}
-          >
+          <Button look="primary" icon={Plus} onClick={() => setEditingId(newId())}>
             <Trans>New quote</Trans>
           </Button>
         </>
@@ -92,10 +78,37 @@ export function QuotesPage(): ReactNode {
           )
         }
       </Loaded>
-      {editing && <QuoteForm quote={editing} onClose={() => setEditing(null)} />}
+      {editingId && (
+        <QuoteForm
+          id={editingId}
+          quote={query.data?.quotes.find(({ id }) => id === editingId)}
+          onClose={() => setEditingId(null)}
+        />
+      )}
       {importing && (
         <QuoteImport existing={query.data?.quotes ?? []} onClose={() => setImporting(false)} />
       )}
     </Page>
+  );
+}
+
+function ActiveSwitch({ quote }: { quote: EditedQuote }): ReactNode {
+  const change = useAction((active: boolean) =>
+    api('PATCH /api/editor/quotes/:id', { params: { id: quote.id }, body: { active } }),
+  );
+  const active = change.isPending ? change.variables : quote.active;
+  return (
+    <label className="switch small">
+      <input
+        type="checkbox"
+        role="switch"
+        checked={active}
+        aria-checked={active}
+        onChange={() => {
+          if (!change.isPending) change.mutate(!active);
+        }}
+      />
+      <Trans>Active</Trans>
+    </label>
   );
 }

@@ -25,7 +25,7 @@ export function CodeStep({ email, mailError, onResend, onBack }: CodeStepProps):
       title={t`Check your mail`}
       lead={t`Enter the code that we sent to ${email}, or open the link in that mail.`}
     >
-      <Form onSubmit={() => attempt.mutate()}>
+      <Form busy={attempt.isPending} onSubmit={() => attempt.mutate()}>
         <Field
           label={t`Code`}
           inputMode="numeric"
@@ -34,12 +34,7 @@ export function CodeStep({ email, mailError, onResend, onBack }: CodeStepProps):
           onChange={(typed) => setCode(typed.replace(/\D/g, '').slice(0, CODE_LENGTH))}
           error={attempt.error ? failureMessage(attempt.error) : undefined}
         />
-        <Button
-          look="primary"
-          type="submit"
-          disabled={code.length < CODE_LENGTH}
-          busy={attempt.isPending}
-        >
+        <Button look="primary" type="submit" disabled={code.length < CODE_LENGTH}>
           <Trans>Sign in</Trans>
         </Button>
       </Form>

@@ -5,7 +5,7 @@ import { useEffect } from 'react';
 import { useSession } from '../session';
 import { remoteClient, type RemoteClient } from './client';
 
-/** For screens behind the sign-in guard. There is no provider, which would be in the first load. */
+/** For screens behind the sign-in guard. */
 export function useRemoteClient(): RemoteClient {
   const session = useSession();
   if (!session) throw new Error('Server data needs a signed-in user.');

@@ -1,5 +1,5 @@
 import { hash, randomUUID } from 'node:crypto';
-import { ApiError, type EditedQuote } from '@tidy/api';
+import { ApiError, type EditedQuote, type RouteInput } from '@tidy/api';
 import { MAX_QUOTES, quoteKey } from '@tidy/domain';
 import { Not } from 'typeorm';
 import { statement, type Database, type Sql } from '../../db/database.ts';
@@ -20,13 +20,33 @@ function withinLimit<Result>(db: Database, change: (tx: Sql) => Promise<Result>)
   });
 }
 
-export function saveQuote(db: Database, quote: EditedQuote): Promise<void> {
+async function store({ manager }: Sql, quote: EditedQuote): Promise<void> {
   const fingerprint = fingerprintOf(quote.text);
-  return withinLimit(db, async ({ manager }) => {
-    if (await manager.existsBy(Quotes, { fingerprint, id: Not(quote.id) })) {
-      throw new ApiError('duplicate', 'This quote is already in the list.', 'text');
+  if (await manager.existsBy(Quotes, { fingerprint, id: Not(quote.id) })) {
+    throw new ApiError('duplicate', 'This quote is already in the list.', 'text');
+  }
+  await manager.save(Quotes, { ...quote, fingerprint });
+}
+
+export function saveQuote(db: Database, quote: EditedQuote): Promise<void> {
+  return withinLimit(db, (tx) => store(tx, quote));
+}
+
+export function changeQuote(
+  db: Database,
+  { params: { id }, body: { typedOver, ...changes } }: RouteInput<'PATCH /api/editor/quotes/:id'>,
+): Promise<void> {
+  return withinLimit(db, async (tx) => {
+    const quote = await tx.manager.findOneBy(Quotes, { id });
+    if (!quote) throw new ApiError('not_found', 'There is no quote with that id.');
+    for (const field of ['text', 'sourceBook'] as const) {
+      // A repeated request finds its own change there.
+      const expected = [typedOver?.[field] ?? quote[field], changes[field]];
+      if (!expected.includes(quote[field])) {
+        throw new ApiError('edit_conflict', 'Another editor has changed this quote.', field);
+      }
     }
-    await manager.save(Quotes, { ...quote, fingerprint });
+    await store(tx, { ...quote, ...changes });
   });
 }
 

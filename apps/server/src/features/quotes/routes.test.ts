@@ -25,6 +25,24 @@ it('gives members the active quotes, in an order that edits do not change', asyn
   expect(await shown()).toEqual(['Second']);
 });
 
+it("changes only the fields it is sent, and never over another editor's unseen text", async () => {
+  const id = randomUUID();
+  const change = (body) => editor.send('PATCH /api/editor/quotes/:id', id, body);
+  await save(quote('First'), id);
+  const rewording = { text: 'Second', typedOver: { text: 'First' } };
+  await change(rewording).expect(204);
+  await change(rewording).expect(204);
+  await change({ active: false }).expect(204);
+  const stale = await change({ ...rewording, text: 'Third' });
+  expect(stale.body.error).toMatchObject({ code: 'edit_conflict', field: 'text' });
+  expect((await editor.ok('GET /api/editor/quotes')).quotes).toEqual([
+    { id, ...quote('Second', false) },
+  ]);
+
+  await editor.ok('DELETE /api/editor/quotes/:id', id);
+  await change({ active: true }).expect(404);
+});
+
 it('adds no quote twice, however it is spelt or sent', async () => {
   const quotes = [quote("It's enough."), quote('it’s  enough'), quote('Other')];
   const replies = await Promise.all([add(quotes), add(quotes)]);

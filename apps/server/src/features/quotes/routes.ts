@@ -1,7 +1,7 @@
 import type { quoteRoutes as table } from '@tidy/api/routes';
 import type { Context } from '../../context.ts';
 import type { Handlers } from '../../http/handlers.ts';
-import { importQuotes, saveQuote } from './actions.ts';
+import { changeQuote, importQuotes, saveQuote } from './actions.ts';
 import { Quotes } from './entities.ts';
 
 const DAYS_IN_LONGEST_YEAR = 366;
@@ -32,6 +32,8 @@ export function quoteRoutes({ db, settings }: Context): Handlers<keyof typeof ta
     },
 
     'PUT /api/editor/quotes/:id': ({ params, body }) => saveQuote(db, { ...params, ...body }),
+
+    'PATCH /api/editor/quotes/:id': (input) => changeQuote(db, input),
 
     async 'DELETE /api/editor/quotes/:id'({ params }) {
       await db.manager.delete(Quotes, params.id);
