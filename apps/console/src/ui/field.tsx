@@ -51,11 +51,11 @@ export function ErrorLine({ children }: { children: string }): ReactNode {
 interface FormProps {
   onSubmit: () => void;
   /** It is being sent, and so takes no change and no second try. */
-  busy?: boolean;
+  busy: boolean;
   children: ReactNode;
 }
 
-export function Form({ onSubmit, busy = false, children }: FormProps): ReactNode {
+export function Form({ onSubmit, busy, children }: FormProps): ReactNode {
   return (
     <form
       noValidate

@@ -19,6 +19,7 @@ const CONVERSIONS: Conversion[] = [
   [/^onboarding\.start$/, 'onboarding', (startDate) => ({ startDate })],
   [/^onboarding\.plan$/, 'onboarding', (json) => ({ choice: parseStored(json) ?? undefined })],
   [/^(new-)?bag\.[^.]+$/, '$&', (label) => ({ label })],
+  [/^pasted-list$/, '$&', (text) => ({ text })],
   [/^report\.[^.]+$/, '$&', (note) => ({ note })],
   [
     /^(comment|farewell-line|goal|name|new-item|new-sub-category|share|split|title)\.[^.]+$/,

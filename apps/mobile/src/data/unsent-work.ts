@@ -3,7 +3,6 @@ import type { Snapshot } from '@tidy/sync/device';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { accountStore } from './account-store';
-import { draftKey } from './drafts';
 import { countDrafts } from './form-drafts';
 import { useSessionJourneys, type Connection, type Journeys } from './journey';
 import { summaryIn } from './journey-list';
@@ -32,10 +31,6 @@ interface HeldJourney extends Pick<Snapshot, 'waiting' | 'setbacks'> {
 const countUnsavedTexts = (store: JourneyStorage['store']): number =>
   store.keys().filter((key) => /^draft\.(notes|home)\./.test(key)).length;
 
-/** A list that was pasted for import is a draft too, though it is no form's. */
-const countAllDrafts = (store: JourneyStorage['store']): number =>
-  countDrafts(store) + Number(store.get(draftKey('pasted-list')) !== null);
-
 /** With `userId`, it also counts that user's drafts that belong to no journey. */
 function count(journeys: readonly HeldJourney[], userId?: string): UnsentWork {
   const sum = (countIn: (journey: HeldJourney) => number): number =>
@@ -51,7 +46,7 @@ function count(journeys: readonly HeldJourney[], userId?: string): UnsentWork {
     texts:
       sum(({ setbacks }) => setbacks.filter(({ text }) => text !== null).length) +
       sum(({ storage }) => countUnsavedTexts(storage.store)),
-    drafts: personalDrafts + sum(({ storage }) => countAllDrafts(storage.store)),
+    drafts: personalDrafts + sum(({ storage }) => countDrafts(storage.store)),
     sittings: sum(({ storage }) => Number(hasSitting(storage.store))),
   };
   return { ...work, total: Object.values(work).reduce((a, b) => a + b) };

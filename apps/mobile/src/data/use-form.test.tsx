@@ -68,6 +68,20 @@ test('an open sheet does not write back a field that another device has changed'
   expect(bag()).toMatchObject({ destination: 'sell', leaveBy: '2027-04-01' });
 });
 
+test('a draft from before another device’s rename says which text it was typed over', async () => {
+  const { ada, bag } = await openBag();
+  await fill(LABEL, 'Winter coats');
+  ada.server.edit(changeBag(bag(), { label: 'Jackets' }));
+  await leaveAndReturn();
+  await pass(2000);
+  const sync = jest.spyOn(ada.server, 'sync');
+  await press('Save');
+  await waitFor(() => expect(bag().label).toBe('Winter coats'));
+  expect(sync.mock.calls.flatMap(([{ changes }]) => changes)).toMatchObject([
+    { base: { label: 'Coats' } },
+  ]);
+});
+
 test('saving the suggested due date makes it the user’s own', async () => {
   const ada = addMember();
   const { id, dueDate, title } = firstItem(ada);

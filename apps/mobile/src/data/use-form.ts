@@ -40,6 +40,8 @@ export interface FormOptions<Values> {
   ready?: (values: Values) => boolean;
   /** Rejects to keep the draft. */
   send: (submission: Submission<Values>) => Promise<unknown>;
+  /** For where sending is only a first step, such as a preview: the draft stays until `discard`. */
+  keepsDraft?: boolean;
   /** Called only while the form is still open, so it may close it or navigate. */
   onSent?: () => void;
   explain?: (error: unknown) => string;
@@ -139,7 +141,7 @@ export function useForm<Values extends object>(options: FormOptions<Values>): Fo
     run(async () => {
       await latest.current.options.send({ ...submission, attempt: draft.attempt });
       // The lock does not reach another browser tab, and what was typed there has not been sent.
-      if (draft.read() === sent) draft.discard();
+      if (draft.read() === sent && !options.keepsDraft) draft.discard();
       if (latest.current.open) latest.current.options.onSent?.();
     });
   }

@@ -36,12 +36,10 @@ export const quoteRoutes = {
       'Change some fields of a quote, unless one no longer holds the text given in `typedOver`',
     access: 'editor',
     params: idParams,
-    body: quoteFields
-      .partial()
-      .merge({
-        '+': 'reject',
-        'typedOver?': { '+': 'reject', 'text?': 'string', 'sourceBook?': 'string' },
-      }),
+    body: quoteFields.partial().merge({
+      '+': 'reject',
+      'typedOver?': { '+': 'reject', 'text?': 'string', 'sourceBook?': 'string' },
+    }),
   },
   'DELETE /api/editor/quotes/:id': {
     summary: 'Delete a quote',

@@ -74,6 +74,7 @@ export function SignIn(): ReactNode {
           </Notice>
         )}
         <Form
+          busy={mail.isPending}
           onSubmit={() => {
             setTried(true);
             if (isEmail(typed)) mail.mutate(cleanEmail(typed));
@@ -89,7 +90,7 @@ export function SignIn(): ReactNode {
               tried && !isEmail(typed) ? t`Enter an address such as name@example.com.` : mailError
             }
           />
-          <Button look="primary" type="submit" busy={mail.isPending}>
+          <Button look="primary" type="submit">
             <Trans>Send code</Trans>
           </Button>
         </Form>

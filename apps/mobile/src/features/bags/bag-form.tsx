@@ -15,7 +15,7 @@ interface BagFormProps {
   /** The changes are kept under this name until they have been saved. */
   draftName: string;
   submitLabel: string;
-  toEdits: (details: BagDetails) => Edit[];
+  toEdits: (details: BagDetails, typedOver: BagDetails) => Edit[];
   onSaved: () => void;
   onClose: () => void;
 }
@@ -34,7 +34,8 @@ export function BagForm(props: BagFormProps): ReactElement {
         leaveBy: dayError(leaveBy) ?? (movedToPast ? t`Choose today or a later day.` : undefined),
       };
     },
-    toEdits: (details) => toEdits({ ...details, label: details.label.trim() }),
+    toEdits: (details, { typedOver }) =>
+      toEdits({ ...details, label: details.label.trim() }, typedOver),
     confirmation: (details) => bagSummary({ ...details, label: details.label.trim() }, today),
     onSent: onSaved,
   });

@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import { DESTINATIONS, type Bag, type Day } from '@tidy/domain';
+import { basedOn, DESTINATIONS, type Bag, type Day } from '@tidy/domain';
 import { changeBag, deleteBag, markBagGone, suggestedLeaveBy } from '@tidy/domain/bags';
 import type { ReactElement } from 'react';
 import { useMay } from '@/data/journey';
@@ -36,7 +36,7 @@ export function BagSheets({ bag, today, sheet, onSheet }: BagSheetsProps): React
         destinations={lettingGo ? WAYS_OUT : DESTINATIONS}
         draftName={`${lettingGo ? 'let-go' : 'bag'}.${bag.id}`}
         submitLabel={t`Save`}
-        toEdits={(details) => changeBag(bag, details)}
+        toEdits={(details, { label }) => basedOn(changeBag(bag, details), { label })}
         onSaved={close}
         onClose={close}
       />

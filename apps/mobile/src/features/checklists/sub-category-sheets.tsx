@@ -65,7 +65,7 @@ export function SubCategorySheets(props: SubCategorySheetsProps): ReactElement {
         submitLabel={t`Save`}
         rule={textRules.subCategoryName}
         draftName={`name.${subCategory.id}`}
-        initial={title}
+        edits={{ field: 'name', text: title }}
         toEdits={(text) => renameSubCategory(subCategory, text)}
         confirmation={(name) => t`Renamed to ${name}`}
         onClose={close}

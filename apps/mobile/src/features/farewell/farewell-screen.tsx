@@ -66,7 +66,7 @@ function FarewellPage({ farewell }: { farewell: Farewell }) {
           submitLabel={t`Save`}
           rule={textRules.farewellLine}
           draftName={`farewell-line.${id}`}
-          initial={line}
+          edits={{ field: 'line', text: line }}
           toEdits={(text) => rewriteFarewell(farewell, text)}
           confirmation={() => t`Line saved`}
           onClose={() => setEditing(false)}

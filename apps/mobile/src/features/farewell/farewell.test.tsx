@@ -117,6 +117,7 @@ test.each(['album', 'account'])(
     await waitFor(() => expect(currentSession()).toBeNull());
     await signInByLink(ada.user.email);
     if (lost === 'account') {
+      await press('Bring it back');
       await press('Start my journey');
       await press('Not now');
     }

@@ -4,10 +4,23 @@ import type { Added, Source } from '@tidy/domain/import';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useDraft, useJsonDraft } from '@/data/drafts';
+import { useJsonDraft } from '@/data/drafts';
 import { useJourney } from '@/data/journey';
 import { useToday } from '@/data/today';
-import { Button, goBack, Header, Notice, Screen, size, Stack, Text, TextField, TopBar } from '@/ui';
+import { useForm } from '@/data/use-form';
+import {
+  Button,
+  FormFields,
+  goBack,
+  Header,
+  Notice,
+  Screen,
+  size,
+  Stack,
+  Text,
+  TextField,
+  TopBar,
+} from '@/ui';
 import { refusalWords } from './import-words';
 import { LastImport } from './last-import';
 import { Preview } from './preview';
@@ -21,7 +34,12 @@ export function ImportScreen(): ReactElement {
   const journey = useJourney();
   const today = useToday();
 
-  const [text, setText, discardText] = useDraft('pasted-list');
+  const form = useForm({
+    draft: 'pasted-list',
+    stored: { text: '' },
+    send: ({ values }) => begin('pasted', readPasted(values.text, today)),
+    keepsDraft: true,
+  });
   const [lastAdded, setLastAdded] = useJsonDraft<Added>(`last-import.${journey.id}`, []);
   const [read, setRead] = useState<{ from: Origin; result: Source | Refusal | 'busy' | null }>();
   const { from, result } = read ?? {};
@@ -44,7 +62,7 @@ export function ImportScreen(): ReactElement {
         onBack={() => setRead(undefined)}
         onAdded={(added) => {
           if (added.length > 0) setLastAdded(added);
-          if (from === 'pasted') discardText();
+          if (from === 'pasted') form.discard();
         }}
       />
     );
@@ -56,26 +74,21 @@ export function ImportScreen(): ReactElement {
     <Screen
       title={title}
       topBar={<TopBar onBack={() => goBack('/checklists')} />}
-      footer={
-        <Button
-          label={t`Preview`}
-          busy={busy && from === 'pasted'}
-          onPress={() => void begin('pasted', readPasted(text, today))}
-        />
-      }
+      footer={<Button label={t`Preview`} busy={busy && from === 'pasted'} onPress={form.submit} />}
     >
       <Header title={title} below={t`You’ll see it all before anything is added.`} />
-      <TextField
-        multiline
-        label={t`Paste from your notes`}
-        hint={t`One item on each line. Headings become sub-categories, and ticks are kept.`}
-        placeholder={t`Hall cupboard:\n- Winter coats\n- Scarves and gloves`}
-        error={from === 'pasted' ? refusal : undefined}
-        autoCorrect={false}
-        value={text}
-        onChangeText={setText}
-        style={styles.list}
-      />
+      <FormFields form={form}>
+        <TextField
+          {...form.text('text')}
+          multiline
+          label={t`Paste from your notes`}
+          hint={t`One item on each line. Headings become sub-categories, and ticks are kept.`}
+          placeholder={t`Hall cupboard:\n- Winter coats\n- Scarves and gloves`}
+          error={from === 'pasted' ? refusal : undefined}
+          autoCorrect={false}
+          style={styles.list}
+        />
+      </FormFields>
       <Stack gap="sm">
         <Button
           variant="secondary"

@@ -63,7 +63,7 @@ export function ItemSheets(props: ItemSheetsProps): ReactElement {
         submitLabel={t`Save`}
         rule={textRules.itemTitle}
         draftName={`title.${item.id}`}
-        initial={title}
+        edits={{ field: 'title', text: title }}
         toEdits={(text) => renameItem(item, text)}
         confirmation={(name) => t`Renamed to ${name}`}
         onClose={close}

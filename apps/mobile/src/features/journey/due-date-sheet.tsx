@@ -33,7 +33,8 @@ export function DueDateSheet(props: DueDateSheetProps): ReactElement {
     stored: { dueDate: subject.dueDate },
     check: ({ dueDate }) => ({ dueDate: dueDate === null ? undefined : dayError(dueDate) }),
     // Saving the suggested day makes it the user's own, which a new plan leaves where it is.
-    toEdits: ({ dueDate }, changed) => (changed || !subject.dueDateEdited ? toEdits(dueDate) : []),
+    toEdits: ({ dueDate }, { changes }) =>
+      'dueDate' in changes || !subject.dueDateEdited ? toEdits(dueDate) : [],
     confirmation({ dueDate }) {
       const day = dueDate && spokenDay(dueDate, today);
       return day ? t`Now due ${day}` : t`Back to the suggested date`;

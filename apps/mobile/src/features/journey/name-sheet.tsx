@@ -1,4 +1,4 @@
-import type { Edit, TextRule } from '@tidy/domain';
+import { basedOn, type Edit, type TextRule } from '@tidy/domain';
 import type { ReactElement } from 'react';
 import { FormSheet, submitsOnEnter, TextField } from '@/ui';
 import { useEditForm } from './use-edit-form';
@@ -10,7 +10,8 @@ interface NameSheetProps {
   rule: TextRule;
   /** What is typed is kept under this name until it has been saved. */
   draftName: string;
-  initial?: string;
+  /** The text that it changes, and the field that holds it. */
+  edits?: { field: 'title' | 'name' | 'line'; text: string };
   /** Why nothing can be added, whatever is typed. */
   refusal?: string;
   toEdits: (text: string) => Edit[];
@@ -20,13 +21,17 @@ interface NameSheetProps {
 
 /** Asks for one line of text: the name of something new, or a new name. */
 export function NameSheet(props: NameSheetProps): ReactElement {
-  const { title, label, submitLabel, rule, refusal, toEdits, confirmation, onClose } = props;
+  const { title, label, submitLabel, rule, edits, refusal, toEdits, confirmation, onClose } = props;
   const form = useEditForm({
     draft: props.draftName,
-    stored: { text: props.initial ?? '' },
+    stored: { text: edits?.text ?? '' },
     rules: { text: rule },
     check: () => ({ text: refusal }),
-    toEdits: ({ text }, changed) => (changed ? toEdits(text) : []),
+    toEdits({ text }, { changes, typedOver }) {
+      if (changes.text === undefined) return [];
+      if (!edits || edits.text === typedOver.text) return toEdits(text);
+      return basedOn(toEdits(text), { [edits.field]: typedOver.text });
+    },
     confirmation: ({ text }) => confirmation(text.trim()),
     onSent: onClose,
   });

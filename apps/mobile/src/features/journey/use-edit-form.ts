@@ -1,11 +1,11 @@
 import type { Edit } from '@tidy/domain';
 import { mayMake, NotAllowedError, useRole } from '@/data/journey';
-import { useForm, type Form, type FormOptions } from '@/data/use-form';
+import { useForm, type Form, type FormOptions, type Submission } from '@/data/use-form';
 import { notAllowedMessage, notSavedMessage, useChange } from './use-change';
 
 interface EditFormOptions<Values> extends Omit<FormOptions<Values>, 'send' | 'explain'> {
   /** With no edits, the form closes without a word. */
-  toEdits: (values: Values, changed: boolean) => Edit[];
+  toEdits: (values: Values, submission: Submission<Values>) => Edit[];
   confirmation: (values: Values) => string;
 }
 
@@ -15,8 +15,9 @@ export function useEditForm<Values extends object>(options: EditFormOptions<Valu
   const role = useRole();
   return useForm({
     ...options,
-    async send({ values, changes }) {
-      const edits = options.toEdits(values, Object.keys(changes).length > 0);
+    async send(submission) {
+      const { values } = submission;
+      const edits = options.toEdits(values, submission);
       if (edits.length === 0) return;
       // The role may have changed while the form was open.
       if (!mayMake(role, edits)) throw new NotAllowedError();

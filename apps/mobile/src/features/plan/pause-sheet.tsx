@@ -1,13 +1,23 @@
 import { useLingui } from '@lingui/react/macro';
 import { addDays, type Day } from '@tidy/domain';
 import { pauseProblem, takePause } from '@tidy/domain/planner';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useJourney } from '@/data/journey';
-import { useChange } from '@/features/journey';
-import { Button, calendarDay, DateField, dayError, Sheet, Text } from '@/ui';
+import { useEditForm } from '@/features/journey';
+import { calendarDay, DateField, dayError, FormSheet, Text } from '@/ui';
 import { pauseProblemText } from './plan-words';
 
 const PROPOSED_DAYS = 7;
+
+function pauseErrors(
+  pause: { from: Day; until: Day },
+  today: Day,
+): { from?: string; until?: string } {
+  const [from, until] = [dayError(pause.from), dayError(pause.until)];
+  const problem = (from ?? until) ? null : pauseProblem(pause, today);
+  if (!problem) return { from, until };
+  return { [problem === 'beginsInPast' ? 'from' : 'until']: pauseProblemText(problem) };
+}
 
 interface PauseSheetProps {
   today: Day;
@@ -17,45 +27,24 @@ interface PauseSheetProps {
 export function PauseSheet({ today, onClose }: PauseSheetProps): ReactElement {
   const { t } = useLingui();
   const journey = useJourney();
-  const change = useChange();
-  const [from, setFrom] = useState(today);
-  const [until, setUntil] = useState(addDays(today, PROPOSED_DAYS - 1));
-  const [tried, setTried] = useState(false);
-
-  const unreadable = dayError(from) ?? dayError(until);
-  const problem = unreadable ? null : pauseProblem({ from, until }, today);
-  const text = problem ? pauseProblemText(problem) : undefined;
-  const fromError = problem === 'beginsInPast' ? text : dayError(from);
-  const untilError = problem === 'beginsInPast' ? undefined : (text ?? dayError(until));
-
-  function save(): void {
-    setTried(true);
-    if (fromError || untilError) return;
-    onClose();
-    const day = calendarDay(addDays(until, 1), today);
-    void change(takePause(journey, { from, until }), t`Your plan goes on from ${day}`);
-  }
+  const form = useEditForm({
+    stored: { from: today, until: addDays(today, PROPOSED_DAYS - 1) },
+    check: (pause) => pauseErrors(pause, today),
+    toEdits: (pause) => takePause(journey, pause),
+    confirmation({ until }) {
+      const day = calendarDay(addDays(until, 1), today);
+      return t`Your plan goes on from ${day}`;
+    },
+    onSent: onClose,
+  });
 
   return (
-    <Sheet title={t`Take a pause`} onClose={onClose}>
+    <FormSheet form={form} submitLabel={t`Pause my plan`} title={t`Take a pause`} onClose={onClose}>
       <Text color="soft">
         {t`What lies ahead moves to make room, and reminders stay quiet. Dates that you set yourself stay.`}
       </Text>
-      <DateField
-        label={t`First day`}
-        error={tried ? fromError : undefined}
-        value={from}
-        onChange={setFrom}
-        onSubmit={save}
-      />
-      <DateField
-        label={t`Last day`}
-        error={tried ? untilError : undefined}
-        value={until}
-        onChange={setUntil}
-        onSubmit={save}
-      />
-      <Button label={t`Pause my plan`} onPress={save} />
-    </Sheet>
+      <DateField label={t`First day`} {...form.field('from')} onSubmit={form.submit} />
+      <DateField label={t`Last day`} {...form.field('until')} onSubmit={form.submit} />
+    </FormSheet>
   );
 }

@@ -38,6 +38,7 @@ export function AddressForm(props: AddressFormProps): ReactElement {
         hint={hint}
         error={malformed ? t`Enter an address like name@example.com.` : refusal}
         value={email}
+        readOnly={request.busy}
         onChangeText={(text) => {
           onChange(text);
           setMalformed(false);

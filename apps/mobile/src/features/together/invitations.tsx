@@ -46,6 +46,7 @@ export function Invitations({ journeyId, guestCount }: InvitationsProps): ReactE
                 <Button
                   variant="quiet"
                   label={t`Revoke`}
+                  disabled={request.busy}
                   onPress={() => request.run(() => revoke(id))}
                 />
               }

@@ -5,9 +5,9 @@ import { setStringAsync } from 'expo-clipboard';
 import { useState, type ReactElement } from 'react';
 import { useConnection, useJourneys } from '@/data/journey';
 import { useRemoteClient } from '@/data/remote';
-import { useRequest } from '@/data/request';
+import { useForm } from '@/data/use-form';
 import { shareLink } from '@/platform/share-link';
-import { Button, Card, Failure, Notice, Sheet, Stack, Text } from '@/ui';
+import { Button, Card, Failure, FormFields, Notice, Sheet, Stack, Text } from '@/ui';
 import { RoleChoice } from './role-choice';
 import { togetherFailure } from './together-failure';
 
@@ -16,19 +16,21 @@ export function InviteSheet({ onClose }: { onClose: () => void }): ReactElement 
   const journeys = useJourneys();
   const { journeyId } = useConnection();
   const { api, refresh } = useRemoteClient();
-  const request = useRequest(togetherFailure);
-  const [role, setRole] = useState<GuestRole>('helper');
   const [url, setUrl] = useState<string>();
 
-  async function invite(): Promise<void> {
-    const made = await api('POST /api/journeys/:id/invitations', {
-      params: { id: journeyId },
-      body: { role },
-    });
-    journeys.change({ invitedUntil: made.expiresAt });
-    setUrl(made.url);
-    void refresh('GET /api/journeys/:id/invitations');
-  }
+  const form = useForm<{ role: GuestRole }>({
+    stored: { role: 'helper' },
+    async send({ values: { role } }) {
+      const made = await api('POST /api/journeys/:id/invitations', {
+        params: { id: journeyId },
+        body: { role },
+      });
+      journeys.change({ invitedUntil: made.expiresAt });
+      setUrl(made.url);
+      void refresh('GET /api/journeys/:id/invitations');
+    },
+    explain: togetherFailure,
+  });
 
   return (
     <Sheet title={url ? t`Your link is ready` : t`Invite someone`} onClose={onClose}>
@@ -36,14 +38,16 @@ export function InviteSheet({ onClose }: { onClose: () => void }): ReactElement 
         <ReadyLink url={url} />
       ) : (
         <>
-          <RoleChoice role={role} onChange={setRole} />
+          <FormFields form={form}>
+            <RoleChoice role={form.values.role} onChange={(role) => form.change({ role })} />
+          </FormFields>
           <Notice
             icon="lock"
             title={t`Your farewell album stays private`}
             body={t`They will see your checklists, dates, notes, photos, sittings and bags. Only you can post or share your photos in the app.`}
           />
-          <Failure reason={request.failure} />
-          <Button label={t`Make a link`} busy={request.busy} onPress={() => request.run(invite)} />
+          <Failure reason={form.failure} />
+          <Button label={t`Make a link`} busy={form.busy} onPress={form.submit} />
         </>
       )}
     </Sheet>
