@@ -83,6 +83,7 @@ test('offline, a covered detail is gone from the saved image and stays in the ph
   await chooseBoth(page);
   const uncovered = await pixelsOf(await save(page), SECRET);
   expect(uncovered).toBeGreaterThan(2000);
+  await expect(text(page, 'Saved to your downloads')).toBeVisible();
 
   await openCovers(page);
   await button(page, 'Add a box').click();
@@ -94,6 +95,7 @@ test('offline, a covered detail is gone from the saved image and stays in the ph
   await button(page, 'Move right').click();
   await expect(text(page, '19% from the left, 19% down, 18% wide, 16% tall')).toBeVisible();
   await button(page, 'Done').click();
+  await expect(page.getByText('Saved to your downloads')).toHaveCount(0);
 
   for (const [shape, height] of [
     ['Square', 1080],
@@ -126,8 +128,9 @@ test('a finger moves a box, and a share sheet gets the image and the words', asy
   const page = await openDevice(member, { hasTouch: true });
   await page.addInitScript(() => {
     navigator.canShare = () => true;
+    // Safari opens the sheet only while it handles the tap, which `event` holds until then.
     navigator.share = async ({ files, text: words }) => {
-      document.body.dataset.shared = `${files[0].type} ${words}`;
+      document.body.dataset.shared = `${window.event?.type}: ${files[0].type} ${words}`;
       throw new DOMException('Cancelled', 'AbortError');
     };
   });
@@ -150,7 +153,10 @@ test('a finger moves a box, and a share sheet gets the image and the words', asy
 
   await field(page, 'A few words').fill('Three bags out');
   await button(page, 'Share image').click();
-  await expect(page.locator('body')).toHaveAttribute('data-shared', 'image/jpeg Three bags out');
+  await expect(page.locator('body')).toHaveAttribute(
+    'data-shared',
+    'click: image/jpeg Three bags out',
+  );
   await expect(button(page, 'Share image')).not.toHaveAttribute('aria-busy', 'true');
   await expect(page.getByText('The image could not be shared')).toHaveCount(0);
   expect(downloads).toEqual([]);

@@ -45,9 +45,20 @@ test('a sitting outlives a reload offline, and becomes part of the story', async
   await button(phone, 'Share your story').click();
   const download = phone.waitForEvent('download');
   await button(phone, 'Save image').click();
+  expect((await download).suggestedFilename()).toBe('tidying-story.jpg');
   const image = await sharp(await (await download).path()).metadata();
   expect(image).toMatchObject({ format: 'jpeg', width: 1080, height: 1080 });
 
   await phone.context().setOffline(false);
   await expect.poll(member.journey).toMatchObject({ sittings: [{ kept: 1, letGo: 3 }] });
+});
+
+test('leaving the page pauses a sitting', async ({ phone }) => {
+  await button(phone, 'Start tidying').click();
+  await button(phone, 'Begin').click();
+  await phone.getByRole('timer').waitFor();
+  await phone.goto('/health');
+  await phone.clock.setSystemTime(Date.now() + 3 * 3_600_000);
+  await phone.goto('/sitting');
+  await expect(phone.getByRole('timer')).toHaveText(/^0:\d\d$/);
 });

@@ -25,7 +25,7 @@ interface HelperRights<Field extends string = string> {
 /** A helper leaves alone whatever is not named here. */
 const HELPER_RIGHTS: { readonly [T in RecordType]?: HelperRights<FieldOf<T>> } = {
   item: { sets: ['done', 'doneAt', 'doneBy', 'noneOwned', 'notes', 'noteLineage', 'home'] },
-  sitting: { sets: ['startedAt', 'seconds', 'kept', 'letGo'], adds: ['itemId'] },
+  sitting: { sets: ['startedAt', 'seconds', 'kept', 'letGo'], adds: ['itemId', 'addedBy'] },
   bag: { sets: ['label', 'destination', 'leaveBy', 'goneAt'], adds: ['planId'] },
 };
 
@@ -56,6 +56,17 @@ export function mayEdit(
   if (!rights || (isNew && !rights.adds)) return false;
   const allowed = isNew ? [...rights.sets, ...(rights.adds ?? [])] : rights.sets;
   return Object.keys(set).every((field) => allowed.includes(field));
+}
+
+/** Whether an edit only deletes a record of a type that names who added it. */
+export function deletesAddition({ type, set }: { type: RecordType; set: object }): boolean {
+  const deletes = Object.keys(set).length === 1 && 'deleted' in set && set.deleted === true;
+  return deletes && (type === 'photo' || type === 'sitting');
+}
+
+/** A helper may delete the photos and sittings that they added. Only the owner brings one back. */
+export function mayDelete(role: Role, userId: string | null, addedBy: unknown): boolean {
+  return role === 'owner' || (role === 'helper' && addedBy === userId);
 }
 
 /** Whether the ticks so far call for this edit of a category, so that a helper may make it too. */

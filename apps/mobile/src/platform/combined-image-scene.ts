@@ -42,7 +42,7 @@ export interface Scene extends Size {
 }
 
 export interface CombinedImageHandle {
-  /** The URI of the scene as a JPEG. Rejects rather than leave a photo out. */
+  /** The scene as a JPEG, for `capturedBytes` or `shareImage`. Rejects rather than leave a photo out. */
   capture: () => Promise<string>;
 }
 

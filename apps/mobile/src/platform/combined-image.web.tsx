@@ -1,10 +1,8 @@
 import { PHOTO_QUALITY } from '@tidy/domain';
 import { useEffect, useImperativeHandle, useRef, useState, type ReactElement } from 'react';
 import { palettes, typography } from '@/ui/theme';
-import { capturedBytes } from './captured-bytes';
 import { photoMarks } from './combined-image-scene';
 import type { CombinedImageProps, Mark, Rect, Scene, TextMark } from './combined-image-scene';
-import { withoutMetadata } from './image-bytes';
 
 type Pen = CanvasRenderingContext2D;
 /** Decoded photos, by id. */
@@ -60,7 +58,10 @@ function paint(canvas: HTMLCanvasElement, scene: Scene, pictures: Pictures, scal
 async function load(scene: Scene, uris: CombinedImageProps['uris'], pictures: Pictures) {
   const fonts = scene.marks
     .filter((mark) => mark.kind === 'text')
-    .map((mark) => document.fonts.load(cssFont(mark)));
+    .map(cssFont)
+    // Safari opens its share sheet only right after a tap, so a capture must not wait needlessly.
+    .filter((font) => !document.fonts.check(font))
+    .map((font) => document.fonts.load(font));
   const photos = photoMarks(scene).map(async ({ photoId }) => {
     const src = uris[photoId];
     if (src === undefined || pictures.has(photoId)) return;
@@ -96,8 +97,7 @@ export function CombinedImage({ scene, uris, width, ref }: CombinedImageProps): 
       }
       const canvas = document.createElement('canvas');
       paint(canvas, scene, pictures);
-      const jpeg = await capturedBytes(canvas.toDataURL('image/jpeg', PHOTO_QUALITY / 100));
-      return URL.createObjectURL(new Blob([withoutMetadata(jpeg)], { type: 'image/jpeg' }));
+      return canvas.toDataURL('image/jpeg', PHOTO_QUALITY / 100);
     },
   }));
 

@@ -4,6 +4,8 @@ import { Platform, Share } from 'react-native';
 export interface SharedImage {
   /** Of a JPEG on this device. */
   uri: string;
+  /** What a browser calls the file. A phone hands on the file as it is. */
+  fileName: string;
   text: string;
 }
 

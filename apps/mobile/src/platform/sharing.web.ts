@@ -1,14 +1,18 @@
+import { capturedBytes } from './captured-bytes';
 import type { SharedImage, ShareOutcome } from './sharing';
 
-const jpegFile = (...parts: Blob[]): File =>
-  new File(parts, 'before-and-after.jpg', { type: 'image/jpeg' });
+/** A browser may ask where to save a file before it reads it. */
+const DOWNLOAD_MS = 60_000;
+
+const jpegFile = (name: string, ...parts: BlobPart[]): File =>
+  new File(parts, name, { type: 'image/jpeg' });
 
 export function hasShareSheet(): boolean {
-  return 'canShare' in navigator && navigator.canShare({ files: [jpegFile()] });
+  return 'canShare' in navigator && navigator.canShare({ files: [jpegFile('photo.jpg')] });
 }
 
-export async function shareImage({ uri, text }: SharedImage): Promise<ShareOutcome> {
-  const file = jpegFile(await (await fetch(uri)).blob());
+export async function shareImage({ uri, fileName, text }: SharedImage): Promise<ShareOutcome> {
+  const file = jpegFile(fileName, await capturedBytes(uri));
   if (hasShareSheet()) {
     try {
       await navigator.share({ files: [file], ...(text !== '' && { text }) });
@@ -18,6 +22,8 @@ export async function shareImage({ uri, text }: SharedImage): Promise<ShareOutco
       if (error instanceof DOMException && error.name === 'AbortError') return 'offered';
     }
   }
-  Object.assign(document.createElement('a'), { href: uri, download: file.name }).click();
+  const href = URL.createObjectURL(file);
+  Object.assign(document.createElement('a'), { href, download: file.name }).click();
+  setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_MS);
   return 'saved';
 }

@@ -100,6 +100,9 @@ const item = type({
   ...listed,
 });
 
+/** The guest who added the record, and so may delete it. What the owner adds has none. */
+const added = { 'addedBy?': id } as const;
+
 /** The server adds one when it has stored the file, so an entry never lacks its picture. */
 const photo = type({
   itemId: id,
@@ -109,6 +112,7 @@ const photo = type({
   takenAt: instant,
   /** A ThumbHash in base64, to show while the picture loads. */
   placeholder: 'string',
+  ...added,
   deleted: 'boolean',
 });
 
@@ -119,6 +123,7 @@ const sitting = type({
   seconds: count,
   kept: count,
   letGo: count,
+  ...added,
   deleted: 'boolean',
 });
 
@@ -149,7 +154,7 @@ const farewell = type({
   deleted: 'boolean',
 });
 
-const farewellPhoto = photo.omit('itemId', 'phase').merge({ farewellId: id });
+const farewellPhoto = photo.omit('itemId', 'phase', 'addedBy').merge({ farewellId: id });
 
 /**
  * The fields of each type of record in a journey. Limits on text apply only to changes: an app

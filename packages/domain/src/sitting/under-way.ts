@@ -1,4 +1,5 @@
 import type { Edit } from '../records.ts';
+import type { SittingFigures } from './corrections.ts';
 
 export const SITTING_STEPS = ['before', 'gather', 'decide', 'home', 'after', 'done'] as const;
 export type SittingStep = (typeof SITTING_STEPS)[number];
@@ -18,13 +19,17 @@ export interface SittingUnderWay {
   readonly countedMs: number;
   /** Null while paused. */
   readonly touchedAt: number | null;
+  /** The bags that were made of what was let go. */
+  readonly bagIds?: readonly string[];
+  /** The user, if they are a guest in this journey. */
+  readonly addedBy?: string;
 }
 
 const MINUTE_MS = 60_000;
 const QUIET_MS = 30 * MINUTE_MS;
 
 export function beginSitting(
-  choice: Pick<SittingUnderWay, 'id' | 'itemId' | 'minutes'>,
+  choice: Pick<SittingUnderWay, 'id' | 'itemId' | 'minutes' | 'addedBy'>,
   now: number,
 ): SittingUnderWay {
   return { ...choice, startedAt: now, step: 'before', decisions: [], countedMs: 0, touchedAt: now };
@@ -76,11 +81,31 @@ export function countDecisions({ decisions }: SittingUnderWay): { kept: number; 
   return { kept, letGo: decisions.length - kept };
 }
 
+export function noteBag(sitting: SittingUnderWay, bagId: string): SittingUnderWay {
+  return { ...sitting, bagIds: [...(sitting.bagIds ?? []), bagId] };
+}
+
+/** Leaves the timer paused, so that a corrected time stays as it was entered. */
+export function correctUnderWay(
+  sitting: SittingUnderWay,
+  changes: Partial<SittingFigures>,
+  now: number,
+): SittingUnderWay {
+  const paused = pauseTimer(sitting, now);
+  const { seconds, kept, letGo } = { ...countDecisions(sitting), ...changes };
+  return {
+    ...paused,
+    countedMs: seconds === undefined ? paused.countedMs : seconds * 1000,
+    decisions: [...Array<Decision>(kept).fill('keep'), ...Array<Decision>(letGo).fill('letGo')],
+  };
+}
+
 /** The sitting's record as it stands. Writing it again later replaces the figures. */
 export function recordSitting(sitting: SittingUnderWay, now: number, isNew = true): Edit[] {
+  const { itemId, addedBy } = sitting;
   const set = {
-    // A helper may name the item only in the edit that makes the record.
-    ...(isNew && { itemId: sitting.itemId }),
+    // A helper may set these only in the edit that makes the record.
+    ...(isNew && { itemId, ...(addedBy && { addedBy }) }),
     startedAt: new Date(sitting.startedAt).toISOString(),
     seconds: Math.floor(readTimer(sitting, now).ms / 1000),
     ...countDecisions(sitting),

@@ -119,7 +119,7 @@ export function admission(
   draft: Draft,
   sender: Sender,
 ): (sent: SentChange) => Objection<RefusalCode> | null {
-  const permits = permitFor(draft);
+  const permits = permitFor(draft, sender);
   return (sent) => {
     const parsed = parse(sent);
     if ('code' in parsed) return parsed;

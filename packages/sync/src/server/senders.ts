@@ -1,7 +1,9 @@
 import {
   buildJourney,
+  deletesAddition,
   fieldOf,
   followsFromTicks,
+  mayDelete,
   mayEdit,
   type JourneyRecord,
   type Role,
@@ -44,14 +46,19 @@ function wonFields(before: JourneyRecord | undefined, after: JourneyRecord): obj
 }
 
 /** For one request: whether its sender may turn a record of the draft into `after`. */
-export function permitFor(draft: Draft): (after: JourneyRecord) => boolean {
-  const { role } = draft;
+export function permitFor(
+  draft: Draft,
+  { role, userId }: Sender,
+): (after: JourneyRecord) => boolean {
   let followUps = 0;
   return (after) => {
     const before = draft.find(after.id);
     if (role === 'owner' || after === before) return true;
     const set = wonFields(before, after);
     if (mayEdit(role, { type: after.type, set }, !before)) return true;
+    if (deletesAddition({ type: after.type, set })) {
+      return mayDelete(role, userId, fieldOf(after, 'addedBy'));
+    }
     if (role !== 'helper' || after.type !== 'category') return false;
     followUps += 1;
     const journey = followUps <= MAX_FOLLOW_UPS && buildJourney(draft.records());

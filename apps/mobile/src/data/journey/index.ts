@@ -11,7 +11,7 @@ export {
   useWaitingCount,
 } from './hooks';
 export type { Journeys } from './journeys';
-export { useJourneySummary, useMay, usePeople, useRole } from './membership';
+export { useJourneySummary, useMay, useMayDelete, usePeople, useRole } from './membership';
 export {
   JourneyProvider,
   JourneyScope,

@@ -1,5 +1,5 @@
 import type { JourneySummary, Member } from '@tidy/api';
-import type { Role } from '@tidy/domain';
+import { mayDelete, type Role } from '@tidy/domain';
 import { useMemo } from 'react';
 import { hasGuests, summaryIn } from '../journey-list';
 import { useSession } from '../session';
@@ -19,6 +19,13 @@ export function useRole(): Role {
 }
 
 export const useMay = (): Rights => RIGHTS[useRole()];
+
+/** Whether the user may delete a photo or a sitting. */
+export function useMayDelete(): (thing: { addedBy?: string }) => boolean {
+  const role = useRole();
+  const userId = useSession()?.user.id ?? null;
+  return ({ addedBy }) => mayDelete(role, userId, addedBy);
+}
 
 /** The owner and the guests. Undefined for someone who tidies alone. */
 export function usePeople(): readonly Member[] | undefined {

@@ -1,4 +1,13 @@
-import { mayAdd, mayEdit, mayPhotograph, maySee, maySet, type Edit, type Role } from '@tidy/domain';
+import {
+  deletesAddition,
+  mayAdd,
+  mayEdit,
+  mayPhotograph,
+  maySee,
+  maySet,
+  type Edit,
+  type Role,
+} from '@tidy/domain';
 
 const rightsOf = (role: Role) => ({
   tick: maySet(role, 'item', 'done'),
@@ -27,9 +36,17 @@ export const RIGHTS: Record<Role, Rights> = {
   watcher: rightsOf('watcher'),
 };
 
-/** An edit that repeats the fields its record was made with counts as making it. */
+/**
+ * An edit that repeats the fields its record was made with counts as making it. Whose photo or
+ * sitting a helper deletes is for the screen to check, with `useMayDelete`.
+ */
 export function mayMake(role: Role, edits: readonly Edit[]): boolean {
-  return edits.every((edit) => mayEdit(role, edit, false) || mayEdit(role, edit, true));
+  return edits.every(
+    (edit) =>
+      mayEdit(role, edit, false) ||
+      mayEdit(role, edit, true) ||
+      (role === 'helper' && deletesAddition(edit)),
+  );
 }
 
 export class NotAllowedError extends Error {

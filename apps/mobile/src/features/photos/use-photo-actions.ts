@@ -1,7 +1,13 @@
 import { t } from '@lingui/core/macro';
 import { deletePhoto, type Edit } from '@tidy/domain';
-import { useEditJourney } from '@/data/journey';
-import { fileName, readImage, useDevicePhotos, type QueuedPhoto } from '@/data/photos';
+import { useEditJourney, useMay, useMayDelete } from '@/data/journey';
+import {
+  fileName,
+  readImage,
+  useDevicePhotos,
+  type ItemPhoto,
+  type QueuedPhoto,
+} from '@/data/photos';
 import { notSavedMessage } from '@/features/journey';
 import { newId } from '@/platform/ids';
 import { shareImage } from '@/platform/sharing';
@@ -12,7 +18,9 @@ interface Identified {
 }
 
 export interface PhotoActions {
-  /** Deletes an uploaded or a queued photo, and offers Undo. */
+  /** The owner may remove any photo, and a helper those that they added. */
+  readonly mayRemove: (photo: ItemPhoto) => boolean;
+  /** Deletes an uploaded or a queued photo, and offers Undo to whoever can bring it back. */
   readonly remove: (photo: Identified, confirmation: string) => void;
   /** Deletes a photo so that the extra takes its place, and offers Undo. */
   readonly replace: (photo: Identified, extra: QueuedPhoto) => void;
@@ -24,12 +32,16 @@ const restorePhoto = ({ id }: Identified): Edit[] => [
   { type: 'photo', id, set: { deleted: false } },
 ];
 
+const onlyOwnerRestores = (): string => t`Photo deleted. The journey’s owner can bring it back.`;
+
 const orSaySo = (work: () => unknown): void =>
   void (async () => work())().catch(() => showToast(notSavedMessage()));
 
 export function usePhotoActions(): PhotoActions {
   const { queue, album, files } = useDevicePhotos();
   const editJourney = useEditJourney();
+  const may = useMay();
+  const mayDelete = useMayDelete();
   const queued = (id: string): QueuedPhoto | undefined =>
     queue.state.getState().find((each) => each.id === id);
 
@@ -41,7 +53,8 @@ export function usePhotoActions(): PhotoActions {
   // A photo that was deleted while it uploaded has left the queue by now, and is a deleted entry.
   async function restore({ id }: Identified): Promise<void> {
     if (queued(id)) queue.update(id, () => ({ deletedAt: undefined }));
-    else await editJourney(restorePhoto({ id }));
+    else if (may.deletePhotos) await editJourney(restorePhoto({ id }));
+    else showToast(onlyOwnerRestores());
   }
 
   /** The extra may be on the server by now, so it comes back as a new photo. */
@@ -61,10 +74,12 @@ export function usePhotoActions(): PhotoActions {
     );
 
   return {
+    mayRemove: (photo) => queued(photo.id) !== undefined || mayDelete(photo),
     remove: (photo, confirmation) =>
       orSaySo(async () => {
         await remove(photo);
-        offerUndo(confirmation, () => restore(photo));
+        if (may.deletePhotos || queued(photo.id)) offerUndo(confirmation, () => restore(photo));
+        else showToast(onlyOwnerRestores());
       }),
     replace: (photo, extra) =>
       orSaySo(async () => {
@@ -78,6 +93,8 @@ export function usePhotoActions(): PhotoActions {
         queue.update(id, () => ({ failures: 0, lastFailure: undefined, orphaned: false })),
       ),
     save: ({ id }) =>
-      orSaySo(async () => shareImage({ uri: await album.find(id, 'full'), text: '' })),
+      orSaySo(async () =>
+        shareImage({ uri: await album.find(id, 'full'), fileName: 'photo.jpg', text: '' }),
+      ),
   };
 }

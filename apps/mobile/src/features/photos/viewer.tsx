@@ -1,7 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useMay } from '@/data/journey';
 import { type ItemPhoto } from '@/data/photos';
 import { Button, IconButton, Text } from '@/ui';
 import { PhotoPager } from './photo-pager';
@@ -22,8 +21,7 @@ interface ViewerProps {
 export function Viewer(props: ViewerProps): ReactElement {
   const { photo, photos, readOnly, onShow, onDeleted, onClose } = props;
   const { t } = useLingui();
-  const { remove, save } = usePhotoActions();
-  const may = useMay();
+  const { mayRemove, remove, save } = usePhotoActions();
   const title = photoName(photo, photos);
   const onlySmall = usePhotoUri(photo.id, 'full').state === 'unavailable';
   const note = onlySmall ? t`The full photo needs a connection.` : stateName(photo);
@@ -43,8 +41,9 @@ export function Viewer(props: ViewerProps): ReactElement {
       onShow={onShow}
       onClose={onClose}
       trailing={
-        !readOnly &&
-        (may.deletePhotos || photo.state === 'failed') && (
+        // A photo that has not been sent can be withdrawn even by someone who may no longer add any.
+        (!readOnly || photo.state !== 'uploaded') &&
+        mayRemove(photo) && (
           <IconButton label={t`Delete photo`} icon="trash" onPress={deleteShown} />
         )
       }

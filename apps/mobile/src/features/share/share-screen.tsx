@@ -88,7 +88,13 @@ function Composer({ placed }: { placed: PlacedItem }) {
         toCommunity ? (
           <PostButton form={form} />
         ) : (
-          <DeviceDestination image={image} text={text} ready={ready} />
+          <DeviceDestination
+            image={image}
+            content={composition}
+            fileName="before-and-after.jpg"
+            text={text}
+            ready={ready}
+          />
         )
       }
     >

@@ -17,6 +17,7 @@ export function SummaryComposer({ summary, onBack }: SummaryComposerProps): Reac
   const { t } = useLingui();
   const image = useRef<CombinedImageHandle>(null);
   const [shape, setShape] = useState<Shape>('square');
+  const scene = layOutSummary(summary, shape);
   const figures = summary.figures.map(({ value, label }) => `${label}: ${value}`);
   return (
     <Screen
@@ -26,12 +27,20 @@ export function SummaryComposer({ summary, onBack }: SummaryComposerProps): Reac
           <Text variant="heading" level={1}>{t`Share your story`}</Text>
         </TopBar>
       }
-      footer={<DeviceDestination image={image} text="" ready />}
+      footer={
+        <DeviceDestination
+          image={image}
+          content={scene}
+          fileName="tidying-story.jpg"
+          text=""
+          ready
+        />
+      }
     >
       <ShapeChoice value={shape} onChange={setShape} />
       <ScenePreview
         ref={image}
-        scene={layOutSummary(summary, shape)}
+        scene={scene}
         uris={{}}
         label={[summary.title, summary.period, ...figures].join('. ')}
       />

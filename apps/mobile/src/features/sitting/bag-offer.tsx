@@ -1,17 +1,24 @@
 import { useLingui } from '@lingui/react/macro';
+import { noteBag, type SittingUnderWay } from '@tidy/domain/sitting';
 import { useState, type ReactElement } from 'react';
 import { useJourney } from '@/data/journey';
 import { useToday } from '@/data/today';
 import { bagSummary, NewBagSheet } from '@/features/bags';
 import { Button, Notice } from '@/ui';
+import { useSittingActions } from './use-sitting-actions';
+
+interface BagOfferProps {
+  sitting: SittingUnderWay;
+  label: string;
+}
 
 /** Offers a bag for what was let go, and then lists those that were made here. */
-export function BagOffer({ label }: { label: string }): ReactElement {
+export function BagOffer({ sitting, label }: BagOfferProps): ReactElement {
   const { t } = useLingui();
   const today = useToday();
   const [adding, setAdding] = useState(false);
-  const [ids, setIds] = useState<string[]>([]);
-  const made = useJourney().bags.filter(({ id }) => ids.includes(id));
+  const { update } = useSittingActions();
+  const made = useJourney().bags.filter(({ id }) => sitting.bagIds?.includes(id));
   const words =
     made.length === 0
       ? {
@@ -32,7 +39,7 @@ export function BagOffer({ label }: { label: string }): ReactElement {
       {adding && (
         <NewBagSheet
           label={label}
-          onAdded={(id) => setIds([...ids, id])}
+          onAdded={(id) => update((present) => noteBag(present, id))}
           onClose={() => setAdding(false)}
         />
       )}

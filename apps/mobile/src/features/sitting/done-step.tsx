@@ -1,6 +1,6 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
-import { countDecisions } from '@tidy/domain/sitting';
+import { countDecisions, wholeMinutes } from '@tidy/domain/sitting';
 import type { ReactElement } from 'react';
 import { itemTitle } from '@/features/journey';
 import { Button, Card, formatCount } from '@/ui';
@@ -16,7 +16,7 @@ export interface DoneStepProps extends StepProps {
 export function DoneStep({ onEnd, ...props }: DoneStepProps): ReactElement {
   const { t } = useLingui();
   const { kept, letGo } = countDecisions(props.sitting);
-  const minutes = Math.max(1, Math.round(props.sitting.countedMs / 60_000));
+  const minutes = wholeMinutes(props.sitting.countedMs / 1000);
   return (
     <StepFrame
       title={t`That was a good sitting`}
@@ -44,7 +44,7 @@ export function DoneStep({ onEnd, ...props }: DoneStepProps): ReactElement {
           ]}
         />
       </Card>
-      {letGo > 0 && <BagOffer label={itemTitle(props.placed.item)} />}
+      {letGo > 0 && <BagOffer sitting={props.sitting} label={itemTitle(props.placed.item)} />}
     </StepFrame>
   );
 }

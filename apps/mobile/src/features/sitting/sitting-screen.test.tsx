@@ -1,6 +1,7 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { itemsOf, markAllDone } from '@tidy/domain';
 import { impactAsync } from 'expo-haptics';
+import { router } from 'expo-router';
 import { addMember, fill, pass, press, renderApp, setDiskFull } from '@/testing';
 
 const mockScreen = { awake: false };
@@ -160,4 +161,59 @@ test('an item with a sitting under way offers to go on with it', async () => {
   await press('Back');
   await press('Go on tidying');
   expect(await heading('Keep or let go')).toBeOnTheScreen();
+});
+
+test.each([
+  ['the system’s Back', () => router.back()],
+  ['a link to another screen', () => router.navigate('/bags')],
+])('leaving by %s pauses the timer', async (_, leave) => {
+  await reachCounters(addMember());
+  later(2 * MINUTE);
+  await act(leave);
+  later(180 * MINUTE);
+  await renderApp('/sitting');
+  expect(await screen.findByRole('timer')).toHaveTextContent(/^2:\d\d$/);
+});
+
+test('a bag that was added is remembered over a restart', async () => {
+  await reachCounters(addMember());
+  for (const name of [/^Let go/, 'Next', 'Next', 'Skip', 'Add a bag', 'Add bag']) await press(name);
+  await screen.findByText('Ready to go');
+  await renderApp('/sitting');
+  expect(await screen.findByText('Ready to go')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Add a bag' })).toBeNull();
+});
+
+test('a sitting is corrected while under way, and again from its item', async () => {
+  const ada = addMember();
+  await reachCounters(ada);
+  for (const name of [/^Keep/, 'Next', 'Next', 'Skip']) await press(name);
+  await press('Correct or discard this sitting');
+  await fill('Minutes spent', '1.5');
+  await press('Save');
+  expect(screen.getByText('Enter a whole number from 0 to 1,440.')).toBeOnTheScreen();
+  await fill('Minutes spent', '２０');
+  await press('Save');
+  await screen.findByText('20 min');
+  await press('Stop for today');
+
+  await press(/^1 sitting/);
+  await fill('Things let go', '7');
+  await press('Save');
+  await pass(5000);
+  expect(ada.server.journey().sittings).toMatchObject([{ seconds: 1200, kept: 1, letGo: 7 }]);
+});
+
+test.each([
+  ['under way', ['Correct or discard this sitting']],
+  ['that has ended', ['Next', 'Skip', 'Stop for today', /^1 sitting/]],
+])('a sitting %s is discarded, and Undo brings it back', async (_, way) => {
+  const ada = addMember();
+  await reachCounters(ada);
+  for (const name of [/^Keep/, 'Next', ...way, 'Discard this sitting']) await press(name);
+  await screen.findByRole('button', { name: 'Start tidying' });
+  await pass(2000);
+  expect(ada.server.journey().sittings).toEqual([]);
+  await press('Undo');
+  await waitFor(() => expect(ada.server.journey().sittings).toMatchObject([{ kept: 1 }]));
 });

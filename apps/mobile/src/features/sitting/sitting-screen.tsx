@@ -21,14 +21,21 @@ export function SittingScreen(): ReactElement | null {
 
   if (sitting && placed && sitting.itemId === (wanted ?? unfinished?.id)) {
     const { item } = placed;
-    const end = async (tick: boolean) => {
+    const leaveAfter = async (finish: () => Promise<boolean>, tick = false) => {
       if (ending) return;
       setEnding(true);
-      if (!(await actions.end())) return setEnding(false);
+      if (!(await finish())) return setEnding(false);
       goBack('/');
       if (tick && !item.done) void setDone(item, true);
     };
-    return <Guide sitting={sitting} placed={placed} onEnd={(tick) => void end(tick)} />;
+    return (
+      <Guide
+        sitting={sitting}
+        placed={placed}
+        onEnd={(tick) => void leaveAfter(actions.end, tick)}
+        onDiscard={() => void leaveAfter(actions.discard)}
+      />
+    );
   }
 
   // The screen is sliding away, and must not offer a new sitting meanwhile.

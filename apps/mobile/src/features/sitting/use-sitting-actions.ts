@@ -1,16 +1,21 @@
+import { t } from '@lingui/core/macro';
 import { findItem, type Edit, type Item } from '@tidy/domain';
 import {
   beginSitting,
+  correctUnderWay,
+  discardSitting,
   goToStep,
   recordSitting,
+  type SittingFigures,
   type SittingStep,
   type SittingUnderWay,
 } from '@tidy/domain/sitting';
-import { useReadJourney } from '@/data/journey';
+import { useReadJourney, useRole } from '@/data/journey';
+import { useUser } from '@/data/session';
 import { useStoredSitting } from '@/data/sitting';
 import { notSavedMessage, useChange } from '@/features/journey';
 import { newId } from '@/platform/ids';
-import { showToast } from '@/ui';
+import { showToast, undoAction } from '@/ui';
 
 interface SittingActions {
   /** Ends the unfinished sitting first, if there is one. */
@@ -19,6 +24,10 @@ interface SittingActions {
   goTo: (step: SittingStep) => void;
   /** Gives whether it has ended. One that could not be recorded stays under way. */
   end: () => Promise<boolean>;
+  /** Gives whether the changes were saved. */
+  correct: (changes: Partial<SittingFigures>) => Promise<boolean>;
+  /** Ends it without its time and counts, and offers Undo. Its photos and bags stay. */
+  discard: () => Promise<boolean>;
 }
 
 /** Taps are kept on the device alone. The journey's record is written at each step and at the end. */
@@ -26,6 +35,8 @@ export function useSittingActions(): SittingActions {
   const { read, write } = useStoredSitting();
   const readJourney = useReadJourney();
   const change = useChange();
+  const userId = useUser().id;
+  const addedBy = useRole() === 'owner' ? undefined : userId;
 
   function keep(sitting: SittingUnderWay | null): boolean {
     try {
@@ -59,12 +70,29 @@ export function useSittingActions(): SittingActions {
   return {
     update,
     async begin({ id: itemId }, minutes) {
-      if (await record()) keep(beginSitting({ id: newId(), itemId, minutes }, Date.now()));
+      if (await record()) keep(beginSitting({ id: newId(), itemId, minutes, addedBy }, Date.now()));
     },
     goTo(step) {
       update((sitting, now) => goToStep(sitting, step, now));
       void record();
     },
     end: async () => (await record()) && keep(null),
+    async correct(changes) {
+      const sitting = read();
+      return sitting !== null && keep(correctUnderWay(sitting, changes, Date.now())) && record();
+    },
+    async discard() {
+      const sitting = read();
+      if (!sitting) return true;
+      const recorded = readJourney().journey?.sittings.some(({ id }) => id === sitting.id);
+      if ((recorded && !(await change(discardSitting(sitting)))) || !keep(null)) return false;
+      // Another sitting may have begun by then, and is recorded first. The old id stays deleted.
+      const undo = async () => (await record()) && keep({ ...sitting, id: newId() }) && record();
+      showToast(
+        t`Sitting discarded`,
+        undoAction(() => void undo()),
+      );
+      return true;
+    },
   };
 }

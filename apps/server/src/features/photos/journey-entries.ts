@@ -8,12 +8,17 @@ export type JourneyPurpose = 'item' | 'farewell';
 
 function recordOf(
   id: string,
-  { journeyId: _, guestId: __, ...place }: Targets[JourneyPurpose],
+  { journeyId: _, guestId, ...place }: Targets[JourneyPurpose],
   { width, height, placeholder }: Omit<ImageFacts, 'bytes'>,
 ): PhotoRecord {
   const image = { width, height, placeholder, deleted: false };
   return 'itemId' in place
-    ? { type: 'photo', id, fields: { ...place, ...image }, stamps: {} }
+    ? {
+        type: 'photo',
+        id,
+        fields: { ...place, ...image, ...(guestId && { addedBy: guestId }) },
+        stamps: {},
+      }
     : { type: 'farewellPhoto', id, fields: { ...place, ...image }, stamps: {} };
 }
 

@@ -49,6 +49,27 @@ it("gives a helper's photo to the owner, who alone can post it and keeps it for 
   expect((await ada.post({ photoIds: [id] })).photos).toHaveLength(1);
 });
 
+it('lets a helper delete their own photo, which only the owner can bring back, for 30 days', async () => {
+  const { ada, sam, samsPhotos } = await household();
+  const kim = await joined(server, ada);
+  const [sams, adas] = [await samsPhotos.add(), await photosOf(server, ada).add()];
+  async function refusals(guest: typeof sam, id: string, deleted: boolean) {
+    server.advance(1);
+    const change = { type: 'photo', id, at: server.clock(), set: { deleted } };
+    return (await guest.syncShared([change])).body.refused.map(({ code }) => code);
+  }
+  expect(await refusals(sam, adas.id, true)).toEqual(['forbidden']);
+  expect(await refusals(kim, sams.id, true)).toEqual(['forbidden']);
+  expect(await refusals(sam, sams.id, true)).toEqual([]);
+  expect((await fetch(sams.url)).status).toBe(404);
+  expect(await refusals(sam, sams.id, false)).toEqual(['forbidden']);
+
+  server.advance(29 * DAY);
+  for (const job of ['erase-deleted', 'clean-up-photos']) await server.runJob(job);
+  await write(server, ada, 'photo', sams.id, { deleted: false });
+  expect((await fetch((await kim.ok('GET /api/photos/:id', sams.id)).url)).status).toBe(200);
+});
+
 it('brings no deleted item back with a photo, which is refused until the item is back', async () => {
   const { ada, samsPhotos } = await household();
   const { url } = await samsPhotos.begin();

@@ -1,0 +1,2 @@
+export { CorrectionSheet } from './correction-sheet';
+export { SittingsRow } from './sittings-row';
