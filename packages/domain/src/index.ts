@@ -15,6 +15,7 @@ export * from './pause.ts';
 export * from './photos.ts';
 export * from './quotes.ts';
 export * from './reading-time.ts';
+export * from './recently-deleted.ts';
 export * from './records.ts';
 export * from './reminders/agenda.ts';
 export * from './reminders/times.ts';

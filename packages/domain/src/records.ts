@@ -85,3 +85,9 @@ export function fieldOf(record: JourneyRecord, name: string): unknown {
 export function isDeleted(record: JourneyRecord): boolean {
   return fieldOf(record, 'deleted') === true;
 }
+
+/** Whether a person wrote the title or name, so that no translation may replace it. */
+export function isRenamed({ type, stamps }: RecordOf<'item'> | RecordOf<'subCategory'>): boolean {
+  // An item's key stands only for the title that came with it, so a later one hides nobody's words.
+  return type === 'item' ? stamps.title !== stamps.templateKey : 'name' in stamps;
+}

@@ -3,7 +3,7 @@ import type { Day } from '../days.ts';
 import type { Category, Farewell, Journey, Sitting, SubCategory } from '../journey.ts';
 import { itemsOf } from '../journey-queries.ts';
 import { compareOrder } from '../order.ts';
-import { addedFields, type JourneyRecord, type RecordOf } from '../records.ts';
+import { addedFields, isRenamed, type JourneyRecord, type RecordOf } from '../records.ts';
 import { dueDatesOf, type DueDates } from './due-dates.ts';
 import { viewItem } from './item-view.ts';
 import { categoryProgress, overallProgress } from './progress.ts';
@@ -15,7 +15,7 @@ function viewSubCategory(
   tree: Tree,
   datesIn: (list: readonly RecordOf<'item'>[]) => (item: RecordOf<'item'>) => Day,
 ): SubCategory {
-  const { id, fields, stamps } = record;
+  const { id, fields } = record;
   const items = sortedItems(record, tree.items.get(id) ?? []);
   const dueDateOf = datesIn(items);
   return {
@@ -24,7 +24,7 @@ function viewSubCategory(
     name: fields.name,
     templateKey: fields.templateKey,
     isCustom: fields.templateKey === null,
-    renamed: 'name' in stamps,
+    renamed: isRenamed(record),
     order: fields.order,
     items: items.map((item) => viewItem(item, dueDateOf(item), tree.photos.get(item.id))),
   };

@@ -1,6 +1,6 @@
 import type { Day } from '../days.ts';
 import type { Item, Photo } from '../journey.ts';
-import { addedFields, type RecordOf } from '../records.ts';
+import { addedFields, isRenamed, type RecordOf } from '../records.ts';
 import { byId, viewPlain } from './tree.ts';
 
 type ItemRecord = RecordOf<'item'>;
@@ -22,7 +22,8 @@ const showsPhotos = ({ photos }: Item, records: Photos): boolean =>
   photos.length === records.length &&
   (photos.length === 0 || records.every(({ id }) => photos.some((photo) => photo.id === id)));
 
-function derive({ id, fields, stamps }: ItemRecord, dueDate: Day, photos: Photos): Item {
+function derive(record: ItemRecord, dueDate: Day, photos: Photos): Item {
+  const { id, fields, stamps } = record;
   const times = Object.values(stamps);
   return {
     id,
@@ -30,8 +31,7 @@ function derive({ id, fields, stamps }: ItemRecord, dueDate: Day, photos: Photos
     title: fields.title,
     templateKey: fields.templateKey,
     isCustom: fields.templateKey === null,
-    // A key stands only for the title that came with it, so a later one hides nobody's words.
-    renamed: stamps.title !== stamps.templateKey,
+    renamed: isRenamed(record),
     notes: fields.notes,
     home: fields.home ?? addedFields.item.home,
     done: fields.done,

@@ -1,24 +1,26 @@
-import type { Journey } from '@tidy/domain';
+import { daysLeftToRestore, isPhotoRecord, type JourneyRecord } from '@tidy/domain';
 import { formDraftKey, formDraftNames } from '../form-drafts';
 import { storedJson } from '../stored-json';
 import type { DevicePhotos } from './device-photos';
-import { uploadedPhotos } from './places';
 
-/** Far longer than Undo is offered, or than another tab takes between a file and its entry. */
+/** Far longer than another tab takes between a file and its entry. */
 export const GRACE_MS = 24 * 3_600_000;
 
-/** Removes the files that no photo has claimed for a day. */
+/**
+ * Removes the files that no photo has claimed for a day. A deleted photo claims its own for as long
+ * as it can be brought back, so that this works offline.
+ */
 export async function sweepFiles(
   { files, queue, store }: Pick<DevicePhotos, 'files' | 'queue' | 'store'>,
-  journey: Journey,
+  records: readonly JourneyRecord[],
   now: number,
 ): Promise<void> {
   const names = await files.names();
   for (const { id, deletedAt } of queue.state.getState()) {
-    if (deletedAt && now - deletedAt >= GRACE_MS) queue.drop(id);
+    if (deletedAt && daysLeftToRestore(deletedAt, now) <= 0) queue.drop(id);
   }
 
-  const photos = uploadedPhotos(journey);
+  const photos = records.filter(isPhotoRecord);
   const claimed = new Set([...photos, ...queue.state.getState()].map(({ id }) => id));
   // The photos of a post or a farewell that is still being written are named only in its draft.
   const drafts = formDraftNames(store)

@@ -64,12 +64,13 @@ export function startPhotoUpkeep(photos: DevicePhotos, { state }: Connection): (
     else if (phase === 'idle' && hasWork()) runIn(0);
   }
 
-  function wakeAndSweep(): void {
+  const wakeAndSweep = (): void => {
     wake();
     const { journey } = state.getState();
     // A sweep begun on leaving freezes in WebKit's back/forward cache, and blocks later writes.
-    if (journey && isVisible()) sweepFiles(photos, journey, Date.now()).catch(console.warn);
-  }
+    if (journey && isVisible())
+      sweepFiles(photos, replica.records(), Date.now()).catch(console.warn);
+  };
 
   const stops = [
     queue.state.subscribe(wake),

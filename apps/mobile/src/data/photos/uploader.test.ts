@@ -235,15 +235,23 @@ test('a photo whose item was deleted here is kept and revives nothing, until Und
   expect(stored(itemId)).toEqual([id]);
 });
 
-test('only files that no photo has claimed for a day are cleared', async () => {
-  const { world, replica, queue, store, journey, add, addElsewhere } = await setUp();
+test('a deleted photo’s file stays until a day after it was erased', async () => {
+  const { world, server, replica, queue, store, add, addElsewhere } = await setUp();
   const [queued, uploaded, deleted] = [add(), ...addElsewhere(2)];
   await replica.sync();
   await replica.edit(deletePhoto({ id: deleted }));
   const names = new Set([queued, uploaded, deleted].map((id) => `${id}.full.jpg`));
   const files = { names: async () => [...names], remove: async (name) => names.delete(name) };
-  const sweepAfter = (ms) => sweepFiles({ files, queue, store }, journey(), world.time + ms);
+  const sweepAfter = (ms) =>
+    sweepFiles({ files, queue, store }, replica.records(), world.time + ms);
 
+  await sweepAfter(-2 * GRACE_MS);
+  await sweepAfter(0);
+  expect(names.size).toBe(3);
+
+  await replica.sync();
+  server.erase(deleted);
+  await replica.sync();
   await sweepAfter(0);
   await sweepAfter(GRACE_MS - 1);
   expect(names.size).toBe(3);

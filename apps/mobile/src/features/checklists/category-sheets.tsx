@@ -9,6 +9,7 @@ import {
   textRules,
 } from '@tidy/domain';
 import type { Category, Journey } from '@tidy/domain';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import {
   categoryName,
@@ -110,6 +111,11 @@ export function CategorySheets(props: CategorySheetsProps): ReactElement {
           onPress: () => onSheet('questions'),
         },
         ...listLinks,
+        {
+          label: t`Recently deleted`,
+          icon: 'rotate-ccw',
+          onPress: () => router.navigate('/recently-deleted'),
+        },
         left > 0 && {
           label: t`Mark all done`,
           icon: 'check-check',

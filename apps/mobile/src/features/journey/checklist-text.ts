@@ -19,7 +19,11 @@ export function itemTip({ templateKey }: Item): string | undefined {
   return templateText(templateKey, 'tip');
 }
 
-export function subCategoryName({ name, templateKey, renamed }: SubCategory): string {
+export function subCategoryName({
+  name,
+  templateKey,
+  renamed,
+}: Pick<SubCategory, 'name' | 'templateKey' | 'renamed'>): string {
   return renamed ? name : (templateText(templateKey, 'title') ?? name);
 }
 

@@ -1,4 +1,5 @@
-import { DAYS_UNTIL_ERASED, eraseExpired } from '@tidy/sync/server';
+import { DAYS_UNTIL_ERASED } from '@tidy/domain';
+import { eraseExpired } from '@tidy/sync/server';
 import type { Context } from '../../context.ts';
 import { statement } from '../../db/database.ts';
 import { DAY } from '../../durations.ts';
