@@ -128,9 +128,15 @@ test('a finger moves a box, and a share sheet gets the image and the words', asy
   const page = await openDevice(member, { hasTouch: true });
   await page.addInitScript(() => {
     navigator.canShare = () => true;
-    // Safari opens the sheet only while it handles the tap, which `event` holds until then.
+    // Safari opens the sheet only right after a tap.
+    let moment = 'too late';
+    const onTap = () => {
+      moment = 'click';
+      setTimeout(() => (moment = 'too late'));
+    };
+    addEventListener('click', onTap, true);
     navigator.share = async ({ files, text: words }) => {
-      document.body.dataset.shared = `${window.event?.type}: ${files[0].type} ${words}`;
+      document.body.dataset.shared = `${moment}: ${files[0].type} ${words}`;
       throw new DOMException('Cancelled', 'AbortError');
     };
   });

@@ -57,7 +57,9 @@ export function addGuest(owner: Account, account: Account, role: string) {
 
 export function addInvitation(owner: Account, role: string) {
   const expiresAt = new Date(Date.now() + 7 * 86_400_000).toISOString();
-  const invitation = { id: randomUUID(), token: randomUUID(), owner, role, expiresAt };
+  // The token names its journey, so that it can be traced once the invitation is spent.
+  const token = `${owner.user.journeyId}_${randomUUID().slice(0, 6)}`;
+  const invitation = { id: randomUUID(), token, owner, role, expiresAt };
   backend.invitations.push(invitation);
   return invitation;
 }
@@ -118,9 +120,16 @@ export const togetherRoutes = {
     const { owner, role, expiresAt } = openInvitation(body.token);
     return { ownerName: owner.user.displayName, journeyName: null, role, expiresAt };
   },
+  'POST /api/invitations/membership'({ account, body }) {
+    const journey = allJourneys().find(({ server }) => body.token.startsWith(server.journeyId));
+    const isMember = journey && roleIn(account, journey);
+    return { journey: isMember ? summaryOf(account, journey.server.journeyId) : null };
+  },
   'POST /api/invitations/acceptance'({ account, body }) {
     const { id, owner, role } = openInvitation(body.token);
     endInvitation(id);
-    return summaryOf(account, addGuest(owner, account, role).journeyId);
+    const visit = visitOf(account, owner.user.journeyId) ?? addGuest(owner, account, role);
+    visit.role = role;
+    return summaryOf(account, visit.journeyId);
   },
 };

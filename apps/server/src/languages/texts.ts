@@ -12,6 +12,7 @@ export interface Texts {
     someone: string;
     due: (count: number, step: string) => Note;
     overdue: (count: number, step: string) => Note;
+    overdueUnnamed: (count: number) => Note;
     bagsDue: (several: number) => Note;
     bagsOverdue: (several: number) => Note;
     /** For each of these, a bag without a label has the empty string. */

@@ -7,6 +7,11 @@ const ofJourney = { access: 'member', params: idParams } as const;
 const address = type({ url: 'string | null' });
 
 export const calendarRoutes = {
+  'GET /api/calendars': {
+    summary: "List the caller's calendar addresses, of all their journeys",
+    access: 'member',
+    reply: type({ items: type({ journeyId: 'string', url: 'string' }).array() }),
+  },
   'GET /api/journeys/:id/calendar': {
     ...ofJourney,
     summary: "Get the caller's calendar address for a journey",

@@ -23,9 +23,12 @@ const reminder = type({
   'journeyId?': 'string',
 });
 
-/** `next` is the item to start with, under the title that it had then. A default title has a key. */
+/**
+ * `next` is the item to start with, under the title that it had then. A default title has a key.
+ * It is missing when all the items that are counted have their reminder off.
+ */
 const itemsReminder = reminder.and({
-  next: { id: 'string', title: 'string', 'templateKey?': 'string' },
+  'next?': { id: 'string', title: 'string', 'templateKey?': 'string' },
 });
 
 /** `bag` is the one to start with. */

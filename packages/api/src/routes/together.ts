@@ -100,8 +100,14 @@ export const togetherRoutes = {
       expiresAt: 'string',
     }),
   },
+  'POST /api/invitations/membership': {
+    summary: "Show an invitation's journey if the caller belongs to it already. Nothing is spent",
+    access: 'member',
+    body: invitationToken,
+    reply: type({ journey: journeySummary.or('null') }),
+  },
   'POST /api/invitations/acceptance': {
-    summary: 'Join a journey. For someone who already belongs to it, nothing changes',
+    summary: 'Join a journey, or go from watcher to helper. For other members, nothing changes',
     access: 'member',
     body: invitationToken,
     reply: journeySummary,

@@ -26,7 +26,10 @@ interface BagDay {
 /** All that reminders need to know of a journey: its pause, then open items and bags by day. */
 export type Agenda = readonly (AgendaDay | BagDay | { readonly pause: Pause })[];
 
-export interface Reminder extends Tally {
+export interface Reminder {
+  count: number;
+  /** The one to name. Null when the reminder of every item that is counted is off. */
+  itemId: string | null;
   reason: 'due' | 'overdue';
   about?: 'bags';
 }
@@ -100,7 +103,8 @@ export function remindersOn(agenda: Agenda, today: Day): Reminder[] {
   const past = days.filter(({ day }) => day < today);
   if (past[0]) {
     const count = past.reduce((sum, { open }) => sum + open.count, 0);
-    reminders.push({ reason: 'overdue', count, itemId: past[0].open.itemId });
+    const [named] = past.flatMap(({ reminding }) => reminding ?? []);
+    reminders.push({ reason: 'overdue', count, itemId: named?.itemId ?? null });
   }
   const bagDays = agenda.filter((entry) => 'bags' in entry);
   return [...reminders, ...bagReminders(bagDays, today)];

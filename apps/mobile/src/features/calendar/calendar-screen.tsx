@@ -1,10 +1,12 @@
 import { useLingui } from '@lingui/react/macro';
+import type { RouteReply } from '@tidy/api';
 import { useState, type ReactElement } from 'react';
-import { useJourneyPart } from '@/data/journey';
+import { useJourneyList, useJourneyPart, useJourneySummary } from '@/data/journey';
+import { summaryIn } from '@/data/journey-list';
 import { useRemote, useRemoteClient } from '@/data/remote';
 import { useRequest } from '@/data/request';
 import { OfflineNotice, Unloaded } from '@/features/community';
-import { JourneySwitch } from '@/features/journey';
+import { JourneySwitch, journeyTitle } from '@/features/journey';
 import {
   Button,
   ConfirmDialog,
@@ -15,17 +17,18 @@ import {
   Row,
   RowGroup,
   Screen,
+  Section,
   showToast,
   TopBar,
 } from '@/ui';
 import { CalendarAddress } from './calendar-address';
 
-const ADDRESS = 'GET /api/journeys/:id/calendar';
+const ADDRESSES = 'GET /api/calendars';
 
 export function CalendarScreen(): ReactElement {
   const { t } = useLingui();
-  const id = useJourneyPart((journey) => journey.id);
-  const { data, error, refetch } = useRemote(ADDRESS, { params: { id } });
+  const { data, error, refetch } = useRemote(ADDRESSES);
+  const ended = Boolean(useJourneySummary()?.endedAt);
   const title = t`Calendar`;
   return (
     <Screen title={title} topBar={<TopBar onBack={() => goBack('/settings')} />}>
@@ -33,11 +36,15 @@ export function CalendarScreen(): ReactElement {
         <>
           <Header
             title={title}
-            below={t`See your due dates and leave-by dates in the calendar you already use.`}
+            below={
+              ended
+                ? t`This journey has ended, so its calendar is empty.`
+                : t`See your due dates and leave-by dates in the calendar you already use.`
+            }
           />
           <JourneySwitch />
           <OfflineNotice />
-          <Subscription journeyId={id} url={data.url} />
+          <Subscriptions items={data.items} />
         </>
       ) : (
         <Unloaded error={error} onRetry={() => void refetch()} />
@@ -46,30 +53,40 @@ export function CalendarScreen(): ReactElement {
   );
 }
 
-function Subscription({ journeyId, url }: { journeyId: string; url: string | null }) {
+function Subscriptions({ items }: RouteReply<typeof ADDRESSES>) {
   const { t } = useLingui();
   const { api, queries } = useRemoteClient();
   const request = useRequest();
-  const [asking, setAsking] = useState<'renew' | 'end'>();
-  const ofJourney = { params: { id: journeyId } };
+  const shownId = useJourneyPart((journey) => journey.id);
+  const [asking, setAsking] = useState<{ id: string; renews?: boolean }>();
+  const url = items.find(({ journeyId }) => journeyId === shownId)?.url;
+  const allBut = (id: string) => items.filter(({ journeyId }) => journeyId !== id);
+  const others = allBut(shownId);
 
-  function change(send: () => Promise<{ url: string | null }>, confirmation: string) {
+  function change(
+    id: string,
+    send: (ofJourney: { params: { id: string } }) => Promise<{ url: string | null }>,
+    confirmation: string,
+  ) {
     request.run(async () => {
-      const address = await send().finally(() => setAsking(undefined));
-      queries.setQueryData([ADDRESS, ofJourney], address);
+      const address = await send({ params: { id } }).finally(() => setAsking(undefined));
+      const live = address.url ? [{ journeyId: id, url: address.url }] : [];
+      queries.setQueryData([ADDRESSES], { items: [...live, ...allBut(id)] });
       showToast(confirmation);
     });
   }
   const turnOn = () =>
-    change(() => api('PUT /api/journeys/:id/calendar', ofJourney), t`Your address is ready`);
-  const renew = () =>
+    change(shownId, (of) => api('PUT /api/journeys/:id/calendar', of), t`Your address is ready`);
+  const renew = (id: string) =>
     change(
-      () => api('POST /api/journeys/:id/calendar/renewal', ofJourney),
+      id,
+      (of) => api('POST /api/journeys/:id/calendar/renewal', of),
       t`Your new address is ready`,
     );
-  const end = () =>
+  const end = (id: string) =>
     change(
-      () => api('DELETE /api/journeys/:id/calendar', ofJourney).then(() => ({ url: null })),
+      id,
+      (of) => api('DELETE /api/journeys/:id/calendar', of).then(() => ({ url: null })),
       t`The calendar is off`,
     );
 
@@ -83,29 +100,54 @@ function Subscription({ journeyId, url }: { journeyId: string; url: string | nul
       />
       {url ? (
         <RowGroup>
-          <Row icon="refresh-cw" label={t`Get a new address`} onPress={() => setAsking('renew')} />
+          <Row
+            icon="refresh-cw"
+            label={t`Get a new address`}
+            onPress={() => setAsking({ id: shownId, renews: true })}
+          />
           <Row
             icon="circle-slash"
             color="danger"
             label={t`Turn off the calendar`}
-            onPress={() => setAsking('end')}
+            onPress={() => setAsking({ id: shownId })}
           />
         </RowGroup>
       ) : (
         <Button label={t`Turn on the calendar`} busy={request.busy} onPress={turnOn} />
       )}
+      {others.length > 0 && (
+        <Section title={t`Addresses of other journeys`}>
+          <RowGroup>
+            {others.map(({ journeyId: id }) => (
+              <OtherAddress key={id} journeyId={id} onEnd={() => setAsking({ id })} />
+            ))}
+          </RowGroup>
+        </Section>
+      )}
       <Failure reason={request.failure} />
       {asking && (
         <ConfirmDialog
-          title={asking === 'renew' ? t`Get a new address?` : t`Turn off the calendar?`}
+          title={asking.renews ? t`Get a new address?` : t`Turn off the calendar?`}
           body={t`The address you have now stops working for good. Remove it from any calendar that uses it.`}
-          confirmLabel={asking === 'renew' ? t`Replace it` : t`Turn off`}
-          destructive={asking === 'end'}
+          confirmLabel={asking.renews ? t`Replace it` : t`Turn off`}
+          destructive={!asking.renews}
           busy={request.busy}
-          onConfirm={asking === 'renew' ? renew : end}
+          onConfirm={() => (asking.renews ? renew(asking.id) : end(asking.id))}
           onCancel={() => setAsking(undefined)}
         />
       )}
     </>
+  );
+}
+
+function OtherAddress({ journeyId, onEnd }: { journeyId: string; onEnd: () => void }) {
+  const { t } = useLingui();
+  const journey = useJourneyList((list) => summaryIn(list, journeyId));
+  return (
+    <Row
+      label={journey ? journeyTitle(journey) : t`Another journey`}
+      detail={journey?.endedAt ? t`This journey has ended, so its calendar is empty.` : undefined}
+      action={<Button variant="quiet" label={t`Turn off`} onPress={onEnd} />}
+    />
   );
 }

@@ -2,12 +2,14 @@ import { useLingui } from '@lingui/react/macro';
 import { hasErrorCode } from '@tidy/api';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { useSessionJourneys, type Journeys } from '@/data/journey';
 import { forgetTarget } from '@/data/link-target';
 import { publicApi } from '@/data/session';
 import { useLoaded } from '@/data/use-loaded';
 import { Skeleton } from '@/features/community';
 import { useLinkToken } from '@/features/shell';
 import { Button, EmptyScreen, Header, Screen } from '@/ui';
+import { AlreadyIn } from './already-in';
 import { InvitationOffer } from './invitation-offer';
 import { togetherFailure } from './together-failure';
 
@@ -16,21 +18,38 @@ function moveOn(): void {
   router.replace('/');
 }
 
-export function JoinScreen(): ReactElement {
-  const token = useLinkToken();
-  return <Link key={token} token={token} />;
+const isSpent = (error: unknown): boolean => hasErrorCode(error, 'link_expired', 'invalid_input');
+
+/** `preview` is null once the link is spent, and `joined` is its journey if the user is in it. */
+async function readInvitation(token: string, journeys: Journeys | null) {
+  const request = { body: { token } };
+  const [preview, membership] = await Promise.all([
+    publicApi('POST /api/invitations/preview', request).catch((error: unknown) => {
+      if (isSpent(error)) return null;
+      throw error;
+    }),
+    journeys?.api('POST /api/invitations/membership', request),
+  ]);
+  return { preview, joined: membership?.journey };
 }
 
-function Link({ token }: { token: string }) {
-  const { t } = useLingui();
-  const {
-    value: preview,
-    error,
-    retry,
-  } = useLoaded(() => publicApi('POST /api/invitations/preview', { body: { token } }));
-  const [justSpent, setJustSpent] = useState(false);
-  const spent = justSpent || hasErrorCode(error, 'link_expired', 'invalid_input');
+export function JoinScreen(): ReactElement {
+  const token = useLinkToken();
+  const journeys = useSessionJourneys();
+  return <Link key={`${token} ${journeys?.session.user.id}`} token={token} journeys={journeys} />;
+}
 
+function Link({ token, journeys }: { token: string; journeys: Journeys | null }) {
+  const { t } = useLingui();
+  const { value, error, retry } = useLoaded(() => readInvitation(token, journeys));
+  const { preview, joined } = value ?? {};
+  const [justSpent, setJustSpent] = useState(false);
+  const spent = justSpent || preview === null || isSpent(error);
+  const promotes = joined?.role === 'watcher' && preview?.role === 'helper';
+
+  if (journeys && joined && !promotes) {
+    return <AlreadyIn journey={joined} journeys={journeys} onDone={moveOn} />;
+  }
   if (!spent && error === undefined) {
     if (preview)
       return (

@@ -73,7 +73,24 @@ test('a newcomer follows the link through sign-in, gives a name and arrives', as
   expect(screen.getByText('Ski suit')).toBeOnTheScreen();
 
   await renderApp(`/join#token=${token}`);
+  await screen.findByText('You are already in this journey');
+  await press('Open the journey');
+  await screen.findByText('Ski suit');
+
+  await renderApp(`/join#token=${token}`, { as: backend.accounts.get('ben@example.com') });
   await screen.findByText('This invitation no longer works');
+});
+
+test('the owner is told whose link it is, and a watcher becomes a helper by it', async () => {
+  const { ada, ben } = household('watcher');
+  const link = `/join#token=${addInvitation(ada, 'helper').token}`;
+  await renderApp(link, { as: ada });
+  await screen.findByText('This is your own journey');
+  expect(control('Join this journey')).toBeNull();
+
+  await renderApp(link, { as: ben });
+  await press('Join this journey');
+  expect(await screen.findByText('You’re helping')).toBeOnTheScreen();
 });
 
 test('an assigned item names its person, and a helper ticks it but cannot re-plan', async () => {

@@ -11,7 +11,22 @@ interface Edition {
   stamp: Date;
   /** Some calendars take a changed event only when this has grown. */
   sequence: number;
+  /** Whether the journey's owner has begun another, so that nothing in this one is due any more. */
+  ended: boolean;
 }
+
+/** A calendar is valid only with a component in it, and a time zone is one that shows nothing. */
+const UNSEEN_COMPONENT = {
+  name: 'Etc/UTC',
+  generator: () => `BEGIN:VTIMEZONE
+TZID:Etc/UTC
+BEGIN:STANDARD
+DTSTART:19700101T000000
+TZOFFSETFROM:+0000
+TZOFFSETTO:+0000
+END:STANDARD
+END:VTIMEZONE`,
+};
 
 /** The format allows no control characters, and its library lets them through. */
 const printable = (text: string): string => text.replaceAll(/\p{Cc}/gu, ' ');
@@ -19,12 +34,15 @@ const printable = (text: string): string => text.replaceAll(/\p{Cc}/gu, ' ');
 /** Several calendars show a description as HTML. */
 const withoutTags = (text: string): string => text.replaceAll('<', '‹').replaceAll('>', '›');
 
-export function icalendarOf(journey: Journey, { origin, words, stamp, sequence }: Edition): string {
+export function icalendarOf(journey: Journey, edition: Edition): string {
+  const { origin, words, stamp, sequence, ended } = edition;
+  const events = ended ? [] : eventsOf(journey, words);
   const calendar = ical({
     name: words.calendar.name,
     prodId: { company: 'Home Tidying Organizer', product: 'Calendar' },
     ttl: HOUR / SECOND,
-    events: eventsOf(journey, words).map(({ key, day, title, path, lines }) => ({
+    timezone: ended ? UNSEEN_COMPONENT : null,
+    events: events.map(({ key, day, title, path, lines }) => ({
       id: `${key}@${journey.id}`,
       stamp,
       sequence,

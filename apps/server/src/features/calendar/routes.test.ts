@@ -118,6 +118,21 @@ it('still holds an event when everything is done', async () => {
   ]);
 });
 
+it('empties the calendar of an ended journey, and goes on listing its address', async () => {
+  const { ok, journeyId, url } = await subscriber();
+  const next = await ok('POST /api/journeys', '', { id: randomUUID() });
+  server.advance(1);
+  const nextAddress = await ok('PUT /api/journeys/:id/calendar', next.id);
+
+  const calendar = new ICAL.Component(ICAL.parse((await fetchFeed(url).expect(200)).text));
+  expect(calendar.getAllSubcomponents().map(({ name }) => name)).toEqual(['vtimezone']);
+  expect(await eventsAt(nextAddress.url)).not.toEqual([]);
+  expect((await ok('GET /api/calendars')).items).toEqual([
+    { journeyId: next.id, url: nextAddress.url },
+    { journeyId, url },
+  ]);
+});
+
 it('answers 304 until the journey changes', async () => {
   const ada = await subscriber();
   const { etag = '' } = (await fetchFeed(ada.url)).headers;

@@ -41,10 +41,11 @@ export function calendarRoutes(
     return { userId, journeyId: params.id };
   }
 
-  const present = (feed: Pick<Feed, 'id'> | null | undefined, { linkOrigin }: Arrival) => ({
-    url: feed
-      ? `${linkOrigin}/api/calendars/${signId(urlSigningKey, 'calendar', feed.id)}/tidying.ics`
-      : null,
+  const addressOf = ({ id }: Pick<Feed, 'id'>, { origin }: Arrival): string =>
+    `${origin}/api/calendars/${signId(urlSigningKey, 'calendar', id)}/tidying.ics`;
+
+  const present = (feed: Pick<Feed, 'id'> | null | undefined, request: Arrival) => ({
+    url: feed ? addressOf(feed, request) : null,
   });
 
   const storing = (store: typeof ensureFeed) => async (request: JourneyRequest) => {
@@ -54,6 +55,16 @@ export function calendarRoutes(
   };
 
   return {
+    async 'GET /api/calendars'(request) {
+      const feeds = await db.manager.find(CalendarFeeds, {
+        where: { userId: request.caller.userId },
+        order: { createdAt: 'DESC' },
+      });
+      return {
+        items: feeds.map((feed) => ({ journeyId: feed.journeyId, url: addressOf(feed, request) })),
+      };
+    },
+
     async 'GET /api/journeys/:id/calendar'(request) {
       return present(await db.manager.findOneBy(CalendarFeeds, await holderOf(request)), request);
     },
@@ -85,6 +96,7 @@ export function calendarRoutes(
         words: await wordsIn(feed.language),
         stamp: feed.createdAt,
         sequence: ledger.version,
+        ended: membership.ended,
       });
       return { content, etag: hash('sha256', content, 'base64url') };
     },

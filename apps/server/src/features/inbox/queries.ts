@@ -13,6 +13,8 @@ export type EntryRow = Stored<Notification> & { actor: MemberRow | null; created
  * follows a correction, and goes with whatever is hidden, withdrawn or deleted. The entry that
  * tells of a hidden post or comment is the reverse: it goes when that is restored.
  *
+ * A milestone shows while its category is completed, as the badge does.
+ *
  * Subqueries with a LIMIT are looked up entry by entry, however large their tables are.
  */
 export const entriesSeenBy = (reader: string, now: string): string => `
@@ -38,6 +40,9 @@ export const entriesSeenBy = (reader: string, now: string): string => `
     ) writing WHERE entry.kind = 'hidden' AND state = 'hidden' LIMIT 1) hidden ON true
   WHERE entry.user_id = ${reader} AND CASE entry.kind
     WHEN 'news' THEN news.payload IS NOT NULL
+    WHEN 'milestone' THEN (SELECT entry.payload ->> 'categoryKind' = ANY (journey.completed)
+      FROM journeys journey
+      WHERE journey.owner_id = entry.user_id AND journey.id::text = split_part(entry.topic, ' ', 2))
     WHEN 'hidden' THEN hidden.text IS NOT NULL
     ELSE (entry.actor_id IS NULL OR actor.shown IS NOT NULL)
       AND (entry.post_id IS NULL OR about.text IS NOT NULL)

@@ -19,6 +19,8 @@ it('shows a badge while a category is completed, and makes one milestone of it',
   await ada.ok('PUT /api/notifications/read');
   await tick([ada.item], false);
   expect(await ben.profile(ada.userId)).toMatchObject({ badges: [], overallPercent: 0 });
+  expect(await ada.notifications()).toEqual([]);
+  expect((await ada.view()).categories[1].status).toBe('active');
   await tick([ada.item], true);
   expect(await ada.notifications()).toMatchObject([
     { kind: 'milestone', payload: { categoryKind: 'clothing' }, read: true },

@@ -22,7 +22,7 @@ export type ClaimedPush = EntryRow & {
 };
 
 // A reminder's item or bag may have been done with, or deleted, since.
-const TARGET_STANDS = `CASE WHEN seen.kind IN ('reminder', 'bags') THEN EXISTS (
+const TARGET_STANDS = `CASE WHEN seen.payload ?| ARRAY['next', 'bag'] THEN EXISTS (
     SELECT FROM ${remindingJourneysSql('reader.id')} WHERE jsonb_path_exists(
       agenda, '$.*.itemId ? (@ == $id)', coalesce(seen.payload -> 'next', seen.payload -> 'bag')))
   ELSE seen.kind IS NOT NULL END`;

@@ -31,7 +31,7 @@ function fullNote(entry: ClaimedPush, words: Words): Note | null {
   switch (entry.kind) {
     case 'reminder': {
       const { reason, count, next } = entry.payload;
-      return push[reason](count, words.itemTitle(next));
+      return next ? push[reason](count, words.itemTitle(next)) : push.overdueUnnamed(count);
     }
     case 'bags':
       return bagsNote(entry.payload, words);

@@ -51,8 +51,9 @@ export const addItemReminders = statement<[reminders: string]>(
     ref: 'CASE WHEN made.count = 1 THEN made."itemId" END',
     payload: `jsonb_strip_nulls(jsonb_build_object('reason', made.reason, 'count', made.count,
       'journeyId', made."journeyId",
-      'next', jsonb_build_object('id', made."itemId", 'title', fields -> 'title',
-        'templateKey', CASE WHEN ${TITLE_IS_DEFAULT} THEN fields -> 'templateKey' END)))`,
+      'next', CASE WHEN made."itemId" IS NOT NULL THEN
+        jsonb_build_object('id', made."itemId", 'title', fields -> 'title',
+          'templateKey', CASE WHEN ${TITLE_IS_DEFAULT} THEN fields -> 'templateKey' END) END))`,
   }),
 );
 

@@ -96,6 +96,21 @@ it('sends one summary of three overdue items when two workers run at once', asyn
   ]);
 });
 
+it('counts a late item whose reminder is off, and never names it', async () => {
+  const ada = await tidier('2027-03-10T08:00Z', ['2027-03-02', '2027-03-11']);
+  await ada.set(ada.item.id, { reminderOn: false });
+  await runAt('2027-03-10T09:00Z');
+  expect(await ada.phone.received()).toMatchObject([
+    { body: 'One item is waiting, and there is no rush.', data: { refId: null } },
+  ]);
+  await runAt('2027-03-12T09:00Z');
+  const entries = await ada.notifications();
+  expect(entries.map(({ payload }) => [payload.count, payload.next?.title])).toEqual([
+    [2, 'Jumpers and cardigans'],
+    [1, undefined],
+  ]);
+});
+
 it('reminds exactly once after a run that broke off halfway', async () => {
   const ada = await tidier('2027-03-10T08:00Z', ['2027-03-10']);
   await server.rows(

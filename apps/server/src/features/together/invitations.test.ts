@@ -43,6 +43,39 @@ it('shows who invites without spending the link, and then lets one person join',
   expect((await sam.ok('GET /api/me')).journeyId).toBe(sam.journeyId);
 });
 
+it('makes a watcher a helper by an unspent link only, and demotes nobody', async () => {
+  const ada = await newMember(server);
+  const sam = await joined(server, ada, 'watcher');
+  const [toHelp, toWatch] = [await invite(ada, 'helper'), await invite(ada, 'watcher')];
+  const roleAfter = async (invitation) => (await accept(sam, invitation).expect(200)).body.role;
+  expect([await roleAfter(toHelp), await roleAfter(toWatch)]).toEqual(['helper', 'helper']);
+  await preview(toHelp).expect(400);
+  await preview(toWatch).expect(200);
+
+  const params = { id: ada.journeyId, userId: sam.userId };
+  const demotion = { token: ada.token, params, body: { role: 'watcher' } };
+  await server.call('PATCH /api/journeys/:id/guests/:userId', demotion).expect(200);
+  expect(await roleAfter(toHelp)).toBe('watcher');
+});
+
+it('tells its members, and nobody else, which journey a link is for', async () => {
+  const [ada, sam, kim] = [
+    await newMember(server),
+    await newMember(server),
+    await newMember(server),
+  ];
+  const { token } = await invite(ada);
+  await accept(sam, { token }).expect(200);
+  const replies = [ada, sam, kim].map(({ ok }) =>
+    ok('POST /api/invitations/membership', '', { token }),
+  );
+  expect(await Promise.all(replies)).toMatchObject([
+    { journey: { id: ada.journeyId, role: 'owner' } },
+    { journey: { id: ada.journeyId, role: 'helper' } },
+    { journey: null },
+  ]);
+});
+
 it('lets exactly one of five people in who race for a link', async () => {
   const ada = await newMember(server);
   const racers = await Promise.all(Array.from({ length: 5 }, () => newMember(server)));

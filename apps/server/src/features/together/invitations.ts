@@ -16,6 +16,7 @@ import { findMembership, Guests, lockHead, requireOwner } from '../journeys/inde
 import { notifySql } from '../notifications/index.ts';
 import { unburyGuest } from '../tombstones/index.ts';
 import { Invitations, type Invitation } from './entities.ts';
+import type { Guest } from './guests.ts';
 
 type Preview = RouteReply<'POST /api/invitations/preview'>;
 
@@ -99,6 +100,36 @@ export async function previewInvitation(sql: Sql, token: string, now: number): P
   return { ...preview, expiresAt: preview.expiresAt.toISOString() };
 }
 
+/** Also one that is spent. */
+function findInvitation(sql: Sql, token: string, now: number): Promise<Invitation | null> {
+  return sql.manager.findOneBy(Invitations, {
+    tokenHash: hashToken(token),
+    expiresAt: MoreThan(new Date(now)),
+  });
+}
+
+/** The id of the invitation's journey, if the user belongs to it. */
+export async function alreadyJoined(
+  sql: Sql,
+  userId: string,
+  token: string,
+  now: number,
+): Promise<string | undefined> {
+  const invitation = await findInvitation(sql, token, now);
+  if (!invitation) return undefined;
+  return (await findMembership(sql, userId, invitation.journeyId))?.journey.id;
+}
+
+async function addGuest(tx: Sql, guest: Guest, role: GuestRole, now: number): Promise<void> {
+  await requireRoomForGuest(tx, guest.journeyId);
+  if ((await tx.manager.countBy(Guests, { userId: guest.userId })) >= MAX_JOINED_JOURNEYS) {
+    const message = `You can join up to ${MAX_JOINED_JOURNEYS} journeys. Leave one first.`;
+    throw new ApiError('quota_exceeded', message);
+  }
+  await tx.manager.insert(Guests, { ...guest, role, createdAt: new Date(now) });
+  await unburyGuest(tx, guest);
+}
+
 /** Gives the journey's id. A refusal rolls `tx` back, so it leaves the invitation unspent. */
 export async function acceptInvitation(
   tx: Sql,
@@ -107,25 +138,20 @@ export async function acceptInvitation(
   now: number,
 ): Promise<string> {
   const { onboarded } = await lockAccount(tx, userId);
-  const invitation = await tx.manager.findOneBy(Invitations, {
-    tokenHash: hashToken(token),
-    expiresAt: MoreThan(new Date(now)),
-  });
+  const invitation = await findInvitation(tx, token, now);
   if (!invitation) throw linkExpired();
   const { id, journeyId, role } = invitation;
-  if (await findMembership(tx, userId, journeyId)) return journeyId;
+  const member = await findMembership(tx, userId, journeyId);
+  // A helper whom the owner made a watcher must not get back by the link that they came in with.
+  const promotes = member?.role === 'watcher' && role === 'helper' && !invitation.spent;
+  if (member && !promotes) return journeyId;
 
   await lockHead(tx, journeyId);
   const { affected } = await tx.manager.update(Invitations, { id, spent: false }, { spent: true });
   if (!affected) throw linkExpired();
   if (!onboarded) throw new ApiError('not_onboarded', 'Choose a name before you join a journey.');
-  await requireRoomForGuest(tx, journeyId);
-  if ((await tx.manager.countBy(Guests, { userId })) >= MAX_JOINED_JOURNEYS) {
-    const message = `You can join up to ${MAX_JOINED_JOURNEYS} journeys. Leave one first.`;
-    throw new ApiError('quota_exceeded', message);
-  }
-  await tx.manager.insert(Guests, { journeyId, userId, role, createdAt: new Date(now) });
-  await unburyGuest(tx, { journeyId, userId });
+  if (!member) await addGuest(tx, { journeyId, userId }, role, now);
+  else await tx.manager.update(Guests, { journeyId, userId }, { role });
   await tellOwner(tx, journeyId, userId, role, new Date(now));
   return journeyId;
 }

@@ -8,6 +8,7 @@ import type { Invitation } from './entities.ts';
 import { changeRole, removeGuest } from './guests.ts';
 import {
   acceptInvitation,
+  alreadyJoined,
   invite,
   openInvitations,
   previewInvitation,
@@ -72,6 +73,11 @@ export function togetherRoutes(context: Context): Handlers<RouteName & keyof typ
       revokeInvitation(db, caller.userId, params.id),
 
     'POST /api/invitations/preview': ({ body, now }) => previewInvitation(db, body.token, now),
+
+    async 'POST /api/invitations/membership'(request) {
+      const id = await alreadyJoined(db, request.caller.userId, request.body.token, request.now);
+      return { journey: id ? await summary(request, id) : null };
+    },
 
     async 'POST /api/invitations/acceptance'(request) {
       const { caller, body, now } = request;

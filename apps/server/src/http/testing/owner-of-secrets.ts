@@ -54,6 +54,7 @@ export async function ownerOfSecrets(server: TestServer) {
       params: { id: owner.journeyId },
       body: { cursor: null, changes: [itemChange(server, owner.item.id, { done: true })] },
     },
+    'GET /api/calendars': {},
     'GET /api/journeys/:id/calendar': { params: { id: owner.journeyId } },
     'PUT /api/journeys/:id/calendar': { params: { id: owner.journeyId } },
     'POST /api/journeys/:id/calendar/renewal': { params: { id: owner.journeyId } },
@@ -75,6 +76,7 @@ export async function ownerOfSecrets(server: TestServer) {
     'GET /api/journeys/:id/invitations': { params: { id: owner.journeyId } },
     'DELETE /api/invitations/:id': { params: { id: invitationToRevoke.id } },
     // All that a stranger could have learnt of it.
+    'POST /api/invitations/membership': { body: { token: invitation.token } },
     'POST /api/invitations/acceptance': { body: { token: invitation.id } },
     'POST /api/uploads': {
       body: { id: randomUUID(), purpose: 'item', itemId: owner.item.id, phase: 'after' },

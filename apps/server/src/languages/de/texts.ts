@@ -34,6 +34,10 @@ export const texts: Texts = {
           ? `„${step}“ wartet auf dich. Zehn Minuten sind ein guter Anfang.`
           : `${count} Aufgaben warten, und es eilt nicht. Nimm dir zehn Minuten für „${step}“.`,
     }),
+    overdueUnnamed: (count) => ({
+      title: 'Mach weiter, wo du aufgehört hast',
+      body: `${count === 1 ? 'Eine Aufgabe wartet' : `${count} Aufgaben warten`}, und es eilt nicht.`,
+    }),
     bagsDue: (several) => ({ title: `${several} Tüten können aus dem Haus`, body: TAKE_ONE }),
     bagsOverdue: (several) => ({
       title: `${several} Tüten stehen noch an der Tür`,

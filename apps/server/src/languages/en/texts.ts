@@ -31,6 +31,10 @@ export const texts: Texts = {
           ? `“${step}” is waiting for you. Ten minutes is a good start.`
           : `${count} items are waiting, and there is no rush. Give “${step}” ten minutes.`,
     }),
+    overdueUnnamed: (count) => ({
+      title: 'Pick up where you left off',
+      body: `${count === 1 ? 'One item is' : `${count} items are`} waiting, and there is no rush.`,
+    }),
     bagsDue: (several) => ({ title: `${several} bags are ready to leave`, body: TAKE_ONE }),
     bagsOverdue: (several) => ({ title: `${several} bags are still by the door`, body: TAKE_ONE }),
     bagDue: (label) => ({ title: 'Ready to leave today', body: takeAlong(label) }),

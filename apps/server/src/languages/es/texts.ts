@@ -31,6 +31,10 @@ export const texts: Texts = {
           ? `«${step}» te espera. Diez minutos son un buen comienzo.`
           : `Te esperan ${count} tareas, y no hay prisa. Dedica diez minutos a «${step}».`,
     }),
+    overdueUnnamed: (count) => ({
+      title: 'Sigue donde lo dejaste',
+      body: `${count === 1 ? 'Te espera una tarea' : `Te esperan ${count} tareas`}, y no hay prisa.`,
+    }),
     bagsDue: (several) => ({ title: `${several} bolsas están listas para salir`, body: TAKE_ONE }),
     bagsOverdue: (several) => ({
       title: `${several} bolsas siguen junto a la puerta`,

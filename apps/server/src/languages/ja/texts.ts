@@ -32,6 +32,10 @@ export const texts: Texts = {
           ? `「${step}」が待っています。まずは10分で十分です。`
           : `${count}件残っていますが、あせらなくて大丈夫です。「${step}」を10分だけ進めてみましょう。`,
     }),
+    overdueUnnamed: (count) => ({
+      title: '続きから始めましょう',
+      body: `${count}件残っていますが、あせらなくて大丈夫です。`,
+    }),
     bagsDue: (several) => ({ title: `手放す袋が${several}個あります`, body: TAKE_ONE }),
     bagsOverdue: (several) => ({ title: `袋が${several}個、まだ玄関にあります`, body: TAKE_ONE }),
     bagDue: (label) => ({ title: '今日は手放す日です', body: takeAlong(label) }),
