@@ -1,15 +1,10 @@
-import { randomUUID } from 'node:crypto';
 import { ApiError } from '@tidy/api';
 import { serverUrl } from '@/platform/server-url';
 import { backend, findMail, sendMail } from './backend';
+import { calendarRoutes } from './calendar-routes';
 
 const sessionsOf = (account) =>
   [...backend.sessions].filter(([, owner]) => owner === account).map(([token]) => token);
-
-function renewCalendar({ account }) {
-  account.calendarUrl = `https://tidy.test/api/calendars/${randomUUID()}/tidying.ics`;
-  return { url: account.calendarUrl };
-}
 
 /** Push tokens, devices, the account's own controls and the operator's pages. */
 export const accountRoutes = {
@@ -36,10 +31,7 @@ export const accountRoutes = {
     return (account.user = { ...account.user, email });
   },
   'POST /api/me/export': () => ({ url: `${serverUrl}/api/export?signature=1` }),
-  'GET /api/journeys/:id/calendar': ({ account }) => ({ url: account.calendarUrl ?? null }),
-  'PUT /api/journeys/:id/calendar': renewCalendar,
-  'POST /api/journeys/:id/calendar/renewal': renewCalendar,
-  'DELETE /api/journeys/:id/calendar': ({ account }) => void (account.calendarUrl = null),
+  ...calendarRoutes,
   'GET /api/pages/:name'({ params }) {
     const title = { privacy: 'Privacy', rules: 'Community rules' }[params.name];
     if (!title) throw new ApiError('not_found', 'There is no such page.');

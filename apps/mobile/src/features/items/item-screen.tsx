@@ -32,6 +32,7 @@ import {
   usePaused,
   useSetDone,
 } from '@/features/journey';
+import { SittingsRow } from '@/features/past-sittings';
 import { ItemPhotosSection } from '@/features/photos';
 import {
   Button,
@@ -177,6 +178,7 @@ function ItemDetail({ placed }: { placed: PlacedItem }) {
         <HomeField item={item} text={homeText} readOnly={!notes} />
       )}
       {(notes || notesText.input.value !== '') && <NotesField text={notesText} readOnly={!notes} />}
+      {!locked && may.sit && <SittingsRow item={item} />}
       {ticks && !item.done && (
         <Button
           variant="quiet"

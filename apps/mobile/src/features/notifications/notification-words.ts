@@ -54,7 +54,7 @@ const firstStep = (count: number, title: string): string =>
 /** The line beneath: what was written, or a reminder's next small step. */
 export function notificationDetail({ kind, payload, excerpt }: Notification): string | null {
   if (kind === 'bags') return firstStep(payload.count, bagName(payload.bag));
-  if (kind !== 'reminder') return excerpt;
+  if (kind !== 'reminder' || !payload.next) return excerpt;
   return firstStep(
     payload.count,
     itemTitle({ templateKey: null, ...payload.next, renamed: false }),

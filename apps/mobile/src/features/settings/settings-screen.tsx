@@ -74,6 +74,13 @@ export function SettingsScreen(): ReactElement {
             label={t`Calendar`}
             onPress={() => router.navigate('/calendar')}
           />
+          {may.arrange && (
+            <OpeningRow
+              icon="rotate-ccw"
+              label={t`Recently deleted`}
+              onPress={() => router.navigate('/recently-deleted')}
+            />
+          )}
           {may.checkUp && <CheckUpsSwitch journey={journey} />}
           <Row
             icon="refresh-cw"

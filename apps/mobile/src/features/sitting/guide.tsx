@@ -1,6 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import { touch } from '@tidy/domain/sitting';
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { itemTip } from '@/features/journey';
 import { Notice } from '@/ui';
 import { DecideStep } from './decide-step';
@@ -8,17 +7,14 @@ import { DoneStep, type DoneStepProps } from './done-step';
 import { HomeStep } from './home-step';
 import { PhotoStep } from './photo-step';
 import { StepFrame } from './step-frame';
-import { useSittingActions } from './use-sitting-actions';
+import { useTimerWhileOpen } from './use-timer-while-open';
 
 export function Guide({ onEnd, ...props }: DoneStepProps): ReactElement {
   const { t } = useLingui();
   const { step } = props.sitting;
   const { item } = props.placed;
   const tip = itemTip(item);
-  const { update } = useSittingActions();
-  // Coming back to a sitting is going on with it.
-  const resume = useEffectEvent(() => update(touch));
-  useEffect(() => resume(), []);
+  useTimerWhileOpen();
 
   if (step === 'before' || step === 'after') return <PhotoStep phase={step} {...props} />;
   if (step === 'decide') return <DecideStep {...props} />;

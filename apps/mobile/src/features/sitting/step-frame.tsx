@@ -1,11 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import type { PlacedItem } from '@tidy/domain';
-import {
-  pauseTimer,
-  SITTING_STEPS,
-  type SittingStep,
-  type SittingUnderWay,
-} from '@tidy/domain/sitting';
+import { SITTING_STEPS, type SittingStep, type SittingUnderWay } from '@tidy/domain/sitting';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { itemTitle } from '@/features/journey';
@@ -23,6 +18,7 @@ import {
   useHasLargeText,
   type IconName,
 } from '@/ui';
+import { CorrectButton } from './correct-button';
 import { Timer } from './timer';
 import { useSittingActions } from './use-sitting-actions';
 
@@ -38,6 +34,7 @@ const ICONS: Record<SittingStep, IconName> = {
 export interface StepProps {
   sitting: SittingUnderWay;
   placed: PlacedItem;
+  onDiscard: () => void;
 }
 
 interface StepFrameProps extends StepProps {
@@ -64,7 +61,7 @@ export function StepFrame(props: StepFrameProps): ReactElement {
     children,
   } = props;
   const { t } = useLingui();
-  const { goTo, update } = useSittingActions();
+  const { goTo } = useSittingActions();
   const index = SITTING_STEPS.indexOf(sitting.step);
   const [previous, next] = [SITTING_STEPS[index - 1], SITTING_STEPS[index + 1]];
   const [number, count] = [index + 1, SITTING_STEPS.length];
@@ -73,17 +70,15 @@ export function StepFrame(props: StepFrameProps): ReactElement {
   const { width } = useWindowDimensions();
   const cramped = useHasLargeText() && width < size.smallPhone;
 
-  function leave() {
-    update(pauseTimer);
-    goBack('/');
-  }
-
   return (
     <Screen
       title={title}
       centered
       topBar={
-        <TopBar onBack={leave}>
+        <TopBar
+          onBack={() => goBack('/')}
+          trailing={<CorrectButton sitting={sitting} onDiscard={props.onDiscard} />}
+        >
           <Timer sitting={sitting} />
         </TopBar>
       }
