@@ -135,3 +135,15 @@ it('offers a helper’s text back and refuses their photo, rather than reviving 
   });
   expect(titles(server)).not.toContain('Hats');
 });
+
+it('offers a helper’s text back that was replaced unseen and then deleted', async () => {
+  const { phone, addDevice, hats, time } = await withLoft();
+  const guest = await addDevice(0, undefined, helper);
+  await guest.edit(domain.setHome(hats, 'Hall'));
+  await guest.sync();
+  time.now += MINUTE;
+  await phone.edit([...domain.setHome(hats, 'Loft'), ...domain.deleteItem(hats)]);
+  await phone.sync();
+  await guest.sync();
+  expect(guest.replica().snapshot().setbacks).toMatchObject([{ reason: 'deleted', text: 'Hall' }]);
+});

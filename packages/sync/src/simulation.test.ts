@@ -12,7 +12,7 @@ function expectNothingLost({ server, devices, records, log, made }) {
       .map((setback) => ({ ...setback, role })),
   );
   for (const { role, reason } of setbacks) {
-    expect(['overwritten', role === 'owner' ? 'changed' : 'erased']).toContain(reason);
+    expect(['overwritten', role === 'owner' ? 'changed' : 'deleted']).toContain(reason);
   }
   const shown = JSON.stringify(server.journey());
   const isShown = (id) => shown.includes(`"id":"${id}"`);

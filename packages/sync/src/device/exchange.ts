@@ -111,7 +111,7 @@ export function takeReply(
     ...refusals.flatMap(({ queued, refusal }) => refusalWrites(state, queued, refusal)),
   ]);
   const refused = new Set(refusals.map(({ queued }) => queued.key));
-  settleTexts(transaction, { waited: queueOf(state), refused }, surroundings);
+  settleTexts(transaction, { before: state, refused }, surroundings);
   // Between pages the records are a mix of old and new, which may only look like a completion.
   if (!reply.more && transaction.state.queue.size > 0) {
     queueFollowUps(transaction, project(state).journey, surroundings);

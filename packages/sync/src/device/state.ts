@@ -40,7 +40,7 @@ export interface Setback {
   readonly parentId?: string | null;
   /** Where `text` was typed. */
   readonly field?: TextField;
-  /** `overwritten`, or the server's `RefusalCode`. */
+  /** `overwritten`, `deleted`, or the server's `RefusalCode`. */
   readonly reason: string;
   /** The server's words, for a reason that this build does not know. */
   readonly message: string | null;

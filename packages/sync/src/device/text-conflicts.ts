@@ -1,9 +1,10 @@
 import { basedOn, fieldOf, writeText, type Edit, type JourneyRecord } from '@tidy/domain';
-import { fingerprint } from '../merge.ts';
+import { fingerprint, isAlive } from '../merge.ts';
 import { mergedNote } from './basing.ts';
 import { enqueue, type Surroundings } from './editing.ts';
 import { project } from './projection.ts';
 import {
+  queueOf,
   queueWrite,
   setbackWrite,
   type OwnText,
@@ -21,13 +22,13 @@ interface Typing extends PlacedText {
   readonly last: QueuedChange;
 }
 
-function typingIn({ ownTexts }: ReplicaState, queue: readonly QueuedChange[]): Map<string, Typing> {
+function typingIn(state: ReplicaState): Map<string, Typing> {
   const typings = new Map<string, Typing>();
-  for (const queued of queue) {
+  for (const queued of queueOf(state)) {
     for (const placed of textsIn(queued.change)) {
       const key = placeKey(placed);
       // After a restore the queue also holds what other people wrote.
-      const isOwn = !queued.implied || ownTexts.get(key)?.text === placed.text;
+      const isOwn = !queued.implied || state.ownTexts.get(key)?.text === placed.text;
       if (!isOwn || queued.change.base?.[placed.field] === undefined) continue;
       typings.set(key, { ...placed, first: typings.get(key)?.first ?? queued, last: queued });
     }
@@ -43,17 +44,24 @@ function offerBack(
   const shown = record ? String(fieldOf(record, field)) : '';
   const isKept = field === 'notes' ? shown.includes(text.trim()) : shown === text.trim();
   if (isKept || text === '') return [];
-  const reason = record ? 'overwritten' : 'erased';
+  const reason = record ? 'overwritten' : 'deleted';
   return [setbackWrite({ id, type, recordId, field, reason, message: null, text })];
 }
 
 /** A text that the server took is watched until another replaces it, knowingly or not. */
-function settleOwnText(state: ReplicaState, own: OwnText, newId: () => string): Write[] {
+function settleOwnText(
+  before: ReplicaState,
+  state: ReplicaState,
+  own: OwnText,
+  newId: () => string,
+): Write[] {
   const record = project(state).find(own.recordId);
   if (record && fieldOf(record, own.field) === own.text) return [];
-  const isUnseen =
-    record?.overwritten?.[own.field]?.includes(fingerprint(own.text)) ||
-    isMissingFromLineage(own, record);
+  // A guest is sent nothing of a deleted record, and so cannot tell whether their text was seen.
+  const isUnseen = record
+    ? record.overwritten?.[own.field]?.includes(fingerprint(own.text)) ||
+      isMissingFromLineage(own, record)
+    : isAlive(project(before).find, own.recordId);
   return [
     { table: 'ownTexts', key: placeKey(own), value: null },
     ...(isUnseen ? offerBack(own, record, newId()) : []),
@@ -95,18 +103,18 @@ function watching({ queue }: ReplicaState, typing: Typing): Write[] {
 
 /**
  * After a reply, finds the texts of this device that no longer show. A note is merged into the one
- * that stands, and anything else is offered back. `waited` is the queue as the reply found it, and
+ * that stands, and anything else is offered back. `before` is the state as the reply found it, and
  * `refused` has the keys of the changes whose text is offered back already.
  */
 export function settleTexts(
   transaction: Transaction,
-  { waited, refused }: { waited: readonly QueuedChange[]; refused: ReadonlySet<string> },
+  { before, refused }: { before: ReplicaState; refused: ReadonlySet<string> },
   surroundings: Surroundings,
 ): void {
   const { state } = transaction;
-  const typings = typingIn(state, waited);
+  const typings = typingIn(before);
   const writes = [...state.ownTexts].flatMap(([key, own]) =>
-    typings.has(key) ? [] : settleOwnText(state, own, surroundings.newId),
+    typings.has(key) ? [] : settleOwnText(before, state, own, surroundings.newId),
   );
   const lost: Typing[] = [];
   for (const [key, typing] of typings) {

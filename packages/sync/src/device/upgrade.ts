@@ -57,11 +57,8 @@ export function upgradeWrites(state: ReplicaState): Write[] {
 }
 
 /** Whether a note of those releases was replaced by one of theirs that had not seen it. */
-export function isMissingFromLineage(
-  { editId }: OwnText,
-  record: JourneyRecord | undefined,
-): boolean {
+export function isMissingFromLineage({ editId }: OwnText, record: JourneyRecord): boolean {
   return (
-    editId !== undefined && record?.type === 'item' && !record.fields.noteLineage.includes(editId)
+    editId !== undefined && record.type === 'item' && !record.fields.noteLineage.includes(editId)
   );
 }

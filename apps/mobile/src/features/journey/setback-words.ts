@@ -38,6 +38,8 @@ export function explainSetback(setback: Setback, others: number, journey: Journe
   switch (reason) {
     case 'overwritten':
       return explainOverwritten(setback, name);
+    case 'deleted':
+      return t`Something that you wrote in has been deleted`;
     case 'changed':
       return name
         ? t`Not deleted: another device had changed ${name}`
