@@ -7,10 +7,16 @@ import { writeThrough } from './trouble.ts';
 import { WriteLoad } from './write-load.ts';
 
 const DISK_MB = 160;
+const MOST_FILLER_MB = 1000;
 const WRITERS = 4;
 
-async function fillUp(path: string): Promise<void> {
-  await assert.rejects(appendFile(path, Buffer.alloc(DISK_MB * 1024 * 1024)), { code: 'ENOSPC' });
+/** Grows a file until its disk, which must be a small one, has no byte left. */
+export async function fillUp(path: string): Promise<void> {
+  async function grow(): Promise<void> {
+    const megabyte = Buffer.alloc(1024 * 1024);
+    for (let size = 0; size < MOST_FILLER_MB; size++) await appendFile(path, megabyte);
+  }
+  await assert.rejects(grow(), { code: 'ENOSPC' });
 }
 
 /** The database and the photos share a disk, which something else fills to the last byte. */

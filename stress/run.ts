@@ -3,6 +3,7 @@ import { parseArgs } from 'node:util';
 import { fullDisk } from './full-disk.ts';
 import { generatedRequests } from './generated-requests.ts';
 import { kills } from './kills.ts';
+import { month } from './month.ts';
 import { behindPgBouncer } from './pgbouncer.ts';
 import { postgresOutages } from './postgres-outages.ts';
 import { seededRandom } from './random.ts';
@@ -11,8 +12,14 @@ import { soak } from './soak.ts';
 import { Skipped, Stage, type DatabaseKind } from './stage.ts';
 import { twoServers } from './two-servers.ts';
 
-const FULL: Sizes = { kills: 100, reminded: 100, requests: 20_000, soakSeconds: 600 };
-const SHORT: Sizes = { kills: 2, reminded: 5, requests: 800, soakSeconds: 0 };
+const FULL: Sizes = {
+  kills: 100,
+  photoMegabytes: 1000,
+  reminded: 100,
+  requests: 20_000,
+  soakSeconds: 600,
+};
+const SHORT: Sizes = { kills: 2, photoMegabytes: 20, reminded: 5, requests: 800, soakSeconds: 0 };
 const LONGEST_RUN_MS = 40 * 60_000;
 
 const onBoth = (
@@ -25,7 +32,9 @@ const onBoth = (
 
 /** The lanes run side by side. No scenario shares anything with another but the processor. */
 const lanes = [
-  ...Object.entries({ ...onBoth('kills', kills), ...onBoth('soak', soak) }).map((one) => [one]),
+  ...Object.entries({ ...onBoth('kills', kills), ...onBoth('soak', soak), month }).map((one) => [
+    one,
+  ]),
   Object.entries({
     'postgres-outages': postgresOutages,
     'two-servers': twoServers,

@@ -3,6 +3,7 @@ import type { Stage } from './stage.ts';
 
 export interface Sizes {
   kills: number;
+  photoMegabytes: number;
   reminded: number;
   requests: number;
   soakSeconds: number;

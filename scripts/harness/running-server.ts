@@ -42,6 +42,10 @@ export interface RunningServer {
 export interface ClockedServer extends RunningServer {
   /** Sets the server's clock, which runs on from there, and has it look for due reminders. */
   readonly setClock: (time: Date) => Promise<void>;
+  /** Sets the clock of the whole process, and so that of the embedded database too. */
+  readonly setSystemClock: (time: Date) => Promise<void>;
+  /** Runs these jobs now, one after another, whether or not they succeed. */
+  readonly runJobs: (...names: string[]) => Promise<void>;
 }
 
 /** The shipped server as a process of its own, on a free port and a new data folder. */
@@ -101,6 +105,11 @@ async function launch(
     return readLine(start);
   }
 
+  async function order(...words: string[]): Promise<void> {
+    child.stdin?.write(`${words.join(' ')}\n`);
+    await readLine(`Done: ${words.join(' ')}`);
+  }
+
   return {
     url: await readLine('Open '),
     pid,
@@ -117,9 +126,10 @@ async function launch(
     async readPush(token) {
       return parsePush.assert(await readLine(`Push for ${hash('sha256', token).slice(0, 8)}: `));
     },
-    async setClock(time) {
-      child.stdin?.write(`${time.toISOString()}\n`);
-      await readLine('Clock at ');
+    setClock: (time) => order('clock', time.toISOString()),
+    setSystemClock: (time) => order('system-clock', time.toISOString()),
+    async runJobs(...names) {
+      for (const name of names) await order('job', name);
     },
     async stop() {
       child.kill('SIGKILL');

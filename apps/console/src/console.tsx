@@ -5,6 +5,7 @@ import { ContentList, ContentPage } from './features/content/index.ts';
 import { LogPage, QueuePage, WordsPage } from './features/moderation/index.ts';
 import { QuotesPage } from './features/quotes/index.ts';
 import { LinkSignIn, SignIn, useLinkToken } from './features/sign-in/index.ts';
+import { StatusPage } from './features/status/index.ts';
 import { Navigation } from './navigation.tsx';
 import { guardAgainstDoubleClicks } from './ui/double-click-guard.ts';
 import { Toast } from './ui/toast.tsx';
@@ -30,6 +31,7 @@ export function Console(): ReactNode {
           <Route path="/reports" component={QueuePage} />
           <Route path="/words" component={WordsPage} />
           <Route path="/log" component={LogPage} />
+          <Route path="/status" component={StatusPage} />
           <Redirect to="/content" replace />
         </Switch>
         <Toast />

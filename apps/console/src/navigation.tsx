@@ -1,10 +1,11 @@
 import { Trans, useLingui } from '@lingui/react/macro';
-import { Flag, LogOut, Newspaper, Quote, ScrollText, SpellCheck } from 'lucide-react';
+import { Activity, Flag, LogOut, Newspaper, Quote, ScrollText, SpellCheck } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { Link, useLocation } from 'wouter';
 import { signOut } from './data/session.ts';
 import { useAction } from './data/use-action.ts';
 import { useWaitingCount } from './features/moderation/index.ts';
+import { useFaultCount } from './features/status/index.ts';
 import { Brand } from './ui/brand.tsx';
 import { Button } from './ui/button.tsx';
 
@@ -12,6 +13,7 @@ export function Navigation({ email }: { email: string }): ReactNode {
   const { t } = useLingui();
   const [location] = useLocation();
   const waiting = useWaitingCount();
+  const faults = useFaultCount();
   const leave = useAction(signOut);
   const sections = [
     { href: '/content', Icon: Newspaper, name: t`Library` },
@@ -19,6 +21,7 @@ export function Navigation({ email }: { email: string }): ReactNode {
     { href: '/reports', Icon: Flag, name: t`Reports`, count: waiting },
     { href: '/words', Icon: SpellCheck, name: t`Word list` },
     { href: '/log', Icon: ScrollText, name: t`Log` },
+    { href: '/status', Icon: Activity, name: t`Status`, count: faults },
   ];
   return (
     <header className="rail">

@@ -9,6 +9,7 @@ import { refuseOldApps } from './http/old-apps.ts';
 import { probesOnly } from './http/probes-only.ts';
 import { requestLog } from './http/request-log.ts';
 import { securityHeaders } from './http/security-headers.ts';
+import { watchProxies } from './http/watch-proxies.ts';
 import { webApp } from './http/web-app.ts';
 
 export function createApp(
@@ -26,6 +27,7 @@ export function createApp(
   app.use(requestLog(log));
   app.use(errorReplies(context));
   if (settings.role === 'work') app.use(probesOnly);
+  app.use(watchProxies(context));
   app.use(securityHeaders(context));
   if (devOrigin) {
     app.use(cors({ origin: (ctx) => (ctx.get('Origin') === devOrigin ? devOrigin : '') }));

@@ -14,8 +14,8 @@ commands
 
 commands
   .command('check')
-  .description('try the settings, database, media, mail and push, and say what to mend')
-  .action(async () => (await import('./check/run-checks.ts')).runChecks());
+  .description('try the settings, database, media, mail, push and backups, and say what to mend')
+  .action(async () => (await import('./check/check-command.ts')).checkCommand());
 
 commands
   .command('test-mail')

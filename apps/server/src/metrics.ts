@@ -1,7 +1,7 @@
 import { collectDefaultMetrics, Gauge, Histogram, Registry } from '@prometheus-io/client';
 import type { Middleware } from 'koa';
+import { runChecks, runningSite } from './check/checks.ts';
 import type { Context } from './context.ts';
-import { statement } from './db/database.ts';
 import type { Job } from './db/job-queue.ts';
 import { listen } from './http/listen.ts';
 
@@ -11,18 +11,12 @@ export interface Metrics {
   close: () => Promise<void>;
 }
 
-const backlogs = statement<[now: Date], { work: string; waiting: number }>(`
-  SELECT 'mails' AS work, count(*)::int AS waiting FROM mail_outbox
-  UNION ALL SELECT 'pushes', (SELECT count(*) FROM pushes)::int + count(*)::int
-    FROM notifications WHERE push_pending
-  UNION ALL SELECT 'reminders', count(*)::int FROM users WHERE remind_at <= $1`);
-
 /**
  * They have a port of their own, so that the proxy in front of the app cannot make them public.
  * Labels hold only names from the code, so they tell nothing about anyone and stay few.
  */
 export async function serveMetrics(
-  { db, clock, scratch }: Context,
+  context: Context,
   { host, port }: { host: string; port: number },
   print: (line: string) => void,
 ): Promise<Metrics> {
@@ -46,16 +40,22 @@ export async function serveMetrics(
   });
   const gauge = (name: string, help: string, labelNames: string[] = []): Gauge<string> =>
     new Gauge({ name, help, labelNames, registers });
+  const checkOk = gauge('tidy_check_ok', 'Whether a check of the status page passes', ['check']);
   const databaseUp = gauge('tidy_database_up', 'Whether the database answered this scrape');
   const backlog = gauge('tidy_backlog', 'Work that waits for any worker', ['work']);
   const diskFree = gauge('tidy_disk_free_bytes', 'Free space on the disk of DATA_DIR');
 
   async function scrape(): Promise<string> {
-    const rows = await backlogs(db, new Date(clock())).catch(() => null);
-    databaseUp.set(rows ? 1 : 0);
+    const site = await runningSite(context);
+    for (const { name, verdict } of await runChecks(site)) {
+      checkOk.set({ check: name }, verdict === 'fail' ? 0 : 1);
+    }
+    databaseUp.set(site.readings ? 1 : 0);
     backlog.reset();
-    for (const { work, waiting } of rows ?? []) backlog.set({ work }, waiting);
-    diskFree.set(await scratch.freeBytes());
+    for (const [work, { waiting }] of site.readings ? Object.entries(site.readings.backlogs) : []) {
+      backlog.set({ work }, waiting);
+    }
+    diskFree.set(await context.scratch.freeBytes());
     return register.metrics();
   }
 

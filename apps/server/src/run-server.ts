@@ -1,7 +1,7 @@
 import { setTimeout } from 'node:timers/promises';
 import { createApp } from './app.ts';
 import { dump } from './backup/dump.ts';
-import { dailyBackupJob } from './backup/schedule.ts';
+import { takeReadings } from './check/readings.ts';
 import { startJobQueue, type JobQueue } from './db/job-queue.ts';
 import { isOutage } from './db/outage.ts';
 import { seedStarterArticles } from './features/content/index.ts';
@@ -12,6 +12,7 @@ import { readLaunch } from './launch.ts';
 import { settleDown } from './lean-launch.ts';
 import { closeContext, openContext } from './open-context.ts';
 import { requireSafeAddress } from './public-address.ts';
+import { withServerJobs } from './server-jobs.ts';
 import { answerCommand } from './services/command-sockets.ts';
 import { MediaOutage } from './services/media-store.ts';
 
@@ -43,11 +44,14 @@ export async function runServer(
   const metrics =
     settings.metrics &&
     (await (await import('./metrics.ts')).serveMetrics(context, settings.metrics, print));
-  const allJobs = [...features.jobs, dailyBackupJob(context)];
+  const allJobs = withServerJobs(context, features.jobs);
   const jobs = metrics ? allJobs.map(metrics.timeJob) : allJobs;
   const jobQueue = settings.role === 'serve' ? null : await startJobQueue(context.db, jobs, log);
   if (jobQueue) onStart?.(jobQueue);
   const closeBackupSocket = await answerCommand(context, 'backup', () => dump(context, clock()));
+  const closeCheckSocket = await answerCommand(context, 'check', async function* () {
+    yield await takeReadings((config) => context.db.query(config), clock());
+  });
   const stopped = stopSignal();
   listener.serve(createApp(context, features, metrics?.timeRequests), features.upgrades);
   settleDown();
@@ -58,6 +62,7 @@ export async function runServer(
   stopping.abort();
   await setTimeout(settings.drainTime);
   closeBackupSocket();
+  closeCheckSocket();
   await Promise.all([listener.close(), jobQueue?.stop(), metrics?.close()]);
   await saveDeletions(context).catch((err: unknown) => {
     log.warn({ err }, 'The last deletions will be saved beside the database at the next start');

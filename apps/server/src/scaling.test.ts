@@ -45,6 +45,7 @@ describe.runIf(onPostgres)('processes on one Postgres', { timeout: 180_000 }, ()
     expect(metrics).toContain('tidy_job_seconds_count{name="send-mail",outcome="done"}');
     expect(metrics).toContain('tidy_backlog{work="mails"} 0');
     expect(metrics).toContain('tidy_database_up 1');
+    expect(metrics).toContain('tidy_check_ok{check="jobs"} 1');
     expect(await scrape(`${url}/metrics`)).not.toContain('tidy_');
   });
 

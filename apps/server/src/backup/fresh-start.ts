@@ -11,6 +11,9 @@ const FORGET = `
   DELETE FROM invitations;
   DELETE FROM rate_limits;
   DELETE FROM mail_outbox;
+  DELETE FROM troubles;
+  DELETE FROM failing_checks;
+  DELETE FROM clock_marks;
   UPDATE notifications SET push_pending = false WHERE push_pending;
   UPDATE users SET former_email = NULL WHERE deleted_at IS NOT NULL;
   DROP SCHEMA IF EXISTS pgboss CASCADE`;

@@ -7,12 +7,12 @@ import { rowsOf } from './catalog.ts';
 type Disk = Pick<Settings, 'dataDir' | 'diskReserveBytes'>;
 
 /** What a backup of the tables takes at most: their temporary copy, and then their archive. */
+export const BYTES_FOR_TABLES = `
+  SELECT 2 * sum(pg_table_size(oid))::float8 AS bytes FROM pg_class
+  WHERE relkind = 'r' AND relnamespace = current_schema()::regnamespace`;
+
 export async function bytesForTables(sql: Sql): Promise<number> {
-  const [size] = await rowsOf<{ bytes: number }>(
-    sql,
-    `SELECT 2 * sum(pg_table_size(oid))::float8 AS bytes FROM pg_class
-    WHERE relkind = 'r' AND relnamespace = current_schema()::regnamespace`,
-  );
+  const [size] = await rowsOf<{ bytes: number }>(sql, BYTES_FOR_TABLES);
   return size?.bytes ?? 0;
 }
 

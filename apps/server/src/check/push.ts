@@ -1,8 +1,10 @@
 import type { PushSettings } from '../services/push/settings.ts';
+import { StartupError } from '../startup-error.ts';
 import { adviceOf, type Finding } from './finding.ts';
+import { counted, type Site } from './site.ts';
 
 /** Reading the settings has proved the key files. Only a real push could prove more. */
-export function checkPush({ apns, fcm, webPush }: PushSettings): Finding {
+export function describePushSettings({ apns, fcm, webPush }: PushSettings): Finding {
   const platforms = [
     apns && `iOS (${apns.bundleId}${apns.sandbox ? ', sandbox' : ''})`,
     fcm && `Android (${fcm.projectId})`,
@@ -16,4 +18,13 @@ export function checkPush({ apns, fcm, webPush }: PushSettings): Finding {
       !webPush && 'For browsers, leave WEB_PUSH on.',
     ),
   };
+}
+
+export function checkPush({ readings }: Site): Finding {
+  if (!readings) return { found: '' };
+  const found = `${counted(readings.backlogs.pushes.waiting, 'push is', 'pushes are')} waiting.`;
+  if (readings.failingGateways.length === 0) return { found };
+  throw new StartupError(
+    `${found} Those for ${readings.failingGateways.join(' and ')} keep failing. The log has the gateway’s reply.`,
+  );
 }

@@ -6,16 +6,13 @@ import type { Settings } from '../settings.ts';
 import { adviceOf, type Finding } from './finding.ts';
 
 export function checkSettings(settings: Settings): Finding {
-  const { host, port, publicUrl, trustedProxies, webDir, consoleDir } = settings;
+  const { host, port, publicUrl, webDir, consoleDir } = settings;
   const url = publicUrl ?? originOf(host, port);
   requireSafeAddress(url, settings);
   const lacksPage = (folder: string): boolean => !existsSync(join(folder, 'index.html'));
   return {
     found: `People reach this server at ${url}.`,
     advice: adviceOf(
-      url.startsWith('https:') &&
-        trustedProxies === 0 &&
-        'Everyone shares the limits of the proxy’s IP. Set TRUST_PROXY to the number of proxies in front.',
       !publicUrl &&
         ['0.0.0.0', '::'].includes(host) &&
         'Links in mails lead to localhost. Set PUBLIC_URL to the address that other devices use.',

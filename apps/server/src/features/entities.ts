@@ -1,4 +1,7 @@
 import type { EntitySchema } from 'typeorm';
+import { ClockMarks } from '../db/clock-jumps.ts';
+import { FailingChecks } from '../db/failing-checks.ts';
+import { Troubles } from '../db/troubles.ts';
 import { RateLimits } from '../http/rate-limit.ts';
 import { SharedSecrets } from '../keys.ts';
 import { MailOutbox } from '../services/mail/outbox.ts';
@@ -32,6 +35,9 @@ export const entities: EntitySchema[] = [
   MailOutbox,
   RateLimits,
   SharedSecrets,
+  Troubles,
+  FailingChecks,
+  ClockMarks,
   Journeys,
   JourneyRecords,
   SyncEpoch,

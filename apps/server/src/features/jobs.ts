@@ -25,6 +25,7 @@ export function allJobs(context: Context, ledgers: Ledgers): Job[] {
     {
       name: 'purge-expired',
       cron: '17 * * * *',
+      erasesByAge: true,
       async run() {
         for (const purge of [
           purgeSignIns,
@@ -47,6 +48,7 @@ export function allJobs(context: Context, ledgers: Ledgers): Job[] {
     {
       name: 'erase-deleted',
       cron: '37 * * * *',
+      erasesByAge: true,
       run: () => eraseLongDeleted(context, ledgers),
     },
     {
@@ -65,6 +67,11 @@ export function allJobs(context: Context, ledgers: Ledgers): Job[] {
       run: (signal) => context.mailer.drain(db, cancelSignIn, signal),
     },
     { name: 'announce-news', cron: '* * * * *', run: () => announceNews(context) },
-    { name: 'clean-up-photos', cron: '47 * * * *', run: () => cleanUpPhotos(context) },
+    {
+      name: 'clean-up-photos',
+      cron: '47 * * * *',
+      erasesByAge: true,
+      run: () => cleanUpPhotos(context),
+    },
   ];
 }

@@ -1,20 +1,8 @@
-import { expect, it, onTestFinished } from 'vitest';
-import { listen } from '../http/listen.ts';
+import { expect, it } from 'vitest';
 import { MediaOutage } from './media-store.ts';
 import { createS3Media } from './s3-media-store.ts';
 import { keepsErasedPhotos } from './s3-old-versions.ts';
-
-/** A stand-in for replies that SeaweedFS never gives. */
-async function bucketAnswering(reply: (url: string) => [status: number, body: string]) {
-  const listener = await listen('127.0.0.1', 0);
-  onTestFinished(() => listener.close());
-  listener.serve(({ url = '' }, response) => {
-    const [status, body] = reply(url);
-    response.writeHead(status, { 'Content-Type': 'application/xml' }).end(body);
-  });
-  const endpoint = `${listener.url.replace('localhost', '127.0.0.1')}/photos`;
-  return { endpoint, region: 'us-east-1', accessKeyId: 'key', secretAccessKey: 'secret' };
-}
+import { bucketAnswering, VERSIONED } from './testing/stand-in-bucket.ts';
 
 async function removeMeeting(status: number, code: string) {
   const settings = await bucketAnswering(() => [status, `<Error><Code>${code}</Code></Error>`]);
@@ -44,7 +32,7 @@ it.each([
   async (rules, stay) => {
     const settings = await bucketAnswering((url) =>
       url.includes('versioning')
-        ? [200, '<VersioningConfiguration><Status>Enabled</Status></VersioningConfiguration>']
+        ? [200, VERSIONED]
         : [rules.length > 0 ? 200 : 404, rules.map(rule).join('')],
     );
     expect(await keepsErasedPhotos(settings)).toBe(stay);

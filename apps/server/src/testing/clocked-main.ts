@@ -1,23 +1,39 @@
 import { createInterface } from 'node:readline';
 import { relaunchLean } from '../lean-launch.ts';
 
-// The server with a clock that tests can move: each line of input is a time, from which it runs on.
+// The server with a clock that tests can move. Each line of input is one of the orders below.
 
 relaunchLean();
 
 const { runServer } = await import('../run-server.ts');
+const realNow = Date.now;
 let ahead = 0;
 
 await runServer(
   () => Date.now() + ahead,
-  ({ boss }) => {
-    createInterface(process.stdin).on('line', (time) => {
-      ahead = Date.parse(time) - Date.now();
-      // The schedule goes by the database's clock, which has not moved.
-      void boss.send('weekly-mail').then(() => {
-        for (const { id } of boss.getWipData()) boss.notifyWorker(id);
-      });
-      void boss.send('send-reminders').then(() => process.stdout.write(`Clock at ${time}\n`));
+  ({ boss, jobs }) => {
+    const orders: Record<string, (argument: string) => Promise<void>> = {
+      async clock(time) {
+        ahead = Date.parse(time) - Date.now();
+        // The schedule goes by the database's clock, which has not moved.
+        void boss.send('weekly-mail').then(() => {
+          for (const { id } of boss.getWipData()) boss.notifyWorker(id);
+        });
+        await boss.send('send-reminders');
+      },
+      async 'system-clock'(time) {
+        const offset = Date.parse(time) - realNow();
+        Date.now = () => realNow() + offset;
+      },
+      async job(name) {
+        const job = jobs.find((each) => each.name === name);
+        if (!job) throw new Error(`There is no job ${name}.`);
+        await Promise.allSettled([job.run()]);
+      },
+    };
+    createInterface(process.stdin).on('line', (line) => {
+      const [name = '', argument = ''] = line.split(' ');
+      void orders[name]?.(argument).then(() => process.stdout.write(`Done: ${line}\n`));
     });
     process.stdin.unref();
   },

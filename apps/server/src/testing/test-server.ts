@@ -90,6 +90,10 @@ export async function startTestServer({ env = {}, timeout = DATABASE_TIMEOUT } =
         allMails.push(mail);
         if (mail.signIn) mails.push({ to: mail.to, ...mail.signIn });
       },
+      async sendNow(id, letter) {
+        allMails.push({ id, lifetime: 0, ...letter });
+        return true;
+      },
       drain: async () => {},
     },
     pusher: {

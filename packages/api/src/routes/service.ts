@@ -7,6 +7,19 @@ export const serviceRoutes = {
     access: 'public',
     reply: type({ status: "'ok'" }),
   },
+  'GET /api/editor/status': {
+    summary: "Run the server's checks, and get what each found, in English",
+    access: 'editor',
+    reply: type({
+      version: 'string',
+      checks: type({
+        name: "'settings' | 'proxy' | 'database' | 'media' | 'mail' | 'push' | 'backups' | 'jobs'",
+        verdict: "'ok' | 'note' | 'fail'",
+        found: 'string',
+        advice: 'string[]',
+      }).array(),
+    }),
+  },
   'GET /ready': {
     summary:
       'Tell whether to send this server requests: its database answers and it is not stopping',

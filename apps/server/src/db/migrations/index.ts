@@ -16,6 +16,7 @@ import { LastingDecisions1799400200000 } from './1799400200000-lasting-decisions
 import { GatheredPushes1799400300000 } from './1799400300000-gathered-pushes.ts';
 import { CleanNames1799400400000 } from './1799400400000-clean-names.ts';
 import { WhoMayJoin1799400900000 } from './1799400900000-who-may-join.ts';
+import { ServerStatus1799401500000 } from './1799401500000-server-status.ts';
 
 export const migrations = [
   FirstTables1799215200000,
@@ -36,4 +37,5 @@ export const migrations = [
   GatheredPushes1799400300000,
   CleanNames1799400400000,
   WhoMayJoin1799400900000,
+  ServerStatus1799401500000,
 ];

@@ -1,17 +1,24 @@
 import { ApiError } from '@tidy/api';
+import { runChecks, runningSite } from '../../check/checks.ts';
 import type { Context } from '../../context.ts';
 import { statement } from '../../db/database.ts';
 import type { Handlers } from '../../http/handlers.ts';
+import { VERSION } from '../../version.ts';
 
 const ping = statement<[]>('SELECT 1');
 
 export function statusRoutes(
-  { db, settings, vapidPublicKey }: Context,
+  context: Context,
   stopping?: AbortSignal,
-): Handlers<'GET /health' | 'GET /ready' | 'GET /config'> {
+): Handlers<'GET /health' | 'GET /ready' | 'GET /config' | 'GET /api/editor/status'> {
+  const { db, settings, vapidPublicKey } = context;
   return {
     // Asks the database nothing, because restarting this server would not mend it.
     'GET /health': async () => ({ status: 'ok' }),
+
+    async 'GET /api/editor/status'() {
+      return { version: VERSION, checks: await runChecks(await runningSite(context)) };
+    },
 
     async 'GET /ready'() {
       if (stopping?.aborted) throw new ApiError('unavailable', 'This server is stopping.');

@@ -42,6 +42,8 @@ export type OnRefused = (tx: Sql, mailId: string) => Promise<void>;
 export interface Mailer {
   /** Call it last in the transaction that causes the mail. */
   send(tx: Sql, mail: Mail): Promise<void>;
+  /** Tries once, without the database, and says whether the letter was accepted. */
+  sendNow(id: string, letter: Letter): Promise<boolean>;
   /** Delivers what is waiting and due. */
   drain(db: Database, onRefused: OnRefused, stopping?: AbortSignal): Promise<void>;
 }

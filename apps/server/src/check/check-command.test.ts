@@ -1,5 +1,5 @@
 import pg from 'pg';
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { startSmtpServer } from '../services/mail/testing/smtp-server.ts';
 import { spawnServer } from '../testing/server-process.ts';
 import { createStorage, onPostgres } from '../testing/storage.ts';
@@ -60,6 +60,22 @@ describe('check', { timeout: 120_000 }, () => {
       PUBLIC_URL: 'https://tidy.example',
     });
     expect(ended).toMatchObject({ code: 0, stdout: expect.stringContaining('Set TRUST_PROXY') });
+  });
+
+  it('names what a running server has met: a refusal to relay, and a proxy', async () => {
+    const smtp = await startSmtpServer();
+    smtp.faults.RCPT.push(...Array(100).fill('554 5.7.1 Relay access denied'));
+    const env = { ...(await freshEnv()), ...smtp.env };
+    const { call } = await spawnServer(env).ready();
+    await call('POST /api/sign-in', { body: { email: 'ada@example.com' } })
+      .set('X-Forwarded-For', '203.0.113.7')
+      .expect(204);
+    await vi.waitUntil(() => smtp.faults.RCPT.length < 99, 30_000);
+
+    const { stdout, stderr } = await check(env);
+    expect(stdout).toMatch(/^FAIL +mail +1 mail is waiting.*will not relay/m);
+    expect(stdout).toMatch(/^FAIL +proxy .*Set TRUST_PROXY=1/m);
+    expect(stderr).toBe('Mend before serving: proxy, mail.\n');
   });
 
   it.runIf(onPostgres)('fails a database of a newer release', async () => {

@@ -1,0 +1,1 @@
+export { StatusPage, useFaultCount } from './status-page.tsx';
