@@ -51,7 +51,8 @@ export const month: Scenario = async ({ stage, sizes }) => {
   const metrics = await server.readLine('Metrics at ');
   const [ada, leaver] = [await createTidier(server), await createTidier(server)];
   await addPhotos(server, leaver);
-  while ((await bytesTaken(media)) < sizes.photoMegabytes * 1e6) await addPhotos(server, ada);
+  const items = (sizes.photoMegabytes * 1e6) / (await bytesTaken(join(media, 'u')));
+  for (let count = 0; count < items; count++) await addPhotos(server, ada);
 
   /** Runs the jobs of a day, and says whether that left a backup of its date. */
   async function live(time: number): Promise<boolean> {

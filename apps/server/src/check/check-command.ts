@@ -1,4 +1,5 @@
 import { prepareDataFolder } from '../data-folder.ts';
+import { originOf } from '../http/listen.ts';
 import { readLaunch } from '../launch.ts';
 import { openMedia } from '../open-context.ts';
 import { StartupError } from '../startup-error.ts';
@@ -19,6 +20,7 @@ export async function checkCommand(): Promise<void> {
   const { json, isServing = false } = (await database.catch(() => null)) ?? {};
   const site: Site = {
     settings,
+    publicUrl: settings.publicUrl ?? originOf(settings.host, settings.port),
     now: Date.now(),
     openMedia: () => prepareDataFolder(settings.dataDir).then(() => openMedia(launch)),
     readings: json ? parseReadings.assert(json) : undefined,

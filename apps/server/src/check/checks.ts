@@ -26,7 +26,7 @@ function checkDatabase({ readings, isServing }: Site): Finding {
 
 /** The one list behind the console's status page, the `check` command, the metrics and the alert. */
 const CHECKS: [CheckName, (site: Site) => Finding | Promise<Finding>][] = [
-  ['settings', ({ settings }) => checkSettings(settings)],
+  ['settings', checkSettings],
   ['proxy', checkProxy],
   ['database', checkDatabase],
   ['media', checkMedia],
@@ -46,7 +46,7 @@ export async function runChecks(site: Site, trials: Trials = {}): Promise<CheckR
 }
 
 export async function runningSite(context: Context): Promise<Site> {
-  const { db, settings, clock, log } = context;
+  const { db, settings, publicUrl, clock, log } = context;
   const readings = await takeReadings((config) => db.query(config), clock()).then(
     (json) => parseReadings.assert(json),
     (err: unknown) => {
@@ -54,5 +54,12 @@ export async function runningSite(context: Context): Promise<Site> {
       return undefined;
     },
   );
-  return { settings, now: clock(), openMedia: async () => context, readings, isServing: true };
+  return {
+    settings,
+    publicUrl,
+    now: clock(),
+    openMedia: async () => context,
+    readings,
+    isServing: true,
+  };
 }

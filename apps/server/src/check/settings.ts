@@ -1,13 +1,11 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
-import { originOf } from '../http/listen.ts';
 import { isPublic, requireSafeAddress } from '../public-address.ts';
-import type { Settings } from '../settings.ts';
 import { adviceOf, type Finding } from './finding.ts';
+import type { Site } from './site.ts';
 
-export function checkSettings(settings: Settings): Finding {
-  const { host, port, publicUrl, webDir, consoleDir } = settings;
-  const url = publicUrl ?? originOf(host, port);
+export function checkSettings({ settings, publicUrl: url }: Site): Finding {
+  const { host, publicUrl, webDir, consoleDir } = settings;
   requireSafeAddress(url, settings);
   const lacksPage = (folder: string): boolean => !existsSync(join(folder, 'index.html'));
   return {

@@ -6,6 +6,7 @@ import type { Readings } from './readings.ts';
 /** What the checks look at, whether a running server asks or the `check` command does. */
 export interface Site {
   settings: Settings;
+  publicUrl: string;
   now: number;
   openMedia: () => Promise<Pick<Context, 'media' | 'scratch'>>;
   /** Missing while the database is away, or is not yet made or migrated. */

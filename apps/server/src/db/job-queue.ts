@@ -40,12 +40,7 @@ export interface JobQueue {
 
 const POLLING_SECONDS = 30;
 
-// pg-boss starts no scheduled job before the time of its last pass, and has no call to reset that.
 const LAST_PASS_IS_AHEAD = `SELECT FROM pgboss.version WHERE cron_on > now() + interval '1 minute'`;
-const FORGET_THE_FUTURE = `
-  UPDATE pgboss.version SET cron_on = NULL;
-  UPDATE pgboss.queue SET monitor_claim_on = NULL, maintain_on = NULL;
-  UPDATE pgboss.job SET start_after = now() WHERE state < 'active' AND start_after > now()`;
 
 function reportFailure(log: Log, job: Job, err: unknown): void {
   log.error({ err, job: job.name }, 'A job failed');
@@ -81,16 +76,25 @@ export async function startJobQueue(db: Database, given: Job[], log: Log): Promi
   // A stop must wait for a restart that is under way, or the new schedule would run on.
   const inTurn = pLimit(1);
   let lastLook = Date.now();
+  let isStopped = false;
 
-  /** pg-boss waits for times of day, so a clock that is put back a year would stop it for a year. */
-  async function resumeSchedule(): Promise<void> {
-    const { rows } = await db.query({ text: LAST_PASS_IS_AHEAD });
-    if (rows.length > 0 || Date.now() < lastLook) {
-      await stopSchedule();
-      await db.query({ text: FORGET_THE_FUTURE });
-      boss = await startSchedule(db, scheduled, log);
-    }
+  async function hasClockGoneBack(): Promise<boolean> {
+    const before = lastLook;
     lastLook = Date.now();
+    return lastLook < before || (await db.query({ text: LAST_PASS_IS_AHEAD })).rows.length > 0;
+  }
+
+  /**
+   * pg-boss remembers how far it has come, so a clock that is put back a year would stop it for a
+   * year. It holds no work, only the times to look for some, and so can begin again from nothing.
+   */
+  async function resumeSchedule(): Promise<void> {
+    isStopped ||= await hasClockGoneBack();
+    if (!isStopped) return;
+    await stopSchedule();
+    await db.query({ text: 'DROP SCHEMA IF EXISTS pgboss CASCADE' });
+    boss = await startSchedule(db, scheduled, log);
+    isStopped = false;
   }
 
   const jobs: Job[] = [

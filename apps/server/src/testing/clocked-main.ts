@@ -11,9 +11,10 @@ let ahead = 0;
 
 await runServer(
   () => Date.now() + ahead,
-  ({ boss, jobs }) => {
+  (queue) => {
     const orders: Record<string, (argument: string) => Promise<void>> = {
       async clock(time) {
+        const { boss } = queue;
         ahead = Date.parse(time) - Date.now();
         // The schedule goes by the database's clock, which has not moved.
         void boss.send('weekly-mail').then(() => {
@@ -26,7 +27,7 @@ await runServer(
         Date.now = () => realNow() + offset;
       },
       async job(name) {
-        const job = jobs.find((each) => each.name === name);
+        const job = queue.jobs.find((each) => each.name === name);
         if (!job) throw new Error(`There is no job ${name}.`);
         await Promise.allSettled([job.run()]);
       },

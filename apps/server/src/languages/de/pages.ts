@@ -51,7 +51,7 @@ Wenn du dein Konto löschst oder deine Adresse änderst, während deine Teilnahm
 
 ## Was du tun kannst
 
-In den Einstellungen kannst du alles als eine Datei herunterladen, deine Adresse ändern, Geräte abmelden und [dein Konto löschen](/pages/delete-account). Aufgaben und Fotos, die du löschst, werden nach 30 Tagen vom Server entfernt. Was entfernt ist, verschwindet binnen weiterer 28 Tage aus den automatischen Sicherungen des Servers.
+In den Einstellungen kannst du alles als eine Datei herunterladen, deine Adresse ändern, Geräte abmelden und [dein Konto löschen](/pages/delete-account). Aufgaben und Fotos, die du löschst, werden nach 30 Tagen vom Server entfernt. Was entfernt ist, verschwindet binnen weiterer 28 Tage aus den automatischen Sicherungen des Servers. Kann der Server keine neuen Sicherungen anlegen, behält er die letzte länger, aber ohne gelöschte Konten.
 
 Für alles andere [melde dich](/pages/contact).`;
 
@@ -69,7 +69,7 @@ Das lässt sich nicht rückgängig machen. Du kannst dieselbe Adresse sofort fü
 
 ## Was bleibt
 
-Ein Jahr lang bewahrt der Server unlesbare Codes auf, die nur besagen, dass ein Konto gelöscht wurde, damit deine anderen Geräte ihre Kopien bei der nächsten Verbindung löschen. War deine Teilnahme an der Community ausgesetzt, bleibt außerdem ein Jahr lang ein unlesbarer Code aus deiner Adresse, und die Aussetzung gilt auch für ein neues Konto mit dieser Adresse. Das Protokoll der Redaktion hält fest, dass eine Entscheidung fiel, aber nicht, über wen. Die automatischen Sicherungen des Servers verfallen innerhalb von 28 Tagen. Über jede andere Sicherung entscheidet, wer den Server betreibt.
+Ein Jahr lang bewahrt der Server unlesbare Codes auf, die nur besagen, dass ein Konto gelöscht wurde, damit deine anderen Geräte ihre Kopien bei der nächsten Verbindung löschen. War deine Teilnahme an der Community ausgesetzt, bleibt außerdem ein Jahr lang ein unlesbarer Code aus deiner Adresse, und die Aussetzung gilt auch für ein neues Konto mit dieser Adresse. Das Protokoll der Redaktion hält fest, dass eine Entscheidung fiel, aber nicht, über wen. Dein Konto verschwindet innerhalb von 28 Tagen aus den automatischen Sicherungen des Servers. Über jede andere Sicherung entscheidet, wer den Server betreibt.
 
 Wenn du dich nicht mehr anmelden kannst, [schreib uns](/pages/contact).`;
 

@@ -51,7 +51,7 @@ If you delete your account or change your address while you are suspended from t
 
 ## What you can do
 
-In Settings you can download everything as one file, change your address, sign devices out and [delete your account](/pages/delete-account). An item or photo that you delete is erased from the server after 30 days. Whatever is erased leaves the server’s automatic backups within 28 days more.
+In Settings you can download everything as one file, change your address, sign devices out and [delete your account](/pages/delete-account). An item or photo that you delete is erased from the server after 30 days. Whatever is erased leaves the server’s automatic backups within 28 days more. If the server cannot make new backups, it keeps its last one longer, without any deleted account.
 
 For anything else, [get in touch](/pages/contact).`;
 
@@ -69,7 +69,7 @@ This cannot be undone. You can use the same address for a new account straight a
 
 ## What stays
 
-For a year, the server keeps scrambled codes that say only that an account was deleted, so that your other devices erase their copies when they next connect. If you were suspended from the community, a scrambled code made from your address also stays for a year, and a new account with that address is suspended too. The editors’ log keeps that a decision was made, but not about whom. The server’s automatic backups expire within 28 days. Any other backup is up to the people who run it.
+For a year, the server keeps scrambled codes that say only that an account was deleted, so that your other devices erase their copies when they next connect. If you were suspended from the community, a scrambled code made from your address also stays for a year, and a new account with that address is suspended too. The editors’ log keeps that a decision was made, but not about whom. Your account leaves the server’s automatic backups within 28 days. Any other backup is up to the people who run it.
 
 If you can no longer sign in, [get in touch](/pages/contact).`;
 

@@ -51,7 +51,7 @@ Si eliminas tu cuenta o cambias de dirección mientras tu participación en la c
 
 ## Lo que puedes hacer
 
-En Ajustes puedes descargarlo todo en un archivo, cambiar tu dirección, cerrar la sesión de tus dispositivos y [eliminar tu cuenta](/pages/delete-account). Una tarea o foto que elimines se borra del servidor a los 30 días. Lo borrado desaparece de las copias de seguridad automáticas del servidor en un máximo de 28 días más.
+En Ajustes puedes descargarlo todo en un archivo, cambiar tu dirección, cerrar la sesión de tus dispositivos y [eliminar tu cuenta](/pages/delete-account). Una tarea o foto que elimines se borra del servidor a los 30 días. Lo borrado desaparece de las copias de seguridad automáticas del servidor en un máximo de 28 días más. Si el servidor no puede hacer copias nuevas, conserva la última más tiempo, sin ninguna cuenta eliminada.
 
 Para cualquier otra cosa, [escríbenos](/pages/contact).`;
 
@@ -69,7 +69,7 @@ No se puede deshacer. Puedes usar la misma dirección para una cuenta nueva de i
 
 ## Qué queda
 
-Durante un año, el servidor guarda códigos ilegibles que solo indican que se eliminó una cuenta, para que tus otros dispositivos borren sus copias la próxima vez que se conecten. Si tu participación en la comunidad estaba suspendida, también queda durante un año un código ilegible derivado de tu dirección, y la suspensión se aplica a una cuenta nueva con esa dirección. El registro del equipo editorial conserva que se tomó una decisión, pero no sobre quién. Las copias de seguridad automáticas del servidor caducan en un máximo de 28 días. Cualquier otra copia depende de quienes lo administran.
+Durante un año, el servidor guarda códigos ilegibles que solo indican que se eliminó una cuenta, para que tus otros dispositivos borren sus copias la próxima vez que se conecten. Si tu participación en la comunidad estaba suspendida, también queda durante un año un código ilegible derivado de tu dirección, y la suspensión se aplica a una cuenta nueva con esa dirección. El registro del equipo editorial conserva que se tomó una decisión, pero no sobre quién. Tu cuenta desaparece de las copias de seguridad automáticas del servidor en un máximo de 28 días. Cualquier otra copia depende de quienes lo administran.
 
 Si ya no puedes iniciar sesión, [escríbenos](/pages/contact).`;
 
