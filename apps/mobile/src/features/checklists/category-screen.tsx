@@ -63,7 +63,7 @@ function CategoryBar({ kind, onOpen }: CategoryBarProps) {
         )
       }
     >
-      <SyncPill />
+      <SyncPill explained />
     </TopBar>
   );
 }

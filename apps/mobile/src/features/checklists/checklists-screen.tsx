@@ -17,7 +17,7 @@ export function ChecklistsScreen(): ReactElement {
   return (
     <Screen title={t`Checklists`}>
       <CategoryList journey={journey} onOpen={openCategory} />
-      <SyncPill />
+      <SyncPill explained />
       <Setbacks />
       <OverdueNotice />
     </Screen>

@@ -89,7 +89,7 @@ export function DashboardScreen(): ReactElement {
       />
       <JourneySwitch />
       {hasLeftOne && <LeftNotice />}
-      <SyncPill />
+      <SyncPill explained />
       <Setbacks />
       {hasUnsentPhotos && <HeldPhotos />}
       {hasDeletedPhotos && <DeletedItemsOffer />}

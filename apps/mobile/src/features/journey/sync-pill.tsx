@@ -10,11 +10,17 @@ import { Icon, LiveRegion, Notice, radius, space, Text, themedStyles, type IconN
 interface SyncPillProps {
   /** For a bar whose buttons leave little room. */
   brief?: boolean;
+  /** On a page, as opposed to a bar, there is room for the cause and what to do. */
+  explained?: boolean;
   children?: ReactElement | null;
 }
 
 /** Says why changes wait, for as long as they do. Else `children` show. */
-export function SyncPill({ children = null, brief = false }: SyncPillProps): ReactElement | null {
+export function SyncPill({
+  children = null,
+  brief = false,
+  explained = false,
+}: SyncPillProps): ReactElement | null {
   const { t } = useLingui();
   const { obstacle, cause } = useSyncObstacle();
   if (obstacle === null) return children;
@@ -25,7 +31,7 @@ export function SyncPill({ children = null, brief = false }: SyncPillProps): Rea
   const outdated = obstacle === 'outdated';
   const icon = outdated ? 'refresh-cw' : 'circle-alert';
   const title = outdated ? t`This app needs an update` : t`Changes are not being sent`;
-  if (brief) return <Pill icon={icon} words={title} />;
+  if (!explained) return <Pill icon={icon} words={title} />;
   const howToUpdate =
     Platform.OS === 'web'
       ? t`Close its other tabs and reload this one. Your changes are saved here until then.`

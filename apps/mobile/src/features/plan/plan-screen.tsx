@@ -89,7 +89,7 @@ export function PlanScreen(): ReactElement {
 const PlanBar = memo(function PlanBar() {
   return (
     <TopBar onBack={() => goBack('/')}>
-      <SyncPill />
+      <SyncPill explained />
     </TopBar>
   );
 });

@@ -19,6 +19,7 @@ export function KeptWork({ user }: { user: User }): ReactElement {
     );
   }
 
+  const whatLeaves = t`Its checklists, notes and photos leave this device. If the server no longer has them, they are lost.`;
   return (
     <>
       <Notice
@@ -26,7 +27,7 @@ export function KeptWork({ user }: { user: User }): ReactElement {
         body={t`The session of ${email} has ended. Changes made on this device are kept, and will be sent once you are back.`}
       >
         <Button
-          variant="secondary"
+          variant="quiet"
           label={t`Remove from this device`}
           onPress={() => void readKeptWork(user).then(setUnsent)}
         />
@@ -35,10 +36,7 @@ export function KeptWork({ user }: { user: User }): ReactElement {
         <ConfirmDialog
           destructive
           title={t`Remove this account’s work?`}
-          body={
-            lossWarning(unsent) ??
-            t`Its checklists, notes and photos leave this device. If the server no longer has them, they are lost.`
-          }
+          body={`${whatLeaves} ${lossWarning(unsent) ?? ''}`.trim()}
           confirmLabel={t`Remove`}
           onConfirm={remove}
           onCancel={() => setUnsent(undefined)}
