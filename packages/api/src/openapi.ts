@@ -36,7 +36,7 @@ const WHO_MAY: Record<Route['access'], string> = {
 const TOPICS = Object.entries({
   Editors: /^\/api\/editor\//,
   'Sign-in': /^\/api\/(sign-in|sessions)/,
-  Account: /^\/api\/(me\b|onboarding|export|unsubscribe)/,
+  Account: /^\/api\/(me\b|accounts|onboarding|export|unsubscribe)/,
   Journeys: /^\/api\/(journeys|invitations|calendars)/,
   Photos: /^\/api\/(uploads|photos|media)/,
   Community: /^\/api\/(feed|posts|comments|users|suggestions|goals|reports)/,
