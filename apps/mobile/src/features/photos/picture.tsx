@@ -7,10 +7,17 @@ export interface PictureProps extends FrameProps {
   photo: { id: string; placeholder: string };
   /** Lists take the thumbnail. A full picture shows its thumbnail until it is there. */
   variant?: PhotoVariant;
+  /** The server serves no deleted photo, so failing to fetch one says nothing of the connection. */
+  deleted?: boolean;
 }
 
 /** One of the user's own photos. */
-export function Picture({ photo, variant = 'thumbnail', ...frame }: PictureProps): ReactElement {
+export function Picture({
+  photo,
+  variant = 'thumbnail',
+  deleted,
+  ...frame
+}: PictureProps): ReactElement {
   const small = usePhotoUri(photo.id, 'thumbnail');
   const wanted = usePhotoUri(photo.id, variant);
   return (
@@ -18,7 +25,7 @@ export function Picture({ photo, variant = 'thumbnail', ...frame }: PictureProps
       placeholder={photo.placeholder}
       thumbnail={small.uri}
       wanted={wanted.uri}
-      unavailable={wanted.state === 'unavailable'}
+      unavailable={!deleted && wanted.state === 'unavailable'}
       {...frame}
     />
   );

@@ -84,7 +84,7 @@ function DeletionRow({ deletion, records }: { deletion: ListedDeletion; records:
     <Row
       leading={
         record.type === 'photo' ? (
-          <Picture photo={{ id: record.id, ...record.fields }} style={styles.mark} />
+          <Picture deleted photo={{ id: record.id, ...record.fields }} style={styles.mark} />
         ) : (
           <View style={styles.mark}>
             <Icon name={ICONS[record.type]} color="soft" />
