@@ -2,8 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { parseArgs } from 'node:util';
 import { fullDisk } from './full-disk.ts';
 import { generatedRequests } from './generated-requests.ts';
+import { heavyMember } from './heavy-member.ts';
 import { kills } from './kills.ts';
 import { month } from './month.ts';
+import { largeBodies } from './large-bodies.ts';
 import { behindPgBouncer } from './pgbouncer.ts';
 import { postgresOutages } from './postgres-outages.ts';
 import { seededRandom } from './random.ts';
@@ -18,8 +20,18 @@ const FULL: Sizes = {
   reminded: 100,
   requests: 20_000,
   soakSeconds: 600,
+  shareOfLimits: 1,
+  judgesTimes: true,
 };
-const SHORT: Sizes = { kills: 2, photoMegabytes: 20, reminded: 5, requests: 800, soakSeconds: 0 };
+const SHORT: Sizes = {
+  kills: 2,
+  photoMegabytes: 20,
+  reminded: 5,
+  requests: 800,
+  soakSeconds: 0,
+  shareOfLimits: 0.04,
+  judgesTimes: false,
+};
 const LONGEST_RUN_MS = 40 * 60_000;
 
 const onBoth = (
@@ -44,6 +56,9 @@ const lanes = [
   Object.entries({ ...onBoth('full-disk', fullDisk), ...onBoth('requests', generatedRequests) }),
 ];
 
+/** These measure times, so they run after the lanes, one at a time. */
+const timed = Object.entries({ 'bounds-bodies': largeBodies, 'bounds-member': heavyMember });
+
 const { values: options, positionals: asked } = parseArgs({
   allowPositionals: true,
   options: { short: { type: 'boolean' }, seed: { type: 'string' }, kills: { type: 'string' } },
@@ -52,7 +67,7 @@ const usual = options.short ? SHORT : FULL;
 const sizes = { ...usual, kills: Number(options.kills ?? usual.kills) };
 if (!(Number.isInteger(sizes.kills) && sizes.kills > 0)) throw new Error('--kills takes a count.');
 const seed = options.seed ?? (options.short ? 'short' : randomUUID().slice(0, 8));
-const names = lanes.flat().map(([name]) => name);
+const names = [...lanes.flat(), ...timed].map(([name]) => name);
 if (!asked.every((start) => names.some((name) => name.startsWith(start)))) {
   throw new Error(`Name any of: ${names.join(', ')}.`);
 }
@@ -112,6 +127,7 @@ await Promise.all(
     for (const [name, scenario] of lane) if (isWanted(name)) await play(name, scenario);
   }),
 );
+for (const [name, scenario] of timed) if (isWanted(name)) await play(name, scenario);
 print(`stress: ${tally.passed} passed, ${tally.failed} failed, ${tally.skipped} skipped`);
 // The writers of a scenario that failed may still be trying.
 process.exit(tally.failed > 0 ? 1 : 0);

@@ -7,6 +7,10 @@ export interface Sizes {
   reminded: number;
   requests: number;
   soakSeconds: number;
+  /** How full the heavy member's journey is: 1 is at every limit. */
+  shareOfLimits: number;
+  /** Whether a slow answer fails a scenario, which on a busy machine it would by chance. */
+  judgesTimes: boolean;
 }
 
 export interface Run {

@@ -40,7 +40,7 @@ export const NOTE_LINEAGE_LENGTH = 16;
 export type TextProblem = 'blank' | 'too_short' | 'too_long' | 'unreadable';
 
 /** The longest emoji take 15 UTF-16 units. Without a cap, one character could fill a disk. */
-const UNITS_PER_CHARACTER = 16;
+export const UNITS_PER_CHARACTER = 16;
 const INVISIBLE = /^[\s\u200B-\u200F\u2060\u2800\u3164]*$/;
 const UNPAIRED_SURROGATE = /[\uD800-\uDFFF]/u;
 

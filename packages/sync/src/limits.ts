@@ -1,5 +1,7 @@
 export const MAX_CHANGES_PER_REQUEST = 500;
 export const MAX_RECORDS_PER_REPLY = 500;
+/** A page also ends with the record that takes its text past this many UTF-16 units. */
+export const MAX_TEXT_PER_REPLY = 500_000;
 
 /** UTF-16 units of JSON. At three bytes each, a request stays under the server's 1 MB. */
 export const MAX_REQUEST_LENGTH = 300_000;

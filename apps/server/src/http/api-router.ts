@@ -1,6 +1,6 @@
 import { ApiError } from '@tidy/api';
 import { needsSession } from '@tidy/api/routes';
-import { firstProblem } from '@tidy/domain/schemas';
+import { firstProblem, overlongList } from '@tidy/domain/schemas';
 import { type, type Type } from 'arktype';
 import type { Middleware, ParameterizedContext } from 'koa';
 import type { Context } from '../context.ts';
@@ -108,6 +108,8 @@ async function guard(
 }
 
 function checked(schema: Type, input: unknown, subject: string): unknown {
+  const overlong = overlongList(schema, input);
+  if (overlong) throw new ApiError('invalid_input', overlong.message, overlong.field);
   const result = schema(input);
   if (!(result instanceof type.errors)) return result;
   const { message, field } = firstProblem(result, subject);

@@ -2,6 +2,7 @@ import type { Readable } from 'node:stream';
 import type { RouteInput, RouteName, RouteOf, RouteReply } from '@tidy/api';
 import type { StoredFile } from '../services/media-store.ts';
 import type { Json } from './json.ts';
+import type { StreamedJson } from './paced-stream.ts';
 
 export interface Caller {
   userId: string;
@@ -53,7 +54,7 @@ type Reply<Name extends RouteName> =
     ? StoredFile
     : RouteOf<Name> extends { document: string }
       ? DocumentReply
-      : RouteReply<Name> | Json<RouteReply<Name>>;
+      : RouteReply<Name> | Json<RouteReply<Name>> | StreamedJson<RouteReply<Name>>;
 
 export type Handlers<Names extends RouteName = RouteName> = {
   [Name in Names]: (request: CheckedRequest<Name>) => Promise<Reply<Name>>;

@@ -5,6 +5,9 @@ import { SECOND } from '../durations.ts';
 import { JSON_BODY_TIMEOUT } from './time-limits.ts';
 
 const LIMIT_MB = 1;
+/** Twice what the fullest sync holds. Each value can have a fault, and describing one takes time. */
+const MAX_VALUES = 50_000;
+const MAX_DEPTH = 20;
 
 const parse = bodyParser({
   enableTypes: ['json'],
@@ -29,6 +32,23 @@ function parseInTime(ctx: Context): Promise<unknown> {
   return Promise.race([parsed, late.promise]).finally(() => clearTimeout(timer));
 }
 
+/** Also bounds what no schema can: unknown keys, and values of the wrong type. */
+function requireModestShape(body: unknown): void {
+  let count = 0;
+  function visit(value: unknown, depth: number): void {
+    count += 1;
+    if (count > MAX_VALUES) {
+      throw new ApiError('too_large', `The request body holds more than ${MAX_VALUES} values.`);
+    }
+    if (depth > MAX_DEPTH) {
+      throw new ApiError('too_large', `The request body is more than ${MAX_DEPTH} levels deep.`);
+    }
+    if (typeof value !== 'object' || value === null) return;
+    for (const part of Object.values(value)) visit(part, depth + 1);
+  }
+  visit(body, 0);
+}
+
 export async function readJsonBody(ctx: Context): Promise<unknown> {
   if (ctx.request.type && !ctx.is('json')) {
     throw new ApiError('unsupported_type', 'Send the request body as application/json.');
@@ -38,5 +58,6 @@ export async function readJsonBody(ctx: Context): Promise<unknown> {
   if (Array.isArray(body)) {
     throw new ApiError('invalid_json', 'The request body must be a JSON object, not a list.');
   }
+  requireModestShape(body);
   return body;
 }

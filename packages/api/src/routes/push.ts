@@ -2,8 +2,10 @@ import { stringThat } from '@tidy/domain/schemas';
 import { type } from 'arktype';
 import type { RouteTable } from './route.ts';
 
+const LONGEST_VALUE = 2048;
+
 const shaped = (pattern: RegExp, message: string) =>
-  stringThat((value) => pattern.test(value), message);
+  stringThat((value) => pattern.test(value), message, LONGEST_VALUE);
 
 /** As a browser's `PushSubscription.toJSON()` gives it. */
 const subscription = type({

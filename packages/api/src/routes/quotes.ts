@@ -38,7 +38,11 @@ export const quoteRoutes = {
     params: idParams,
     body: quoteFields.partial().merge({
       '+': 'reject',
-      'typedOver?': { '+': 'reject', 'text?': 'string', 'sourceBook?': 'string' },
+      'typedOver?': {
+        '+': 'reject',
+        'text?': text(textRules.quote),
+        'sourceBook?': text(textRules.sourceBook),
+      },
     }),
   },
   'DELETE /api/editor/quotes/:id': {

@@ -6,7 +6,7 @@ export const siteRoutes = {
   'GET /api/pages/:name': {
     summary: 'Get the page named rules, privacy, contact or delete-account',
     access: 'public',
-    params: type({ name: 'string' }),
+    params: type({ name: 'string <= 100' }),
     query: type({ '+': 'reject', 'language?': language }),
     reply: type({ title: 'string', markdown: 'string' }),
   },

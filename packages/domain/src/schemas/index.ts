@@ -1,5 +1,6 @@
 // A separate entry, because arktype is too large to load before the app's first screen.
 export { journeyView } from './journey.ts';
+export { lengthLimitsOf, overlongList } from './limits.ts';
 export { firstProblem, type InputProblem } from './problem.ts';
 export { recordFields, settableFields } from './records.ts';
 export {

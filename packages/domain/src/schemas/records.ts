@@ -37,7 +37,9 @@ const schedule = type({
     komono: day,
     sentimental: day,
   },
-  days: type({ '+': 'reject', day, itemIds: spacedIds }).array(),
+  days: type({ '+': 'reject', day, itemIds: spacedIds(MAX_SCHEDULED) })
+    .array()
+    .atMostLength(MAX_SCHEDULED),
 }).narrow(
   ({ days }, context) =>
     days.reduce((sum, { itemIds }) => sum + itemIds.split(' ').length, 0) <= MAX_SCHEDULED ||
@@ -82,7 +84,8 @@ const item = type({
   title: text(textRules.itemTitle),
   notes: text(textRules.notes),
   /** Only apps up to 0.2.0 wrote it. Their stored records and waiting changes still hold it. */
-  noteLineage: type(/^[\w-]{1,64}$/)
+  noteLineage: type(/^[\w-]+$/)
+    .atMostLength(64)
     .array()
     .atMostLength(NOTE_LINEAGE_LENGTH),
   done: 'boolean',
@@ -179,9 +182,9 @@ export const recordFields = {
 };
 
 /** A device sets one together with the title, when it adds a piece of the default checklist. */
-const templateKey = type(/^[a-z-]{1,30}(\.[a-z-]{1,30}){2}$/).describe(
-  'a key of the default checklist, such as komono.pets.grooming',
-);
+const templateKey = type(/^[a-z-]{1,30}(\.[a-z-]{1,30}){2}$/)
+  .atMostLength(92)
+  .describe('a key of the default checklist, such as komono.pets.grooming');
 
 /** What a change may set. `unlocked` only ever turns on, so no merge can undo it. */
 export const settableFields = {

@@ -6,23 +6,44 @@ import { LANGUAGES } from '../languages.ts';
 import { isOrderKey } from '../order.ts';
 import { PHOTO_PHASES } from '../photos.ts';
 import { cleanEmail, isEmail } from '../sign-in.ts';
-import { cleanText, textProblem, type TextProblem, type TextRule } from '../text.ts';
+import {
+  cleanText,
+  textProblem,
+  UNITS_PER_CHARACTER,
+  type TextProblem,
+  type TextRule,
+} from '../text.ts';
 import { isTimeZone } from '../time-zones.ts';
 
+const SHORT_TEXT = 100;
+
+/** The length is checked first, so no check that is added to this meets a longer text. */
+const stringUpTo = (length: number, message: string): Type<string> =>
+  type.string.atMostLength({ rule: length, meta: { message } });
+
 /** `message` ends a sentence that begins with the field's name. */
-export function stringThat(isValid: (value: string) => boolean, message: string): Type<string> {
-  return type.string.narrow((value, context) => isValid(value) || context.reject({ message }));
+export function stringThat(
+  isValid: (value: string) => boolean,
+  message: string,
+  maxLength = SHORT_TEXT,
+): Type<string> {
+  return stringUpTo(maxLength, message).narrow(
+    (value, context) => isValid(value) || context.reject({ message }),
+  );
 }
 
 const UUID = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/;
+const UUID_LENGTH = 36;
 const INSTANT = /^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d{1,9})?)?(Z|[+-]\d\d:\d\d)$/;
 
 export const id = stringThat((value) => UUID.test(value), 'must be a UUID in lower case');
 
-export const spacedIds = stringThat(
-  (value) => value === '' || value.split(' ').every((each) => UUID.test(each)),
-  'must be UUIDs in lower case, with one space between them',
-);
+export const spacedIds = (most: number): Type<string> =>
+  stringThat(
+    (value) => value === '' || value.split(' ').every((each) => UUID.test(each)),
+    `must be UUIDs in lower case, with one space between them, and at most ${most}`,
+    most * (UUID_LENGTH + 1),
+  );
 
 export const day = stringThat(
   isDay,
@@ -36,9 +57,9 @@ export const instant = stringThat(
 
 export const timeZone = stringThat(isTimeZone, 'must be an IANA time zone, such as Europe/Paris');
 
-export const orderKey = stringThat(isOrderKey, 'must be a fractional index, such as a0');
+export const orderKey = stringThat(isOrderKey, 'must be a fractional index, such as a0', 1000);
 
-export const email = stringThat(isEmail, 'must be an e-mail address').pipe(cleanEmail);
+export const email = stringThat(isEmail, 'must be an e-mail address', 1000).pipe(cleanEmail);
 
 export const language = type.enumerated(...LANGUAGES);
 export const categoryKind = type.enumerated(...CATEGORY_KINDS);
@@ -62,7 +83,7 @@ function describe(problem: TextProblem, { min, max }: TextRule): string {
 
 /** Users' text, checked against one of `textRules` and cleaned for storing. */
 export function text(rule: TextRule): Type<(In: string) => Out<string>> {
-  return type.string
+  return stringUpTo(rule.max * UNITS_PER_CHARACTER, describe('too_long', rule))
     .narrow((value, context) => {
       const problem = textProblem(rule, value);
       return problem === null || context.reject({ message: describe(problem, rule) });

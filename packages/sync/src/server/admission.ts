@@ -12,7 +12,13 @@ import {
   type RecordType,
   type Role,
 } from '@tidy/domain';
-import { firstProblem, id, settableFields, type InputProblem } from '@tidy/domain/schemas';
+import {
+  firstProblem,
+  id,
+  overlongList,
+  settableFields,
+  type InputProblem,
+} from '@tidy/domain/schemas';
 import { MAX_RECORDS, MAX_TEXT_LENGTH } from '../limits.ts';
 import { isAlive, type Change } from '../merge.ts';
 import type { RefusalCode, SentChange } from '../protocol.ts';
@@ -51,6 +57,8 @@ function parse(sent: SentChange): Change | Objection {
   const { at, base } = sent;
   if (!isBase(base))
     return invalid({ message: 'base must hold only text or null.', field: 'base' });
+  const overlong = overlongList(settableFields[sent.type], sent.set);
+  if (overlong) return invalid(overlong);
   const edit = parseEdit(sent.type, sent);
   return edit instanceof type.errors ? invalid(firstProblem(edit, 'set')) : { ...edit, at, base };
 }
@@ -77,6 +85,12 @@ function roomObjection(draft: Draft, record: JourneyRecord): Objection | null {
   const growth = textLengthOf(record) - textLengthOf(before);
   if (growth > 0 && draft.textLength + growth > MAX_TEXT_LENGTH) {
     return { code: 'journey_full', message: 'This journey holds as much text as it can.' };
+  }
+  if (growth > 0 && draft.textLength + growth > draft.textAllowed) {
+    return {
+      code: 'journey_full',
+      message: "The owner's account has no room for more photos and text.",
+    };
   }
   const limit = creationRules[record.type]?.limit;
   const arrives = !isDeleted(record) && (!before || isDeleted(before));

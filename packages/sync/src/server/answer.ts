@@ -1,11 +1,11 @@
 import type { JourneyRecord, Role } from '@tidy/domain';
-import { MAX_RECORDS_PER_REPLY } from '../limits.ts';
+import { MAX_RECORDS_PER_REPLY, MAX_TEXT_PER_REPLY } from '../limits.ts';
 import { latestStamp } from '../merge.ts';
 import type { Refusal, SyncReply, SyncRequest, TurnBackCode } from '../protocol.ts';
 import { admission } from './admission.ts';
 import { cursorAt, versionAt, type Position } from './cursor.ts';
 import { Draft } from './draft.ts';
-import { isSeenBy, recordIn, type Ledger, type LedgerEntry } from './ledger.ts';
+import { isSeenBy, recordIn, textLengthOf, type Ledger, type LedgerEntry } from './ledger.ts';
 import type { Sender } from './senders.ts';
 import { isStanding } from './standing.ts';
 
@@ -29,16 +29,34 @@ export function answerIfIdle(request: SyncRequest, head: Position, now: number):
   return { cursor, now, more: false, records: [], erased: [], refused: [] };
 }
 
-function pageAfter(ledger: Ledger, version: number, role: Role): LedgerEntry[] {
-  const seen = ledger.entries.after(version).filter((entry) => isSeenBy(role, entry));
-  return seen.slice(0, MAX_RECORDS_PER_REPLY);
+/** The next entries that a role may see, and the version up to which they bring its device. */
+function pageAfter(ledger: Ledger, seen: number, role: Role) {
+  const page: LedgerEntry[] = [];
+  let textLength = 0;
+  for (const entry of ledger.entries.after(seen)) {
+    if (!isSeenBy(role, entry)) continue;
+    page.push(entry);
+    textLength += textLengthOf(entry.record);
+    if (page.length === MAX_RECORDS_PER_REPLY || textLength > MAX_TEXT_PER_REPLY) {
+      return { page, version: entry.version };
+    }
+  }
+  return { page, version: ledger.version };
+}
+
+interface SyncContext {
+  readonly now: number;
+  readonly epoch: string;
+  readonly sender: Sender;
+  /** The length of text that its owner's quota leaves for this journey. */
+  readonly textAllowed?: number;
 }
 
 /** The server's whole side of one sync request. */
 export function answerSync(
   before: Ledger,
   request: SyncRequest,
-  { now, epoch, sender }: { now: number; epoch: string; sender: Sender },
+  { now, epoch, sender, textAllowed }: SyncContext,
 ): Answered | TurnedBack {
   const seen = versionAt(request.cursor, { epoch, version: before.version });
   if (seen === null) {
@@ -52,7 +70,7 @@ export function answerSync(
     return { turnedBack: 'clock_ahead', message };
   }
 
-  const draft = new Draft(before, sender.role);
+  const draft = new Draft(before, sender.role, textAllowed);
   const admit = admission(draft, sender);
   const refused = request.changes.flatMap((change, index): Refusal[] => {
     const objection = admit(change);
@@ -60,8 +78,7 @@ export function answerSync(
   });
   const { entries, ledger } = draft.finish();
 
-  const page = pageAfter(ledger, request.fromStart ? 0 : seen, sender.role);
-  const version = page[MAX_RECORDS_PER_REPLY - 1]?.version ?? ledger.version;
+  const { page, version } = pageAfter(ledger, request.fromStart ? 0 : seen, sender.role);
   const named = request.changes.flatMap(({ id }) => ledger.entries.get(id) ?? []);
   const sent = [...new Set([...page, ...named.filter((entry) => isSeenBy(sender.role, entry))])];
   // Only the owner can bring back what is deleted, so to a guest it is as good as erased.

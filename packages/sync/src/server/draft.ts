@@ -44,6 +44,8 @@ interface Finished {
 export class Draft {
   readonly #ledger: Ledger;
   readonly role: Role;
+  /** The length of text that its owner's quota leaves for this journey. */
+  readonly textAllowed: number;
   readonly #written = new Map<string, JourneyRecord>();
   #standing: Map<string, number> | undefined;
   #children: ChildIndex | undefined;
@@ -51,9 +53,10 @@ export class Draft {
   #textAdded = 0;
   #latest = 0;
 
-  constructor(ledger: Ledger, role: Role = 'owner') {
+  constructor(ledger: Ledger, role: Role = 'owner', textAllowed = Infinity) {
     this.#ledger = ledger;
     this.role = role;
+    this.textAllowed = textAllowed;
   }
 
   readonly find = (id: string): JourneyRecord | undefined =>

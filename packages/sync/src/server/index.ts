@@ -1,4 +1,4 @@
-export { DAYS_UNTIL_ERASED } from '../limits.ts';
+export { DAYS_UNTIL_ERASED, MAX_RECORDS, MAX_TEXT_LENGTH } from '../limits.ts';
 export { addRecord, type Objection } from './admission.ts';
 export { answerIfIdle, answerSync, type Answered, type TurnedBack } from './answer.ts';
 export { cursorAt } from './cursor.ts';

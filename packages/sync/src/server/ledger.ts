@@ -36,7 +36,9 @@ export function recordIn({ entries }: Ledger, id: string): JourneyRecord | undef
 const SHORT_VALUE_LENGTH = 40;
 
 /** The UTF-16 units in a record's long values. */
-export function textLengthOf(record: JourneyRecord | null | undefined): number {
+export function textLengthOf(
+  record: { readonly fields: Readonly<Record<string, unknown>> } | null | undefined,
+): number {
   let total = 0;
   for (const value of Object.values<unknown>(record?.fields ?? {})) {
     const { length } = value && typeof value === 'object' ? JSON.stringify(value) : String(value);

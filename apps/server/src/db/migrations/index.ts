@@ -17,6 +17,7 @@ import { GatheredPushes1799400300000 } from './1799400300000-gathered-pushes.ts'
 import { CleanNames1799400400000 } from './1799400400000-clean-names.ts';
 import { WhoMayJoin1799400900000 } from './1799400900000-who-may-join.ts';
 import { ServerStatus1799401500000 } from './1799401500000-server-status.ts';
+import { TextInQuota1799402000000 } from './1799402000000-text-in-quota.ts';
 
 export const migrations = [
   FirstTables1799215200000,
@@ -38,4 +39,5 @@ export const migrations = [
   CleanNames1799400400000,
   WhoMayJoin1799400900000,
   ServerStatus1799401500000,
+  TextInQuota1799402000000,
 ];

@@ -1,12 +1,12 @@
 import {
-  dayInZone,
+  daysInZone,
   itemsOf,
   type Category,
   type Item,
   type Journey,
   type Photo,
 } from '@tidy/domain';
-import { csvOf } from './spreadsheet.ts';
+import { csvOf, type Csv } from './spreadsheet.ts';
 
 const LONGEST_NAME = 40;
 const COLUMNS = [
@@ -45,7 +45,8 @@ function doneCell({ done, noneOwned }: Item): string {
 }
 
 /** Days are the member's own, and bare, since spreadsheets read a UTC timestamp as mere text. */
-export function checklistCsv({ categories }: Journey, timeZone: string): string {
+export function checklistCsv({ categories }: Journey, timeZone: string): Csv {
+  const dayOf = daysInZone(timeZone);
   const rows = categories.flatMap((category) =>
     category.subCategories.flatMap(({ name, items }) =>
       items.map((item) => [
@@ -53,7 +54,7 @@ export function checklistCsv({ categories }: Journey, timeZone: string): string 
         name,
         item.title,
         doneCell(item),
-        item.doneAt && dayInZone(new Date(item.doneAt), timeZone),
+        item.doneAt && dayOf(new Date(item.doneAt)),
         item.dueDate,
         item.notes,
         item.photos.map((photo) => photoPath(category, item, photo)).join('\n'),

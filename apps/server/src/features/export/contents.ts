@@ -1,8 +1,9 @@
-import { Readable } from 'node:stream';
+import { stringifyChunked } from '@discoveryjs/json-ext';
 import type { User } from '@tidy/api';
 import type { Journey } from '@tidy/domain';
 import { journeyOf } from '@tidy/sync/server';
 import type { Context } from '../../context.ts';
+import { pacedStream } from '../../http/paced-stream.ts';
 import { membershipsOf, type Ledgers } from '../journeys/index.ts';
 import { checklistCsv, photoPaths } from './checklist.ts';
 import { farewellPaths, farewellsCsv } from './farewells.ts';
@@ -28,34 +29,34 @@ The other JSON files list your goals and what you did in the community.
 Changes that a device has not sent yet are not included.
 `;
 
-const textFile = (path: string, text: string): ZippedFile => ({
+const textFile = (path: string, pieces: Iterable<string>): ZippedFile => ({
   path,
-  content: Readable.from(Buffer.from(text)),
+  content: pacedStream(pieces),
 });
 
-const jsonFile = (name: string, value: unknown): ZippedFile =>
-  textFile(`${name}.json`, `${JSON.stringify(value, null, 2)}\n`);
-
-function journeyFiles(journey: Journey, folder: string, timeZone: string): ZippedFile[] {
-  const sheets = {
-    'checklist.csv': checklistCsv(journey, timeZone),
-    'farewells.csv': farewellsCsv(journey, timeZone),
-    ...finishingCsvs(journey, timeZone),
-  };
-  return [
-    jsonFile(`${folder}journey`, journey),
-    ...Object.entries(sheets).map(([path, text]) => textFile(folder + path, text)),
-  ];
+function* jsonOf(value: unknown): Iterable<string> {
+  yield* stringifyChunked(value, { space: 2 });
+  yield '\n';
 }
 
-export async function* exportedFiles(
-  { db, media, log }: Context,
-  ledgers: Ledgers,
-  account: Omit<User, 'avatarUrl'>,
-): AsyncIterable<ZippedFile> {
-  yield textFile('README.txt', README);
-  yield jsonFile('account', account);
+const jsonFile = (name: string, value: unknown): ZippedFile =>
+  textFile(`${name}.json`, jsonOf(value));
 
+function* journeyFiles(journey: Journey, folder: string, timeZone: string): Iterable<ZippedFile> {
+  yield jsonFile(`${folder}journey`, journey);
+  yield textFile(`${folder}checklist.csv`, checklistCsv(journey, timeZone));
+  yield textFile(`${folder}farewells.csv`, farewellsCsv(journey, timeZone));
+  for (const [path, csv] of Object.entries(finishingCsvs(journey, timeZone))) {
+    yield textFile(folder + path, csv);
+  }
+}
+
+/** The files of each journey that the member owns. It returns where their photos go, by id. */
+async function* ownJourneyFiles(
+  { db }: Context,
+  ledgers: Ledgers,
+  account: Pick<User, 'id' | 'timeZone'>,
+): AsyncGenerator<ZippedFile, Map<string, string>> {
   const paths = new Map<string, string>();
   const own = (await membershipsOf(db, account.id)).filter(({ role }) => role === 'owner');
   for (const { journey: head, ended } of own) {
@@ -65,6 +66,25 @@ export async function* exportedFiles(
     yield* journeyFiles(journey, folder, account.timeZone);
     for (const [id, path] of [...photoPaths(journey), ...farewellPaths(journey)])
       paths.set(id, folder + path);
+  }
+  return paths;
+}
+
+export async function* exportedFiles(
+  context: Context,
+  ledgers: Ledgers,
+  account: Omit<User, 'avatarUrl'>,
+): AsyncIterable<ZippedFile> {
+  const { db, media, log } = context;
+  yield textFile('README.txt', [README]);
+  yield jsonFile('account', account);
+
+  let paths: Map<string, string>;
+  const endTurn = await ledgers.downloads.begin(account.id);
+  try {
+    paths = yield* ownJourneyFiles(context, ledgers, account);
+  } finally {
+    endTurn();
   }
   for (const [name, list] of Object.entries(exportedLists)) {
     yield jsonFile(name, await list(db, account.id));

@@ -1,5 +1,5 @@
-import { dayInZone, type Journey } from '@tidy/domain';
-import { csvOf } from './spreadsheet.ts';
+import { daysInZone, type Journey } from '@tidy/domain';
+import { csvOf, type Csv } from './spreadsheet.ts';
 
 const pathOf = ({ id }: { id: string }): string => `photos/farewell/${id}.jpg`;
 
@@ -8,11 +8,12 @@ export function farewellPaths({ farewells }: Journey): [id: string, path: string
   return farewells.flatMap(({ photo }) => (photo ? [[photo.id, pathOf(photo)]] : []));
 }
 
-export function farewellsCsv({ farewells }: Journey, timeZone: string): string {
+export function farewellsCsv({ farewells }: Journey, timeZone: string): Csv {
+  const dayOf = daysInZone(timeZone);
   return csvOf(
     ['Day', 'Line', 'Photo'],
     farewells.map(({ madeAt, line, photo }) => [
-      dayInZone(new Date(madeAt), timeZone),
+      dayOf(new Date(madeAt)),
       line,
       photo && pathOf(photo),
     ]),

@@ -1,12 +1,12 @@
-import { dayInZone, itemsOf, type Journey } from '@tidy/domain';
-import { csvOf } from './spreadsheet.ts';
+import { daysInZone, itemsOf, type Journey } from '@tidy/domain';
+import { csvOf, type Csv } from './spreadsheet.ts';
 
 const WEEKDAYS = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'];
 
 /** "notSure" reads "not sure". */
 const spelledOut = (name: string): string => name.replaceAll(/(?=[A-Z])/g, ' ').toLowerCase();
 
-function planCsv({ startDate, pace, finishDate, weekdays, pause, checkUpsOn }: Journey): string {
+function planCsv({ startDate, pace, finishDate, weekdays, pause, checkUpsOn }: Journey): Csv {
   return csvOf(
     ['Start date', 'Pace', 'Finish date', 'Weekdays', 'Paused from', 'Paused until', 'Check-ups'],
     [
@@ -23,7 +23,8 @@ function planCsv({ startDate, pace, finishDate, weekdays, pause, checkUpsOn }: J
   );
 }
 
-function sittingsCsv({ categories, sittings }: Journey, timeZone: string): string {
+function sittingsCsv({ categories, sittings }: Journey, timeZone: string): Csv {
+  const dayOf = daysInZone(timeZone);
   const items = new Map(
     categories.flatMap((category) =>
       itemsOf(category).map(({ id, title }) => [id, { kind: category.kind, title }] as const),
@@ -34,7 +35,7 @@ function sittingsCsv({ categories, sittings }: Journey, timeZone: string): strin
     sittings
       .toSorted((a, b) => Date.parse(a.startedAt) - Date.parse(b.startedAt))
       .map(({ startedAt, itemId, seconds, kept, letGo }) => [
-        dayInZone(new Date(startedAt), timeZone),
+        dayOf(new Date(startedAt)),
         items.get(itemId)?.kind ?? null,
         items.get(itemId)?.title ?? null,
         Math.round(seconds / 60),
@@ -44,19 +45,20 @@ function sittingsCsv({ categories, sittings }: Journey, timeZone: string): strin
   );
 }
 
-function bagsCsv({ bags }: Journey, timeZone: string): string {
+function bagsCsv({ bags }: Journey, timeZone: string): Csv {
+  const dayOf = daysInZone(timeZone);
   return csvOf(
     ['Bag', 'Destination', 'Leave by', 'Gone on'],
     bags.map(({ label, destination, leaveBy, goneAt }) => [
       label,
       spelledOut(destination),
       leaveBy,
-      goneAt && dayInZone(new Date(goneAt), timeZone),
+      goneAt && dayOf(new Date(goneAt)),
     ]),
   );
 }
 
-function checkUpsCsv({ categories, checkUps }: Journey): string {
+function checkUpsCsv({ categories, checkUps }: Journey): Csv {
   return csvOf(
     ['Category', 'Due date', 'Answer'],
     checkUps.map(({ categoryId, dueDate, answer }) => [
@@ -68,7 +70,7 @@ function checkUpsCsv({ categories, checkUps }: Journey): string {
 }
 
 /** The spreadsheets beside the checklist, by file name. */
-export function finishingCsvs(journey: Journey, timeZone: string): Record<string, string> {
+export function finishingCsvs(journey: Journey, timeZone: string): Record<string, Csv> {
   return {
     'plan.csv': planCsv(journey),
     'sittings.csv': sittingsCsv(journey, timeZone),

@@ -8,6 +8,8 @@ import { checklistCsv } from './checklist.ts';
 
 const ZONE = Intl.DateTimeFormat().resolvedOptions().timeZone;
 
+const csvOf = ({ view }) => [...checklistCsv(view(), ZONE)].join('');
+
 function newJourney() {
   const first = startingRecords(randomUUID(), '2027-03-01', randomUUID);
   const records = new Map(first.map((record) => [record.id, record]));
@@ -55,10 +57,10 @@ it('exports a checklist that adds nothing to its own journey, and rebuilds it in
     own('a0', { title: '=1+1', notes: '- "red"; blue\n- 緑', dueDate: '2027-04-05', ...ticked }),
     own('a1', { title: '=1+1', notes: 'Its namesake' }),
   ]);
-  const csv = checklistCsv(old.view(), ZONE);
+  const csv = csvOf(old);
   expect(await editsFor(csv, old)).toEqual([]);
 
   const fresh = newJourney();
   fresh.edit(await editsFor(csv, fresh));
-  expect(checklistCsv(fresh.view(), ZONE)).toBe(csv);
+  expect(csvOf(fresh)).toBe(csv);
 });

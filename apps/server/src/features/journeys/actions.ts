@@ -4,8 +4,17 @@ import { dayInZone, EVERY_WEEKDAY } from '@tidy/domain';
 import { startingRecords } from '@tidy/domain/default-checklist';
 import { withStartingPlan } from '@tidy/domain/planner';
 import type { SyncReply, SyncRequest } from '@tidy/sync/protocol';
-import { answerIfIdle, answerSync, emptyLedger, entriesFor, foldEntries } from '@tidy/sync/server';
+import {
+  answerIfIdle,
+  answerSync,
+  emptyLedger,
+  entriesFor,
+  foldEntries,
+  textLengthOf,
+} from '@tidy/sync/server';
+import type { Context } from '../../context.ts';
 import type { Sql } from '../../db/database.ts';
+import { textAllowance } from '../quota/index.ts';
 import { appendLocked } from './append.ts';
 import { Journeys } from './entities.ts';
 import type { Ledgers } from './ledgers.ts';
@@ -43,15 +52,25 @@ export async function createJourney(
 }
 
 export async function syncJourney(
+  { db, settings, clock }: Context,
   ledgers: Ledgers,
   { journey, role, userId }: Membership,
   request: SyncRequest,
-  now: number,
 ): Promise<SyncReply> {
+  const now = clock();
   const idle = answerIfIdle(request, journey, now);
   if (idle) return idle;
+  const bringsText = request.changes.some(({ set }) => textLengthOf({ fields: set }) > 0);
+  const textAllowed = bringsText
+    ? await textAllowance(db, settings.photoQuotaBytes, journey)
+    : Infinity;
   const { reply } = await ledgers.write(journey, now, (ledger, { epoch }) => {
-    const answer = answerSync(ledger, request, { now, epoch, sender: { role, userId } });
+    const answer = answerSync(ledger, request, {
+      now,
+      epoch,
+      sender: { role, userId },
+      textAllowed,
+    });
     if ('turnedBack' in answer) throw new ApiError(answer.turnedBack, answer.message);
     return answer;
   });

@@ -14,6 +14,7 @@ interface Write {
   at: string;
   completed: CategoryKind[];
   agenda: Agenda;
+  textLength: number;
 }
 
 const MOST_WRITES = 20;
@@ -29,7 +30,8 @@ export const append = statement<[writes: string], Numbered>(`
   WITH locked AS MATERIALIZED (
     SELECT write.*, ordinality::integer AS nth, journey.completed AS earlier
     FROM ROWS FROM (jsonb_to_recordset($1) AS (id uuid, base integer, version integer,
-      entries jsonb, at timestamptz, completed text[], agenda jsonb)) WITH ORDINALITY write,
+      entries jsonb, at timestamptz, completed text[], agenda jsonb, "textLength" integer))
+      WITH ORDINALITY write,
     LATERAL (
       SELECT completed FROM journeys WHERE id = write.id AND version = write.base
       FOR NO KEY UPDATE SKIP LOCKED
@@ -37,7 +39,8 @@ export const append = statement<[writes: string], Numbered>(`
   ),
   moved AS (
     UPDATE journeys
-    SET version = locked.version, completed = locked.completed, agenda = locked.agenda
+    SET version = locked.version, completed = locked.completed, agenda = locked.agenda,
+      text_length = locked."textLength"
     FROM locked WHERE journeys.id = locked.id AND journeys.id = ANY (ARRAY(SELECT id FROM locked))
     RETURNING nth, locked.id, owner_id, entries, at, locked.completed, earlier
   ),
@@ -93,6 +96,7 @@ export async function appendEntries(
     at: new Date(now).toISOString(),
     completed: completed.map(({ kind }) => kind),
     agenda: journey ? agendaOf(journey) : [],
+    textLength: after.textLength,
   });
 }
 

@@ -13,6 +13,8 @@ interface JourneyRow {
   completed: CategoryKind[];
   /** Likewise, for reminders. */
   agenda: Agenda;
+  /** Likewise, for the quota. In UTF-16 units. */
+  textLength: number;
   createdAt: Date;
   /** When its owner began the next one. */
   endedAt: Date | null;
@@ -27,6 +29,7 @@ export const Journeys = new EntitySchema<JourneyRow>({
     version: { type: 'integer' },
     completed: { type: 'text', array: true, default: '{}' },
     agenda: { type: 'jsonb', default: '[]' },
+    textLength: { name: 'text_length', type: 'integer', default: 0 },
     createdAt: { name: 'created_at', type: 'timestamptz' },
     endedAt: { name: 'ended_at', type: 'timestamptz', nullable: true },
   },

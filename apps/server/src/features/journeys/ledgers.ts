@@ -1,6 +1,7 @@
 import { emptyLedger, foldEntries, type Ledger, type LedgerEntry } from '@tidy/sync/server';
 import { LRUCache } from 'lru-cache';
 import type { Database, Sql } from '../../db/database.ts';
+import { Turns } from '../../turns.ts';
 import { appendEntries, appendLocked } from './append.ts';
 import { noSuchJourney } from './policy.ts';
 import { entriesAfter, lockHead, type Head } from './queries.ts';
@@ -20,6 +21,10 @@ type Decide<Result> = (ledger: Ledger, head: Head) => Result;
  * up to a head that was just read from the database, so any number of servers stay right.
  */
 export class Ledgers {
+  /** By member. A download keeps its journey in memory until the last of it is sent. */
+  readonly downloads = new Turns();
+  /** By owner, so that one account's journeys are loaded one at a time, whoever asks for them. */
+  readonly #loads = new Turns();
   readonly #db: Database;
   readonly #cache = new LRUCache<string, Ledger>({ maxSize: CACHE_SIZE, sizeCalculation: sizeOf });
 
@@ -27,26 +32,26 @@ export class Ledgers {
     this.#db = db;
   }
 
-  async read(head: Head): Promise<Ledger> {
-    const ledger = await this.#load(this.#db, head);
-    this.#cache.set(keyOf(head), ledger);
-    return ledger;
+  read(head: Head): Promise<Ledger> {
+    return this.#loads.take(head.ownerId, () => this.#read(head));
   }
 
   /** Costs one statement. If another write gets in first, `decide` runs again under the lock. */
-  async write<Result extends Decision & { ledger: Ledger }>(
+  write<Result extends Decision & { ledger: Ledger }>(
     head: Head,
     now: number,
     decide: Decide<Result>,
   ): Promise<Result> {
-    const ledger = await this.read(head);
-    const result = decide(ledger, head);
-    const base = { id: head.id, version: ledger.version };
-    if (!(await appendEntries(this.#db, base, result, now))) {
-      return this.#db.transaction((tx) => this.writeLocked(tx, head.id, now, decide));
-    }
-    this.#cache.set(keyOf(head), result.ledger);
-    return result;
+    return this.#loads.take(head.ownerId, async () => {
+      const ledger = await this.#read(head);
+      const result = decide(ledger, head);
+      const base = { id: head.id, version: ledger.version };
+      if (!(await appendEntries(this.#db, base, result, now))) {
+        return this.#db.transaction((tx) => this.writeLocked(tx, head.id, now, decide));
+      }
+      this.#cache.set(keyOf(head), result.ledger);
+      return result;
+    });
   }
 
   /** Caches nothing, because the transaction may still be rolled back. */
@@ -63,6 +68,12 @@ export class Ledgers {
     const { entries } = result;
     await appendLocked(tx, head, { entries, ledger: foldEntries(before, entries) }, now);
     return result;
+  }
+
+  async #read(head: Head): Promise<Ledger> {
+    const ledger = await this.#load(this.#db, head);
+    this.#cache.set(keyOf(head), ledger);
+    return ledger;
   }
 
   async #load(sql: Sql, head: Head): Promise<Ledger> {

@@ -24,7 +24,7 @@ export function journeysOfSql(user: string): string {
     FROM guests JOIN journeys ON id = journey_id WHERE user_id = ${user})`;
 }
 
-const ROWS = `SELECT ${HEAD_COLUMNS}, role, owner_id AS "ownerId", ended_at IS NOT NULL AS ended
+const ROWS = `SELECT ${HEAD_COLUMNS}, role, ended_at IS NOT NULL AS ended
   FROM ${journeysOfSql('$1')} journey`;
 
 const allRows = statement<[userId: string], Row>(
@@ -36,8 +36,8 @@ export const oneRow = lookUp<[userId: string, journeyId: string], Row>(
   `${ROWS} WHERE id = $2`,
 );
 
-function membershipOf(userId: string, { role, ownerId, ended, ...journey }: Row): Membership {
-  return { role, userId, ownerId, ended, journey };
+function membershipOf(userId: string, { role, ended, ...journey }: Row): Membership {
+  return { role, userId, ownerId: journey.ownerId, ended, journey };
 }
 
 /** The user's own come first, from the current one back. */

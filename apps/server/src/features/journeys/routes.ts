@@ -1,25 +1,44 @@
 import { journeySeenBy } from '@tidy/sync/server';
 import type { Context } from '../../context.ts';
 import type { Handlers } from '../../http/handlers.ts';
+import { StreamedJson } from '../../http/paced-stream.ts';
+import { Turns } from '../../turns.ts';
 import { syncJourney } from './actions.ts';
 import type { Ledgers } from './ledgers.ts';
 import { noSuchJourney, requireMembership } from './policy.ts';
+import { requireShortQueue, syncRateLimit } from './request-limits.ts';
 
 export function journeyRoutes(
-  { db }: Context,
+  context: Context,
   ledgers: Ledgers,
 ): Handlers<'GET /api/journeys/:id' | 'POST /api/journeys/:id/sync'> {
+  const { db } = context;
+  const limitSyncs = syncRateLimit();
+  const syncs = new Turns();
   return {
-    async 'GET /api/journeys/:id'({ caller, params }) {
-      const { journey, role } = await requireMembership(db, caller.userId, params.id);
-      const view = journeySeenBy(role, await ledgers.read(journey));
-      if (!view) throw noSuchJourney();
-      return view;
+    async 'GET /api/journeys/:id'({ caller: { userId }, params }) {
+      requireShortQueue(ledgers.downloads, userId);
+      const endTurn = await ledgers.downloads.begin(userId);
+      try {
+        const { journey, role } = await requireMembership(db, userId, params.id);
+        const view = journeySeenBy(role, await ledgers.read(journey));
+        if (!view) throw noSuchJourney();
+        const reply = new StreamedJson(view);
+        reply.stream.once('close', endTurn);
+        return reply;
+      } catch (error) {
+        endTurn();
+        throw error;
+      }
     },
 
-    async 'POST /api/journeys/:id/sync'({ caller, params, body, now }) {
-      const membership = await requireMembership(db, caller.userId, params.id);
-      return syncJourney(ledgers, membership, body, now);
+    async 'POST /api/journeys/:id/sync'({ caller: { userId }, params, body, now }) {
+      limitSyncs(userId, now);
+      requireShortQueue(syncs, userId);
+      return syncs.take(userId, async () => {
+        const membership = await requireMembership(db, userId, params.id);
+        return syncJourney(context, ledgers, membership, body);
+      });
     },
   };
 }

@@ -1,22 +1,9 @@
 import { ApiError } from '@tidy/api';
 import type { Context } from '../../context.ts';
-import type { Sql } from '../../db/database.ts';
 import { storageFull } from '../../http/errors.ts';
-import { bytesOwned } from './queries.ts';
 
 const MAX_UPLOADS_AT_ONCE = 256;
 export const MAX_UPLOADS_AT_ONCE_PER_OWNER = 64;
-
-export async function requireQuota(
-  sql: Sql,
-  quotaBytes: number,
-  ownerId: string,
-  moreBytes: number,
-): Promise<void> {
-  const [owned] = await bytesOwned(sql, ownerId);
-  if ((owned?.bytes ?? 0) + moreBytes <= quotaBytes) return;
-  throw new ApiError('quota_exceeded', `An account holds up to ${quotaBytes / 1e6} MB of photos.`);
-}
 
 /** Stops photos short of a full disk, which would take the embedded database down with it. */
 export async function withDiskSpace(

@@ -29,7 +29,3 @@ export const claimId = statement<
     target = CASE photos.state WHEN 'awaited' THEN excluded.target ELSE photos.target END
   WHERE photos.key = excluded.key
   RETURNING id`);
-
-export const bytesOwned = statement<[ownerId: string], { bytes: number }>(
-  'SELECT coalesce(sum(bytes), 0)::float8 AS bytes FROM photos WHERE owner_id = $1',
-);

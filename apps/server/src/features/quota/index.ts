@@ -1,0 +1,1 @@
+export { requireQuota, textAllowance } from './quota.ts';
