@@ -19,6 +19,7 @@ const plan = (device, text, options = {}) =>
     subCategory: 'My list',
     now,
     isErased: device.replica().isErased,
+    records: device.replica().records,
     itemTitle: ({ title }) => title,
     subCategoryName: ({ name }) => name,
     ...options,
@@ -128,6 +129,7 @@ it('finds a default item by its translation, and fills in only what it lacks', a
       subCategory: 'Meine Liste',
       now,
       isErased: () => false,
+      records: () => [],
       itemTitle: ({ id, title }) => (id === first.id ? 'Oberteile' : title),
       subCategoryName: ({ name }) => name,
     },
@@ -169,6 +171,16 @@ it.each([
   expect([keptCount, ...ownLists(phone)[0].items]).toEqual([1, workedOn]);
   await bring(phone, list);
   expect(ownLists(phone)[0].items).toMatchObject([workedOn, { title: 'Wetsuit' }]);
+});
+
+it("brings a deleted item back with the user's note, and not the list's", async () => {
+  const phone = await household().addDevice();
+  const list = '[Ski suit](https://example.com)';
+  const undoInToast = await bring(phone, list);
+  await phone.edit(writeNotes(ownLists(phone)[0].items[0], 'Mine'));
+  await phone.edit(undoInToast);
+  await bring(phone, list);
+  expect(ownLists(phone)[0].items).toMatchObject([{ notes: 'Mine' }]);
 });
 
 it('leaves an item whose photo has not been sent yet', async () => {

@@ -3,7 +3,7 @@ import type { CategoryKind } from '../categories.ts';
 import type { Journey, SubCategory } from '../journey.ts';
 import { roomForItems, roomForSubCategories } from '../journey-queries.ts';
 import { orderAfter } from '../order.ts';
-import type { Edit } from '../records.ts';
+import type { Edit, JourneyRecord } from '../records.ts';
 import { missingFrom, newItemFields } from './fields.ts';
 import { idFrom, itemStem, stemFor } from './ids.ts';
 import type { Entry } from './list.ts';
@@ -16,6 +16,8 @@ export interface ImportOptions extends Wording {
   readonly subCategory: string;
   readonly now: Date;
   readonly isErased: (id: string) => boolean;
+  /** All of the journey's, since an entry can bring back an item that was deleted. */
+  readonly records: () => readonly JourneyRecord[];
 }
 
 /** The new items of one sub-category. */
@@ -82,9 +84,10 @@ function sortOut(journey: Journey, entries: readonly Entry[], options: ImportOpt
 function additionsOf(
   journey: Journey,
   groups: readonly Planned[],
-  { now, isErased }: ImportOptions,
+  { now, isErased, records }: ImportOptions,
 ): Edit[] {
   const edits: Edit[] = [];
+  const stored = new Map(records().map((record) => [record.id, record]));
   for (const { id: categoryId, kind, subCategories } of journey.categories) {
     let listOrder = orderAfter(subCategories);
     for (const { name, existing, items } of groups.filter((group) => group.kind === kind)) {
@@ -100,7 +103,7 @@ function additionsOf(
         edits.push({
           type: 'item',
           id,
-          set: { subCategoryId, order, ...newItemFields(entry, now) },
+          set: { subCategoryId, order, ...newItemFields(entry, stored.get(id), now) },
         });
         order = generateKeyBetween(order, null);
       }

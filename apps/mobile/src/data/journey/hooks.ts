@@ -96,6 +96,7 @@ export function useReadJourney(): () => Pick<ConnectionState, 'journey'> {
   return useReplica().snapshot;
 }
 
-export function useIsErased(): Replica['isErased'] {
-  return useReplica().isErased;
+/** What the device knows beyond the journey as it shows: deleted records, and erased ids. */
+export function useStoredRecords(): Pick<Replica, 'isErased' | 'records'> {
+  return useReplica();
 }

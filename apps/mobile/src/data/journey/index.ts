@@ -1,7 +1,7 @@
 export type { Connection, SyncObstacle } from './connection';
 export {
   useEditJourney,
-  useIsErased,
+  useStoredRecords,
   useJourney,
   useJourneyArrival,
   useJourneyPart,

@@ -3,7 +3,7 @@ import { useLingui } from '@lingui/react/macro';
 import { CATEGORY_KINDS, type CategoryKind } from '@tidy/domain';
 import { listFrom, planImport, type Added, type DateOrder, type Source } from '@tidy/domain/import';
 import { useMemo, useState, type ReactElement } from 'react';
-import { useIsErased, useJourney } from '@/data/journey';
+import { useJourney, useStoredRecords } from '@/data/journey';
 import { useToday } from '@/data/today';
 import {
   categoryName,
@@ -34,7 +34,7 @@ export function Preview({ guess, firstKind, onBack, onAdded }: PreviewProps): Re
   const today = useToday();
   const change = useChange();
   const current = useJourney();
-  const isErased = useIsErased();
+  const { isErased, records } = useStoredRecords();
   // Held still while saving, or the preview would turn into "nothing new" on its way out.
   const [savedOnto, setSavedOnto] = useState<typeof current>();
   const journey = savedOnto ?? current;
@@ -59,8 +59,9 @@ export function Preview({ guess, firstKind, onBack, onAdded }: PreviewProps): Re
         subCategoryName,
         now,
         isErased,
+        records,
       }),
-    [journey, entries, kind, subCategory, now, isErased],
+    [journey, entries, kind, subCategory, now, isErased, records],
   );
   const { newCount, additions } = plan;
   const fillCount = plan.fillings.length;

@@ -31,6 +31,7 @@ async function editsFor(csv, { view }) {
     subCategory: 'My list',
     now: new Date('2027-03-10'),
     isErased: () => false,
+    records: () => [],
     itemTitle: ({ title }) => title,
     subCategoryName: ({ name }) => name,
   });
