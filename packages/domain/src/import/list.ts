@@ -2,7 +2,7 @@ import type { CategoryKind } from '../categories.ts';
 import type { Day } from '../days.ts';
 import { cleanText, splitCharacters, textProblem, textRules, type TextRule } from '../text.ts';
 import type { DateQuestion } from './dates.ts';
-import type { Done } from './words.ts';
+import { normalized, type Done } from './words.ts';
 
 /** One item as a list gives it. */
 export interface Entry {
@@ -54,8 +54,7 @@ export interface List {
 export const joinNotes = (...parts: string[]): string => parts.filter(Boolean).join('\n');
 
 const storable = (text: string): string =>
-  text
-    .normalize('NFC')
+  normalized(text, 'NFC')
     .replaceAll('\0', '')
     .replace(/[\uD800-\uDFFF]/gu, '\uFFFD');
 

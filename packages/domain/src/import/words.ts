@@ -74,9 +74,16 @@ export const columnNamed = headingReader([
   ['rowType', words('type')],
 ] as const);
 
+/** No field holds more. */
+const LONGEST_TEXT = 16_000;
+
+/** Normalizing sorts stacked accents, which for a huge text can take minutes. */
+export const normalized = (text: string, form: 'NFC' | 'NFKC'): string =>
+  text.length > LONGEST_TEXT ? text : text.normalize(form);
+
 /** Texts that differ only in case, width, spacing or the shape of an apostrophe count as one. */
 export function sameness(text: string): string {
-  return text.normalize('NFKC').toLowerCase().replace(/[‘’]/g, "'").replace(/\s+/g, ' ').trim();
+  return normalized(text, 'NFKC').toLowerCase().replace(/[‘’]/g, "'").replace(/\s+/g, ' ').trim();
 }
 
 /** For the words that we know, which people also type without their accents. */
