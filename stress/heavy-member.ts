@@ -47,7 +47,7 @@ async function workHard(server: RunningServer, member: Member, itemIds: string[]
   const { url } = await member.api('POST /api/me/export');
   const journeyUrl = `${server.url}/api/journeys/${member.journeyId}`;
   for (const each of [url, journeyUrl]) await giveUpDownloads(each, member);
-  const [longest, size = 0] = await Promise.all([
+  const [longest, size] = await Promise.all([
     tickEach(member, itemIds.slice(0, SYNCS)),
     ...Array.from({ length: READS }, () => download(journeyUrl, member)),
     download(url, member),
