@@ -209,3 +209,30 @@ for (const { name, viewport, colorScheme } of LOOKS) {
     });
   });
 }
+
+test("a comment's card shows its post, and a suspension is lifted by its address", async ({
+  desk,
+  server,
+  member,
+}) => {
+  const post = await postAs(server, 'Noor', 'The shelf is done');
+  const sam = await createMember(server, { displayName: 'Sam' });
+  await sam.api('PATCH /api/me', { body: { rulesAccepted: true } });
+  const body = { id: randomUUID(), text: 'Still a mess' };
+  await sam.api('POST /api/posts/:id/comments', { params: { id: post.id }, body });
+  await member.api('POST /api/reports', {
+    body: { id: randomUUID(), targetType: 'comment', targetId: body.id, reason: 'unkind' },
+  });
+  await openSection(desk, 'Reports');
+  const card = desk.getByRole('article', { name: 'Comment by Sam' });
+  await expect(card.getByRole('blockquote')).toContainText('The shelf is done');
+  await card.getByRole('button', { name: 'Suspend' }).click();
+  await desk.getByRole('dialog').getByRole('button', { name: 'Suspend' }).click();
+  await expect(card).toBeHidden();
+
+  await sam.api('DELETE /api/me');
+  await desk.getByRole('radio', { name: 'Suspended' }).check();
+  await field(desk, 'Address of the former member').fill(sam.email);
+  await button(desk, 'Lift the suspension').click();
+  await expect(desk.getByText('Suspension lifted')).toBeVisible();
+});

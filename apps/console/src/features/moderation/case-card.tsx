@@ -17,7 +17,7 @@ export function CaseCard(props: CaseCardProps): ReactNode {
   const { t } = useLingui();
   const { targetType, author, state, post, reports, reportCount, listedWords, since } = props.item;
   const title = targetTitle(targetType, author.displayName);
-  const postAuthor = post?.authorName ?? '';
+  const postAuthor = isolateName(post?.authorName ?? '');
   const words = listedWords.join(', ');
   return (
     <article className="card stack" aria-label={title}>
@@ -136,7 +136,8 @@ function Decisions({ item, busy, onDecide }: CaseCardProps): ReactNode {
         >
           <Trans>
             Their profile, posts and comments leave the community until you reinstate them. Their
-            checklists keep working.
+            cases leave this list, and the reports that they made are closed. Their checklists keep
+            working.
           </Trans>
         </Confirm>
       )}

@@ -14,6 +14,7 @@ import { PagedList } from '../../ui/paged-list.tsx';
 import { showToast } from '../../ui/toast.tsx';
 import { CaseCard } from './case-card.tsx';
 import { actionName, targetTitle } from './labels.ts';
+import { LiftSuspension } from './lift-suspension.tsx';
 import './moderation.css';
 
 interface Verdict {
@@ -105,6 +106,7 @@ export function QueuePage(): ReactNode {
           </li>
         )}
       </PagedList>
+      {view === 'suspended' && <LiftSuspension />}
     </Page>
   );
 }
