@@ -1,6 +1,7 @@
 import { itemsOf, markAllDone, tickItem } from '@tidy/domain';
 import { newAddress } from '../scripts/harness/member.ts';
 import { expect, test } from './testing/fixtures.ts';
+import { stubPushService } from './testing/pushes.ts';
 import {
   addItem,
   button,
@@ -18,6 +19,7 @@ test('check 1, new account: five categories, clothing active, papers due 22 Marc
   page,
   server,
 }) => {
+  await stubPushService(page);
   await page.goto('/');
   await signInWithCode(page, server, newAddress());
   await field(page, 'Your name').fill('Ada');

@@ -129,3 +129,20 @@ test('what is no whole photo of a sane size is refused, each with its reason', a
   );
   await expect(phone.getByRole('button', { name: /^Before photo/ })).toHaveCount(0);
 });
+
+test('a huge photo is never held at its full size, and ends upright', async ({ phone }) => {
+  await phone.evaluate(() => {
+    const decode = createImageBitmap.bind(window);
+    window.createImageBitmap = async (...args) => {
+      const bitmap = await decode(...args);
+      window.decodedPixels = bitmap.width * bitmap.height;
+      return bitmap;
+    };
+  });
+  const huge = await quarters(6400, 4800).withMetadata({ orientation: 6 }).jpeg().toBuffer();
+
+  expect(await sentFor(phone, 'before', [huge])).toEqual([
+    { width: 1536, height: 2048, corners: TURNED_CORNERS },
+  ]);
+  expect(await phone.evaluate(() => window.decodedPixels)).toBeLessThan(6_000_000);
+});

@@ -7,6 +7,7 @@ import { expectAccessible } from './testing/accessibility.ts';
 import { expect, test } from './testing/fixtures.ts';
 import { ownServer } from './testing/own-server.ts';
 import { aPhoto, choosePhotos, firstItem } from './testing/photos.ts';
+import { stubPushService } from './testing/pushes.ts';
 import {
   button,
   categoryCard,
@@ -46,6 +47,7 @@ test('a tick, a note and a photo come back after a restore, also to an account t
   await using site = await ownServer();
   await using bosBrowser = await browser.newContext();
   const bosPhone = await bosBrowser.newPage();
+  await stubPushService(bosPhone);
   const archive = join(site.folder, 'tidy.tar.gz');
   let server = await site.start();
   const ada = await createMember(server);

@@ -1,6 +1,7 @@
 import { newAddress } from '../scripts/harness/member.ts';
 import { expectAccessible } from './testing/accessibility.ts';
 import { expect, test } from './testing/fixtures.ts';
+import { stubPushService } from './testing/pushes.ts';
 import { button, choose, field, signInWithCode, text } from './testing/screens.ts';
 
 test.use({ viewport: { width: 320, height: 568 }, reducedMotion: 'reduce' });
@@ -30,6 +31,7 @@ test('the next step and a new sub-category are in view', async ({ phone }) => {
 });
 
 test('a long address wraps in Settings', async ({ page, server }) => {
+  await stubPushService(page);
   const email = `${'a'.repeat(50)}${newAddress()}`;
   await page.goto('/');
   await signInWithCode(page, server, email);

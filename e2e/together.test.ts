@@ -3,6 +3,7 @@ import { untilInstalled } from '../scripts/harness/browser.ts';
 import { newAddress } from '../scripts/harness/member.ts';
 import { expectAccessible } from './testing/accessibility.ts';
 import { expect, test } from './testing/fixtures.ts';
+import { stubPushService } from './testing/pushes.ts';
 import { button, field, heading, openTab, signInWithCode, text } from './testing/screens.ts';
 
 const box = (page: Page, nth: number) => page.getByRole('checkbox').nth(nth);
@@ -34,6 +35,7 @@ test('two people share a journey, live and offline, until one is removed', async
   await button(ada, 'Close').click();
 
   const ben = await (await browser.newContext()).newPage();
+  await stubPushService(ben);
   ben.on('pageerror', ({ message }) => pageFaults.push(message));
   await ben.goto(link);
   await button(ben, 'Sign in to join').click();

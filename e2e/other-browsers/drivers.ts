@@ -49,7 +49,7 @@ export async function openBrowser({ command: [program, ...args], capabilities })
   });
   const ended = once(service, 'exit');
   async function stop() {
-    process.kill(-service.pid);
+    process.kill(-Number(service.pid));
     await ended;
     await rm(home, { recursive: true, force: true, maxRetries: 5 });
   }

@@ -4,6 +4,7 @@ import type { Page } from '@playwright/test';
 /**
  * Stands in for the browser's push service and its prompt, before the page loads. Subscribing for
  * real would call Google, so the subscription is made up, and kept where a test can see it.
+ * Without this the headless shell denies notifications, and the app never offers them.
  */
 export async function stubPushService(page: Page, answer: NotificationPermission = 'granted') {
   const keys = {
