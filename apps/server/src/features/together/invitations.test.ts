@@ -18,7 +18,7 @@ it('shows who invites without spending the link, and then lets one person join',
     await newMember(server),
   ];
   const invitation = await invite(ada, 'watcher');
-  expect(invitation.url).toMatch(/^http:\/\/tidy\.test\/join#token=[\w-]{43}$/);
+  expect(invitation.url).toMatch(new RegExp(`^${server.url}/join#token=[\\w-]{43}$`));
   expect(JSON.stringify(await server.rows('TABLE invitations'))).not.toContain(invitation.token);
   expect((await preview(invitation).expect(200)).body).toEqual({
     ownerName: 'Ada',

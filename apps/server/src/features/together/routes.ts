@@ -24,7 +24,7 @@ function presentInvitation({ id, role, expiresAt }: Invitation): ShownInvitation
 }
 
 export function togetherRoutes(context: Context): Handlers<RouteName & keyof typeof table> {
-  const { db, publicUrl } = context;
+  const { db } = context;
   const summary = (request: Arrival & { caller: Caller }, journeyId: string) =>
     summaryFor(db, request.caller.userId, journeyId, presentingFor(context, request));
 
@@ -56,12 +56,12 @@ export function togetherRoutes(context: Context): Handlers<RouteName & keyof typ
     'DELETE /api/journeys/:id/guests/:userId': ({ caller, params: { id, userId }, now }) =>
       db.transaction((tx) => removeGuest(tx, caller.userId, { journeyId: id, userId }, now)),
 
-    async 'POST /api/journeys/:id/invitations'({ caller, params, body, now }) {
+    async 'POST /api/journeys/:id/invitations'({ caller, params, body, now, linkOrigin }) {
       const { invitation, token } = await db.transaction((tx) =>
         invite(tx, caller.userId, { journeyId: params.id, role: body.role }, now),
       );
       // In the fragment, the token reaches no log and no link preview.
-      return { ...presentInvitation(invitation), url: `${publicUrl}/join#token=${token}` };
+      return { ...presentInvitation(invitation), url: `${linkOrigin}/join#token=${token}` };
     },
 
     async 'GET /api/journeys/:id/invitations'({ caller, params, now }) {
