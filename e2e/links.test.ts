@@ -5,7 +5,6 @@ import { expectAccessible, LOOKS } from './testing/accessibility.ts';
 import { expect, test } from './testing/fixtures.ts';
 import { stubPushService } from './testing/pushes.ts';
 import { postWithReply } from './testing/replies.ts';
-import { stubPushService } from './testing/pushes.ts';
 import { button, field, heading, signInWithCode, text } from './testing/screens.ts';
 
 function comingSundayNoon() {
@@ -60,7 +59,6 @@ test('a link to a post outlasts sign-in and all of Onboarding', async ({
   server,
   member,
 }) => {
-  await stubPushService(page);
   const postId = await postWithReply(server, member);
   await stubPushService(page);
   await page.goto(`/posts/${postId}`);
