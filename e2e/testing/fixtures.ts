@@ -8,6 +8,7 @@ import {
 import { signIn } from '../../scripts/harness/browser.ts';
 import { createMember, type Member } from '../../scripts/harness/member.ts';
 import { startServer, type RunningServer } from '../../scripts/harness/running-server.ts';
+import { removeNewerFeatures } from './oldest-browser.ts';
 
 interface Fixtures {
   /** Shared with other tests, whose members and posts are on it too. */
@@ -42,6 +43,10 @@ export const test = base.extend<Fixtures, { sharedServer: RunningServer }>({
   sharedServer: [serverWith({}), { scope: 'worker' }],
   server: ({ sharedServer }, provide) => provide(sharedServer),
   baseURL: ({ server }, provide) => provide(server.url),
+  context: async ({ context }, provide) => {
+    await context.addInitScript(removeNewerFeatures);
+    await provide(context);
+  },
   pageFaults: [
     async ({ page }, provide) => {
       const faults: string[] = [];

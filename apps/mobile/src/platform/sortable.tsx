@@ -1,3 +1,7 @@
+// In a browser the gesture library needs these, which Safari has only from version 17.
+import 'core-js/es/set/difference';
+import 'core-js/es/set/intersection';
+import 'core-js/es/set/union';
 import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
