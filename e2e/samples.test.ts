@@ -47,7 +47,14 @@ for (const name of readdirSync(SAMPLES)) {
 
     // At first the browser has nothing but its own records to show.
     await context.route('**/sync', (route) => route.abort());
-    await page.goto(server.url);
+    // Both tabs begin to migrate the store, and each must get to the app.
+    const secondTab = await context.newPage();
+    await Promise.all([page.goto(server.url), secondTab.goto(server.url)]);
+    await secondTab.getByRole('textbox').waitFor();
+    await secondTab.close();
+    await expect
+      .poll(() => page.evaluate(async () => (await indexedDB.databases()).map((each) => each.name)))
+      .not.toContainEqual(expect.stringMatching(`${ada.id}$`));
     await signInWithCode(page, server, ada.email);
     await page.getByRole('progressbar', { name: 'Overall progress' }).waitFor();
     await (isFirst ? expectFirstRelease : expectLaterRelease)(page, server);

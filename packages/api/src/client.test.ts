@@ -1,5 +1,5 @@
 import { createServer } from 'node:http';
-import { expect, it, onTestFinished } from 'vitest';
+import { expect, it, onTestFinished, vi } from 'vitest';
 import {
   ApiError,
   createClient,
@@ -81,6 +81,25 @@ it('gives up on a reply that stalls after its headers', async () => {
   );
   await expect(fetchReply(baseUrl, { timeout: 100 })).rejects.toBeInstanceOf(UnreachableError);
 });
+
+it.each(['a'.repeat(190_000), '本'.repeat(63_000)].map((text) => [text[0], text]))(
+  'gives 190 kB of "%s" the time to pass an uplink of 32 kbit/s',
+  async (_, bio) => {
+    vi.useFakeTimers();
+    const slowFetch = vi.spyOn(globalThis, 'fetch').mockImplementation(async (_url, request) => {
+      await vi.advanceTimersByTimeAsync(Buffer.byteLength(request.body) / 4);
+      request.signal.throwIfAborted();
+      const error = { code: 'invalid_input', message: 'It arrived.' };
+      return Response.json({ error }, { status: 400 });
+    });
+    onTestFinished(() => {
+      slowFetch.mockRestore();
+      vi.useRealTimers();
+    });
+    const api = createClient({ baseUrl: 'http://localhost' });
+    await expect(api('PATCH /api/me', { body: { bio } })).rejects.toThrow('It arrived.');
+  },
+);
 
 const refusal = (status, code) => json(status, { error: { code, message: 'Its own words.' } });
 const fromProtocol = (version) => json(200, { state: 1 }, { [PROTOCOL_HEADER]: version });

@@ -41,6 +41,7 @@ function send(
 ): Promise<FetchResponse<unknown>> {
   const { method, path } = splitRouteName(name);
   const bearer = token?.();
+  const bodyBytes = new TextEncoder().encode(JSON.stringify(body ?? '')).length;
   return fetchReply(
     path.replace(/:(\w+)/g, (_, param: string) => encodeURIComponent(params[param] ?? '')),
     {
@@ -55,7 +56,7 @@ function send(
       },
       // ofetch repeats a read once when it got no answer, and never a write.
       retryDelay: RETRY_DELAY_MS,
-      timeout: TIMEOUT_MS + Math.floor(JSON.stringify(body ?? '').length / SLOWEST_BYTES_PER_MS),
+      timeout: TIMEOUT_MS + Math.floor(bodyBytes / SLOWEST_BYTES_PER_MS),
     },
   );
 }

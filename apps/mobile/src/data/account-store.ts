@@ -3,7 +3,7 @@ import type { TextStore } from '@/platform/text-store';
 import { isWiped } from '@/platform/wiped-accounts';
 
 /** Stands for the account while nobody is signed in. */
-export const GUEST = 'guest';
+export const SIGNED_OUT = 'signed-out';
 
 /** Whose things this device holds, signed in or not. */
 export function storedAccountIds(): string[] {

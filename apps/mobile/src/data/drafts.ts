@@ -3,7 +3,7 @@ import { createStore } from 'zustand';
 import { onStoreChangedElsewhere } from '@/platform/device-store';
 import { parseOwnJson } from '@/platform/own-json';
 import type { TextStore } from '@/platform/text-store';
-import { accountStore, GUEST } from './account-store';
+import { accountStore, SIGNED_OUT } from './account-store';
 import { NO_JOURNEY, useConnection } from './journey';
 import { isPersonalDraft } from './journey-storage';
 import { useSession } from './session';
@@ -54,7 +54,7 @@ function placeIn(store: TextStore, key: string, id: string): DraftPlace {
 
 /** Finds a draft by its key: with the account if it is personal, and else with the shown journey. */
 export function useDraftPlaces(): (key: string) => DraftPlace {
-  const userId = useSession()?.user.id ?? GUEST;
+  const userId = useSession()?.user.id ?? SIGNED_OUT;
   const connection = useConnection();
   return (key) =>
     connection === NO_JOURNEY || isPersonalDraft(key)

@@ -7,9 +7,9 @@ import { countDrafts } from './form-drafts';
 import { useSessionJourneys, type Connection, type Journeys } from './journey';
 import { summaryIn } from './journey-list';
 import { heldJourneyIds, journeyStorage, type JourneyStorage } from './journey-storage';
+import { readHeldJourney } from './offline-replica';
 import { devicePhotos } from './photos/device-photos';
 import { isUnsent, openPhotoQueue } from './photos/queue';
-import { readHeldJourney } from './read-held-journey';
 import { hasSitting } from './sitting';
 
 /** All that exists only on this device, and so all that a wipe would lose. */
@@ -35,9 +35,7 @@ const countUnsavedTexts = (store: JourneyStorage['store']): number =>
 function count(journeys: readonly HeldJourney[], userId?: string): UnsentWork {
   const sum = (countIn: (journey: HeldJourney) => number): number =>
     journeys.reduce((total, journey) => total + countIn(journey), 0);
-  // The first journey's store is the account's own.
-  const isApart = userId !== undefined && !journeys.some(({ storage }) => storage.name === userId);
-  const personalDrafts = isApart ? countDrafts(accountStore(userId)) : 0;
+  const personalDrafts = userId === undefined ? 0 : countDrafts(accountStore(userId));
   const work = {
     changes: sum(({ waiting }) => waiting),
     photos: sum(

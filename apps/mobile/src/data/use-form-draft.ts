@@ -1,5 +1,5 @@
 import { useId, useRef, useState } from 'react';
-import { accountStore, GUEST } from './account-store';
+import { accountStore, SIGNED_OUT } from './account-store';
 import { useDraftPlaces, useDraftText, type DraftPlace } from './drafts';
 import { attemptKey, formDraftKey, formDraftNames } from './form-drafts';
 import { isRunning } from './request';
@@ -24,7 +24,7 @@ function useUnstoredPlace(): Omit<DraftPlace, 'store'> {
 export function useFormDraft(name: string | undefined): FormDraft {
   const placeOf = useDraftPlaces();
   const unstored = useUnstoredPlace();
-  const account = accountStore(useSession()?.user.id ?? GUEST);
+  const account = accountStore(useSession()?.user.id ?? SIGNED_OUT);
   const { id, read, write } = name === undefined ? unstored : placeOf(formDraftKey(name));
   const key = attemptKey(name ?? id);
   return {

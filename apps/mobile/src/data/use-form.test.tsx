@@ -13,8 +13,10 @@ import {
   renderApp,
   tapSpot,
 } from '@/testing';
+import { asBeforeMigration } from '@/testing/phone';
 import { accountStore } from './account-store';
 import { countDrafts } from './form-drafts';
+import { journeyStorage } from './journey-storage';
 
 const LABEL = 'What’s in it (optional)';
 const NOTICE = 'Draft from earlier';
@@ -122,11 +124,13 @@ test('the drafts that 0.2.0 stored open in their forms, but for an unsaved priva
     [`comment-try.${post.id}`]: JSON.stringify(tried),
   };
   for (const [name, text] of Object.entries(old)) store.set(`draft.${name}`, text);
+  asBeforeMigration();
 
   await renderApp('/posts/new', { as: ada });
   await expectField('Your question', 'Manuals?');
   expect(screen.getByRole('button', { name: /^Photo 1/ })).toBeOnTheScreen();
-  expect(countDrafts(store)).toBe(5);
+  expect(countDrafts(store)).toBe(2);
+  expect(countDrafts(journeyStorage(ada.user, ada.user.journeyId).store)).toBe(3);
 
   await renderApp('/farewells/new');
   await expectField('One line', 'Thank you');

@@ -32,9 +32,26 @@ export function openPhotoFiles(userId: string, shelf: Shelf = 'own'): FileStore 
   });
 }
 
-export async function erasePhotoFiles(userId: string): Promise<void> {
-  for (const shelf of SHELVES) {
+export async function erasePhotoFiles(
+  userId: string,
+  shelves: readonly Shelf[] = SHELVES,
+): Promise<void> {
+  for (const shelf of shelves) {
     const folder = folderOf(userId, shelf);
     if (folder.exists) folder.delete();
+  }
+}
+
+/** Renames the files, which takes no room on the disk. */
+export async function movePhotoFiles(
+  fromName: string,
+  toName: string,
+  isWanted: (fileName: string) => boolean = () => true,
+): Promise<void> {
+  const [from, to] = [folderOf(fromName, 'own'), folderOf(toName, 'own')];
+  if (!from.exists) return;
+  to.create({ intermediates: true, idempotent: true });
+  for (const { name } of from.list()) {
+    if (isWanted(name)) await new File(from, name).move(new File(to, name), { overwrite: true });
   }
 }

@@ -64,6 +64,23 @@ export function openPhotoFiles(userId: string, shelf: Shelf = 'own'): FileStore 
   });
 }
 
-export async function erasePhotoFiles(userId: string): Promise<void> {
-  await Promise.all(SHELVES.map((shelf) => deleteDB(databaseName(userId, shelf))));
+export async function erasePhotoFiles(
+  userId: string,
+  shelves: readonly Shelf[] = SHELVES,
+): Promise<void> {
+  await Promise.all(shelves.map((shelf) => deleteDB(databaseName(userId, shelf))));
+}
+
+/** A database cannot be renamed, so this moves one file at a time, and needs room for only one. */
+export async function movePhotoFiles(
+  fromName: string,
+  toName: string,
+  isWanted: (fileName: string) => boolean = () => true,
+): Promise<void> {
+  const [from, to] = [openPhotoFiles(fromName), openPhotoFiles(toName)];
+  for (const name of (await from.names()).filter(isWanted)) {
+    const bytes = await from.read(name);
+    if (bytes) await to.write(name, bytes);
+    await from.remove(name);
+  }
 }

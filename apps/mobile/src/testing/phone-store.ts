@@ -4,7 +4,7 @@ import { gunzipSync, gzipSync } from 'node:zlib';
 import type { Journey } from '@tidy/domain';
 import { openJourneys } from '@/data/journey/journeys';
 import { currentSession, reloadSession } from '@/data/session/session-state';
-import { disk } from './native/files';
+import { Directory, disk } from './native/files';
 import { dumpDatabases, loadDatabases } from './native/sqlite';
 import { keychain, preferences } from './native/stores';
 
@@ -33,8 +33,12 @@ export function loadPhoneStore(folder: string): Journey[] | undefined {
   const store = JSON.parse(String(gunzipSync(readFileSync(join(folder, FILE)))));
   loadDatabases(store.databases);
   for (const [key, text] of store.keychain) keychain.set(key, text);
+  preferences.clear();
   for (const [key, text] of store.preferences) preferences.set(key, text);
-  for (const [uri, bytes] of store.files) disk.files.set(uri, Uint8Array.from(bytes));
+  for (const [uri, bytes] of store.files) {
+    new Directory(uri.slice(0, uri.lastIndexOf('/'))).create();
+    disk.files.set(uri, Uint8Array.from(bytes));
+  }
   reloadSession();
   return store.journeys;
 }

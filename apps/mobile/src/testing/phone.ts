@@ -72,12 +72,18 @@ export async function dieBehindCamera(): Promise<void> {
   }
 }
 
+/** Makes the app take what is stored for the work of 0.2.0 or earlier, at its next start. */
+export function asBeforeMigration(): void {
+  preferences.delete('storage-format');
+}
+
 export function resetPhone(): void {
   Object.assign(surroundings, { online: true, timeZone: 'Europe/London', locale: 'en-GB' });
   appState.currentState = 'active';
   keystore.broken = false;
   keychain.clear();
   preferences.clear();
+  preferences.set('storage-format', '2');
   emptyDatabases();
   emptyDisk();
   resetCamera();

@@ -1,11 +1,14 @@
 import type { Category, Item, Journey, SubCategory } from '../journey.ts';
 import { findCategory, itemsOf, subCategoriesOf } from '../journey-queries.ts';
 import type { Edit, EditOf } from '../records.ts';
+import { lostText, type LostText } from './lost-texts.ts';
 
 export interface CarryOver {
   readonly edits: Edit[];
   /** The id that each of the earlier items has in the present journey. */
   readonly itemIds: ReadonlyMap<string, string>;
+  /** To be offered back to the user, like any text that was overwritten. */
+  readonly lostTexts: LostText[];
 }
 
 type Listed = Pick<Item, 'id' | 'templateKey'>;
@@ -71,6 +74,8 @@ function itemChanges(
   };
 }
 
+const hasTypedName = ({ isCustom, renamed }: Item | SubCategory): boolean => isCustom || renamed;
+
 const isUnused = ({ updatedAt, photos }: Item): boolean => !updatedAt && photos.length === 0;
 
 /** What is left over was deleted in the earlier journey, unless someone has used it since. */
@@ -89,6 +94,7 @@ export function carryChecklist(earlier: Journey, present: Journey): CarryOver {
   const items = pairingWith(allItemsOf(present), allItemsOf(earlier));
   const itemIds = new Map<string, string>();
   const edits: Edit[] = [];
+  const lostTexts: LostText[] = [];
 
   for (const category of earlier.categories) {
     const home = findCategory(present, category.kind);
@@ -98,15 +104,28 @@ export function carryChecklist(earlier: Journey, present: Journey): CarryOver {
       const list = lists.take(subCategory);
       const listId = list?.id ?? subCategory.id;
       const set = subCategoryChanges(subCategory, list, home.id);
-      edits.push({ type: 'subCategory', id: listId, set });
+      // Another device may be making the same record. With a base, sync offers the loser's text back.
+      const listEdit: Edit = {
+        type: 'subCategory',
+        id: listId,
+        set,
+        ...(!list && { base: { name: '' } }),
+      };
+      edits.push(listEdit);
+      if (hasTypedName(subCategory))
+        lostTexts.push(...lostText(listEdit, 'name', subCategory, list));
       for (const was of subCategory.items) {
         const now = items.take(was);
         const id = now?.id ?? was.id;
         itemIds.set(was.id, id);
         // The earlier note never saw the present one, so the replica merges the two.
-        edits.push({ type: 'item', id, set: itemChanges(was, now, listId), base: { notes: '' } });
+        const base = { notes: '', ...(!now && { title: '', home: '' }) };
+        const edit: Edit = { type: 'item', id, set: itemChanges(was, now, listId), base };
+        edits.push(edit);
+        lostTexts.push(...lostText(edit, 'home', was, now));
+        if (hasTypedName(was)) lostTexts.push(...lostText(edit, 'title', was, now));
       }
     }
   }
-  return { edits: [...edits, ...deletions(items.left, lists.left)], itemIds };
+  return { edits: [...edits, ...deletions(items.left, lists.left)], itemIds, lostTexts };
 }

@@ -3,9 +3,10 @@ import type { Journey } from '../journey.ts';
 import { findCategory } from '../journey-queries.ts';
 import type { Edit, EditOf } from '../records.ts';
 import { idsOn, scheduledDay } from '../schedule.ts';
+import { basedOn } from '../text-fields.ts';
 import { carryChecklist, type CarryOver } from './checklist.ts';
+import { lostText, type LostText } from './lost-texts.ts';
 
-export { withAddedFields } from './added-fields.ts';
 export { successorOf } from './successor.ts';
 
 /** A plan that was made for the new journey stands. */
@@ -48,7 +49,12 @@ function missingBags(earlier: Journey, present: Journey): Edit[] {
   const there = new Set(present.bags.map(({ id }) => id));
   return earlier.bags
     .filter(({ id }) => !there.has(id))
-    .map(({ id, ...bag }) => ({ type: 'bag', id, set: { ...bag, planId: present.id } }));
+    .map(({ id, ...bag }) => ({
+      type: 'bag',
+      id,
+      set: { ...bag, planId: present.id },
+      base: { label: '' },
+    }));
 }
 
 function missingSittings(
@@ -66,7 +72,18 @@ function missingSittings(
 function missingFarewells(earlier: Journey, present: Journey): Edit[] {
   return earlier.farewells
     .filter(({ id }) => !findFarewell(present, id))
-    .flatMap((farewell) => addFarewell(present, farewell));
+    .flatMap((farewell) => basedOn(addFarewell(present, farewell), { line: '' }));
+}
+
+function lostLabelsAndLines({ bags, farewells }: Journey, present: Journey): LostText[] {
+  const labels = bags.flatMap((was) => {
+    const now = present.bags.find(({ id }) => id === was.id);
+    return lostText({ type: 'bag', id: was.id, set: {} }, 'label', was, now);
+  });
+  const lines = farewells.flatMap((was) =>
+    lostText({ type: 'farewell', id: was.id, set: {} }, 'line', was, findFarewell(present, was.id)),
+  );
+  return [...labels, ...lines];
 }
 
 /**
@@ -74,7 +91,7 @@ function missingFarewells(earlier: Journey, present: Journey): Edit[] {
  * no tick or text of the new journey, so a second device can do the same later.
  */
 export function carryOver(earlier: Journey, present: Journey): CarryOver {
-  const { edits: checklist, itemIds } = carryChecklist(earlier, present);
+  const { edits: checklist, itemIds, lostTexts } = carryChecklist(earlier, present);
   const set = { ...planChanges(earlier, present, itemIds), ...choiceChanges(earlier, present) };
   const edits: Edit[] = [
     ...checklist,
@@ -84,5 +101,9 @@ export function carryOver(earlier: Journey, present: Journey): CarryOver {
     ...missingFarewells(earlier, present),
     ...missingSittings(earlier, present, itemIds),
   ];
-  return { edits: edits.filter((edit) => Object.keys(edit.set).length > 0), itemIds };
+  return {
+    edits: edits.filter((edit) => Object.keys(edit.set).length > 0),
+    itemIds,
+    lostTexts: [...lostTexts, ...lostLabelsAndLines(earlier, present)],
+  };
 }

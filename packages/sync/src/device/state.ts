@@ -55,8 +55,6 @@ interface Values {
   erased: true;
   queue: QueuedChange;
   ownTexts: OwnText;
-  /** Only in stores of 0.2.0 and earlier, until `upgradeWrites` has moved them to `ownTexts`. */
-  ownNotes: { readonly editId: string; readonly text: string };
   setbacks: Setback;
   /** Entries that a restored server lacked, kept until the app has queued their files again. */
   lostPhotos: PhotoRecord;
@@ -87,7 +85,6 @@ export const emptyState: ReplicaState = {
   erased: new Map(),
   queue: new Map(),
   ownTexts: new Map(),
-  ownNotes: new Map(),
   setbacks: new Map(),
   lostPhotos: new Map(),
 };

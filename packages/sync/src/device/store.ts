@@ -7,7 +7,6 @@ import {
   type Write,
 } from './state.ts';
 import { Transaction } from './transaction.ts';
-import { upgradeWrites } from './upgrade.ts';
 
 export interface Store {
   readonly state: () => ReplicaState;
@@ -41,9 +40,8 @@ export async function openStore(storage: ReplicaStorage, onChange: () => void): 
       // The browser has cleared the store under the open app, which now holds the only copy.
       owed = rowsOf(stored);
     } else {
-      const found = applyWrites(emptyState, loaded.rows);
-      owed = upgradeWrites(found);
-      stored = applyWrites(found, owed);
+      owed = [];
+      stored = applyWrites(emptyState, loaded.rows);
     }
   }
 

@@ -14,7 +14,6 @@ import {
 } from './state.ts';
 import { placeKey, textsIn, type PlacedText } from './texts.ts';
 import type { Transaction } from './transaction.ts';
-import { isMissingFromLineage } from './upgrade.ts';
 
 /** The changes to one text field that were waiting when a reply came, with the text they end on. */
 interface Typing extends PlacedText {
@@ -46,6 +45,16 @@ function offerBack(
   if (isKept || text === '') return [];
   const reason = record ? 'overwritten' : 'deleted';
   return [setbackWrite({ id, type, recordId, field, reason, message: null, text })];
+}
+
+/**
+ * Whether a note written with 0.2.0 was replaced unseen before the server was upgraded. The
+ * migration cannot settle that, since the replacement may not have been pulled yet.
+ */
+function isMissingFromLineage({ editId }: OwnText, record: JourneyRecord): boolean {
+  return (
+    editId !== undefined && record.type === 'item' && !record.fields.noteLineage.includes(editId)
+  );
 }
 
 /** A text that the server took is watched until another replaces it, knowingly or not. */

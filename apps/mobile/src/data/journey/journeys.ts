@@ -68,7 +68,7 @@ export function openJourneys(session: Session): Journeys {
       createConnection(api, journeyId, storage, {
         beforeStoring() {
           // Someone who was removed may have been invited again.
-          if (storage.name !== user.id) readmit(storage.name);
+          readmit(storage.name);
           noteHeld(user, journeyId);
           holdings.set(journeyId, holdingOf(user, journeyId));
         },

@@ -1,6 +1,6 @@
 import { createContext, use, useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
 import { createStore, useStore } from 'zustand';
-import { accountStore, GUEST } from '../account-store';
+import { accountStore, SIGNED_OUT } from '../account-store';
 import { NO_LIST, type JourneyList } from '../journey-list';
 import { currentSession, useSession } from '../session';
 import { UNOPENED, type Connection } from './connection';
@@ -9,7 +9,7 @@ import { openJourneys, type Journeys } from './journeys';
 /** For a guest, and before onboarding. */
 export const NO_JOURNEY: Connection = {
   journeyId: '',
-  storage: { name: GUEST, store: accountStore(GUEST) },
+  storage: { name: SIGNED_OUT, store: accountStore(SIGNED_OUT) },
   state: createStore(() => UNOPENED),
   start: () => () => {},
   load: () => Promise.reject(new Error('There is no journey yet.')),

@@ -9,8 +9,6 @@ import { openPhotoQueue, type PhotoQueue } from './queue';
 
 /** All that a device holds of one journey's photos. */
 export interface DevicePhotos {
-  readonly userId: string;
-  readonly storageName: string;
   readonly api: Api;
   readonly store: TextStore;
   readonly files: FileStore;
@@ -21,15 +19,13 @@ export interface DevicePhotos {
 const opened = new WeakMap<Connection, DevicePhotos>();
 
 /** The same for as long as the connection lasts. */
-export function devicePhotos({ token, user }: Session, connection: Connection): DevicePhotos {
+export function devicePhotos({ token }: Session, connection: Connection): DevicePhotos {
   const known = opened.get(connection);
   if (known) return known;
   const api = sessionApi(token);
   const { name, store } = connection.storage;
   const files = openPhotoFiles(name);
   const photos = {
-    userId: user.id,
-    storageName: name,
     api,
     store,
     files,

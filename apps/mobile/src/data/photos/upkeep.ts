@@ -3,7 +3,7 @@ import { onConnectivityChange } from '@/platform/connectivity';
 import { isVisible, onVisibilityChange } from '@/platform/visibility';
 import type { Connection } from '../journey';
 import { notingReach } from '../reach';
-import { bringBack } from '../restore/bring-back';
+import { resendLostPhotos } from '../restore/resend-lost-photos';
 import { readImage } from './album';
 import type { DevicePhotos } from './device-photos';
 import type { QueuedPhoto } from './queue';
@@ -31,7 +31,7 @@ export function startPhotoUpkeep(photos: DevicePhotos, { state }: Connection): (
 
   const run = async (): Promise<void> => {
     phase = 'running';
-    await bringBack(photos, replica).catch(console.warn);
+    await resendLostPhotos(photos, replica).catch(console.warn);
     const next = await runUploads({
       queue,
       journey: () => replica.snapshot().journey,
@@ -85,8 +85,6 @@ export function startPhotoUpkeep(photos: DevicePhotos, { state }: Connection): (
     }),
   ];
   wakeAndSweep();
-  // An earlier journey may be waiting, of which the queue knows nothing yet.
-  runIn(0);
 
   return () => {
     phase = 'stopped';

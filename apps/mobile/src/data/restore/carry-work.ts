@@ -1,13 +1,20 @@
-import { carryOver } from '@tidy/domain';
+import { carryOver, type Journey } from '@tidy/domain';
 import type { Replica } from '@tidy/sync/device';
 import { fileName } from '../photos/album';
 import type { DevicePhotos } from '../photos/device-photos';
 import { uploadedPhotos, type PlacedPhoto } from '../photos/places';
-import type { EarlierJourney } from './earlier-journey';
+import type { QueuedPhoto } from '../photos/queue';
+
+type Photos = Pick<DevicePhotos, 'files' | 'queue'>;
+
+interface LostWork {
+  readonly journey: Journey;
+  readonly queuedPhotos: readonly QueuedPhoto[];
+}
 
 /** A device that has only the thumbnail must not take the place of one that has the picture. */
 export async function sendAgain(
-  { files, queue }: DevicePhotos,
+  { files, queue }: Photos,
   { id, itemId, phase, farewellId, takenAt, width, height }: PlacedPhoto,
 ): Promise<void> {
   if ((await files.uri(fileName(id, 'full'))) === null) return;
@@ -20,14 +27,21 @@ export async function sendAgain(
  * Gives the id that each item has there. Safe to repeat after a crash.
  */
 export async function carryWork(
-  { journey, queuedPhotos }: Pick<EarlierJourney, 'journey' | 'queuedPhotos'>,
-  photos: DevicePhotos,
+  { journey, queuedPhotos }: LostWork,
+  photos: Photos,
   replica: Replica,
 ): Promise<ReadonlyMap<string, string>> {
   const present = replica.snapshot().journey;
   if (!present) throw new Error('The journey that takes the work is not on this device.');
-  const { edits, itemIds } = carryOver(journey, present);
+  const { edits, itemIds, lostTexts } = carryOver(journey, present);
   await replica.edit(edits);
+  await replica.keepSetbacks(
+    lostTexts.map((lost) => {
+      // A repeated recovery gives the same id, and so offers each text once.
+      const id = `${journey.id} ${lost.recordId} ${lost.field}`;
+      return { ...lost, id, reason: 'overwritten', message: null };
+    }),
+  );
   const deleted = queuedPhotos.flatMap(({ id, deletedAt }) => (deletedAt ? [id] : []));
   for (const photo of [...uploadedPhotos(journey), ...queuedPhotos]) {
     if (deleted.includes(photo.id)) continue;

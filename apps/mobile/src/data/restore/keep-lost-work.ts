@@ -1,27 +1,13 @@
 import type { User } from '@tidy/api';
-import { NO_LIST, storedJourneyList, summaryIn } from '../journey-list';
 import { journeyStorage } from '../journey-storage';
-import { readHeldJourney } from '../read-held-journey';
-import { outsetOf, storedOutset, type EarlierOutset } from './earlier-journey';
+import { readHeldJourney } from '../offline-replica';
 import { moveAccount } from './move-account';
+import { answersFrom, storedOnboardingAnswers, type OnboardingAnswers } from './onboarding-answers';
 
-/** The list tells later whose a lost journey was. The first release kept none. */
-function listAsOwn(former: User, id: string): void {
-  const stored = storedJourneyList(former.id);
-  const list = stored.read() ?? NO_LIST;
-  if (summaryIn(list, id)) return;
-  const { avatarPhotoId, avatarUrl } = former;
-  const owner = { id: former.id, displayName: former.displayName ?? '', avatarPhotoId, avatarUrl };
-  // It was the current one, and so is no older than the user's others.
-  const createdAt = list.items.find(({ role }) => role === 'owner')?.createdAt ?? former.createdAt;
-  const summary = { id, name: null, owner, guests: [], overallPercent: 0, createdAt };
-  stored.write({ ...list, items: [{ ...summary, role: 'owner', endedAt: null }, ...list.items] });
-}
-
-async function heldOutset(former: User): Promise<EarlierOutset | null> {
-  if (former.journeyId === null) return storedOutset(former.id).read();
+async function heldAnswers(former: User): Promise<OnboardingAnswers | null> {
+  if (former.journeyId === null) return storedOnboardingAnswers(former.id).read();
   const { journey } = await readHeldJourney(journeyStorage(former, former.journeyId));
-  return journey && outsetOf({ user: former, journey });
+  return journey && answersFrom(former, journey);
 }
 
 /**
@@ -30,8 +16,7 @@ async function heldOutset(former: User): Promise<EarlierOutset | null> {
  */
 export async function keepLostWork(user: User, formers: readonly User[]): Promise<void> {
   for (const former of formers) {
-    if (former.journeyId !== null) listAsOwn(former, former.journeyId);
-    if (user.journeyId === null) storedOutset(user.id).write(await heldOutset(former));
+    if (user.journeyId === null) storedOnboardingAnswers(user.id).write(await heldAnswers(former));
     if (former.id !== user.id) await moveAccount(former, user);
   }
 }

@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { itemsOf } from '@tidy/domain';
+import { itemsOf, setHome } from '@tidy/domain';
 import {
   addGuest,
   addInvitation,
@@ -130,4 +130,21 @@ test('a helper whose account was lost keeps unsent work, and sends it after a ne
   await waitFor(() => expect(firstItem(ada)).toMatchObject(WORK));
   const own = backend.accounts.get(ben.user.email).server.journey();
   expect(own.categories.flatMap(itemsOf).filter(({ notes }) => notes)).toEqual([]);
+});
+
+test('a home that differs from the one that another device brought back is offered back', async () => {
+  const ada = addMember();
+  await renderApp(`/items/${firstItem(ada).id}`, { as: ada });
+  ada.server.edit(setHome(firstItem(ada), 'Hall cupboard'));
+  await pass(60_000);
+  const { server, user } = addMember({ email: 'begun-again@example.com' });
+  Object.assign(ada, { server, user: { ...user, id: ada.user.id, email: ada.user.email } });
+  backend.accounts.delete(user.email);
+  server.edit(setHome(firstItem(ada), 'Attic'));
+  await afterRestoreSignIn(ada);
+  await pass(2000);
+
+  await renderApp(`/items/${firstItem(ada).id}`);
+  expect(await screen.findByText('Hall cupboard')).toBeOnTheScreen();
+  expect(firstItem(ada).home).toBe('Attic');
 });

@@ -1,18 +1,16 @@
 import type { User } from '@tidy/api';
-import { openReplicaStorage } from '@/platform/replica-storage';
 import type { TextStore } from '@/platform/text-store';
 import { accountStore } from '../account-store';
 import { NO_LIST, storedJourneyList, summaryIn } from '../journey-list';
 import {
+  copyReplica,
   heldJourneyIds,
   isPersonalDraft,
   journeyStorage,
   noteHeld,
-  workKeys,
 } from '../journey-storage';
 import { wipeAccount } from '../session/wipe-account';
 import { copyPhotoFiles } from './copy-photo-files';
-import { earlierJourney } from './earlier-journey';
 
 function copyKeys(keys: readonly string[], from: TextStore, to: TextStore): void {
   for (const key of keys) {
@@ -24,11 +22,9 @@ function copyKeys(keys: readonly string[], from: TextStore, to: TextStore): void
 async function copyJourney(former: User, user: User, journeyId: string): Promise<void> {
   noteHeld(user, journeyId);
   const [from, to] = [journeyStorage(former, journeyId), journeyStorage(user, journeyId)];
-  const { rows } = await (await openReplicaStorage(from.name)).load();
-  // This leaves a copy alone that was made before a crash.
-  await (await openReplicaStorage(to.name)).commit(0, rows);
+  await copyReplica(from.name, to.name);
   await copyPhotoFiles(from.name, to.name);
-  copyKeys(workKeys(from), from.store, to.store);
+  copyKeys(from.store.keys(), from.store, to.store);
 }
 
 /**
@@ -44,11 +40,5 @@ export async function moveAccount(former: User, user: User): Promise<void> {
   const own = storedJourneyList(user.id).read()?.items ?? [];
   const items = [...moved.items, ...own.filter(({ id }) => !summaryIn(moved, id))];
   storedJourneyList(user.id).write({ ...moved, items, shownId: null });
-
-  const earlier = earlierJourney(former.id).read();
-  if (earlier) {
-    await copyPhotoFiles(earlier.filesIn ?? former.id, user.id);
-    earlierJourney(user.id).write({ ...earlier, filesIn: user.id });
-  }
   await wipeAccount(former.id);
 }

@@ -1,9 +1,8 @@
 import type { JourneySummary } from '@tidy/api';
 import { successorOf, type Day } from '@tidy/domain';
-import { eraseReplicaStorage } from '@/platform/replica-storage';
 import type { Connection, Journeys } from '../journey';
 import { unlisting } from '../journey-list';
-import { eraseStorage, noteGone, workKeys } from '../journey-storage';
+import { eraseStorage, noteGone } from '../journey-storage';
 import { devicePhotos } from '../photos/device-photos';
 import { isQueueKey } from '../photos/queue';
 import { refreshList } from '../together/refresh-list';
@@ -49,7 +48,7 @@ async function moveWork(journeys: Journeys, from: Connection, to: Connection): P
   const ids = new Map([...itemIds, [from.journeyId, to.journeyId]]);
   const moved = (text: string): string => text.replace(UUID, (id) => ids.get(id) ?? id);
   await replica.keepSetbacks(setbacks.map((each) => ({ ...each, recordId: moved(each.recordId) })));
-  for (const key of workKeys(from.storage)) {
+  for (const key of from.storage.store.keys()) {
     const text = from.storage.store.get(key);
     if (text !== null && !isQueueKey(key)) to.storage.store.set(moved(key), moved(text));
   }
@@ -58,15 +57,8 @@ async function moveWork(journeys: Journeys, from: Connection, to: Connection): P
 async function discard(journeys: Journeys, lost: Connection): Promise<void> {
   const { session, list } = journeys;
   const { journeyId, storage } = lost;
-  if (storage.name === session.user.id) {
-    // The rest of what lies under that name is the whole account's, and still in use.
-    const { files } = devicePhotos(session, lost);
-    await eraseReplicaStorage(storage.name);
-    for (const name of await files.names()) await files.remove(name);
-  } else {
-    await eraseStorage(storage.name);
-  }
-  for (const key of workKeys(storage)) storage.store.remove(key);
+  await eraseStorage(storage.name);
+  storage.store.clear();
   noteGone(session.user, journeyId);
   journeys.drop(journeyId);
   journeys.change(unlisting(list.getState(), journeyId));

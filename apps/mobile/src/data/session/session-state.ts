@@ -4,7 +4,6 @@ import { secretStore } from '@/platform/device-store';
 import { endPushes } from '@/platform/push';
 import { markWiped, readmit } from '@/platform/wiped-accounts';
 import { accountStore, storedAccountIds } from '../account-store';
-import { pinFirstJourney } from '../journey-storage';
 import { storedJson } from '../stored-json';
 
 export interface Session {
@@ -47,7 +46,6 @@ export function currentSession(): Session | null {
 
 export function saveSession(session: Session): void {
   readmit(session.user.id);
-  pinFirstJourney(session.user, cachedUser(session.user.id).read());
   cachedUser(session.user.id).write(session.user);
   credentials.write({ token: session.token, userId: session.user.id });
   useSessionState.setState(stateOf(session));

@@ -3,7 +3,7 @@ import { isSignInTarget, SIGN_IN_MINUTES } from '@tidy/domain';
 import { wantedLanguage } from '@/i18n';
 import { deviceLabel } from '@/platform/device-label';
 import { readmit } from '@/platform/wiped-accounts';
-import { accountStore, GUEST } from '../account-store';
+import { accountStore, SIGNED_OUT } from '../account-store';
 import { rememberedTarget } from '../link-target';
 import { keepLostWork } from '../restore/keep-lost-work';
 import { storedJson } from '../stored-json';
@@ -24,7 +24,7 @@ interface AwaitedCode {
 }
 
 // Stored, because a phone may close the app while its user reads the mail.
-const lastMail = storedJson<AwaitedCode>(accountStore(GUEST), 'mail');
+const lastMail = storedJson<AwaitedCode>(accountStore(SIGNED_OUT), 'mail');
 
 /** The link carries where its user was going, since they may open it in another browser. */
 export async function requestSignInMail(email: string): Promise<void> {
@@ -70,7 +70,7 @@ async function beginSession(session: Session, broughtAlong: readonly User[]): Pr
   const previous = currentSession();
   forgetReports(session.user.id);
   saveSession(session);
-  accountStore(GUEST).clear();
+  accountStore(SIGNED_OUT).clear();
   if (!previous) return;
   abandonSession(previous.token);
   void endAbandonedSessions();

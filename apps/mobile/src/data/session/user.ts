@@ -3,6 +3,7 @@ import { wantedLanguage } from '@/i18n';
 import { deviceTimeZone } from '@/platform/time-zone';
 import { accountStore } from '../account-store';
 import { sessionApi } from './clients';
+import { listNewJourneys } from './first-shown';
 import { currentSession, reloadSession, saveSession, type Session } from './session-state';
 
 const REPORTED_ZONE = 'reported-time-zone';
@@ -47,12 +48,15 @@ export async function saveUserFrom(ask: (api: Api) => Promise<User>): Promise<Us
   return user;
 }
 
-type OnboardingAnswers = Omit<RouteRequest<'POST /api/onboarding'>['body'], 'timeZone'>;
+type OnboardingRequest = Omit<RouteRequest<'POST /api/onboarding'>['body'], 'timeZone'>;
 
-export function beginJourney(answers: OnboardingAnswers): Promise<User> {
+export function beginJourney(answers: OnboardingRequest): Promise<User> {
   return saveUserFrom(async (api) => {
     await api('POST /api/onboarding', { body: { ...answers, timeZone: deviceTimeZone() } });
-    return api('GET /api/me');
+    const user = await api('GET /api/me');
+    // The list is fetched again soon, so a failure here must not fail the onboarding.
+    await listNewJourneys(api, user.id).catch(console.warn);
+    return user;
   });
 }
 

@@ -8,7 +8,7 @@ import { remoteClient } from '../remote/client';
 /** Ends what this tab has in memory of a journey that is leaving the device. */
 export function forgetJourney({ session, list }: Journeys, connection: Connection): void {
   const { journeyId, storage } = connection;
-  if (storage.name !== session.user.id) markWiped(storage.name);
+  markWiped(storage.name);
   // It may name one of the journey's items, and offer an Undo that can no longer work.
   if (list.getState().shownId === journeyId) dismissToast();
   const { forget, queries } = remoteClient(session);
@@ -24,8 +24,6 @@ export async function clearJourney(journeys: Journeys, journeyId: string): Promi
   const { session, list } = journeys;
   const connection = journeys.connection(journeyId);
   const { name, store } = connection.storage;
-  // That name is the whole account's, and its journey is always the user's own.
-  if (name === session.user.id) return;
   forgetJourney(journeys, connection);
   journeys.change(unlisting(list.getState(), journeyId));
   store.clear();

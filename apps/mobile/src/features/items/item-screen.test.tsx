@@ -1,6 +1,6 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { findItem, itemsOf, setHome, writeNotes } from '@tidy/domain';
-import { accountStore } from '@/data/account-store';
+import { journeyStorage } from '@/data/journey-storage';
 import { addMember, pass, pickDay, press, renderApp, setDiskFull, setOnline } from '@/testing';
 
 const user = userEvent.setup();
@@ -129,7 +129,7 @@ test('a home that was never saved does not replace a newer one, and is offered b
   ada.server.edit(setHome(item, 'New place'));
   await pass(60_000);
   await renderApp('/');
-  accountStore(ada.user.id).set(`draft.home.${item.id}`, 'Old place ');
+  journeyStorage(ada.user, ada.user.journeyId).store.set(`draft.home.${item.id}`, 'Old place ');
   await renderApp(path);
 
   expect(await screen.findByText('Old place')).toBeOnTheScreen();

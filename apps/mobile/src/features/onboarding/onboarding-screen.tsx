@@ -3,7 +3,7 @@ import { cleanText, EVERY_WEEKDAY, textRules } from '@tidy/domain';
 import { settledChoice, type PlanChoice } from '@tidy/domain/planner';
 import { useState, type ReactElement } from 'react';
 import { offerPushesNext } from '@/data/offer-pushes-next';
-import { earlierOutset } from '@/data/restore/earlier-journey';
+import { storedOnboardingAnswers } from '@/data/restore/onboarding-answers';
 import { beginJourney, useUser } from '@/data/session';
 import { useToday } from '@/data/today';
 import { useForm } from '@/data/use-form';
@@ -34,7 +34,7 @@ export function OnboardingScreen(): ReactElement {
   const { t } = useLingui();
   const { id, email } = useUser();
   const today = useToday();
-  const [earlier] = useState(() => earlierOutset(id));
+  const [earlier] = useState(() => storedOnboardingAnswers(id).read());
   const [deleting, setDeleting] = useState(false);
   // A plan that is still on this device goes back in with the rest of the work.
   const plansFrom = (startDate: string): boolean => !dayError(startDate) && !earlier?.hasPlan;

@@ -22,7 +22,9 @@ async function openShare(phases = ['before', 'after']) {
   const [item] = itemsOf(ada.server.journey().categories[0]);
   const ids = phases.map(() => randomUUID());
   phases.forEach((phase, nth) => ada.server.addPhoto(ids[nth], item.id, phase));
-  const files = ids.map((id) => `file:///documents/photos/${ada.user.id}/${id}.full.jpg`);
+  const files = ids.map(
+    (id) => `file:///documents/photos/${ada.user.id}.${ada.user.journeyId}/${id}.full.jpg`,
+  );
   for (const file of files) disk.files.set(file, new Uint8Array(1));
   const path = `/share/${item.id}`;
   await renderApp(`/items/${item.id}`, { as: ada });

@@ -1,10 +1,10 @@
 import { I18nProvider } from '@lingui/react';
 import { DefaultTheme, Slot, SplashScreen, ThemeProvider, type Theme } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { convertOldDrafts } from '@/data/convert-old-drafts';
 import { JourneyProvider, useJourneyArrival } from '@/data/journey';
+import { useMigration } from '@/data/migration';
 import { useSessionUpkeep } from '@/data/session';
 import { i18n } from '@/i18n';
 import { afterFirstScreen, markFirstScreenDrawn } from '@/platform/first-screen';
@@ -13,6 +13,7 @@ import { installOfflineShell } from '@/platform/offline-shell';
 import { onPushTapped } from '@/platform/push';
 import { palettes, UiRoot, useScheme } from '@/ui';
 import { followPush } from './follow-push';
+import { MigrationFailedScreen } from './migration-failed-screen';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -41,30 +42,41 @@ function Screens(): ReactElement {
   return <Slot />;
 }
 
-export function AppRoot(): ReactElement {
+/** What any screen needs around it: fonts, texts, the theme and the safe area. */
+function Frame({ children }: { children: ReactNode }): ReactElement | null {
   const theme = THEMES[useScheme()];
-  const canDrawText = useCanDrawText();
-  // Once, and before any form is drawn.
-  useState(convertOldDrafts);
+  if (!useCanDrawText()) return null;
+  return (
+    <I18nProvider i18n={i18n}>
+      <ThemeProvider value={theme}>
+        {/* The router's own provider reports no insets in a browser. */}
+        <SafeAreaProvider>
+          <UiRoot>
+            <StatusBar />
+            {children}
+          </UiRoot>
+        </SafeAreaProvider>
+      </ThemeProvider>
+    </I18nProvider>
+  );
+}
+
+function App(): ReactElement {
   useSessionUpkeep();
   useEffect(() => afterFirstScreen(installOfflineShell), []);
 
   // The journey comes outermost, so that it is read while the fonts and the catalog load.
   return (
     <JourneyProvider>
-      {canDrawText && (
-        <I18nProvider i18n={i18n}>
-          <ThemeProvider value={theme}>
-            {/* The router's own provider reports no insets in a browser. */}
-            <SafeAreaProvider>
-              <UiRoot>
-                <StatusBar />
-                <Screens />
-              </UiRoot>
-            </SafeAreaProvider>
-          </ThemeProvider>
-        </I18nProvider>
-      )}
+      <Frame>
+        <Screens />
+      </Frame>
     </JourneyProvider>
   );
+}
+
+export function AppRoot(): ReactElement {
+  const { state, retry } = useMigration();
+  if (state === 'done') return <App />;
+  return <Frame>{state === 'failed' && <MigrationFailedScreen retry={retry} />}</Frame>;
 }

@@ -1,10 +1,10 @@
 import { deviceStore } from '@/platform/device-store';
-import { attemptKey, formDraftKey, type StoredDraft } from './form-drafts';
-import { parseStored } from './stored-json';
+import { attemptKey, formDraftKey, type StoredDraft } from '../form-drafts';
+import { parseStored } from '../stored-json';
 
 type Conversion = [name: RegExp, form: string, fields: (text: string) => object | null];
 
-/** Up to 0.2.0 each field had a draft of its own. These say which form it belongs to, and as what. */
+/** In format 1 each field had a draft of its own. These say which form it belongs to, and as what. */
 const CONVERSIONS: Conversion[] = [
   [/^post$/, 'post', (json) => parseStored<object>(json)],
   [/^post-photos$/, 'post', (json) => ({ photos: parseStored(json) ?? [] })],
@@ -36,29 +36,25 @@ function wasSent(prefix: string, form: string): boolean {
 
 function convert(key: string): void {
   const [, prefix, name] = /^(account\..+?\.)draft\.(.+)$/.exec(key) ?? [];
-  if (!prefix || !name) return;
+  // Another tab may have converted it since the keys were listed.
+  const text = deviceStore.get(key);
+  if (!prefix || !name || text === null) return;
   const conversion = CONVERSIONS.find(([pattern]) => pattern.test(name));
   if (conversion) {
     const [pattern, replacement, fieldsOf] = conversion;
     const form = name.replace(pattern, replacement);
-    const fields = fieldsOf(deviceStore.get(key) ?? '');
+    const fields = fieldsOf(text);
     const target = prefix + formDraftKey(form);
     const others = parseStored<StoredDraft<object>>(deviceStore.get(target))?.changes;
     if (fields && !wasSent(prefix, form))
       deviceStore.set(target, JSON.stringify({ changes: { ...others, ...fields } }));
     deviceStore.remove(key);
   } else if (name.startsWith('comment-try.')) {
-    deviceStore.set(prefix + attemptKey(name.replace('-try', '')), deviceStore.get(key) ?? 'null');
+    deviceStore.set(prefix + attemptKey(name.replace('-try', '')), text);
     deviceStore.remove(key);
   }
 }
 
-/** Runs at every start. An old draft goes only once its successor is stored. */
-export function convertOldDrafts(): void {
-  try {
-    deviceStore.keys().forEach(convert);
-  } catch (error) {
-    // The app still starts on a full disk, and the rest is converted the next time.
-    console.warn(error);
-  }
+export function convertDrafts(): void {
+  deviceStore.keys().forEach(convert);
 }

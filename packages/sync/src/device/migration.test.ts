@@ -1,6 +1,7 @@
 import { writeNotes } from '@tidy/domain';
 import { expect, it } from 'vitest';
 import { itemOf, lostTexts, MINUTE, twoDevices } from '../testing/household.ts';
+import { migrateReplica } from './migration.ts';
 
 /** A phone whose store holds rows as release 0.2.0 wrote them. */
 async function phoneOfThatRelease() {
@@ -20,6 +21,7 @@ async function phoneOfThatRelease() {
   };
   async function holding(...writes) {
     await phone.storage.commit((await phone.storage.load()).revision, writes);
+    await migrateReplica(phone.storage);
     await phone.restart();
     time.now += MINUTE;
   }

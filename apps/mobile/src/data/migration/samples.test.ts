@@ -5,12 +5,12 @@ import { addedFields } from '@tidy/domain';
 import { memoryServer } from '@tidy/sync/testing';
 import { backend, renderApp, setOnline } from '@/testing';
 import { heldJourneys, loadPhoneStore } from '@/testing/phone-store';
-import { firstItem } from './restore/testing/tidying';
-import { currentSession } from './session';
+import { firstItem } from '../restore/testing/tidying';
+import { currentSession } from '../session';
 
 jest.mock('@tidy/api/live', () => ({ openLive: () => () => {} }));
 
-const SAMPLES = join(__dirname, '../../../../samples');
+const SAMPLES = join(__dirname, '../../../../../samples');
 const FIRST_RELEASE = '0.1.0';
 const releases = readdirSync(SAMPLES);
 
