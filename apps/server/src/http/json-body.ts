@@ -2,7 +2,7 @@ import { bodyParser } from '@koa/bodyparser';
 import { ApiError } from '@tidy/api';
 import type { Context } from 'koa';
 import { SECOND } from '../durations.ts';
-import { JSON_BODY_TIMEOUT } from './time-limits.ts';
+import { JSON_BODY_TIMEOUT, LEAST_BODY_PROGRESS } from './time-limits.ts';
 
 const LIMIT_MB = 1;
 /** Twice what the fullest sync holds. Each value can have a fault, and describing one takes time. */
@@ -24,10 +24,16 @@ function parseInTime(ctx: Context): Promise<unknown> {
   // Most bodies have arrived by the time that the session is found, and need no deadline.
   if (ctx.req.complete) return parsed;
   const late = Promise.withResolvers<never>();
+  let bytesBefore = ctx.socket.bytesRead;
   const timer = setTimeout(() => {
+    if (ctx.socket.bytesRead - bytesBefore >= LEAST_BODY_PROGRESS) {
+      bytesBefore = ctx.socket.bytesRead;
+      timer.refresh();
+      return;
+    }
     ctx.set('Connection', 'close');
     const seconds = JSON_BODY_TIMEOUT / SECOND;
-    late.reject(new ApiError('too_slow', `The request body did not arrive within ${seconds} s.`));
+    late.reject(new ApiError('too_slow', `Too little of the body arrived within ${seconds} s.`));
   }, JSON_BODY_TIMEOUT);
   return Promise.race([parsed, late.promise]).finally(() => clearTimeout(timer));
 }

@@ -37,6 +37,23 @@ it('answers a JSON body that never ends with 408, and hangs up', async () => {
   await http.get('/health').expect(200);
 });
 
+it('waits for a large JSON body that is still arriving at 32 kbit/s', async () => {
+  const timers = vi.spyOn(globalThis, 'setTimeout');
+  onTestFinished(() => timers.mockRestore());
+  const socket = await sendPart(
+    'POST /api/sign-in HTTP/1.1\r\nHost: tidy.test\r\nConnection: close\r\nContent-Type: application/json\r\nContent-Length: 190002\r\n\r\n{',
+  );
+  const [timeUp] = await vi.waitUntil(() =>
+    timers.mock.calls.find(([, delay]) => delay === JSON_BODY_TIMEOUT),
+  );
+  await new Promise((resolve) => socket.write(' '.repeat(120_000), resolve));
+  // By the time that it has answered these, the server has read what was sent before them.
+  for (let nth = 0; nth < 3; nth += 1) await http.get('/health');
+  timeUp();
+  socket.write(`${' '.repeat(70_000)}}`);
+  expect(await text(socket)).toMatch(/^HTTP\/1.1 400 .*"field":"email"/s);
+});
+
 it('holds a compressed body to the limit of its full size', async () => {
   const packed = gzipSync(JSON.stringify({ email: 'a'.repeat(2 ** 21) }));
   const headers = { 'Content-Type': 'application/json', 'Content-Encoding': 'gzip' };

@@ -3,6 +3,12 @@ import { MINUTE, SECOND } from '../durations.ts';
 
 export const JSON_BODY_TIMEOUT = 30 * SECOND;
 
+/**
+ * A JSON body gets that time again whenever this many bytes came within it, which is 16 kbit/s. A
+ * plan's schedule is one change of up to 190 kB, and must get through a slow uplink whole.
+ */
+export const LEAST_BODY_PROGRESS = 60_000;
+
 /** Ends a connection on which nothing moves either way, such as a download that nobody reads. */
 export const SILENCE_TIMEOUT = 3 * MINUTE;
 
