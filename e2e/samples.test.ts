@@ -41,9 +41,12 @@ for (const name of readdirSync(SAMPLES)) {
       String(gunzipSync(await readFile(join(SAMPLES, name, 'web-store.json.gz')))),
     );
     stored.origins[0].origin = server.url;
+    const ada = await createMember(server, { email: 'ada@example.com' });
+    // No sample has the draft of a form, so one is added as 0.2.0 stored them.
+    const draft = { name: `account.${ada.id}.draft.pasted-list`, value: 'Oilskins' };
+    stored.origins[0].localStorage.push(draft);
     await using context = await browser.newContext({ storageState: stored });
     const page = await context.newPage();
-    const ada = await createMember(server, { email: 'ada@example.com' });
 
     // At first the browser has nothing but its own records to show.
     await context.route('**/sync', (route) => route.abort());
@@ -61,6 +64,8 @@ for (const name of readdirSync(SAMPLES)) {
     await page.goto(`${server.url}/search`);
     await field(page, 'Items, notes and homes').fill('two bags');
     await expect(text(page, '1 item')).toBeVisible();
+    await page.goto(`${server.url}/import`);
+    await expect(field(page, 'Paste from your notes')).toHaveValue(draft.value);
 
     await context.unroute('**/sync');
     await page.reload();
