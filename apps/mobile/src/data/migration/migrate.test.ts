@@ -26,7 +26,7 @@ function loadSample() {
 
 const allStored = async () => ({
   // The value of a `held.` key is random.
-  keys: [...preferences].map(([key, text]) => (key.includes('.held.') ? key : key + text)).sort(),
+  keys: new Set([...preferences].map(([key, text]) => (key.includes('.held.') ? key : key + text))),
   files: new Map(disk.files),
   journeys: await heldJourneys(),
   leftOver: (await (await replicas.openReplicaStorage(currentSession().user.id)).load()).rows,
