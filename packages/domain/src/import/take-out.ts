@@ -46,7 +46,7 @@ export function takeOut(
           !workedOn.has(item.id) && isAsImported(journey.id, { item, kind, list }, listName),
       );
       const isEmptied = ids.has(list.id) && untouched.length === list.items.length;
-      edits.push(...untouched.flatMap(deleteItem), ...(isEmptied ? deleteSubCategory(list) : []));
+      edits.push(...(isEmptied ? deleteSubCategory(list) : untouched.flatMap(deleteItem)));
       keptCount += imported.length - untouched.length;
     }
   }

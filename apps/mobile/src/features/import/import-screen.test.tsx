@@ -47,7 +47,9 @@ test('a list pasted offline is previewed, added once, and taken out again later'
   expect(screen.getAllByText('Clothing · Loft')).toHaveLength(2);
   expect(screen.getByRole('button', { name: 'Nothing to add' })).toBeDisabled();
   await press('Back');
+  await screen.findByText('Your last import added 2 items');
   await press('Undo that import');
+  await screen.findByText('2 items taken out');
   await waitFor(() => expect(ownItems(ada)).toEqual([]));
 });
 
