@@ -1,4 +1,4 @@
-import { invitationTokenIn, isSignInTarget } from '@tidy/domain';
+import { invitationTokenIn } from '@tidy/domain';
 import { deviceStore } from '@/platform/device-store';
 import { storedJson } from './stored-json';
 
@@ -8,8 +8,8 @@ const KEPT_MS = 60 * 60 * 1000;
 const target = storedJson<{ path: string; at: number }>(deviceStore, 'link-target');
 
 export function rememberTarget(path: string, now: number): void {
-  // Home is none, so opening the app again to enter the code does not replace a link's target.
-  if (isSignInTarget(path)) target.write({ path, at: now });
+  // Merely opening the app again, to enter the code, does not replace a link's target.
+  if (path !== '/') target.write({ path, at: now });
 }
 
 /** Where someone was going when sign-in came between, or else Home. */

@@ -143,6 +143,15 @@ test('a tap while signed out opens its target after sign-in', async () => {
   await expectNewsRead();
 });
 
+test('a tap that names its journey outlasts sign-in too', async () => {
+  const { user } = addMember();
+  await renderApp('/');
+  await screen.findByLabelText('E-mail address');
+  await act(() => tapPush({ kind: 'bags', notificationId: '1', journeyId: user.journeyId }));
+  await signInByLink(user.email);
+  expect(await heading('Out the door')).toBeOnTheScreen();
+});
+
 test.each([
   ['a reminder of several items', { kind: 'reminder', notificationId: '1' }, 'Checklists'],
   ['a kind that this version lacks', { kind: 'parcel', refId: 7 }, 'Notifications'],

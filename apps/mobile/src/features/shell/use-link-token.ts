@@ -1,3 +1,4 @@
+import { isSignInTarget } from '@tidy/domain';
 import { useLocalSearchParams } from 'expo-router';
 
 /** A mailed or shared link's secrets travel in the fragment, which browsers send to no server. */
@@ -8,5 +9,8 @@ function useFragmentPart(name: string): string {
 
 export const useLinkToken = (): string => useFragmentPart('token');
 
-/** Where a sign-in link leads afterwards. */
-export const useLinkTarget = (): string => useFragmentPart('to');
+/** Where a sign-in link leads afterwards. Anyone can write a link, so only a screen's path counts. */
+export function useLinkTarget(): string {
+  const target = useFragmentPart('to');
+  return isSignInTarget(target) ? target : '/';
+}
