@@ -36,6 +36,16 @@ test.each([
   await waitFor(() => expect(screen.queryByText(words)).toBeNull());
 });
 
+test('a top bar keeps to a pill, since it has no room for the cause', async () => {
+  const ada = addMember();
+  await renderApp('/', { as: ada });
+  await screen.findByRole('button', { name: 'Mark done' });
+  mockApi.use(http.post(`${serverUrl}/api/journeys/:id/sync`, refusal(507, 'storage_full')));
+  await renderApp('/checklists/clothing');
+  await screen.findByText('Changes are not being sent');
+  expect(screen.queryByText(/^The server has run out of space/)).toBeNull();
+});
+
 test('the community does not take a proxy’s page for being offline, and comes back by itself', async () => {
   const ada = addMember();
   addPost(ada, { text: 'One drawer done' });

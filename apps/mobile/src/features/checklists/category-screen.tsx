@@ -63,7 +63,7 @@ function CategoryBar({ kind, onOpen }: CategoryBarProps) {
         )
       }
     >
-      <SyncPill explained />
+      <SyncPill />
     </TopBar>
   );
 }
