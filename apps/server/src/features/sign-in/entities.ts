@@ -13,6 +13,11 @@ export interface SignInRow {
   used: boolean;
   /** Of the invitation with which the mail was asked for. */
   invitationHash: string | null;
+  /**
+   * It was sent past its network's limit, as only a member's is. Such mails are counted apart and
+   * shape no reply, or the replies would tell who is a member.
+   */
+  pastLimit: boolean;
   createdAt: Date;
 }
 
@@ -27,6 +32,7 @@ export const SignIns = new EntitySchema<SignInRow>({
     wrongCodes: { name: 'wrong_codes', type: 'smallint' },
     used: { type: 'boolean' },
     invitationHash: { name: 'invitation_hash', type: 'text', nullable: true },
+    pastLimit: { name: 'past_limit', type: 'boolean', default: false },
     createdAt: { name: 'created_at', type: 'timestamptz' },
   },
   uniques: [{ name: 'sign_ins_link', columns: ['linkHash'] }],

@@ -9,7 +9,7 @@ const ATTEMPTS_PER_MAIL = 2;
 
 /** Each counts one use for the caller's network, and does its work within the limit. */
 interface NetworkLimits {
-  mail(network: string, email: string, send: () => Promise<void>): Promise<void>;
+  mail(network: string, email: string, send: (pastLimit: boolean) => Promise<void>): Promise<void>;
   code<Result>(network: string, redeem: () => Promise<Result>): Promise<Result>;
   link<Result>(network: string, redeem: () => Promise<Result>): Promise<Result>;
 }
@@ -46,10 +46,10 @@ export function networkLimits({ db, settings }: Context): NetworkLimits {
   return {
     async mail(network, email, send) {
       const refusal = await refusalOf(countMail(network));
-      if (!refusal) return send();
+      if (!refusal) return send(false);
       if (!isLocalNetwork(network)) throw refusal;
       // The reply is the same refusal for every address, so that it does not tell who is a member.
-      if (await hasAccount(db, email)) await refusalOf(send());
+      if (await hasAccount(db, email)) await refusalOf(send(true));
       const cause =
         'After many requests from this network, only existing accounts are sent a mail.';
       throw new RateLimited(cause, refusal.waitSeconds * SECOND, 'email');

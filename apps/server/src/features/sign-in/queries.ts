@@ -8,10 +8,14 @@ const lockAddress = statement<[email: string]>(
 );
 
 /** The mails of an address, newest first. The lock makes parallel requests count one by one. */
-export async function lockMails(tx: Sql, email: string, now: number): Promise<SignInRow[]> {
-  await lockAddress(tx, email);
+export async function lockMails(
+  tx: Sql,
+  which: Pick<SignInRow, 'email' | 'pastLimit'>,
+  now: number,
+): Promise<SignInRow[]> {
+  await lockAddress(tx, which.email);
   return tx.manager.find(SignIns, {
-    where: { email, createdAt: MoreThan(new Date(now - REMEMBERED_FOR)) },
+    where: { ...which, createdAt: MoreThan(new Date(now - REMEMBERED_FOR)) },
     order: { createdAt: 'DESC' },
   });
 }

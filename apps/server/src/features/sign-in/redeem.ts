@@ -10,7 +10,7 @@ import { admit } from './admission.ts';
 import { hashCode } from './code.ts';
 import { SignIns, type SignInRow } from './entities.ts';
 import { lockMails } from './queries.ts';
-import { isLive, judgeCode } from './rules.ts';
+import { isLive, judgeCode, type CodeVerdict } from './rules.ts';
 
 export interface SignedIn {
   token: string;
@@ -55,6 +55,21 @@ export function redeemLink(
   });
 }
 
+/** Counts a wrong code against the mails that it was compared with. */
+async function tryCode(
+  tx: Sql,
+  mails: SignInRow[],
+  codeHash: string,
+  now: number,
+): Promise<CodeVerdict> {
+  const verdict = judgeCode(mails, codeHash, now);
+  if (verdict.kind === 'wrong') {
+    await tx.manager.increment(SignIns, { id: In(verdict.tried.map(({ id }) => id)) }, 'tries', 1);
+    await tx.manager.increment(SignIns, { id: verdict.countedOn.id }, 'wrongCodes', 1);
+  }
+  return verdict;
+}
+
 export async function redeemCode(
   { db, settings, signInCodeKey }: Context,
   { email, code }: { email: string; code: string },
@@ -65,19 +80,12 @@ export async function redeemCode(
 
   // The refusal is thrown only after the commit, or the count of tries would be rolled back.
   const outcome = await db.transaction(async (tx) => {
-    const verdict = judgeCode(await lockMails(tx, email, now), codeHash, now);
-    if (verdict.kind === 'right')
-      return (await spend(tx, settings, verdict.mail, label, now)) ?? 'expired';
-    if (verdict.kind === 'wrong') {
-      await tx.manager.increment(
-        SignIns,
-        { id: In(verdict.tried.map(({ id }) => id)) },
-        'tries',
-        1,
-      );
-      await tx.manager.increment(SignIns, { id: verdict.countedOn.id }, 'wrongCodes', 1);
-    }
-    return verdict.kind;
+    const tryOn = async (pastLimit: boolean): Promise<CodeVerdict> =>
+      tryCode(tx, await lockMails(tx, { email, pastLimit }, now), codeHash, now);
+    const pastLimit = await tryOn(true);
+    const verdict = pastLimit.kind === 'right' ? pastLimit : await tryOn(false);
+    if (verdict.kind !== 'right') return verdict.kind;
+    return (await spend(tx, settings, verdict.mail, label, now)) ?? 'expired';
   });
   if (typeof outcome !== 'string') return outcome;
   throw codeRefusal(outcome);

@@ -212,6 +212,33 @@ describe('the limit per IP', () => {
     expect((await call('POST /api/sessions', { body })).body.user.id).toBe(userId);
   });
 
+  it('lets no later reply tell who was sent a mail past it', async () => {
+    const { email, userId } = await signIn(server);
+    await server.rows('DELETE FROM sign_ins WHERE email = $1', email);
+    const { call } = await server.another({ SIGN_IN_LIMIT_PER_IP: '1' });
+    const ask = (address: string) => call('POST /api/sign-in', { body: { email: address } });
+    await ask(newAddress());
+
+    for (const address of [email, newAddress()]) {
+      await atOnce(5, () => ask(address).expect(429));
+      expect(await guess(address)).toBe('code_expired');
+      await requestMail(address).expect(204);
+    }
+    const { code } = server.mails.filter(({ to }) => to === email).at(-2);
+    expect((await redeem({ email, code })).body.user.id).toBe(userId);
+  });
+
+  it('allows a code that was sent past it no more tries than any other', async () => {
+    const { email } = await signIn(server);
+    const { call } = await server.another({ SIGN_IN_LIMIT_PER_IP: '1' });
+    await call('POST /api/sign-in', { body: { email: newAddress() } });
+    await call('POST /api/sign-in', { body: { email } }).expect(429);
+    const { to, code } = server.mails.at(-1);
+    expect(to).toBe(email);
+    await atOnce(5, () => guess(email));
+    expect(await outcomeOf({ email, code })).toBe('code_expired');
+  });
+
   it('mails nobody for a caller on the internet who is past it', async () => {
     const { email } = await signIn(server);
     const { call } = await server.another({ SIGN_IN_LIMIT_PER_IP: '1', TRUST_PROXY: '1' });

@@ -14,7 +14,9 @@ export function signInRoutes(
 
   return {
     'POST /api/sign-in': ({ body, network, now }) =>
-      limited.mail(network(), body.email, () => sendSignInMail(context, body, now)),
+      limited.mail(network(), body.email, (pastLimit) =>
+        sendSignInMail(context, body, pastLimit, now),
+      ),
 
     async 'POST /api/sign-in/link'({ body, network, now }) {
       const { email } = await limited.link(network(), () =>

@@ -67,6 +67,7 @@ async function tooManyMails(
 export async function sendSignInMail(
   { db, mailer, publicUrl, settings, signInCodeKey }: Context,
   { email, opens = 'app', language, target }: RouteInput<'POST /api/sign-in'>['body'],
+  pastLimit: boolean,
   now: number,
 ): Promise<void> {
   const words = await wordsIn(language);
@@ -80,7 +81,7 @@ export async function sendSignInMail(
   const invitationHash = invitation ? hashToken(invitation) : null;
 
   await db.transaction(async (tx) => {
-    const mails = await lockMails(tx, email, now);
+    const mails = await lockMails(tx, { email, pastLimit }, now);
     const wait = waitBeforeNextMail(mails, now);
     const live = mails.filter((mail) => isLive(mail, now));
     if (wait > 0) throw await tooManyMails(tx, settings, live, wait);
@@ -93,6 +94,7 @@ export async function sendSignInMail(
       wrongCodes: 0,
       used: false,
       invitationHash,
+      pastLimit,
       createdAt: new Date(now),
     });
     if (await maySignIn(tx, settings, { email, invitationHash }, now)) {
