@@ -94,6 +94,16 @@ it('shows editors the new account, and reinstating it clears the address', async
   expect([await again.posting(), await postingAs(tagged(email))]).toEqual(['ok', 'ok']);
 });
 
+it('leaves no address suspended when the suspension is taken back', async () => {
+  const [email, id] = [newAddress(), randomUUID()];
+  const sam = await signUp(email);
+  const suspension = { id, action: 'suspend', targetType: 'profile', targetId: sam.userId };
+  await editor.ok('POST /api/editor/decisions', '', suspension);
+  await sam.moveTo(newAddress());
+  await editor.ok('DELETE /api/editor/decisions/:id', id);
+  expect([await sam.posting(), await postingAs(email)]).toEqual(['ok', 'ok']);
+});
+
 it('lets an editor lift it by the address', async () => {
   const email = await leftBehind();
   const lift = () =>

@@ -3,7 +3,7 @@ import { statement, type Sql } from '../../db/database.ts';
 import { setCommentState } from '../comments/index.ts';
 import { setPresence } from '../members/index.ts';
 import { setPostState } from '../posts/index.ts';
-import { ModerationLog } from './entities.ts';
+import { ModerationLog, SuspendedAddresses } from './entities.ts';
 
 // A suspension is about the member, whichever of their posts it was decided over.
 const laterDecisions = statement<[id: string]>(`
@@ -43,6 +43,8 @@ export async function undoDecision(
   if (action === 'suspend' || action === 'reinstate') {
     await setPresence(tx, memberId, { suspended: action === 'reinstate' });
   }
+  // A suspension that is taken back must not live on in an address that was given up meanwhile.
+  if (action === 'suspend') await tx.manager.delete(SuspendedAddresses, { memberId });
   if (stateBefore) {
     const setState = targetType === 'post' ? setPostState : setCommentState;
     await setState(tx, targetId, stateBefore, now);
