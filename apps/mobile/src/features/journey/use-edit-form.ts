@@ -1,7 +1,7 @@
 import type { Edit } from '@tidy/domain';
 import { mayMake, NotAllowedError, useRole } from '@/data/journey';
 import { useForm, type Form, type FormOptions, type Submission } from '@/data/use-form';
-import { notAllowedMessage, notSavedMessage, useChange } from './use-change';
+import { editFailureMessage, useChange } from './use-change';
 
 interface EditFormOptions<Values> extends Omit<FormOptions<Values>, 'send' | 'explain'> {
   /** With no edits, the form closes without a word. */
@@ -23,7 +23,6 @@ export function useEditForm<Values extends object>(options: EditFormOptions<Valu
       if (!mayMake(role, edits)) throw new NotAllowedError();
       if (!(await change(edits, options.confirmation(values)))) throw new Error('Not stored.');
     },
-    explain: (error) =>
-      error instanceof NotAllowedError ? notAllowedMessage() : notSavedMessage(),
+    explain: editFailureMessage,
   });
 }
