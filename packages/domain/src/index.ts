@@ -27,4 +27,4 @@ export * from './text.ts';
 export * from './time-zones.ts';
 export * from './unlocking.ts';
 export * from './views/build-journey.ts';
-export * from './views/revise-journey.ts';
+export type { ItemCounts } from './views/progress.ts';

@@ -23,7 +23,7 @@ function begin() {
   const edit = (edits) => {
     const before = journey();
     apply(edits);
-    apply(domain.followUpEdits(before, journey(), now.getTime()));
+    apply(domain.followUpEdits(before.categories, journey().categories, now.getTime()));
   };
   const category = (kind) => domain.findCategory(journey(), kind);
   const statuses = () =>

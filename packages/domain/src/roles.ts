@@ -1,4 +1,3 @@
-import type { Journey } from './journey.ts';
 import { isPrivateType, type EditOf, type RecordType } from './records.ts';
 
 /** What an owner can let someone else be. */
@@ -67,14 +66,4 @@ export function deletesAddition({ type, set }: { type: RecordType; set: object }
 /** A helper may delete the photos and sittings that they added. Only the owner brings one back. */
 export function mayDelete(role: Role, userId: string | null, addedBy: unknown): boolean {
   return role === 'owner' || (role === 'helper' && addedBy === userId);
-}
-
-/** Whether the ticks so far call for this edit of a category, so that a helper may make it too. */
-export function followsFromTicks({ categories }: Journey, id: string, set: object): boolean {
-  const nth = categories.findIndex((category) => category.id === id);
-  return Object.entries(set).every(([field, value]) =>
-    field === 'unlocked'
-      ? categories[nth - 1]?.status === 'completed'
-      : field === 'completedAt' && value !== null && categories[nth]?.status === 'completed',
-  );
 }

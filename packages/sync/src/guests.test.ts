@@ -126,7 +126,7 @@ it('names whoever ticked last, and lets no helper name another or take the credi
 
 it("gets ticks and their names back after a restore, and troubles no guest with the owner's words", async () => {
   const { server, item, deviceOf, doneBy } = setUp();
-  const backup = server.ledger();
+  const backup = server.stored();
   const devices = [await deviceOf(watcher), await deviceOf(helper), await deviceOf(owner)];
   const syncAll = async () => {
     for (const device of [...devices, ...devices]) await device.sync();
@@ -155,7 +155,7 @@ it('pages past an album of any size without showing it', () => {
   expect(server.sync({ cursor, changes: [] }, helper)).toMatchObject({
     records: [{ id: item.id }],
     more: false,
-    cursor: `epoch0.${server.ledger().version}`,
+    cursor: `epoch0.${server.stored().version}`,
   });
 });
 

@@ -5,7 +5,7 @@ import { itemOf, twoDevices, wardrobe } from './testing/household.ts';
 async function withFourPhotos() {
   const home = await twoDevices();
   const { phone, server, items, time } = home;
-  const backup = server.ledger();
+  const backup = server.stored();
   const ids = [1, 2, 3, 4].map(() => phone.newId());
   for (const id of ids) {
     time.now += 1;

@@ -30,13 +30,13 @@ it('sends the re-plan of a full journey as one change that fits a request, and u
   const sent = [];
   phone.link.send = (request) => (sent.push(...request.changes), phone.direct(request));
 
-  const { textLength } = server.ledger();
+  const { textLength } = server.stored().totals;
   const undo = await replan(phone, 'sixMonths');
   await syncBoth();
   expect(sent).toHaveLength(1);
   expect(JSON.stringify(sent).length).toBeLessThan(MAX_REQUEST_LENGTH);
   expect(new Set(dates(tablet)).size).toBe(182);
-  expect(server.ledger().textLength - textLength).toBeGreaterThan(MAX_ITEMS * 36);
+  expect(server.stored().totals.textLength - textLength).toBeGreaterThan(MAX_ITEMS * 36);
 
   await phone.edit(undo);
   await syncBoth();

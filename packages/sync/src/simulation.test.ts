@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { categoryOf, clothes } from './testing/household.ts';
+import { recount } from './testing/recount.ts';
 import { clockError, helper, owner, play, step, textsIn, watcher } from './testing/story.ts';
 
 /** Whatever was typed is shown, offered back, or was deleted or replaced by someone who had seen it. */
@@ -71,6 +72,7 @@ it.each([
         const story = await play(senders, clocks, steps);
         const { server, devices } = story;
         const journey = server.journey();
+        expect(server.stored().totals).toEqual(recount(server.stored().rows.values()));
         for (const device of devices) {
           const seen = device.role === 'owner' ? journey : { ...journey, farewells: [] };
           expect(device.replica().snapshot()).toMatchObject({ waiting: 0, journey: seen });

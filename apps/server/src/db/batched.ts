@@ -1,45 +1,32 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import DataLoader from 'dataloader';
-import type { Sql } from './database.ts';
+import type { Sql, Statement } from './database.ts';
 
-/** `nth` is the place of what was asked, from 1, as `WITH ORDINALITY` counts. */
+/** `nth` ties a row to what was asked. */
 export interface Numbered {
   nth: number;
 }
 
-/** In milliseconds: how long a batch goes on filling while the one before it runs. */
-const PATIENCE = 2;
+const OPTIONS = { cache: false, maxBatchSize: 200, batchScheduleFn: setImmediate };
 
 /**
- * Requests that ask at about the same time share one statement, and each gets its own row, if
- * there is one. Nothing is kept, so no answer is older than its question.
+ * Lets requests that arrive together share one SELECT. It gets what they ask as a JSON list, each
+ * with its `nth`, and returns at most one row for each. Nothing is cached.
  */
-export function batched<Asked, Row extends Numbered>(
-  maxBatchSize: number,
-  run: (sql: Sql, all: readonly Asked[]) => Promise<Row[]>,
+export function batched<Asked extends object, Row>(
+  select: Statement<[askedAsJson: string], Row & Numbered>,
 ): (sql: Sql, asked: Asked) => Promise<Row | undefined> {
   const loaders = new WeakMap<Sql, DataLoader<Asked, Row | undefined>>();
 
-  function loaderFor(sql: Sql): DataLoader<Asked, Row | undefined> {
-    let latest: Promise<unknown> = Promise.resolve();
-    let running = 0;
-    const batchScheduleFn = (send: () => void): void => {
-      if (running > 0) void Promise.race([latest, sleep(PATIENCE)]).then(() => setImmediate(send));
-      else setImmediate(send);
-    };
-    const loader = new DataLoader<Asked, Row | undefined>(
-      async (all) => {
-        const answer = run(sql, all);
-        running += 1;
-        latest = Promise.allSettled([answer]).then(() => (running -= 1));
-        const rows = new Map((await answer).map((row) => [row.nth, row]));
-        return all.map((_, index) => rows.get(index + 1));
-      },
-      { cache: false, maxBatchSize, batchScheduleFn },
-    );
-    loaders.set(sql, loader);
-    return loader;
+  async function selectAll(sql: Sql, all: readonly Asked[]): Promise<(Row | undefined)[]> {
+    const found = await select(sql, JSON.stringify(all.map((asked, nth) => ({ ...asked, nth }))));
+    const rows = new Map(found.map((row) => [row.nth, row]));
+    return all.map((_, nth) => rows.get(nth));
   }
 
-  return (sql, asked) => (loaders.get(sql) ?? loaderFor(sql)).load(asked);
+  return (sql, asked) => {
+    const loader =
+      loaders.get(sql) ?? new DataLoader((all: readonly Asked[]) => selectAll(sql, all), OPTIONS);
+    loaders.set(sql, loader);
+    return loader.load(asked);
+  };
 }

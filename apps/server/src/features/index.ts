@@ -15,7 +15,7 @@ import { feedRoutes } from './feed/index.ts';
 import { followRoutes } from './follows/index.ts';
 import { inboxRoutes } from './inbox/index.ts';
 import { allJobs } from './jobs.ts';
-import { journeyRoutes, Ledgers } from './journeys/index.ts';
+import { journeyRoutes, JourneyStore } from './journeys/index.ts';
 import { linkRoutes } from './links/index.ts';
 import { liveUpgrades } from './live/index.ts';
 import { createWordScreen, moderationRoutes, resumeSuspension } from './moderation/index.ts';
@@ -40,7 +40,7 @@ export interface Features {
 
 export function createFeatures(context: Context, stopping?: AbortSignal): Features {
   const { db } = context;
-  const ledgers = new Ledgers(db);
+  const journeyStore = new JourneyStore(db);
   const wordScreen = createWordScreen(context);
   const authenticate: Authenticate = (token, now) => resumeSession(db, token, now);
   return {
@@ -48,20 +48,20 @@ export function createFeatures(context: Context, stopping?: AbortSignal): Featur
       ...statusRoutes(context, stopping),
       ...signInRoutes(context),
       ...sessionRoutes(context),
-      ...accountRoutes(context, ledgers, resumeSuspension),
+      ...accountRoutes(context, resumeSuspension),
       ...accountDeletionRoutes(context),
       ...addressChangeRoutes(context),
-      ...exportRoutes(context, ledgers),
+      ...exportRoutes(context, journeyStore),
       ...weeklyMailRoutes(context),
       ...pageRoutes(context),
       ...linkRoutes(context),
       ...apiReferenceRoutes(),
-      ...journeyRoutes(context, ledgers),
-      ...calendarRoutes(context, ledgers),
+      ...journeyRoutes(context, journeyStore),
+      ...calendarRoutes(context, journeyStore),
       ...togetherRoutes(context),
-      ...photoRoutes(context, ledgers),
+      ...photoRoutes(context),
       ...feedRoutes(context),
-      ...postRoutes(context, ledgers, wordScreen.screenText),
+      ...postRoutes(context, wordScreen.screenText),
       ...encouragementRoutes(context),
       ...commentRoutes(context, wordScreen.screenText),
       ...followRoutes(context),
@@ -74,6 +74,6 @@ export function createFeatures(context: Context, stopping?: AbortSignal): Featur
     },
     authenticate,
     upgrades: liveUpgrades(context, authenticate),
-    jobs: allJobs(context, ledgers),
+    jobs: allJobs(context, journeyStore),
   };
 }

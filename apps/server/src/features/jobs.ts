@@ -7,19 +7,19 @@ import { purgeMails } from '../services/mail/outbox.ts';
 import { purgeDeletedAccounts } from './account-deletion/index.ts';
 import { purgeAddressChanges } from './address-change/index.ts';
 import { announceNews } from './content/index.ts';
-import { eraseLongDeleted, type Ledgers } from './journeys/index.ts';
+import { eraseLongDeleted, type JourneyStore } from './journeys/index.ts';
 import { closeReportsOfDeleted, purgeSuspendedAddresses } from './moderation/index.ts';
 import { purgeNotifications } from './notifications/index.ts';
 import { cleanUpPhotos } from './photos/index.ts';
 import { purgeRecentInteractions, pushJobs } from './push/index.ts';
-import { sendDueReminders } from './reminders/index.ts';
+import { prepareAgendas, sendDueReminders } from './reminders/index.ts';
 import { purgeSessions } from './sessions/index.ts';
 import { cancelSignIn, purgeSignIns } from './sign-in/index.ts';
 import { purgeInvitations } from './together/index.ts';
 import { purgeTombstones, saveDeletions } from './tombstones/index.ts';
 import { sendWeeklyMails } from './weekly-mail/index.ts';
 
-export function allJobs(context: Context, ledgers: Ledgers): Job[] {
+export function allJobs(context: Context, journeyStore: JourneyStore): Job[] {
   const { db, clock } = context;
   return [
     {
@@ -49,18 +49,23 @@ export function allJobs(context: Context, ledgers: Ledgers): Job[] {
       name: 'erase-deleted',
       cron: '37 * * * *',
       erasesByAge: true,
-      run: () => eraseLongDeleted(context, ledgers),
+      run: () => eraseLongDeleted(context),
     },
     {
       name: 'send-reminders',
       cron: '* * * * *',
       pollingSeconds: 3,
-      run: () => sendDueReminders(db, clock()),
+      run: () => sendDueReminders(context, clock()),
     },
+    { name: 'prepare-agendas', cron: '20,50 * * * *', run: () => prepareAgendas(context) },
     ...pushJobs(context),
     { name: 'purge-accounts', cron: '* * * * *', run: () => purgeDeletedAccounts(context) },
     { name: 'save-deletions', every: MINUTE, run: () => saveDeletions(context) },
-    { name: 'weekly-mail', cron: '*/15 * * * *', run: () => sendWeeklyMails(context, ledgers) },
+    {
+      name: 'weekly-mail',
+      cron: '*/15 * * * *',
+      run: () => sendWeeklyMails(context, journeyStore),
+    },
     {
       name: 'send-mail',
       every: MAIL_POLLING,

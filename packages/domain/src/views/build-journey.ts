@@ -6,7 +6,7 @@ import { compareOrder } from '../order.ts';
 import { addedFields, isRenamed, type JourneyRecord, type RecordOf } from '../records.ts';
 import { dueDatesOf, type DueDates } from './due-dates.ts';
 import { viewItem } from './item-view.ts';
-import { categoryProgress, overallProgress } from './progress.ts';
+import { categoryProgress, countItemsIn, overallProgress } from './progress.ts';
 import { sortedItems } from './sorted-items.ts';
 import { byId, growTree, type Tree } from './tree.ts';
 
@@ -42,7 +42,7 @@ function viewCategory(record: RecordOf<'category'>, tree: Tree, dates: DueDates)
     id,
     kind: fields.kind,
     order: categoryNumber(fields.kind),
-    ...categoryProgress(subCategories, fields.unlocked),
+    ...categoryProgress(countItemsIn(subCategories), fields.unlocked),
     dueDate,
     dueDateEdited: fields.dueDate !== null,
     completedAt: fields.completedAt,
@@ -50,14 +50,14 @@ function viewCategory(record: RecordOf<'category'>, tree: Tree, dates: DueDates)
   };
 }
 
-function standingSittings({ sittings }: Tree, categories: readonly Category[]): Sitting[] {
+function sittingsOfShownItems({ sittings }: Tree, categories: readonly Category[]): Sitting[] {
   if (sittings.length === 0) return sittings;
   const sat = new Set(sittings.map(({ itemId }) => itemId));
-  const standing = new Set<string>();
+  const shown = new Set<string>();
   for (const category of categories) {
-    for (const { id } of itemsOf(category)) if (sat.has(id)) standing.add(id);
+    for (const { id } of itemsOf(category)) if (sat.has(id)) shown.add(id);
   }
-  return sittings.filter(({ itemId }) => standing.has(itemId)).sort(byId);
+  return sittings.filter(({ itemId }) => shown.has(itemId)).sort(byId);
 }
 
 function viewFarewells({ farewells, farewellPhotos }: Tree): Farewell[] {
@@ -85,7 +85,7 @@ export function buildJourney(records: Iterable<JourneyRecord>): Journey | null {
     ...tree.plan.fields,
     ...overallProgress(categories),
     categories,
-    sittings: standingSittings(tree, categories),
+    sittings: sittingsOfShownItems(tree, categories),
     bags: tree.bags.sort(byId),
     checkUps: tree.checkUps.sort(byId),
     farewells: viewFarewells(tree),

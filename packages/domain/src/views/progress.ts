@@ -1,16 +1,22 @@
 import { CATEGORY_KINDS, percentDone } from '../categories.ts';
 import type { Category, Journey, SubCategory } from '../journey.ts';
 
-export function categoryProgress(
-  subCategories: readonly SubCategory[],
-  unlocked: boolean,
-): Pick<Category, 'status' | 'percent' | 'doneCount' | 'itemCount'> {
+export type ItemCounts = Pick<Category, 'itemCount' | 'doneCount'>;
+
+export function countItemsIn(subCategories: readonly SubCategory[]): ItemCounts {
   let itemCount = 0;
   let doneCount = 0;
   for (const { items } of subCategories) {
     itemCount += items.length;
     for (const item of items) if (item.done) doneCount += 1;
   }
+  return { itemCount, doneCount };
+}
+
+export function categoryProgress(
+  { itemCount, doneCount }: ItemCounts,
+  unlocked: boolean,
+): ItemCounts & Pick<Category, 'status' | 'percent'> {
   const percent = percentDone(doneCount, itemCount);
   const unlockedStatus = percent === 100 ? 'completed' : 'active';
   return { status: unlocked ? unlockedStatus : 'locked', percent, doneCount, itemCount };

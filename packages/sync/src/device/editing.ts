@@ -70,7 +70,7 @@ export function queueFollowUps(
   const after = project(transaction.state).journey;
   if (!before || !after) return;
   const at = serverTime(transaction.state, surroundings.now());
-  const edits = followUpEdits(before, after, at);
+  const edits = followUpEdits(before.categories, after.categories, at);
   if (edits.length > 0) enqueue(transaction, edits, surroundings, true);
 }
 

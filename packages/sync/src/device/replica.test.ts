@@ -141,7 +141,7 @@ it('stores the journey anew when the browser has cleared its store under the ope
 describe('a server restored from a backup', () => {
   it('gets back what was done since, deletions included', async () => {
     const { phone, server, items, time } = await twoDevices();
-    const backup = server.ledger();
+    const backup = server.stored();
     const [boxId, hatsId] = [phone.newId(), phone.newId()];
     await phone.edit(domain.addSubCategory(categoryOf(phone.journey(), 'clothing'), boxId, 'Loft'));
     const box = categoryOf(phone.journey(), 'clothing').subCategories[1];

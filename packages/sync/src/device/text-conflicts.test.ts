@@ -29,7 +29,7 @@ describe.each(['phone', 'tablet'])('when the %s syncs first', (first) => {
     await home[first].sync();
     await home.syncBoth();
     await phone.restart();
-    return { ...home, place, stored: server.ledger().entries.get(ids[type]).record.fields[field] };
+    return { ...home, place, stored: server.stored().rows.get(ids[type]).record.fields[field] };
   }
 
   it('two notes are both kept', async () => {
@@ -92,7 +92,7 @@ it('offers back a note that a program replaced without naming its base', async (
 
 it('offers back a note that a restore lost and another device wrote over', async () => {
   const { phone, tablet, server, items, time } = await twoDevices();
-  const backup = server.ledger();
+  const backup = server.stored();
   await phone.edit(domain.writeNotes(items[0], 'Ask Jo'));
   await phone.sync();
   server.restore(backup);

@@ -1,4 +1,4 @@
-/** Where a device stands in a journey's writes. A restore renews the epoch. */
+/** How far a device has pulled. The epoch changes when a backup is restored, and versions start over. */
 export interface Position {
   readonly epoch: string;
   readonly version: number;
@@ -8,7 +8,7 @@ export function cursorAt({ epoch, version }: Position): string {
   return `${epoch}.${version}`;
 }
 
-/** The version that a cursor stands at, or null when it is not from this history. */
+/** The version in a cursor, or null when it is not from this history. */
 export function versionAt(cursor: string | null, head: Position): number | null {
   if (cursor === null) return 0;
   const [, epoch, digits] = /^(.+)\.(\d+)$/.exec(cursor) ?? [];

@@ -1,9 +1,12 @@
 export { DAYS_UNTIL_ERASED, MAX_RECORDS, MAX_TEXT_LENGTH } from '../limits.ts';
-export { addRecord, type Objection } from './admission.ts';
-export { answerIfIdle, answerSync, type Answered, type TurnedBack } from './answer.ts';
+export { isAlive } from '../merge.ts';
+export { answerIfIdle, answerSync, readsToSync } from './answer.ts';
+export { addRecord, readsToAdd } from './checks.ts';
 export { cursorAt } from './cursor.ts';
-export { editLedger } from './draft.ts';
-export { eraseExpired } from './erasure.ts';
-export * from './ledger.ts';
-export { isStanding } from './standing.ts';
+export { eraseExpired, readsToErase } from './erasure.ts';
+export { LoadedRows, type Read } from './loaded-rows.ts';
+export { firstWrite, writeEdits, type JourneyWrite } from './pending-write.ts';
+export { readsToWrite, type Reads } from './reads.ts';
+export { isSeenBy, type RecordRow } from './rows.ts';
 export type { Sender } from './senders.ts';
+export { noTotals, textLengthOf, type Totals } from './totals.ts';

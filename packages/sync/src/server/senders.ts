@@ -1,5 +1,4 @@
 import {
-  buildJourney,
   deletesAddition,
   fieldOf,
   followsFromTicks,
@@ -9,7 +8,7 @@ import {
   type Role,
 } from '@tidy/domain';
 import { mergeFields, type Change } from '../merge.ts';
-import type { Draft } from './draft.ts';
+import type { PendingWrite } from './pending-write.ts';
 
 /** Who a request is from. */
 export interface Sender {
@@ -18,18 +17,19 @@ export interface Sender {
   readonly userId: string | null;
 }
 
-/** Judging one costs a pass over the journey. Any that are refused, `Draft.finish` makes up for. */
-const MAX_FOLLOW_UPS = 30;
-
 /**
  * Names the sender on a tick that wins. Only the owner can name someone else, as their devices
  * do after a restore. A guest's tick that tries to stays without a name.
  */
-export function attributed(draft: Draft, change: Change, { role, userId }: Sender): Change {
+export function withDoneBy(
+  pending: PendingWrite,
+  change: Change,
+  { role, userId }: Sender,
+): Change {
   if (change.type !== 'item' || userId === null) return change;
   if (role === 'owner' && 'doneBy' in change.set) return change;
   const { doneBy = userId, ...set } = change.set;
-  const before = draft.find(change.id);
+  const before = pending.find(change.id);
   const ticks = set.done && (!before || mergeFields(before, { done: true }, change.at) !== before);
   return { ...change, set: ticks && doneBy === userId ? { ...set, doneBy } : set };
 }
@@ -45,23 +45,19 @@ function wonFields(before: JourneyRecord | undefined, after: JourneyRecord): obj
   return Object.fromEntries(won.map((field) => [field, fieldOf(after, field)]));
 }
 
-/** For one request: whether its sender may turn a record of the draft into `after`. */
-export function permitFor(
-  draft: Draft,
+/** Whether the sender may turn a record into `after`. */
+export function mayWrite(
+  pending: PendingWrite,
   { role, userId }: Sender,
-): (after: JourneyRecord) => boolean {
-  let followUps = 0;
-  return (after) => {
-    const before = draft.find(after.id);
-    if (role === 'owner' || after === before) return true;
-    const set = wonFields(before, after);
-    if (mayEdit(role, { type: after.type, set }, !before)) return true;
-    if (deletesAddition({ type: after.type, set })) {
-      return mayDelete(role, userId, fieldOf(after, 'addedBy'));
-    }
-    if (role !== 'helper' || after.type !== 'category') return false;
-    followUps += 1;
-    const journey = followUps <= MAX_FOLLOW_UPS && buildJourney(draft.records());
-    return journey ? followsFromTicks(journey, after.id, set) : false;
-  };
+  after: JourneyRecord,
+): boolean {
+  const before = pending.find(after.id);
+  if (role === 'owner' || after === before) return true;
+  const set = wonFields(before, after);
+  if (mayEdit(role, { type: after.type, set }, !before)) return true;
+  if (deletesAddition({ type: after.type, set })) {
+    return mayDelete(role, userId, fieldOf(after, 'addedBy'));
+  }
+  if (role !== 'helper' || after.type !== 'category') return false;
+  return followsFromTicks(pending.categories(), after.id, set);
 }

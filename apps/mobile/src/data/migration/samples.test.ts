@@ -20,7 +20,7 @@ test.each(releases)("the phone's store of %s sends what waited in it", async (na
   loadPhoneStore(join(SAMPLES, name));
   const { token, user } = currentSession();
   const ada = { user, server: memoryServer({ journeyId: user.journeyId }) };
-  ada.server.restore(ada.server.ledger());
+  ada.server.restore(ada.server.stored());
   backend.accounts.set(user.email, ada);
   backend.sessions.set(token, ada);
   await setOnline(false);

@@ -117,7 +117,7 @@ test('a helper whose account was lost keeps unsent work, and sends it after a ne
 
   backend.accounts.delete(ben.user.email);
   backend.visits.length = 0;
-  ada.server.restore(ada.server.ledger());
+  ada.server.restore(ada.server.stored());
   backend.sessions.clear();
   await setOnline(true);
   await afterRestoreSignIn(ben);

@@ -6,7 +6,7 @@ import { afterRestoreSignIn, firstItem, tidy, WORK } from './testing/tidying';
 
 test('a photo that the restored server lacks is uploaded again', async () => {
   const ada = addMember();
-  const backup = ada.server.ledger();
+  const backup = ada.server.stored();
   await tidy(ada);
   const [{ id }] = firstItem(ada).photos;
   ada.server.restore(backup);

@@ -106,7 +106,7 @@ test.each(['album', 'account'])(
   'it returns to a restored server that lacks the %s',
   async (lost) => {
     const ada = await openAlbum();
-    const backup = ada.server.ledger();
+    const backup = ada.server.stored();
     await add();
     await waitFor(() => expect(albumOf(ada)).toMatchObject(KEPT));
     await pass(1000);

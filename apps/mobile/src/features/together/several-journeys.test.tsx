@@ -173,7 +173,7 @@ test('someone who is invited again is no longer told that they were removed', as
 
 test('what a restore lost comes back also from a journey that is not shown', async () => {
   const { ada, ben } = household('helper');
-  const backup = ada.server.ledger();
+  const backup = ada.server.stored();
   const work = { notes: 'Too small now', photos: [{ phase: 'before' }] };
   await workOfflineAndGoHome(ben);
   await setOnline(true);

@@ -18,6 +18,7 @@ import { CleanNames1799400400000 } from './1799400400000-clean-names.ts';
 import { WhoMayJoin1799400900000 } from './1799400900000-who-may-join.ts';
 import { ServerStatus1799401500000 } from './1799401500000-server-status.ts';
 import { TextInQuota1799402000000 } from './1799402000000-text-in-quota.ts';
+import { JourneyTotals1799403500000 } from './1799403500000-journey-totals.ts';
 
 export const migrations = [
   FirstTables1799215200000,
@@ -40,4 +41,5 @@ export const migrations = [
   WhoMayJoin1799400900000,
   ServerStatus1799401500000,
   TextInQuota1799402000000,
+  JourneyTotals1799403500000,
 ];

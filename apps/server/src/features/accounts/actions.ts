@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { ApiError, type RouteInput } from '@tidy/api';
 import { setStartDate } from '@tidy/domain';
-import { editLedger } from '@tidy/sync/server';
+import { readsToWrite, writeEdits } from '@tidy/sync/server';
 import type { Sql } from '../../db/database.ts';
 import { insertNew } from '../../db/insert-new.ts';
-import { createJourney, type Ledgers } from '../journeys/index.ts';
+import { createJourney, updateLocked } from '../journeys/index.ts';
 import { discardPhotos, assignPhotos } from '../photos/index.ts';
 import { scheduleReminders } from '../reminders/index.ts';
 import { Users } from './entities.ts';
@@ -44,7 +44,6 @@ export async function onboard(
 
 export async function updateAccount(
   tx: Sql,
-  ledgers: Ledgers,
   userId: string,
   { startDate, ...changes }: RouteInput<'PATCH /api/me'>['body'],
   now: number,
@@ -62,9 +61,10 @@ export async function updateAccount(
       throw new ApiError('not_onboarded', 'There is no start date before onboarding.', 'startDate');
     }
     const edits = setStartDate(journey, startDate);
-    await ledgers.writeLocked(tx, journey.id, now, (ledger) => ({
-      entries: editLedger(ledger, edits, now),
-    }));
+    await updateLocked(tx, journey.id, now, {
+      reads: readsToWrite(edits),
+      decide: (loaded) => ({ write: writeEdits(loaded, edits, now) }),
+    });
   }
   await tx.manager.update(
     Users,

@@ -1,7 +1,6 @@
 import type { Context } from '../../context.ts';
 import type { Sql } from '../../db/database.ts';
 import type { Handlers } from '../../http/handlers.ts';
-import type { Ledgers } from '../journeys/index.ts';
 import { onboard, updateAccount } from './actions.ts';
 import { presentAccount } from './presenter.ts';
 import { accountState, getAccount, type Account } from './queries.ts';
@@ -11,7 +10,6 @@ type ResumeSuspension = (tx: Sql, key: Buffer, account: Account, now: number) =>
 
 export function accountRoutes(
   context: Context,
-  ledgers: Ledgers,
   resumeSuspension: ResumeSuspension,
 ): Handlers<
   'POST /api/onboarding' | 'GET /api/me' | 'PATCH /api/me' | 'GET /api/accounts/:id/state'
@@ -37,9 +35,7 @@ export function accountRoutes(
 
     async 'PATCH /api/me'(request) {
       const { caller, body, now } = request;
-      const account = await db.transaction((tx) =>
-        updateAccount(tx, ledgers, caller.userId, body, now),
-      );
+      const account = await db.transaction((tx) => updateAccount(tx, caller.userId, body, now));
       return presentAccount(account, context, request);
     },
   };

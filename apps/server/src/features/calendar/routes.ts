@@ -1,13 +1,12 @@
 import { hash, randomUUID } from 'node:crypto';
 import { ApiError, type RouteName } from '@tidy/api';
-import { journeySeenBy } from '@tidy/sync/server';
 import type { Context } from '../../context.ts';
 import { HOUR } from '../../durations.ts';
 import type { Arrival, Caller, Handlers } from '../../http/handlers.ts';
 import { rateLimit } from '../../http/rate-limit.ts';
 import { wordsIn } from '../../languages/index.ts';
 import { signedIdIn, signId } from '../../signed-ids.ts';
-import { findMembership, requireMembership, type Ledgers } from '../journeys/index.ts';
+import { findMembership, requireMembership, type JourneyStore } from '../journeys/index.ts';
 import { CalendarFeeds, type Feed } from './entities.ts';
 import { ensureFeed, liveFeed, renewFeed } from './queries.ts';
 
@@ -29,7 +28,7 @@ function noSuchCalendar(): ApiError {
 
 export function calendarRoutes(
   { db, urlSigningKey }: Context,
-  ledgers: Ledgers,
+  journeyStore: JourneyStore,
 ): Handlers<Extract<RouteName, `${string}/calendar${string}`>> {
   const limitFetches = rateLimit(db, FETCHES);
 
@@ -85,8 +84,11 @@ export function calendarRoutes(
       // the count by the user's id at its end.
       await limitFetches(`${feed.id}:${feed.userId}`);
       const membership = await findMembership(db, feed.userId, feed.journeyId);
-      const ledger = membership && (await ledgers.read(membership.journey));
-      const journey = ledger && journeySeenBy(membership.role, ledger);
+      if (!membership) throw noSuchCalendar();
+      const { journey, version } = await journeyStore.readWhole(
+        membership.journey,
+        membership.role,
+      );
       if (!journey) throw noSuchCalendar();
 
       // Loaded now, with its library, since many servers have no subscriber.
@@ -95,7 +97,7 @@ export function calendarRoutes(
         origin,
         words: await wordsIn(feed.language),
         stamp: feed.createdAt,
-        sequence: ledger.version,
+        sequence: version,
         ended: membership.ended,
       });
       return { content, etag: hash('sha256', content, 'base64url') };

@@ -1,10 +1,9 @@
 import { stringifyChunked } from '@discoveryjs/json-ext';
 import type { User } from '@tidy/api';
 import type { Journey } from '@tidy/domain';
-import { journeyOf } from '@tidy/sync/server';
 import type { Context } from '../../context.ts';
 import { pacedStream } from '../../http/paced-stream.ts';
-import { membershipsOf, type Ledgers } from '../journeys/index.ts';
+import { membershipsOf, type JourneyStore } from '../journeys/index.ts';
 import { checklistCsv, photoPaths } from './checklist.ts';
 import { farewellPaths, farewellsCsv } from './farewells.ts';
 import { finishingCsvs } from './finishing.ts';
@@ -54,13 +53,13 @@ function* journeyFiles(journey: Journey, folder: string, timeZone: string): Iter
 /** The files of each journey that the member owns. It returns where their photos go, by id. */
 async function* ownJourneyFiles(
   { db }: Context,
-  ledgers: Ledgers,
+  journeyStore: JourneyStore,
   account: Pick<User, 'id' | 'timeZone'>,
 ): AsyncGenerator<ZippedFile, Map<string, string>> {
   const paths = new Map<string, string>();
   const own = (await membershipsOf(db, account.id)).filter(({ role }) => role === 'owner');
   for (const { journey: head, ended } of own) {
-    const journey = journeyOf(await ledgers.read(head));
+    const { journey } = await journeyStore.readWhole(head, 'owner');
     if (!journey) continue;
     const folder = ended ? `earlier/${journey.id}/` : '';
     yield* journeyFiles(journey, folder, account.timeZone);
@@ -72,7 +71,7 @@ async function* ownJourneyFiles(
 
 export async function* exportedFiles(
   context: Context,
-  ledgers: Ledgers,
+  journeyStore: JourneyStore,
   account: Omit<User, 'avatarUrl'>,
 ): AsyncIterable<ZippedFile> {
   const { db, media, log } = context;
@@ -80,9 +79,9 @@ export async function* exportedFiles(
   yield jsonFile('account', account);
 
   let paths: Map<string, string>;
-  const endTurn = await ledgers.downloads.begin(account.id);
+  const endTurn = await journeyStore.downloads.begin(account.id);
   try {
-    paths = yield* ownJourneyFiles(context, ledgers, account);
+    paths = yield* ownJourneyFiles(context, journeyStore, account);
   } finally {
     endTurn();
   }

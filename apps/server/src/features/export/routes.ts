@@ -6,7 +6,7 @@ import type { Handlers } from '../../http/handlers.ts';
 import { rateLimit } from '../../http/rate-limit.ts';
 import { signUrl } from '../../http/signed-urls.ts';
 import { getAccount, presentAccount } from '../accounts/index.ts';
-import type { Ledgers } from '../journeys/index.ts';
+import type { JourneyStore } from '../journeys/index.ts';
 import { Sessions } from '../sessions/index.ts';
 import { zipOf } from './zip.ts';
 
@@ -14,7 +14,7 @@ const EXPORTS = { per: HOUR, cause: 'You have downloaded your data several times
 
 export function exportRoutes(
   context: Context,
-  ledgers: Ledgers,
+  journeyStore: JourneyStore,
 ): Handlers<'POST /api/me/export' | 'GET /api/export'> {
   const { db, log, urlSigningKey } = context;
   // The app can show a refusal and a browser's download cannot, so the first limit is the lower.
@@ -36,7 +36,7 @@ export function exportRoutes(
       const { avatarUrl: _, ...profile } = presentAccount(account, context, request);
       // Loaded now, with its libraries, since most servers seldom export.
       const { exportedFiles } = await import('./contents.ts');
-      const content = await zipOf(exportedFiles(context, ledgers, profile), new Date(now));
+      const content = await zipOf(exportedFiles(context, journeyStore, profile), new Date(now));
       content.on('error', (err) => log.warn({ err }, 'An export was cut off'));
       return { content, saveAs: `home-tidying-${dayInZone(new Date(now), account.timeZone)}.zip` };
     },

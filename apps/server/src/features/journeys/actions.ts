@@ -7,21 +7,21 @@ import type { SyncReply, SyncRequest } from '@tidy/sync/protocol';
 import {
   answerIfIdle,
   answerSync,
-  emptyLedger,
-  entriesFor,
-  foldEntries,
+  firstWrite,
+  noTotals,
+  readsToSync,
   textLengthOf,
 } from '@tidy/sync/server';
 import type { Context } from '../../context.ts';
 import type { Sql } from '../../db/database.ts';
 import { textAllowance } from '../quota/index.ts';
-import { appendLocked } from './append.ts';
 import { Journeys } from './entities.ts';
-import type { Ledgers } from './ledgers.ts';
 import { impossiblePlan } from './impossible-plan.ts';
+import type { JourneyStore } from './journey-store.ts';
 import type { Membership } from './policy.ts';
+import { storeWrite } from './write-rows.ts';
 
-type Outset = Partial<RouteInput<'POST /api/journeys'>['body']> & {
+type NewJourney = Partial<RouteInput<'POST /api/journeys'>['body']> & {
   /** For someone who came only to join another's journey. */
   dormant?: boolean;
 };
@@ -30,30 +30,29 @@ type Outset = Partial<RouteInput<'POST /api/journeys'>['body']> & {
 export async function createJourney(
   tx: Sql,
   { id: ownerId, timeZone }: { id: string; timeZone: string },
-  outset: Outset,
+  asked: NewJourney,
   now: number,
 ): Promise<string> {
   const today = dayInZone(new Date(now), timeZone);
-  const { id = randomUUID(), name = null, startDate = today } = outset;
-  const { pace = 'weekEach', finishDate = null, weekdays = EVERY_WEEKDAY } = outset;
+  const { id = randomUUID(), name = null, startDate = today } = asked;
+  const { pace = 'weekEach', finishDate = null, weekdays = EVERY_WEEKDAY } = asked;
   const checklist = startingRecords(id, startDate, randomUUID);
   const { problem, records } = withStartingPlan(checklist, { pace, finishDate, weekdays }, today);
   if (problem) throw impossiblePlan(problem);
   const past = (time: string): Date => new Date(Math.min(Date.parse(time), now));
-  const createdAt = outset.createdAt ? past(outset.createdAt) : new Date(now);
-  const endedAt = outset.endedAt ? past(outset.endedAt) : null;
-  const journey = { id, ownerId, name, version: emptyLedger.version, createdAt, endedAt };
+  const createdAt = asked.createdAt ? past(asked.createdAt) : new Date(now);
+  const endedAt = asked.endedAt ? past(asked.endedAt) : null;
+  const journey = { id, ownerId, name, version: 0, totals: noTotals(), createdAt, endedAt };
   await tx.manager.insert(Journeys, journey);
-  const entries = entriesFor(emptyLedger, records);
-  await appendLocked(tx, journey, { entries, ledger: foldEntries(emptyLedger, entries) }, now);
-  // Reminders read only the agenda, which the journey's next change writes anew.
-  if (outset.dormant) await tx.manager.update(Journeys, id, { agenda: [] });
+  await storeWrite(tx, journey, firstWrite(records), now);
+  // Reminders read only the agenda. This one stays empty until the journey's first change.
+  if (asked.dormant) await tx.manager.update(Journeys, id, { agendaStale: false });
   return id;
 }
 
 export async function syncJourney(
   { db, settings, clock }: Context,
-  ledgers: Ledgers,
+  journeyStore: JourneyStore,
   { journey, role, userId }: Membership,
   request: SyncRequest,
 ): Promise<SyncReply> {
@@ -64,15 +63,14 @@ export async function syncJourney(
   const textAllowed = bringsText
     ? await textAllowance(db, settings.photoQuotaBytes, journey)
     : Infinity;
-  const { reply } = await ledgers.write(journey, now, (ledger, { epoch }) => {
-    const answer = answerSync(ledger, request, {
-      now,
-      epoch,
-      sender: { role, userId },
-      textAllowed,
-    });
-    if ('turnedBack' in answer) throw new ApiError(answer.turnedBack, answer.message);
-    return answer;
+  const context = { now, epoch: journey.epoch, sender: { role, userId }, textAllowed };
+  const { reply } = await journeyStore.update(journey, now, {
+    reads: readsToSync(request, context),
+    decide(loaded) {
+      const answer = answerSync(loaded, request, context);
+      if ('turnedBack' in answer) throw new ApiError(answer.turnedBack, answer.message);
+      return answer;
+    },
   });
   return reply;
 }

@@ -1,5 +1,5 @@
 import type { Agenda, CategoryKind, GuestRole } from '@tidy/domain';
-import type { LedgerEntry } from '@tidy/sync/server';
+import type { RecordRow, Totals } from '@tidy/sync/server';
 import { EntitySchema } from 'typeorm';
 import { belongsTo, createdAt } from '../../db/columns.ts';
 
@@ -11,10 +11,10 @@ interface JourneyRow {
   version: number;
   /** Follows every write, so that a profile never has to load a journey. */
   completed: CategoryKind[];
-  /** Likewise, for reminders. */
+  totals: Totals;
+  /** What reminders read. A write only marks it as stale, and they rebuild it when they need it. */
   agenda: Agenda;
-  /** Likewise, for the quota. In UTF-16 units. */
-  textLength: number;
+  agendaStale: boolean;
   createdAt: Date;
   /** When its owner began the next one. */
   endedAt: Date | null;
@@ -29,7 +29,8 @@ export const Journeys = new EntitySchema<JourneyRow>({
     version: { type: 'integer' },
     completed: { type: 'text', array: true, default: '{}' },
     agenda: { type: 'jsonb', default: '[]' },
-    textLength: { name: 'text_length', type: 'integer', default: 0 },
+    agendaStale: { name: 'agenda_stale', type: 'boolean', default: false },
+    totals: { type: 'jsonb' },
     createdAt: { name: 'created_at', type: 'timestamptz' },
     endedAt: { name: 'ended_at', type: 'timestamptz', nullable: true },
   },
@@ -60,7 +61,7 @@ export const Guests = new EntitySchema<{
 export const IS_DELETED = `record -> 'fields' ->> 'deleted' = 'true'`;
 
 export const JourneyRecords = new EntitySchema<
-  LedgerEntry & { journeyId: string; writtenAt: Date }
+  RecordRow & { journeyId: string; parentId: string | null; writtenAt: Date }
 >({
   name: 'journey_records',
   columns: {
@@ -72,12 +73,14 @@ export const JourneyRecords = new EntitySchema<
     },
     id: { type: 'uuid', primary: true },
     version: { type: 'integer' },
+    parentId: { name: 'parent_id', type: 'uuid', nullable: true },
     record: { type: 'jsonb', nullable: true },
     wasPrivate: { name: 'was_private', type: 'boolean', default: false },
     writtenAt: { name: 'written_at', type: 'timestamptz' },
   },
   indices: [
     { name: 'journey_records_by_version', columns: ['journeyId', 'version'] },
+    { name: 'journey_records_by_parent', columns: ['parentId', 'journeyId'] },
     { name: 'journey_records_deleted', columns: ['writtenAt'], where: IS_DELETED },
     { name: 'journey_records_erased', columns: ['id'], where: 'record IS NULL' },
   ],

@@ -3,7 +3,7 @@ import { expect, it } from 'vitest';
 import { itemChange, newTidier } from '../../testing/people.ts';
 import { startTestServer } from '../../testing/test-server.ts';
 import { Turns } from '../../turns.ts';
-import { entriesAfter } from './queries.ts';
+import { allRows } from './read-rows.ts';
 import { MOST_WAITING, requireShortQueue, SYNCS } from './request-limits.ts';
 
 const server = await startTestServer();
@@ -46,9 +46,9 @@ it('reads a journey that changes between its statements as it is at the end', as
       await tidier.sync([itemChange(server, tidier.item.id, { done: true })]).expect(200);
     return server.db.query(config);
   }
-  const entries = await entriesAfter({ ...server.db, query }, tidier.journeyId, 0);
+  const entries = await allRows({ ...server.db, query }, tidier.journeyId);
   expect(entries.at(-1).record).toMatchObject({ id: tidier.item.id, fields: { done: true } });
-  expect(entries).toEqual(await entriesAfter(server.db, tidier.journeyId, 0));
+  expect(entries).toEqual(await allRows(server.db, tidier.journeyId));
 });
 
 it('answers parallel reads in turn, also after ones that were refused or never read', async () => {

@@ -1,7 +1,7 @@
 import { ApiError } from '@tidy/api';
 import type { Role } from '@tidy/domain';
+import { batched, type Numbered } from '../../db/batched.ts';
 import { statement, type Sql } from '../../db/database.ts';
-import { lookUp } from '../../db/look-up.ts';
 import { isGuestBuried } from '../tombstones/index.ts';
 import { HEAD_COLUMNS, type Head } from './queries.ts';
 
@@ -24,17 +24,19 @@ export function journeysOfSql(user: string): string {
     FROM guests JOIN journeys ON id = journey_id WHERE user_id = ${user})`;
 }
 
-const ROWS = `SELECT ${HEAD_COLUMNS}, role, ended_at IS NOT NULL AS ended
-  FROM ${journeysOfSql('$1')} journey`;
+const COLUMNS = `${HEAD_COLUMNS}, role, ended_at IS NOT NULL AS ended`;
 
-const allRows = statement<[userId: string], Row>(
-  `${ROWS} ORDER BY role <> 'owner', ended_at DESC NULLS FIRST`,
-);
+const allRows = statement<[userId: string], Row>(`
+  SELECT ${COLUMNS} FROM ${journeysOfSql('$1')} journey
+  ORDER BY role <> 'owner', ended_at DESC NULLS FIRST`);
 
-export const oneRow = lookUp<[userId: string, journeyId: string], Row>(
-  ['uuid', 'uuid'],
-  `${ROWS} WHERE id = $2`,
-);
+export const askedRows = statement<[askedAsJson: string], Row & Numbered>(`
+  SELECT nth, ${COLUMNS}
+  FROM jsonb_to_recordset($1) AS asked (nth integer, "userId" uuid, "journeyId" uuid), LATERAL (
+    SELECT * FROM ${journeysOfSql('asked."userId"')} joined WHERE id = asked."journeyId" LIMIT 1
+  ) journey`);
+
+const oneRow = batched<{ userId: string; journeyId: string }, Row>(askedRows);
 
 function membershipOf(userId: string, { role, ended, ...journey }: Row): Membership {
   return { role, userId, ownerId: journey.ownerId, ended, journey };
@@ -50,7 +52,7 @@ export async function findMembership(
   userId: string,
   journeyId: string,
 ): Promise<Membership | undefined> {
-  const row = await oneRow(sql, userId, journeyId);
+  const row = await oneRow(sql, { userId, journeyId });
   return row && membershipOf(userId, row);
 }
 

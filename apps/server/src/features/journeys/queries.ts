@@ -1,18 +1,19 @@
-import { setImmediate } from 'node:timers/promises';
-import type { Day } from '@tidy/domain';
-import type { LedgerEntry } from '@tidy/sync/server';
+import type { CategoryKind, Day } from '@tidy/domain';
+import type { Totals } from '@tidy/sync/server';
 import { statement, type Sql } from '../../db/database.ts';
 
-/** Where a journey's writes stand. */
+/** What a request knows of a journey before it reads any of its records. */
 export interface Head {
   id: string;
   ownerId: string;
   version: number;
   epoch: string;
+  totals: Totals;
+  completed: CategoryKind[];
 }
 
 export const HEAD_COLUMNS =
-  'id, owner_id AS "ownerId", version, (SELECT id FROM sync_epoch) AS epoch';
+  'id, owner_id AS "ownerId", version, totals, completed, (SELECT id FROM sync_epoch) AS epoch';
 
 export const lockHead = statement<[journeyId: string], Head>(
   `SELECT ${HEAD_COLUMNS} FROM journeys WHERE id = $1 FOR NO KEY UPDATE`,
@@ -21,36 +22,6 @@ export const lockHead = statement<[journeyId: string], Head>(
 export const lockOwnJourneys = statement<[ownerId: string]>(
   'SELECT FROM journeys WHERE owner_id = $1 ORDER BY id FOR NO KEY UPDATE',
 );
-
-const ENTRIES_AT_ONCE = 200;
-
-const someEntriesAfter = statement<[journeyId: string, version: number], LedgerEntry>(`
-  SELECT id, version, record, was_private AS "wasPrivate" FROM journey_records
-  WHERE journey_id = $1 AND version > $2 ORDER BY version LIMIT ${ENTRIES_AT_ONCE}`);
-
-/**
- * Reads in short statements, so that others get the database and the processor in between. A record
- * that is written meanwhile comes again under its new version, so the result is the journey as the
- * last statement saw it.
- */
-export async function entriesAfter(
-  sql: Sql,
-  journeyId: string,
-  version: number,
-): Promise<LedgerEntry[]> {
-  const entries = new Map<string, LedgerEntry>();
-  let reached = version;
-  for (;;) {
-    const some = await someEntriesAfter(sql, journeyId, reached);
-    for (const entry of some) {
-      entries.delete(entry.id);
-      entries.set(entry.id, entry);
-      reached = entry.version;
-    }
-    if (some.length < ENTRIES_AT_ONCE) return [...entries.values()];
-    await setImmediate();
-  }
-}
 
 export interface OwnJourney {
   id: string;

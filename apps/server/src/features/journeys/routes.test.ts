@@ -75,7 +75,7 @@ it('keeps all of 50 parallel syncs to two servers, and a device misses none', as
   expect(await server.rows(repeated)).toEqual([]);
 });
 
-it('believes neither old cursors nor its cache once the epoch is renewed', async () => {
+it('turns back old cursors, and shows what was restored, once the epoch is renewed', async () => {
   const tidier = await newTidier(server);
   const { cursor } = (await tidier.sync([])).body;
   await server.rows(

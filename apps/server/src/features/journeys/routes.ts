@@ -1,27 +1,26 @@
-import { journeySeenBy } from '@tidy/sync/server';
 import type { Context } from '../../context.ts';
 import type { Handlers } from '../../http/handlers.ts';
 import { StreamedJson } from '../../http/paced-stream.ts';
 import { Turns } from '../../turns.ts';
 import { syncJourney } from './actions.ts';
-import type { Ledgers } from './ledgers.ts';
+import type { JourneyStore } from './journey-store.ts';
 import { noSuchJourney, requireMembership } from './policy.ts';
 import { requireShortQueue, syncRateLimit } from './request-limits.ts';
 
 export function journeyRoutes(
   context: Context,
-  ledgers: Ledgers,
+  journeyStore: JourneyStore,
 ): Handlers<'GET /api/journeys/:id' | 'POST /api/journeys/:id/sync'> {
   const { db } = context;
   const limitSyncs = syncRateLimit();
   const syncs = new Turns();
   return {
     async 'GET /api/journeys/:id'({ caller: { userId }, params }) {
-      requireShortQueue(ledgers.downloads, userId);
-      const endTurn = await ledgers.downloads.begin(userId);
+      requireShortQueue(journeyStore.downloads, userId);
+      const endTurn = await journeyStore.downloads.begin(userId);
       try {
         const { journey, role } = await requireMembership(db, userId, params.id);
-        const view = journeySeenBy(role, await ledgers.read(journey));
+        const { journey: view } = await journeyStore.readWhole(journey, role);
         if (!view) throw noSuchJourney();
         const reply = new StreamedJson(view);
         reply.stream.once('close', endTurn);
@@ -37,7 +36,7 @@ export function journeyRoutes(
       requireShortQueue(syncs, userId);
       return syncs.take(userId, async () => {
         const membership = await requireMembership(db, userId, params.id);
-        return syncJourney(context, ledgers, membership, body);
+        return syncJourney(context, journeyStore, membership, body);
       });
     },
   };

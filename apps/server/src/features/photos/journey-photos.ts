@@ -1,9 +1,16 @@
 import { ApiError } from '@tidy/api';
 import { maySee } from '@tidy/domain';
-import { isSeenBy, isStanding, type Ledger } from '@tidy/sync/server';
+import { isAlive, isSeenBy, readsToAdd } from '@tidy/sync/server';
 import type { Database } from '../../db/database.ts';
-import { findMembership, membershipsOf, type Ledgers, type Membership } from '../journeys/index.ts';
-import { entriesToAdd, type JourneyPurpose } from './journey-entries.ts';
+import {
+  findMembership,
+  loadRecord,
+  loadRows,
+  membershipsOf,
+  updateLocked,
+  type Membership,
+} from '../journeys/index.ts';
+import { addPhotoRecord, recordOf, type JourneyPurpose } from './journey-entries.ts';
 import { requirePhotographer, sendersRole } from './photographers.ts';
 import type { PurposeRules } from './purposes.ts';
 
@@ -22,18 +29,14 @@ interface Asked {
 }
 
 /** Photos with an entry in a journey. They belong to its owner, and its members see an item's. */
-export function journeyPhotos(
-  db: Database,
-  ledgers: Ledgers,
-): { [Of in JourneyPurpose]: PurposeRules<Of> } {
-  async function ledgerFor(
+export function journeyPhotos(db: Database): { [Of in JourneyPurpose]: PurposeRules<Of> } {
+  async function journeyFor(
     purpose: JourneyPurpose,
     userId: string,
     journeyId: string,
-  ): Promise<Ledger | undefined> {
+  ): Promise<Membership['journey'] | undefined> {
     const membership = await findMembership(db, userId, journeyId);
-    if (!membership || !mayReach(purpose, membership)) return undefined;
-    return ledgers.read(membership.journey);
+    return membership && mayReach(purpose, membership) ? membership.journey : undefined;
   }
 
   async function locate(
@@ -47,7 +50,7 @@ export function journeyPhotos(
     for (const membership of await membershipsOf(db, userId)) {
       const { journey, ownerId } = membership;
       if ((journeyId && journeyId !== journey.id) || !mayReach(purpose, membership)) continue;
-      const holder = (await ledgers.read(journey)).entries.get(holderId);
+      const holder = (await loadRecord(db, journey, holderId)).row(holderId);
       if (!holder || !isSeenBy(membership.role, holder)) continue;
       requirePhotographer(membership);
       const key = `u/${ownerId}/${HOLDERS[purpose].folder}/${holderId}/${id}.jpg`;
@@ -60,22 +63,28 @@ export function journeyPhotos(
   const shared: Omit<PurposeRules<JourneyPurpose>, 'place'> = {
     async requireRoom(placement, now) {
       const { id, purpose, ownerId, target } = placement;
-      const ledger = await ledgerFor(purpose, ownerId, target.journeyId);
-      if (!ledger) throw noSuchHolder(purpose);
+      const journey = await journeyFor(purpose, ownerId, target.journeyId);
+      if (!journey) throw noSuchHolder(purpose);
+      const record = recordOf(placement, NO_IMAGE_YET);
+      const loaded = await loadRows(db, journey, readsToAdd(record));
       // One that is there stays, whatever has become of the guest who sent it.
-      const role = ledger.entries.has(id) ? 'owner' : await sendersRole(db, placement);
-      entriesToAdd(ledger, placement, NO_IMAGE_YET, now, role);
+      const role = loaded.row(id) ? 'owner' : await sendersRole(db, placement);
+      addPhotoRecord(loaded, record, now, role);
     },
 
     async attach(tx, photo, now) {
-      await ledgers.writeLocked(tx, photo.target.journeyId, now, async (ledger) => ({
-        entries: entriesToAdd(ledger, photo, photo, now, await sendersRole(tx, photo)),
-      }));
+      const record = recordOf(photo, photo);
+      await updateLocked(tx, photo.target.journeyId, now, {
+        reads: readsToAdd(record),
+        decide: async (loaded) => ({
+          write: addPhotoRecord(loaded, record, now, await sendersRole(tx, photo)),
+        }),
+      });
     },
 
     async isVisible({ id, purpose, target }, userId) {
-      const ledger = await ledgerFor(purpose, userId, target.journeyId);
-      return ledger !== undefined && isStanding(ledger, id);
+      const journey = await journeyFor(purpose, userId, target.journeyId);
+      return journey !== undefined && isAlive((await loadRecord(db, journey, id)).find, id);
     },
   };
 

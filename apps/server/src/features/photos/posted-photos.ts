@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Post } from '@tidy/api';
 import type { Context } from '../../context.ts';
-import type { Ledgers } from '../journeys/index.ts';
 import { allPurposes } from './all-purposes.ts';
 import type { Photo } from './entities.ts';
 import { postPhotoKey, readFiles, thumbnailKey } from './photo-files.ts';
@@ -20,12 +19,11 @@ export interface PostedPhoto extends Omit<ShownPhoto, 'url' | 'thumbnailUrl'> {
 /** Gives an unused upload for each id: the photo itself if it is one, and otherwise a copy. */
 export async function preparePostPhotos(
   context: Context,
-  ledgers: Ledgers,
   ownerId: string,
   ids: string[],
 ): Promise<PostedPhoto[]> {
   const { db, media, clock } = context;
-  const purposes = allPurposes(context, ledgers);
+  const purposes = allPurposes(context);
   const uploads = createUploads(context, purposes);
 
   async function requireOwn(id: string): Promise<Photo> {

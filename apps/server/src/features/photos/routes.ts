@@ -4,7 +4,6 @@ import { HOUR } from '../../durations.ts';
 import type { Handlers } from '../../http/handlers.ts';
 import { rateLimit } from '../../http/rate-limit.ts';
 import { signUrl } from '../../http/signed-urls.ts';
-import type { Ledgers } from '../journeys/index.ts';
 import { allPurposes } from './all-purposes.ts';
 import type { Photo } from './entities.ts';
 import { photoKeyOf } from './photo-files.ts';
@@ -22,10 +21,9 @@ const UPLOADS_PER_USER = {
 
 export function photoRoutes(
   context: Context,
-  ledgers: Ledgers,
 ): Handlers<'POST /api/uploads' | 'GET /api/photos/:id' | 'PUT /api/media' | 'GET /api/media'> {
   const { db, media, log, urlSigningKey } = context;
-  const purposes = allPurposes(context, ledgers);
+  const purposes = allPurposes(context);
   const uploads = createUploads(context, purposes);
   const countUpload = rateLimit(db, UPLOADS_PER_USER);
 

@@ -5,7 +5,6 @@ import { statement } from '../../db/database.ts';
 import { HOUR } from '../../durations.ts';
 import type { Arrival, Caller, Handlers } from '../../http/handlers.ts';
 import { limiter, tallySql, type Tally } from '../../http/rate-limit.ts';
-import type { Ledgers } from '../journeys/index.ts';
 import { presentingFor, standingsOf } from '../members/index.ts';
 import { preparePostPhotos } from '../photos/index.ts';
 import { requireWriter, type ScreenText } from '../visibility/index.ts';
@@ -23,7 +22,6 @@ const POSTS_PER_USER = {
 
 export function postRoutes(
   context: Context,
-  ledgers: Ledgers,
   screenText: ScreenText,
 ): Handlers<'POST /api/posts' | `${'GET' | 'DELETE'} /api/posts/:id`> {
   const { db, settings } = context;
@@ -55,7 +53,7 @@ export function postRoutes(
       const createdAt = new Date(request.now);
       await withinLimit(authorId, () => countPost(db, authorId, createdAt));
       const state = (await screenText(text)) ? 'held' : 'visible';
-      const photos = await preparePostPhotos(context, ledgers, authorId, photoIds);
+      const photos = await preparePostPhotos(context, authorId, photoIds);
       const content = { type, text: text.trim(), categoryKind, photos };
       await db.transaction((tx) => createPost(tx, { id, authorId, ...content, state, createdAt }));
       return show(request, id);

@@ -23,8 +23,12 @@ export type ClaimedPush = EntryRow & {
 
 // A reminder's item or bag may have been done with, or deleted, since.
 const TARGET_STANDS = `CASE WHEN seen.payload ?| ARRAY['next', 'bag'] THEN EXISTS (
-    SELECT FROM ${remindingJourneysSql('reader.id')} WHERE jsonb_path_exists(
-      agenda, '$.*.itemId ? (@ == $id)', coalesce(seen.payload -> 'next', seen.payload -> 'bag')))
+    SELECT FROM ${remindingJourneysSql('reader.id')}
+    JOIN journey_records target ON target.journey_id = journey.id
+      AND target.id = (coalesce(seen.payload -> 'next', seen.payload -> 'bag') ->> 'id')::uuid
+    WHERE target.record @? '$.fields ? (@.deleted == false && (@.done == false || @.goneAt == null))'
+      AND NOT EXISTS (SELECT FROM journey_records list WHERE list.journey_id = journey.id
+        AND list.id = target.parent_id AND list.record @> '{"fields": {"deleted": true}}'))
   ELSE seen.kind IS NOT NULL END`;
 
 /**

@@ -47,9 +47,10 @@ it('counts the text of all journeys against one quota with photos, and refuses o
 
 it('refuses a photo when text has used the quota up', async () => {
   const { token, journeyId } = await newTidier(server);
-  await server.db.manager.query('UPDATE journeys SET text_length = 500000 WHERE id = $1', [
-    journeyId,
-  ]);
+  await server.db.manager.query(
+    `UPDATE journeys SET totals = totals || '{"textLength": 500000}' WHERE id = $1`,
+    [journeyId],
+  );
   const body = { id: randomUUID(), purpose: 'avatar' };
   await server.call('POST /api/uploads', { token, body }).expect(409, /quota_exceeded/);
 });

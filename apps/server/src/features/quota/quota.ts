@@ -6,7 +6,7 @@ const BYTES_PER_UNIT = 2;
 
 const bytesOwned = statement<[ownerId: string, exceptJourneyId: string | null], { bytes: number }>(`
   SELECT ((SELECT coalesce(sum(bytes), 0) FROM photos WHERE owner_id = $1)
-    + (SELECT coalesce(sum(text_length), 0) * ${BYTES_PER_UNIT} FROM journeys
+    + (SELECT coalesce(sum((totals ->> 'textLength')::integer), 0) * ${BYTES_PER_UNIT} FROM journeys
       WHERE owner_id = $1 AND id IS DISTINCT FROM $2))::float8 AS bytes`);
 
 /** Refuses what would take an account's photos and its journeys' text past the quota. */

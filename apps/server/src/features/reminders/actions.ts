@@ -7,7 +7,9 @@ import {
   type ReminderSettings,
   type ReminderTimes,
 } from '@tidy/domain';
-import type { Database, Sql } from '../../db/database.ts';
+import type { Context } from '../../context.ts';
+import type { Sql } from '../../db/database.ts';
+import { rebuildAgendas } from './agendas.ts';
 import {
   addBagReminders,
   addItemReminders,
@@ -55,13 +57,25 @@ function timesAt(now: number): (settings: ReminderSettings) => ReminderTimes {
   };
 }
 
-/** A batch's entries and its users' next looks are stored together, so each is made exactly once. */
-export async function sendDueReminders(db: Database, now: number): Promise<void> {
+/**
+ * A batch's reminders are stored together with the time of its users' next ones, so each is made
+ * exactly once. Users whose agenda is stale are left for the next batch, and it is rebuilt between.
+ */
+export async function sendDueReminders(
+  context: Pick<Context, 'db' | 'log'>,
+  now: number,
+): Promise<void> {
   const timesOf = timesAt(now);
+  // Each is rebuilt once at most, or someone who keeps ticking would keep this run from ending.
+  const rebuilt = new Set<string>();
+  const staleIdsOf = ({ journeys }: DueUser): string[] =>
+    journeys.filter(({ id, stale }) => stale && !rebuilt.has(id)).map(({ id }) => id);
 
-  async function remindBatch(tx: Sql): Promise<boolean> {
-    const users = await lockDueUsers(tx, new Date(now));
-    if (users.length === 0) return false;
+  /** Returns the journeys to rebuild, or null when nobody is due. */
+  async function remindBatch(tx: Sql): Promise<Set<string> | null> {
+    const due = await lockDueUsers(tx, new Date(now));
+    if (due.length === 0) return null;
+    const users = due.filter((user) => staleIdsOf(user).length === 0);
     const reminders = users.flatMap((user) => remindersFor(user, timesOf(user).last, now));
     await addItemReminders(tx, JSON.stringify(reminders.filter(({ about }) => about !== 'bags')));
     await addBagReminders(tx, JSON.stringify(reminders.filter(({ about }) => about === 'bags')));
@@ -70,9 +84,13 @@ export async function sendDueReminders(db: Database, now: number): Promise<void>
       users.map(({ userId }) => userId),
       users.map((user) => new Date(timesOf(user).next)),
     );
-    return true;
+    return new Set(due.flatMap(staleIdsOf));
   }
 
-  let more = true;
-  while (more) more = await db.transaction(remindBatch);
+  for (;;) {
+    const staleIds = await context.db.transaction(remindBatch);
+    if (!staleIds) return;
+    await rebuildAgendas(context, staleIds);
+    for (const id of staleIds) rebuilt.add(id);
+  }
 }

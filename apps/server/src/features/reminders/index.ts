@@ -1,1 +1,2 @@
+export { prepareAgendas, rebuildAgendas } from './agendas.ts';
 export { scheduleReminders, sendDueReminders } from './actions.ts';

@@ -10,14 +10,15 @@ export interface DueUser extends ReminderSettings {
   remindAt: Date;
   wanted: boolean;
   /** Their current journey, and those in which they help. */
-  journeys: { id: string; agenda: Agenda; helperIds: string[] }[];
+  journeys: { id: string; agenda: Agenda; stale: boolean; helperIds: string[] }[];
 }
 
 /** Another worker, or a request, may hold some. They are left to it, or to the next run. */
 export const lockDueUsers = statement<[now: Date], DueUser>(`
   SELECT due.*, (
-    SELECT coalesce(jsonb_agg(jsonb_build_object('id', id, 'agenda', agenda, 'helperIds', ARRAY(
-      SELECT user_id FROM guests WHERE journey_id = journey.id AND role = 'helper'))), '[]')
+    SELECT coalesce(jsonb_agg(jsonb_build_object('id', id, 'agenda', agenda, 'stale', agenda_stale,
+      'helperIds', ARRAY(
+        SELECT user_id FROM guests WHERE journey_id = journey.id AND role = 'helper'))), '[]')
     FROM ${remindingJourneysSql('due."userId"')}
   ) AS journeys FROM (
     SELECT id AS "userId", time_zone AS "timeZone", reminder_hour AS "reminderHour",

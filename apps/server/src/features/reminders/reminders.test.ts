@@ -241,3 +241,20 @@ it('gives up on a push when the gateway is down for over two hours, and keeps th
   expect(await ada.phone.received()).toEqual([]);
   expect(await ada.reminders()).toEqual(['2027-03-10T09:00 due 1']);
 });
+
+it('prepares an agenda before its hour, and still heeds a tick that comes after that', async () => {
+  const ada = await tidier('2029-03-08T10:00Z', ['2029-03-09', '2029-03-09']);
+  const isStale = async (time: string) => {
+    goTo(time);
+    await server.runJob('prepare-agendas');
+    const stale = 'SELECT agenda_stale FROM journeys WHERE id = $1';
+    return (await server.rows(stale, ada.journeyId))[0].agenda_stale;
+  };
+  expect([await isStale('2029-03-09T07:50Z'), await isStale('2029-03-09T08:50Z')]).toEqual([
+    true,
+    false,
+  ]);
+  await ada.set(ada.item.id, { done: true });
+  await runAt('2029-03-09T09:00Z');
+  expect(await ada.reminders()).toEqual(['2029-03-09T09:00 due 1']);
+});

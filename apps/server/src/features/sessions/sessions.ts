@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type { SignedInDevice } from '@tidy/api';
 import { LessThanOrEqual, MoreThan, Not } from 'typeorm';
+import { batched } from '../../db/batched.ts';
 import { epochMs } from '../../db/columns.ts';
-import type { Sql } from '../../db/database.ts';
-import { lookUp } from '../../db/look-up.ts';
+import { statement, type Sql } from '../../db/database.ts';
 import { DAY, HOUR } from '../../durations.ts';
 import type { Caller } from '../../http/handlers.ts';
 import { hashToken, newToken } from '../../secrets.ts';
@@ -15,10 +15,12 @@ const LIFETIME = 90 * DAY;
 /** A session slides at most this often, so that requests do not each cost a write. */
 const RENEWAL_INTERVAL = HOUR;
 
-const sessionByToken = lookUp<[tokenHash: string], Caller & { expiresAt: number }>(
-  ['text'],
-  `SELECT id AS "sessionId", user_id AS "userId", ${epochMs('expires_at')} AS "expiresAt"
-  FROM sessions WHERE token_hash = $1`,
+const sessionByToken = batched<{ hash: string }, Caller & { expiresAt: number }>(
+  statement(`
+    SELECT nth, session.* FROM jsonb_to_recordset($1) AS asked (nth integer, hash text), LATERAL (
+      SELECT id AS "sessionId", user_id AS "userId", ${epochMs('expires_at')} AS "expiresAt"
+      FROM sessions WHERE token_hash = asked.hash LIMIT 1
+    ) session`),
 );
 
 /** Returns the token, of which only the hash is kept. */
@@ -45,7 +47,7 @@ export async function resumeSession(
   token: string,
   now: number,
 ): Promise<Caller | 'deleted' | null> {
-  const session = await sessionByToken(sql, hashToken(token));
+  const session = await sessionByToken(sql, { hash: hashToken(token) });
   if (!session) return (await isBuried(sql, token)) ? 'deleted' : null;
   const { sessionId, userId, expiresAt } = session;
   if (expiresAt <= now) return null;

@@ -19,7 +19,7 @@ interface SummaryRow {
 const summaryRows = statement<[userId: string], SummaryRow>(`
   SELECT journey.id, journey.name, journey.role, journey.created_at AS "createdAt",
     journey.ended_at AS "endedAt", cardinality(journey.completed) AS "completedCount",
-    journey.agenda = '[]' AND NOT EXISTS (SELECT FROM journey_records
+    journey.agenda = '[]' AND NOT journey.agenda_stale AND NOT EXISTS (SELECT FROM journey_records
       WHERE journey_id = journey.id AND written_at > journey.created_at) AS dormant,
     (SELECT ${memberJson('users')} FROM users WHERE id = journey.owner_id) AS owner,
     (SELECT coalesce(json_agg(json_build_object('member', ${memberJson('users')},

@@ -1,10 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { dayInZone, hourInZone, isPaused, weekdayOf } from '@tidy/domain';
-import { journeyOf } from '@tidy/sync/server';
 import type { Context } from '../../context.ts';
 import { DAY } from '../../durations.ts';
 import { wordsIn } from '../../languages/index.ts';
-import { membershipsOf, type Ledgers } from '../journeys/index.ts';
+import { membershipsOf, type JourneyStore } from '../journeys/index.ts';
 import { weeklyLetter } from './letter.ts';
 import { claimReader, latestReplies, owedReaders, readersZones, type Reader } from './queries.ts';
 import { unsubscribeUrl } from './unsubscribe-link.ts';
@@ -26,13 +25,13 @@ function isMailTime(timeZone: string, now: number): boolean {
 
 async function sendTo(
   context: Context,
-  ledgers: Ledgers,
+  journeyStore: JourneyStore,
   { id, displayName, timeZone, language, lastMailAt }: Reader,
   now: number,
 ): Promise<void> {
   const { db, mailer, publicUrl } = context;
   const [membership] = await membershipsOf(db, id);
-  const journey = membership && journeyOf(await ledgers.read(membership.journey));
+  const journey = membership && (await journeyStore.readWhole(membership.journey, 'owner')).journey;
   if (!journey) return;
   const last = lastMailAt?.getTime() ?? 0;
   const since = now - last < LONGEST_WEEK ? last : now - 7 * DAY;
@@ -54,12 +53,12 @@ async function sendTo(
   });
 }
 
-export async function sendWeeklyMails(context: Context, ledgers: Ledgers): Promise<void> {
+export async function sendWeeklyMails(context: Context, journeyStore: JourneyStore): Promise<void> {
   const { db, clock, log } = context;
   for (const { zone } of await readersZones(db)) {
     if (!isMailTime(zone, clock())) continue;
     for (const reader of await owedReaders(db, zone, new Date(clock() - LEAST_GAP))) {
-      await sendTo(context, ledgers, reader, clock()).catch((err: unknown) => {
+      await sendTo(context, journeyStore, reader, clock()).catch((err: unknown) => {
         log.error({ err }, 'A weekly mail could not be made, and is tried again');
       });
     }

@@ -1,6 +1,7 @@
 import { expect, it, vi } from 'vitest';
 import { startTestServer } from '../testing/test-server.ts';
-import { lookUp } from './look-up.ts';
+import { batched } from './batched.ts';
+import { statement } from './database.ts';
 
 const { db, rows } = await startTestServer();
 await rows('CREATE TABLE shelves (room text, shelf text, books int)');
@@ -8,10 +9,11 @@ await rows(
   `INSERT INTO shelves VALUES ('hall', 'top', 1), ('hall', 'low', 2), ('{a,"b}', 'top', 3)`,
 );
 
-const shelf = lookUp<[room: string, shelf: string], { books: number }>(
-  ['text', 'text'],
-  'SELECT books FROM shelves WHERE room = $1 AND shelf = $2',
+const find = batched(
+  statement(`SELECT nth, books FROM jsonb_to_recordset($1) AS asked (nth int, room text, shelf text)
+    JOIN shelves USING (room, shelf)`),
 );
+const shelf = (sql, room, name) => find(sql, { room, shelf: name });
 
 it('gives each of those who ask at once their own answer, from one statement', async () => {
   using query = vi.spyOn(db, 'query');
@@ -30,7 +32,7 @@ it('remembers no answer, and asks within the transaction that it is given', asyn
   expect(await shelf(db, 'den', 'top')).toBeUndefined();
   await db.transaction(async (tx) => {
     await tx.query({ text: `INSERT INTO shelves VALUES ('den', 'top', 4)` });
-    expect(await shelf(tx, 'den', 'top')).toEqual({ books: 4 });
+    expect(await shelf(tx, 'den', 'top')).toEqual({ nth: 0, books: 4 });
   });
   await rows(`DELETE FROM shelves WHERE room = 'den'`);
   expect(await shelf(db, 'den', 'top')).toBeUndefined();
@@ -43,7 +45,7 @@ it('does not keep later askers waiting behind a statement that hangs', async () 
   const first = shelf(db, 'hall', 'top');
   await vi.waitFor(() => expect(query).toHaveBeenCalledOnce());
 
-  expect(await shelf(db, 'hall', 'low')).toEqual({ books: 2 });
+  expect(await shelf(db, 'hall', 'low')).toEqual({ nth: 0, books: 2 });
   hanging.resolve({ rows: [] });
   expect(await first).toBeUndefined();
 });
@@ -53,5 +55,5 @@ it('fails all who shared a failed statement, and nobody after them', async () =>
   query.mockRejectedValueOnce(new Error('Away'));
   const outcomes = await Promise.allSettled([shelf(db, 'hall', 'top'), shelf(db, 'hall', 'low')]);
   expect(outcomes.map(({ status }) => status)).toEqual(['rejected', 'rejected']);
-  expect(await shelf(db, 'hall', 'top')).toEqual({ books: 1 });
+  expect(await shelf(db, 'hall', 'top')).toEqual({ nth: 0, books: 1 });
 });
