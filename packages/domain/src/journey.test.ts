@@ -16,7 +16,7 @@ function begin() {
   const journey = () => domain.buildJourney(records.values());
   const apply = (edits) => {
     for (const { type, id, set } of edits) {
-      const record = records.get(id) ?? domain.creationRules[type].byDevice.blank(id, 0);
+      const record = records.get(id) ?? domain.blankRecord(type, id, 0);
       records.set(id, { ...record, fields: { ...record.fields, ...set } });
     }
   };

@@ -1,12 +1,9 @@
 import type {
-  bagView,
   categoryView,
-  checkUpView,
   farewellView,
   itemView,
   journeyView,
   photoView,
-  sittingView,
   subCategoryView,
 } from './schemas/journey.ts';
 
@@ -15,8 +12,8 @@ export type Category = typeof categoryView.infer;
 export type SubCategory = typeof subCategoryView.infer;
 export type Item = typeof itemView.infer;
 export type Photo = typeof photoView.infer;
-export type Sitting = typeof sittingView.infer;
-export type Bag = typeof bagView.infer;
-export type CheckUp = typeof checkUpView.infer;
+export type Sitting = Journey['sittings'][number];
+export type Bag = Journey['bags'][number];
+export type CheckUp = Journey['checkUps'][number];
 export type Farewell = typeof farewellView.infer;
 export type CategoryStatus = Category['status'];

@@ -1,8 +1,17 @@
-import { EVERY_WEEKDAY } from './choices.ts';
-import type { recordFields, settableFields } from './schemas/records.ts';
+import {
+  fromRecordTypes,
+  isRecordType,
+  recordTypes,
+  type Declared,
+  type RecordType,
+} from './record-types/all.ts';
 
-export type RecordType = keyof typeof recordFields;
-export type FieldsOf<T extends RecordType> = (typeof recordFields)[T]['infer'];
+export { isRecordType, RECORD_TYPES, recordTypes, type RecordType } from './record-types/all.ts';
+export { MAX_BAGS } from './record-types/bag.ts';
+export { MAX_ITEMS, MAX_SUB_CATEGORIES } from './record-types/checklist.ts';
+export { MAX_FAREWELLS } from './record-types/farewell.ts';
+
+export type FieldsOf<T extends RecordType> = ReturnType<Declared<T>['fields']>['infer'];
 export type PlanFields = Required<FieldsOf<'plan'>>;
 
 /** When each field was last set, in epoch milliseconds. A field at its default has no stamp. */
@@ -20,7 +29,7 @@ export interface RecordOf<T extends RecordType> {
 export interface EditOf<T extends RecordType> {
   readonly type: T;
   readonly id: string;
-  readonly set: (typeof settableFields)[T]['infer'];
+  readonly set: Partial<ReturnType<Declared<T>['settable']>['infer']>;
   /**
    * What its author saw of the fields that it replaces, or null for nothing. A deletion also has
    * `children`, their ids with spaces between. The replica fills in whatever an edit leaves out.
@@ -33,38 +42,21 @@ export type JourneyRecord = { [T in RecordType]: RecordOf<T> }[RecordType];
 /** New values for some fields of one record. An edit to an id that is not there yet creates it. */
 export type Edit<Of extends RecordType = RecordType> = { [T in Of]: EditOf<T> }[Of];
 
-export const MAX_ITEMS = 5000;
-export const MAX_SUB_CATEGORIES = 500;
-export const MAX_BAGS = 2000;
-export const MAX_FAREWELLS = 1000;
-
-type Added<T extends RecordType> = Required<
-  Pick<
-    FieldsOf<T>,
-    {
-      [F in keyof FieldsOf<T>]-?: object extends Pick<FieldsOf<T>, F> ? F : never;
-    }[keyof FieldsOf<T>]
-  >
->;
+/** The plain lists in a journey's view, by the names that the declarations give them. */
+export type RecordLists = {
+  [T in RecordType as Declared<T>['listedAs']]: (Omit<FieldsOf<T>, 'deleted' | 'planId'> & {
+    id: string;
+  })[];
+};
 
 /** The values of optional fields until someone sets them, so older stored records need no change. */
-export const addedFields: { readonly plan: Added<'plan'>; readonly item: Added<'item'> } = {
-  plan: {
-    pace: 'weekEach',
-    finishDate: null,
-    weekdays: EVERY_WEEKDAY,
-    pause: null,
-    earlierPauses: [],
-    schedule: null,
-    komonoAnswers: null,
-    checkUpsOn: true,
-  },
-  item: { assigneeId: null, doneBy: null, home: '' },
-};
+export const addedFields = fromRecordTypes<{ readonly [T in RecordType]: Declared<T>['defaults'] }>(
+  (type, { defaults = {} }) => [type, defaults],
+);
 
 /** Records of these types are the journey's owner's alone: no other member may read or write one. */
 export function isPrivateType(type: string): boolean {
-  return type === 'farewell' || type === 'farewellPhoto';
+  return isRecordType(type) && recordTypes[type].isPrivate === true;
 }
 
 /** The entry of a stored image, which only an upload creates. */
@@ -78,8 +70,8 @@ export function isPhotoRecord(record: JourneyRecord): record is PhotoRecord {
 export function fieldOf(record: JourneyRecord, name: string): unknown {
   const fields: Readonly<Record<string, unknown>> = record.fields;
   if (name in fields) return fields[name];
-  const added: Partial<Record<RecordType, Readonly<Record<string, unknown>>>> = addedFields;
-  return added[record.type]?.[name];
+  const added: Readonly<Record<string, unknown>> = addedFields[record.type];
+  return added[name];
 }
 
 export function isDeleted(record: JourneyRecord): boolean {
@@ -88,6 +80,6 @@ export function isDeleted(record: JourneyRecord): boolean {
 
 /** Whether a person wrote the title or name, so that no translation may replace it. */
 export function isRenamed({ type, stamps }: RecordOf<'item'> | RecordOf<'subCategory'>): boolean {
-  // An item's key stands only for the title that came with it, so a later one hides nobody's words.
+  // A template key counts only if it was set in the same change as the title.
   return type === 'item' ? stamps.title !== stamps.templateKey : 'name' in stamps;
 }

@@ -17,5 +17,3 @@ export const MAX_RECORDS = 50_000;
 
 /** UTF-16 units in a journey, deleted records included, since a download holds it all in memory. */
 export const MAX_TEXT_LENGTH = 16_000_000;
-
-export const DAYS_UNTIL_ERASED = 30;

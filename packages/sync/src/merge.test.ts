@@ -1,9 +1,9 @@
-import { blankItem } from '@tidy/domain';
+import { blankRecord } from '@tidy/domain';
 import * as fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { mergeFields } from './merge.ts';
 
-const blank = blankItem('item', 0);
+const blank = blankRecord('item', 'item', 0);
 const mergeAll = (changes) =>
   changes.reduce((record, { set, at }) => mergeFields(record, set, at), blank);
 

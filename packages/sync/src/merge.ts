@@ -1,6 +1,7 @@
 import {
+  blankRecord,
   creationFields,
-  creationRules,
+  recordTypes,
   fieldOf,
   isDeleted,
   parentIdOf,
@@ -70,14 +71,14 @@ export function revivedAncestors(
 ): JourneyRecord[] {
   const parentId = parentIdOf(child);
   const parent = parentId === null ? undefined : find(parentId);
-  if (!parent || !creationRules[parent.type]) return [];
+  if (!parent || !recordTypes[parent.type].creation) return [];
   const after = revived(parent, at);
   return [...revivedAncestors(find, parent, at), ...(after === parent ? [] : [after])];
 }
 
 function blankFor({ type, id, at, set }: Change): JourneyRecord | undefined {
   const creates = creationFields(type)?.every((field) => field in set);
-  return creates ? creationRules[type]?.byDevice?.blank(id, at) : undefined;
+  return creates ? blankRecord(type, id, at) : undefined;
 }
 
 /** A note that was written on top of another text than the present one is for its device to merge. */

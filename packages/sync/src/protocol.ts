@@ -1,6 +1,6 @@
 import { type } from 'arktype';
 import { isRecordType } from '@tidy/domain';
-import { recordFields } from '@tidy/domain/schemas';
+import { sentFields } from '@tidy/domain/schemas';
 import { MAX_CHANGES_PER_REQUEST } from './limits.ts';
 
 /** Only the envelope: what a change sets is checked on its own, so a bad one blocks no other. */
@@ -31,16 +31,6 @@ const refusal = type({
   message: 'string',
   'field?': 'string',
 });
-
-/** A newer server may have more choices. They pass as text, and `buildJourney` shows what it can. */
-const sentFields = {
-  ...recordFields,
-  plan: recordFields.plan.merge({ 'pace?': 'string' }).onDeepUndeclaredKey('ignore'),
-  category: recordFields.category.merge({ kind: 'string' }),
-  photo: recordFields.photo.merge({ phase: 'string' }),
-  bag: recordFields.bag.merge({ destination: 'string' }),
-  checkUp: recordFields.checkUp.merge({ answer: 'string' }),
-};
 
 /** A newer server may send types that this build does not know. They pass, and are skipped. */
 const sentRecord = type({

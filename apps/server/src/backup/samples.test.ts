@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { brotliDecompressSync } from 'node:zlib';
-import { creationRules, itemsOf } from '@tidy/domain';
+import { RECORD_TYPES, itemsOf } from '@tidy/domain';
 import { guessSource, listFrom } from '@tidy/domain/import';
 import { gridsOfFile } from '@tidy/table';
 import { strFromU8, unzipSync } from 'fflate';
@@ -174,5 +174,5 @@ it('has a sample of the present backup format', () => {
 it('has a sample of every type of record', () => {
   const stored = inEachBackup('tables/journey_records').join();
   const isSampled = (type: string) => new RegExp(`"type\\W+${type}\\W`).test(stored);
-  expect(Object.keys(creationRules).filter((type) => !isSampled(type))).toEqual([]);
+  expect(RECORD_TYPES.filter((type) => !isSampled(type))).toEqual([]);
 });

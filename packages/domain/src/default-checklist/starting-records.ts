@@ -1,5 +1,5 @@
 import { CATEGORY_KINDS, type CategoryKind } from '../categories.ts';
-import { blankItem, blankSubCategory } from '../creation-rules.ts';
+import { blankRecord } from '../record-types/creation.ts';
 import type { Day } from '../days.ts';
 import { withOrderKeys } from '../order.ts';
 import type { JourneyRecord } from '../records.ts';
@@ -16,11 +16,11 @@ function subCategoryRecords(
   newId: () => string,
 ): JourneyRecord[] {
   const subCategoryId = newId();
-  const blank = blankSubCategory(subCategoryId, 0);
+  const blank = blankRecord('subCategory', subCategoryId, 0);
   return [
     filled(blank, { categoryId, name, order, templateKey: key }),
     ...withOrderKeys(items).map((item) =>
-      filled(blankItem(newId(), 0), {
+      filled(blankRecord('item', newId(), 0), {
         subCategoryId,
         title: item.title,
         order: item.order,

@@ -2,7 +2,7 @@
 export { journeyView } from './journey.ts';
 export { lengthLimitsOf, overlongList } from './limits.ts';
 export { firstProblem, type InputProblem } from './problem.ts';
-export { recordFields, settableFields } from './records.ts';
+export { recordFields, sentFields, settableFields } from './records.ts';
 export {
   categoryKind,
   day,

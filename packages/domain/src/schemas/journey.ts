@@ -1,12 +1,8 @@
 import { type } from 'arktype';
-import { recordFields } from './records.ts';
+import { listViews, recordFields } from './records.ts';
 import { categoryKind } from './values.ts';
 
 export const photoView = recordFields.photo.omit('deleted').merge({ id: 'string' });
-
-export const sittingView = recordFields.sitting.omit('deleted').merge({ id: 'string' });
-export const bagView = recordFields.bag.omit('deleted', 'planId').merge({ id: 'string' });
-export const checkUpView = recordFields.checkUp.omit('deleted').merge({ id: 'string' });
 
 export const farewellView = type({
   id: 'string',
@@ -73,10 +69,8 @@ export const journeyView = recordFields.plan.required().merge({
   completedCount: 'number.integer',
   overallPercent: 'number.integer',
   categories: categoryView.array(),
-  /** These three are in the order of their ids. Sittings of deleted items are left out. */
-  sittings: sittingView.array(),
-  bags: bagView.array(),
-  checkUps: checkUpView.array(),
+  // Each of these is in the order of its ids.
+  ...listViews,
   /** Newest first, and the owner's alone. */
   farewells: farewellView.array(),
 });

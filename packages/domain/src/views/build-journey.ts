@@ -1,14 +1,14 @@
 import { categoryNumber } from '../categories.ts';
 import type { Day } from '../days.ts';
-import type { Category, Farewell, Journey, Sitting, SubCategory } from '../journey.ts';
-import { itemsOf } from '../journey-queries.ts';
+import type { Category, Farewell, Journey, SubCategory } from '../journey.ts';
 import { compareOrder } from '../order.ts';
 import { addedFields, isRenamed, type JourneyRecord, type RecordOf } from '../records.ts';
 import { dueDatesOf, type DueDates } from './due-dates.ts';
 import { viewItem } from './item-view.ts';
+import { viewLists } from './lists.ts';
 import { categoryProgress, countItemsIn, overallProgress } from './progress.ts';
 import { sortedItems } from './sorted-items.ts';
-import { byId, growTree, type Tree } from './tree.ts';
+import { byId, treeOf, type Tree } from './tree.ts';
 
 function viewSubCategory(
   record: RecordOf<'subCategory'>,
@@ -50,16 +50,6 @@ function viewCategory(record: RecordOf<'category'>, tree: Tree, dates: DueDates)
   };
 }
 
-function sittingsOfShownItems({ sittings }: Tree, categories: readonly Category[]): Sitting[] {
-  if (sittings.length === 0) return sittings;
-  const sat = new Set(sittings.map(({ itemId }) => itemId));
-  const shown = new Set<string>();
-  for (const category of categories) {
-    for (const { id } of itemsOf(category)) if (sat.has(id)) shown.add(id);
-  }
-  return sittings.filter(({ itemId }) => shown.has(itemId)).sort(byId);
-}
-
 function viewFarewells({ farewells, farewellPhotos }: Tree): Farewell[] {
   return farewells
     .map(({ id, fields: { line, madeAt } }) => ({
@@ -73,7 +63,7 @@ function viewFarewells({ farewells, farewellPhotos }: Tree): Farewell[] {
 
 /** Derives all that people see from a journey's records. Null while they hold no plan yet. */
 export function buildJourney(records: Iterable<JourneyRecord>): Journey | null {
-  const tree = growTree(records);
+  const tree = treeOf(records);
   if (!tree.plan) return null;
   const dates = dueDatesOf(tree.plan);
   const categories = tree.categories
@@ -85,9 +75,7 @@ export function buildJourney(records: Iterable<JourneyRecord>): Journey | null {
     ...tree.plan.fields,
     ...overallProgress(categories),
     categories,
-    sittings: sittingsOfShownItems(tree, categories),
-    bags: tree.bags.sort(byId),
-    checkUps: tree.checkUps.sort(byId),
+    ...viewLists(tree.listed, tree.plan.id, categories),
     farewells: viewFarewells(tree),
   };
 }

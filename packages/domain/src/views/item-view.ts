@@ -17,7 +17,7 @@ function viewPhotos(records: Photos): Photo[] {
     .sort((a, b) => Date.parse(a.takenAt) - Date.parse(b.takenAt) || byId(a, b));
 }
 
-// A photo's entry never changes, so its id stands for all of it.
+// A photo's record never changes, so comparing ids is enough.
 const showsPhotos = ({ photos }: Item, records: Photos): boolean =>
   photos.length === records.length &&
   (photos.length === 0 || records.every(({ id }) => photos.some((photo) => photo.id === id)));

@@ -1,4 +1,4 @@
-import type { Bag, CheckUp, Farewell, Sitting } from '../journey.ts';
+import type { Farewell } from '../journey.ts';
 import type { JourneyRecord, RecordOf } from '../records.ts';
 import { withKnownValues } from './known-values.ts';
 
@@ -9,9 +9,8 @@ export interface Tree {
   readonly subCategories: Map<string, RecordOf<'subCategory'>[]>;
   readonly items: Map<string, RecordOf<'item'>[]>;
   readonly photos: Map<string, RecordOf<'photo'>[]>;
-  readonly sittings: Sitting[];
-  readonly bags: Bag[];
-  readonly checkUps: CheckUp[];
+  /** Those of all other types. */
+  readonly listed: JourneyRecord[];
   readonly farewells: RecordOf<'farewell'>[];
   readonly farewellPhotos: Map<string, Farewell['photo']>;
 }
@@ -32,22 +31,15 @@ export function viewPlain<Fields extends { deleted: boolean }>({
   return { id, ...fields };
 }
 
-function viewBag(record: RecordOf<'bag'>): Bag {
-  const { planId: _, ...bag } = viewPlain(record);
-  return bag;
-}
-
 export const byId = (a: { id: string }, b: { id: string }): number => (a.id < b.id ? -1 : 1);
 
-export function growTree(records: Iterable<JourneyRecord>): Tree {
+export function treeOf(records: Iterable<JourneyRecord>): Tree {
   const tree: Tree = {
     categories: [],
     subCategories: new Map(),
     items: new Map(),
     photos: new Map(),
-    sittings: [],
-    bags: [],
-    checkUps: [],
+    listed: [],
     farewells: [],
     farewellPhotos: new Map(),
   };
@@ -59,13 +51,12 @@ export function growTree(records: Iterable<JourneyRecord>): Tree {
     else if (record.fields.deleted) continue;
     else if (record.type === 'item') append(tree.items, record.fields.subCategoryId, record);
     else if (record.type === 'photo') append(tree.photos, record.fields.itemId, record);
-    else if (record.type === 'sitting') tree.sittings.push(viewPlain(record));
-    else if (record.type === 'bag') tree.bags.push(viewBag(record));
-    else if (record.type === 'checkUp') tree.checkUps.push(viewPlain(record));
     else if (record.type === 'farewell') tree.farewells.push(record);
     else if (record.type === 'farewellPhoto')
       tree.farewellPhotos.set(record.fields.farewellId, viewPlain(record));
-    else append(tree.subCategories, record.fields.categoryId, record);
+    else if (record.type === 'subCategory')
+      append(tree.subCategories, record.fields.categoryId, record);
+    else tree.listed.push(record);
   }
   return tree;
 }

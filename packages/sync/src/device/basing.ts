@@ -1,5 +1,5 @@
 import {
-  creationRules,
+  recordTypes,
   fieldOf,
   textFieldsOf,
   textProblem,
@@ -32,7 +32,7 @@ function caughtUp(edit: Edit, record: JourneyRecord | undefined): Edit {
 function valuesSeen(edit: Edit, record: JourneyRecord | undefined): Edit['base'] {
   // Two devices that import one list make the same items, so even a new note may meet another.
   if (!record) return 'notes' in edit.set ? { notes: '' } : {};
-  const parent = creationRules[edit.type]?.parent.field;
+  const parent = recordTypes[edit.type].creation?.parent.field;
   const fields = [...textFieldsOf(edit.type), ...(parent ? [parent] : [])];
   return Object.fromEntries(
     fields

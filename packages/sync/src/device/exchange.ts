@@ -1,4 +1,4 @@
-import { creationRules, isPhotoRecord, isRecordType, type JourneyRecord } from '@tidy/domain';
+import { RECORD_TYPES, isPhotoRecord, isRecordType, type JourneyRecord } from '@tidy/domain';
 import { MAX_CHANGES_PER_REQUEST } from '../limits.ts';
 import type { SentRecord, SyncReply, SyncRequest } from '../protocol.ts';
 import { isTyping, queueFollowUps, type Surroundings } from './editing.ts';
@@ -23,7 +23,7 @@ export interface Outgoing {
   readonly length: number;
 }
 
-const KNOWN_TYPES = Object.keys(creationRules).join();
+const KNOWN_TYPES = RECORD_TYPES.join();
 
 /** Less than this is the network's delay, and not worth a write to the disk. */
 const CLOCK_DRIFT_MS = 1000;

@@ -1,10 +1,4 @@
-import {
-  creationFields,
-  creationRules,
-  fieldOf,
-  parentIdOf,
-  type JourneyRecord,
-} from '@tidy/domain';
+import { creationFields, recordTypes, fieldOf, parentIdOf, type JourneyRecord } from '@tidy/domain';
 import { isDeletion, type Change } from '../merge.ts';
 import {
   progressOf,
@@ -27,7 +21,7 @@ function changeOf(record: JourneyRecord, fields: readonly string[], at: number):
  */
 function creationOf(record: JourneyRecord): Change[] {
   const fields = creationFields(record.type);
-  if (!fields) return creationRules[record.type] ? [changeOf(record, [], 0)] : [];
+  if (!fields) return recordTypes[record.type].creation ? [changeOf(record, [], 0)] : [];
   if (!fields.every((field) => field in record.stamps)) return [];
   return [changeOf(record, fields, Math.min(...Object.values(record.stamps)))];
 }

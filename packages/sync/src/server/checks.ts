@@ -1,7 +1,7 @@
 import { type, type ArkErrors } from 'arktype';
 import {
   creationFields,
-  creationRules,
+  recordTypes,
   isDeleted,
   isRecordType,
   maySee,
@@ -77,7 +77,7 @@ function notFound(
 }
 
 function missingParent(pending: PendingWrite, record: JourneyRecord): RefusalReason | null {
-  const parent = creationRules[record.type]?.parent;
+  const parent = recordTypes[record.type].creation?.parent;
   const parentId = parentIdOf(record);
   if (!parent || parentId === null || pending.find(parentId)?.type === parent.type) return null;
   return notFound(pending, parentId, parent.type, parent.field);
@@ -103,11 +103,11 @@ function passedLimit(
       message: "The owner's account has no room for more photos and text.",
     };
   }
-  const limit = creationRules[record.type]?.limit;
+  const limit = recordTypes[record.type].creation?.limit;
   const arrives = !isDeleted(record) && (!before || isDeleted(before));
   if (!limit || !arrives || pending.countLike(record) < limit.count) return null;
   const most = `up to ${limit.count} records of the type ${record.type}`;
-  return limit.per.length === 0
+  return limit.per === undefined
     ? { code: 'journey_full', message: `A journey holds ${most}.` }
     : { code: 'no_room', message: `There can be ${most} for each ${limit.per.join(' and ')}.` };
 }

@@ -1,4 +1,4 @@
-export { DAYS_UNTIL_ERASED, MAX_RECORDS, MAX_TEXT_LENGTH } from '../limits.ts';
+export { MAX_RECORDS, MAX_TEXT_LENGTH } from '../limits.ts';
 export { isAlive } from '../merge.ts';
 export { answerIfIdle, answerSync, readsToSync } from './answer.ts';
 export { addRecord, readsToAdd } from './checks.ts';

@@ -1,6 +1,6 @@
 import {
   categoryStates,
-  creationRules,
+  recordTypes,
   fieldOf,
   followUpEdits,
   isDeleted,
@@ -72,7 +72,7 @@ export class PendingWrite {
 
   /** How many records count against the same limit as this one. */
   countLike(record: JourneyRecord): number {
-    const per = creationRules[record.type]?.limit.per ?? [];
+    const per = recordTypes[record.type].creation?.limit.per ?? [];
     const parentId = parentIdOf(record);
     if (per.length === 0 || parentId === null) return this.totals.byType[record.type] ?? 0;
     const isAlike = (sibling: JourneyRecord | undefined): boolean =>

@@ -1,4 +1,4 @@
-import { creationRules, isDeleted, isRecordType, parentIdOf } from '@tidy/domain';
+import { recordTypes, isDeleted, isRecordType, parentIdOf } from '@tidy/domain';
 import type { LoadedRows, Read } from './loaded-rows.ts';
 
 /** An edit that may not have been checked yet. */
@@ -11,7 +11,7 @@ export interface Touch {
 /** Names what is to be read, step by step. Each answer must be added to `loaded` before the next step. */
 export type Reads = (loaded: LoadedRows) => Iterable<Read>;
 
-const ruleOf = ({ type }: Touch) => (isRecordType(type) ? creationRules[type] : null);
+const ruleOf = ({ type }: Touch) => (isRecordType(type) ? recordTypes[type].creation : null);
 
 function newParentOf(edit: Touch): string | null {
   const field = ruleOf(edit)?.parent.field;
@@ -23,7 +23,7 @@ function newParentOf(edit: Touch): string | null {
 function subtreeOf(loaded: LoadedRows, edit: Touch): string | null {
   const record = loaded.find(edit.id);
   const parentId = record ? parentIdOf(record) : null;
-  if (ruleOf(edit)?.limit.per.length) return newParentOf(edit) ?? parentId;
+  if (ruleOf(edit)?.limit.per) return newParentOf(edit) ?? parentId;
   const takesChildrenAlong = 'deleted' in edit.set || newParentOf(edit) !== null;
   return parentId !== null && takesChildrenAlong ? edit.id : null;
 }

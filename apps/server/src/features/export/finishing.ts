@@ -1,4 +1,4 @@
-import { daysInZone, itemsOf, type Journey } from '@tidy/domain';
+import { daysInZone, itemsOf, type Journey, type RecordLists } from '@tidy/domain';
 import { csvOf, type Csv } from './spreadsheet.ts';
 
 const WEEKDAYS = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'];
@@ -69,12 +69,13 @@ function checkUpsCsv({ categories, checkUps }: Journey): Csv {
   );
 }
 
-/** The spreadsheets beside the checklist, by file name. */
+/** The spreadsheets beside the checklist, by file name. Each list in a journey must have one. */
 export function finishingCsvs(journey: Journey, timeZone: string): Record<string, Csv> {
-  return {
-    'plan.csv': planCsv(journey),
-    'sittings.csv': sittingsCsv(journey, timeZone),
-    'bags.csv': bagsCsv(journey, timeZone),
-    'check-ups.csv': checkUpsCsv(journey),
+  const sheets: Record<'plan' | keyof RecordLists, [fileName: string, Csv]> = {
+    plan: ['plan.csv', planCsv(journey)],
+    sittings: ['sittings.csv', sittingsCsv(journey, timeZone)],
+    bags: ['bags.csv', bagsCsv(journey, timeZone)],
+    checkUps: ['check-ups.csv', checkUpsCsv(journey)],
   };
+  return Object.fromEntries(Object.values(sheets));
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { buildJourney, creationRules, itemsOf } from '@tidy/domain';
+import { buildJourney, blankRecord, itemsOf } from '@tidy/domain';
 import { startingRecords } from '@tidy/domain/default-checklist';
 import { guessSource, listFrom, planImport } from '@tidy/domain/import';
 import { gridsOfFile } from '@tidy/table';
@@ -15,7 +15,7 @@ function newJourney() {
   const records = new Map(first.map((record) => [record.id, record]));
   const edit = (edits) => {
     for (const { type, id, set } of edits) {
-      const record = records.get(id) ?? creationRules[type].byDevice.blank(id, 0);
+      const record = records.get(id) ?? blankRecord(type, id, 0);
       records.set(id, { ...record, fields: { ...record.fields, ...set } });
     }
   };

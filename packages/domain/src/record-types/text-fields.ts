@@ -1,17 +1,16 @@
-import type { Edit, RecordType } from './records.ts';
+import type { Edit } from '../records.ts';
+import { fromRecordTypes, type Declared, type RecordType } from './all.ts';
 
-export type TextField = 'title' | 'notes' | 'home' | 'name' | 'label' | 'line';
+export type TextField = { [T in RecordType]: keyof Declared<T>['texts'] }[RecordType];
 
-const TEXT_FIELDS: { readonly [T in RecordType]?: readonly TextField[] } = {
-  subCategory: ['name'],
-  item: ['title', 'notes', 'home'],
-  bag: ['label'],
-  farewell: ['line'],
-};
+const TEXT_FIELDS = fromRecordTypes<Record<RecordType, TextField[]>>((type, { texts = {} }) => [
+  type,
+  Object.keys(texts),
+]);
 
 /** The fields that people type into. Sync sees to it that no text in them is lost unseen. */
 export function textFieldsOf(type: RecordType): readonly TextField[] {
-  return TEXT_FIELDS[type] ?? [];
+  return TEXT_FIELDS[type];
 }
 
 /** One text field of one record. */

@@ -1,4 +1,4 @@
-import { isDeleted, type Edit, type JourneyRecord, type RecordOf } from './records.ts';
+import { isDeleted, type Edit, type JourneyRecord, type RecordOf } from '../records.ts';
 
 /** How long a deleted record can be brought back. The server then erases it, with its photos. */
 export const DAYS_UNTIL_ERASED = 30;
