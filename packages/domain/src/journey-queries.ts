@@ -34,7 +34,7 @@ export function subCategoriesOf({ categories }: Journey): SubCategory[] {
 }
 
 export function itemsOf(category: Category): Item[] {
-  // `flatMap` copies one element at a time, which tells with thousands of items.
+  // Not `flatMap`, which copies one element at a time and is slow with thousands of items.
   return new Array<Item>().concat(...category.subCategories.map(({ items }) => items));
 }
 

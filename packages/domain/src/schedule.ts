@@ -20,7 +20,7 @@ export function firstTidyingDay(calendar: Calendar, from: Day): Day {
   const { weekdays, pause } = calendar;
   let day = from;
   while (!weekdays.includes(weekdayOf(day))) day = addDays(day, 1);
-  // In one step, since a program may have stored a pause of centuries.
+  // A pause is skipped in one step and not day by day, since the API allows one that lasts centuries.
   return pause && isPaused(calendar, day)
     ? firstTidyingDay(calendar, addDays(pause.until, 1))
     : day;
@@ -44,7 +44,7 @@ export function moveSchedule(schedule: Schedule, move: (day: Day) => Day): Sched
   };
 }
 
-// Ids that were never split out of a text are found several times faster in a map.
+// Remembers each day's ids, since those split from its text are slow to use as keys of a map.
 const listsOfIds = new WeakMap<ScheduledDay, readonly string[]>();
 
 /** A day's ids are one text, since thousands of short ones are slow to store and to send. */
@@ -62,7 +62,7 @@ export function idsOn(scheduled: ScheduledDay): readonly string[] {
 const lastMoves = new WeakMap<Schedule, { basis: string; moved: Schedule }>();
 const indexes = new WeakMap<Schedule, ReadonlyMap<string, Day>>();
 
-/** The schedule as it stands for the journey's start date, which may have moved since. */
+/** The schedule, shifted by as much as the journey's start date has moved since it was made. */
 export function currentSchedule(plan: Plan): Schedule {
   const { startDate, schedule, weekdays, pause } = plan;
   if (!schedule) {

@@ -61,7 +61,8 @@ function revived(record: JourneyRecord, at: number): JourneyRecord {
 }
 
 /**
- * A child that arrives brings its ancestors back. Those that are not deleted are stamped too, so
+ * Adding, moving or restoring a record brings its deleted ancestors back.
+ * Those that are not deleted are stamped too, so
  * that an earlier deletion which is still on its way cannot hide the child either.
  */
 export function revivedAncestors(
@@ -81,7 +82,7 @@ function blankFor({ type, id, at, set }: Change): JourneyRecord | undefined {
   return creates ? blankRecord(type, id, at) : undefined;
 }
 
-/** A note that was written on top of another text than the present one is for its device to merge. */
+/** Leaves out a note whose `base` is no longer the record's text. Its device merges the two instead. */
 function withoutStaleNote(record: JourneyRecord, { set, base }: Change): object {
   const isStale = typeof base?.notes === 'string' && base.notes !== fieldOf(record, 'notes');
   return isStale
@@ -95,7 +96,7 @@ function alteredTexts(before: JourneyRecord, after: JourneyRecord): string[] {
   );
 }
 
-/** Lets a text's author recognise it, without the record keeping a text that was replaced. */
+/** A hash of a replaced text. Its author's device recognises it, so the record need not keep the text. */
 export function fingerprint(text: string): number {
   let hash = 0;
   for (let nth = 0; nth < text.length; nth += 1)

@@ -49,7 +49,7 @@ export function addBag(journey: Pick<Journey, 'id'>, id: string, details: BagDet
   return [{ type: 'bag', id, set: { planId: journey.id, label, destination, leaveBy } }];
 }
 
-/** Sets only what differs, so that another device's change to the rest stands. */
+/** Sets only what differs, so that another device's change to the other fields is kept. */
 export function changeBag(bag: Bag, details: Partial<BagDetails>): Edit[] {
   const { destination = bag.destination, leaveBy = bag.leaveBy } = details;
   const label = cleanText(textRules.bagLabel, details.label ?? bag.label);

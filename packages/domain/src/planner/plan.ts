@@ -35,7 +35,7 @@ function workOf({ categories }: Journey, firstDay: Day): Work[] {
     .filter(({ percent }) => percent < 100)
     .map((category) => {
       const { itemCount, doneCount, dueDate, dueDateEdited } = category;
-      // An own date that has passed fixes nothing. The new dates wait behind it until it is given up.
+      // The plan ignores a date that the user set once it has passed. It still shows until they reset it.
       const fixedDate = dueDateEdited && dueDate >= firstDay ? dueDate : null;
       return { category, fixedDate, openCount: itemCount - doneCount };
     });

@@ -22,7 +22,7 @@ export function tidyingDays(calendar: Calendar, from: Day): TidyingDays {
   }
 
   function countUntil(day: Day): number {
-    // A schedule asks in rising order, so going on from the last answer keeps a pause linear.
+    // Callers ask for ever later days, so the count goes on from the last answer instead of starting over.
     if (day < counted.until) counted.count = 0;
     while (dayAt(counted.count) <= day) counted.count += 1;
     counted.until = day;

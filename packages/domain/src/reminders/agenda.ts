@@ -5,7 +5,7 @@ import { isPaused, type Pause } from '../pause.ts';
 
 interface Tally {
   count: number;
-  /** The first of them in the list, be they items or bags. */
+  /** The id of the first item or bag that is counted. */
   itemId: string;
 }
 
@@ -28,7 +28,7 @@ export type Agenda = readonly (AgendaDay | BagDay | { readonly pause: Pause })[]
 
 export interface Reminder {
   count: number;
-  /** The one to name. Null when the reminder of every item that is counted is off. */
+  /** The item that the reminder names. Null when every counted item has its reminder off. */
   itemId: string | null;
   reason: 'due' | 'overdue';
   about?: 'bags';

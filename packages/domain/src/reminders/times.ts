@@ -10,7 +10,7 @@ export interface ReminderSettings {
 }
 
 export interface ReminderTimes {
-  /** The latest time that the hour struck, and the user's day then. */
+  /** When the user's reminder hour last began, and which day that was for them. */
   readonly last: { readonly day: Day; readonly at: number };
   readonly next: number;
 }

@@ -41,7 +41,7 @@ export function searchIndex(journey: Journey, titleOf: (item: Item) => string): 
 const LEAD_IN = 24;
 const EXCERPT_LENGTH = 120;
 
-/** Where folding has changed lengths, the place in the written text is found by halving. */
+/** Folding can change a text's length, so a binary search finds the same place in the original. */
 function startOfMatch(characters: readonly string[], word: string, foldedPlace: number): number {
   const there = characters.slice(foldedPlace, foldedPlace + word.length).join('');
   if (fold(there).startsWith(word)) return foldedPlace;

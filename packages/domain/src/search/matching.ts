@@ -17,12 +17,12 @@ const [IN_TITLE, IN_HOME, IN_NOTES] = [0, 1, 2];
 
 /** Thousands can match and few are shown, so they are held as numbers and ranked on demand. */
 interface Matches {
-  /** In the index, rising. */
+  /** Positions in the index, lowest first. */
   readonly places: Uint32Array;
   readonly ranks: Uint8Array;
 }
 
-/** The index by columns, so that a search does not have to visit each entry. */
+/** The index with one array for each property, which is quicker to search than an array of objects. */
 interface Columns {
   readonly texts: readonly string[];
   readonly titleEnds: readonly number[];

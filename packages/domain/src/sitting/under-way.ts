@@ -100,7 +100,7 @@ export function correctUnderWay(
   };
 }
 
-/** The sitting's record as it stands. Writing it again later replaces the figures. */
+/** The sitting's record so far. Writing it again later replaces the figures. */
 export function recordSitting(sitting: SittingUnderWay, now: number, isNew = true): Edit[] {
   const { itemId, addedBy } = sitting;
   const set = {

@@ -17,7 +17,7 @@ export function mergedNote(mine: string, base: string, theirs: string): string |
   return textProblem(textRules.notes, merged) ? null : merged;
 }
 
-/** A note that was typed over an older text than the device now holds takes in what arrived since. */
+/** If another device's text arrived while the user was typing this note, merges the two. */
 function caughtUp(edit: Edit, record: JourneyRecord | undefined): Edit {
   const base = edit.base?.notes;
   if (edit.type !== 'item' || record?.type !== 'item' || edit.set.notes === undefined) return edit;

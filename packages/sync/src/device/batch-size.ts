@@ -2,7 +2,7 @@ import { MAX_REQUEST_LENGTH } from '../limits.ts';
 
 /** Half a second's worth on the slowest uplink that is still in use, 32 kbit/s. */
 const LEAST_LENGTH = 2000;
-/** Twice as much as passed in this time is still far from a request's timeout. */
+/** After a reply as quick as this, a request of twice the size is still far from timing out. */
 const QUICK_MS = 3000;
 
 /** How much of the queue one request may carry: less after a failure, and more after a quick reply. */

@@ -61,7 +61,7 @@ export function enqueue(
   transaction.write(writes);
 }
 
-/** Queues what the method's rules add once the journey has changed from `before`. */
+/** Queues the unlocks and completion times that follow from the changes since `before`. */
 export function queueFollowUps(
   transaction: Transaction,
   before: Journey | null,
@@ -86,7 +86,7 @@ function undoOf(edit: Edit, find: FindRecord): Edit[] {
   return [{ type: edit.type, id: edit.id, set: { deleted: true } }];
 }
 
-/** An edit of an item takes at most one open item out of a category. */
+/** Each edit closes one item at most, so a category with more open items than edits stays open. */
 function mayComplete(journey: Journey | null, edits: readonly Edit[]): boolean {
   const isNear = ({ status, itemCount, doneCount }: Category): boolean =>
     status === 'active' && itemCount - doneCount <= edits.length;

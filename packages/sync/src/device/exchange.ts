@@ -100,7 +100,7 @@ export function takeReply(
 ): void {
   const { state } = transaction;
   const refusals = reply.refused.flatMap((refusal) => {
-    // One that has left the queue was answered through another tab.
+    // A change that is no longer in the queue has had its answer in another tab.
     const queued = state.queue.get(outgoing.batch[refusal.index]?.key ?? '');
     return queued ? [{ queued, refusal }] : [];
   });

@@ -26,7 +26,7 @@ const textsOf = ({ mine, base, theirs }: Clash): [mine: string, base: string, th
   theirs.join(''),
 ];
 
-/** A space alone is not the start of the other's words, but the place where its writer goes on. */
+/** A lone space does not count as the start of the other side's text: its writer is about to type on. */
 const isStartOf = (whole: string, part: string): boolean =>
   whole.startsWith(part) && !/^\s+$/.test(part);
 

@@ -18,7 +18,7 @@ export class Overlay {
 
   readonly find: FindRecord = (id) => this.#altered.get(id) ?? this.#beneath.get(id);
 
-  /** Another overlay, which goes on from where this one stands. */
+  /** A copy that takes further changes without altering this one. */
   readonly fork = (): Overlay => new Overlay(this.#beneath, this.#altered);
 
   records(): JourneyRecord[] {

@@ -30,7 +30,7 @@ export function refusalWrites(
   const { type, id: recordId } = change;
   const record = project(state).find(recordId);
   const about = { type, recordId, parentId: record && parentIdOf(record), reason, message };
-  // Without text there is nothing to keep apart, so one for each record and reason is enough.
+  // A refusal without text has nothing to give back, so one notice for each record and reason is enough.
   if (texts.length === 0)
     return [setbackWrite({ ...about, id: `${reason} ${recordId}`, text: null })];
   return texts

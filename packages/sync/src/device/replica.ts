@@ -41,7 +41,7 @@ export interface Replica {
   /** Whether the owner can no longer make a record with this id. */
   readonly isErased: (id: string) => boolean;
   readonly dismissSetback: (...ids: string[]) => Promise<void>;
-  /** Takes some that arose elsewhere: in a journey that this one replaces, or in a field. */
+  /** Stores failed changes from outside sync: from a journey that this one replaces, or from a text field. */
   readonly keepSetbacks: (setbacks: readonly Setback[]) => Promise<void>;
   /** Photos that a restored server turned out to lack. Only an upload can bring one back. */
   readonly lostPhotos: () => PhotoRecord[];

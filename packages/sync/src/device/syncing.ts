@@ -9,7 +9,7 @@ import type { Store } from './store.ts';
 /** Carries a request to the server. One that is turned back rejects with an error with its `code`. */
 export type Send = (request: SyncRequest) => Promise<SyncReply>;
 
-/** Each is mended in one round, so more than this means that something else is wrong. */
+/** One retry mends a wrong clock or a stale cursor, so needing more means that something else is wrong. */
 const MAX_TURN_BACKS = 4;
 
 function turnBackCode(error: unknown): TurnBackCode | null {

@@ -57,7 +57,7 @@ function isMissingFromLineage({ editId }: OwnText, record: JourneyRecord): boole
   );
 }
 
-/** A text that the server took is watched until another replaces it, knowingly or not. */
+/** Checks a text that the server accepted earlier: someone may have replaced it, with or without seeing it. */
 function settleOwnText(
   before: ReplicaState,
   state: ReplicaState,
@@ -77,7 +77,7 @@ function settleOwnText(
   ];
 }
 
-/** The edit that puts a note which lost on top of the one that stands. None if it cannot go there. */
+/** The edit that merges this device's note into the one that won. None if they cannot be merged. */
 function noteAnew(typing: Typing, record: JourneyRecord | undefined): Edit[] {
   const base = typing.first.change.base?.notes;
   if (typing.field !== 'notes' || record?.type !== 'item' || typeof base !== 'string') return [];
