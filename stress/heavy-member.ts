@@ -35,11 +35,9 @@ async function timeTick(member: Member, id: string, done: boolean): Promise<numb
   return Math.round(performance.now() - began);
 }
 
-/** One after another, as a device syncs. Gives the longest time. */
-async function tickEach(member: Member, ids: string[]): Promise<number> {
-  let longest = 0;
-  for (const id of ids) longest = Math.max(longest, await timeTick(member, id, true));
-  return longest;
+/** Gives the longest time. */
+async function tickAtOnce(member: Member, ids: string[]): Promise<number> {
+  return Math.max(...(await Promise.all(ids.map((id) => timeTick(member, id, true)))));
 }
 
 /** Syncs, reads and exports, all at once, and says what it did. */
@@ -48,7 +46,7 @@ async function workHard(server: RunningServer, member: Member, itemIds: string[]
   const journeyUrl = `${server.url}/api/journeys/${member.journeyId}`;
   for (const each of [url, journeyUrl]) await giveUpDownloads(each, member);
   const [longest, size] = await Promise.all([
-    tickEach(member, itemIds.slice(0, SYNCS)),
+    tickAtOnce(member, itemIds.slice(0, SYNCS)),
     ...Array.from({ length: READS }, () => download(journeyUrl, member)),
     download(url, member),
   ]);

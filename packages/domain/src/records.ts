@@ -29,7 +29,7 @@ export interface RecordOf<T extends RecordType> {
 export interface EditOf<T extends RecordType> {
   readonly type: T;
   readonly id: string;
-  readonly set: Partial<ReturnType<Declared<T>['settable']>['infer']>;
+  readonly set: Partial<ReturnType<NonNullable<Declared<T>['settable']>>['infer']>;
   /**
    * What its author saw of the fields that it replaces, or null for nothing. A deletion also has
    * `children`, their ids with spaces between. The replica fills in whatever an edit leaves out.
@@ -44,7 +44,10 @@ export type Edit<Of extends RecordType = RecordType> = { [T in Of]: EditOf<T> }[
 
 /** The plain lists in a journey's view, by the names that the declarations give them. */
 export type RecordLists = {
-  [T in RecordType as Declared<T>['listedAs']]: (Omit<FieldsOf<T>, 'deleted' | 'planId'> & {
+  [T in RecordType as NonNullable<Declared<T>['listedAs']>]: (Omit<
+    FieldsOf<T>,
+    'deleted' | 'planId'
+  > & {
     id: string;
   })[];
 };

@@ -25,9 +25,7 @@ const declarations = {
 export type RecordType = keyof typeof declarations;
 
 /** One type's declaration, with its exact fields. */
-export type Declared<T extends RecordType> = {
-  [Each in RecordType]: Required<(typeof declarations)[Each]>;
-}[T];
+export type Declared<T extends RecordType> = Required<(typeof declarations)[T]>;
 
 type AnyDeclaration = RecordDeclaration<Type<object>, Type<object>, string, object, string, string>;
 

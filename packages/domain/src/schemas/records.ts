@@ -14,14 +14,19 @@ export const recordFields = fromRecordTypes<{ [T in RecordType]: Type<FieldsOf<T
 
 const anyFields: Record<RecordType, Type<object>> = recordFields;
 
+/** Gives some fields another schema. Their names are known only at run time. */
+function replaced(fields: Type<object>, others: object): Type<object> {
+  return fields.merge(type.object.and(type.raw(others)));
+}
+
 /** What a change may set. */
 export const settableFields = fromRecordTypes<{ [T in RecordType]: Type<EditOf<T>['set']> }>(
   (name, declaration) => {
     const fields = declaration.settable?.(anyFields[name], schemaParts) ?? anyFields[name];
-    const texts: object = Object.fromEntries(
-      Object.entries(declaration.texts ?? {}).map(([field, rule]) => [field, rule && text(rule)]),
+    const texts = Object.entries(declaration.texts ?? {}).map(
+      ([field, rule]) => [field, rule && text(rule)] as const,
     );
-    return [name, fields.merge(texts).partial().onUndeclaredKey('reject')];
+    return [name, replaced(fields, Object.fromEntries(texts)).partial().onUndeclaredKey('reject')];
   },
 );
 
@@ -32,8 +37,8 @@ export const sentFields = fromRecordTypes<Record<RecordType, Type<object>>>((nam
   const isOptional = fields.props.some(
     ({ key, kind }) => key === choice.field && kind === 'optional',
   );
-  const anyChoice: object = { [isOptional ? `${choice.field}?` : choice.field]: 'string' };
-  return [name, fields.merge(anyChoice)];
+  const anyChoice = { [isOptional ? `${choice.field}?` : choice.field]: type.string };
+  return [name, replaced(fields, anyChoice)];
 });
 
 /** The lists in a journey's view. They leave out `planId`, which is always the journey's id. */

@@ -70,6 +70,18 @@ describe('a bad change', () => {
     ]);
   });
 
+  it('cannot bring a base that is larger than any record', () => {
+    const { send, item } = setUp();
+    const bases = [
+      { notes: 'x'.repeat(16_000), children: 'x'.repeat(400_000) },
+      { notes: 'x'.repeat(16_001) },
+      { children: 'x'.repeat(400_001) },
+      Object.fromEntries(Array.from({ length: 21 }, (_, nth) => [`field${nth}`, null])),
+    ];
+    const { refused } = send(...bases.map((base) => ({ ...item, set: { done: true }, base })));
+    expect(refused).toMatchObject([1, 2, 3].map((index) => ({ index, field: 'base' })));
+  });
+
   it('cannot lock a category again', () => {
     const { send, journey } = setUp();
     const { id } = categoryOf(journey, 'clothing');

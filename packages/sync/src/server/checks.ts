@@ -22,6 +22,7 @@ import {
 import { MAX_RECORDS, MAX_TEXT_LENGTH } from '../limits.ts';
 import { isAlive, type Change } from '../merge.ts';
 import type { RefusalCode, SentChange } from '../protocol.ts';
+import { BASE_RULE, isBase } from './base.ts';
 import { deletesUnseenWork } from './deletion.ts';
 import type { LoadedRows } from './loaded-rows.ts';
 import { PendingWrite, type JourneyWrite } from './pending-write.ts';
@@ -45,9 +46,6 @@ function parseEdit<T extends RecordType>(kind: T, sent: SentChange): Edit<T> | A
   return edit;
 }
 
-const isBase = (base: SentChange['base']): base is Change['base'] =>
-  Object.values(base ?? {}).every((value) => value === null || typeof value === 'string');
-
 function parse(sent: SentChange): Change | RefusalReason {
   if (!isRecordType(sent.type)) {
     const known = Object.keys(settableFields).join(', ');
@@ -57,8 +55,7 @@ function parse(sent: SentChange): Change | RefusalReason {
     return invalid({ message: 'id must be a UUID in lower case.', field: 'id' });
   }
   const { at, base } = sent;
-  if (!isBase(base))
-    return invalid({ message: 'base must hold only text or null.', field: 'base' });
+  if (!isBase(base)) return invalid({ message: BASE_RULE, field: 'base' });
   const overlong = overlongList(settableFields[sent.type], sent.set);
   if (overlong) return invalid(overlong);
   const edit = parseEdit(sent.type, sent);

@@ -9,8 +9,8 @@ const step = fc.record({
   action: fc.constantFrom('tick', 'untick', 'write', 'delete', 'undo', 'move', 'add', 'erase'),
 });
 
-it('keeps totals that equal a count of all records, whatever is written', () => {
-  fc.assert(
+it('keeps totals that equal a count of all records, whatever is written', async () => {
+  await fc.assert(
     fc.property(fc.array(step, { minLength: 30, maxLength: 60 }), (steps) => {
       let now = 0;
       const server = memoryServer({ now: () => (now += 1) });

@@ -41,6 +41,8 @@ export class JourneyStore {
   readonly downloads = new Turns();
   /** By owner, so that one account's journeys are loaded one at a time, whoever asks for them. */
   readonly #loads = new Turns();
+  /** By owner too, but apart from the loads, so that a tick never waits for a download. */
+  readonly #updates = new Turns();
   readonly #db: Database;
 
   constructor(db: Database) {
@@ -61,7 +63,7 @@ export class JourneyStore {
     update: Update<Result>,
   ): Promise<Result> {
     const db = this.#db;
-    return this.#loads.take(head.ownerId, async () => {
+    return this.#updates.take(head.ownerId, async () => {
       const loaded = await loadRows(db, head, update.reads);
       if (!loaded.hasNewerRows()) {
         const result = await update.decide(loaded);
