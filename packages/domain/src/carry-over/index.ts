@@ -3,7 +3,7 @@ import type { Journey } from '../journey.ts';
 import { findCategory } from '../journey-queries.ts';
 import type { Edit, EditOf } from '../records.ts';
 import { idsOn, scheduledDay } from '../schedule.ts';
-import { basedOn } from '../text-fields.ts';
+import { basedOn } from '../record-types/text-fields.ts';
 import { carryChecklist, type CarryOver } from './checklist.ts';
 import { lostText, type LostText } from './lost-texts.ts';
 
