@@ -1,9 +1,6 @@
-import { relaunchLean } from './lean-launch.ts';
+import { commands } from './commands.ts';
 import { StartupError } from './startup-error.ts';
 
-relaunchLean();
-
-const { commands } = await import('./commands.ts');
 const words = process.argv.slice(2);
 try {
   // Commander's own default command would take a mistyped name for an argument of `serve`.

@@ -9,7 +9,6 @@ import { createFeatures } from './features/index.ts';
 import { saveDeletions } from './features/tombstones/index.ts';
 import { listen, originOf } from './http/listen.ts';
 import { readLaunch } from './launch.ts';
-import { settleDown } from './lean-launch.ts';
 import { closeContext, openContext } from './open-context.ts';
 import { requireSafeAddress } from './public-address.ts';
 import { withServerJobs } from './server-jobs.ts';
@@ -54,7 +53,6 @@ export async function runServer(
   });
   const stopped = stopSignal();
   listener.serve(createApp(context, features, metrics?.timeRequests), features.upgrades);
-  settleDown();
   print(`Open ${context.publicUrl}`);
 
   await stopped;

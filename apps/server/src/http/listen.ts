@@ -1,5 +1,11 @@
 import { once } from 'node:events';
-import type { IncomingMessage, RequestListener, Server, ServerResponse } from 'node:http';
+import {
+  createServer,
+  type IncomingMessage,
+  type RequestListener,
+  type Server,
+  type ServerResponse,
+} from 'node:http';
 import { isIPv6 } from 'node:net';
 import type { Duplex } from 'node:stream';
 import { SECOND } from '../durations.ts';
@@ -7,9 +13,6 @@ import { errorCode, errorReason } from '../error-facts.ts';
 import { StartupError } from '../startup-error.ts';
 import { declineUpgrade } from './decline-upgrade.ts';
 import { SILENCE_TIMEOUT, TIME_LIMITS } from './time-limits.ts';
-
-// An import would touch its `WebSocket`, and so load all of Node's `fetch`: 4 MB that stay.
-const { createServer } = process.getBuiltinModule('node:http');
 
 const SHUTDOWN_GRACE = 20 * SECOND;
 const LOCAL_HOSTS = ['127.0.0.1', '0.0.0.0', '::'];
@@ -36,8 +39,8 @@ export async function listen(
   prefix: '' | 'METRICS_' = '',
 ): Promise<Listener> {
   const ready = Promise.withResolvers<RequestListener>();
-  // By connection, since a set that changed with every request would keep them all from being
-  // collected young: each table that it outgrows points on to the next.
+  // The response that each connection is working on. A set of responses would be simpler, but
+  // adding to it and deleting from it at every request keeps finished ones in memory for longer.
   const underWay = new Map<Duplex, ServerResponse | null>();
   let handle: RequestListener = (...exchange) =>
     void ready.promise.then((handler) => handler(...exchange));

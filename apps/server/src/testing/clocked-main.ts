@@ -1,11 +1,8 @@
 import { createInterface } from 'node:readline';
-import { relaunchLean } from '../lean-launch.ts';
+import { runServer } from '../run-server.ts';
 
 // The server with a clock that tests can move. Each line of input is one of the orders below.
 
-relaunchLean();
-
-const { runServer } = await import('../run-server.ts');
 const realNow = Date.now;
 let ahead = 0;
 
