@@ -20,6 +20,10 @@ async function statementsOf(request: () => PromiseLike<unknown>) {
 
 const feed = (query: object) => ben.ok('GET /api/feed', '', undefined, query);
 
+it('spends four statements on a comment: the session, its author, the limit and the write', async () => {
+  expect(await statementsOf(() => ben.comment(id))).toBe(4);
+});
+
 it.each([
   ['the Everyone feed', () => feed({ scope: 'everyone' })],
   ['the Following feed', () => feed({ scope: 'following' })],
@@ -28,7 +32,6 @@ it.each([
   ['its comments', () => ben.ok('GET /api/posts/:id/comments', id)],
   ['encouraging', () => ben.ok('PUT /api/posts/:id/encouragement', id)],
   ['taking that back', () => ben.ok('DELETE /api/posts/:id/encouragement', id)],
-  ['a comment, with its limit and its notification', () => ben.comment(id)],
   ['a profile', () => ben.profile(ada.userId)],
   ["a profile's posts", () => ben.ok('GET /api/users/:id/posts', ada.userId)],
   ['the notifications', () => ada.ok('GET /api/notifications')],

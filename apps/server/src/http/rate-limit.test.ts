@@ -1,5 +1,5 @@
-import { expect, it } from 'vitest';
-import { HOUR } from '../durations.ts';
+import { expect, it, vi } from 'vitest';
+import { DAY, HOUR } from '../durations.ts';
 import { startTestServer } from '../testing/test-server.ts';
 import { rateLimit } from './rate-limit.ts';
 
@@ -31,4 +31,14 @@ it('refuses a flood without asking the database again', async () => {
   expect(await rows(`SELECT points FROM rate_limits WHERE key = 'floods:ada'`)).toEqual([
     { points: 2 },
   ]);
+});
+
+it('lifts a refusal from the time when the clock was a year ahead', async () => {
+  const count = rateLimit(db, { name: 'jumps', count: 1, per: HOUR, cause: 'Too many.' });
+  const nextYear = Date.now() + 365 * DAY;
+  using clock = vi.spyOn(Date, 'now').mockReturnValue(nextYear);
+  await count('ada');
+  await expect(count('ada')).rejects.toThrow('60 minutes');
+  clock.mockRestore();
+  await expect(count('ada')).resolves.toBeUndefined();
 });

@@ -1,11 +1,13 @@
 import { ApiError } from '@tidy/api';
-import { LRUCache } from 'lru-cache';
+import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { EntitySchema, LessThan, Like } from 'typeorm';
-import { epochMs } from '../db/columns.ts';
-import { statement, type Database, type Sql } from '../db/database.ts';
+import type { Database, Sql } from '../db/database.ts';
 import { HOUR, MINUTE, SECOND } from '../durations.ts';
 
-/** `points` are the uses so far, in a window that ends at `expire`, in epoch milliseconds. */
+/**
+ * The table in which rate-limiter-flexible counts. `points` are the uses so far, in a window that
+ * ends at `expire`, in epoch milliseconds.
+ */
 export const RateLimits = new EntitySchema<{ key: string; points: number; expire: number | null }>({
   name: 'rate_limits',
   columns: {
@@ -39,53 +41,33 @@ export interface Limit {
   cause: string;
 }
 
-/** What counting gives: past the limit, the milliseconds until it is lifted. */
-export interface Tally {
-  wait: number | null;
-}
+/** Counts uses under a key, such as a member's id, and throws `RateLimited` past the limit. */
+export type CountUse = (key: string, uses?: number) => Promise<void>;
 
-const MOST_REFUSED = 10_000;
-const NOW = epochMs('now()');
-
-/**
- * Counts one use for each row of `keys`, and returns a `Tally`. It is in the database so that a
- * limit holds across servers, and can be part of the statement that it limits to save a trip.
- * `weight` is an SQL expression for how many uses this one counts as.
- */
-export function tallySql({ name, count, per }: Limit, keys: string, weight = '1'): string {
-  const ifOver = (fresh: string, running: string): string =>
-    `CASE WHEN used.expire <= ${NOW} THEN ${fresh} ELSE ${running} END`;
-  return `INSERT INTO rate_limits AS used (key, points, expire)
-    SELECT '${name}:' || key, ${weight}, ${NOW} + ${per} FROM (${keys}) counted (key)
-    ON CONFLICT (key) DO UPDATE SET points = ${ifOver('excluded.points', 'used.points + excluded.points')},
-      expire = ${ifOver('excluded.expire', 'used.expire')}
-    RETURNING CASE WHEN points > ${count} THEN expire - ${NOW} END AS wait`;
-}
-
-/** Runs a statement that holds the limit's `tallySql`, and refuses when that says so. */
-type Limiter = <Row extends Tally>(
-  key: string,
-  tally: () => Promise<Row[]>,
-) => Promise<Row | undefined>;
-
-export function limiter({ cause }: Limit): Limiter {
-  // Spares the database a flood that is already refused.
-  const refused = new LRUCache<string, true>({ maxSize: MOST_REFUSED, sizeCalculation: () => 1 });
-  return async (key, tally) => {
-    if (refused.has(key)) throw new RateLimited(cause, refused.getRemainingTTL(key));
-    const [row] = await tally();
-    if (!row?.wait) return row;
-    refused.set(key, true, { ttl: row.wait });
-    throw new RateLimited(cause, row.wait);
-  };
-}
-
-/** Counts with a statement of its own. */
-export function rateLimit(db: Database, limit: Limit): (key: string) => Promise<void> {
-  const tally = statement<[key: string], Tally>(tallySql(limit, 'SELECT $1::text'));
-  const withinLimit = limiter(limit);
-  return async (key) => {
-    await withinLimit(key, () => tally(db, key));
+/** The count is in the database, so that a limit holds across servers. Call it outside transactions. */
+export function rateLimit(db: Database, { name, count, per, cause }: Limit): CountUse {
+  const limiter = new RateLimiterPostgres({
+    storeClient: db,
+    storeType: 'pool',
+    tableName: RateLimits.options.name,
+    // A migration makes the table, and `purgeRateLimits` clears it.
+    tableCreated: true,
+    clearExpiredByTimeout: false,
+    keyPrefix: name,
+    points: count,
+    duration: per / SECOND,
+    // A caller who is already refused is refused from memory, so a flood spares the database.
+    inMemoryBlockOnConsumed: count + 1,
+  });
+  return async (key, uses = 1) => {
+    try {
+      await limiter.consume(key, uses);
+    } catch (refusal) {
+      if (!(refusal instanceof RateLimiterRes)) throw refusal;
+      if (refusal.msBeforeNext <= per + HOUR) throw new RateLimited(cause, refusal.msBeforeNext);
+      // So long a wait means that the window began under a wrong clock, which was since set back.
+      await limiter.delete(key);
+    }
   };
 }
 

@@ -1,93 +1,84 @@
 import { ApiError } from '@tidy/api';
-import { statement, type Sql, type Statement } from '../../db/database.ts';
-import { HOUR } from '../../durations.ts';
+import { statement, type Sql } from '../../db/database.ts';
 import { idTaken } from '../../http/errors.ts';
-import { limiter, tallySql, type Tally } from '../../http/rate-limit.ts';
-import type { Settings } from '../../settings.ts';
 import { lockMembers, type MemberRow } from '../members/index.ts';
-import { notifySql } from '../notifications/index.ts';
-import { noSuchPost, Posts, respondingTo, slowBursts, type WritingLimit } from '../posts/index.ts';
+import { notify } from '../notifications/index.ts';
+import { Posts, refuseResponse } from '../posts/index.ts';
 import { buryWriting } from '../tombstones/index.ts';
-import {
-  countChange,
-  requireWriter,
-  type ModerationState,
-  type Standing,
-} from '../visibility/index.ts';
+import { countChange, isPresent, seesWriting, type ModerationState } from '../visibility/index.ts';
 import { Comments, type CommentRow } from './entities.ts';
 import { noSuchComment, seenComment, type SeenComment } from './queries.ts';
 
-const COMMENTS_PER_USER = {
-  name: 'comments',
-  count: 600,
-  per: HOUR,
-  cause: 'You have written too many comments.',
-};
-
-export const commentLimit = (settings: Pick<Settings, 'slowBursts'>): WritingLimit =>
-  slowBursts(COMMENTS_PER_USER, settings);
-
-const tellPostAuthor = (comments: string, posts: string, at: string): string =>
-  notifySql({
-    kind: 'comment',
-    from: `${comments} said JOIN ${posts} about
-      ON about.id = said.post_id AND said.state = 'visible'`,
-    to: 'about.author_id',
-    topic: 'said.id',
-    actor: 'said.author_id',
-    ref: 'about.id',
-    post: 'about.id',
-    comment: 'said.id',
-    at,
-  });
-
-type InsertComment = Statement<
-  [userId: string, postId: string, id: string, text: string, state: ModerationState, now: Date],
-  Standing & Tally & { member: MemberRow; found: boolean; added: boolean }
->;
-
-export const insertCommentWithin = (limit: WritingLimit): InsertComment =>
-  statement(`
-  ${respondingTo('present AND "rulesAccepted"', tallySql(limit, 'SELECT $1 FROM actor', limit.weight('$1', '$6')))},
-  added AS (
+/**
+ * Stores a comment with its count and its notification. That is one statement, so that a popular
+ * post is locked for as short a time as can be. It locks the member and then the post, in the order
+ * that `lockMembers` explains, and gives no row if they may not take part or do not see the post.
+ */
+export const insertComment = statement<
+  [authorId: string, postId: string, id: string, text: string, state: ModerationState, now: Date],
+  { added: boolean }
+>(`
+  WITH member AS (
+    SELECT FROM users WHERE id = $1 AND ${isPresent('users')} FOR SHARE
+  ), target AS (
+    SELECT post.id, post.author_id
+    FROM posts post JOIN users author ON author.id = post.author_id
+    WHERE post.id = $2 AND ${seesWriting('$1', 'post', 'author')} AND EXISTS (SELECT FROM member)
+    FOR NO KEY UPDATE OF post
+  ), added AS (
     INSERT INTO comments (id, post_id, author_id, text, state, created_at)
     SELECT $3, id, $1, $4, $5, $6 FROM target ON CONFLICT DO NOTHING RETURNING *
-  ), told AS (${tellPostAuthor('added', 'target', 'said.created_at')}),
-  counted AS (
+  ), counted AS (
     UPDATE posts SET comment_count = comment_count + 1
     WHERE id = $2 AND EXISTS (SELECT FROM added WHERE state = 'visible')
+  ), notified AS (
+    INSERT INTO notifications
+      (id, user_id, kind, topic, ref_id, actor_id, post_id, comment_id, created_at, push_pending)
+    SELECT gen_random_uuid(), target.author_id, 'comment', added.id,
+      target.id, added.author_id, target.id, added.id, added.created_at,
+      EXISTS (SELECT FROM device_tokens WHERE user_id = target.author_id OFFSET 0)
+    FROM added, target WHERE added.state = 'visible' AND target.author_id <> added.author_id
+    ON CONFLICT DO NOTHING
   )
-  SELECT *, EXISTS (SELECT FROM target) AS found, EXISTS (SELECT FROM added) AS added
-  FROM actor, tally`);
+  SELECT EXISTS (SELECT FROM added) AS added FROM target`);
 
-const tellOfRelease = statement<[id: string, now: Date]>(
-  tellPostAuthor('(SELECT * FROM comments WHERE id = $1)', 'posts', '$2'),
-);
+/** A repeat changes nothing, and gives the comment as it was first made. */
+export async function addComment(
+  sql: Sql,
+  author: MemberRow,
+  comment: Omit<CommentRow, 'authorId'>,
+): Promise<SeenComment> {
+  const { id, postId, text, state, createdAt } = comment;
+  const [outcome] = await insertComment(sql, author.id, postId, id, text, state, createdAt);
+  if (!outcome) return refuseResponse(sql, author.id);
+  if (outcome.added) return { ...comment, author, canDelete: true };
 
-/** Adding costs one statement. A repeat changes nothing and gives the comment as first made. */
-export function commentAdder(
-  settings: Settings,
-): (sql: Sql, comment: CommentRow) => Promise<SeenComment> {
-  const limit = commentLimit(settings);
-  const withinLimit = limiter(limit);
-  const insertComment = insertCommentWithin(limit);
-
-  return async (sql, comment) => {
-    const { id, postId, authorId, text, state, createdAt } = comment;
-    const outcome = await withinLimit(authorId, () =>
-      insertComment(sql, authorId, postId, id, text, state, createdAt),
-    );
-    const { member, found, added } = requireWriter(outcome);
-    if (!found) throw noSuchPost();
-    if (added) return { ...comment, author: member, canDelete: true };
-
-    const [earlier] = await seenComment(sql, authorId, id);
-    if (earlier?.author.id !== authorId || earlier.postId !== postId) throw idTaken();
-    return earlier;
-  };
+  const [earlier] = await seenComment(sql, author.id, id);
+  if (earlier?.author.id !== author.id || earlier.postId !== postId) throw idTaken();
+  return earlier;
 }
 
-/** Moves the post's count as the comment's coming change demands, and holds the locks for it. */
+async function notifyPostAuthor(tx: Sql, commentId: string, now: number): Promise<void> {
+  const { postId, authorId } = await tx.manager.findOneByOrFail(Comments, { id: commentId });
+  const post = await tx.manager.findOneByOrFail(Posts, { id: postId });
+  await notify(tx, [
+    {
+      kind: 'comment',
+      userId: post.authorId,
+      topic: commentId,
+      actorId: authorId,
+      refId: postId,
+      postId,
+      commentId,
+      createdAt: new Date(now),
+    },
+  ]);
+}
+
+/**
+ * Adjusts the post's count for a comment that is about to change its state, and returns the state
+ * that it has now. The comment is read again once its author is locked, since it may have changed.
+ */
 async function recountFor(
   tx: Sql,
   id: string,
@@ -137,6 +128,6 @@ export async function setCommentState(
 ): Promise<ModerationState> {
   const before = await recountFor(tx, id, state);
   await tx.manager.update(Comments, { id }, { state });
-  await tellOfRelease(tx, id, new Date(now));
+  if (state === 'visible') await notifyPostAuthor(tx, id, now);
   return before;
 }

@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
 import { idsOf, newMember } from '../../testing/community.ts';
 import { startTestServer } from '../../testing/test-server.ts';
-import { commentAdder } from './actions.ts';
+import { findMember } from '../members/index.ts';
+import { addComment } from './actions.ts';
 import { setCommentState } from './index.ts';
 
 const server = await startTestServer();
@@ -44,8 +45,9 @@ it('shows a held comment to its author alone, and notifies once on release', asy
   const ada = await newMember(server);
   const { id: postId } = await ada.post();
   const createdAt = new Date(server.clock());
-  const draft = { id: randomUUID(), postId, authorId: ben.userId, text: 'Hmm', createdAt };
-  const { id } = await commentAdder(server.settings)(server.db, { ...draft, state: 'held' });
+  const draft = { id: randomUUID(), postId, text: 'Hmm', createdAt };
+  const { shown } = await findMember(server.db, ben.userId);
+  const { id } = await addComment(server.db, shown, { ...draft, state: 'held' });
   expect(await ben.list(LIST, postId)).toMatchObject([{ id, held: true }]);
   expect(await ada.list(LIST, postId)).toEqual([]);
   expect(await server.rows('SELECT FROM notifications WHERE comment_id = $1', id)).toEqual([]);

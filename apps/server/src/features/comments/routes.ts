@@ -1,19 +1,27 @@
 import type { Context } from '../../context.ts';
 import { pageOf, positionOf } from '../../db/paging.ts';
+import { HOUR } from '../../durations.ts';
 import type { Handlers } from '../../http/handlers.ts';
-import { presentingFor } from '../members/index.ts';
-import { requireSeenPost } from '../posts/index.ts';
+import { findMember, presentingFor, requireWriter } from '../members/index.ts';
+import { requireSeenPost, writingLimit } from '../posts/index.ts';
 import type { ScreenText } from '../visibility/index.ts';
-import { commentAdder, deleteComment } from './actions.ts';
+import { addComment, deleteComment } from './actions.ts';
 import { presentComment } from './presenter.ts';
 import { commentsPage } from './queries.ts';
+
+const COMMENTS_PER_USER = {
+  name: 'comments',
+  count: 600,
+  per: HOUR,
+  cause: 'You have written too many comments.',
+};
 
 export function commentRoutes(
   context: Context,
   screenText: ScreenText,
 ): Handlers<`${'GET' | 'POST'} /api/posts/:id/comments` | 'DELETE /api/comments/:id'> {
-  const { db, settings } = context;
-  const addComment = commentAdder(settings);
+  const { db } = context;
+  const countComment = writingLimit(context, COMMENTS_PER_USER);
   return {
     async 'GET /api/posts/:id/comments'(request) {
       const { caller, params, query } = request;
@@ -26,10 +34,11 @@ export function commentRoutes(
 
     async 'POST /api/posts/:id/comments'(request) {
       const { caller, params, body, now } = request;
-      const comment = await addComment(db, {
+      const author = requireWriter(await findMember(db, caller.userId));
+      await countComment(author, now);
+      const comment = await addComment(db, author.shown, {
         id: body.id,
         postId: params.id,
-        authorId: caller.userId,
         text: body.text.trim(),
         state: (await screenText(body.text)) ? 'held' : 'visible',
         createdAt: new Date(now),

@@ -1,8 +1,8 @@
 import type { PostType } from '@tidy/domain';
 import { statement } from '../../db/database.ts';
 import { nextPage, type Position } from '../../db/paging.ts';
-import { POST_COLUMNS } from '../posts/index.ts';
-import { postsSeenBy } from '../visibility/index.ts';
+import { postColumns } from '../posts/index.ts';
+import { seesWriting } from '../visibility/index.ts';
 
 /** A `SeenPost` as JSON text, which is read only if it has not been presented lately. */
 export interface FeedRow {
@@ -27,7 +27,9 @@ const TIMELINES: Source = { table: 'timelines', postId: 'post_id', posts: 'posts
  */
 function walk({ table, postId, posts }: Source, condition: string): string {
   return `SELECT to_json(seen)::text AS seen FROM ${table} entry, LATERAL (
-      SELECT ${POST_COLUMNS} FROM ${postsSeenBy('$1', posts)} WHERE post.id = entry.${postId} LIMIT 1
+      SELECT ${postColumns('$1', 'post', 'author')}
+      FROM ${posts} post JOIN users author ON author.id = post.author_id
+      WHERE post.id = entry.${postId} AND ${seesWriting('$1', 'post', 'author')} LIMIT 1
     ) seen
     WHERE ${condition} AND ${nextPage('entry.created_at', `entry.${postId}`, 'newest')}`;
 }

@@ -1,3 +1,3 @@
 export { Follows } from './entities.ts';
-export { PERSON_COLUMNS } from './queries.ts';
+export { isFollowing } from './queries.ts';
 export { followRoutes } from './routes.ts';

@@ -3,7 +3,7 @@ import { MAX_UNREAD_COUNT } from '@tidy/domain';
 import { statement } from '../../db/database.ts';
 import { nextPage, type Position } from '../../db/paging.ts';
 import { memberJson, type MemberRow } from '../members/index.ts';
-import { commentsSeenBy, isPresent, postsSeenBy } from '../visibility/index.ts';
+import { isPresent, seesWriting } from '../visibility/index.ts';
 
 type Stored<Each> = Each extends unknown ? Omit<Each, 'actor' | 'createdAt'> : never;
 export type EntryRow = Stored<Notification> & { actor: MemberRow | null; createdAt: Date };
@@ -26,10 +26,13 @@ export const entriesSeenBy = (reader: string, now: string): string => `
   LEFT JOIN LATERAL (SELECT ${memberJson('users')} AS shown FROM users
     WHERE users.id = entry.actor_id AND (${isPresent('users')} OR entry.kind = 'joined')
     LIMIT 1) actor ON true
-  LEFT JOIN LATERAL (SELECT post.text FROM ${postsSeenBy(reader)}
-    WHERE post.id = entry.post_id LIMIT 1) about ON true
-  LEFT JOIN LATERAL (SELECT comment.text FROM ${commentsSeenBy(reader)}
-    WHERE comment.id = entry.comment_id LIMIT 1) said ON true
+  LEFT JOIN LATERAL (SELECT post.text FROM posts post JOIN users author ON author.id = post.author_id
+    WHERE post.id = entry.post_id AND ${seesWriting(reader, 'post', 'author')}
+    LIMIT 1) about ON true
+  LEFT JOIN LATERAL (SELECT comment.text
+    FROM comments comment JOIN users commenter ON commenter.id = comment.author_id
+    WHERE comment.id = entry.comment_id AND ${seesWriting(reader, 'comment', 'commenter')}
+    LIMIT 1) said ON true
   LEFT JOIN LATERAL (SELECT jsonb_build_object('title', published -> 'title') AS payload
     FROM content WHERE entry.kind = 'news' AND id = entry.ref_id AND published_at <= ${now}
       AND published ->> 'kind' = 'news'

@@ -6,4 +6,5 @@ export {
   type MemberRow,
   type Presenting,
 } from './presenter.ts';
-export { lockMembers, noSuchMember, requireSeenMember, standingsOf } from './queries.ts';
+export { noSuchMember, requireSeenMember } from './queries.ts';
+export { findMember, lockMembers, requirePresent, requireWriter } from './status.ts';

@@ -1,7 +1,7 @@
 import { statement, type Sql } from '../../db/database.ts';
 import { Users, type UserRow } from '../accounts/index.ts';
-import type { Standing } from '../visibility/index.ts';
-import { lockMembers, noSuchMember, standingsOf } from './queries.ts';
+import { noSuchMember } from './queries.ts';
+import { findMember, lockMembers, type MemberStatus } from './status.ts';
 
 const tiedTo = statement<[userId: string], { id: string }>(`
   SELECT followee_id AS id FROM follows WHERE follower_id = $1
@@ -36,18 +36,18 @@ const recountPosts = statement<[userId: string, change: number]>(`
 
 /**
  * Suspends, reinstates or marks as deleted, and takes the member out of every count or back in.
- * Returns the standing that they had. Take no member's lock before it, since it needs several.
+ * Returns the status that they had. Take no member's lock before it, since it needs several.
  */
 export async function setPresence(
   tx: Sql,
   userId: string,
   change: Pick<UserRow, 'suspended'> | Pick<UserRow, 'deletedAt'>,
-): Promise<Standing> {
+): Promise<MemberStatus> {
   const tied = (await tiedTo(tx, userId)).map(({ id }) => id);
   const before = (await lockMembers(tx, [userId, ...tied])).find(({ id }) => id === userId);
   if (!before) throw noSuchMember();
   await tx.manager.update(Users, { id: userId }, change);
-  const [after] = await standingsOf(tx, [userId]);
+  const after = await findMember(tx, userId);
   if (after?.present === before.present) return before;
   await lockPostsActedOn(tx, userId);
   for (const recount of [recountFollows, recountPosts]) {

@@ -45,7 +45,7 @@ function view({ found, condition, total, first }: View): ReadPage {
       FROM (${found}) found (type, id, at), LATERAL (
         SELECT target.state, target.text, target.post_id AS "postId",
           ${memberJson('author')} AS author
-        FROM ${targetAt('found.type', 'found.id')}
+        FROM ${targetAt('found.type', 'found.id')} target
         JOIN users author ON author.id = target.author_id AND author.deleted_at IS NULL
         WHERE ${condition} LIMIT 1
       ) shown

@@ -22,7 +22,7 @@ const entries = statement<Position, Omit<ModerationLogEntry, 'createdAt'> & { cr
   FROM moderation_log entry
   LEFT JOIN users editor ON editor.id = entry.editor_id AND editor.deleted_at IS NULL
   LEFT JOIN users member ON member.id = entry.member_id AND member.deleted_at IS NULL
-  LEFT JOIN ${targetAt('entry.target_type', 'entry.target_id')} ON member.id IS NOT NULL
+  LEFT JOIN ${targetAt('entry.target_type', 'entry.target_id')} target ON member.id IS NOT NULL
   WHERE ${nextPage('entry.created_at', 'entry.id', 'newest', 1)}`);
 
 export async function readLog(

@@ -3,9 +3,8 @@ import { statement, type Sql } from '../../db/database.ts';
 import { insertNew } from '../../db/insert-new.ts';
 import { idTaken } from '../../http/errors.ts';
 import { seenComment } from '../comments/index.ts';
-import { lockMembers, requireSeenMember } from '../members/index.ts';
+import { lockMembers, requirePresent, requireSeenMember } from '../members/index.ts';
 import { requireSeenPost } from '../posts/index.ts';
-import { requirePresent } from '../visibility/index.ts';
 import { Reports, type Target } from './entities.ts';
 import { authorOf, noSuchTarget, targetAt } from './targets.ts';
 
@@ -55,7 +54,7 @@ export async function fileReport(
 /** No editor sees the reports of what was deleted, and each look at the queue would read them. */
 export const closeReportsOfDeleted = statement<[]>(`
   UPDATE reports report SET status = 'resolved' WHERE status = 'open'
-    AND NOT EXISTS (SELECT FROM ${targetAt('report.target_type', 'report.target_id')})`);
+    AND NOT EXISTS (SELECT FROM ${targetAt('report.target_type', 'report.target_id')} target)`);
 
 /** Closes the open reports of a target, or by a member. Returns whether there were any. */
 export async function resolveReports(

@@ -14,11 +14,11 @@ export function targetAt(type: string, id: string): string {
         (SELECT string_agg(text, E'\\n' ORDER BY created_at) FROM goals WHERE user_id = users.id))
       END), NULL
     FROM users WHERE ${type} = 'profile' AND id = ${id} AND onboarded
-  ) target`;
+  )`;
 }
 
 const authorOfTarget = statement<[type: string, id: string], { id: string }>(`
-  SELECT author.id FROM ${targetAt('$1::text', '$2::uuid')}
+  SELECT author.id FROM ${targetAt('$1::text', '$2::uuid')} target
   JOIN users author ON author.id = target.author_id AND author.deleted_at IS NULL`);
 
 /** Returns their id. */

@@ -1,3 +1,4 @@
 export { Notifications } from './entities.ts';
-export { notifyHidden, notifyNews, notifySql } from './notify.ts';
+export { notifySql } from './notify-sql.ts';
+export { notify, notifyHidden, notifyNews, type NewNotification } from './notify.ts';
 export { purgeNotifications } from './purge.ts';

@@ -2,85 +2,74 @@ import type { Notification } from '@tidy/api';
 import { statement, type Sql } from '../../db/database.ts';
 import { LOWEST_ID } from '../../db/paging.ts';
 
-/** Apart from `kind`, each is an SQL expression over the rows of `from`. */
-interface Occasion {
+export interface NewNotification {
   kind: Notification['kind'];
-  from: string;
-  to: string;
+  /** Who is told. */
+  userId: string;
+  /** Any text that names the occasion. A member has one notification for each kind and topic. */
   topic: string;
-  at: string;
-  ref?: string;
-  actor?: string;
-  post?: string;
-  comment?: string;
-  payload?: string;
+  createdAt: Date;
+  /** What it opens: a post, a member, an article or an item. */
+  refId?: string | null;
+  /** Who caused it. The notification is shown only while its actor, post and comment are. */
+  actorId?: string;
+  postId?: string;
+  commentId?: string | null;
+  payload?: Notification['payload'];
 }
 
-const RENEWED_KINDS: Notification['kind'][] = ['encourage', 'follow', 'joined', 'hidden'];
+// OFFSET 0 keeps the search for a device a look-up by index, where Postgres might read them all.
+const insertNotifications = statement<[notifications: string]>(`
+  INSERT INTO notifications (id, user_id, kind, topic, ref_id, actor_id, post_id, comment_id,
+    payload, created_at, push_pending)
+  SELECT DISTINCT ON ("userId", kind, topic)
+    gen_random_uuid(), "userId", kind, topic, "refId", "actorId", "postId", "commentId",
+    payload, "createdAt",
+    kind <> 'milestone' AND EXISTS (SELECT FROM device_tokens WHERE user_id = "userId" OFFSET 0)
+  FROM jsonb_to_recordset($1) AS given ("userId" uuid, kind text, topic text, "refId" uuid,
+    "actorId" uuid, "postId" uuid, "commentId" uuid, payload jsonb, "createdAt" timestamptz)
+  WHERE "userId" IS DISTINCT FROM "actorId"
+  ON CONFLICT (user_id, kind, topic) DO UPDATE SET created_at = excluded.created_at, read = false
+    WHERE excluded.kind IN ('encourage', 'follow', 'joined', 'hidden')`);
 
 /**
- * Every notification is made by this INSERT, which can be part of the statement that causes it.
- * Nobody hears of their own act. On a known topic, one of the `RENEWED_KINDS` replaces the
- * earlier entry without another push, and any other kind is dropped.
+ * Stores notifications and marks them for pushing. Call it in the transaction that causes them.
+ *
+ * Nobody is told of their own act. A repeated encouragement, follow, joining or hiding moves the
+ * earlier notification to the top, without another push. Any other repeat is dropped.
  */
-export function notifySql(occasion: Occasion): string {
-  const { kind, from, to, topic, at } = occasion;
-  const { ref = 'NULL', actor = 'NULL', post = 'NULL', comment = 'NULL' } = occasion;
-  const replaces = RENEWED_KINDS.includes(kind);
-  // OFFSET keeps this a look-up for each reader, where Postgres might hash the whole table.
-  const pushed =
-    kind !== 'milestone' &&
-    `EXISTS (SELECT FROM device_tokens device WHERE device.user_id = ${to} OFFSET 0)`;
-  return `
-    INSERT INTO notifications
-      (id, user_id, kind, topic, ref_id, actor_id, post_id, comment_id, payload, created_at,
-      push_pending)
-    SELECT gen_random_uuid(), ${to}, '${kind}', ${topic}, ${ref}, ${actor}, ${post}, ${comment},
-      ${occasion.payload ?? 'NULL'}, ${at}, ${pushed}
-    FROM ${from} WHERE ${to} IS DISTINCT FROM ${actor}
-    ON CONFLICT (user_id, kind, topic) DO ${
-      replaces ? 'UPDATE SET created_at = excluded.created_at, read = false' : 'NOTHING'
-    }`;
+export async function notify(sql: Sql, notifications: NewNotification[]): Promise<void> {
+  if (notifications.length > 0) await insertNotifications(sql, JSON.stringify(notifications));
 }
 
-/** All members in one statement would take longer than the database allows one. */
+/** Telling all members in one statement would take longer than the database allows one. */
 const READERS_AT_ONCE = 1000;
 
-const tellNextReaders = statement<[id: string, now: Date, after: string], { id: string }>(`
-  WITH reader AS (
-    SELECT id FROM users WHERE id > $3 AND onboarded AND deleted_at IS NULL
-    ORDER BY id LIMIT ${READERS_AT_ONCE}
-  ), told AS (${notifySql({
-    kind: 'news',
-    from: 'reader',
-    to: 'reader.id',
-    topic: '$1::uuid::text',
-    ref: '$1::uuid',
-    at: '$2',
-  })})
-  SELECT id FROM reader ORDER BY id DESC LIMIT 1`);
+const nextReaders = statement<[after: string], { userId: string }>(`
+  SELECT id AS "userId" FROM users WHERE id > $1 AND onboarded AND deleted_at IS NULL
+  ORDER BY id LIMIT ${READERS_AT_ONCE}`);
 
 /** Tells each member of a piece of news once, however often it is called. */
 export async function notifyNews(sql: Sql, id: string, now: number): Promise<void> {
-  let last: { id: string } | undefined = { id: LOWEST_ID };
-  while (last) [last] = await tellNextReaders(sql, id, new Date(now), last.id);
+  const news = { kind: 'news', topic: id, refId: id, createdAt: new Date(now) } as const;
+  let after: string | undefined = LOWEST_ID;
+  while (after) {
+    const readers: { userId: string }[] = await nextReaders(sql, after);
+    await notify(
+      sql,
+      readers.map(({ userId }) => ({ ...news, userId })),
+    );
+    after = readers.at(-1)?.userId;
+  }
 }
 
-const tellAuthor = statement<[targetType: 'post' | 'comment', id: string, now: Date]>(
-  notifySql({
-    kind: 'hidden',
-    from: `(
-      SELECT author_id, id, NULL::uuid FROM posts WHERE $1::text = 'post' AND id = $2
-      UNION ALL SELECT author_id, post_id, id FROM comments WHERE $1::text = 'comment' AND id = $2
-    ) writing (author_id, post_id, comment_id)`,
-    to: 'writing.author_id',
-    topic: `concat($1::text, ' ', $2::uuid)`,
-    ref: 'writing.post_id',
-    post: 'writing.post_id',
-    comment: 'writing.comment_id',
-    at: '$3',
-  }),
-);
+const writingById = statement<
+  [targetType: 'post' | 'comment', id: string],
+  { userId: string; postId: string; commentId: string | null }
+>(`
+  SELECT author_id AS "userId", id AS "postId", NULL::uuid AS "commentId"
+  FROM posts WHERE $1::text = 'post' AND id = $2
+  UNION ALL SELECT author_id, post_id, id FROM comments WHERE $1::text = 'comment' AND id = $2`);
 
 /** Tells the author of a post or a comment that an editor has hidden it. */
 export async function notifyHidden(
@@ -89,5 +78,10 @@ export async function notifyHidden(
   id: string,
   now: number,
 ): Promise<void> {
-  await tellAuthor(sql, targetType, id, new Date(now));
+  const [writing] = await writingById(sql, targetType, id);
+  if (!writing) return;
+  const topic = `${targetType} ${id}`;
+  await notify(sql, [
+    { ...writing, kind: 'hidden', topic, refId: writing.postId, createdAt: new Date(now) },
+  ]);
 }

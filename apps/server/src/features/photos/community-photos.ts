@@ -1,6 +1,6 @@
 import { statement, type Database } from '../../db/database.ts';
 import { lockOwnJourneys } from '../journeys/index.ts';
-import { isPresent, postsSeenBy, seesMember } from '../visibility/index.ts';
+import { isPresent, seesMember, seesWriting } from '../visibility/index.ts';
 import { avatarKey, postPhotoKey } from './photo-files.ts';
 import type { PurposeRules } from './purposes.ts';
 
@@ -9,7 +9,9 @@ const userOfPhoto = (text: string) =>
   statement<[viewerId: string, usedBy: string], { present: boolean }>(text);
 
 const seenPost = userOfPhoto(
-  `SELECT ${isPresent('author')} AS present FROM ${postsSeenBy('$1')} WHERE post.id = $2`,
+  `SELECT ${isPresent('author')} AS present
+  FROM posts post JOIN users author ON author.id = post.author_id
+  WHERE post.id = $2 AND ${seesWriting('$1', 'post', 'author')}`,
 );
 
 const seenMember = userOfPhoto(

@@ -1,11 +1,11 @@
 import { ApiError } from '@tidy/api';
 import { statement, type Sql } from '../../db/database.ts';
 import { idTaken } from '../../http/errors.ts';
-import { lockMembers } from '../members/index.ts';
+import { lockMembers, requireWriter } from '../members/index.ts';
 import { discardPhotos, assignPhotos } from '../photos/index.ts';
 import { buryWriting } from '../tombstones/index.ts';
 import { deliverPost } from '../timelines/index.ts';
-import { countChange, requireWriter, type ModerationState } from '../visibility/index.ts';
+import { countChange, type ModerationState } from '../visibility/index.ts';
 import { Posts, type PostRow } from './entities.ts';
 import { noSuchPost, requireSeenPost } from './queries.ts';
 

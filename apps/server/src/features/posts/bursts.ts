@@ -1,27 +1,25 @@
-import type { Limit } from '../../http/rate-limit.ts';
-import type { Settings } from '../../settings.ts';
+import type { Context } from '../../context.ts';
+import { DAY } from '../../durations.ts';
+import { rateLimit, type Limit } from '../../http/rate-limit.ts';
 
 const SLOWED = { partsOfAnHour: 10, newcomersWeight: 2 };
 const UNSLOWED = { partsOfAnHour: 1, newcomersWeight: 1 };
+const NEWCOMER_FOR = 7 * DAY;
 
-export interface WritingLimit extends Limit {
-  /** SQL for how many uses one writing counts as, given its author's id and the time. */
-  weight: (authorId: string, now: string) => string;
-}
+type CountWriting = (author: { id: string; joinedAt: Date }, now: number) => Promise<void>;
 
 /**
- * Hands an hourly allowance out in parts, so that nobody can spend it in one burst and fill the
- * feed. In an account's first week each writing counts twice, since a new account costs nothing.
+ * The limit on posts, or on comments. It hands the hourly allowance out in parts, so that nobody
+ * can spend it in one burst and fill the feed. In an account's first week each one counts twice,
+ * since a new account costs a spammer nothing.
  */
-export function slowBursts(hourly: Limit, settings: Pick<Settings, 'slowBursts'>): WritingLimit {
+export function writingLimit({ db, settings }: Context, hourly: Limit): CountWriting {
   const { partsOfAnHour, newcomersWeight } = settings.slowBursts ? SLOWED : UNSLOWED;
-  return {
+  const count = rateLimit(db, {
     ...hourly,
     count: hourly.count / partsOfAnHour,
     per: hourly.per / partsOfAnHour,
-    weight: (authorId, now) => `(
-      SELECT CASE WHEN created_at > ${now}::timestamptz - interval '7 days'
-        THEN ${newcomersWeight} ELSE 1 END
-      FROM users WHERE id = ${authorId})`,
-  };
+  });
+  return ({ id, joinedAt }, now) =>
+    count(id, now - joinedAt.getTime() < NEWCOMER_FOR ? newcomersWeight : 1);
 }

@@ -1,12 +1,12 @@
 export { removePost, setPostState } from './actions.ts';
-export { slowBursts, type WritingLimit } from './bursts.ts';
+export { writingLimit } from './bursts.ts';
 export { Posts } from './entities.ts';
 export { presentPost } from './presenter.ts';
 export {
   noSuchPost,
-  POST_COLUMNS,
+  postColumns,
+  refuseResponse,
   requireSeenPost,
-  respondingTo,
   type SeenPost,
 } from './queries.ts';
 export { postsForReview } from './review.ts';

@@ -1,15 +1,13 @@
 import { ApiError, type Post } from '@tidy/api';
 import { isEmptyPost } from '@tidy/domain';
 import type { Context } from '../../context.ts';
-import { statement } from '../../db/database.ts';
 import { HOUR } from '../../durations.ts';
 import type { Arrival, Caller, Handlers } from '../../http/handlers.ts';
-import { limiter, tallySql, type Tally } from '../../http/rate-limit.ts';
-import { presentingFor, standingsOf } from '../members/index.ts';
+import { findMember, presentingFor, requireWriter } from '../members/index.ts';
 import { preparePostPhotos } from '../photos/index.ts';
-import { requireWriter, type ScreenText } from '../visibility/index.ts';
+import type { ScreenText } from '../visibility/index.ts';
 import { createPost, deletePost } from './actions.ts';
-import { slowBursts } from './bursts.ts';
+import { writingLimit } from './bursts.ts';
 import { presentPost } from './presenter.ts';
 import { requireSeenPost, seenPost } from './queries.ts';
 
@@ -24,12 +22,8 @@ export function postRoutes(
   context: Context,
   screenText: ScreenText,
 ): Handlers<'POST /api/posts' | `${'GET' | 'DELETE'} /api/posts/:id`> {
-  const { db, settings } = context;
-  const limit = slowBursts(POSTS_PER_USER, settings);
-  const withinLimit = limiter(limit);
-  const countPost = statement<[authorId: string, now: Date], Tally>(
-    tallySql(limit, 'SELECT $1::uuid', limit.weight('$1', '$2')),
-  );
+  const { db } = context;
+  const countPost = writingLimit(context, POSTS_PER_USER);
 
   async function show(request: Arrival & { caller: Caller }, id: string): Promise<Post> {
     const { userId } = request.caller;
@@ -49,9 +43,9 @@ export function postRoutes(
       const [earlier] = await seenPost(db, authorId, id);
       if (earlier?.author.id === authorId) return show(request, id);
 
-      requireWriter((await standingsOf(db, [authorId]))[0]);
+      const author = requireWriter(await findMember(db, authorId));
+      await countPost(author, request.now);
       const createdAt = new Date(request.now);
-      await withinLimit(authorId, () => countPost(db, authorId, createdAt));
       const state = (await screenText(text)) ? 'held' : 'visible';
       const photos = await preparePostPhotos(context, authorId, photoIds);
       const content = { type, text: text.trim(), categoryKind, photos };

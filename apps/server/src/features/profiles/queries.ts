@@ -1,7 +1,7 @@
 import type { Profile } from '@tidy/api';
 import { statement } from '../../db/database.ts';
-import { PERSON_COLUMNS } from '../follows/index.ts';
-import type { MemberRow } from '../members/index.ts';
+import { isFollowing } from '../follows/index.ts';
+import { memberJson, type MemberRow } from '../members/index.ts';
 import { seesMember } from '../visibility/index.ts';
 
 type ProfileRow = Omit<Profile, keyof MemberRow | 'avatarUrl' | 'editor' | 'overallPercent'> & {
@@ -13,7 +13,8 @@ type ProfileRow = Omit<Profile, keyof MemberRow | 'avatarUrl' | 'editor' | 'over
 const SEES_GOALS = '(users.id = $1 OR NOT users.goals_private)';
 
 export const profileOf = statement<[viewerId: string, userId: string], ProfileRow>(`
-  SELECT ${PERSON_COLUMNS}, users.goals_private AS "goalsPrivate", 
+  SELECT users.id, ${memberJson('users')} AS member, users.bio,
+    ${isFollowing('$1', 'users.id')} AS following, users.goals_private AS "goalsPrivate",
     cardinality(journey.completed) AS "completedCount",
     ARRAY(SELECT unnest(completed) FROM journeys WHERE owner_id = users.id) AS badges,
     users.follower_count AS "followerCount", users.following_count AS "followingCount",

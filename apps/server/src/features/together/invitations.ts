@@ -12,8 +12,8 @@ import { statement, type Sql } from '../../db/database.ts';
 import { DAY } from '../../durations.ts';
 import { hashToken, newToken } from '../../secrets.ts';
 import { lockAccount } from '../accounts/index.ts';
-import { findMembership, Guests, lockHead, requireOwner } from '../journeys/index.ts';
-import { notifySql } from '../notifications/index.ts';
+import { findMembership, Guests, Journeys, lockHead, requireOwner } from '../journeys/index.ts';
+import { notify } from '../notifications/index.ts';
 import { unburyGuest } from '../tombstones/index.ts';
 import { Invitations, type Invitation } from './entities.ts';
 import type { Guest } from './guests.ts';
@@ -33,17 +33,20 @@ const deleteOwn = statement<[id: string, ownerId: string]>(`
   WHERE invitations.id = $1 AND NOT spent AND journeys.id = journey_id AND owner_id = $2
   RETURNING journey_id`);
 
-const tellOwner = statement<[journeyId: string, guestId: string, role: GuestRole, now: Date]>(
-  notifySql({
-    kind: 'joined',
-    from: '(SELECT id, owner_id FROM journeys WHERE id = $1) journey',
-    to: 'journey.owner_id',
-    topic: `journey.id || ' ' || $2::uuid`,
-    actor: '$2::uuid',
-    payload: `jsonb_build_object('journeyId', journey.id, 'joinedAs', $3::text)`,
-    at: '$4',
-  }),
-);
+async function notifyOwner(tx: Sql, guest: Guest, joinedAs: GuestRole, now: number): Promise<void> {
+  const { journeyId, userId: actorId } = guest;
+  const { ownerId } = await tx.manager.findOneByOrFail(Journeys, { id: journeyId });
+  await notify(tx, [
+    {
+      kind: 'joined',
+      userId: ownerId,
+      topic: `${journeyId} ${actorId}`,
+      actorId,
+      payload: { journeyId, joinedAs },
+      createdAt: new Date(now),
+    },
+  ]);
+}
 
 function linkExpired(): ApiError {
   const message = 'This invitation has expired, or was used or withdrawn. Ask for a new one.';
@@ -152,7 +155,7 @@ export async function acceptInvitation(
   if (!onboarded) throw new ApiError('not_onboarded', 'Choose a name before you join a journey.');
   if (!member) await addGuest(tx, { journeyId, userId }, role, now);
   else await tx.manager.update(Guests, { journeyId, userId }, { role });
-  await tellOwner(tx, journeyId, userId, role, new Date(now));
+  await notifyOwner(tx, { journeyId, userId }, role, now);
   return journeyId;
 }
 

@@ -1,10 +1,8 @@
 export {
-  commentsSeenBy,
   countChange,
   isPresent,
-  postsSeenBy,
   seesMember,
+  seesWriting,
   type ModerationState,
   type ScreenText,
 } from './rule.ts';
-export { requirePresent, requireWriter, STANDING_COLUMNS, type Standing } from './standing.ts';

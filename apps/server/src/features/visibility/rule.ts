@@ -16,25 +16,16 @@ export function seesMember(viewerId: string, user: string): string {
   return `(${isPresent(user)} OR (${user}.id = ${viewerId} AND ${user}.onboarded))`;
 }
 
-/** For a post or a comment. A comment also needs its post to be seen. */
-function seesWriting(viewerId: string, writing: string, author: string): string {
+/**
+ * Whether the viewer sees a post or a comment, given its row and its author's. A comment also needs
+ * its post to be seen.
+ */
+export function seesWriting(viewerId: string, writing: string, author: string): string {
   return `(${seesMember(viewerId, author)} AND (${writing}.state = 'visible'
     OR (${writing}.state = 'held' AND ${writing}.author_id = ${viewerId})))`;
 }
 
-/** A FROM item: those of `posts` that the viewer sees, as `post`, each with its `author`. */
-export function postsSeenBy(viewerId: string, posts = 'posts'): string {
-  return `(${posts} post JOIN users author
-    ON author.id = post.author_id AND ${seesWriting(viewerId, 'post', 'author')})`;
-}
-
-/** A FROM item: `comment` and `commenter`, for a post that the viewer is known to see. */
-export function commentsSeenBy(viewerId: string): string {
-  return `(comments comment JOIN users commenter
-    ON commenter.id = comment.author_id AND ${seesWriting(viewerId, 'comment', 'commenter')})`;
-}
-
-/** How a move between states changes the stored count, which is of what everyone sees. */
+/** Stored counts include only what is visible. This is what a change of state adds to one. */
 export function countChange(from: ModerationState, to: ModerationState | 'deleted'): number {
   return Number(to === 'visible') - Number(from === 'visible');
 }

@@ -1,7 +1,7 @@
 import type { Language } from '@tidy/domain/languages';
 import { statement } from '../../db/database.ts';
 import { WANTS_WEEKLY_MAIL } from '../accounts/index.ts';
-import { commentsSeenBy, postsSeenBy } from '../visibility/index.ts';
+import { seesWriting } from '../visibility/index.ts';
 
 export interface Reader {
   id: string;
@@ -39,8 +39,11 @@ export const claimReader = statement<[id: string, cutoff: Date, now: Date], { em
 export const latestReplies = statement<[userId: string, from: Date, to: Date], Reply>(`
   SELECT post.id AS "postId", commenter.display_name AS by, comment.text,
     count(*) OVER ()::int AS total
-  FROM ${postsSeenBy('$1')} JOIN ${commentsSeenBy('$1')} ON comment.post_id = post.id
+  FROM posts post JOIN users author ON author.id = post.author_id
+  JOIN comments comment ON comment.post_id = post.id
+  JOIN users commenter ON commenter.id = comment.author_id
   WHERE post.author_id = $1 AND comment.author_id <> $1
+    AND ${seesWriting('$1', 'post', 'author')} AND ${seesWriting('$1', 'comment', 'commenter')}
     AND comment.created_at > $2 AND comment.created_at <= $3
   ORDER BY comment.created_at DESC LIMIT 5`);
 
