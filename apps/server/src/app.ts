@@ -21,7 +21,8 @@ export function createApp(
   const { trustedProxies, devOrigin, webDir, consoleDir } = settings;
   const app = new Koa({ proxy: trustedProxies > 0, maxIpsCount: trustedProxies });
 
-  // What gets past `errorReplies` is a client that hung up.
+  // `errorReplies` answers every other error, so one that arrives here means that the client hung
+  // up.
   app.on('error', (err: unknown) => log.debug({ err }, 'A connection failed'));
   if (timeRequests) app.use(timeRequests);
   app.use(requestLog(log));

@@ -23,7 +23,10 @@ const offerSecret = statement<[secret: string], { secret: string }>(`
   INSERT INTO shared_secrets VALUES ('keys', $1)
   ON CONFLICT (name) DO UPDATE SET name = excluded.name RETURNING secret`);
 
-/** One machine can keep it apart from the data. Many machines have only the database in common. */
+/**
+ * A single machine keeps the secret in a file, apart from the data. Several machines share only the
+ * database, so there it is stored in a table.
+ */
 async function generatedSecret(db: Database, dataDir: string): Promise<Buffer | string> {
   if (db.kind === 'embedded') return loadKey(dataDir, 'secret');
   const [row] = await offerSecret(db, newToken());

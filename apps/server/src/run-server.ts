@@ -32,8 +32,8 @@ export async function runServer(
   const context = await openContext(launch, settings.publicUrl ?? listener.url, clock);
   // With Postgres, an unfinished file may be another server's, so it is left to the clean-up job.
   if (context.db.kind === 'embedded') await context.scratch.clear(context.clock());
-  // Checklists need no photo store, so one that is away must not keep the server from starting.
-  // Nor may another server that is waiting for it, and holds the seed's row meanwhile.
+  // Checklists need no photo store, so the server starts even if that is unreachable. It also
+  // starts if the seeding times out behind another server that is waiting for the store.
   await seedStarterArticles(context).catch((err: unknown) => {
     if (!(err instanceof MediaOutage || isOutage(err))) throw err;
     log.error({ err }, 'The starter articles will be added at the next start');

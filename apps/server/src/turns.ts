@@ -14,7 +14,8 @@ export class Turns {
     else this.#waiting.set(key, []);
     return () => {
       const next = this.#waiting.get(key)?.shift();
-      // Not at once, or work that never waits would keep everyone else out until its queue is empty.
+      // The next turn starts after the event loop has run. Otherwise a queue of work that never
+      // waits would block all other requests until it is empty.
       if (next) setImmediate(next);
       else this.#waiting.delete(key);
     };

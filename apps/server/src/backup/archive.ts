@@ -12,7 +12,9 @@ export type Bytes = AsyncIterable<Uint8Array>;
 /** Far above any photo or part of a table, so only a foreign archive reaches it. */
 const MAX_ENTRY_BYTES = 256 * 1024 * 1024;
 
-/** Each chunk is a trip to another thread, and zlib's own size would take 64 times as many. */
+/**
+ * zlib hands each chunk to another thread. Its default size would need 64 times as many handovers.
+ */
 const chunkSize = 1024 * 1024;
 
 /** A gzipped tar file. It takes the next entry only once the reader has taken the last. */

@@ -23,7 +23,9 @@ export interface BackupSite extends Holdings {
   clock: () => number;
 }
 
-/** On Postgres, backups are the operator's own business. */
+/**
+ * Only the embedded database is backed up automatically. On Postgres, the operator makes backups.
+ */
 export const makesBackups = ({ databaseUrl, dailyBackups }: BackupSite['settings']): boolean =>
   !databaseUrl && dailyBackups > 0;
 
@@ -59,7 +61,7 @@ export async function saveFolder(
   const { dataDir } = site.settings;
   const earlier = (await listBackups(dataDir)).map(({ path }) => path);
   const path = backupPath(dataDir, occasion, madeAt);
-  // Names tell only the second, and a folder cannot take the place of another in one step.
+  // Two backups within one second have the same name, and a rename cannot replace a folder.
   if (earlier.includes(path))
     return saveFolder(site, { occasion, madeAt: madeAt + SECOND }, progress);
 

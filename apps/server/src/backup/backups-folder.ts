@@ -8,7 +8,7 @@ export type Occasion = 'daily' | 'before-upgrade' | 'before-restore';
 export interface AutomaticBackup {
   path: string;
   occasion: string;
-  /** By the server's clock of that moment, which may have been wrong. */
+  /** When it was made, by the server's clock at the time, which may have been wrong. */
   madeAt: number;
   /** Release 0.2.0 made one archive with every photo in it, where there is now a folder. */
   isArchive: boolean;
@@ -38,7 +38,9 @@ export const photoIn = (backup: string, key: string): string =>
 export const namesIn = async (folder: string): Promise<string[]> =>
   (await unlessMissing(readdir(folder))) ?? [];
 
-/** The latest date first. Files that the operator put there are none of these. */
+/**
+ * Lists the automatic backups, newest first. Other files that the operator put there are ignored.
+ */
 export async function listBackups(dataDir: string): Promise<AutomaticBackup[]> {
   const folder = backupsFolder(dataDir);
   return (await namesIn(folder))

@@ -12,7 +12,7 @@ export async function rowsOf<Row extends QueryResultRow>(
   return (await sql.query<Row>({ text, values })).rows;
 }
 
-/** All that the migrations have made, whichever of them have run. */
+/** The names of the tables that the migrations have made so far. */
 export async function dataTables(sql: Sql): Promise<string[]> {
   const tables = await rowsOf<{ name: string }>(
     sql,
@@ -22,7 +22,10 @@ export async function dataTables(sql: Sql): Promise<string[]> {
   return tables.map(({ name }) => name);
 }
 
-/** Lets rows arrive in any order. Putting the keys back checks them all. */
+/**
+ * Drops the foreign keys during `work`, so that rows can be inserted in any order. Adding the keys
+ * back then checks every row.
+ */
 export async function withoutForeignKeys(tx: Sql, work: () => Promise<void>): Promise<void> {
   const keys = await rowsOf<{ owner: string; name: string; definition: string }>(
     tx,

@@ -10,7 +10,10 @@ export async function noteChoices(tx: Sql): Promise<void> {
   );
 }
 
-/** An address that was given up may be someone else's by now, and would let them in. */
+/**
+ * Applies the choices that `noteChoices` set aside to the restored data. An old address must not
+ * come back, since it may be someone else's by now and would let them sign in.
+ */
 export async function repeatChoices(tx: Sql): Promise<void> {
   await rowsOf(
     tx,

@@ -24,15 +24,16 @@ interface Snapshot {
 const STORED_PHOTOS = `SELECT key FROM photos WHERE state = 'stored'`;
 
 /**
- * Copying within the database is far quicker than reading it out. So the embedded database is
- * held only for a moment, and Postgres keeps no transaction open while photos are read.
+ * Copies the data into temporary tables. That is far quicker than reading it out, so the embedded
+ * database is held only for a moment, and Postgres keeps no transaction open while photos are read.
  */
 async function takeSnapshot(tx: Sql): Promise<Snapshot> {
   await rowsOf(tx, 'SET TRANSACTION ISOLATION LEVEL REPEATABLE READ');
   const migrations = await appliedMigrations(tx.manager);
   const tables = new Map<string, FrozenTable>();
   for (const table of await dataTables(tx)) {
-    // With the secret, whoever got hold of an archive could sign URLs for the running server.
+    // The shared secret is left out. With it, whoever got hold of an archive could sign URLs for
+    // the running server.
     const limit = table === SharedSecrets.options.name ? 0 : 'ALL';
     tables.set(table, await freeze(tx, `TABLE ${quoted(table)} LIMIT ${limit}`));
   }
@@ -42,8 +43,9 @@ async function takeSnapshot(tx: Sql): Promise<Snapshot> {
 
 /** Yields the manifest and the tables, and returns the keys of the files that must follow. */
 async function* databaseEntries(db: Database, now: number): AsyncGenerator<Entry, string[]> {
-  // The embedded database must not wait for the reading. A pooler in front of Postgres must, since
-  // it hands the temporary tables to another client when the transaction ends.
+  // The embedded database ends its transaction before the tables are read, so that requests can go
+  // on. Postgres keeps it open, since a pooler would then hand the connection, and with it the
+  // temporary tables, to another client.
   const staysOpen = db.kind === 'postgres';
   if (staysOpen) await rowsOf(db, 'BEGIN');
   const { migrations, tables, fileKeys } = await (staysOpen

@@ -11,7 +11,10 @@ import { replaceData } from './restore.ts';
 
 const quietly = (): void => {};
 
-/** In a database of its own, the server's actions can delete them and keep others' counts right. */
+/**
+ * Loads the backup into a database of its own and saves it again. There the server's usual actions
+ * can delete the accounts, which keeps other members' counts right.
+ */
 async function saveWithout(
   site: BackupSite,
   backup: AutomaticBackup & CheckedBackup,

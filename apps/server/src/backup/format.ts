@@ -93,13 +93,16 @@ export interface Contents extends Manifest {
 
 const parseRows = type('string.json.parse').to(type({ id: 'string', 'email?': 'string' }).array());
 
-/** Rows that cannot be read give none, and the checksum at the archive's end then refuses it. */
+/** Unreadable JSON gives no rows. The checksum at the archive's end then refuses the archive. */
 function rowsIn(json: string): typeof parseRows.infer {
   const rows = parseRows(json);
   return rows instanceof type.errors ? [] : rows;
 }
 
-/** A closed account has its id for an address. The user that owns the library's pictures has neither. */
+/**
+ * The ids of the open accounts. A closed account has its id in place of an address, and the user
+ * that owns the library's pictures has no real address either.
+ */
 const accountIdsIn = (json: string): string[] =>
   rowsIn(json).flatMap(({ id, email }) => (email === id || email?.includes('@') ? id : []));
 

@@ -33,7 +33,7 @@ export async function* slicesOf(sql: Sql, { name, slices }: FrozenTable): AsyncI
       ...[nth, nth + 1].map((edge) => `(${edge * PAGES_PER_SLICE},0)`),
     );
     yield* rows.map(({ json }) => json);
-    // The embedded database answers without ever letting the event loop turn.
+    // The embedded database answers synchronously, so yield here to let other requests run.
     await setImmediate();
   }
 }

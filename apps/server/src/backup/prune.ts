@@ -10,7 +10,7 @@ const KEPT_FOR = 28 * DAY - 2 * HOUR;
 /** A clock that is corrected by this much does not put the latest backup's date in doubt. */
 const CLOCK_SLACK = HOUR;
 
-/** Such a date says nothing about a backup's age. */
+/** A backup that is dated in the future was made under a wrong clock, so its age is unknown. */
 export const isFromTheFuture = ({ madeAt }: AutomaticBackup, now: number): boolean =>
   madeAt > now + CLOCK_SLACK;
 
@@ -19,7 +19,7 @@ async function firstGood(backups: AutomaticBackup[]): Promise<AutomaticBackup | 
     const [reading] = await Promise.allSettled([checkBackup(backup.path, () => {})]);
     if (reading.status === 'fulfilled') return backup;
   }
-  // When none can be read, the fault may be the disk's and may pass.
+  // If no backup can be read, the disk may have a passing fault, so the newest is still kept.
   return backups[0];
 }
 

@@ -7,7 +7,7 @@ import { isBuriedSql } from '../features/tombstones/index.ts';
 import { endVisit, type Guest } from '../features/together/index.ts';
 import { rowsOf } from './catalog.ts';
 
-// Editors find what is hidden, and who is suspended, through the log.
+// Editors find hidden posts and suspended members through the log, so each needs an entry there.
 const LOG_DECISIONS_AGAIN = `
   INSERT INTO moderation_log (id, editor_id, action, target_type, target_id, member_id, created_at,
     automatic, undone, state_before)
@@ -21,7 +21,10 @@ const SUSPEND_ADDRESSES_AGAIN = `
   SELECT hash, (SELECT id FROM users WHERE id = member_id), created_at FROM former_suspensions
   ON CONFLICT DO NOTHING`;
 
-/** Sets aside what the outgoing data shows as deleted, hidden, suspended or only watching. */
+/**
+ * Before a restore replaces the data, this sets aside what was deleted or hidden, who was
+ * suspended, and which guests may only watch.
+ */
 export async function noteRemovals(tx: Sql): Promise<void> {
   await rowsOf(
     tx,
@@ -39,7 +42,10 @@ export async function noteRemovals(tx: Sql): Promise<void> {
   );
 }
 
-/** Does them again to the restored data, through the actions that keep the counts right. */
+/**
+ * Applies what `noteRemovals` set aside to the restored data. It uses the server's usual actions,
+ * which keep the counts right.
+ */
 export async function repeatRemovals(tx: Sql, now: number): Promise<void> {
   async function each(
     table: string,

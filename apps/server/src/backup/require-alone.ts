@@ -19,7 +19,10 @@ async function connectionsInUse(tx: Sql): Promise<unknown[]> {
   );
 }
 
-/** The embedded database has its folder's lock for this. */
+/**
+ * Refuses while a server is using this Postgres. The embedded database needs no such check, since
+ * its folder is locked.
+ */
 export async function requireAlone(db: Database): Promise<void> {
   if (db.kind === 'embedded') return;
   const others = (await isBehindPooler(db.manager.dataSource))

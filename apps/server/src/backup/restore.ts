@@ -100,7 +100,8 @@ export async function restore(
   async function putFile(key: string, content: Buffer | null): Promise<void> {
     const stored = await storedContent(media, key);
     if (!content && !stored) lostFiles += 1;
-    // Written again, a file would no longer be shared with the automatic backups.
+    // An unchanged file is left alone. Writing it again would break the hard link that it shares
+    // with the automatic backups, and so take twice the room.
     if (content && !stored?.equals(content)) await media.put(key, content);
   }
 

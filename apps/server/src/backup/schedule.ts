@@ -44,7 +44,7 @@ async function backUpIfDue(site: BackupSite, stopping?: AbortSignal): Promise<vo
 export function dailyBackupJob(site: BackupSite): Job {
   return {
     name: BACKUP_JOB,
-    // A start is busy enough.
+    // Waits a little, since the server has enough to do right after it starts.
     firstAfter: 5 * MINUTE,
     every: 15 * MINUTE,
     run: (stopping) => inTurn(() => backUpIfDue(site, stopping)),

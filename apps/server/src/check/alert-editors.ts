@@ -13,7 +13,7 @@ const keepOnly = statement<[failing: string]>(`
   INSERT INTO failing_checks AS kept TABLE failing
   ON CONFLICT (name) DO UPDATE SET since = excluded.since, mailed = kept.mailed OR excluded.mailed`);
 
-/** Gives those that it changed, so that of two workers only one sends the mail. */
+/** Returns the rows that it changed, so that only one of two workers sends the mail. */
 const setMailed = statement<[names: string[], mailed: boolean], { name: string }>(
   'UPDATE failing_checks SET mailed = $2 WHERE name = ANY($1) AND mailed <> $2 RETURNING name',
 );
@@ -50,8 +50,8 @@ async function mailEditors(
 }
 
 /**
- * Mails the editors once about each check that has failed for a day. The fault may be a database
- * that is away or full, so the job also remembers by itself, and its mail passes no outbox.
+ * Mails the editors once about each check that has failed for a day. The database itself may be
+ * what failed, so the job also keeps its state in memory, and sends directly and not by the outbox.
  */
 export function alertEditorsJob(context: Context): Job {
   const { db, clock, log } = context;

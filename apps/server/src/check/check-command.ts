@@ -16,7 +16,7 @@ export async function checkCommand(): Promise<void> {
   const launch = readLaunch();
   const { settings, pushSettings, print } = launch;
   const database = tryDatabase(settings);
-  // A failure is told in the database's own row.
+  // If the database cannot be read, its own check reports that.
   const { json, isServing = false } = (await database.catch(() => null)) ?? {};
   const site: Site = {
     settings,

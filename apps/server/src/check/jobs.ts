@@ -12,7 +12,7 @@ import { moment, type Site } from './site.ts';
 /** Keeps the cause of a job's failure for the checks, until a run succeeds. */
 export function notingFailures(context: Context, job: Job): Job {
   const name = `job ${job.name}` as const;
-  // An earlier process may have left one.
+  // An earlier process may have noted a failure, so the first success clears it in any case.
   let mayBeNoted = true;
   return {
     ...job,

@@ -23,7 +23,7 @@ export function checkMail(site: Site): Finding {
   const found = `${counted(waiting, 'mail is', 'mails are')} waiting.`;
   const trouble = troubleWith(site, 'mail');
   const failure = trouble && `The last try failed, on ${moment(trouble.seenAt)}: ${trouble.cause}`;
-  // With no mail to try again, the cause may have been mended since.
+  // A failure counts only while mail is waiting. Otherwise its cause may have been mended since.
   if (failure && waiting > 0) throw new StartupError(`${found} ${failure}`);
   return { found, advice: adviceOf(failure) };
 }

@@ -11,7 +11,7 @@ export interface Site {
   openMedia: () => Promise<Pick<Context, 'media' | 'scratch'>>;
   /** Missing while the database is away, or is not yet made or migrated. */
   readings: Readings | undefined;
-  /** Only when a server is known to run is late work a fault. */
+  /** Late work is a fault only when a server is known to be running. */
   isServing: boolean;
 }
 

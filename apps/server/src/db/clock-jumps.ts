@@ -26,7 +26,10 @@ const readMarks = statement<[], { now: Date; seen: Date; jumped: Date | null }>(
   SELECT now(), coalesce((SELECT at FROM clock_marks WHERE name = 'seen'), now()) AS seen,
     (SELECT at FROM clock_marks WHERE name = 'jumped') AS jumped`);
 
-/** What was set while the clock was ahead would otherwise wait, or last, until that time comes. */
+/**
+ * Resets the times that were stored while the clock was ahead. Otherwise mails would wait, and
+ * limits would last, until that future time really comes.
+ */
 const BRING_BACK_FROM_THE_FUTURE = `
   DELETE FROM rate_limits;
   DELETE FROM sign_ins WHERE created_at > now();

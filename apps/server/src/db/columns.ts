@@ -16,7 +16,7 @@ export function belongsTo(
   return { name, type: 'uuid', foreignKey: { name: constraint, target, onDelete: 'CASCADE' } };
 }
 
-/** A time as SQL gives it to a hot path, where making a Date of its text would be too dear. */
+/** SQL for a time in epoch milliseconds, which is cheaper to read than text that becomes a Date. */
 export function epochMs(time: string): string {
   return `round(date_part('epoch', ${time}) * 1000)`;
 }

@@ -8,7 +8,7 @@ export const DATABASE_TIMEOUT = 8 * SECOND;
 
 /** The database, or one transaction in it. */
 export interface Sql {
-  /** For everything but the hot paths, which use `statement`. */
+  /** typeorm's manager, for simple reads and writes. Hand-written SQL goes through `statement`. */
   manager: EntityManager;
   query<Row extends QueryResultRow>(config: QueryConfig): Promise<QueryResult<Row>>;
 }
@@ -33,7 +33,8 @@ export function statement<Values extends unknown[], Row extends QueryResultRow =
   text: string,
 ): Statement<Values, Row> {
   const name = hash('sha1', text);
-  // The driver's result lives until the next full collection. Taken out of it, the rows die young.
+  // The driver's result object stays in memory until a full garbage collection. `splice` moves the
+  // rows out of it, so that they are freed as soon as the caller is done with them.
   const run = async (sql: Sql, ...values: Values): Promise<Row[]> =>
     (await sql.query<Row>({ name, text, values })).rows.splice(0);
   return Object.assign(run, { text });

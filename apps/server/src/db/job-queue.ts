@@ -22,9 +22,9 @@ interface ScheduledJob {
  */
 interface PollingJob {
   name: string;
-  /** The rest between two runs, in milliseconds. */
+  /** The pause between two runs, in milliseconds. */
   every: number;
-  /** The rest before the first run. */
+  /** The pause before the first run, in milliseconds. */
   firstAfter?: number;
   run(stopping?: AbortSignal): Promise<void>;
 }
@@ -55,7 +55,8 @@ async function startSchedule(db: Database, jobs: ScheduledJob[], log: Log): Prom
   boss.on('error', (err) => log.error({ err }, 'The job queue failed'));
   await boss.start();
   for (const job of jobs) {
-    // Not `stately`, under which a run that died with its worker holds up the next until it expires.
+    // With the policy `stately`, a run that died with its worker would block the next until it
+    // expires.
     await boss.createQueue(job.name, { policy: 'short' });
     await boss.schedule(job.name, job.cron);
     const pollingIntervalSeconds = job.pollingSeconds ?? POLLING_SECONDS;
@@ -85,8 +86,8 @@ export async function startJobQueue(db: Database, given: Job[], log: Log): Promi
   }
 
   /**
-   * pg-boss remembers how far it has come, so a clock that is put back a year would stop it for a
-   * year. It holds no work, only the times to look for some, and so can begin again from nothing.
+   * pg-boss remembers when it last ran each schedule, so a clock that is put back a year would stop
+   * it for a year. Our jobs find their work in our own tables, so its state can safely be cleared.
    */
   async function resumeSchedule(): Promise<void> {
     isStopped ||= await hasClockGoneBack();

@@ -17,7 +17,9 @@ export async function openDatabase(
   return openEmbedded(dataDir, options, log);
 }
 
-/** Lends the database unmigrated, over a single connection that has no time limits. */
+/**
+ * Runs work on the database without migrating it, over a single connection that has no time limits.
+ */
 export async function withDatabaseAsItIs<Result>(
   { settings, log }: { settings: Settings; log: Log },
   entities: EntitySchema[],

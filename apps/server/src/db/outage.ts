@@ -18,7 +18,10 @@ const OUTAGE_SQLSTATE = /^((40|53|57)\w{3}|25006)$/;
 const DISK_FULL_CODES = ['ENOSPC', 'EDQUOT', '53100'];
 const READ_ONLY = '25006';
 
-/** The embedded database is read-only for no other reason, while Postgres may be a standby. */
+/**
+ * The embedded database turns read-only only when its disk is full. A read-only Postgres may just
+ * be a standby.
+ */
 export function isDiskFull(error: unknown, database: 'embedded' | 'postgres'): boolean {
   const code = errorCode(error) ?? '';
   return DISK_FULL_CODES.includes(code) || (database === 'embedded' && code === READ_ONLY);

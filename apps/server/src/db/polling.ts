@@ -1,6 +1,9 @@
 import { setTimeout } from 'node:timers/promises';
 
-/** Runs `work` again and again, resting in between. Returns what ends that, once a run is over. */
+/**
+ * Runs `work` again and again, with a pause in between. Returns a function that stops this and
+ * waits for the current run.
+ */
 export function keepPolling(
   rest: number,
   work: (stopping: AbortSignal) => Promise<void>,

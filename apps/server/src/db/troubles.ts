@@ -2,7 +2,10 @@ import { EntitySchema } from 'typeorm';
 import type { Log } from '../log.ts';
 import type { Sql } from './database.ts';
 
-/** What a job or a request has run into, so that the checks of any other process can tell of it. */
+/**
+ * Failures that a job or a request has met. They are stored so that the checks can report them from
+ * any process.
+ */
 export const Troubles = new EntitySchema<{ name: string; cause: string; seenAt: Date }>({
   name: 'troubles',
   columns: {
@@ -12,7 +15,10 @@ export const Troubles = new EntitySchema<{ name: string; cause: string; seenAt: 
   },
 });
 
-/** Those about proxies hold the value of `TRUST_PROXY`, so that changing it ends them. */
+/**
+ * A name about proxies includes the value of `TRUST_PROXY`, so it no longer applies once that
+ * changes.
+ */
 export type TroubleName = 'mail' | `job ${string}` | `proxy ${number}` | `no proxy ${number}`;
 
 /** Never fails, since the database may be the trouble. The cause must name no member. */

@@ -15,7 +15,10 @@ import { requestOrigin } from './request-origin.ts';
 import { matchRoute } from './route-tree.ts';
 import { verifyUrl } from './signed-urls.ts';
 
-/** `Handlers` ties each handler to its route's schemas. Past those schemas, all look alike. */
+/**
+ * Any route's handler. `Handlers` has checked each against its schemas, so the router can treat
+ * them alike.
+ */
 interface Mountable {
   handle(request: Arrival): Promise<unknown>;
 }

@@ -25,7 +25,7 @@ interface Credentials {
 }
 
 export interface Arrival {
-  /** What a limit for each IP counts by. */
+  /** The caller's IP address or IPv6 network, which limits count by. */
   network: () => string;
   /** Where this caller reaches the server. Fit only for URLs that go back to the same caller. */
   origin: string;

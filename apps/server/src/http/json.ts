@@ -14,7 +14,8 @@ export class Json<Value> {
   }
 
   static of<Value>(value: Value): Json<Value> {
-    // `Buffer.from` would cut it from a shared slab, all of which would last as long as it does.
+    // For a short text, `Buffer.from` would use a slice of Node's shared pool, and caching that
+    // slice would keep the whole pool in memory.
     return new Json(Buffer.from(new TextEncoder().encode(JSON.stringify(value)).buffer));
   }
 

@@ -6,7 +6,9 @@ const ORIGIN = /^https?:\/\/([\w.-]+|\[[\da-f:.]+\])(:\d+)?$/i;
 
 const isOrigin = (text: string): boolean => ORIGIN.test(text) && URL.canParse(text);
 
-/** Each proxy may add its own value, after that of the one which met the caller. */
+/**
+ * The first value of a header is from the proxy nearest to the caller. Later proxies append theirs.
+ */
 const firstOf = (list: string): string => list.replace(/,.*/, '').trim();
 
 /**

@@ -4,7 +4,10 @@ import { ApiError, splitRouteName, type RouteName } from '@tidy/api';
 import { MINUTE, SECOND } from '../durations.ts';
 import type { Arrival, Grant } from './handlers.ts';
 
-/** A URL lasts one to two of these. Within one it stays the same, and so does a reply that holds it. */
+/**
+ * A signed URL is valid for one to two periods. It stays the same within a period, and so does a
+ * reply that holds it.
+ */
 const PERIOD = 10 * MINUTE;
 
 export function signatureOf(secret: Buffer, route: string, key: string, expires: string): string {

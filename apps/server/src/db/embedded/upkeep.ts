@@ -20,7 +20,7 @@ export function createUpkeep(sql: Sql): () => Promise<void> {
   let nextRoundAt = 0;
   return async () => {
     if ((await written()) < nextRoundAt) return;
-    // It has one connection too, so requests get their turn between the tables.
+    // The embedded database has one connection. Going table by table lets requests run in between.
     for (const { name } of await tables(sql)) {
       await sql.query({ text: `VACUUM (ANALYZE, SKIP_DATABASE_STATS) ${name}` });
       await nextTurn();

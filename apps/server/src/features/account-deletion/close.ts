@@ -7,13 +7,16 @@ import { buryAccount } from '../tombstones/index.ts';
 import { forgetSignIns } from '../sign-in/index.ts';
 import { partWithEveryone } from '../together/index.ts';
 
-// An id is unique and is no address, so nobody can sign in to it.
+// Replaces the address by the user's id, which is unique, and to which nobody can sign in.
 const freeAddress = statement<[userId: string]>(`
   UPDATE users SET former_email = email, email = id::text,
     notify_prefs = (SELECT jsonb_object_agg(name, false) FROM jsonb_object_keys(notify_prefs) name)
   WHERE id = $1 AND former_email IS NULL`);
 
-/** Does all that must hold at once, and leaves the rows and files to the purge. */
+/**
+ * Does the part of a deletion that must take effect at once. The purge job removes the rows and
+ * files.
+ */
 export async function closeAccount(tx: Sql, userId: string, now: number): Promise<void> {
   const { email } = await tx.manager.findOneByOrFail(Users, { id: userId });
   // This waits for a sign-in that is under way, so its session is ended below with the others.

@@ -12,7 +12,8 @@ const deletedAccounts = statement<[], { id: string }>(
   'SELECT id FROM users WHERE deleted_at IS NOT NULL ORDER BY deleted_at',
 );
 
-// A post takes a row of each follower's timeline along, so all at once could run out of time.
+// Deleting a post also deletes a row in each follower's timeline, so deleting all at once could
+// time out.
 const deleteSomePosts = statement<[userId: string]>(`
   DELETE FROM posts WHERE id IN (SELECT id FROM posts WHERE author_id = $1 LIMIT 10) RETURNING id`);
 

@@ -3,18 +3,20 @@ import { SOURCE_LANGUAGE, type Language } from '@tidy/domain/languages';
 import { EntitySchema } from 'typeorm';
 import { counter } from '../../db/columns.ts';
 
-/** The role comes from the settings, and the start date from the journey. */
+/**
+ * The role is not stored, since it comes from the settings. The start date comes from the journey.
+ */
 export interface UserRow extends Omit<
   User,
   'role' | 'startDate' | 'journeyId' | 'avatarUrl' | 'createdAt'
 > {
-  /** Of their pushes, mails and calendar. */
+  /** The language of their pushes, mails and calendar. */
   language: Language;
   onboarded: boolean;
   /** When their reminder hour next strikes. */
   remindAt: Date | null;
   deletedAt: Date | null;
-  /** Of a deleted account, for the mail that confirms its purge. */
+  /** The address that a deleted account had, kept for the mail that confirms its purge. */
   formerEmail: string | null;
   weeklyMailAt: Date | null;
   postCount: number;

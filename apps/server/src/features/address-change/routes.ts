@@ -39,7 +39,8 @@ export function addressChangeRoutes(
       const { caller, body, now } = request;
       await confirmChange(context, caller.userId, body.code, now);
       const id = caller.userId;
-      // Apart from the change, which holds one member's lock where a suspension needs several.
+      // A transaction of its own, because a suspension locks several members in order, and the
+      // change above has already locked one.
       await db.transaction(async (tx) =>
         resumeSuspension(tx, context.suspensionKey, await getAccount(tx, { id }), now),
       );

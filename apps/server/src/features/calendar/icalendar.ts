@@ -15,7 +15,10 @@ interface Edition {
   ended: boolean;
 }
 
-/** A calendar is valid only with a component in it, and a time zone is one that shows nothing. */
+/**
+ * A calendar needs at least one component to be valid. A time zone is one, and calendars do not
+ * show it.
+ */
 const UNSEEN_COMPONENT = {
   name: 'Etc/UTC',
   generator: () => `BEGIN:VTIMEZONE

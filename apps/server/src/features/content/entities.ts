@@ -29,12 +29,14 @@ export const Content = new EntitySchema<ContentRow>({
   indices: [
     { name: 'content_by_time', columns: ['publishedAt', 'id'] },
     { name: 'content_by_edit', columns: ['updatedAt', 'id'] },
-    // On an expression, which only a migration can describe.
+    // This index is on an expression, which typeorm cannot describe, so a migration makes it.
     { name: 'content_by_picture', columns: ['published'], synchronize: false },
   ],
 });
 
-/** What has been put into this database once, and must not come back when it is deleted. */
+/**
+ * Records which starter content was added, so that it does not come back after editors delete it.
+ */
 export const Seeds = new EntitySchema<{ name: string }>({
   name: 'seeds',
   columns: { name: { type: 'text', primary: true } },

@@ -11,7 +11,7 @@ const ROWS_AT_ONCE = 50;
 const FORMAT = { quoted: true, escape_formulas: true, record_delimiter: 'windows' } as const;
 
 export function* csvOf(columns: string[], rows: Cell[][]): Csv {
-  // Without the mark Excel guesses another encoding.
+  // Without the byte order mark, Excel guesses another encoding.
   yield stringify([columns], { ...FORMAT, bom: true });
   for (let from = 0; from < rows.length; from += ROWS_AT_ONCE) {
     yield stringify(rows.slice(from, from + ROWS_AT_ONCE), FORMAT);

@@ -9,11 +9,11 @@ import { presentingFor } from '../members/index.ts';
 import { presentPost, type SeenPost } from '../posts/index.ts';
 import type { FeedRow } from './queries.ts';
 
-/** Roughly bytes: some 7,000 posts. */
+/** In bytes, roughly. It holds about 7,000 posts. */
 const CACHE_SIZE = 12 * 1024 * 1024;
 
 interface Presented extends Pick<SeenPost, 'id' | 'createdAt'> {
-  /** All that its URLs depend on. */
+  /** The expiry and origin for which its URLs were signed. */
   signedFor: string;
   json: Json<Post>;
 }

@@ -4,14 +4,20 @@ import { nextPage, type Position } from '../../db/paging.ts';
 import { postColumns } from '../posts/index.ts';
 import { seesWriting } from '../visibility/index.ts';
 
-/** A `SeenPost` as JSON text, which is read only if it has not been presented lately. */
+/**
+ * A `SeenPost` as JSON text. The text is the key of the presenter's cache, and is parsed only on a
+ * miss.
+ */
 export interface FeedRow {
   seen: string;
 }
 
 type Paging = [viewerId: string, ...Position];
 
-/** The entries of a list, with the column that names each one's post and where that post is. */
+/**
+ * What a feed is read from: the `table` of its entries, the column `postId` that names an entry's
+ * post, and the FROM item `posts` in which that post is found.
+ */
 interface Source {
   table: string;
   postId: string;
@@ -43,7 +49,8 @@ const feed = (source: Source, condition: string) => ({
 
 export const feeds = {
   everyone: feed(POSTS, 'true'),
-  // If Postgres could see the reader, it would plan anew for every page of some.
+  // The subquery hides the reader's id from the planner, which would otherwise plan the statement
+  // anew for each page of some readers.
   following: feed(TIMELINES, 'entry.reader_id = (SELECT $1::uuid)'),
 };
 

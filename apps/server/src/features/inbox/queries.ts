@@ -9,13 +9,14 @@ type Stored<Each> = Each extends unknown ? Omit<Each, 'actor' | 'createdAt'> : n
 export type EntryRow = Stored<Notification> & { actor: MemberRow | null; createdAt: Date };
 
 /**
- * An entry is shown only while its subject stands, and in that subject's present words. So it
- * follows a correction, and goes with whatever is hidden, withdrawn or deleted. The entry that
- * tells of a hidden post or comment is the reverse: it goes when that is restored.
+ * A SELECT of the notifications that a reader sees. It calls the table `entry`, and ends in a WHERE
+ * clause that callers may add to.
  *
- * A milestone shows while its category is completed, as the badge does.
+ * A notification shows only while its post, comment or article does, and quotes their current text.
+ * One that tells of a hidden post or comment is the reverse: it goes when that is restored. A
+ * milestone shows while its category is completed, as the badge does.
  *
- * Subqueries with a LIMIT are looked up entry by entry, however large their tables are.
+ * Each LIMIT makes Postgres look rows up one by one, however large their table is.
  */
 export const entriesSeenBy = (reader: string, now: string): string => `
   SELECT entry.id, entry.kind, entry.ref_id AS "refId", entry.comment_id AS "commentId",

@@ -15,7 +15,7 @@ export interface Watcher {
 }
 
 export interface Watch {
-  /** Gives what ends it. */
+  /** Returns a function that removes the watcher. */
   add(watcher: Watcher): () => void;
   stop(): Promise<void>;
 }
@@ -49,7 +49,7 @@ export function startWatch({ db, clock, log }: Context): Watch {
       .map(([watcher]) => watcher);
   }
 
-  // Even for a mere tick the standing is read anew, so nobody hears of a journey after leaving it.
+  // The session's journeys are read anew even for a tick, so nobody hears of one after leaving it.
   async function inform(watchers: Watcher[]): Promise<void> {
     if (watchers.length === 0) return;
     const sessionIds = watchers.map(({ sessionId }) => sessionId);

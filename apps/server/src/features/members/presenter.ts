@@ -3,13 +3,16 @@ import type { Context } from '../../context.ts';
 import type { Arrival } from '../../http/handlers.ts';
 import { avatarUrl, mediaLinks, type MediaLink } from '../photos/index.ts';
 
-/** The address is here only to tell editors by. A row leaves the server by `presentMember` alone. */
+/**
+ * It holds the address only to recognise editors. Always reply through `presentMember`, which drops
+ * it.
+ */
 export type MemberRow = Omit<Member, 'avatarUrl' | 'editor'> & {
   email: string;
   suspended: boolean;
 };
 
-/** The only columns of `users` that are read beside what a member did. */
+/** SQL for a `MemberRow`, given the alias of a row of `users`. */
 export function memberJson(user: string): string {
   return `json_build_object('id', ${user}.id, 'displayName', ${user}.display_name,
     'avatarPhotoId', ${user}.avatar_photo_id, 'suspended', ${user}.suspended,

@@ -51,7 +51,10 @@ export async function fileReport(
   });
 }
 
-/** No editor sees the reports of what was deleted, and each look at the queue would read them. */
+/**
+ * Closes the reports of deleted posts and comments. Editors never see them, but they would slow
+ * every look at the queue.
+ */
 export const closeReportsOfDeleted = statement<[]>(`
   UPDATE reports report SET status = 'resolved' WHERE status = 'open'
     AND NOT EXISTS (SELECT FROM ${targetAt('report.target_type', 'report.target_id')} target)`);

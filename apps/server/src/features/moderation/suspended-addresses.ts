@@ -10,7 +10,10 @@ import { record } from './log.ts';
 
 const KEPT_FOR = 365 * DAY;
 
-/** Mail to `sam+2@example.com` reaches `sam@example.com`. Postgres reads this pattern alike. */
+/**
+ * Mail to `sam+2@example.com` reaches `sam@example.com`. The pattern is also used in SQL, so it
+ * must mean the same there.
+ */
 const TAG = /[+][^@]*@/;
 
 function hashOf(key: Buffer, email: string): string {

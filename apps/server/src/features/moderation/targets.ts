@@ -2,7 +2,7 @@ import { ApiError } from '@tidy/api';
 import { statement, type Sql } from '../../db/database.ts';
 import type { Target } from './entities.ts';
 
-/** A FROM item: the post, comment or profile of that type and id, in any state, as `target`. */
+/** A subquery for the post, comment or profile of that type and id, in any state. */
 export function targetAt(type: string, id: string): string {
   return `LATERAL (
     SELECT author_id, state, text, id AS post_id FROM posts
@@ -21,7 +21,7 @@ const authorOfTarget = statement<[type: string, id: string], { id: string }>(`
   SELECT author.id FROM ${targetAt('$1::text', '$2::uuid')} target
   JOIN users author ON author.id = target.author_id AND author.deleted_at IS NULL`);
 
-/** Returns their id. */
+/** Returns the id of the member who wrote the target. */
 export async function authorOf(sql: Sql, { targetType, targetId }: Target): Promise<string> {
   const [author] = await authorOfTarget(sql, targetType, targetId);
   if (!author) throw noSuchTarget(targetType);

@@ -4,7 +4,8 @@ import { IS_DISPENSABLE } from './entities.ts';
 
 const KEPT_FOR = 180 * DAY;
 
-// A piece of news ages for all members at once, which one statement could not delete in time.
+// The notifications of a piece of news all expire at once, too many for one statement to delete in
+// time.
 const deleteSome = statement<[cutoff: Date]>(`
   DELETE FROM notifications WHERE id = ANY (ARRAY(
     SELECT id FROM notifications WHERE ${IS_DISPENSABLE} AND created_at <= $1 LIMIT 1000))

@@ -7,7 +7,8 @@ import { removeFiles } from './photo-files.ts';
 
 const IS_ABANDONED = `(state = 'awaited' OR ${IS_UNUSED}) AND requested_at <= $1`;
 
-// Devices choose records' ids, so an erased one with the same id in another journey says nothing.
+// The journey is compared too: devices choose records' ids, so another journey may have the same
+// id.
 const IS_ERASED = `EXISTS (
   SELECT FROM journey_records entry
   WHERE entry.id = photos.id AND entry.record IS NULL

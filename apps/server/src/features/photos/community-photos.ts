@@ -18,7 +18,10 @@ const seenMember = userOfPhoto(
   `SELECT ${isPresent('users')} AS present FROM users WHERE id = $2 AND ${seesMember('$1', 'users')}`,
 );
 
-/** Such a photo is its owner's alone until something uses it, and is then seen along with that. */
+/**
+ * Rules for a post's photo or an avatar. Only its owner sees it until a post or profile uses it.
+ * From then on, whoever sees that sees the photo.
+ */
 function shownWith(
   db: Database,
   seen: typeof seenPost,

@@ -26,7 +26,10 @@ const showingPicture = statement<[id: string, now: Date]>(
   `SELECT FROM content WHERE published ->> 'imageId' = $1 AND published_at <= $2`,
 );
 
-/** Over `photos`. The wait leaves time for a draft that is so far only in an editor's browser. */
+/**
+ * A condition on `photos`: a picture that no article uses. The wait leaves time for a draft that is
+ * so far only in an editor's browser.
+ */
 export const IS_LEFT_OUT = `(owner_id = '${LIBRARY}'
   AND requested_at <= $1::timestamptz - interval '30 days'
   AND NOT EXISTS (

@@ -3,7 +3,10 @@ import { ApiError } from '@tidy/api';
 
 const HEAD_BYTES = 1024;
 
-/** How each format begins, read as Latin-1. The refused ones are only here to be named. */
+/**
+ * The first bytes of each format, read as Latin-1. Refused formats are listed so that the error can
+ * name them.
+ */
 const FORMATS = [
   { name: 'JPEG', accepted: true, start: /^\xFF\xD8\xFF/ },
   { name: 'PNG', accepted: true, start: /^\x89PNG\r\n/ },

@@ -38,7 +38,8 @@ export function createUploads(context: Context, purposes: Purposes): Uploads {
         await requireQuota(tx, settings.photoQuotaBytes, photo.ownerId, image.facts.bytes);
         await tx.manager.update(Photos, photo.id, { ...image.facts, state: 'stored' });
       } catch (error) {
-        // The lock goes with the connection, and the files may then be another attempt's.
+        // If the connection broke, the lock went with it, and another attempt may have written
+        // these files since.
         if (!isConnectionFault(error)) await removeFiles(media, key);
         throw error;
       }

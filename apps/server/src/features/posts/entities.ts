@@ -38,7 +38,7 @@ export const Posts = new EntitySchema<PostRow>({
     { name: 'posts_by_author', columns: ['authorId', 'createdAt', 'id'] },
     { name: 'posts_held', columns: ['authorId'], where: `state = 'held'` },
     { name: 'posts_hidden', columns: ['authorId'], where: `state = 'hidden'` },
-    // On an expression, which only a migration can describe.
+    // This index is on an expression, which typeorm cannot describe, so a migration makes it.
     { name: 'posts_by_copy', columns: ['photos'], synchronize: false },
   ],
 });

@@ -6,7 +6,9 @@ import { seesMember } from '../visibility/index.ts';
 
 type ProfileRow = Omit<Profile, keyof MemberRow | 'avatarUrl' | 'editor' | 'overallPercent'> & {
   member: MemberRow;
-  /** Of the current journey. A badge stays, whichever journey earned it. */
+  /**
+   * The completed categories of the current journey. Badges count those of earlier journeys too.
+   */
   completedCount: number;
 };
 

@@ -26,7 +26,9 @@ export interface Gathered {
   targets: number;
 }
 
-/** The outbox: a notification that has yet to reach a device. It dies with either. */
+/**
+ * The outbox: a notification that has yet to reach a device. The row is deleted along with either.
+ */
 export const Pushes = new EntitySchema<{
   sessionId: string;
   notificationId: string;

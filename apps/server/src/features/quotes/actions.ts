@@ -40,7 +40,7 @@ export function changeQuote(
     const quote = await tx.manager.findOneBy(Quotes, { id });
     if (!quote) throw new ApiError('not_found', 'There is no quote with that id.');
     for (const field of ['text', 'sourceBook'] as const) {
-      // A repeated request finds its own change there.
+      // The new value is accepted too, so that a repeated request is no conflict.
       const expected = [typedOver?.[field] ?? quote[field], changes[field]];
       if (!expected.includes(quote[field])) {
         throw new ApiError('edit_conflict', 'Another editor has changed this quote.', field);

@@ -7,7 +7,10 @@ import { Quotes } from './entities.ts';
 const DAYS_IN_LONGEST_YEAR = 366;
 const SHOWN = { id: true, text: true, sourceBook: true };
 
-/** A day of the year reaches only so far into a list, so each year starts further along it. */
+/**
+ * Quotes are picked by the day of the year, which never reaches the end of a long list. So each
+ * year starts further along it.
+ */
 function quotesOfYear<Quote>(quotes: Quote[], year: number): Quote[] {
   if (quotes.length <= DAYS_IN_LONGEST_YEAR) return quotes;
   const start = (year * DAYS_IN_LONGEST_YEAR) % quotes.length;

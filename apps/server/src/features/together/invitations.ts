@@ -103,7 +103,7 @@ export async function previewInvitation(sql: Sql, token: string, now: number): P
   return { ...preview, expiresAt: preview.expiresAt.toISOString() };
 }
 
-/** Also one that is spent. */
+/** Finds spent invitations too. */
 function findInvitation(sql: Sql, token: string, now: number): Promise<Invitation | null> {
   return sql.manager.findOneBy(Invitations, {
     tokenHash: hashToken(token),

@@ -55,7 +55,8 @@ export function saveDeletions({
 }: Pick<Context, 'db' | 'settings' | 'clock'>): Promise<void> {
   const { dataDir, role } = settings;
   return inTurn(async () => {
-    // Without the job, its copy would fall behind, and a restore would take that for all there is.
+    // A server that runs no jobs would not keep the file up to date, and a restore would take it
+    // for complete.
     if (role === 'serve') return;
     const [database] = await summary(db);
     const lists = await readLists(dataDir);

@@ -54,7 +54,10 @@ export function isGuestBuried(sql: Sql, visit: Visit): Promise<boolean> {
   return sql.manager.existsBy(Tombstones, { hash: visitHash(visit) });
 }
 
-/** A condition on a row's key. It hashes as `hashToken` does. */
+/**
+ * An SQL condition for a row of `posts`, `comments`, `users` or `guests`: whether it has a
+ * tombstone. It hashes as `hashToken` does.
+ */
 export function isBuriedSql(kind: Writing | 'account' | 'guest'): string {
   const key = kind === 'guest' ? `journey_id || ' ' || user_id` : 'id';
   const text = kind === 'account' ? 'id::text' : `'${kind} ' || ${key}`;

@@ -4,7 +4,7 @@ import { type } from 'arktype';
 export interface SmtpServer {
   host: string;
   port: number;
-  /** Only mail that stays on this machine goes without. */
+  /** `none` is only for a mail server on this machine. */
   tls: 'implicit' | 'required' | 'none';
   auth: { user: string; pass: string } | undefined;
 }

@@ -89,7 +89,10 @@ type SmtpError = Error & { command?: unknown; response?: unknown; responseCode?:
 const ABOUT_THE_RECIPIENT = /\b[45]\.(1\.([1-6]|10)|2\.\d+)\b/;
 const ABOUT_THIS_SERVER = /\b5\.(1\.[78]|7\.\d+)\b|\b(relay|rcpthosts|authenticat|sender)/i;
 
-/** Mail servers wait for the recipient before they turn a client away, so only their words tell. */
+/**
+ * Mail servers reject a client only at the recipient's step, so only the reply's text tells whether
+ * it is about this server or about the recipient.
+ */
 function refusesThisServer(reply: string): boolean {
   const words = reply.replaceAll(/\S+@\S+/g, '');
   return ABOUT_THIS_SERVER.test(words) && !ABOUT_THE_RECIPIENT.test(words);
