@@ -1,4 +1,3 @@
 export { Notifications } from './entities.ts';
-export { notifySql } from './notify-sql.ts';
 export { notify, notifyHidden, notifyNews, type NewNotification } from './notify.ts';
 export { purgeNotifications } from './purge.ts';

@@ -9,14 +9,9 @@ import {
 } from '@tidy/domain';
 import type { Context } from '../../context.ts';
 import type { Sql } from '../../db/database.ts';
+import { notify } from '../notifications/index.ts';
 import { rebuildAgendas } from './agendas.ts';
-import {
-  addBagReminders,
-  addItemReminders,
-  lockDueUsers,
-  setNextLooks,
-  type DueUser,
-} from './queries.ts';
+import { lockDueUsers, notificationsFor, setNextLooks, type DueUser } from './queries.ts';
 
 /** Call it under the user's lock, at onboarding and whenever their hour or zone changes. */
 export async function scheduleReminders(
@@ -77,8 +72,7 @@ export async function sendDueReminders(
     if (due.length === 0) return null;
     const users = due.filter((user) => staleIdsOf(user).length === 0);
     const reminders = users.flatMap((user) => remindersFor(user, timesOf(user).last, now));
-    await addItemReminders(tx, JSON.stringify(reminders.filter(({ about }) => about !== 'bags')));
-    await addBagReminders(tx, JSON.stringify(reminders.filter(({ about }) => about === 'bags')));
+    await notify(tx, await notificationsFor(tx, JSON.stringify(reminders)));
     await setNextLooks(
       tx,
       users.map(({ userId }) => userId),

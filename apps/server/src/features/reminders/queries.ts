@@ -1,7 +1,7 @@
 import type { Agenda, ReminderSettings } from '@tidy/domain';
 import { statement } from '../../db/database.ts';
 import { remindingJourneysSql } from '../journeys/index.ts';
-import { notifySql } from '../notifications/index.ts';
+import type { NewNotification } from '../notifications/index.ts';
 
 const BATCH_SIZE = 500;
 
@@ -34,37 +34,25 @@ export const setNextLooks = statement<[userIds: string[], times: Date[]]>(`
 const TITLE_IS_DEFAULT = `coalesce((stamps ->> 'title')::numeric, -1)
   <= coalesce((stamps ->> 'templateKey')::numeric, -1)`;
 
-/** Each reminder is given as JSON. Its `subject` is the item or the bag to start with. */
-const REMINDER = {
-  from: `jsonb_to_recordset($1) AS made ("userId" uuid, "journeyId" uuid, "itemId" uuid,
-    reason text, count integer, topic text, at timestamptz)
-    LEFT JOIN LATERAL (SELECT record -> 'fields' AS fields, record -> 'stamps' AS stamps FROM journey_records
-      WHERE journey_id = made."journeyId" AND id = made."itemId" LIMIT 1) subject ON true`,
-  to: 'made."userId"',
-  topic: 'made.topic',
-  at: 'made.at',
-};
-
-export const addItemReminders = statement<[reminders: string]>(
-  notifySql({
-    ...REMINDER,
-    kind: 'reminder',
-    ref: 'CASE WHEN made.count = 1 THEN made."itemId" END',
-    payload: `jsonb_strip_nulls(jsonb_build_object('reason', made.reason, 'count', made.count,
-      'journeyId', made."journeyId",
-      'next', CASE WHEN made."itemId" IS NOT NULL THEN
-        jsonb_build_object('id', made."itemId", 'title', fields -> 'title',
-          'templateKey', CASE WHEN ${TITLE_IS_DEFAULT} THEN fields -> 'templateKey' END) END))`,
-  }),
-);
-
-export const addBagReminders = statement<[reminders: string]>(
-  notifySql({
-    ...REMINDER,
-    kind: 'bags',
-    payload: `jsonb_build_object('reason', made.reason, 'count', made.count,
-      'journeyId', made."journeyId",
-      'bag', jsonb_build_object('id', made."itemId", 'label', fields -> 'label',
-        'destination', fields -> 'destination'))`,
-  }),
-);
+/**
+ * Turns reminders, given as JSON, into notifications. Each names the item or the bag to start with,
+ * whose words are read from its record.
+ */
+export const notificationsFor = statement<[reminders: string], NewNotification>(`
+  SELECT given."userId", given.topic, given.at AS "createdAt",
+    coalesce(given.about, 'reminder') AS kind,
+    CASE WHEN given.about IS NULL AND given.count = 1 THEN given."itemId" END AS "refId",
+    jsonb_build_object('reason', given.reason, 'count', given.count, 'journeyId', given."journeyId")
+    || CASE
+      WHEN given.about = 'bags' THEN jsonb_build_object('bag', jsonb_build_object(
+        'id', given."itemId", 'label', fields -> 'label', 'destination', fields -> 'destination'))
+      WHEN given."itemId" IS NOT NULL THEN jsonb_build_object('next', jsonb_strip_nulls(
+        jsonb_build_object('id', given."itemId", 'title', fields -> 'title',
+          'templateKey', CASE WHEN ${TITLE_IS_DEFAULT} THEN fields -> 'templateKey' END)))
+      ELSE '{}' END AS payload
+  FROM jsonb_to_recordset($1) AS given ("userId" uuid, "journeyId" uuid, "itemId" uuid,
+    about text, reason text, count integer, topic text, at timestamptz)
+  LEFT JOIN LATERAL (
+    SELECT record -> 'fields' AS fields, record -> 'stamps' AS stamps FROM journey_records
+    WHERE journey_id = given."journeyId" AND id = given."itemId" LIMIT 1
+  ) subject ON true`);
