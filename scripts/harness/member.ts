@@ -36,10 +36,10 @@ export const newAddress = (): string => `${randomUUID().slice(0, 8)}@example.com
 
 export async function createMember(server: RunningServer, who: Newcomer = {}): Promise<Member> {
   const { email = newAddress(), displayName = 'Ada', timeZone = 'UTC', ...plan } = who;
-  const guest = createClient({ baseUrl: server.url });
-  await guest('POST /api/sign-in', { body: { email } });
+  const signedOut = createClient({ baseUrl: server.url });
+  await signedOut('POST /api/sign-in', { body: { email } });
   const { code } = await server.readMail(email);
-  const { token, user } = await guest('POST /api/sessions', { body: { email, code } });
+  const { token, user } = await signedOut('POST /api/sessions', { body: { email, code } });
 
   const api = createClient({ baseUrl: server.url, token: () => token });
   const { journeyId } = await api('POST /api/onboarding', {

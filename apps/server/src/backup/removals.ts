@@ -3,7 +3,7 @@ import { closeAccount } from '../features/account-deletion/index.ts';
 import { removeComment, setCommentState } from '../features/comments/index.ts';
 import { setPresence } from '../features/members/index.ts';
 import { removePost, setPostState } from '../features/posts/index.ts';
-import { isBuriedSql } from '../features/tombstones/index.ts';
+import { hasTombstoneSql } from '../features/tombstones/index.ts';
 import { endVisit, type Guest } from '../features/together/index.ts';
 import { rowsOf } from './catalog.ts';
 
@@ -67,16 +67,16 @@ export async function repeatRemovals(tx: Sql, now: number): Promise<void> {
     `UPDATE guests SET role = 'watcher' WHERE (journey_id, user_id) IN (TABLE former_watchers)`,
   );
   const gone = `SELECT journey_id AS "journeyId", user_id AS "userId" FROM guests
-    WHERE ${isBuriedSql('guest')}`;
+    WHERE ${hasTombstoneSql('guest')}`;
   for (const guest of await rowsOf<Guest>(tx, gone)) await endVisit(tx, guest, now);
   await hide('comments', (id) => setCommentState(tx, id, 'hidden', now));
   await hide('posts', (id) => setPostState(tx, id, 'hidden'));
   await hide('users', (id) => setPresence(tx, id, { suspended: true }));
   await rowsOf(tx, LOG_DECISIONS_AGAIN);
   await rowsOf(tx, SUSPEND_ADDRESSES_AGAIN);
-  await each('comments', isBuriedSql('comment'), (id) => removeComment(tx, id, now));
-  await each('posts', isBuriedSql('post'), (id) => removePost(tx, id, now));
-  await each('users', `deleted_at IS NULL AND ${isBuriedSql('account')}`, (id) =>
+  await each('comments', hasTombstoneSql('comment'), (id) => removeComment(tx, id, now));
+  await each('posts', hasTombstoneSql('post'), (id) => removePost(tx, id, now));
+  await each('users', `deleted_at IS NULL AND ${hasTombstoneSql('account')}`, (id) =>
     closeAccount(tx, id, now),
   );
 }

@@ -7,7 +7,7 @@ import type { Context } from '../context.ts';
 import type { StoredFile } from '../services/media-store.ts';
 import { clientNetwork } from './client-network.ts';
 import { requireEditor } from './editors.ts';
-import type { Arrival, Authenticate, Caller, DocumentReply, Handlers } from './handlers.ts';
+import type { BaseRequest, Authenticate, Caller, DocumentReply, Handlers } from './handlers.ts';
 import { readImageBody, sendImage } from './image-body.ts';
 import { readJsonBody } from './json-body.ts';
 import { sendJson } from './json-reply.ts';
@@ -20,7 +20,7 @@ import { verifyUrl } from './signed-urls.ts';
  * them alike.
  */
 interface Mountable {
-  handle(request: Arrival): Promise<unknown>;
+  handle(request: BaseRequest): Promise<unknown>;
 }
 
 /** Serves every route of the table in one way, so that none can go without its guard and its schemas. */

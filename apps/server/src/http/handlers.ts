@@ -24,7 +24,8 @@ interface Credentials {
   signed: { grant: Grant };
 }
 
-export interface Arrival {
+/** What every handler is told about its request, whatever the route. */
+export interface BaseRequest {
   /** The caller's IP address or IPv6 network, which limits count by. */
   network: () => string;
   /** Where this caller reaches the server. Fit only for URLs that go back to the same caller. */
@@ -43,7 +44,7 @@ export interface DocumentReply {
 }
 
 /** A request that has passed its route's guard and schemas. */
-type CheckedRequest<Name extends RouteName> = Arrival & {
+type CheckedRequest<Name extends RouteName> = BaseRequest & {
   userAgent: string;
 } & RouteInput<Name> &
   Credentials[RouteOf<Name>['access']] &

@@ -2,7 +2,7 @@ import { createHmac, timingSafeEqual } from 'node:crypto';
 import type { ParsedUrlQuery } from 'node:querystring';
 import { ApiError, splitRouteName, type RouteName } from '@tidy/api';
 import { MINUTE, SECOND } from '../durations.ts';
-import type { Arrival, Grant } from './handlers.ts';
+import type { BaseRequest, Grant } from './handlers.ts';
 
 /**
  * A signed URL is valid for one to two periods. It stays the same within a period, and so does a
@@ -26,7 +26,7 @@ export function signUrl(
   secret: Buffer,
   route: RouteName,
   key: string,
-  { origin, now }: Pick<Arrival, 'origin' | 'now'>,
+  { origin, now }: Pick<BaseRequest, 'origin' | 'now'>,
 ): string {
   const expires = String(expiryAt(now));
   const signature = signatureOf(secret, route, key, expires);

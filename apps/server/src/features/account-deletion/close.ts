@@ -3,7 +3,7 @@ import { withdrawMails } from '../../services/mail/outbox.ts';
 import { Users } from '../accounts/index.ts';
 import { setPresence } from '../members/index.ts';
 import { discardPhotos, Photos } from '../photos/index.ts';
-import { buryAccount } from '../tombstones/index.ts';
+import { addAccountTombstones } from '../tombstones/index.ts';
 import { forgetSignIns } from '../sign-in/index.ts';
 import { partWithEveryone } from '../together/index.ts';
 
@@ -31,7 +31,7 @@ export async function closeAccount(tx: Sql, userId: string, now: number): Promis
     photos.map(({ id }) => id),
   );
   await partWithEveryone(tx, userId, now);
-  await buryAccount(tx, userId, now);
+  await addAccountTombstones(tx, userId, now);
   await withdrawMails(tx, email, userId);
   await freeAddress(tx, userId);
 }

@@ -1,6 +1,6 @@
 import type { User } from '@tidy/api';
 import type { Context } from '../../context.ts';
-import type { Arrival } from '../../http/handlers.ts';
+import type { BaseRequest } from '../../http/handlers.ts';
 import { avatarUrl, mediaLinks } from '../photos/index.ts';
 import type { Account } from './queries.ts';
 
@@ -8,7 +8,7 @@ import type { Account } from './queries.ts';
 export function presentAccount(
   account: Account,
   { settings, urlSigningKey }: Context,
-  arrival: Arrival,
+  request: BaseRequest,
 ): User {
   return {
     id: account.id,
@@ -16,7 +16,7 @@ export function presentAccount(
     displayName: account.displayName,
     bio: account.bio,
     avatarPhotoId: account.avatarPhotoId,
-    avatarUrl: avatarUrl(account, mediaLinks(urlSigningKey, arrival)),
+    avatarUrl: avatarUrl(account, mediaLinks(urlSigningKey, request)),
     idealLifeGoal: account.idealLifeGoal,
     goalsPrivate: account.goalsPrivate,
     startDate: account.journey?.startDate ?? null,

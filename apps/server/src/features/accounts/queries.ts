@@ -1,7 +1,7 @@
 import { ApiError } from '@tidy/api';
 import type { Sql } from '../../db/database.ts';
 import { findOwnJourney, type OwnJourney } from '../journeys/index.ts';
-import { isBuried } from '../tombstones/index.ts';
+import { hasTombstone } from '../tombstones/index.ts';
 import { Users, type UserRow } from './entities.ts';
 
 export interface Account extends UserRow {
@@ -33,6 +33,6 @@ export async function accountState(
 ): Promise<'exists' | 'deleted' | 'missing'> {
   // The row is looked for first: a deletion between the two reads has left its tombstone.
   const hasRow = await sql.manager.existsBy(Users, { id });
-  if (await isBuried(sql, id)) return 'deleted';
+  if (await hasTombstone(sql, id)) return 'deleted';
   return hasRow ? 'exists' : 'missing';
 }

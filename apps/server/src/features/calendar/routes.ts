@@ -2,7 +2,7 @@ import { hash, randomUUID } from 'node:crypto';
 import { ApiError, type RouteName } from '@tidy/api';
 import type { Context } from '../../context.ts';
 import { HOUR } from '../../durations.ts';
-import type { Arrival, Caller, Handlers } from '../../http/handlers.ts';
+import type { BaseRequest, Caller, Handlers } from '../../http/handlers.ts';
 import { rateLimit } from '../../http/rate-limit.ts';
 import { wordsIn } from '../../languages/index.ts';
 import { signedIdIn, signId } from '../../signed-ids.ts';
@@ -10,7 +10,7 @@ import { findMembership, requireMembership, type JourneyStore } from '../journey
 import { CalendarFeeds, type Feed } from './entities.ts';
 import { ensureFeed, liveFeed, renewFeed } from './queries.ts';
 
-type JourneyRequest = Arrival & { caller: Caller; params: { id: string } };
+type JourneyRequest = BaseRequest & { caller: Caller; params: { id: string } };
 
 const FETCHES = {
   name: 'calendar',
@@ -40,10 +40,10 @@ export function calendarRoutes(
     return { userId, journeyId: params.id };
   }
 
-  const addressOf = ({ id }: Pick<Feed, 'id'>, { origin }: Arrival): string =>
+  const addressOf = ({ id }: Pick<Feed, 'id'>, { origin }: BaseRequest): string =>
     `${origin}/api/calendars/${signId(urlSigningKey, 'calendar', id)}/tidying.ics`;
 
-  const present = (feed: Pick<Feed, 'id'> | null | undefined, request: Arrival) => ({
+  const present = (feed: Pick<Feed, 'id'> | null | undefined, request: BaseRequest) => ({
     url: feed ? addressOf(feed, request) : null,
   });
 
@@ -80,8 +80,8 @@ export function calendarRoutes(
       const id = signedIdIn(urlSigningKey, 'calendar', params.token);
       const [feed] = id ? await liveFeed(db, id) : [];
       if (!feed) throw noSuchCalendar();
-      // Counted by address, so a leaked one cannot use up its successor's share. The purge finds
-      // the count by the user's id at its end.
+      // Each feed address has its own count, so a leaked one cannot use up the allowance of its
+      // replacement. The key ends in the user's id, which is how the account's purge finds it.
       await limitFetches(`${feed.id}:${feed.userId}`);
       const membership = await findMembership(db, feed.userId, feed.journeyId);
       if (!membership) throw noSuchCalendar();

@@ -4,7 +4,7 @@ import { idTaken } from '../../http/errors.ts';
 import { lockMembers, type MemberRow } from '../members/index.ts';
 import { notify } from '../notifications/index.ts';
 import { Posts, refuseResponse } from '../posts/index.ts';
-import { buryWriting } from '../tombstones/index.ts';
+import { addWritingTombstone } from '../tombstones/index.ts';
 import { countChange, isPresent, seesWriting, type ModerationState } from '../visibility/index.ts';
 import { Comments, type CommentRow } from './entities.ts';
 import { noSuchComment, seenComment, type SeenComment } from './queries.ts';
@@ -113,7 +113,7 @@ export async function deleteComment(
 export async function removeComment(tx: Sql, id: string, now: number): Promise<void> {
   await recountFor(tx, id, 'deleted');
   await tx.manager.delete(Comments, { id });
-  await buryWriting(tx, 'comment', id, now);
+  await addWritingTombstone(tx, 'comment', id, now);
 }
 
 /**

@@ -3,7 +3,7 @@ import type { contentRoutes as table } from '@tidy/api/routes';
 import type { Context } from '../../context.ts';
 import type { Sql } from '../../db/database.ts';
 import { pageOf, positionOf } from '../../db/paging.ts';
-import type { Arrival, Handlers } from '../../http/handlers.ts';
+import type { BaseRequest, Handlers } from '../../http/handlers.ts';
 import { mediaLinks, reviewLinks } from '../photos/index.ts';
 import { announceNews, noSuchContent, publish, saveDraft, unpublish } from './actions.ts';
 import { Content } from './entities.ts';
@@ -19,7 +19,7 @@ export function contentRoutes(context: Context): Handlers<keyof typeof table> {
 
   async function edited(
     sql: Sql,
-    request: Arrival & { params: { id: string } },
+    request: BaseRequest & { params: { id: string } },
   ): Promise<EditedContent> {
     const [row] = await draftById(sql, request.params.id);
     if (!row) throw noSuchContent();

@@ -17,7 +17,8 @@ export function exportRoutes(
   journeyStore: JourneyStore,
 ): Handlers<'POST /api/me/export' | 'GET /api/export'> {
   const { db, log, urlSigningKey } = context;
-  // The app can show a refusal and a browser's download cannot, so the first limit is the lower.
+  // The limit on asking for a URL is lower than that on downloading, since the app can explain a
+  // refusal and a browser's download cannot.
   const limitUrls = rateLimit(db, { ...EXPORTS, name: 'export-urls', count: 5 });
   const limitDownloads = rateLimit(db, { ...EXPORTS, name: 'exports', count: 15 });
   return {

@@ -2,7 +2,7 @@ import type { Post } from '@tidy/api';
 import { LRUCache } from 'lru-cache';
 import type { Context } from '../../context.ts';
 import { pageOf, type Page } from '../../db/paging.ts';
-import type { Arrival } from '../../http/handlers.ts';
+import type { BaseRequest } from '../../http/handlers.ts';
 import { Json } from '../../http/json.ts';
 import { expiryAt } from '../../http/signed-urls.ts';
 import { presentingFor } from '../members/index.ts';
@@ -24,20 +24,20 @@ interface Presented extends Pick<SeenPost, 'id' | 'createdAt'> {
  */
 export function feedPresenter(
   context: Context,
-): (rows: FeedRow[], reading: Arrival) => Json<Page<Post>> {
+): (rows: FeedRow[], request: BaseRequest) => Json<Page<Post>> {
   const shown = new LRUCache<string, Presented>({
     maxSize: CACHE_SIZE,
     sizeCalculation: ({ json }, seen) => json.bytes.length + seen.length,
   });
 
-  return (rows, reading) => {
-    const signedFor = `${expiryAt(reading.now)} ${reading.origin}`;
+  return (rows, request) => {
+    const signedFor = `${expiryAt(request.now)} ${request.origin}`;
 
     function present({ seen }: FeedRow): Presented {
       const known = shown.get(seen);
       if (known?.signedFor === signedFor) return known;
       const post = readPost(seen);
-      const json = Json.of(presentPost(post, presentingFor(context, reading)));
+      const json = Json.of(presentPost(post, presentingFor(context, request)));
       const presented = { id: post.id, createdAt: post.createdAt, signedFor, json };
       shown.set(seen, presented);
       return presented;

@@ -2,7 +2,7 @@ import type { Person } from '@tidy/api';
 import type { Context } from '../../context.ts';
 import { pageOf, positionOf, type Page } from '../../db/paging.ts';
 import { HOUR } from '../../durations.ts';
-import type { Arrival, Handlers } from '../../http/handlers.ts';
+import type { BaseRequest, Handlers } from '../../http/handlers.ts';
 import { rateLimit } from '../../http/rate-limit.ts';
 import { presentingFor, presentMember, requireSeenMember } from '../members/index.ts';
 import { setFollowing } from './actions.ts';
@@ -23,8 +23,8 @@ export function followRoutes(
   const { db } = context;
   const countFollow = rateLimit(db, FOLLOWS_PER_USER);
 
-  function present(rows: PersonRow[], arrival: Arrival): Page<Person> {
-    const presenting = presentingFor(context, arrival);
+  function present(rows: PersonRow[], request: BaseRequest): Page<Person> {
+    const presenting = presentingFor(context, request);
     return pageOf(rows, ({ member, bio, following }) => ({
       ...presentMember(member, presenting),
       bio,

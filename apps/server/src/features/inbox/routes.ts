@@ -1,7 +1,7 @@
 import { ApiError, type Notification, type RouteName } from '@tidy/api';
 import type { Context } from '../../context.ts';
 import { pageOf, positionOf, type Page } from '../../db/paging.ts';
-import type { Arrival, Handlers } from '../../http/handlers.ts';
+import type { BaseRequest, Handlers } from '../../http/handlers.ts';
 import { presentingFor, presentMember } from '../members/index.ts';
 import { Notifications } from '../notifications/index.ts';
 import {
@@ -17,8 +17,8 @@ export function inboxRoutes(
 ): Handlers<Extract<RouteName, `${string} /api/notifications${string}`>> {
   const { db } = context;
 
-  function present(rows: EntryRow[], arrival: Arrival): Page<Notification> {
-    const presenting = presentingFor(context, arrival);
+  function present(rows: EntryRow[], request: BaseRequest): Page<Notification> {
+    const presenting = presentingFor(context, request);
     return pageOf(rows, (row) => ({
       ...row,
       actor: row.actor && presentMember(row.actor, presenting),

@@ -2,7 +2,7 @@ import { ApiError } from '@tidy/api';
 import type { Role } from '@tidy/domain';
 import { batched, type Numbered } from '../../db/batched.ts';
 import { statement, type Sql } from '../../db/database.ts';
-import { isGuestBuried } from '../tombstones/index.ts';
+import { hasGuestTombstone } from '../tombstones/index.ts';
 import { HEAD_COLUMNS, type Head } from './queries.ts';
 
 /** What a role may see and do is for `@tidy/domain` to say, so that the app says the same. */
@@ -64,7 +64,7 @@ export async function requireMembership(
 ): Promise<Membership> {
   const membership = await findMembership(sql, userId, journeyId);
   if (membership) return membership;
-  if (!(await isGuestBuried(sql, { journeyId, userId }))) throw noSuchJourney();
+  if (!(await hasGuestTombstone(sql, { journeyId, userId }))) throw noSuchJourney();
   throw new ApiError('journey_left', 'You no longer belong to that journey.');
 }
 

@@ -1,7 +1,7 @@
 import { statement } from '../../db/database.ts';
 import { journeysOfSql } from '../journeys/index.ts';
 
-export interface Standing {
+export interface SessionSnapshot {
   sessionId: string;
   /** The counter of each journey that the session's user belongs to. */
   versions: Record<string, number>;
@@ -10,7 +10,7 @@ export interface Standing {
 }
 
 /** A session that has ended gives no row. */
-export const standingsOf = statement<[sessionIds: string[], now: Date], Standing>(`
+export const snapshotsOf = statement<[sessionIds: string[], now: Date], SessionSnapshot>(`
   SELECT sessions.id AS "sessionId", seen.* FROM sessions, LATERAL (
     SELECT coalesce(json_object_agg(id, version), '{}') AS versions,
       md5(coalesce(string_agg(concat(id, name, ARRAY(

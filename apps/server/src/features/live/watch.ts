@@ -1,7 +1,7 @@
 import type { LiveMessage } from '@tidy/api/live';
 import type { Context } from '../../context.ts';
 import { keepPolling } from '../../db/polling.ts';
-import { movedJourneys, standingsOf, type Standing } from './queries.ts';
+import { movedJourneys, snapshotsOf, type SessionSnapshot } from './queries.ts';
 
 const REST_MS = 250;
 
@@ -20,7 +20,10 @@ export interface Watch {
   stop(): Promise<void>;
 }
 
-function newsSince(before: Standing | null, { roster, versions }: Standing): LiveMessage[] {
+function newsSince(
+  before: SessionSnapshot | null,
+  { roster, versions }: SessionSnapshot,
+): LiveMessage[] {
   if (!before) return [{ type: 'ready' }];
   const moved = Object.keys(versions)
     .filter((journeyId) => versions[journeyId] !== before.versions[journeyId])
@@ -33,7 +36,7 @@ function newsSince(before: Standing | null, { roster, versions }: Standing): Liv
  * write, needs no connection of its own, and misses nothing while the database is away.
  */
 export function startWatch({ db, clock, log }: Context): Watch {
-  const known = new Map<Watcher, Standing | null>();
+  const known = new Map<Watcher, SessionSnapshot | null>();
   let round = 0;
 
   async function withNews(): Promise<Watcher[]> {
@@ -53,10 +56,10 @@ export function startWatch({ db, clock, log }: Context): Watch {
   async function inform(watchers: Watcher[]): Promise<void> {
     if (watchers.length === 0) return;
     const sessionIds = watchers.map(({ sessionId }) => sessionId);
-    const rows = await standingsOf(db, sessionIds, new Date(clock()));
-    const standings = new Map(rows.map((row) => [row.sessionId, row]));
+    const rows = await snapshotsOf(db, sessionIds, new Date(clock()));
+    const snapshots = new Map(rows.map((row) => [row.sessionId, row]));
     for (const watcher of watchers) {
-      const [before, after] = [known.get(watcher), standings.get(watcher.sessionId)];
+      const [before, after] = [known.get(watcher), snapshots.get(watcher.sessionId)];
       if (before === undefined) continue;
       if (after) {
         known.set(watcher, after);

@@ -1,6 +1,6 @@
 import type { Member } from '@tidy/api';
 import type { Context } from '../../context.ts';
-import type { Arrival } from '../../http/handlers.ts';
+import type { BaseRequest } from '../../http/handlers.ts';
 import { avatarUrl, mediaLinks, type MediaLink } from '../photos/index.ts';
 
 /**
@@ -25,8 +25,11 @@ export interface Presenting {
   editorEmails: string[];
 }
 
-export function presentingFor({ settings, urlSigningKey }: Context, arrival: Arrival): Presenting {
-  return { link: mediaLinks(urlSigningKey, arrival), editorEmails: settings.editorEmails };
+export function presentingFor(
+  { settings, urlSigningKey }: Context,
+  request: BaseRequest,
+): Presenting {
+  return { link: mediaLinks(urlSigningKey, request), editorEmails: settings.editorEmails };
 }
 
 export function presentMember(row: MemberRow, { link, editorEmails }: Presenting): Member {

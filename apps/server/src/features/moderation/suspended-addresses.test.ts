@@ -69,7 +69,7 @@ it('suspends a second account of a mailbox whose first is suspended', async () =
   expect(await postingAs(tagged(email))).toBe('suspended');
 });
 
-it('keeps nothing of a member who leaves in good standing', async () => {
+it('keeps nothing of a member who leaves without being suspended', async () => {
   const before = await server.rows('TABLE suspended_addresses');
   await (await signUp(newAddress())).ok('DELETE /api/me');
   expect(await server.rows('TABLE suspended_addresses')).toEqual(before);

@@ -1,5 +1,5 @@
 import type { RouteReply } from '@tidy/api';
-import type { Arrival } from '../../http/handlers.ts';
+import type { BaseRequest } from '../../http/handlers.ts';
 import { signUrl } from '../../http/signed-urls.ts';
 import type { Photo } from './entities.ts';
 import { avatarKey, thumbnailKey } from './photo-files.ts';
@@ -39,13 +39,13 @@ export function readGrant(granted: string): {
   return { key, audience: granted.startsWith(FOR_OWNER) ? 'owner' : 'any' };
 }
 
-export function mediaLinks(secret: Buffer, arrival: Arrival): MediaLink {
-  return (key) => signUrl(secret, 'GET /api/media', key, arrival);
+export function mediaLinks(secret: Buffer, request: BaseRequest): MediaLink {
+  return (key) => signUrl(secret, 'GET /api/media', key, request);
 }
 
 /** For editors only: these URLs also show a photo that is hidden from members. */
-export function reviewLinks(secret: Buffer, arrival: Arrival): MediaLink {
-  const link = mediaLinks(secret, arrival);
+export function reviewLinks(secret: Buffer, request: BaseRequest): MediaLink {
+  const link = mediaLinks(secret, request);
   return (key) => link(FOR_REVIEW + key);
 }
 

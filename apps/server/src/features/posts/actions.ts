@@ -3,7 +3,7 @@ import { statement, type Sql } from '../../db/database.ts';
 import { idTaken } from '../../http/errors.ts';
 import { lockMembers, requireWriter } from '../members/index.ts';
 import { discardPhotos, assignPhotos } from '../photos/index.ts';
-import { buryWriting } from '../tombstones/index.ts';
+import { addWritingTombstone } from '../tombstones/index.ts';
 import { deliverPost } from '../timelines/index.ts';
 import { countChange, type ModerationState } from '../visibility/index.ts';
 import { Posts, type PostRow } from './entities.ts';
@@ -41,7 +41,7 @@ export async function deletePost(tx: Sql, userId: string, id: string, now: numbe
 export async function removePost(tx: Sql, id: string, now: number): Promise<void> {
   const { authorId, state, photos } = await tx.manager.findOneByOrFail(Posts, { id });
   await tx.manager.delete(Posts, { id });
-  await buryWriting(tx, 'post', id, now);
+  await addWritingTombstone(tx, 'post', id, now);
   await discardPhotos(
     tx,
     photos.map((photo) => photo.id),

@@ -132,8 +132,8 @@ describe("a post's photos", () => {
         await member.refusal('POST /api/posts', '', postBody({ photoIds: [photoId] })),
       ]).toEqual(Array(5).fill('404 not_found'));
     }
-    const arrival = { ip: '', origin: server.url, now: server.clock() };
-    const links = reviewLinks(server.urlSigningKey, arrival);
+    const request = { ip: '', origin: server.url, now: server.clock() };
+    const links = reviewLinks(server.urlSigningKey, request);
     const reviewed = await postsForReview(server.db, [post.id], links);
     expect(await Promise.all(reviewed.map((each) => outcome(fetch(urlOf(each)))))).toEqual(['200']);
 

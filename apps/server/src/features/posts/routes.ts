@@ -2,7 +2,7 @@ import { ApiError, type Post } from '@tidy/api';
 import { isEmptyPost } from '@tidy/domain';
 import type { Context } from '../../context.ts';
 import { HOUR } from '../../durations.ts';
-import type { Arrival, Caller, Handlers } from '../../http/handlers.ts';
+import type { BaseRequest, Caller, Handlers } from '../../http/handlers.ts';
 import { findMember, presentingFor, requireWriter } from '../members/index.ts';
 import { preparePostPhotos } from '../photos/index.ts';
 import type { ScreenText } from '../visibility/index.ts';
@@ -25,7 +25,7 @@ export function postRoutes(
   const { db } = context;
   const countPost = writingLimit(context, POSTS_PER_USER);
 
-  async function show(request: Arrival & { caller: Caller }, id: string): Promise<Post> {
+  async function show(request: BaseRequest & { caller: Caller }, id: string): Promise<Post> {
     const { userId } = request.caller;
     const post = await requireSeenPost(db, userId, id);
     return presentPost(post, presentingFor(context, request));

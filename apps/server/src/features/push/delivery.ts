@@ -29,7 +29,7 @@ const SWITCHES: Record<Notification['kind'], keyof User['notifyPrefs']> = {
 };
 
 function isWanted(push: ClaimedPush, now: number): boolean {
-  if (!push.standing || push.read || !push.notifyPrefs[SWITCHES[push.kind]]) return false;
+  if (!push.deliverable || push.read || !push.notifyPrefs[SWITCHES[push.kind]]) return false;
   // The extra minute lets a reminder out that was made at the last moment.
   const lifetime = SWITCHES[push.kind] === 'reminders' ? MAX_REMINDER_DELAY_MS + MINUTE : DAY;
   return now - push.createdAt.getTime() <= lifetime;

@@ -17,12 +17,15 @@ export type ClaimedPush = EntryRow & {
   to: Device;
   notifyPrefs: User['notifyPrefs'];
   language: Language;
-  /** When false, the entry's own columns may be null. */
-  standing: boolean;
+  /**
+   * Whether the reader, their session and the notification are all still there. If not, the
+   * notification's columns may be null.
+   */
+  deliverable: boolean;
 };
 
-// A reminder's item or bag may have been done with, or deleted, since.
-const TARGET_STANDS = `CASE WHEN seen.payload ?| ARRAY['next', 'bag'] THEN EXISTS (
+// The item or bag that a reminder is about may have been finished or deleted since.
+const IS_STILL_RELEVANT = `CASE WHEN seen.payload ?| ARRAY['next', 'bag'] THEN EXISTS (
     SELECT FROM ${remindingJourneysSql('reader.id')}
     JOIN journey_records target ON target.journey_id = journey.id
       AND target.id = (coalesce(seen.payload -> 'next', seen.payload -> 'bag') ->> 'id')::uuid
@@ -46,7 +49,7 @@ export const claimPushes = statement<[Platform, now: Date, leasedUntil: Date], C
     push.gathered,
     jsonb_build_object('platform', device.platform, 'token', device.token, 'keys', device.keys) AS "to",
     reader.notify_prefs AS "notifyPrefs", reader.language, seen.*,
-    reader.deleted_at IS NULL AND session.expires_at > $2 AND ${TARGET_STANDS} AS standing
+    reader.deleted_at IS NULL AND session.expires_at > $2 AND ${IS_STILL_RELEVANT} AS deliverable
   FROM push
   JOIN device_tokens device ON device.session_id = push.session_id
   JOIN sessions session ON session.id = push.session_id

@@ -8,7 +8,7 @@ import { DAY, HOUR } from '../../durations.ts';
 import type { Caller } from '../../http/handlers.ts';
 import { hashToken, newToken } from '../../secrets.ts';
 import { Sessions } from './entities.ts';
-import { isBuried } from '../tombstones/index.ts';
+import { hasTombstone } from '../tombstones/index.ts';
 
 const LIFETIME = 90 * DAY;
 
@@ -48,7 +48,7 @@ export async function resumeSession(
   now: number,
 ): Promise<Caller | 'deleted' | null> {
   const session = await sessionByToken(sql, { hash: hashToken(token) });
-  if (!session) return (await isBuried(sql, token)) ? 'deleted' : null;
+  if (!session) return (await hasTombstone(sql, token)) ? 'deleted' : null;
   const { sessionId, userId, expiresAt } = session;
   if (expiresAt <= now) return null;
   if (now + LIFETIME - expiresAt >= RENEWAL_INTERVAL) {

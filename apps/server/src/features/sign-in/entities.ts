@@ -11,7 +11,7 @@ export interface SignInRow {
   /** One wrong code costs every open mail a try, but is counted here on only one of them. */
   wrongCodes: number;
   used: boolean;
-  /** Of the invitation with which the mail was asked for. */
+  /** The hash of the invitation with which the mail was asked for. */
   invitationHash: string | null;
   /**
    * It was sent past its network's limit, as only a member's is. Such mails are counted apart and

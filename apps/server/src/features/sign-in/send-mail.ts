@@ -51,7 +51,7 @@ async function tooManyMails(
 ): Promise<ApiError> {
   const waiting = await tx.manager.findBy(MailOutbox, { id: In(live.map(({ id }) => id)) });
   const isStuck = waiting.length === live.length && waiting.some(({ attempts }) => attempts > 1);
-  // Where sign-up is closed only some addresses get mail, and this would tell which.
+  // Only with open sign-up. Otherwise only members get mail, so this error would reveal who is one.
   if (isStuck && signUp === 'open') {
     const message = 'The server cannot send mail at the moment. It keeps trying to send yours.';
     return new ApiError('mail_delayed', message, 'email');

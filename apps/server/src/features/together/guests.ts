@@ -2,7 +2,7 @@ import { ApiError } from '@tidy/api';
 import type { GuestRole } from '@tidy/domain';
 import { statement, type Sql } from '../../db/database.ts';
 import { Guests, lockOwnJourneys, requireMembership, requireOwner } from '../journeys/index.ts';
-import { buryGuest } from '../tombstones/index.ts';
+import { addGuestTombstone } from '../tombstones/index.ts';
 
 export interface Guest {
   journeyId: string;
@@ -38,7 +38,7 @@ function noSuchGuest(): ApiError {
 /** False when there was no such guest. The tombstone tells their devices, and outlasts a restore. */
 export async function endVisit(tx: Sql, guest: Guest, now: number): Promise<boolean> {
   const wasGuest = (await deleteGuest(tx, guest.journeyId, guest.userId)).length > 0;
-  if (wasGuest) await buryGuest(tx, guest, now);
+  if (wasGuest) await addGuestTombstone(tx, guest, now);
   return wasGuest;
 }
 

@@ -14,7 +14,7 @@ import { hashToken, newToken } from '../../secrets.ts';
 import { lockAccount } from '../accounts/index.ts';
 import { findMembership, Guests, Journeys, lockHead, requireOwner } from '../journeys/index.ts';
 import { notify } from '../notifications/index.ts';
-import { unburyGuest } from '../tombstones/index.ts';
+import { removeGuestTombstone } from '../tombstones/index.ts';
 import { Invitations, type Invitation } from './entities.ts';
 import type { Guest } from './guests.ts';
 
@@ -130,7 +130,7 @@ async function addGuest(tx: Sql, guest: Guest, role: GuestRole, now: number): Pr
     throw new ApiError('quota_exceeded', message);
   }
   await tx.manager.insert(Guests, { ...guest, role, createdAt: new Date(now) });
-  await unburyGuest(tx, guest);
+  await removeGuestTombstone(tx, guest);
 }
 
 /** Gives the journey's id. A refusal rolls `tx` back, so it leaves the invitation unspent. */

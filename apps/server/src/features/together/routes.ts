@@ -1,7 +1,7 @@
 import type { RouteName, RouteReply } from '@tidy/api';
 import type { togetherRoutes as table } from '@tidy/api/routes';
 import type { Context } from '../../context.ts';
-import type { Arrival, Caller, Handlers } from '../../http/handlers.ts';
+import type { BaseRequest, Caller, Handlers } from '../../http/handlers.ts';
 import { Journeys, requireOwner } from '../journeys/index.ts';
 import { presentingFor } from '../members/index.ts';
 import type { Invitation } from './entities.ts';
@@ -25,7 +25,7 @@ function presentInvitation({ id, role, expiresAt }: Invitation): ShownInvitation
 
 export function togetherRoutes(context: Context): Handlers<RouteName & keyof typeof table> {
   const { db } = context;
-  const summary = (request: Arrival & { caller: Caller }, journeyId: string) =>
+  const summary = (request: BaseRequest & { caller: Caller }, journeyId: string) =>
     summaryFor(db, request.caller.userId, journeyId, presentingFor(context, request));
 
   return {

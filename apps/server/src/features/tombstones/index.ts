@@ -1,15 +1,15 @@
 export {
   addTombstones,
-  buryAccount,
-  buryGuest,
-  buryWriting,
-  isBuried,
-  isBuriedSql,
-  isGuestBuried,
+  addAccountTombstones,
+  addGuestTombstone,
+  addWritingTombstone,
+  hasTombstone,
+  hasTombstoneSql,
+  hasGuestTombstone,
   listTombstones,
   purgeTombstones,
   Tombstones,
-  unburyGuest,
+  removeGuestTombstone,
   type Tombstone,
 } from './tombstones.ts';
 export { deletionsPath, readDeletions, saveDeletions } from './deletions-file.ts';

@@ -12,26 +12,31 @@ export const Tombstones = new EntitySchema<{ hash: string; createdAt: Date }>({
   columns: { hash: { type: 'text', primary: true }, createdAt },
 });
 
-const bury = statement<[userId: string, idHash: string, now: Date]>(`
+const replaceSessionsByTombstones = statement<[userId: string, idHash: string, now: Date]>(`
   WITH ended AS (DELETE FROM sessions WHERE user_id = $1 RETURNING token_hash)
   INSERT INTO tombstones (hash, created_at)
   SELECT hash, $3 FROM (SELECT token_hash FROM ended UNION SELECT $2) gone (hash)
   ON CONFLICT DO NOTHING`);
 
 /** Ends all of an account's sessions in a way that tells their devices to wipe themselves. */
-export async function buryAccount(sql: Sql, userId: string, now: number): Promise<void> {
-  await bury(sql, userId, hashToken(userId), new Date(now));
+export async function addAccountTombstones(sql: Sql, userId: string, now: number): Promise<void> {
+  await replaceSessionsByTombstones(sql, userId, hashToken(userId), new Date(now));
 }
 
-const buryHash = statement<[hash: string, now: Date]>(
+const insertTombstone = statement<[hash: string, now: Date]>(
   'INSERT INTO tombstones (hash, created_at) VALUES ($1, $2) ON CONFLICT DO NOTHING',
 );
 
 type Writing = 'post' | 'comment';
 
 /** Keeps a restore from reviving it. Devices choose these ids, so the kind is hashed as well. */
-export async function buryWriting(sql: Sql, kind: Writing, id: string, now: number): Promise<void> {
-  await buryHash(sql, hashToken(`${kind} ${id}`), new Date(now));
+export async function addWritingTombstone(
+  sql: Sql,
+  kind: Writing,
+  id: string,
+  now: number,
+): Promise<void> {
+  await insertTombstone(sql, hashToken(`${kind} ${id}`), new Date(now));
 }
 
 interface Visit {
@@ -42,15 +47,15 @@ interface Visit {
 const visitHash = ({ journeyId, userId }: Visit): string =>
   hashToken(`guest ${journeyId} ${userId}`);
 
-export async function buryGuest(sql: Sql, visit: Visit, now: number): Promise<void> {
-  await buryHash(sql, visitHash(visit), new Date(now));
+export async function addGuestTombstone(sql: Sql, visit: Visit, now: number): Promise<void> {
+  await insertTombstone(sql, visitHash(visit), new Date(now));
 }
 
-export async function unburyGuest(sql: Sql, visit: Visit): Promise<void> {
+export async function removeGuestTombstone(sql: Sql, visit: Visit): Promise<void> {
   await sql.manager.delete(Tombstones, { hash: visitHash(visit) });
 }
 
-export function isGuestBuried(sql: Sql, visit: Visit): Promise<boolean> {
+export function hasGuestTombstone(sql: Sql, visit: Visit): Promise<boolean> {
   return sql.manager.existsBy(Tombstones, { hash: visitHash(visit) });
 }
 
@@ -58,14 +63,14 @@ export function isGuestBuried(sql: Sql, visit: Visit): Promise<boolean> {
  * An SQL condition for a row of `posts`, `comments`, `users` or `guests`: whether it has a
  * tombstone. It hashes as `hashToken` does.
  */
-export function isBuriedSql(kind: Writing | 'account' | 'guest'): string {
+export function hasTombstoneSql(kind: Writing | 'account' | 'guest'): string {
   const key = kind === 'guest' ? `journey_id || ' ' || user_id` : 'id';
   const text = kind === 'account' ? 'id::text' : `'${kind} ' || ${key}`;
   const base64 = `encode(sha256(convert_to(${text}, 'UTF8')), 'base64')`;
   return `translate(${base64}, '+/=', '-_') IN (SELECT hash FROM tombstones)`;
 }
 
-export function isBuried(sql: Sql, tokenOrUserId: string): Promise<boolean> {
+export function hasTombstone(sql: Sql, tokenOrUserId: string): Promise<boolean> {
   return sql.manager.existsBy(Tombstones, { hash: hashToken(tokenOrUserId) });
 }
 
