@@ -2,7 +2,7 @@ import { defineConfig } from 'vitest/config';
 
 // Generous, because creating a database on a busy two-core machine takes seconds.
 const timeouts = { testTimeout: 30_000, hookTimeout: 60_000 };
-const S3_TESTS = 'apps/server/src/services/s3-media-store.test.ts';
+const S3_TESTS = 'apps/server/src/services/media/s3-media-store.test.ts';
 const server = { ...timeouts, include: ['apps/server/src/**/*.test.ts'], exclude: [S3_TESTS] };
 
 const packages = {

@@ -13,7 +13,7 @@ import {
   test,
 } from './testing/console.ts';
 
-const PHOTO = `${import.meta.dirname}/../apps/server/src/features/content/starter/pictures/books.jpg`;
+const PHOTO = `${import.meta.dirname}/../apps/server/src/features/library/starter/pictures/books.jpg`;
 
 async function postAs(server, displayName, text) {
   const { api } = await createMember(server, { displayName });

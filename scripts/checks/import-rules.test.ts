@@ -5,6 +5,7 @@ import { projectRoot } from '../project-paths.ts';
 import { temporaryTree } from '../testing/temporary-tree.ts';
 
 const app = 'apps/mobile/src';
+const community = 'apps/server/src/features/community';
 const imports = (...paths: string[]) => paths.map((path) => `import '${path}';`).join('\n');
 
 const soundProject = {
@@ -13,6 +14,9 @@ const soundProject = {
   'packages/sync/src/index.ts': imports('../../domain/src/index.ts'),
   'packages/api/src/index.ts': imports('../../sync/src/index.ts'),
   'apps/server/src/main.ts': imports('../../../packages/api/src/index.ts'),
+  [`${community}/a/index.ts`]: imports('./queries.ts'),
+  [`${community}/a/queries.ts`]: '',
+  [`${community}/b/index.ts`]: imports('../a/index.ts'),
   [`${app}/features/a/index.ts`]: imports('./screen'),
   [`${app}/features/a/screen.tsx`]: '',
   [`${app}/features/b/index.ts`]: imports('@/features/a'),
@@ -41,6 +45,7 @@ test('each import rule catches the file that breaks it, and nothing else', () =>
     ['packages-import-only-packages', 'packages/api/up.ts', imports('../../apps/server/src/main')],
     ['apps-import-only-packages', `${app}/across.ts`, imports('../../server/src/main')],
     ['features-meet-at-their-index', `${app}/features/b/deep.ts`, imports('@/features/a/screen')],
+    ['features-meet-at-their-index', `${community}/b/deep.ts`, imports('../a/queries.ts')],
     ['app-foundations-import-no-feature', `${app}/data/up.ts`, imports('@/features/a')],
     ['twins-live-in-platform', `${app}/ui/button.web.tsx`, ''],
     ['source-imports-no-test-code', `${app}/ui/shipped.ts`, imports('@/testing/render')],

@@ -14,7 +14,7 @@ const SHIPPED_FOLDERS = {
   'apps/mobile/dist': 'mobile/dist',
   'apps/mobile/src/locales': 'mobile/src/locales',
   'apps/console/dist': 'console/dist',
-  'apps/server/src/features/content/starter/pictures': 'server/src/pictures',
+  'apps/server/src/features/library/starter/pictures': 'server/src/pictures',
 };
 
 /** typeorm names every driver that it could use, and the phone app happens to install this one. */

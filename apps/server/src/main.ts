@@ -1,5 +1,5 @@
-import { commands } from './commands.ts';
-import { StartupError } from './startup-error.ts';
+import { commands } from './cli/commands.ts';
+import { StartupError } from './config/startup-error.ts';
 
 const words = process.argv.slice(2);
 try {

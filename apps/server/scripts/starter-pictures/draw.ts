@@ -7,7 +7,7 @@ import sharp from 'sharp';
 import { cleanImage } from '../../src/features/photos/clean-image.ts';
 import { scenes } from './scenes.ts';
 
-const folder = join(import.meta.dirname, '../../src/features/content/starter/pictures');
+const folder = join(import.meta.dirname, '../../src/features/library/starter/pictures');
 const scratch = await mkdtemp(join(tmpdir(), 'tidy-pictures-'));
 
 // All are drawn first, because cleaning an image turns sharp's SVG reader off.

@@ -1,9 +1,9 @@
 import { link, mkdir, rename, rm, writeFile } from 'node:fs/promises';
 import { buffer } from 'node:stream/consumers';
+import type { Settings } from '../config/settings.ts';
 import { SECOND } from '../durations.ts';
-import { diskPathOf } from '../services/disk-media-store.ts';
+import { diskPathOf } from '../services/media/disk-media-store.ts';
 import { syncFolder } from '../services/sync-folder.ts';
-import type { Settings } from '../settings.ts';
 import {
   backupPath,
   backupsFolder,

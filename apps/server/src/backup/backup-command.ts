@@ -1,12 +1,12 @@
 import { existsSync } from 'node:fs';
 import { stat } from 'node:fs/promises';
 import { dirname, join, resolve } from 'node:path';
+import { readLaunch, type Launch } from '../cli/launch.ts';
+import { openMedia } from '../cli/open-context.ts';
+import { StartupError } from '../config/startup-error.ts';
 import { appliedMigrations } from '../db/data-source.ts';
 import { withDatabaseAsItIs } from '../db/open.ts';
-import { readLaunch, type Launch } from '../launch.ts';
-import { openMedia } from '../open-context.ts';
 import { askRunningServer } from '../services/command-sockets.ts';
-import { StartupError } from '../startup-error.ts';
 import type { Bytes } from './archive.ts';
 import { dump } from './dump.ts';
 import type { Contents } from './format.ts';

@@ -1,8 +1,8 @@
 import { rm } from 'node:fs/promises';
-import { deleteAccountRows } from '../features/account-deletion/index.ts';
+import { deleteAccountRows } from '../features/accounts/deletion/index.ts';
 import { entities } from '../features/entities.ts';
 import { listTombstones, type Tombstone } from '../features/tombstones/index.ts';
-import { hashToken } from '../secrets.ts';
+import { hashToken } from '../keys/tokens.ts';
 import { saveFolder, type BackupSite } from './automatic.ts';
 import type { AutomaticBackup } from './backups-folder.ts';
 import { rowsOf } from './catalog.ts';

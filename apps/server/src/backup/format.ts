@@ -1,7 +1,7 @@
 import { type } from 'arktype';
-import { checkedKey } from '../services/media-store.ts';
+import { StartupError } from '../config/startup-error.ts';
 import { errorReason } from '../error-facts.ts';
-import { StartupError } from '../startup-error.ts';
+import { checkedKey } from '../services/media/media-store.ts';
 import { unpackEntries, type Bytes, type Entry } from './archive.ts';
 
 const PRODUCT = 'home-tidying-organizer';

@@ -1,10 +1,10 @@
 import type { Sql } from '../db/database.ts';
-import { closeAccount } from '../features/account-deletion/index.ts';
-import { removeComment, setCommentState } from '../features/comments/index.ts';
-import { setPresence } from '../features/members/index.ts';
-import { removePost, setPostState } from '../features/posts/index.ts';
-import { hasTombstoneSql } from '../features/tombstones/index.ts';
+import { closeAccount } from '../features/accounts/deletion/index.ts';
+import { removeComment, setCommentState } from '../features/community/comments/index.ts';
+import { setPresence } from '../features/community/members/index.ts';
+import { removePost, setPostState } from '../features/community/posts/index.ts';
 import { endVisit, type Guest } from '../features/together/index.ts';
+import { hasTombstoneSql } from '../features/tombstones/index.ts';
 import { rowsOf } from './catalog.ts';
 
 // Editors find hidden posts and suspended members through the log, so each needs an entry there.

@@ -1,7 +1,7 @@
+import { StartupError } from '../config/startup-error.ts';
 import type { Database, Sql } from '../db/database.ts';
 import { HEARTBEAT, isBehindPooler } from '../db/pooler.ts';
 import { SECOND } from '../durations.ts';
-import { StartupError } from '../startup-error.ts';
 import { rowsOf } from './catalog.ts';
 
 const OTHER_CONNECTIONS = `

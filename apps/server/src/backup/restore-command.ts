@@ -1,13 +1,13 @@
 import { access, constants } from 'node:fs/promises';
 import { resolve } from 'node:path';
-import { prepareDataFolder } from '../data-folder.ts';
+import { readLaunch } from '../cli/launch.ts';
+import { openMedia } from '../cli/open-context.ts';
+import { prepareDataFolder } from '../config/data-folder.ts';
+import { StartupError } from '../config/startup-error.ts';
 import { withDatabaseAsItIs } from '../db/open.ts';
+import { errorReason } from '../error-facts.ts';
 import { entities } from '../features/entities.ts';
 import { readDeletions, saveDeletions } from '../features/tombstones/index.ts';
-import { readLaunch } from '../launch.ts';
-import { openMedia } from '../open-context.ts';
-import { errorReason } from '../error-facts.ts';
-import { StartupError } from '../startup-error.ts';
 import { keepBackup } from './automatic.ts';
 import { progressLines } from './progress-lines.ts';
 import { checkBackup } from './read-backup.ts';

@@ -3,7 +3,7 @@ import { describe, expect, it, vi } from 'vitest';
 import { DAY } from '../durations.ts';
 import { addFarewell } from '../features/photos/testing/farewells.ts';
 import { newPhotographer } from '../features/photos/testing/photographer.ts';
-import { loadKeys } from '../keys.ts';
+import { loadKeys } from '../keys/keys.ts';
 import { idsOf, newMember, type TestMember } from '../testing/community.ts';
 import { newEditor, WITH_EDITOR } from '../testing/editorial.ts';
 import { addFinishingRecords, write } from '../testing/finishing.ts';

@@ -1,12 +1,12 @@
 import { buffer } from 'node:stream/consumers';
+import { StartupError } from '../config/startup-error.ts';
 import { migrateWithin } from '../db/data-source.ts';
 import type { Sql } from '../db/database.ts';
+import { errorReason } from '../error-facts.ts';
 import { entities } from '../features/entities.ts';
 import { fileKeysOf } from '../features/photos/index.ts';
 import { addTombstones, type Tombstone } from '../features/tombstones/index.ts';
-import type { MediaStore } from '../services/media-store.ts';
-import { errorReason } from '../error-facts.ts';
-import { StartupError } from '../startup-error.ts';
+import type { MediaStore } from '../services/media/media-store.ts';
 import { catchUpSequences, dataTables, quoted, rowsOf, withoutForeignKeys } from './catalog.ts';
 import { noteChoices, repeatChoices } from './choices.ts';
 import type { Holdings } from './dump.ts';

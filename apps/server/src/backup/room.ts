@@ -1,7 +1,7 @@
+import type { Settings } from '../config/settings.ts';
+import { StartupError } from '../config/startup-error.ts';
 import type { Sql } from '../db/database.ts';
 import { freeBytesIn, megabytes } from '../services/disk-space.ts';
-import type { Settings } from '../settings.ts';
-import { StartupError } from '../startup-error.ts';
 import { rowsOf } from './catalog.ts';
 
 type Disk = Pick<Settings, 'dataDir' | 'diskReserveBytes'>;

@@ -1,8 +1,8 @@
 import { open, rename, rm } from 'node:fs/promises';
 import { dirname } from 'node:path';
-import { syncFolder } from '../services/sync-folder.ts';
+import { StartupError } from '../config/startup-error.ts';
 import { errorReason } from '../error-facts.ts';
-import { StartupError } from '../startup-error.ts';
+import { syncFolder } from '../services/sync-folder.ts';
 import type { Bytes } from './archive.ts';
 import { inspect, type Contents, type Progress } from './format.ts';
 

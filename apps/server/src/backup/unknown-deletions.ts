@@ -1,7 +1,7 @@
+import type { Launch } from '../cli/launch.ts';
+import { StartupError } from '../config/startup-error.ts';
 import type { Sql } from '../db/database.ts';
 import { deletionsPath } from '../features/tombstones/index.ts';
-import type { Launch } from '../launch.ts';
-import { StartupError } from '../startup-error.ts';
 import { dataTables, rowsOf } from './catalog.ts';
 import type { CheckedBackup } from './read-backup.ts';
 

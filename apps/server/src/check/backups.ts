@@ -2,9 +2,9 @@ import { makesBackups } from '../backup/automatic.ts';
 import { listBackups } from '../backup/backups-folder.ts';
 import { requireRoom } from '../backup/room.ts';
 import { BACKUP_JOB } from '../backup/schedule.ts';
+import { StartupError } from '../config/startup-error.ts';
 import { DAY } from '../durations.ts';
 import { errorReason } from '../error-facts.ts';
-import { StartupError } from '../startup-error.ts';
 import { adviceOf, type Finding } from './finding.ts';
 import { counted, moment, troubleWith, type Site } from './site.ts';
 

@@ -1,8 +1,8 @@
-import { prepareDataFolder } from '../data-folder.ts';
+import { readLaunch } from '../cli/launch.ts';
+import { openMedia } from '../cli/open-context.ts';
+import { prepareDataFolder } from '../config/data-folder.ts';
+import { StartupError } from '../config/startup-error.ts';
 import { originOf } from '../http/listen.ts';
-import { readLaunch } from '../launch.ts';
-import { openMedia } from '../open-context.ts';
-import { StartupError } from '../startup-error.ts';
 import { runChecks } from './checks.ts';
 import { tryDatabase } from './database.ts';
 import { tryMailLogin } from './mail.ts';

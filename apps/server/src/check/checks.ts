@@ -1,6 +1,6 @@
 import type { RouteReply } from '@tidy/api';
+import { StartupError } from '../config/startup-error.ts';
 import type { Context } from '../context.ts';
-import { StartupError } from '../startup-error.ts';
 import { checkBackups } from './backups.ts';
 import { outcomeOf, type Finding } from './finding.ts';
 import { checkJobs } from './jobs.ts';

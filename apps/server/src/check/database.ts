@@ -2,12 +2,12 @@ import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
 import pg from 'pg';
+import type { Settings } from '../config/settings.ts';
+import { StartupError } from '../config/startup-error.ts';
 import { DATABASE_TIMEOUT } from '../db/database.ts';
 import { migrations } from '../db/migrations/index.ts';
-import { askRunningServer } from '../services/command-sockets.ts';
-import type { Settings } from '../settings.ts';
 import { errorReason } from '../error-facts.ts';
-import { StartupError } from '../startup-error.ts';
+import { askRunningServer } from '../services/command-sockets.ts';
 import { adviceOf, type Finding } from './finding.ts';
 import { takeReadings, type Query } from './readings.ts';
 

@@ -1,11 +1,11 @@
 import { BACKUP_JOB } from '../backup/schedule.ts';
+import { StartupError } from '../config/startup-error.ts';
 import type { Context } from '../context.ts';
 import { isInDoubt } from '../db/clock-jumps.ts';
 import type { Job } from '../db/job-queue.ts';
 import { clearTrouble, noteTrouble } from '../db/troubles.ts';
 import { DAY } from '../durations.ts';
 import { errorReason } from '../error-facts.ts';
-import { StartupError } from '../startup-error.ts';
 import { adviceOf, type Finding } from './finding.ts';
 import { moment, type Site } from './site.ts';
 

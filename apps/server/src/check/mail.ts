@@ -1,6 +1,6 @@
+import type { Settings } from '../config/settings.ts';
+import { StartupError } from '../config/startup-error.ts';
 import { trySmtpLogin } from '../services/mail/smtp.ts';
-import type { Settings } from '../settings.ts';
-import { StartupError } from '../startup-error.ts';
 import { adviceOf, type Finding } from './finding.ts';
 import { counted, moment, troubleWith, type Site } from './site.ts';
 

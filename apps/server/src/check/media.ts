@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { text } from 'node:stream/consumers';
+import { StartupError } from '../config/startup-error.ts';
 import { errorReason } from '../error-facts.ts';
 import { megabytes } from '../services/disk-space.ts';
-import type { S3Settings } from '../services/s3-settings.ts';
-import { StartupError } from '../startup-error.ts';
+import type { S3Settings } from '../services/media/s3-settings.ts';
 import type { Finding } from './finding.ts';
 import type { Site } from './site.ts';
 
@@ -37,7 +37,7 @@ export async function tryMedia(site: Site): Promise<Finding> {
 
 async function adviceOnVersions(s3: S3Settings): Promise<string[]> {
   const { keepsErasedPhotos, MOST_DAYS_FOR_OLD_VERSIONS } =
-    await import('../services/s3-old-versions.ts');
+    await import('../services/media/s3-old-versions.ts');
   try {
     if (!(await keepsErasedPhotos(s3))) return [];
   } catch (error) {

@@ -1,5 +1,5 @@
+import { StartupError } from '../config/startup-error.ts';
 import { DAY } from '../durations.ts';
-import { StartupError } from '../startup-error.ts';
 import { adviceOf, type Finding } from './finding.ts';
 import { troubleWith, type Site } from './site.ts';
 

@@ -1,5 +1,5 @@
+import { StartupError } from '../config/startup-error.ts';
 import type { PushSettings } from '../services/push/settings.ts';
-import { StartupError } from '../startup-error.ts';
 import { adviceOf, type Finding } from './finding.ts';
 import { counted, type Site } from './site.ts';
 

@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
-import { isPublic, requireSafeAddress } from '../public-address.ts';
+import { isPublic, requireSafeAddress } from '../config/public-address.ts';
 import { adviceOf, type Finding } from './finding.ts';
 import type { Site } from './site.ts';
 

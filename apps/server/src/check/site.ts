@@ -1,6 +1,6 @@
+import type { Settings } from '../config/settings.ts';
 import type { Context } from '../context.ts';
 import type { TroubleName } from '../db/troubles.ts';
-import type { Settings } from '../settings.ts';
 import type { Readings } from './readings.ts';
 
 /** What the checks look at, whether a running server asks or the `check` command does. */

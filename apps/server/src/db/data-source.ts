@@ -1,6 +1,6 @@
 import pg, { type PoolConfig } from 'pg';
 import { DataSource, MigrationExecutor, type EntityManager, type EntitySchema } from 'typeorm';
-import { StartupError } from '../startup-error.ts';
+import { StartupError } from '../config/startup-error.ts';
 import type { Database } from './database.ts';
 import { migrations } from './migrations/index.ts';
 

@@ -1,6 +1,6 @@
 import type { EntitySchema } from 'typeorm';
+import type { Settings } from '../config/settings.ts';
 import type { Log } from '../log.ts';
-import type { Settings } from '../settings.ts';
 import type { DatabaseOptions } from './data-source.ts';
 import { DATABASE_TIMEOUT, databaseOver, type Database } from './database.ts';
 import { connectUnhurried, openPostgres } from './postgres.ts';

@@ -1,6 +1,6 @@
 import type { DataSource } from 'typeorm';
+import { StartupError } from '../config/startup-error.ts';
 import { errorReason } from '../error-facts.ts';
-import { StartupError } from '../startup-error.ts';
 import { connect, migrate, type DatabaseOptions } from './data-source.ts';
 import { databaseOver, type Database } from './database.ts';
 import { isBehindPooler, throughPooler } from './pooler.ts';

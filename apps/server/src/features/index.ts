@@ -2,30 +2,34 @@ import type { Context } from '../context.ts';
 import type { Job } from '../db/job-queue.ts';
 import type { Authenticate, Handlers } from '../http/handlers.ts';
 import type { Upgrades } from '../http/listen.ts';
-import { accountDeletionRoutes } from './account-deletion/index.ts';
+import { addressChangeRoutes } from './accounts/address-change/index.ts';
+import { accountDeletionRoutes } from './accounts/deletion/index.ts';
+import { exportRoutes } from './accounts/export/index.ts';
 import { accountRoutes } from './accounts/index.ts';
-import { addressChangeRoutes } from './address-change/index.ts';
+import { resumeSession, sessionRoutes } from './accounts/sessions/index.ts';
 import { apiReferenceRoutes } from './api-reference/index.ts';
 import { calendarRoutes } from './calendar/index.ts';
-import { commentRoutes } from './comments/index.ts';
-import { contentRoutes } from './content/index.ts';
-import { encouragementRoutes } from './encouragements/index.ts';
-import { exportRoutes } from './export/index.ts';
-import { feedRoutes } from './feed/index.ts';
-import { followRoutes } from './follows/index.ts';
-import { inboxRoutes } from './inbox/index.ts';
+import { commentRoutes } from './community/comments/index.ts';
+import { encouragementRoutes } from './community/encouragements/index.ts';
+import { feedRoutes } from './community/feed/index.ts';
+import { followRoutes } from './community/follows/index.ts';
+import {
+  createWordScreen,
+  moderationRoutes,
+  resumeSuspension,
+} from './community/moderation/index.ts';
+import { postRoutes } from './community/posts/index.ts';
+import { profileRoutes } from './community/profiles/index.ts';
 import { allJobs } from './jobs.ts';
 import { journeyRoutes, JourneyStore } from './journeys/index.ts';
+import { contentRoutes } from './library/index.ts';
 import { linkRoutes } from './links/index.ts';
 import { liveUpgrades } from './live/index.ts';
-import { createWordScreen, moderationRoutes, resumeSuspension } from './moderation/index.ts';
+import { inboxRoutes } from './notifications/inbox/index.ts';
 import { pageRoutes } from './pages/index.ts';
 import { photoRoutes } from './photos/index.ts';
-import { postRoutes } from './posts/index.ts';
-import { profileRoutes } from './profiles/index.ts';
 import { pushRoutes } from './push/index.ts';
 import { quoteRoutes } from './quotes/index.ts';
-import { resumeSession, sessionRoutes } from './sessions/index.ts';
 import { signInRoutes } from './sign-in/index.ts';
 import { statusRoutes } from './status/index.ts';
 import { togetherRoutes } from './together/index.ts';

@@ -1,7 +1,7 @@
 import type { RouteName } from '@tidy/api';
 import { routes, type Route } from '@tidy/api/routes';
 import { beforeAll, describe, expect, it } from 'vitest';
-import { askToMove } from '../features/address-change/testing/codes.ts';
+import { askToMove } from '../features/accounts/address-change/testing/codes.ts';
 import { newMember } from '../testing/community.ts';
 import { WITH_EDITOR } from '../testing/editorial.ts';
 import { itemChange, newAddress, signIn } from '../testing/people.ts';

@@ -4,7 +4,7 @@ import { firstProblem, overlongList } from '@tidy/domain/schemas';
 import { type, type Type } from 'arktype';
 import type { Middleware, ParameterizedContext } from 'koa';
 import type { Context } from '../context.ts';
-import type { StoredFile } from '../services/media-store.ts';
+import type { StoredFile } from '../services/media/media-store.ts';
 import { clientNetwork } from './client-network.ts';
 import { requireEditor } from './editors.ts';
 import type { BaseRequest, Authenticate, Caller, DocumentReply, Handlers } from './handlers.ts';

@@ -3,7 +3,7 @@ import type { Middleware } from 'koa';
 import type { Context } from '../context.ts';
 import type { Database } from '../db/database.ts';
 import { isDiskFull, isOutage } from '../db/outage.ts';
-import { MediaOutage } from '../services/media-store.ts';
+import { MediaOutage } from '../services/media/media-store.ts';
 import { errorPage } from './error-page.ts';
 import { RateLimited } from './rate-limit.ts';
 import { methodsAt } from './route-tree.ts';

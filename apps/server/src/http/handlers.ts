@@ -1,6 +1,6 @@
 import type { Readable } from 'node:stream';
 import type { RouteInput, RouteName, RouteOf, RouteReply } from '@tidy/api';
-import type { StoredFile } from '../services/media-store.ts';
+import type { StoredFile } from '../services/media/media-store.ts';
 import type { Json } from './json.ts';
 import type { StreamedJson } from './paced-stream.ts';
 

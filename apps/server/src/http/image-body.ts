@@ -2,7 +2,7 @@ import { ApiError } from '@tidy/api';
 import { MAX_IMAGE_BYTES } from '@tidy/domain';
 import type { Context } from 'koa';
 import { MINUTE } from '../durations.ts';
-import type { StoredFile } from '../services/media-store.ts';
+import type { StoredFile } from '../services/media/media-store.ts';
 import { SILENCE_TIMEOUT } from './time-limits.ts';
 
 /** A sender that has gone silent gives up its place among the uploads. */

@@ -8,9 +8,9 @@ import {
 } from 'node:http';
 import { isIPv6 } from 'node:net';
 import type { Duplex } from 'node:stream';
+import { StartupError } from '../config/startup-error.ts';
 import { SECOND } from '../durations.ts';
 import { errorCode, errorReason } from '../error-facts.ts';
-import { StartupError } from '../startup-error.ts';
 import { declineUpgrade } from './decline-upgrade.ts';
 import { SILENCE_TIMEOUT, TIME_LIMITS } from './time-limits.ts';
 

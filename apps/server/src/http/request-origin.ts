@@ -1,6 +1,6 @@
 import { ORIGIN_HEADER } from '@tidy/api';
 import type { Request } from 'koa';
-import { isPublic } from '../public-address.ts';
+import { isPublic } from '../config/public-address.ts';
 
 const ORIGIN = /^https?:\/\/([\w.-]+|\[[\da-f:.]+\])(:\d+)?$/i;
 

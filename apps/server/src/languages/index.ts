@@ -1,5 +1,5 @@
 import { SOURCE_LANGUAGE, type Language } from '@tidy/domain/languages';
-import { checklistTitles } from '../checklist-titles.ts';
+import { checklistTitles } from './checklist-titles.ts';
 import type { Pages, Texts } from './texts.ts';
 
 export interface Words extends Texts {

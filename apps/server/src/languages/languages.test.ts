@@ -2,13 +2,13 @@ import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { LANGUAGES } from '@tidy/domain/languages';
 import { expect, it } from 'vitest';
-import { checklistTitles } from '../checklist-titles.ts';
 import { mailingServer } from '../services/mail/testing/mailing-server.ts';
 import { newMember } from '../testing/community.ts';
 import { addPhone } from '../testing/devices.ts';
 import { write } from '../testing/finishing.ts';
 import { newAddress } from '../testing/people.ts';
 import { startTestServer } from '../testing/test-server.ts';
+import { checklistTitles } from './checklist-titles.ts';
 import { wordsIn } from './index.ts';
 
 const server = await startTestServer();

@@ -1,5 +1,5 @@
 import { createInterface } from 'node:readline';
-import { runServer } from '../run-server.ts';
+import { runServer } from '../cli/run-server.ts';
 
 // The server with a clock that tests can move. Each line of input is one of the orders below.
 

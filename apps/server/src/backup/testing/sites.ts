@@ -1,9 +1,9 @@
 import { join } from 'node:path';
 import { onTestFinished } from 'vitest';
+import { readLaunch } from '../../cli/launch.ts';
 import type { Database } from '../../db/database.ts';
 import { withDatabaseAsItIs } from '../../db/open.ts';
 import { entities } from '../../features/entities.ts';
-import { readLaunch } from '../../launch.ts';
 import { answerCommand } from '../../services/command-sockets.ts';
 import { createStorage, onPostgres } from '../../testing/storage.ts';
 import { tempFolder } from '../../testing/temp-folder.ts';

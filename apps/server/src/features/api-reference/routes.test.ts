@@ -1,7 +1,7 @@
 import { routes } from '@tidy/api/routes';
 import { expect, it } from 'vitest';
+import { VERSION } from '../../config/version.ts';
 import { startTestServer } from '../../testing/test-server.ts';
-import { VERSION } from '../../version.ts';
 import { notationOf } from './notation.ts';
 
 const { http } = await startTestServer();

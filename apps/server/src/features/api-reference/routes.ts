@@ -1,6 +1,6 @@
 import type { ApiDescription } from '@tidy/api/openapi';
+import { VERSION } from '../../config/version.ts';
 import type { Handlers } from '../../http/handlers.ts';
-import { VERSION } from '../../version.ts';
 
 /** Both are made when first asked for, and then kept, since anyone may ask. */
 export function apiReferenceRoutes(): Handlers<'GET /api/openapi.json' | 'GET /api/docs'> {

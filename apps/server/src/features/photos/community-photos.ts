@@ -1,6 +1,6 @@
 import { statement, type Database } from '../../db/database.ts';
+import { isPresent, seesMember, seesWriting } from '../community/visibility/index.ts';
 import { lockOwnJourneys } from '../journeys/index.ts';
-import { isPresent, seesMember, seesWriting } from '../visibility/index.ts';
 import { avatarKey, postPhotoKey } from './photo-files.ts';
 import type { PurposeRules } from './purposes.ts';
 

@@ -1,5 +1,5 @@
 import { buffer } from 'node:stream/consumers';
-import type { MediaStore } from '../../services/media-store.ts';
+import type { MediaStore } from '../../services/media/media-store.ts';
 import type { CleanImage } from './clean-image.ts';
 
 export function postPhotoKey(ownerId: string, photoId: string): string {

@@ -1,7 +1,7 @@
 import { IsNull, LessThan } from 'typeorm';
 import { statement, type Sql } from '../../db/database.ts';
 import { HOUR } from '../../durations.ts';
-import { entriesSeenBy, INTERACTION_KINDS } from '../inbox/index.ts';
+import { entriesSeenBy, INTERACTION_KINDS } from '../notifications/inbox/index.ts';
 import { RecentInteractions } from './entities.ts';
 
 // A lively post, or one insistent member, must not make a phone ring without end. So within any

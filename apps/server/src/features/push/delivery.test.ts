@@ -5,8 +5,8 @@ import { addPhone } from '../../testing/devices.ts';
 import { newEditor, WITH_EDITOR } from '../../testing/editorial.ts';
 import { itemChange, signIn } from '../../testing/people.ts';
 import { startTestServer } from '../../testing/test-server.ts';
-import { setCommentState } from '../comments/index.ts';
-import { setPostState } from '../posts/index.ts';
+import { setCommentState } from '../community/comments/index.ts';
+import { setPostState } from '../community/posts/index.ts';
 
 const server = await startTestServer(WITH_EDITOR);
 const editor = await newEditor(server);

@@ -2,8 +2,8 @@ import type { User } from '@tidy/api';
 import type { Language } from '@tidy/domain/languages';
 import { statement } from '../../db/database.ts';
 import type { Device, Platform } from '../../services/push/pusher.ts';
-import { entriesSeenBy, type EntryRow } from '../inbox/index.ts';
 import { remindingJourneysSql } from '../journeys/index.ts';
+import { entriesSeenBy, type EntryRow } from '../notifications/inbox/index.ts';
 import type { Gathered } from './entities.ts';
 
 /** How many pushes are on their way to one gateway at a time. */

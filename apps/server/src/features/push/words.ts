@@ -1,7 +1,7 @@
 import { isolateName } from '@tidy/domain';
 import type { Words } from '../../languages/index.ts';
 import type { Note } from '../../languages/texts.ts';
-import type { EntryRow } from '../inbox/index.ts';
+import type { EntryRow } from '../notifications/inbox/index.ts';
 import type { ClaimedPush } from './outbox.ts';
 
 type Bags = Extract<EntryRow, { kind: 'bags' }>['payload'];

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { readSettings } from '../../settings.ts';
+import { readSettings } from '../../config/settings.ts';
 import { newMember } from '../../testing/community.ts';
 import { askForMail, newAddress } from '../../testing/people.ts';
 import { startTestServer } from '../../testing/test-server.ts';

@@ -1,6 +1,6 @@
 import { MoreThan, type FindOptionsWhere } from 'typeorm';
+import type { Settings } from '../../config/settings.ts';
 import type { Sql } from '../../db/database.ts';
-import type { Settings } from '../../settings.ts';
 import { Users } from '../accounts/index.ts';
 import { Invitations, type Invitation } from '../together/index.ts';
 import type { SignInRow } from './entities.ts';

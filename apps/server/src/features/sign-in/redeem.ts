@@ -1,11 +1,11 @@
 import { ApiError } from '@tidy/api';
 import { In } from 'typeorm';
+import type { Settings } from '../../config/settings.ts';
 import type { Context } from '../../context.ts';
 import type { Sql } from '../../db/database.ts';
-import { hashToken } from '../../secrets.ts';
-import type { Settings } from '../../settings.ts';
+import { hashToken } from '../../keys/tokens.ts';
 import { findOrCreateAccount, type Account } from '../accounts/index.ts';
-import { startSession } from '../sessions/index.ts';
+import { startSession } from '../accounts/sessions/index.ts';
 import { admit } from './admission.ts';
 import { hashCode } from './code.ts';
 import { SignIns, type SignInRow } from './entities.ts';

@@ -1,7 +1,7 @@
 import type { Context } from '../../context.ts';
 import type { Handlers } from '../../http/handlers.ts';
 import { presentAccount } from '../accounts/index.ts';
-import { labelOf } from '../sessions/index.ts';
+import { labelOf } from '../accounts/sessions/index.ts';
 import { networkLimits } from './network-limits.ts';
 import { findMailByLink, redeemCode, redeemLink } from './redeem.ts';
 import { sendSignInMail } from './send-mail.ts';

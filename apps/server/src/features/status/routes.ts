@@ -1,9 +1,9 @@
 import { ApiError } from '@tidy/api';
 import { runChecks, runningSite } from '../../check/checks.ts';
+import { VERSION } from '../../config/version.ts';
 import type { Context } from '../../context.ts';
 import { statement } from '../../db/database.ts';
 import type { Handlers } from '../../http/handlers.ts';
-import { VERSION } from '../../version.ts';
 
 const ping = statement<[]>('SELECT 1');
 

@@ -10,7 +10,7 @@ import {
 import { LessThanOrEqual, MoreThan } from 'typeorm';
 import { statement, type Sql } from '../../db/database.ts';
 import { DAY } from '../../durations.ts';
-import { hashToken, newToken } from '../../secrets.ts';
+import { hashToken, newToken } from '../../keys/tokens.ts';
 import { lockAccount } from '../accounts/index.ts';
 import { findMembership, Guests, Journeys, lockHead, requireOwner } from '../journeys/index.ts';
 import { notify } from '../notifications/index.ts';

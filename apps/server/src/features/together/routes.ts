@@ -2,8 +2,8 @@ import type { RouteName, RouteReply } from '@tidy/api';
 import type { togetherRoutes as table } from '@tidy/api/routes';
 import type { Context } from '../../context.ts';
 import type { BaseRequest, Caller, Handlers } from '../../http/handlers.ts';
+import { presentingFor } from '../community/members/index.ts';
 import { Journeys, requireOwner } from '../journeys/index.ts';
-import { presentingFor } from '../members/index.ts';
 import type { Invitation } from './entities.ts';
 import { changeRole, removeGuest } from './guests.ts';
 import {

@@ -1,8 +1,13 @@
 import type { JourneySummary, Member } from '@tidy/api';
 import { CATEGORY_KINDS, percentDone, type GuestRole, type Role } from '@tidy/domain';
 import { statement, type Sql } from '../../db/database.ts';
+import {
+  memberJson,
+  presentMember,
+  type MemberRow,
+  type Presenting,
+} from '../community/members/index.ts';
 import { journeysOfSql, noSuchJourney } from '../journeys/index.ts';
-import { memberJson, presentMember, type MemberRow, type Presenting } from '../members/index.ts';
 
 interface SummaryRow {
   id: string;

@@ -2,7 +2,7 @@ import { EntitySchema, LessThanOrEqual } from 'typeorm';
 import { createdAt, epochMs } from '../../db/columns.ts';
 import { statement, type Sql } from '../../db/database.ts';
 import { DAY } from '../../durations.ts';
-import { hashToken } from '../../secrets.ts';
+import { hashToken } from '../../keys/tokens.ts';
 
 export const TOMBSTONES_KEPT_FOR = 365 * DAY;
 

@@ -1,7 +1,7 @@
 import type { Language } from '@tidy/domain/languages';
 import { statement } from '../../db/database.ts';
 import { WANTS_WEEKLY_MAIL } from '../accounts/index.ts';
-import { seesWriting } from '../visibility/index.ts';
+import { seesWriting } from '../community/visibility/index.ts';
 
 export interface Reader {
   id: string;

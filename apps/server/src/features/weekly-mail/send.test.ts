@@ -4,7 +4,7 @@ import { mailingServer } from '../../services/mail/testing/mailing-server.ts';
 import { newMember } from '../../testing/community.ts';
 import { itemChange } from '../../testing/people.ts';
 import { startTestServer } from '../../testing/test-server.ts';
-import { setCommentState } from '../comments/index.ts';
+import { setCommentState } from '../community/comments/index.ts';
 
 const server = await startTestServer();
 afterEach(() =>

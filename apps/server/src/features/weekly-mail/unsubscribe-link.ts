@@ -1,6 +1,6 @@
 import { ApiError } from '@tidy/api';
 import type { Context } from '../../context.ts';
-import { signedIdIn, signId } from '../../signed-ids.ts';
+import { signedIdIn, signId } from '../../keys/signed-ids.ts';
 
 type Signer = Pick<Context, 'publicUrl' | 'urlSigningKey'>;
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { RouteName } from '@tidy/api';
+import { setPostState } from '../../features/community/posts/index.ts';
 import { photosOf } from '../../features/photos/testing/uploading.ts';
-import { setPostState } from '../../features/posts/index.ts';
 import { newMember, postBody } from '../../testing/community.ts';
 import { newEditor } from '../../testing/editorial.ts';
 import { itemChange, signIn } from '../../testing/people.ts';

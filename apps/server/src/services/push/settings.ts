@@ -1,9 +1,9 @@
 import { createPrivateKey } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { type } from 'arktype';
-import { parseSettings } from '../../parse-settings.ts';
+import { parseSettings } from '../../config/parse-settings.ts';
+import { StartupError } from '../../config/startup-error.ts';
 import { errorCode } from '../../error-facts.ts';
-import { StartupError } from '../../startup-error.ts';
 
 export interface ApnsCredentials {
   key: string;

@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { readSettings } from '../../../settings.ts';
+import { readSettings } from '../../../config/settings.ts';
 import type { TestServer } from '../../../testing/test-server.ts';
 import { createOutboxMailer } from '../outbox-mailer.ts';
 import { smtpRelay } from '../smtp.ts';
