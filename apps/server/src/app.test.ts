@@ -32,7 +32,7 @@ describe('a request body', () => {
     ['a bare value', 'json', 'null', 400, 'invalid_json'],
     ['a list', 'json', '[]', 400, 'invalid_json'],
     ['empty', 'json', '', 400, 'invalid_input'],
-    ['deeply nested', 'json', deep, 400, 'invalid_input'],
+    ['deeply nested', 'json', deep, 413, 'too_large'],
     ['a form', 'form', 'email=a@b.co', 415, 'unsupported_type'],
     ['over 1 MB', 'json', JSON.stringify({ email: 'a'.repeat(2 ** 20) }), 413, 'too_large'],
   ])('that is %s is refused', async (_, type, text, status, code) => {

@@ -40,8 +40,8 @@ export function calendarRoutes(
     return { userId, journeyId: params.id };
   }
 
-  const addressOf = ({ id }: Pick<Feed, 'id'>, { origin }: BaseRequest): string =>
-    `${origin}/api/calendars/${signId(urlSigningKey, 'calendar', id)}/tidying.ics`;
+  const addressOf = ({ id }: Pick<Feed, 'id'>, { linkOrigin }: BaseRequest): string =>
+    `${linkOrigin}/api/calendars/${signId(urlSigningKey, 'calendar', id)}/tidying.ics`;
 
   const present = (feed: Pick<Feed, 'id'> | null | undefined, request: BaseRequest) => ({
     url: feed ? addressOf(feed, request) : null,

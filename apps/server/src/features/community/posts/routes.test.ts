@@ -134,7 +134,7 @@ describe("a post's photos", () => {
     }
     const request = { ip: '', origin: server.url, now: server.clock() };
     const links = reviewLinks(server.urlSigningKey, request);
-    const reviewed = await postsForReview(server.db, [post.id], links);
+    const reviewed = [...(await postsForReview(server.db, [post.id], links)).values()];
     expect(await Promise.all(reviewed.map((each) => outcome(fetch(urlOf(each)))))).toEqual(['200']);
 
     await server.db.transaction((tx) => setPostState(tx, post.id, 'visible'));
