@@ -1,5 +1,5 @@
 import type { Edit } from '../records.ts';
-import type { TextPlace } from '../text-fields.ts';
+import type { TextPlace } from '../record-types/text-fields.ts';
 
 /** A text of the earlier journey that cannot be carried over, since the present one has another. */
 export interface LostText extends TextPlace {
