@@ -11,7 +11,8 @@ function watchCatalogs(page: Page) {
   const fetched = new Set<string>();
   page.context().on('request', (request) => {
     const language = CATALOG.exec(request.url())?.[1];
-    if (language) fetched.add(language);
+    // The service worker stores every catalog, in the background.
+    if (language && !request.serviceWorker()) fetched.add(language);
   });
   return fetched;
 }
@@ -58,6 +59,15 @@ test('German, chosen in Settings, reaches the server and opens offline', async (
   const title = translation('de', 'checklist.books.read.fiction.title');
   await expect(checkbox(phone, title)).toBeVisible();
   expect([...fetched]).toEqual(['de']);
+});
+
+test('a language that was never shown can be chosen offline', async ({ phone }) => {
+  await phone.goto('/settings');
+  await untilInstalled(phone);
+  await phone.context().setOffline(true);
+  await button(phone, /^Language/).click();
+  await phone.getByRole('radio', { name: 'Español' }).click();
+  await expect(phone.locator('html')).toHaveAttribute('lang', 'es');
 });
 
 test('Enter and Escape during a Japanese conversion leave the sheet open', async ({ phone }) => {

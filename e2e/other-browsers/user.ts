@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import { By } from 'selenium-webdriver';
 
 const PATIENCE = { timeout: 30_000, intervals: [100, 250] };
-const IN_VIEW = '[not(ancestor::*[@aria-hidden="true"])]';
+const IN_VIEW = '[not(ancestor::*[@aria-hidden="true" or @inert])]';
 
 const named = (name: string) =>
   `//*[self::button or self::input or self::textarea or @role][@aria-label="${name}" or normalize-space()="${name}"]`;

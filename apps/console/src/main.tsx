@@ -1,7 +1,6 @@
 import { i18n } from '@lingui/core';
 import { I18nProvider } from '@lingui/react';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { configure } from 'arktype/config';
 import { StrictMode } from 'react';
 import { createRoot } from 'react-dom/client';
 import { Router } from 'wouter';
@@ -13,9 +12,6 @@ import { Console } from './console.tsx';
 import { queryClient } from './data/session.ts';
 import { messages } from './locales/en.po';
 import { applyTokens } from './styles/tokens.ts';
-
-// The content security policy forbids compiling code at run time.
-configure({ jitless: true });
 
 // Dates follow the browser's region. Its language would bring foreign plural rules.
 const { region } = new Intl.Locale(new Intl.DateTimeFormat().resolvedOptions().locale);

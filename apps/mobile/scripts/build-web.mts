@@ -1,7 +1,7 @@
 // Builds the installable web app into the folder given, or dist/.
 import path from 'node:path';
 import { SERVER_PATHS } from '@tidy/domain';
-import { announceCatalogs, CATALOG_FILES, CATALOG_URL } from './web-catalogs.mts';
+import { announceCatalogs } from './web-catalogs.mts';
 import { releaseWeb } from './web-release.mts';
 
 const given = process.argv[2];
@@ -13,17 +13,15 @@ await releaseWeb({
   amend: announceCatalogs,
   worker: {
     // The HEIC decoder outweighs the whole app, so only a browser that has needed it keeps it.
-    // Likewise it keeps only the languages that it has shown.
-    globIgnores: ['**/heic-decoder*.js', ...CATALOG_FILES],
+    globIgnores: ['**/heic-decoder*.js'],
     runtimeCaching: [
-      { urlPattern: CATALOG_URL, handler: 'CacheFirst', options: { cacheName: 'catalogs' } },
       {
         urlPattern: /\/heic-decoder[^/]*\.js$/,
         handler: 'CacheFirst',
         options: { cacheName: 'heic-decoder', expiration: { maxEntries: 1 } },
       },
     ],
-    importScripts: ['/push-worker.js', '/catalog-urls.js', '/catalog-worker.js'],
+    importScripts: ['/push-worker.js'],
     navigateFallbackDenylist: [new RegExp(`^/(${SERVER_PATHS.join('|')})([/?]|$)`)],
   },
 });

@@ -6,20 +6,16 @@ import { LANGUAGES } from '@tidy/domain/languages';
 const chunkOf = (language: string): string =>
   `_expo/static/js/web/${language}-${'[0-9a-f]'.repeat(32)}.js`;
 
-export const CATALOG_FILES = LANGUAGES.map(chunkOf);
-export const CATALOG_URL = new RegExp(`/(${LANGUAGES.join('|')})-[0-9a-f]{32}\\.js$`);
-
 async function urlOf(folder: string, language: string): Promise<[string, string]> {
   const [file] = await Array.fromAsync(glob(chunkOf(language), { cwd: folder }));
   if (!file) throw new Error(`The build has no file of its own for the catalog "${language}".`);
   return [language, `/${file}`];
 }
 
-/** Tells the page and the service worker which file holds each language. */
+/** Tells the page which file holds each language. */
 export async function announceCatalogs(folder: string): Promise<void> {
   const pairs = await Promise.all(LANGUAGES.map((language) => urlOf(folder, language)));
   const urls = JSON.stringify(Object.fromEntries(pairs));
-  await writeFile(path.join(folder, 'catalog-urls.js'), `self.CATALOG_URLS = ${urls};\n`);
 
   const page = path.join(folder, 'index.html');
   const script = `<script data-catalogs='${urls}'>${CATALOG_PRELOAD}</script>`;

@@ -1,4 +1,3 @@
-export * from './carry-over/index.ts';
 export * from './categories.ts';
 export * from './choices.ts';
 export * from './community.ts';

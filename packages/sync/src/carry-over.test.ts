@@ -1,7 +1,6 @@
 import {
   addItem,
   addSubCategory,
-  carryOver,
   deleteItem,
   deleteSubCategory,
   markAllDone,
@@ -11,6 +10,7 @@ import {
   writeNotes,
   type Journey,
 } from '@tidy/domain';
+import { carryOver } from '@tidy/domain/carry-over';
 import { adoptPlan, planFrom, takePause } from '@tidy/domain/planner';
 import { addBag } from '@tidy/domain/bags';
 import { expect, it } from 'vitest';

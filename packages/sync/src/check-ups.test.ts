@@ -1,13 +1,13 @@
 import {
   addDays,
   answerCheckUp,
-  carryOver,
   dueCheckUp,
   localDay,
   markAllDone,
   setCheckUps,
   untickItem,
 } from '@tidy/domain';
+import { carryOver } from '@tidy/domain/carry-over';
 import { expect, it } from 'vitest';
 import { categoryOf, noon, twoDevices } from './testing/household.ts';
 

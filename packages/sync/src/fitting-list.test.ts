@@ -1,5 +1,4 @@
 import {
-  carryOver,
   findItem,
   itemsOf,
   KOMONO_TOPICS,
@@ -9,6 +8,7 @@ import {
   tickItem,
   writeNotes,
 } from '@tidy/domain';
+import { carryOver } from '@tidy/domain/carry-over';
 import { komonoQuestions } from '@tidy/domain/default-checklist';
 import { changeKomono, komonoChanges, saveKomonoAnswers } from '@tidy/domain/komono';
 import { pieceTitles, splitItem } from '@tidy/domain/split';

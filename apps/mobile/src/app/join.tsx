@@ -1,3 +1,1 @@
-import { lazyScreen } from '@/features/shell';
-
-export default lazyScreen(() => import('@/features/together'), 'JoinScreen');
+export { JoinScreen as default } from '@/lazy-screens';

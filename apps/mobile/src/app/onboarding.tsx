@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { Guard, lazyScreen } from '@/features/shell';
-
-const OnboardingScreen = lazyScreen(() => import('@/features/onboarding'), 'OnboardingScreen');
+import { Guard } from '@/features/shell';
+import { OnboardingScreen } from '@/lazy-screens';
 
 export default function OnboardingRoute(): ReactElement {
   return (

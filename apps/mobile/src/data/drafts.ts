@@ -8,7 +8,7 @@ import { NO_JOURNEY, useConnection } from './journey';
 import { isPersonalDraft } from './journey-storage';
 import { useSession } from './session';
 
-type Draft<Value = string> = [value: Value, setValue: (value: Value) => void, discard: () => void];
+type Draft<Value> = [value: Value, setValue: (value: Value) => void, discard: () => void];
 
 /** A draft's key in its store. */
 export const draftKey = (name: string): string => `draft.${name}`;
@@ -68,19 +68,17 @@ export function useDraftText({ read }: Pick<DraftPlace, 'read'>): string | null 
 }
 
 /**
- * Like `useState`, but the text survives leaving the screen and restarts. Until it is set, and
+ * Like `useState`, but the value survives leaving the screen and restarts. Until it is set, and
  * again after `discard`, it is `initial`. What has a Save or Send button is a `useForm` instead.
  */
-export function useDraft(name: string, initial = ''): Draft {
-  const place = useDraftPlaces()(draftKey(name));
-  return [
-    useDraftText(place) ?? initial,
-    (text) => place.write(text === initial ? null : text),
-    () => place.write(null),
-  ];
-}
-
 export function useJsonDraft<Value>(name: string, initial: Value): Draft<Value> {
-  const [json, setJson, discard] = useDraft(name, JSON.stringify(initial));
-  return [parseOwnJson<Value>(json), (value) => setJson(JSON.stringify(value)), discard];
+  const place = useDraftPlaces()(draftKey(name));
+  const initialJson = JSON.stringify(initial);
+
+  function keep(value: Value): void {
+    const json = JSON.stringify(value);
+    place.write(json === initialJson ? null : json);
+  }
+
+  return [parseOwnJson<Value>(useDraftText(place) ?? initialJson), keep, () => place.write(null)];
 }

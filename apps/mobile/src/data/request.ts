@@ -1,14 +1,28 @@
-import { QueryClient, useIsMutating, useMutation, useMutationState } from '@tanstack/react-query';
-import type { MutationState } from '@tanstack/react-query';
+import {
+  QueryClient,
+  useIsMutating,
+  useMutation,
+  useMutationState,
+  useQuery,
+} from '@tanstack/react-query';
+import type { MutationState, UseQueryResult } from '@tanstack/react-query';
 import { useId } from 'react';
 import { failureMessage } from './failure-message';
 
 // Some of these never leave the device, and for the rest trying is how we learn that we are offline.
-const mutations = new QueryClient({
-  defaultOptions: { mutations: { networkMode: 'always', gcTime: 1000 } },
+const client = new QueryClient({
+  defaultOptions: {
+    mutations: { networkMode: 'always', gcTime: 1000 },
+    queries: { networkMode: 'always', gcTime: 0, retry: false, refetchOnWindowFocus: false },
+  },
 });
 // A change that waits for its turn while the tab is hidden goes on when the tab is shown.
-mutations.mount();
+client.mount();
+
+/** Asks when a screen opens, and keeps nothing once it closes. Unlike `useRemote`, it needs no session. */
+export function useUncachedQuery<Data>(queryFn: () => Promise<Data>): UseQueryResult<Data> {
+  return useQuery({ queryKey: [useId()], queryFn }, client);
+}
 
 export interface Request {
   readonly busy: boolean;
@@ -21,8 +35,7 @@ export interface Request {
   readonly reset: () => void;
 }
 
-export const isRunning = (name: string): boolean =>
-  mutations.isMutating({ mutationKey: [name] }) > 0;
+export const isRunning = (name: string): boolean => client.isMutating({ mutationKey: [name] }) > 0;
 
 /**
  * The state of something that a button starts, and that takes a while and may fail. With a `name`,
@@ -37,10 +50,10 @@ export function useRequest(
   const mutationKey = [key];
   const { mutate, error, reset } = useMutation(
     { mutationKey, mutationFn: (action: () => Promise<unknown>) => action() },
-    mutations,
+    client,
   );
   return {
-    busy: useIsMutating({ mutationKey }, mutations) > 0,
+    busy: useIsMutating({ mutationKey }, client) > 0,
     error: error ?? undefined,
     failure: error ? explain(error) : undefined,
     run(action) {
@@ -67,11 +80,11 @@ export function useInstantChanges<Values extends object>(
   const mutationKey = [name];
   const { mutate } = useMutation(
     { mutationKey, scope: { id: name }, mutationFn: send, onError },
-    mutations,
+    client,
   );
   const underWay = useMutationState<MutationState<unknown, Error, Partial<Values>>>(
     { filters: { mutationKey, status: 'pending' } },
-    mutations,
+    client,
   );
   return [
     underWay.reduce((values, { variables }) => ({ ...values, ...variables }), stored),

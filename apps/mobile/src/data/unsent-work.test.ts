@@ -1,4 +1,6 @@
 import { screen } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
+import { addItem, deleteItem } from '@tidy/domain';
 import { addMember, fill, pass, press, renderApp, sendMail, setOnline } from '@/testing';
 import { firstItem } from './restore/testing/tidying';
 
@@ -53,4 +55,21 @@ test.each([
 
   await renderApp(`/sign-in/link#token=${sendMail('bo@example.com').linkToken}`);
   expect(await screen.findByText(warning)).toBeOnTheScreen();
+});
+
+test('a draft is not counted while its item is deleted', async () => {
+  const ada = addMember();
+  const id = randomUUID();
+  ada.server.edit(addItem(ada.server.journey().categories[0].subCategories[0], id, 'Scarves'));
+  await renderApp(`/items/${id}`, { as: ada });
+  await press('Options for Scarves');
+  await press('Rename');
+  await fill('Title', 'Vests');
+  ada.server.edit(deleteItem({ id }));
+  await renderApp('/settings');
+  expect(await screen.findByText('All sent')).toBeOnTheScreen();
+
+  ada.server.edit([{ type: 'item', id, set: { deleted: false } }]);
+  await renderApp('/settings');
+  expect(await screen.findByText('1 draft')).toBeOnTheScreen();
 });

@@ -23,7 +23,7 @@ export interface UnsentWork {
   readonly total: number;
 }
 
-interface HeldJourney extends Pick<Snapshot, 'waiting' | 'setbacks'> {
+interface HeldJourney extends Pick<Snapshot, 'journey' | 'waiting' | 'setbacks'> {
   readonly storage: JourneyStorage;
 }
 
@@ -44,7 +44,7 @@ function count(journeys: readonly HeldJourney[], userId?: string): UnsentWork {
     texts:
       sum(({ setbacks }) => setbacks.filter(({ text }) => text !== null).length) +
       sum(({ storage }) => countUnsavedTexts(storage.store)),
-    drafts: personalDrafts + sum(({ storage }) => countDrafts(storage.store)),
+    drafts: personalDrafts + sum(({ storage, journey }) => countDrafts(storage.store, journey)),
     sittings: sum(({ storage }) => Number(hasSitting(storage.store))),
   };
   return { ...work, total: Object.values(work).reduce((a, b) => a + b) };
@@ -60,7 +60,11 @@ export function unsentIn(connection: Connection): UnsentWork {
 export async function readKeptWork(user: User): Promise<UnsentWork> {
   const journeys = heldJourneyIds(user).map(async (id) => {
     const storage = journeyStorage(user, id);
-    const snapshot = await readHeldJourney(storage).catch(() => ({ waiting: 0, setbacks: [] }));
+    const snapshot = await readHeldJourney(storage).catch(() => ({
+      journey: null,
+      waiting: 0,
+      setbacks: [],
+    }));
     return { ...snapshot, storage };
   });
   return count(await Promise.all(journeys), user.id);

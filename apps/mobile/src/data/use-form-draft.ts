@@ -25,21 +25,22 @@ export function useFormDraft(name: string | undefined): FormDraft {
   const placeOf = useDraftPlaces();
   const unstored = useUnstoredPlace();
   const account = accountStore(useSession()?.user.id ?? SIGNED_OUT);
-  const { id, read, write } = name === undefined ? unstored : placeOf(formDraftKey(name));
+  const { id, read, write, store } =
+    name === undefined ? { ...unstored, store: account } : placeOf(formDraftKey(name));
   const key = attemptKey(name ?? id);
   return {
     id,
     read,
     write,
     text: useDraftText({ read }),
-    attempt: () => storedJson(account, key),
+    attempt: () => storedJson(store, key),
     discard() {
-      const [text, attempt] = [read(), account.get(key)];
+      const [text, attempt] = [read(), store.get(key)];
       write(null);
-      if (attempt !== null) account.remove(key);
+      if (attempt !== null) store.remove(key);
       return () => {
         write(text);
-        if (attempt !== null) account.set(key, attempt);
+        if (attempt !== null) store.set(key, attempt);
       };
     },
   };

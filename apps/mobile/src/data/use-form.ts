@@ -1,5 +1,5 @@
 import { textProblem, type TextRule } from '@tidy/domain';
-import { useLayoutEffect, useRef, useState } from 'react';
+import { useLayoutEffect, useMemo, useRef, useState } from 'react';
 import type { TextInputInstance } from 'react-native';
 import type { FormState } from '@/ui/form';
 import { characterCount, textError } from '@/ui/input-errors';
@@ -73,8 +73,10 @@ function changesIn<Values>(draft: Partial<Values>, stored: Values): Partial<Valu
   return changes;
 }
 
-function judge<Values>(text: string | null, { stored, rules, check, ready }: FormOptions<Values>) {
-  const draft = parseStored<StoredDraft<Values>>(text);
+function judge<Values>(
+  draft: StoredDraft<Values> | null,
+  { stored, rules, check, ready }: FormOptions<Values>,
+) {
   const changes = changesIn(draft?.changes ?? {}, stored);
   const typedOver: Values = { ...stored, ...draft?.typedOver };
   const values: Values = { ...stored, ...changes };
@@ -117,7 +119,9 @@ export function useForm<Values extends object>(options: FormOptions<Values>): Fo
   const { run, ...request } = useRequest(options.explain, draft.id);
   const [tried, setTried] = useState(false);
   const [inputs] = useState(() => new Map<keyof Values, TextInputInstance | null>());
-  const { changes, values, typedOver, errors, valid } = judge(draft.text, options);
+  // A value that is a list or an object stays the same one until the draft changes.
+  const parsed = useMemo(() => parseStored<StoredDraft<Values>>(draft.text), [draft.text]);
+  const { changes, values, typedOver, errors, valid } = judge(parsed, options);
 
   // A toast's Retry, or a photo that is being prepared, outlives the render that began it.
   const latest = useRef({ options, open: true });
@@ -125,7 +129,7 @@ export function useForm<Values extends object>(options: FormOptions<Values>): Fo
     latest.current = { options, open: true };
     return () => void (latest.current.open = false);
   });
-  const now = () => judge(draft.read(), latest.current.options);
+  const now = () => judge(parseStored<StoredDraft<Values>>(draft.read()), latest.current.options);
 
   function keep(more: object): void {
     if (!isRunning(draft.id)) draft.write(withChanges(draft.read(), more, latest.current.options));

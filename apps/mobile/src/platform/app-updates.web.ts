@@ -35,30 +35,30 @@ export async function registerWithUpdates(workerUrl: string): Promise<void> {
     addEventListener(event, () => (untouched = false), { capture: true, passive: true });
   }
   void navigator.locks.request(OPEN_TABS, { mode: 'shared' }, () => new Promise(() => {}));
-  const registration = await navigator.serviceWorker.register(workerUrl);
+  const { Workbox } = await import('workbox-window');
+  const workbox = new Workbox(workerUrl);
+  let downloaded = false;
 
   async function takeOverIfSafe(): Promise<void> {
-    const { waiting, active } = registration;
-    if (!waiting || !active || !(await isOnlyTab()) || !untouched || holdsUnsavedState()) return;
-    navigator.serviceWorker.addEventListener('controllerchange', () => location.reload());
-    waiting.postMessage({ type: 'SKIP_WAITING' }, []);
+    if (!downloaded || !(await isOnlyTab()) || !untouched || holdsUnsavedState()) return;
+    workbox.addEventListener('controlling', () => location.reload());
+    workbox.messageSkipWaiting();
   }
 
-  const tryTakingOver = (): void => void takeOverIfSafe().catch(console.warn);
-  // Being offline is no fault, and the next look tries again.
-  const look = (): void => void registration.update().catch(() => {});
-  const watchDownload = (): void =>
-    registration.installing?.addEventListener('statechange', tryTakingOver);
+  workbox.addEventListener('waiting', () => {
+    downloaded = true;
+    takeOverIfSafe().catch(console.warn);
+  });
+  await workbox.register();
 
+  // Being offline is no fault, and the next look tries again.
+  const look = (): void => void workbox.update().catch(() => {});
   document.addEventListener('visibilitychange', () => {
     if (document.hidden) return void (hiddenAt = Date.now());
     untouched ||= Date.now() - hiddenAt >= LONG_AWAY_MS;
     look();
-    tryTakingOver();
+    takeOverIfSafe().catch(console.warn);
   });
-  registration.addEventListener('updatefound', watchDownload);
   setInterval(look, LOOK_EVERY_MS);
-  watchDownload();
   look();
-  tryTakingOver();
 }

@@ -21,5 +21,5 @@ export async function openCatalog(
   onOpen(CATALOGS[language]().messages);
 }
 
-/** Only a web page has a language to declare, and a catalog to keep. */
+/** Only a web page has a language to declare. */
 export function settleOn(_language: Language): void {}

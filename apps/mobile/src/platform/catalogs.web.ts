@@ -1,7 +1,5 @@
 import type { Messages } from '@lingui/core';
 import type { Language } from '@tidy/domain/languages';
-import { afterFirstScreen } from './first-screen';
-import { parseOwnJson } from './own-json';
 
 const CATALOGS: Record<Language, () => Promise<{ messages: Messages }>> = {
   en: () => import('@/locales/en.po'),
@@ -17,17 +15,6 @@ export async function openCatalog(
   onOpen((await CATALOGS[language]()).messages);
 }
 
-/** The first catalog arrives before there is a service worker to see it pass. */
-async function keepOffline(language: Language): Promise<void> {
-  const urls = document.querySelector<HTMLElement>('[data-catalogs]')?.dataset.catalogs;
-  // Browsers offer caches only on HTTPS and localhost.
-  if (!urls || !isSecureContext) return;
-  const url = parseOwnJson<Record<Language, string>>(urls)[language];
-  const cache = await caches.open('catalogs');
-  if (!(await cache.match(url))) await cache.add(url);
-}
-
 export function settleOn(language: Language): void {
   document.documentElement.lang = language;
-  afterFirstScreen(() => void keepOffline(language).catch(console.warn));
 }

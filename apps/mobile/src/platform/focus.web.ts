@@ -1,4 +1,5 @@
-const HIDDEN = '[aria-hidden="true"]';
+// The navigators make the screens that are out of view inert.
+const HIDDEN = '[inert], [aria-hidden="true"]';
 
 let byKeyboard = false;
 const lastFocused = new WeakMap<Element, HTMLElement>();

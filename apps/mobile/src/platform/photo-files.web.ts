@@ -1,6 +1,7 @@
 import { deleteDB, openDB, type DBSchema, type IDBPDatabase } from 'idb';
-import { LRUCache } from 'lru-cache';
+import type { LRUCache } from 'lru-cache';
 import { shelfName, SHELVES, type Bytes, type FileStore, type Shelf } from './file-store';
+import { screenCode } from './screen-code.web';
 import { unlessWiped } from './wiped-accounts';
 
 // Bytes and not blobs, which Safari's private windows refuse to store.
@@ -13,11 +14,11 @@ const databaseName = (userId: string, shelf: Shelf): string => `photos.${shelfNa
 /** A blob URL keeps its bytes in memory until it is revoked. What is drawn already stays drawn. */
 export const MAX_BLOB_BYTES = 40_000_000;
 
+// Only screens with photos need it, so like them it stays out of the first load.
+const lruCache = screenCode(() => import('lru-cache'));
+
 export function openPhotoFiles(userId: string, shelf: Shelf = 'own'): FileStore {
-  const uris = new LRUCache<string, string>({
-    maxSize: MAX_BLOB_BYTES,
-    dispose: (uri) => URL.revokeObjectURL(uri),
-  });
+  let uris: LRUCache<string, string> | undefined;
   let database: Promise<IDBPDatabase<Schema>> | undefined;
 
   const connect = (): Promise<IDBPDatabase<Schema>> =>
@@ -25,7 +26,7 @@ export function openPhotoFiles(userId: string, shelf: Shelf = 'own'): FileStore 
       upgrade: (db) => db.createObjectStore('files'),
       // The account is being erased. Staying closed keeps a late download from bringing it back.
       blocking() {
-        uris.clear();
+        uris?.clear();
         void database?.then((db) => db.close());
       },
       terminated: () => (database = undefined),
@@ -34,7 +35,12 @@ export function openPhotoFiles(userId: string, shelf: Shelf = 'own'): FileStore 
   const read = async (name: string): Promise<Bytes | null> =>
     (await (await connect()).get('files', name)) ?? null;
 
-  function giveUri(name: string, bytes: Bytes): void {
+  async function giveUri(name: string, bytes: Bytes): Promise<void> {
+    const { LRUCache } = await lruCache.fetch();
+    uris ??= new LRUCache<string, string>({
+      maxSize: MAX_BLOB_BYTES,
+      dispose: (uri) => URL.revokeObjectURL(uri),
+    });
     if (uris.has(name)) return;
     const uri = URL.createObjectURL(new Blob([bytes], { type: 'image/jpeg' }));
     uris.set(name, uri, { size: Math.max(1, bytes.length) });
@@ -48,17 +54,17 @@ export function openPhotoFiles(userId: string, shelf: Shelf = 'own'): FileStore 
       });
       await Promise.all([transaction.store.put(bytes, name), transaction.done]);
       // It is about to be shown, which then need not wait for reading it back.
-      giveUri(name, bytes);
+      await giveUri(name, bytes).catch(console.warn);
     },
     async uri(name) {
-      const bytes = uris.has(name) ? null : await read(name);
-      if (bytes) giveUri(name, bytes);
-      return uris.get(name) ?? null;
+      const bytes = uris?.has(name) ? null : await read(name);
+      if (bytes) await giveUri(name, bytes);
+      return uris?.get(name) ?? null;
     },
-    knownUri: (name) => uris.get(name),
+    knownUri: (name) => uris?.get(name),
     async remove(name) {
       await (await connect()).delete('files', name);
-      uris.delete(name);
+      uris?.delete(name);
     },
     names: async () => (await connect()).getAllKeys('files'),
   });

@@ -5,7 +5,7 @@ export interface ScreenCode<Module> {
   /** The module, if it is on the device. */
   arrived: () => Module | undefined;
   /** A failure is not remembered, so calling this again retries. */
-  fetch: () => Promise<unknown>;
+  fetch: () => Promise<Module>;
 }
 
 /** A phone has all its code: babel.config.js turns each screen's `import()` into `require()`. */

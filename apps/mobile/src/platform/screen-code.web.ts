@@ -1,18 +1,11 @@
-import { ctx as routeFiles } from 'expo-router/_ctx';
+import { afterFirstScreen } from './first-screen';
 import type { LoadCode, ScreenCode } from './screen-code';
 
-const declared: ScreenCode<unknown>[] = [];
-
+/** The code is fetched ahead, so that its screen opens at once, and also if the connection drops. */
 export function screenCode<Module>(load: LoadCode<Module>): ScreenCode<Module> {
   let module: Module | undefined;
-  const code = { arrived: () => module, fetch: async () => (module = await load()) };
-  declared.push(code);
-  return code;
-}
-
-/** A failure can pass unsaid: that screen fetches again when it is opened. */
-export function fetchEveryScreen(): void {
-  // The router runs a route's file only on the first visit, too late to declare its code.
-  for (const file of routeFiles.keys()) routeFiles(file);
-  void Promise.allSettled(declared.map((code) => code.fetch()));
+  const fetch = async (): Promise<Module> => (module = await load());
+  // A failure can pass unsaid: the screen fetches again when it is opened.
+  afterFirstScreen(() => void fetch().catch(() => {}));
+  return { arrived: () => module, fetch };
 }

@@ -3,6 +3,7 @@ import { act, cleanup } from '@testing-library/react-native';
 import { reloadSession } from '@/data/session/session-state';
 import { dropPhoto, resetCamera } from './native/camera';
 import { disk, emptyDisk } from './native/files';
+import { imageCache } from './native/image';
 import { resetPushSystem } from './native/notifications';
 import { emptyDatabases } from './native/sqlite';
 import { keychain, keystore, preferences } from './native/stores';
@@ -86,6 +87,7 @@ export function resetPhone(): void {
   preferences.set('storage-format', '2');
   emptyDatabases();
   emptyDisk();
+  Object.assign(imageCache, { keys: new Set(), clearable: true });
   resetCamera();
   resetPushSystem();
   reloadSession();

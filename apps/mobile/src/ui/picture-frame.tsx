@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { Image, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { thumbHashToDataURL } from 'thumbhash';
 import { Icon } from './icon';
@@ -26,36 +26,57 @@ function blurOf(placeholder: string): string | undefined {
 }
 
 /** Not in this folder's index, which is part of the web's first load. */
-export function PictureFrame(props: PictureFrameProps): ReactElement {
-  const { placeholder, thumbnail, wanted, unavailable, fit = 'cover', label, style } = props;
+export function PictureFrame({ thumbnail, wanted, ...frame }: PictureFrameProps): ReactElement {
+  // Each layer stays beneath the next, so nothing blinks while a sharper one is decoded.
+  const layers = new Set([thumbnail, wanted].filter((uri) => uri !== undefined));
+  return (
+    <Frame filled={thumbnail !== undefined} {...frame}>
+      {[...layers].map((uri) => (
+        <Layer key={uri} uri={uri} fit={frame.fit} />
+      ))}
+    </Frame>
+  );
+}
+
+interface LayersProps extends Omit<PictureFrameProps, 'thumbnail' | 'wanted'> {
+  /** Whether the children show the picture yet. */
+  filled: boolean;
+  children: ReactNode;
+}
+
+/** The room that a picture takes, with its blur beneath it. */
+export function Frame(props: LayersProps): ReactElement {
+  const { placeholder, filled, unavailable, fit = 'cover', label, style, children } = props;
   const styles = useStyles();
   const blur = useMemo(() => blurOf(placeholder), [placeholder]);
-  // The blur has only roughly the photo's shape, and would show around one that is not cropped.
-  const ground = fit === 'cover' || !thumbnail ? blur : undefined;
-  // Each layer stays beneath the next, so nothing blinks while a sharper one is decoded.
-  const layers = new Set([ground, thumbnail, wanted].filter((uri) => uri !== undefined));
-
   return (
     <View
       {...(label ? { accessible: true, role: 'img', 'aria-label': label } : {})}
       style={[styles.frame, fit === 'cover' && styles.ground, style]}
     >
-      {[...layers].map((uri) => (
-        <Image
-          key={uri}
-          aria-hidden
-          source={{ uri }}
-          resizeMode={fit}
-          fadeDuration={0}
-          style={StyleSheet.absoluteFill}
-        />
-      ))}
-      {!thumbnail && unavailable && (
+      {/* The blur has only roughly the photo's shape, and would show around one that is not cropped. */}
+      {blur !== undefined && (fit === 'cover' || !filled) && (
+        <Layer key={blur} uri={blur} fit={fit} />
+      )}
+      {children}
+      {!filled && unavailable && (
         <View style={styles.mark}>
           <Icon name="cloud-off" color="soft" />
         </View>
       )}
     </View>
+  );
+}
+
+function Layer({ uri, fit = 'cover' }: Pick<FrameProps, 'fit'> & { uri: string }) {
+  return (
+    <Image
+      aria-hidden
+      source={{ uri }}
+      resizeMode={fit}
+      fadeDuration={0}
+      style={StyleSheet.absoluteFill}
+    />
   );
 }
 

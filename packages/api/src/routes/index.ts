@@ -1,3 +1,5 @@
+// First, since arktype takes its settings only until a schema has been built.
+import './jitless.ts';
 import { accountControlRoutes } from './account-control.ts';
 import { accountRoutes } from './account.ts';
 import { calendarRoutes } from './calendar.ts';

@@ -1,3 +1,1 @@
-import { lazyScreen } from '@/features/shell';
-
-export default lazyScreen(() => import('@/features/bags'), 'BagsScreen');
+export { BagsScreen as default } from '@/lazy-screens';

@@ -1,3 +1,1 @@
-import { lazyScreen } from '@/features/shell';
-
-export default lazyScreen(() => import('@/features/calendar'), 'CalendarScreen');
+export { CalendarScreen as default } from '@/lazy-screens';

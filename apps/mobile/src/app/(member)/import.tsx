@@ -1,6 +1,4 @@
-import { lazyScreen, needing } from '@/features/shell';
+import { needing } from '@/features/shell';
+import { ImportScreen } from '@/lazy-screens';
 
-export default needing(
-  'arrange',
-  lazyScreen(() => import('@/features/import'), 'ImportScreen'),
-);
+export default needing('arrange', ImportScreen);

@@ -1,3 +1,1 @@
-import { lazyScreen } from '@/features/shell';
-
-export default lazyScreen(() => import('@/features/together'), 'JourneysScreen');
+export { JourneysScreen as default } from '@/lazy-screens';

@@ -1,3 +1,1 @@
-import { lazyScreen } from '@/features/shell';
-
-export default lazyScreen(() => import('@/features/notifications'), 'NotificationsScreen');
+export { NotificationsScreen as default } from '@/lazy-screens';

@@ -1,6 +1,4 @@
-import { lazyScreen, needing } from '@/features/shell';
+import { needing } from '@/features/shell';
+import { PlanScreen } from '@/lazy-screens';
 
-export default needing(
-  'plan',
-  lazyScreen(() => import('@/features/plan'), 'PlanScreen'),
-);
+export default needing('plan', PlanScreen);

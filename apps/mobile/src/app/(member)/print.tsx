@@ -1,3 +1,1 @@
-import { lazyScreen } from '@/features/shell';
-
-export default lazyScreen(() => import('@/features/print'), 'PrintScreen');
+export { PrintScreen as default } from '@/lazy-screens';

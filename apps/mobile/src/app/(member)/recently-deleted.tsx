@@ -1,6 +1,4 @@
-import { lazyScreen, needing } from '@/features/shell';
+import { needing } from '@/features/shell';
+import { RecentlyDeletedScreen } from '@/lazy-screens';
 
-export default needing(
-  'arrange',
-  lazyScreen(() => import('@/features/recently-deleted'), 'RecentlyDeletedScreen'),
-);
+export default needing('arrange', RecentlyDeletedScreen);

@@ -1,3 +1,1 @@
-import { lazyScreen } from '@/features/shell';
-
-export default lazyScreen(() => import('@/features/search'), 'SearchScreen');
+export { SearchScreen as default } from '@/lazy-screens';

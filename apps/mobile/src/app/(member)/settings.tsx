@@ -1,3 +1,1 @@
-import { lazyScreen } from '@/features/shell';
-
-export default lazyScreen(() => import('@/features/settings'), 'SettingsScreen');
+export { SettingsScreen as default } from '@/lazy-screens';

@@ -1,6 +1,4 @@
-import { lazyScreen, needing } from '@/features/shell';
+import { needing } from '@/features/shell';
+import { SittingScreen } from '@/lazy-screens';
 
-export default needing(
-  'sit',
-  lazyScreen(() => import('@/features/sitting'), 'SittingScreen'),
-);
+export default needing('sit', SittingScreen);

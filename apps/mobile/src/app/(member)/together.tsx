@@ -1,3 +1,1 @@
-import { lazyScreen } from '@/features/shell';
-
-export default lazyScreen(() => import('@/features/together'), 'TogetherScreen');
+export { TogetherScreen as default } from '@/lazy-screens';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useLinkTarget, useLinkToken } from '@/features/shell';
-import { LinkScreen } from '@/features/sign-in';
+import { LinkScreen } from '@/lazy-screens';
 
 export default function LinkRoute(): ReactElement {
   const linkToken = useLinkToken();

@@ -36,8 +36,6 @@ export interface Connection {
   readonly reread: () => Promise<void>;
   readonly syncNow: () => void;
   readonly retry: () => void;
-  /** Keeps the journey's changes from the screens until `work` has ended. */
-  readonly quietly: <Result>(work: () => Promise<Result>) => Promise<Result>;
 }
 
 export const UNOPENED: ConnectionState = {
@@ -58,23 +56,9 @@ export function createConnection(
 ): Connection {
   const state = createStore(() => UNOPENED);
   let schedule: SyncSchedule | undefined;
-  let quietWorks = 0;
   let opening: Promise<Replica> | undefined;
   let users = 0;
   let stop: (() => void) | undefined;
-
-  function publish(): void {
-    const { replica } = state.getState();
-    if (replica && quietWorks === 0) state.setState(replica.snapshot());
-  }
-
-  function quietly<Result>(work: () => Promise<Result>): Promise<Result> {
-    quietWorks += 1;
-    return work().finally(() => {
-      quietWorks -= 1;
-      publish();
-    });
-  }
 
   const send: Send = (body) =>
     api('POST /api/journeys/:id/sync', { params: { id: journeyId }, body }).catch(
@@ -96,7 +80,7 @@ export function createConnection(
       ...opened,
       edit: (edits) => opened.edit(edits).finally(() => schedule?.soon()),
     };
-    opened.subscribe(publish);
+    opened.subscribe(() => state.setState(opened.snapshot()));
     state.setState({ ...opened.snapshot(), replica });
     return replica;
   }
@@ -170,5 +154,5 @@ export function createConnection(
     syncNow();
   }
 
-  return { journeyId, storage, state, start, load, reread, syncNow, quietly, retry };
+  return { journeyId, storage, state, start, load, reread, syncNow, retry };
 }

@@ -16,7 +16,6 @@ export const NO_JOURNEY: Connection = {
   reread: () => Promise.resolve(),
   syncNow: () => {},
   retry: () => {},
-  quietly: (work) => work(),
 };
 
 const NOBODYS_LIST = createStore(() => NO_LIST);

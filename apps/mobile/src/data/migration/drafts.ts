@@ -19,6 +19,8 @@ const CONVERSIONS: Conversion[] = [
   [/^onboarding\.start$/, 'onboarding', (startDate) => ({ startDate })],
   [/^onboarding\.plan$/, 'onboarding', (json) => ({ choice: parseStored(json) ?? undefined })],
   [/^(new-)?bag\.[^.]+$/, '$&', (label) => ({ label })],
+  [/^email$/, 'sign-in', (email) => ({ email })],
+  [/^address\.typed$/, 'address', (email) => ({ email })],
   [/^pasted-list$/, '$&', (text) => ({ text })],
   [/^report\.[^.]+$/, '$&', (note) => ({ note })],
   [

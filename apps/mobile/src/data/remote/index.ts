@@ -1,6 +1,5 @@
 export { useFlags } from './flags';
 export { usePaged, type Paged } from './paged';
-export { usePictureUri } from './pictures';
 export { useOffline } from '../reach';
 export { useRemote, useRemoteClient } from './queries';
 export type { RemoteClient } from './client';

@@ -18,7 +18,7 @@ function seenPictures({ token, user }: Session): SeenPictures {
   return opened.pictures;
 }
 
-/** A server's picture, kept by id because its URL expires. A fresh URL or a connection tries again. */
+/** A browser's `ServerImage`, kept by its id. A fresh URL or a connection tries again. */
 export function usePictureUri(
   id: string,
   variant: PhotoVariant,

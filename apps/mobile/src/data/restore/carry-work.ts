@@ -1,4 +1,5 @@
-import { carryOver, type Journey } from '@tidy/domain';
+import { type Journey } from '@tidy/domain';
+import { carryOver } from '@tidy/domain/carry-over';
 import type { Replica } from '@tidy/sync/device';
 import { fileName } from '../photos/album';
 import type { DevicePhotos } from '../photos/device-photos';

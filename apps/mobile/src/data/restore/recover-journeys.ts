@@ -1,5 +1,6 @@
 import type { JourneySummary } from '@tidy/api';
-import { successorOf, type Day } from '@tidy/domain';
+import { type Day } from '@tidy/domain';
+import { successorOf } from '@tidy/domain/carry-over';
 import type { Connection, Journeys } from '../journey';
 import { unlisting } from '../journey-list';
 import { eraseStorage, noteGone } from '../journey-storage';

@@ -7,15 +7,7 @@ export {
   useUser,
   type Session,
 } from './session-state';
-export {
-  awaitedCode,
-  beginSignIn,
-  linkAddress,
-  requestSignInMail,
-  signIn,
-  stopAwaitingCode,
-  type LostWorkQuestion,
-} from './sign-in';
+export { awaitedCode, beginSignIn, requestSignInMail, stopAwaitingCode } from './sign-in-mail';
 export { signOut } from './sign-out';
 export { catchUpWithServer, useSessionUpkeep } from './upkeep';
 export { refreshUser, beginJourney, changeUser } from './user';

@@ -1,12 +1,8 @@
-import { leavesCodeToEnter, type ErrorCode, type User } from '@tidy/api';
-import { isSignInTarget, SIGN_IN_MINUTES } from '@tidy/domain';
-import { wantedLanguage } from '@/i18n';
+import type { User } from '@tidy/api';
 import { deviceLabel } from '@/platform/device-label';
 import { readmit } from '@/platform/wiped-accounts';
 import { accountStore, SIGNED_OUT } from '../account-store';
-import { rememberedTarget } from '../link-target';
 import { keepLostWork } from '../restore/keep-lost-work';
-import { storedJson } from '../stored-json';
 import { checkAccounts } from './check-accounts';
 import { publicApi } from './clients';
 import { chooseFirstShown } from './first-shown';
@@ -14,44 +10,6 @@ import { currentSession, rememberedUsers, saveSession, type Session } from './se
 import { abandonSession, endAbandonedSessions } from './sign-out';
 import { forgetReports } from './user';
 import { finishWipes, wipeAccount } from './wipe-account';
-
-/** A request for a sign-in mail, after which a code may work. */
-interface AwaitedCode {
-  readonly email: string;
-  readonly sentAt: number;
-  /** Why no new mail may come, though an earlier one's code still counts. */
-  readonly heldUp?: ErrorCode;
-}
-
-// Stored, because a phone may close the app while its user reads the mail.
-const lastMail = storedJson<AwaitedCode>(accountStore(SIGNED_OUT), 'mail');
-
-/** The link carries where its user was going, since they may open it in another browser. */
-export async function requestSignInMail(email: string): Promise<void> {
-  const target = rememberedTarget(Date.now());
-  const body = { email, language: wantedLanguage(), ...(isSignInTarget(target) && { target }) };
-  await publicApi('POST /api/sign-in', { body });
-  lastMail.write({ email, sentAt: Date.now() });
-}
-
-/** Like `requestSignInMail`, but a refusal that leaves a code to enter is no failure. */
-export async function beginSignIn(email: string): Promise<void> {
-  try {
-    await requestSignInMail(email);
-  } catch (error) {
-    if (!leavesCodeToEnter(error)) throw error;
-    lastMail.write({ email, sentAt: Date.now(), heldUp: error.code });
-  }
-}
-
-export function awaitedCode(): AwaitedCode | null {
-  const mail = lastMail.read();
-  return mail && Date.now() - mail.sentAt < SIGN_IN_MINUTES * 60_000 ? mail : null;
-}
-
-export function stopAwaitingCode(): void {
-  lastMail.write(null);
-}
 
 /** Whose link this is. Asking does not spend it. */
 export async function linkAddress(linkToken: string): Promise<string> {

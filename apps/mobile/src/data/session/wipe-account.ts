@@ -1,4 +1,5 @@
 import { deviceStore } from '@/platform/device-store';
+import { clearImageCache } from '@/platform/image-cache';
 import { markWiped } from '@/platform/wiped-accounts';
 import { accountStore } from '../account-store';
 import { eraseStorage, storageNames } from '../journey-storage';
@@ -18,7 +19,7 @@ export async function finishWipes(): Promise<void> {
   await Promise.all(
     keys.map(async (key) => {
       await eraseStorage(key.slice(TO_ERASE.length));
-      deviceStore.remove(key);
+      if (await clearImageCache()) deviceStore.remove(key);
     }),
   );
 }

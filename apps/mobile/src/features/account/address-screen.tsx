@@ -2,12 +2,12 @@ import { useLingui } from '@lingui/react/macro';
 import { hasErrorCode } from '@tidy/api';
 import { SIGN_IN_MINUTES } from '@tidy/domain';
 import { useState, type ReactElement } from 'react';
-import { useDraft, useJsonDraft } from '@/data/drafts';
+import { useJsonDraft } from '@/data/drafts';
 import { failureMessage } from '@/data/failure-message';
 import { useRemoteClient } from '@/data/remote';
 import { useUser } from '@/data/session';
 import { confirmNewAddress } from '@/data/session/account';
-import { AddressForm, CodeForm } from '@/features/sign-in';
+import { AddressForm, CodeForm, useAddressForm } from '@/features/sign-in';
 import { goBack, Header, Screen, showToast, Text, TopBar } from '@/ui';
 
 const CODE_LIFETIME_MS = SIGN_IN_MINUTES * 60 * 1000;
@@ -18,7 +18,6 @@ export function AddressScreen(): ReactElement {
   const { t } = useLingui();
   const { email } = useUser();
   const { api } = useRemoteClient();
-  const [typed, setTyped, discardTyped] = useDraft('address.typed');
   // Stored, because a phone may close the app while its user reads the mail.
   const [sent, setSent, discardSent] = useJsonDraft('address.code', { to: '', at: 0 });
   const [openedAt] = useState(Date.now);
@@ -34,9 +33,11 @@ export function AddressScreen(): ReactElement {
     setSent({ to: address, at: Date.now() });
   }
 
+  const form = useAddressForm({ draft: 'address', sendCode, explain });
+
   async function confirm(code: string): Promise<void> {
     await confirmNewAddress(code);
-    discardTyped();
+    form.discard();
     discardSent();
     leave();
     showToast(t`Your address is changed`);
@@ -63,10 +64,7 @@ export function AddressScreen(): ReactElement {
         <AddressForm
           label={t`New e-mail address`}
           hint={t`A code goes there, to check that it is yours.`}
-          email={typed}
-          onChange={setTyped}
-          sendCode={sendCode}
-          explain={explain}
+          form={form}
         />
       )}
     </Screen>

@@ -3,7 +3,7 @@ import { DESTINATIONS, textRules, type Day, type Destination, type Edit } from '
 import { suggestedLeaveBy, type BagDetails } from '@tidy/domain/bags';
 import type { ReactElement } from 'react';
 import { useToday } from '@/data/today';
-import { useEditForm } from '@/features/journey';
+import { useEditForm } from '@/features/edit-forms';
 import { DateField, dayError, FormSheet, submitsOnEnter, TextField } from '@/ui';
 import { Chips } from '@/ui/choices';
 import { bagSummary, destinationName } from './bag-words';

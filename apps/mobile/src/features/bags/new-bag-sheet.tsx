@@ -1,21 +1,22 @@
 import { useLingui } from '@lingui/react/macro';
-import { MAX_BAGS } from '@tidy/domain';
+import { MAX_BAGS, type Item } from '@tidy/domain';
 import { addBag, suggestedLeaveBy } from '@tidy/domain/bags';
 import { useState, type ReactElement } from 'react';
 import { useJourney } from '@/data/journey';
 import { useToday } from '@/data/today';
+import { itemTitle } from '@/features/journey';
 import { newId } from '@/platform/ids';
 import { Notice, Sheet } from '@/ui';
 import { BagForm } from './bag-form';
 
 interface NewBagSheetProps {
-  /** What the bag is called unless the user types over it, such as the item just sorted. */
-  label?: string;
+  /** The item that was just sorted. The bag takes its title unless the user types over it. */
+  item?: Item;
   onAdded?: (id: string) => void;
   onClose: () => void;
 }
 
-export function NewBagSheet({ label = '', onAdded, onClose }: NewBagSheetProps): ReactElement {
+export function NewBagSheet({ item, onAdded, onClose }: NewBagSheetProps): ReactElement {
   const { t } = useLingui();
   const journey = useJourney();
   const today = useToday();
@@ -30,9 +31,13 @@ export function NewBagSheet({ label = '', onAdded, onClose }: NewBagSheetProps):
   return (
     <BagForm
       title={t`New bag`}
-      initial={{ label, destination: 'donate', leaveBy: suggestedLeaveBy('donate', today) }}
+      initial={{
+        label: item ? itemTitle(item) : '',
+        destination: 'donate',
+        leaveBy: suggestedLeaveBy('donate', today),
+      }}
       // What was typed for one item's bag must not turn up in another's.
-      draftName={label ? `bag-for.${label}` : `new-bag.${journey.id}`}
+      draftName={item ? `bag-for.${item.id}` : `new-bag.${journey.id}`}
       submitLabel={t`Add bag`}
       toEdits={(details) => addBag(journey, id, details)}
       onSaved={() => {

@@ -11,14 +11,8 @@ import {
 import type { Category, Journey } from '@tidy/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import {
-  categoryName,
-  DueDateSheet,
-  NameSheet,
-  subCategoryName,
-  useChange,
-  openReorder,
-} from '@/features/journey';
+import { DueDateSheet, NameSheet } from '@/features/edit-forms';
+import { categoryName, subCategoryName, useChange, openReorder } from '@/features/journey';
 import { QuestionsSheet } from '@/features/komono';
 import { newId } from '@/platform/ids';
 import { Menu } from '@/ui';

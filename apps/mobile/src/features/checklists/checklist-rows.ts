@@ -9,15 +9,9 @@ export interface CardEnds {
   last: boolean;
 }
 
-/** Where an item stands in its category. */
-export interface Position {
-  section: number;
-  index: number;
-}
-
 export type ChecklistRow =
   | { type: 'heading' | 'add'; key: string; subCategory: SubCategory }
-  | ({ type: 'item'; key: string } & Position & CardEnds);
+  | ({ type: 'item'; key: string } & CardEnds);
 
 export function checklistRows(
   { subCategories, status }: Category,
@@ -25,15 +19,15 @@ export function checklistRows(
 ): ChecklistRow[] {
   const fixed = status === 'locked' || !mayAdd;
   const rows: ChecklistRow[] = [];
-  subCategories.forEach((subCategory, section) => {
+  for (const subCategory of subCategories) {
     const { id, items, isCustom } = subCategory;
     if (subCategories.length > 1 || isCustom) rows.push({ type: 'heading', key: id, subCategory });
     items.forEach((item, index) => {
       const last = fixed && index === items.length - 1;
-      rows.push({ type: 'item', key: item.id, section, index, first: index === 0, last });
+      rows.push({ type: 'item', key: item.id, first: index === 0, last });
     });
     if (!fixed) rows.push({ type: 'add', key: `add.${id}`, subCategory });
-  });
+  }
   return rows;
 }
 

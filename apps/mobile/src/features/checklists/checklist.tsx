@@ -35,9 +35,17 @@ const Rows = memo(function Rows({ category, onOpen }: ChecklistProps) {
 
   function renderRow({ item: row }: { item: ChecklistRow }) {
     if (row.type === 'item') {
-      const { type: _type, key: _key, ...place } = row;
       return (
-        <ItemRow {...place} kind={kind} locked={locked} may={may} people={people} onOpen={onOpen} />
+        <ItemRow
+          id={row.key}
+          first={row.first}
+          last={row.last}
+          kind={kind}
+          locked={locked}
+          may={may}
+          people={people}
+          onOpen={onOpen}
+        />
       );
     }
     const { id, items } = row.subCategory;

@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useJourney } from '@/data/journey';
-import { stackView } from '@/platform/navigator-views';
 import { size, space, stroke, themedStyles, useIsWide } from '@/ui';
 import { CategoryList } from './category-list';
 import { currentKind } from './current-category';
@@ -18,7 +17,6 @@ export function ChecklistsLayout(): ReactElement {
       {wide && <ListPane />}
       <View style={styles.detail}>
         <Stack
-          layout={stackView}
           // The list behind an open category must not redraw with every tick.
           activityEnabled={1}
           screenOptions={{ headerShown: false, animation: wide ? 'none' : 'default' }}

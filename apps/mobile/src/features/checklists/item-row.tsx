@@ -1,21 +1,21 @@
 import { plural, t } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react';
 import type { Member } from '@tidy/api';
-import { findCategory, type CategoryKind, type Item } from '@tidy/domain';
+import { findItem, type CategoryKind, type Item } from '@tidy/domain';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useJourneyPart, type Rights } from '@/data/journey';
 import { useItemPhotos } from '@/data/photos';
 import { useToday } from '@/data/today';
-import { dueLabel, isLate, itemTitle, openItem, usePaused } from '@/features/journey';
-import { Avatar, Column, Icon, IconButton, size, space, Text, Touchable } from '@/ui';
+import { dueLabel, isLate, itemTitle, openItem, usePaused, useSetDone } from '@/features/journey';
+import { Avatar, Checkbox, Column, Icon, IconButton, size, space, Text, Touchable } from '@/ui';
 import { CardSlice } from './card-slice';
-import type { CardEnds, Position } from './checklist-rows';
+import type { CardEnds } from './checklist-rows';
 import type { OpenSheet } from './checklist-sheets';
 import { DoneMark } from './done-mark';
-import { TickBox } from './tick-box';
 
-interface ControlsProps extends Position {
+interface ControlsProps {
+  id: string;
   kind: CategoryKind;
   locked: boolean;
   may: Rights;
@@ -37,15 +37,14 @@ export const ItemRow = memo(function ItemRow({ first, last, ...props }: Controls
   );
 });
 
+/** Each row reads its own item, so a tick renders that row and not the list. */
 function LiveControls(props: ControlsProps) {
-  const { kind, section, index } = props;
-  const item = useJourneyPart(
-    (journey) => findCategory(journey, kind)?.subCategories[section]?.items[index],
-  );
+  const item = useJourneyPart((journey) => findItem(journey, props.id)?.item);
   return item && <Controls item={item} {...props} />;
 }
 
 function Controls({ item, kind, locked, may, people, onOpen }: ControlsProps & { item: Item }) {
+  const setDone = useSetDone();
   const today = useToday();
   const paused = usePaused(today);
   const title = itemTitle(item);
@@ -60,7 +59,13 @@ function Controls({ item, kind, locked, may, people, onOpen }: ControlsProps & {
   return (
     <>
       {may.tick ? (
-        <TickBox item={item} kind={kind} locked={locked} />
+        <Checkbox
+          label={title}
+          color={kind}
+          checked={item.done}
+          disabled={locked}
+          onChange={(done) => void setDone(item, done)}
+        />
       ) : (
         <DoneMark done={item.done} kind={kind} />
       )}

@@ -12,13 +12,8 @@ import {
 import type { Category, Journey, SubCategory } from '@tidy/domain';
 import type { ReactElement } from 'react';
 import { useDeletedPhotos } from '@/data/photos';
-import {
-  isDefaultItem,
-  NameSheet,
-  subCategoryName,
-  useChange,
-  openReorder,
-} from '@/features/journey';
+import { NameSheet } from '@/features/edit-forms';
+import { isDefaultItem, subCategoryName, useChange, openReorder } from '@/features/journey';
 import { newId } from '@/platform/ids';
 import { Menu, showToast } from '@/ui';
 

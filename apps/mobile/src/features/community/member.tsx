@@ -1,8 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
 import type { Member } from '@tidy/api';
 import type { ReactElement, ReactNode } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
-import { usePictureUri } from '@/data/remote';
+import { StyleSheet, View } from 'react-native';
+import { ServerImage } from '@/platform/server-image';
 import { Avatar, radius, size as sizes, space, Text, Touchable, useHasLargeText } from '@/ui';
 import { openProfile } from './community-links';
 import { EditorMark } from './editor-mark';
@@ -18,14 +18,11 @@ export function MemberAvatar({ member, size = 'small' }: MemberAvatarProps): Rea
   return (
     <View aria-hidden style={styles.avatar}>
       <Avatar name={displayName} size={size} />
-      {avatarPhotoId && avatarUrl && <Portrait id={avatarPhotoId} url={avatarUrl} />}
+      {avatarPhotoId && avatarUrl && (
+        <ServerImage id={avatarPhotoId} variant="thumbnail" url={avatarUrl} />
+      )}
     </View>
   );
-}
-
-function Portrait({ id, url }: { id: string; url: string }) {
-  const { uri } = usePictureUri(id, 'thumbnail', url);
-  return uri ? <Image source={{ uri }} fadeDuration={0} style={StyleSheet.absoluteFill} /> : null;
 }
 
 interface MemberLinkProps {

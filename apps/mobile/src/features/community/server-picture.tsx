@@ -1,7 +1,7 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import type { PhotoVariant } from '@/data/photos';
-import { usePictureUri } from '@/data/remote';
-import { PictureFrame, type FrameProps } from '@/ui/picture-frame';
+import { ServerImage } from '@/platform/server-image';
+import { Frame, type FrameProps } from '@/ui/picture-frame';
 
 interface ServerPictureProps extends FrameProps {
   photo: { id: string; url: string; thumbnailUrl: string; placeholder: string };
@@ -14,19 +14,25 @@ export function ServerPicture({
   variant = 'thumbnail',
   ...frame
 }: ServerPictureProps): ReactElement {
-  const small = usePictureUri(photo.id, 'thumbnail', photo.thumbnailUrl);
-  const wanted = usePictureUri(
-    photo.id,
-    variant,
-    variant === 'full' ? photo.url : photo.thumbnailUrl,
-  );
+  const { id, url, thumbnailUrl, placeholder } = photo;
+  // It names the photo, because a list reuses its rows for others.
+  const [thumbnail, setThumbnail] = useState<{ id: string; loaded: boolean }>();
+  const loaded = thumbnail?.id === id ? thumbnail.loaded : undefined;
   return (
-    <PictureFrame
-      placeholder={photo.placeholder}
-      thumbnail={small.uri}
-      wanted={wanted.uri}
-      unavailable={wanted.unavailable}
+    <Frame
+      placeholder={placeholder}
+      filled={loaded === true}
+      unavailable={loaded === false}
       {...frame}
-    />
+    >
+      <ServerImage
+        id={id}
+        variant="thumbnail"
+        url={thumbnailUrl}
+        fit={frame.fit}
+        onSettled={(outcome) => setThumbnail({ id, loaded: outcome })}
+      />
+      {variant === 'full' && <ServerImage id={id} variant="full" url={url} fit={frame.fit} />}
+    </Frame>
   );
 }

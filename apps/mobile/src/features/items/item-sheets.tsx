@@ -10,14 +10,8 @@ import {
 import type { PlacedItem } from '@tidy/domain';
 import type { ReactElement } from 'react';
 import { useDeletedPhotos } from '@/data/photos';
-import {
-  DueDateSheet,
-  isDefaultItem,
-  itemTitle,
-  NameSheet,
-  subCategoryName,
-  useChange,
-} from '@/features/journey';
+import { DueDateSheet, NameSheet } from '@/features/edit-forms';
+import { isDefaultItem, itemTitle, subCategoryName, useChange } from '@/features/journey';
 import { Menu } from '@/ui';
 import { SplitSheet } from './split-sheet';
 

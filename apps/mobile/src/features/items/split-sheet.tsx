@@ -3,7 +3,8 @@ import { MAX_ITEMS, roomForItems, textRules, type PlacedItem } from '@tidy/domai
 import { MAX_PIECES, pieceTitles, splitItem } from '@tidy/domain/split';
 import type { ReactElement } from 'react';
 import { useJourneyPart } from '@/data/journey';
-import { itemTitle, useEditForm } from '@/features/journey';
+import { useEditForm } from '@/features/edit-forms';
+import { itemTitle } from '@/features/journey';
 import { newId } from '@/platform/ids';
 import { FormSheet, textError, TextField } from '@/ui';
 

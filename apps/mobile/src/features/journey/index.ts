@@ -10,7 +10,6 @@ export { CategoryBadge, CategoryRing } from './category-ring';
 export { isDefaultItem, itemTip, itemTitle, subCategoryName } from './checklist-text';
 export { closeCompletion } from './completion';
 export { CompletionMoment } from './completion-moment';
-export { DueDateSheet } from './due-date-sheet';
 export {
   openCategory,
   openItem,
@@ -23,13 +22,11 @@ export {
 export { JourneySwitch } from './journey-switch';
 export { journeyTitle, standingIn } from './journey-words';
 export { LockedNotice } from './locked-notice';
-export { NameSheet } from './name-sheet';
 export { NoLongerAvailable } from './no-longer-available';
 export { OverdueNotice } from './overdue-notice';
 export { Setbacks } from './setbacks';
 export { categoryStatusLabel, dueLabel, duePhrase, isLate, overallLabel } from './status-labels';
 export { SyncPill } from './sync-pill';
 export { editFailureMessage, notSavedMessage, useChange } from './use-change';
-export { useEditForm } from './use-edit-form';
 export { usePaused } from './use-paused';
 export { useSetDone } from './use-set-done';

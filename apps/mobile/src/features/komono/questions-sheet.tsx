@@ -11,7 +11,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useJourney } from '@/data/journey';
 import { useQueuedPhotos } from '@/data/photos';
-import { useEditForm } from '@/features/journey';
+import { useEditForm } from '@/features/edit-forms';
 import { FormSheet, Inline, LiveRegion, Stack, Text } from '@/ui';
 import { Chips } from '@/ui/choices';
 

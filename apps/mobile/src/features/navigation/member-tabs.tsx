@@ -3,9 +3,12 @@ import { useMemo } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { tabsView } from '@/platform/navigator-views';
+import { enableScreens, screensEnabled } from 'react-native-screens';
 import { stroke, themedStyles, useIsWide } from '@/ui';
 import { Destinations } from './destinations';
+
+// It is off in browsers, where a tab out of view would lie beneath the shown one, in the keyboard's reach.
+if (!screensEnabled()) enableScreens();
 
 export function MemberTabs(): ReactElement {
   const styles = useStyles();
@@ -22,7 +25,6 @@ export function MemberTabs(): ReactElement {
             activityEnabled
             backBehavior="fullHistory"
             tabBar={() => null}
-            layout={tabsView}
             screenOptions={{ headerShown: false, sceneStyle: styles.tabs }}
           >
             <Tabs.Screen name="index" />

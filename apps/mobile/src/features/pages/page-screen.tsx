@@ -2,8 +2,8 @@ import { useLingui } from '@lingui/react/macro';
 import { parseMarkdown } from '@tidy/markdown';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement } from 'react';
+import { useUncachedQuery } from '@/data/request';
 import { publicApi } from '@/data/session';
-import { useLoaded } from '@/data/use-loaded';
 import { Unloaded } from '@/features/community';
 import { Prose } from '@/features/library';
 import { currentLanguage } from '@/i18n';
@@ -18,10 +18,10 @@ export function PageScreen(): ReactElement {
 function Page({ name }: { name: string }): ReactElement {
   const { t } = useLingui();
   const {
-    value: page,
+    data: page,
     error,
-    retry,
-  } = useLoaded(() =>
+    refetch,
+  } = useUncachedQuery(() =>
     publicApi('GET /api/pages/:name', { params: { name }, query: { language: currentLanguage() } }),
   );
 
@@ -33,7 +33,7 @@ function Page({ name }: { name: string }): ReactElement {
           <Prose blocks={parseMarkdown(page.markdown)} accent="accent" />
         </>
       ) : (
-        <Unloaded error={error} onRetry={retry} />
+        <Unloaded error={error} onRetry={() => void refetch()} />
       )}
     </Screen>
   );

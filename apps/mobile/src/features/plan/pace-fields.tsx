@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { addDays, PACES, type Day, type Pace } from '@tidy/domain';
 import type { PlanChoice, PlanProblem } from '@tidy/domain/planner';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { DateField, Stack, Text } from '@/ui';
 import { Chips } from '@/ui/choices';
 import { planProblemText } from './plan-words';
@@ -18,7 +18,7 @@ interface PaceFieldsProps {
   onChange: (change: Partial<PlanChoice>) => void;
 }
 
-export const PaceFields = memo(function PaceFields(props: PaceFieldsProps): ReactElement {
+export function PaceFields(props: PaceFieldsProps): ReactElement {
   const { choice, problem, from, onChange } = props;
   const { t } = useLingui();
   const names: Record<Pace, string> = {
@@ -60,4 +60,4 @@ export const PaceFields = memo(function PaceFields(props: PaceFieldsProps): Reac
       )}
     </Stack>
   );
-});
+}

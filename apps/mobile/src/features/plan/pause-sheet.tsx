@@ -3,7 +3,7 @@ import { addDays, type Day } from '@tidy/domain';
 import { pauseProblem, takePause } from '@tidy/domain/planner';
 import type { ReactElement } from 'react';
 import { useJourney } from '@/data/journey';
-import { useEditForm } from '@/features/journey';
+import { useEditForm } from '@/features/edit-forms';
 import { calendarDay, DateField, dayError, FormSheet, Text } from '@/ui';
 import { pauseProblemText } from './plan-words';
 

@@ -1,18 +1,31 @@
 import { useLingui } from '@lingui/react/macro';
-import { plannedFinish, type Day } from '@tidy/domain';
+import { plannedFinish, type Day, type Edit } from '@tidy/domain';
 import {
+  adoptPlan,
   comingPause,
   firstDayOf,
+  giveUpOwnDates,
   isAdopted,
   ownDates,
   planFrom,
   type PlanChoice,
 } from '@tidy/domain/planner';
-import { memo, useCallback, useMemo, useState, type ReactElement } from 'react';
+import { memo, useMemo, useState, type ReactElement } from 'react';
 import { useJourney } from '@/data/journey';
 import { useToday } from '@/data/today';
+import { useEditForm } from '@/features/edit-forms';
 import { SyncPill } from '@/features/journey';
-import { calendarDay, goBack, Header, Row, RowGroup, Screen, Stack, TopBar } from '@/ui';
+import {
+  calendarDay,
+  FormFields,
+  goBack,
+  Header,
+  Row,
+  RowGroup,
+  Screen,
+  Stack,
+  TopBar,
+} from '@/ui';
 import { ForecastNote } from './forecast-note';
 import { PaceFields } from './pace-fields';
 import { PauseNotice } from './pause-notice';
@@ -21,16 +34,33 @@ import { PlanPreview } from './plan-preview';
 import { ReplanButton } from './replan-button';
 import { StretchNote } from './stretch-note';
 
+interface Answers extends PlanChoice {
+  /** Whether dates that the user set and missed get new days too. */
+  movesOwnDates: boolean;
+}
+
 export function PlanScreen(): ReactElement {
   const { t } = useLingui();
   const journey = useJourney();
   const today = useToday();
-  const [picked, setPicked] = useState<Partial<PlanChoice>>();
-  const pick = useCallback(
-    (answers: Partial<PlanChoice>) => setPicked((was) => ({ ...was, ...answers })),
-    [],
-  );
-  const { pace, finishDate, weekdays } = { ...journey, ...picked };
+  const { passed, ahead } = useMemo(() => ownDates(journey, today), [journey, today]);
+  const hasPassed = passed.categories.length + passed.items.length > 0;
+  // It keeps no draft: trying a pace out is how the screen is read, and is no unsent work.
+  const form = useEditForm<Answers>({
+    stored: {
+      pace: journey.pace,
+      finishDate: journey.finishDate,
+      weekdays: journey.weekdays,
+      movesOwnDates: false,
+    },
+    toEdits: ({ movesOwnDates }): Edit[] =>
+      plan ? [...adoptPlan(journey, plan), ...(movesOwnDates ? giveUpOwnDates(passed) : [])] : [],
+    confirmation: ({ movesOwnDates }) =>
+      movesOwnDates || !hasPassed
+        ? t`Your plan has new dates`
+        : t`All but your own dates have moved`,
+  });
+  const { pace, finishDate, weekdays } = form.values;
   const choice = useMemo(() => ({ pace, finishDate, weekdays }), [pace, finishDate, weekdays]);
   const { plan, problem } = useMemo(
     () => planFrom(journey, choice, today),
@@ -38,8 +68,6 @@ export function PlanScreen(): ReactElement {
   );
   const adopted = useMemo(() => plan !== undefined && isAdopted(journey, plan), [journey, plan]);
   const finish = plannedFinish(journey);
-  const { passed, ahead } = useMemo(() => ownDates(journey, today), [journey, today]);
-  const hasPassed = passed.categories.length + passed.items.length > 0;
 
   return (
     <Screen
@@ -48,11 +76,15 @@ export function PlanScreen(): ReactElement {
       footer={
         finish && (!adopted || hasPassed) ? (
           <ReplanButton
-            journey={journey}
-            plan={plan}
+            disabled={!plan}
+            busy={form.busy}
             adopted={adopted}
             passed={passed}
             today={today}
+            onReplan={(movesOwnDates) => {
+              form.change({ movesOwnDates });
+              form.submit();
+            }}
           />
         ) : undefined
       }
@@ -62,12 +94,14 @@ export function PlanScreen(): ReactElement {
         <Stack gap="xl">
           <PauseNotice journey={journey} today={today} />
           <ForecastNote journey={journey} today={today} />
-          <PaceFields
-            choice={choice}
-            problem={problem}
-            from={firstDayOf(journey, today)}
-            onChange={pick}
-          />
+          <FormFields form={form}>
+            <PaceFields
+              choice={choice}
+              problem={problem}
+              from={firstDayOf(journey, today)}
+              onChange={form.change}
+            />
+          </FormFields>
           {plan && !adopted && <StretchNote journey={journey} plan={plan} today={today} />}
           {plan && (
             <PlanPreview
@@ -89,7 +123,7 @@ export function PlanScreen(): ReactElement {
 const PlanBar = memo(function PlanBar() {
   return (
     <TopBar onBack={() => goBack('/')}>
-      <SyncPill explained />
+      <SyncPill />
     </TopBar>
   );
 });

@@ -1,28 +1,27 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
-import type { Day, Journey } from '@tidy/domain';
-import { adoptPlan, giveUpOwnDates, type OwnDates, type Plan } from '@tidy/domain/planner';
+import type { Day } from '@tidy/domain';
+import type { OwnDates } from '@tidy/domain/planner';
 import { useState, type ReactElement } from 'react';
-import { categoryName, itemTitle, useChange } from '@/features/journey';
+import { categoryName, itemTitle } from '@/features/journey';
 import { Button, calendarDay, Row, RowGroup, Sheet, Stack, Text } from '@/ui';
 
 const MOST_LISTED = 4;
 
 interface ReplanButtonProps {
-  journey: Journey;
-  /** Missing while no plan can be made of the user's choice. */
-  plan: Plan | undefined;
+  disabled: boolean;
+  busy: boolean;
   /** Whether the journey follows the plan already, so that only the passed dates are left to move. */
   adopted: boolean;
   passed: OwnDates;
   today: Day;
+  onReplan: (movesOwnDates: boolean) => void;
 }
 
 /** Takes on the plan. Dates that the user set and missed would stay late, so it asks about those. */
 export function ReplanButton(props: ReplanButtonProps): ReactElement {
-  const { journey, plan, adopted, passed, today } = props;
+  const { disabled, busy, adopted, passed, today, onReplan } = props;
   const { t } = useLingui();
-  const change = useChange();
   const [asking, setAsking] = useState(false);
   const missed = [...passed.categories, ...passed.items];
   const count = missed.length;
@@ -30,20 +29,15 @@ export function ReplanButton(props: ReplanButtonProps): ReactElement {
 
   function replan(movesOwnDates: boolean): void {
     setAsking(false);
-    if (!plan || (adopted && !movesOwnDates)) return;
-    void change(
-      [...adoptPlan(journey, plan), ...(movesOwnDates ? giveUpOwnDates(passed) : [])],
-      movesOwnDates || count === 0
-        ? t`Your plan has new dates`
-        : t`All but your own dates have moved`,
-    );
+    if (movesOwnDates || !adopted) onReplan(movesOwnDates);
   }
 
   return (
     <>
       <Button
         label={adopted ? t`Move the dates that have passed` : t`Use these dates`}
-        disabled={!plan}
+        disabled={disabled}
+        busy={busy}
         onPress={() => (count > 0 ? setAsking(true) : replan(false))}
       />
       {asking && count > 0 && (

@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { addDays, weekdayOf } from '@tidy/domain';
 import type { PlanChoice } from '@tidy/domain/planner';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { formatDay, Stack, Text } from '@/ui';
 import { ToggleChips } from '@/ui/choices';
 
@@ -14,7 +14,7 @@ interface WeekdaysFieldProps {
   onChange: (change: Pick<PlanChoice, 'weekdays'>) => void;
 }
 
-export const WeekdaysField = memo(function WeekdaysField(props: WeekdaysFieldProps): ReactElement {
+export function WeekdaysField(props: WeekdaysFieldProps): ReactElement {
   const { weekdays, error, onChange } = props;
   const { t } = useLingui();
   return (
@@ -36,4 +36,4 @@ export const WeekdaysField = memo(function WeekdaysField(props: WeekdaysFieldPro
       )}
     </Stack>
   );
-});
+}

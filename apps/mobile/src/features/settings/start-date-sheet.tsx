@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { setStartDate, type Journey } from '@tidy/domain';
 import type { ReactElement } from 'react';
-import { useEditForm } from '@/features/journey';
+import { useEditForm } from '@/features/edit-forms';
 import { DateField, dayError, formatDay, FormSheet } from '@/ui';
 
 interface StartDateSheetProps {

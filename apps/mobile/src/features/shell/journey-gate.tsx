@@ -11,8 +11,12 @@ import {
 } from '@/data/journey';
 import { useUser } from '@/data/session';
 import { useJourneysUpkeep } from '@/data/together/use-journeys-upkeep';
-import { SignOutButton } from '@/features/sign-in';
-import { Button, EmptyScreen, Screen, Stack, Text, useColors } from '@/ui';
+import { Button, EmptyScreen, lazyPart, Screen, Stack, Text, useColors } from '@/ui';
+
+const SignOutButton = lazyPart(
+  () => import('@/features/sign-in'),
+  (signIn) => signIn.SignOutButton,
+);
 
 /** Goes once, around all of a member's screens. */
 export function JourneyGate({ children }: { children: ReactNode }): ReactElement {

@@ -1,34 +1,44 @@
 import { useLingui } from '@lingui/react/macro';
 import { ApiError } from '@tidy/api';
 import { cleanEmail, isEmail } from '@tidy/domain';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { failureMessage } from '@/data/failure-message';
-import { useRequest } from '@/data/request';
+import { useForm, type Form } from '@/data/use-form';
 import { Button, Failure, Stack, TextField } from '@/ui';
 import { mailFailure } from './mail-failure';
 
-interface AddressFormProps {
-  label: string;
-  hint: string;
-  email: string;
-  onChange: (email: string) => void;
+interface AddressOptions {
+  draft: string;
+  suggested?: string;
   sendCode: (email: string) => Promise<void>;
   /** Words for a failure to send. */
   explain?: (error: unknown) => string;
 }
 
-export function AddressForm(props: AddressFormProps): ReactElement {
-  const { label, hint, email, onChange, sendCode, explain = mailFailure } = props;
+/** The address stays after its code is sent, so that a slip in it can be mended. */
+export function useAddressForm(options: AddressOptions): Form<{ email: string }> {
+  const { draft, suggested = '', sendCode, explain = mailFailure } = options;
   const { t } = useLingui();
-  const [malformed, setMalformed] = useState(false);
-  const request = useRequest(explain);
+  return useForm({
+    draft,
+    keepsDraft: true,
+    stored: { email: suggested },
+    check: ({ email }) =>
+      isEmail(email) ? {} : { email: t`Enter an address like name@example.com.` },
+    send: ({ values }) => sendCode(cleanEmail(values.email)),
+    explain,
+  });
+}
 
-  function send(): void {
-    if (isEmail(email)) request.run(() => sendCode(cleanEmail(email)));
-    else setMalformed(true);
-  }
+interface AddressFormProps {
+  form: Form<{ email: string }>;
+  label: string;
+  hint: string;
+}
 
-  const { error } = request;
+export function AddressForm({ form, label, hint }: AddressFormProps): ReactElement {
+  const { t } = useLingui();
+  const { error } = form;
   const refusal =
     error instanceof ApiError && error.field === 'email' ? failureMessage(error) : undefined;
   return (
@@ -36,23 +46,23 @@ export function AddressForm(props: AddressFormProps): ReactElement {
       <TextField
         label={label}
         hint={hint}
-        error={malformed ? t`Enter an address like name@example.com.` : refusal}
-        value={email}
-        readOnly={request.busy}
-        onChangeText={(text) => {
-          onChange(text);
-          setMalformed(false);
-          request.reset();
+        {...form.text('email')}
+        // Every address is malformed while it is typed, so that is said only on sending.
+        error={form.field('email').error ?? refusal}
+        readOnly={form.busy}
+        onChangeText={(email) => {
+          form.change({ email });
+          form.reset();
         }}
-        onSubmitEditing={send}
+        onSubmitEditing={form.submit}
         inputMode="email"
         autoComplete="email"
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="send"
       />
-      {refusal === undefined && <Failure reason={request.failure} />}
-      <Button label={t`Send me a code`} busy={request.busy} onPress={send} />
+      {refusal === undefined && <Failure reason={form.failure} />}
+      <Button label={t`Send me a code`} busy={form.busy} onPress={form.submit} />
     </Stack>
   );
 }

@@ -1,9 +1,10 @@
 import { useLingui } from '@lingui/react/macro';
 import { CODE_LENGTH, SIGN_IN_MINUTES } from '@tidy/domain';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useRequest } from '@/data/request';
-import { Button, Failure, Inline, showToast, space, Stack, TextField } from '@/ui';
+import { useForm } from '@/data/use-form';
+import { Button, Failure, FormFields, Inline, showToast, space, Stack, TextField } from '@/ui';
 import { mailFailure } from './mail-failure';
 import { readCode } from './read-code';
 
@@ -22,50 +23,58 @@ interface CodeFormProps {
 export function CodeForm(props: CodeFormProps): ReactElement {
   const { action, submit, sendAgain, onChangeAddress, explain = mailFailure } = props;
   const { t } = useLingui();
-  const [code, setCode] = useState('');
-  const [incomplete, setIncomplete] = useState(false);
-  const entering = useRequest(props.explainRefusal);
+  const form = useForm({
+    stored: { code: '' },
+    keepsDraft: true,
+    check: ({ code }) => (code.length < CODE_LENGTH ? { code: t`Enter all six digits.` } : {}),
+    send: ({ values }) => submit(values.code),
+    explain: props.explainRefusal,
+  });
+  const { code } = form.values;
   const resending = useRequest(explain);
 
-  function enter(digits: string): void {
-    setIncomplete(digits.length < CODE_LENGTH);
-    if (digits.length === CODE_LENGTH) entering.run(() => submit(digits));
-  }
+  // A phone closes its keyboard when the field is locked, and a refused code needs it again.
+  const refused = form.error !== undefined && !form.busy;
+  const focus = useEffectEvent(() => form.focus('code'));
+  useEffect(() => {
+    if (refused) focus();
+  }, [refused]);
 
   function type(text: string): void {
     // A refused code fills the field, so whatever is typed or pasted after it is the next try.
-    const retried = entering.error !== undefined && text.startsWith(code);
+    const retried = refused && text.startsWith(code);
     const digits = readCode(retried ? text.slice(code.length) : text);
     if (digits === code) return;
-    setCode(digits);
-    setIncomplete(false);
-    entering.reset();
-    if (digits.length === CODE_LENGTH) enter(digits);
+    form.change({ code: digits });
+    form.reset();
+    if (digits.length === CODE_LENGTH) form.submit();
   }
 
   function resend(): void {
     resending.run(async () => {
       await sendAgain();
-      type('');
+      form.discard();
       showToast(t`A new code is on its way`);
     });
   }
 
   return (
     <Stack gap="lg">
-      <TextField
-        label={t`Six-digit code`}
-        hint={t`It works once, for ${SIGN_IN_MINUTES} minutes.`}
-        error={incomplete ? t`Enter all six digits.` : entering.failure}
-        value={code}
-        onChangeText={type}
-        onSubmitEditing={() => enter(code)}
-        inputMode="numeric"
-        autoComplete="one-time-code"
-        autoFocus
-        style={styles.digits}
-      />
-      <Button label={action} busy={entering.busy} onPress={() => enter(code)} />
+      <FormFields form={form}>
+        <TextField
+          label={t`Six-digit code`}
+          hint={t`It works once, for ${SIGN_IN_MINUTES} minutes.`}
+          {...form.text('code')}
+          error={form.field('code').error ?? form.failure}
+          onChangeText={type}
+          onSubmitEditing={form.submit}
+          inputMode="numeric"
+          autoComplete="one-time-code"
+          autoFocus
+          style={styles.digits}
+        />
+      </FormFields>
+      <Button label={action} busy={form.busy} onPress={form.submit} />
       <Failure reason={resending.failure} />
       <Inline centered>
         <Button label={t`Resend`} variant="quiet" busy={resending.busy} onPress={resend} />

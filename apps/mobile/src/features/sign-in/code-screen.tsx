@@ -1,15 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
 import { Redirect } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import {
-  awaitedCode,
-  publicApi,
-  requestSignInMail,
-  signIn,
-  stopAwaitingCode,
-  type LostWorkQuestion,
-} from '@/data/session';
-import { useLoaded } from '@/data/use-loaded';
+import { useUncachedQuery } from '@/data/request';
+import { awaitedCode, publicApi, requestSignInMail, stopAwaitingCode } from '@/data/session';
+import { signIn, type LostWorkQuestion } from '@/data/session/sign-in';
 import { goBack, Header, Notice, Stack, Text } from '@/ui';
 import { CodeForm } from './code-form';
 import { EntryScreen } from './entry-screen';
@@ -25,7 +19,7 @@ function changeAddress(): void {
 export function CodeScreen(): ReactElement {
   const { t } = useLingui();
   const [awaited, setAwaited] = useState(awaitedCode);
-  const config = useLoaded(() => publicApi('GET /config')).value;
+  const config = useUncachedQuery(() => publicApi('GET /config')).data;
   const [question, setQuestion] = useState<LostWorkQuestion | null>(null);
   if (awaited === null) return <Redirect href="/sign-in" />;
   if (question) {

@@ -1,4 +1,4 @@
-export { AddressForm } from './address-form';
+export { AddressForm, useAddressForm } from './address-form';
 export { CodeForm } from './code-form';
 export { CodeScreen } from './code-screen';
 export { EntryScreen } from './entry-screen';

@@ -3,11 +3,12 @@ import { hasErrorCode } from '@tidy/api';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
+import { failureMessage } from '@/data/failure-message';
 import { rememberTarget } from '@/data/link-target';
-import { useRequest } from '@/data/request';
-import { linkAddress, signIn, useSession, type LostWorkQuestion } from '@/data/session';
+import { useRequest, useUncachedQuery } from '@/data/request';
+import { useSession } from '@/data/session';
+import { linkAddress, signIn, type LostWorkQuestion } from '@/data/session/sign-in';
 import { useUnsentWork } from '@/data/unsent-work';
-import { useLoaded } from '@/data/use-loaded';
 import { Button, EmptyState, Failure, Notice, Stack, Text, useColors } from '@/ui';
 import { EntryScreen } from './entry-screen';
 import { LostWorkOffer } from './lost-work-offer';
@@ -27,7 +28,7 @@ export function LinkScreen(link: Link): ReactElement {
   const { t } = useLingui();
   const colors = useColors();
   const signedIn = useSession() !== null;
-  const { value: email, error, failure, retry } = useLoaded(() => linkAddress(link.linkToken));
+  const { data: email, error, refetch } = useUncachedQuery(() => linkAddress(link.linkToken));
 
   let content = (
     <Stack centered>
@@ -46,10 +47,14 @@ export function LinkScreen(link: Link): ReactElement {
         <Button label={signedIn ? t`Go to Home` : t`Get a new link`} onPress={moveOn} />
       </EmptyState>
     );
-  } else if (failure !== undefined) {
+  } else if (error) {
     content = (
-      <EmptyState icon="cloud-off" title={t`Your link could not be checked`} body={failure}>
-        <Button label={t`Try again`} onPress={retry} />
+      <EmptyState
+        icon="cloud-off"
+        title={t`Your link could not be checked`}
+        body={failureMessage(error)}
+      >
+        <Button label={t`Try again`} onPress={() => void refetch()} />
         <Button label={t`Not now`} variant="quiet" onPress={moveOn} />
       </EmptyState>
     );

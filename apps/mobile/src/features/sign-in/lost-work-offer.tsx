@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactElement } from 'react';
 import { useRequest } from '@/data/request';
-import type { LostWorkQuestion } from '@/data/session';
+import type { LostWorkQuestion } from '@/data/session/sign-in';
 import { Button, Failure, Header, Stack, Text } from '@/ui';
 
 interface LostWorkOfferProps {

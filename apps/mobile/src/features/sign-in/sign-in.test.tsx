@@ -7,6 +7,7 @@ import {
   mockApi,
   backend,
   fill,
+  holdBack,
   press,
   refuse,
   renderApp,
@@ -43,6 +44,20 @@ describe('by code', () => {
     await renderApp('/');
     await fill('Six-digit code', code);
     expect(await screen.findByText('Good morning, Ada')).toBeOnTheScreen();
+  });
+
+  test('the code is locked while it is sent, and can be typed again once it is refused', async () => {
+    await renderApp('/');
+    const { code } = await askForCode();
+    const release = holdBack('POST /api/sessions');
+    await fill('Six-digit code', code === '000000' ? '111111' : '000000');
+    await screen.findByRole('button', { name: 'Sign in', busy: true });
+    expect(screen.getByLabelText('Six-digit code')).toHaveProp('readOnly', true);
+
+    release();
+    await screen.findByText(/not the code we sent/);
+    await fill('Six-digit code', code);
+    expect(await screen.findByText('Plan your journey')).toBeOnTheScreen();
   });
 
   test('a malformed address is explained beside its field, and no mail is sent', async () => {

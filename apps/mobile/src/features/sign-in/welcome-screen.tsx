@@ -3,12 +3,11 @@ import { loadSchemas } from '@tidy/api';
 import { CATEGORY_KINDS } from '@tidy/domain';
 import { router } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
-import { useDraft } from '@/data/drafts';
 import { cameToJoin } from '@/data/link-target';
 import { beginSignIn, useAccountDeleted, useKeptUsers } from '@/data/session';
 import { categoryLooks } from '@/features/journey';
 import { Header, Icon, Inline, Notice, Ring, Stack, Text } from '@/ui';
-import { AddressForm } from './address-form';
+import { AddressForm, useAddressForm } from './address-form';
 import { EntryScreen } from './entry-screen';
 import { KeptWork } from './kept-work';
 import { LanguageButton } from './language-button';
@@ -22,7 +21,7 @@ async function sendCode(email: string): Promise<void> {
 export function WelcomeScreen(): ReactElement {
   const { t } = useLingui();
   const kept = useKeptUsers();
-  const [email, setEmail] = useDraft('email', kept[0]?.email ?? '');
+  const form = useAddressForm({ draft: 'sign-in', suggested: kept[0]?.email, sendCode });
   const accountDeleted = useAccountDeleted();
   const [invited] = useState(() => cameToJoin(Date.now()));
   // They arrive while the address is typed, ahead of the other screens. The reply tries again.
@@ -61,9 +60,7 @@ export function WelcomeScreen(): ReactElement {
         <AddressForm
           label={t`E-mail address`}
           hint={t`New or returning, you need no password.`}
-          email={email}
-          onChange={setEmail}
-          sendCode={sendCode}
+          form={form}
         />
         <PageLinks />
         <LanguageButton />

@@ -1,4 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
+import type { Item } from '@tidy/domain';
 import { noteBag, type SittingUnderWay } from '@tidy/domain/sitting';
 import { useState, type ReactElement } from 'react';
 import { useJourney } from '@/data/journey';
@@ -9,11 +10,11 @@ import { useSittingActions } from './use-sitting-actions';
 
 interface BagOfferProps {
   sitting: SittingUnderWay;
-  label: string;
+  item: Item;
 }
 
 /** Offers a bag for what was let go, and then lists those that were made here. */
-export function BagOffer({ sitting, label }: BagOfferProps): ReactElement {
+export function BagOffer({ sitting, item }: BagOfferProps): ReactElement {
   const { t } = useLingui();
   const today = useToday();
   const [adding, setAdding] = useState(false);
@@ -38,7 +39,7 @@ export function BagOffer({ sitting, label }: BagOfferProps): ReactElement {
       </Notice>
       {adding && (
         <NewBagSheet
-          label={label}
+          item={item}
           onAdded={(id) => update((present) => noteBag(present, id))}
           onClose={() => setAdding(false)}
         />

@@ -2,7 +2,6 @@ import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { countDecisions, wholeMinutes } from '@tidy/domain/sitting';
 import type { ReactElement } from 'react';
-import { itemTitle } from '@/features/journey';
 import { Button, Card, formatCount } from '@/ui';
 import { Figures } from '@/ui/figures';
 import { formatMinutes } from '@/ui/time-format';
@@ -44,7 +43,7 @@ export function DoneStep({ onEnd, ...props }: DoneStepProps): ReactElement {
           ]}
         />
       </Card>
-      {letGo > 0 && <BagOffer sitting={props.sitting} label={itemTitle(props.placed.item)} />}
+      {letGo > 0 && <BagOffer sitting={props.sitting} item={props.placed.item} />}
     </StepFrame>
   );
 }

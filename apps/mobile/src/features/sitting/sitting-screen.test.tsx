@@ -175,6 +175,29 @@ test.each([
   expect(await screen.findByRole('timer')).toHaveTextContent(/^2:\d\d$/);
 });
 
+test('each item’s new bag has a draft of its own', async () => {
+  const ada = addMember();
+  const [shirts, jumpers] = clothes(ada);
+  const label = 'What’s in it (optional)';
+  async function openBagFor(item) {
+    await reachCounters(ada, item);
+    for (const name of [/^Let go/, 'Next', 'Next', 'Skip', 'Add a bag']) await press(name);
+    return screen.findByLabelText(label);
+  }
+  async function endSitting() {
+    await press('Close');
+    await press('Stop for today');
+    await pass(1000);
+  }
+
+  await openBagFor(jumpers);
+  await fill(label, 'Wool');
+  await endSitting();
+  expect(await openBagFor(shirts)).toHaveDisplayValue(shirts.title);
+  await endSitting();
+  expect(await openBagFor(jumpers)).toHaveDisplayValue('Wool');
+});
+
 test('a bag that was added is remembered over a restart', async () => {
   await reachCounters(addMember());
   for (const name of [/^Let go/, 'Next', 'Next', 'Skip', 'Add a bag', 'Add bag']) await press(name);

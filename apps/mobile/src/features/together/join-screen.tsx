@@ -4,8 +4,8 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useSessionJourneys, type Journeys } from '@/data/journey';
 import { forgetTarget } from '@/data/link-target';
+import { useUncachedQuery } from '@/data/request';
 import { publicApi } from '@/data/session';
-import { useLoaded } from '@/data/use-loaded';
 import { Skeleton } from '@/features/community';
 import { useLinkToken } from '@/features/shell';
 import { Button, EmptyScreen, Header, Screen } from '@/ui';
@@ -41,8 +41,8 @@ export function JoinScreen(): ReactElement {
 
 function Link({ token, journeys }: { token: string; journeys: Journeys | null }) {
   const { t } = useLingui();
-  const { value, error, retry } = useLoaded(() => readInvitation(token, journeys));
-  const { preview, joined } = value ?? {};
+  const { data, error, refetch } = useUncachedQuery(() => readInvitation(token, journeys));
+  const { preview, joined } = data ?? {};
   const [justSpent, setJustSpent] = useState(false);
   const spent = justSpent || preview === null || isSpent(error);
   const promotes = joined?.role === 'watcher' && preview?.role === 'helper';
@@ -50,7 +50,7 @@ function Link({ token, journeys }: { token: string; journeys: Journeys | null })
   if (journeys && joined && !promotes) {
     return <AlreadyIn journey={joined} journeys={journeys} onDone={moveOn} />;
   }
-  if (!spent && error === undefined) {
+  if (!spent && error === null) {
     if (preview)
       return (
         <InvitationOffer
@@ -77,7 +77,7 @@ function Link({ token, journeys }: { token: string; journeys: Journeys | null })
           : togetherFailure(error)
       }
     >
-      {!spent && <Button label={t`Try again`} onPress={retry} />}
+      {!spent && <Button label={t`Try again`} onPress={() => void refetch()} />}
       <Button variant={spent ? 'primary' : 'quiet'} label={t`Go to Home`} onPress={moveOn} />
     </EmptyScreen>
   );

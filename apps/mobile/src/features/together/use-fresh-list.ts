@@ -1,9 +1,10 @@
 import { useJourneys } from '@/data/journey';
+import { useUncachedQuery } from '@/data/request';
 import { refreshList } from '@/data/together/refresh-list';
-import { useLoaded } from '@/data/use-loaded';
 
 /** Asks the server for the journeys when a screen opens. The stored list shows meanwhile. */
 export function useFreshList(): { error: unknown; retry: () => void } {
   const journeys = useJourneys();
-  return useLoaded(() => refreshList(journeys));
+  const { error, refetch } = useUncachedQuery(() => refreshList(journeys).then(() => null));
+  return { error: error ?? undefined, retry: () => void refetch() };
 }

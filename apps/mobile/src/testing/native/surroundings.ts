@@ -1,3 +1,5 @@
+import { AppState } from 'react-native';
+
 /** What the phone's system tells the app. Tests change it through `testing/phone.ts`. */
 export const surroundings = { online: true, timeZone: 'Europe/London', locale: 'en-GB' };
 
@@ -21,10 +23,11 @@ export const localization = {
   getCalendars: () => [{ timeZone: surroundings.timeZone }],
 };
 
-export const appState = {
+// React Native's own stand-in never tells its listeners anything.
+export const appState = Object.assign(AppState, {
   currentState: 'active',
   addEventListener(_event, listener) {
     appStateListeners.add(listener);
     return { remove: () => appStateListeners.delete(listener) };
   },
-};
+});

@@ -1,4 +1,4 @@
-import { lazyScreen } from '@/features/shell';
+import { PageScreen } from '@/lazy-screens';
 
 // A link opens the first group by name that has its route, and this one has no guard.
-export default lazyScreen(() => import('@/features/pages'), 'PageScreen');
+export default PageScreen;

@@ -1,1 +1,1 @@
-export { CodeScreen as default } from '@/features/sign-in';
+export { CodeScreen as default } from '@/lazy-screens';

@@ -1,1 +1,1 @@
-export { WelcomeScreen as default } from '@/features/sign-in';
+export { WelcomeScreen as default } from '@/lazy-screens';

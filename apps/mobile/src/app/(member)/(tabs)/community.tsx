@@ -1,3 +1,1 @@
-import { lazyScreen } from '@/features/shell';
-
-export default lazyScreen(() => import('@/features/feed'), 'FeedScreen');
+export { FeedScreen as default } from '@/lazy-screens';

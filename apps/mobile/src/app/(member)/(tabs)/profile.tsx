@@ -1,3 +1,4 @@
-import { lazyScreen, onOwnJourney } from '@/features/shell';
+import { onOwnJourney } from '@/features/shell';
+import { ProfileScreen } from '@/lazy-screens';
 
-export default onOwnJourney(lazyScreen(() => import('@/features/profile'), 'ProfileScreen'));
+export default onOwnJourney(ProfileScreen);

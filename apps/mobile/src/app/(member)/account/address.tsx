@@ -1,3 +1,1 @@
-import { lazyScreen } from '@/features/shell';
-
-export default lazyScreen(() => import('@/features/account'), 'AddressScreen');
+export { AddressScreen as default } from '@/lazy-screens';

@@ -1,3 +1,4 @@
-import { lazyScreen, onOwnJourney } from '@/features/shell';
+import { onOwnJourney } from '@/features/shell';
+import { AlbumScreen } from '@/lazy-screens';
 
-export default onOwnJourney(lazyScreen(() => import('@/features/farewell'), 'AlbumScreen'));
+export default onOwnJourney(AlbumScreen);

@@ -1,3 +1,4 @@
-import { lazyScreen, onOwnJourney } from '@/features/shell';
+import { onOwnJourney } from '@/features/shell';
+import { NewFarewellScreen } from '@/lazy-screens';
 
-export default onOwnJourney(lazyScreen(() => import('@/features/farewell'), 'NewFarewellScreen'));
+export default onOwnJourney(NewFarewellScreen);

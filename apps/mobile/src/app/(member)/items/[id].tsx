@@ -1,3 +1,1 @@
-import { lazyScreen } from '@/features/shell';
-
-export default lazyScreen(() => import('@/features/items'), 'ItemScreen');
+export { ItemScreen as default } from '@/lazy-screens';

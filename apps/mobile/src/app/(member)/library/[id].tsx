@@ -1,3 +1,1 @@
-import { lazyScreen } from '@/features/shell';
-
-export default lazyScreen(() => import('@/features/library'), 'ContentScreen');
+export { ContentScreen as default } from '@/lazy-screens';

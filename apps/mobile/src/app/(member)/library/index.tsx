@@ -1,3 +1,1 @@
-import { lazyScreen } from '@/features/shell';
-
-export default lazyScreen(() => import('@/features/library'), 'LibraryScreen');
+export { LibraryScreen as default } from '@/lazy-screens';

@@ -1,4 +1,4 @@
-import { lazyScreen } from '@/features/shell';
+import { PageScreen } from '@/lazy-screens';
 
 // The public pages again, on a member's stack, so that Back returns to where they were.
-export default lazyScreen(() => import('@/features/pages'), 'PageScreen');
+export default PageScreen;

@@ -1,3 +1,1 @@
-import { lazyScreen } from '@/features/shell';
-
-export default lazyScreen(() => import('@/features/posts'), 'PostScreen');
+export { PostScreen as default } from '@/lazy-screens';

@@ -1,3 +1,4 @@
-import { lazyScreen, onOwnJourney } from '@/features/shell';
+import { onOwnJourney } from '@/features/shell';
+import { NewPostScreen } from '@/lazy-screens';
 
-export default onOwnJourney(lazyScreen(() => import('@/features/posts'), 'NewPostScreen'));
+export default onOwnJourney(NewPostScreen);

@@ -1,3 +1,1 @@
-import { lazyScreen } from '@/features/shell';
-
-export default lazyScreen(() => import('@/features/profile'), 'EditProfileScreen');
+export { EditProfileScreen as default } from '@/lazy-screens';

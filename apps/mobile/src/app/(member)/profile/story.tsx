@@ -1,3 +1,4 @@
-import { lazyScreen, onOwnJourney } from '@/features/shell';
+import { onOwnJourney } from '@/features/shell';
+import { SummaryScreen } from '@/lazy-screens';
 
-export default onOwnJourney(lazyScreen(() => import('@/features/looking-back'), 'SummaryScreen'));
+export default onOwnJourney(SummaryScreen);

@@ -1,3 +1,1 @@
-import { lazyScreen } from '@/features/shell';
-
-export default lazyScreen(() => import('@/features/push'), 'TappedPushScreen');
+export { TappedPushScreen as default } from '@/lazy-screens';

@@ -1,6 +1,4 @@
-import { lazyScreen, needing } from '@/features/shell';
+import { needing } from '@/features/shell';
+import { ReorderScreen } from '@/lazy-screens';
 
-export default needing(
-  'arrange',
-  lazyScreen(() => import('@/features/reorder'), 'ReorderScreen'),
-);
+export default needing('arrange', ReorderScreen);

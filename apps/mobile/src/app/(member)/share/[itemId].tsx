@@ -1,6 +1,4 @@
-import { lazyScreen, needing } from '@/features/shell';
+import { needing } from '@/features/shell';
+import { ShareScreen } from '@/lazy-screens';
 
-export default needing(
-  'share',
-  lazyScreen(() => import('@/features/share'), 'ShareScreen'),
-);
+export default needing('share', ShareScreen);

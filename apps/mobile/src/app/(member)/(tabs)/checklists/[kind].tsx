@@ -1,3 +1,1 @@
-import { lazyScreen } from '@/features/shell';
-
-export default lazyScreen(() => import('@/features/checklists'), 'CategoryScreen');
+export { CategoryScreen as default } from '@/lazy-screens';

@@ -1,5 +1,3 @@
-import { lazyScreen } from '@/features/shell';
-
-export default lazyScreen(() => import('@/features/checklists'), 'ChecklistsLayout');
+export { ChecklistsLayout as default } from '@/lazy-screens';
 
 export const unstable_settings = { anchor: 'index' };

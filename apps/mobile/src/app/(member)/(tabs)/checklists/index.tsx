@@ -1,3 +1,1 @@
-import { lazyScreen } from '@/features/shell';
-
-export default lazyScreen(() => import('@/features/checklists'), 'ChecklistsScreen');
+export { ChecklistsScreen as default } from '@/lazy-screens';

@@ -1,3 +1,1 @@
-import { lazyScreen } from '@/features/shell';
-
-export default lazyScreen(() => import('@/features/together'), 'JourneyLinkScreen');
+export { JourneyLinkScreen as default } from '@/lazy-screens';

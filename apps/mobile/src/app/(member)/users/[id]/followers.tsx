@@ -1,3 +1,1 @@
-import { lazyScreen } from '@/features/shell';
-
-export default lazyScreen(() => import('@/features/profile'), 'FollowersScreen');
+export { FollowersScreen as default } from '@/lazy-screens';

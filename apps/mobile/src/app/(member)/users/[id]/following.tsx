@@ -1,3 +1,1 @@
-import { lazyScreen } from '@/features/shell';
-
-export default lazyScreen(() => import('@/features/profile'), 'FollowingScreen');
+export { FollowingScreen as default } from '@/lazy-screens';

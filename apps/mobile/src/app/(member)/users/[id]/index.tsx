@@ -1,3 +1,1 @@
-import { lazyScreen } from '@/features/shell';
-
-export default lazyScreen(() => import('@/features/profile'), 'MemberScreen');
+export { MemberScreen as default } from '@/lazy-screens';

@@ -1,7 +1,7 @@
 import type { Edit } from '@tidy/domain';
 import { mayMake, NotAllowedError, useRole } from '@/data/journey';
 import { useForm, type Form, type FormOptions, type Submission } from '@/data/use-form';
-import { editFailureMessage, useChange } from './use-change';
+import { editFailureMessage, useChange } from '@/features/journey';
 
 interface EditFormOptions<Values> extends Omit<FormOptions<Values>, 'send' | 'explain'> {
   /** With no edits, the form closes without a word. */
