@@ -46,8 +46,15 @@ const rules = {
     },
   },
   'app-foundations-import-no-feature': {
-    from: { path: '^apps/(mobile|console)/src/(ui|platform|data)/', pathNot: TEST_CODE },
+    from: {
+      path: '^apps/(mobile|console)/src/(data|device|formats|hooks|platform|ui)/',
+      pathNot: TEST_CODE,
+    },
     to: { path: '^apps/(mobile|console)/src/(features|app)/' },
+  },
+  'app-test-kit-imports-no-feature': {
+    from: { path: '^apps/mobile/src/testing/' },
+    to: { path: '^apps/mobile/src/(features|app)/' },
   },
   // A rule about files, not imports, has to be put as a limit on dependents.
   'twins-live-in-platform': {

@@ -12,7 +12,8 @@ config.cacheVersion += serverUrl;
 
 // Only the resolver learns which platform is being built. It resolves everything as Metro would.
 config.resolver.resolveRequest = (context, name, platform) => {
-  if (platform !== 'web' && name === '@/platform/server-url') checkPhoneServer(serverUrl, context);
+  if (platform !== 'web' && name === '@/platform/runtime/server-url')
+    checkPhoneServer(serverUrl, context);
   return context.resolveRequest(context, name, platform);
 };
 

@@ -47,6 +47,7 @@ test('each import rule catches the file that breaks it, and nothing else', () =>
     ['features-meet-at-their-index', `${app}/features/b/deep.ts`, imports('@/features/a/screen')],
     ['features-meet-at-their-index', `${community}/b/deep.ts`, imports('../a/queries.ts')],
     ['app-foundations-import-no-feature', `${app}/data/up.ts`, imports('@/features/a')],
+    ['app-test-kit-imports-no-feature', `${app}/testing/up.ts`, imports('@/features/a')],
     ['twins-live-in-platform', `${app}/ui/button.web.tsx`, ''],
     ['source-imports-no-test-code', `${app}/ui/shipped.ts`, imports('@/testing/render')],
   ];

@@ -1,7 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
 import { Redirect, Route, Switch } from 'wouter';
 import { useSession } from './data/session.ts';
-import { ContentList, ContentPage } from './features/content/index.ts';
+import { ContentList, ContentPage } from './features/library/index.ts';
 import { LogPage, QueuePage, WordsPage } from './features/moderation/index.ts';
 import { QuotesPage } from './features/quotes/index.ts';
 import { LinkSignIn, SignIn, useLinkToken } from './features/sign-in/index.ts';

@@ -1,7 +1,7 @@
 import { plural } from '@lingui/core/macro';
+import { formatDay, spokenDay } from '@/formats/days';
+import { formatCount } from '@/formats/numbers';
 import { setLocale } from '@/testing/phone';
-import { formatDay, spokenDay } from '@/ui/day-format';
-import { formatCount } from '@/ui/number-format';
 import { chooseLanguage, chosenLanguage, currentLanguage, i18n } from './i18n';
 
 afterEach(() => {

@@ -1,11 +1,11 @@
-import '@/platform/plural-rules';
+import '@/platform/text/plural-rules';
 import { i18n } from '@lingui/core';
 import { LANGUAGE_KEY } from '@tidy/api/catalog-preload';
 import { firstLanguage, LANGUAGES, SOURCE_LANGUAGE, type Language } from '@tidy/domain/languages';
 import { getLocales } from 'expo-localization';
-import { openCatalog, settleOn } from '@/platform/catalogs';
-import { deviceStore, onStoreChangedElsewhere } from '@/platform/device-store';
-import { onVisibilityChange } from '@/platform/visibility';
+import { onVisibilityChange } from '@/device/visibility';
+import { deviceStore, onStoreChangedElsewhere } from '@/platform/storage/device-store';
+import { openCatalog, settleOn } from '@/platform/text/catalogs';
 
 const RETRY_MS = 3000;
 
@@ -18,7 +18,7 @@ function deviceLanguage(): Language {
   return firstLanguage(getLocales().map(({ languageTag }) => languageTag)) ?? SOURCE_LANGUAGE;
 }
 
-/** It may be ahead of the screen by a catalog that is still on its way. */
+/** The language that should show. The screen may still be in another while the catalog loads. */
 export function wantedLanguage(): Language {
   return chosenLanguage() ?? deviceLanguage();
 }

@@ -2,8 +2,8 @@
 // files, because the router runs such a file only on the first visit: too late to fetch ahead.
 import { lazyScreen } from '@/features/shell';
 
-export const AddressScreen = lazyScreen(() => import('@/features/account'), 'AddressScreen');
-export const DevicesScreen = lazyScreen(() => import('@/features/account'), 'DevicesScreen');
+export const AddressScreen = lazyScreen(() => import('@/features/accounts'), 'AddressScreen');
+export const DevicesScreen = lazyScreen(() => import('@/features/accounts'), 'DevicesScreen');
 export const BagsScreen = lazyScreen(() => import('@/features/bags'), 'BagsScreen');
 export const CalendarScreen = lazyScreen(() => import('@/features/calendar'), 'CalendarScreen');
 export const CategoryScreen = lazyScreen(() => import('@/features/checklists'), 'CategoryScreen');
@@ -15,10 +15,10 @@ export const ChecklistsScreen = lazyScreen(
   () => import('@/features/checklists'),
   'ChecklistsScreen',
 );
-export const AlbumScreen = lazyScreen(() => import('@/features/farewell'), 'AlbumScreen');
-export const FarewellScreen = lazyScreen(() => import('@/features/farewell'), 'FarewellScreen');
+export const AlbumScreen = lazyScreen(() => import('@/features/farewells'), 'AlbumScreen');
+export const FarewellScreen = lazyScreen(() => import('@/features/farewells'), 'FarewellScreen');
 export const NewFarewellScreen = lazyScreen(
-  () => import('@/features/farewell'),
+  () => import('@/features/farewells'),
   'NewFarewellScreen',
 );
 export const FeedScreen = lazyScreen(() => import('@/features/feed'), 'FeedScreen');
@@ -41,13 +41,13 @@ export const NewPostScreen = lazyScreen(() => import('@/features/posts'), 'NewPo
 export const PostScreen = lazyScreen(() => import('@/features/posts'), 'PostScreen');
 export const PrintScreen = lazyScreen(() => import('@/features/print'), 'PrintScreen');
 export const EditProfileScreen = lazyScreen(
-  () => import('@/features/profile'),
+  () => import('@/features/profiles'),
   'EditProfileScreen',
 );
-export const FollowersScreen = lazyScreen(() => import('@/features/profile'), 'FollowersScreen');
-export const FollowingScreen = lazyScreen(() => import('@/features/profile'), 'FollowingScreen');
-export const MemberScreen = lazyScreen(() => import('@/features/profile'), 'MemberScreen');
-export const ProfileScreen = lazyScreen(() => import('@/features/profile'), 'ProfileScreen');
+export const FollowersScreen = lazyScreen(() => import('@/features/profiles'), 'FollowersScreen');
+export const FollowingScreen = lazyScreen(() => import('@/features/profiles'), 'FollowingScreen');
+export const MemberScreen = lazyScreen(() => import('@/features/profiles'), 'MemberScreen');
+export const ProfileScreen = lazyScreen(() => import('@/features/profiles'), 'ProfileScreen');
 export const TappedPushScreen = lazyScreen(() => import('@/features/push'), 'TappedPushScreen');
 export const RecentlyDeletedScreen = lazyScreen(
   () => import('@/features/recently-deleted'),

@@ -7,7 +7,10 @@ export interface LiveGreeting {
 
 /** A message never holds a journey's content. A device passes over types that it does not know. */
 export type LiveMessage =
-  /** From here on nothing is missed. Whatever came before is to be fetched. */
+  /**
+   * The connection is ready, and no later change will be missed. The device must fetch what came
+   * before.
+   */
   | { type: 'ready' }
   /** That journey was written to, perhaps by this very device. */
   | { type: 'moved'; journeyId: string }
@@ -21,7 +24,7 @@ export const LIVE_BEAT_MS = 25_000;
 export const liveCloseCodes = {
   stopping: 1001,
   badGreeting: 4400,
-  /** The only one after which a device does not try again. */
+  /** The only close code after which a device does not reconnect. */
   signedOut: 4401,
   tooMany: 4429,
   unavailable: 4503,

@@ -3,7 +3,10 @@ import { ApiError, ForeignReplyError, isErrorCode, UnreachableError } from './er
 import { PROTOCOL_HEADER, PROTOCOL_VERSION } from './protocol-version.ts';
 import type * as Schemas from './routes/index.ts';
 
-/** The first reply needs them, so a page that expects one soon may fetch them ahead. */
+/**
+ * Loads the route schemas. The first reply needs them, so a page that expects one soon may call
+ * this early.
+ */
 export function loadSchemas(): Promise<typeof Schemas> {
   return import('./routes/index.ts').catch((cause: unknown) => {
     throw new UnreachableError('The schemas could not be loaded.', { cause });

@@ -65,7 +65,7 @@ it('brings all the work of a lost journey into a new one, and only once', async 
 
   expect(content(fresh.journey())).toEqual(content(earlier));
   expect(fresh.journey().bags).toEqual([{ ...earlier.bags[0], label: 'Skis' }]);
-  expect(fresh.replica().snapshot().setbacks).toEqual([]);
+  expect(fresh.replica().snapshot().failedChanges).toEqual([]);
   expect(itemIds.get(clothes(earlier)[0].id)).toBe(clothes(fresh.journey())[0].id);
   expect(carryOver(earlier, fresh.journey()).edits).toEqual([]);
 });

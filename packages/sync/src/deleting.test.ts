@@ -86,7 +86,7 @@ it('spares an item for a photo that the device had not seen, says so, and delete
   await phone.edit(domain.deleteItem(hats));
   await phone.sync();
   expect(itemOf(phone.journey(), hats.id).photos).toHaveLength(1);
-  expect(phone.replica().snapshot().setbacks).toMatchObject([
+  expect(phone.replica().snapshot().failedChanges).toMatchObject([
     { reason: 'changed', recordId: hats.id },
   ]);
 
@@ -145,5 +145,7 @@ it('offers a helper’s text back that was replaced unseen and then deleted', as
   await phone.edit([...domain.setHome(hats, 'Loft'), ...domain.deleteItem(hats)]);
   await phone.sync();
   await guest.sync();
-  expect(guest.replica().snapshot().setbacks).toMatchObject([{ reason: 'deleted', text: 'Hall' }]);
+  expect(guest.replica().snapshot().failedChanges).toMatchObject([
+    { reason: 'deleted', text: 'Hall' },
+  ]);
 });

@@ -138,7 +138,10 @@ it("gets ticks and their names back after a restore, and troubles no guest with 
 
   expect(doneBy()).toBe(owner.userId);
   for (const device of devices) {
-    expect(device.replica().snapshot()).toMatchObject({ setbacks: [], journey: server.journey() });
+    expect(device.replica().snapshot()).toMatchObject({
+      failedChanges: [],
+      journey: server.journey(),
+    });
   }
 });
 

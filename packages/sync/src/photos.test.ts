@@ -34,7 +34,7 @@ it('refuses an Undo once another photo has taken the place', async () => {
   await phone.sync();
 
   expect(shown()).toEqual([...ids.slice(1), newer]);
-  expect(phone.replica().snapshot().setbacks).toMatchObject([
+  expect(phone.replica().snapshot().failedChanges).toMatchObject([
     { reason: 'no_room', parentId: item.id },
   ]);
 });

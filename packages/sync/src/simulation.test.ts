@@ -6,18 +6,18 @@ import { clockError, helper, owner, play, step, textsIn, watcher } from './testi
 
 /** Whatever was typed is shown, offered back, or was deleted or replaced by someone who had seen it. */
 function expectNothingLost({ server, devices, records, log, made }) {
-  const setbacks = devices.flatMap(({ role, replica }) =>
+  const failedChanges = devices.flatMap(({ role, replica }) =>
     replica()
       .snapshot()
-      .setbacks.filter(({ reason }) => role === 'owner' || reason !== 'forbidden')
-      .map((setback) => ({ ...setback, role })),
+      .failedChanges.filter(({ reason }) => role === 'owner' || reason !== 'forbidden')
+      .map((failedChange) => ({ ...failedChange, role })),
   );
-  for (const { role, reason } of setbacks) {
+  for (const { role, reason } of failedChanges) {
     expect(['overwritten', role === 'owner' ? 'changed' : 'deleted']).toContain(reason);
   }
   const shown = JSON.stringify(server.journey());
   const isShown = (id) => shown.includes(`"id":"${id}"`);
-  const offeredBack = textsIn(setbacks);
+  const offeredBack = textsIn(failedChanges);
   const isLost = ({ id, text }) =>
     !shown.includes(text) &&
     !offeredBack.includes(text) &&

@@ -13,7 +13,7 @@ interface Typing<Name extends string> {
 }
 
 interface FormOptions<Name extends string> {
-  /** The truth, as of this render. Untouched fields follow it. */
+  /** The saved values, as of this render. Fields that the editor has not changed follow them. */
   stored: Texts<Name>;
   check: (values: Texts<Name>) => Record<Name, string | undefined>;
   send: (submission: Typing<Name> & { values: Texts<Name> }) => Promise<unknown>;

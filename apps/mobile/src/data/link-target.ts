@@ -1,6 +1,6 @@
 import { invitationTokenIn } from '@tidy/domain';
-import { deviceStore } from '@/platform/device-store';
-import { storedJson } from './stored-json';
+import { deviceStore } from '@/platform/storage/device-store';
+import { storedJson } from './storage/stored-json';
 
 const KEPT_MS = 60 * 60 * 1000;
 

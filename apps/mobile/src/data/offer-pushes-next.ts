@@ -1,4 +1,4 @@
-import { pushPermission } from '@/platform/push';
+import { pushPermission } from '@/platform/notifications/push';
 import { pushOffer } from './push-offer';
 
 /** Call it before a newcomer's journey begins, since their first screen follows at once. */

@@ -1,5 +1,5 @@
-import { accountStore } from './account-store';
-import { storedJson, type StoredJson } from './stored-json';
+import { accountStore } from './storage/account-store';
+import { storedJson, type StoredJson } from './storage/stored-json';
 
 /** Set while Onboarding's last step, the offer of notifications, has not been answered. */
 export function pushOffer(userId: string): StoredJson<true> {

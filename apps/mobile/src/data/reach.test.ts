@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { PROTOCOL_HEADER, PROTOCOL_VERSION } from '@tidy/api';
 import { http, HttpResponse } from 'msw';
-import { serverUrl } from '@/platform/server-url';
+import { serverUrl } from '@/platform/runtime/server-url';
 import { addMember, addPost, mockApi, pass, press, renderApp, setOnline } from '@/testing';
 import { surroundings } from '@/testing/native/surroundings';
 

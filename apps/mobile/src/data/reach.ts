@@ -1,12 +1,15 @@
 import { obstacleOf, UnreachableError, type Obstacle } from '@tidy/api';
 import { createStore, useStore } from 'zustand';
-import { onConnectivityChange } from '@/platform/connectivity';
-import { isVisible } from '@/platform/visibility';
+import { onConnectivityChange } from '@/device/connectivity';
+import { isVisible } from '@/device/visibility';
 
 const PROBE_MS = 5000;
 
 interface Reach {
-  /** What stopped the latest request. A refusal is about that request alone, and so is none. */
+  /**
+   * What stopped the latest request. A refusal does not count, since it says nothing about other
+   * requests.
+   */
   readonly obstacle: Exclude<Obstacle, 'refused'> | null;
   /** Whether it was our server that answered it. */
   readonly answered: boolean;

@@ -1,6 +1,6 @@
 import type { SittingUnderWay } from '@tidy/domain/sitting';
-import type { TextStore } from '@/platform/text-store';
-import { storedJson } from './stored-json';
+import type { TextStore } from '@/platform/storage/text-store';
+import { storedJson } from './storage/stored-json';
 import { useJourneyValue, type JourneyValue } from './use-journey-value';
 
 const SITTING = 'sitting';

@@ -1,5 +1,5 @@
-import { onConnectivityChange } from '@/platform/connectivity';
-import { afterFirstScreen } from '@/platform/first-screen';
+import { onConnectivityChange } from '@/device/connectivity';
+import { afterFirstScreen } from '@/device/first-screen';
 
 /** Starts background work whose code comes after the first screen. Gives the function that stops it. */
 export function startLater<Code>(
@@ -12,7 +12,8 @@ export function startLater<Code>(
     if (wanted) stops.push(start(code));
     wanted = false;
   }
-  // A browser may lose its connection before it has this code, so each new one tries again.
+  // A browser may go offline before it has fetched the code, so it tries again when the connection
+  // returns.
   const tryToBegin = (): void => void begin().catch(console.warn);
   const stops = [afterFirstScreen(tryToBegin), onConnectivityChange(tryToBegin)];
   return () => {

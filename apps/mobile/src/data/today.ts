@@ -1,6 +1,6 @@
 import { localDay, type Day } from '@tidy/domain';
 import { useSyncExternalStore } from 'react';
-import { onVisibilityChange } from '@/platform/visibility';
+import { onVisibilityChange } from '@/device/visibility';
 
 const today = (): Day => localDay(new Date());
 

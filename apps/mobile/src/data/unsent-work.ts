@@ -2,15 +2,15 @@ import type { User } from '@tidy/api';
 import type { Snapshot } from '@tidy/sync/device';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { accountStore } from './account-store';
-import { countDrafts } from './form-drafts';
-import { useSessionJourneys, type Connection, type Journeys } from './journey';
-import { summaryIn } from './journey-list';
-import { heldJourneyIds, journeyStorage, type JourneyStorage } from './journey-storage';
-import { readHeldJourney } from './offline-replica';
+import { countDrafts } from './forms/form-drafts';
+import { useSessionJourneys, type Connection, type Journeys } from './journeys';
 import { devicePhotos } from './photos/device-photos';
 import { isUnsent, openPhotoQueue } from './photos/queue';
 import { hasSitting } from './sitting';
+import { accountStore } from './storage/account-store';
+import { summaryIn } from './storage/journey-list';
+import { heldJourneyIds, journeyStorage, type JourneyStorage } from './storage/journey-storage';
+import { readHeldJourney } from './storage/offline-replica';
 
 /** All that exists only on this device, and so all that a wipe would lose. */
 export interface UnsentWork {
@@ -23,7 +23,7 @@ export interface UnsentWork {
   readonly total: number;
 }
 
-interface HeldJourney extends Pick<Snapshot, 'journey' | 'waiting' | 'setbacks'> {
+interface HeldJourney extends Pick<Snapshot, 'journey' | 'waiting' | 'failedChanges'> {
   readonly storage: JourneyStorage;
 }
 
@@ -42,7 +42,7 @@ function count(journeys: readonly HeldJourney[], userId?: string): UnsentWork {
       ({ storage }) => openPhotoQueue(storage.store).state.getState().filter(isUnsent).length,
     ),
     texts:
-      sum(({ setbacks }) => setbacks.filter(({ text }) => text !== null).length) +
+      sum(({ failedChanges }) => failedChanges.filter(({ text }) => text !== null).length) +
       sum(({ storage }) => countUnsavedTexts(storage.store)),
     drafts: personalDrafts + sum(({ storage, journey }) => countDrafts(storage.store, journey)),
     sittings: sum(({ storage }) => Number(hasSitting(storage.store))),
@@ -63,7 +63,7 @@ export async function readKeptWork(user: User): Promise<UnsentWork> {
     const snapshot = await readHeldJourney(storage).catch(() => ({
       journey: null,
       waiting: 0,
-      setbacks: [],
+      failedChanges: [],
     }));
     return { ...snapshot, storage };
   });

@@ -1,7 +1,7 @@
 import { useSyncExternalStore } from 'react';
 import { createStore } from 'zustand';
-import { useConnection } from './journey';
-import { parseStored, storedJson } from './stored-json';
+import { useConnection } from './journeys';
+import { parseStored, storedJson } from './storage/stored-json';
 
 export interface JourneyValue<Value> {
   readonly value: Value | null;

@@ -1,5 +1,5 @@
 import { ApiError } from '@tidy/api';
-import { serverUrl } from '@/platform/server-url';
+import { serverUrl } from '@/platform/runtime/server-url';
 import { backend, findMail, sendMail } from './backend';
 import { calendarRoutes } from './calendar-routes';
 

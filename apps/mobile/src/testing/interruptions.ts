@@ -1,6 +1,6 @@
 import { splitRouteName, type RouteName } from '@tidy/api';
 import { getResponse, http, HttpResponse } from 'msw';
-import { serverUrl } from '@/platform/server-url';
+import { serverUrl } from '@/platform/runtime/server-url';
 import { mockApi } from './mock-api';
 
 function intercept(name: RouteName, resolver): void {

@@ -3,7 +3,7 @@ import { routes } from '@tidy/api/routes';
 import { findItem } from '@tidy/domain';
 import { http, HttpResponse } from 'msw';
 import { setupServer } from 'msw/node';
-import { serverUrl } from '@/platform/server-url';
+import { serverUrl } from '@/platform/runtime/server-url';
 import { accountRoutes } from './account-routes';
 import { accountOf, backend, findMail, onboard, openSession, sendMail } from './backend';
 import { memberRoutes } from './member-routes';

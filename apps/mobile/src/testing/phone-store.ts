@@ -2,7 +2,7 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gunzipSync, gzipSync } from 'node:zlib';
 import type { Journey } from '@tidy/domain';
-import { openJourneys } from '@/data/journey/journeys';
+import { openJourneys } from '@/data/journeys/journeys';
 import { currentSession, reloadSession } from '@/data/session/session-state';
 import { Directory, disk } from './native/files';
 import { dumpDatabases, loadDatabases } from './native/sqlite';

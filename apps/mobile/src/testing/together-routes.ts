@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { ApiError } from '@tidy/api';
-import { serverUrl } from '@/platform/server-url';
+import { serverUrl } from '@/platform/runtime/server-url';
 import { backend, onboard, type Account } from './backend';
 
 const asMember = ({ user: { id, displayName, avatarPhotoId, avatarUrl } }: Account) => ({

@@ -1,5 +1,5 @@
 import { createElement, useEffect, useState, type ComponentType } from 'react';
-import { screenCode, type LoadCode } from '@/platform/screen-code';
+import { screenCode, type LoadCode } from '@/platform/screens/screen-code';
 
 /** A part of another feature that a first screen shows once the web has fetched its code. */
 export function lazyPart<Module, Props extends object>(

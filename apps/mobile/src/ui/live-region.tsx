@@ -1,7 +1,7 @@
 import { createContext, use, useEffect, useRef } from 'react';
 import type { ReactElement } from 'react';
 import { Platform, View, type TextProps, type ViewProps } from 'react-native';
-import { announce } from '@/platform/announce';
+import { announce } from '@/platform/notifications/announce';
 
 // A phone reads nothing aloud for `role="alert"`, and iOS knows no `aria-live` either. So `Text`
 // speaks for itself when it has one of them, or lies in a `LiveRegion`.

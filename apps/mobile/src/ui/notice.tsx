@@ -2,8 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from './icon';
 import type { IconName } from './icons';
+import { Inline } from './layout/stack';
 import { LiveRegion } from './live-region';
-import { Inline } from './stack';
 import { Text } from './text';
 import { radius, space, themedStyles } from './theme';
 

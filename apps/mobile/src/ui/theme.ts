@@ -2,8 +2,8 @@ import { palettes, size, textSizes, type Colors } from '@tidy/tokens';
 import { Appearance, Platform, StyleSheet, useWindowDimensions } from 'react-native';
 import { create } from 'zustand';
 import type { TextStyle, ViewStyle } from 'react-native';
-import { textScale } from '@/platform/text-scale';
-import { withFallbacks } from '@/platform/title-font';
+import { textScale } from '@/platform/text/text-scale';
+import { withFallbacks } from '@/platform/text/title-font';
 
 export { duration, opacity, palettes, radius, size, space, stroke, wash } from '@tidy/tokens';
 export type { ColorName, Colors } from '@tidy/tokens';

@@ -1,13 +1,13 @@
 import { use, useId, useLayoutEffect, type ReactElement } from 'react';
-import { Pressable, type PressableProps } from '@/platform/pressable';
+import { Pressable, type PressableProps } from '@/platform/input/pressable';
 import { coverLastTap } from './double-tap-guard';
-import { Locked } from './locked';
+import { Locked } from './forms/locked';
 import { opacity, radius, stroke, themedStyles } from './theme';
 
 export interface Repeatable {
   /**
-   * It stays what it is, and every quick tap on it counts, as on a counter. Any other control
-   * ignores the second tap of a double tap. Boxes, choices and switches repeat unless told not to.
+   * Every quick tap counts, as on a counter. Other controls ignore the second tap of a double tap.
+   * Checkboxes, choices and switches repeat by default.
    */
   repeats?: boolean;
 }
@@ -28,7 +28,8 @@ export function Touchable({
   const styles = useStyles();
   const locked = use(Locked);
   const id = useId();
-  // Even one that repeats may leave when it is pressed, and another then moves up.
+  // Even a control that repeats may disappear when pressed, and another then moves under the
+  // finger.
   useLayoutEffect(
     () => () => {
       if (lastPressed === id) coverLastTap();

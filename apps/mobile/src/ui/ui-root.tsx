@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { KeyboardRoot } from '@/platform/keyboard';
-import { ToastRoot } from '@/platform/toasts';
+import { useFooterHeight } from '@/hooks/footer-height';
+import { KeyboardRoot } from '@/platform/input/keyboard';
+import { ToastRoot } from '@/platform/notifications/toasts';
 import { DoubleTapGuard } from './double-tap-guard';
-import { useFooterHeight } from './footer-height';
 import { size, space } from './theme';
 
-/** Goes once around the whole app: gestures, toasts and keyboard avoidance need it. */
+/** Use it once, around the whole app: gestures, toasts and keyboard avoidance need it. */
 export function UiRoot({ children }: { children: ReactNode }): ReactElement {
   const footerHeight = useFooterHeight();
   const { bottom } = useSafeAreaInsets();

@@ -1,7 +1,7 @@
 import { type } from 'arktype';
 import { textRules } from '@tidy/domain';
 import { day, id, language, text, timeZone } from '@tidy/domain/schemas';
-import { outset } from './journeys.ts';
+import { startingPlan } from './journeys.ts';
 import type { RouteTable } from './route.ts';
 
 /** The signed-in user. Name, start date and journey are null until onboarding. */
@@ -37,7 +37,7 @@ export const accountRoutes = {
       '+': 'reject',
       displayName,
       timeZone,
-      ...outset,
+      ...startingPlan,
       'idealLifeGoal?': idealLifeGoal,
       'goalsPrivate?': 'boolean',
       'dormant?': 'boolean',

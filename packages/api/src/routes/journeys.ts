@@ -3,7 +3,7 @@ import { syncReply, syncRequest } from '@tidy/sync/protocol';
 import { idParams, type RouteTable } from './route.ts';
 
 /** The plan that a new journey begins with. */
-export const outset = {
+export const startingPlan = {
   'startDate?': day,
   'pace?': pace,
   'finishDate?': day.or('null'),

@@ -1,7 +1,7 @@
 import { type } from 'arktype';
 import { GUEST_ROLES, textRules } from '@tidy/domain';
 import { id, instant, text } from '@tidy/domain/schemas';
-import { outset } from './journeys.ts';
+import { startingPlan } from './journeys.ts';
 import { member } from './members.ts';
 import { idParams, type RouteTable } from './route.ts';
 
@@ -13,7 +13,7 @@ const name = text(textRules.journeyName).or('null');
 const journeySummary = type({
   id: 'string',
   name: 'string | null',
-  /** The caller's. */
+  /** The caller's role in the journey. */
   role,
   owner: member,
   /** Everyone but the owner, in the order in which they joined. */
@@ -22,7 +22,10 @@ const journeySummary = type({
   createdAt: 'string',
   /** When its owner began the next one. */
   endedAt: 'string | null',
-  /** It came with joining another's journey, and nothing in it has been changed. */
+  /**
+   * The journey was made for its owner when they joined someone else's, and they have not changed
+   * it yet.
+   */
   'dormant?': 'true',
 });
 
@@ -45,7 +48,7 @@ export const togetherRoutes = {
       '+': 'reject',
       id,
       'name?': name,
-      ...outset,
+      ...startingPlan,
       /** For a journey that a restore lost. A time that lies ahead counts as now. */
       'createdAt?': instant,
       'endedAt?': instant.or('null'),

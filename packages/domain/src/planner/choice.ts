@@ -6,7 +6,7 @@ import { firstTidyingDay } from '../schedule.ts';
 export type PlanChoice = Pick<Journey, 'pace' | 'finishDate' | 'weekdays'>;
 
 /** What a plan has to fit into. */
-export type Outset = Pick<Journey, 'startDate' | 'pause'>;
+export type JourneyStart = Pick<Journey, 'startDate' | 'pause'>;
 
 export type PlanProblem =
   | 'noWeekdays'
@@ -18,7 +18,7 @@ export type PlanProblem =
 
 export const MAX_PLAN_YEARS = 5;
 
-export const firstDayOf = ({ startDate }: Outset, today: Day): Day =>
+export const firstDayOf = ({ startDate }: JourneyStart, today: Day): Day =>
   startDate > today ? startDate : today;
 
 /** Drops the answers that the pace does not ask for. */
@@ -31,15 +31,19 @@ export function settledChoice({ pace, finishDate, weekdays }: PlanChoice): PlanC
 }
 
 /** Why no plan can be made of a choice, or null when one can. */
-export function planProblem(outset: Outset, choice: PlanChoice, today: Day): PlanProblem | null {
+export function planProblem(
+  start: JourneyStart,
+  choice: PlanChoice,
+  today: Day,
+): PlanProblem | null {
   const { pace, finishDate, weekdays } = settledChoice(choice);
   if (weekdays.length === 0) return 'noWeekdays';
   if (pace !== 'byDate') return null;
   if (!finishDate || !isDay(finishDate)) return 'noFinishDate';
   if (finishDate < today) return 'finishInPast';
-  if (finishDate < outset.startDate) return 'finishBeforeStart';
-  const from = firstDayOf(outset, today);
+  if (finishDate < start.startDate) return 'finishBeforeStart';
+  const from = firstDayOf(start, today);
   if (daysBetween(from, finishDate) > MAX_PLAN_YEARS * 365.25) return 'finishTooFar';
-  const first = firstTidyingDay({ weekdays, pause: outset.pause }, from);
+  const first = firstTidyingDay({ weekdays, pause: start.pause }, from);
   return first > finishDate ? 'noDayToTidy' : null;
 }

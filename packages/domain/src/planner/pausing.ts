@@ -4,7 +4,7 @@ import type { Journey } from '../journey.ts';
 import { pausesOf, type Pause } from '../pause.ts';
 import type { Edit } from '../records.ts';
 import { moveSchedule } from '../schedule.ts';
-import { standingSchedule } from './standing-dates.ts';
+import { datesAsSchedule } from './current-dates.ts';
 import { tidyingDays } from './tidying-days.ts';
 
 export type PauseProblem = 'beginsInPast' | 'endsBeforeItBegins' | 'tooLong';
@@ -28,7 +28,7 @@ function withPause(journey: Journey, pause: Pause | null, first: Day): Edit[] {
   const from = first > journey.startDate ? first : journey.startDate;
   const before = tidyingDays(journey, from);
   const after = tidyingDays({ ...journey, pause }, from);
-  const schedule = moveSchedule(standingSchedule(journey), (day) =>
+  const schedule = moveSchedule(datesAsSchedule(journey), (day) =>
     day < from ? day : after.at(Math.max(before.countUntil(day) - 1, 0)),
   );
   // The pace goes with its dates, so that a merge with a re-plan never mixes the two.

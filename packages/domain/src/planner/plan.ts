@@ -7,7 +7,7 @@ import { firstDayOf, planProblem, settledChoice } from './choice.ts';
 import type { PlanChoice, PlanProblem } from './choice.ts';
 import { doneItemsOf, openCount } from './progress.ts';
 import { dealOut, spanStages, weekEach, type Span, type Stage } from './spread.ts';
-import { asScheduled, dayBook, standingCategoryDates, type DayOfItems } from './standing-dates.ts';
+import { asScheduled, dayBook, currentCategoryDates, type DayOfItems } from './current-dates.ts';
 import { tidyingDays, type TidyingDays } from './tidying-days.ts';
 
 export interface Plan extends PlanChoice {
@@ -61,7 +61,7 @@ function planOf(journey: Journey, choice: PlanChoice, today: Day): Plan {
     ? spanStages(work, dayCountOf(journey, choice, days), positionOf)
     : weekEach(work, positionOf);
 
-  const categories = standingCategoryDates(journey);
+  const categories = currentCategoryDates(journey);
   const toDeal: { category: Category; span: Span }[] = [];
   for (const [nth, { category }] of work.entries()) {
     const span = spans[nth];
@@ -103,7 +103,7 @@ const isSameList = <A, B>(
 ): boolean => a.length === b.length && a.every((each, nth) => same(each, b[nth]));
 
 export function isAdopted(journey: Journey, plan: Plan): boolean {
-  const categories = standingCategoryDates(journey);
+  const categories = currentCategoryDates(journey);
   return (
     plan.pace === journey.pace &&
     plan.finishDate === journey.finishDate &&
@@ -112,8 +112,7 @@ export function isAdopted(journey: Journey, plan: Plan): boolean {
     isSameList(
       currentSchedule(journey).days,
       plan.days(),
-      (standing, planned) =>
-        standing.day === planned?.day && isSameList(idsOn(standing), planned.ids),
+      (current, planned) => current.day === planned?.day && isSameList(idsOn(current), planned.ids),
     )
   );
 }

@@ -62,7 +62,7 @@ it('keeps a conflict that was not answered', async () => {
   const { phone, id, holding } = await phoneOfThatRelease();
   const open = { id: 'mine', type: 'item', recordId: id, message: null, text: 'Mend it' };
   await holding({ table: 'setbacks', key: 'mine', value: { ...open, reason: 'note_overwritten' } });
-  expect(phone.replica().snapshot().setbacks).toEqual([
+  expect(phone.replica().snapshot().failedChanges).toEqual([
     { ...open, reason: 'overwritten', field: 'notes' },
   ]);
 });

@@ -6,7 +6,8 @@ import {
   progressWrite,
   queueOf,
   queueWrite,
-  setbackWrite,
+  failedChangeWrite,
+  type FailedChange,
   type OwnText,
   type ReplicaState,
   type Write,
@@ -20,7 +21,17 @@ interface OwnNoteRow {
   readonly value: { readonly editId: string; readonly text: string } | null;
 }
 
-type OldRow = OwnNoteRow;
+/** Today's `failedChanges`, under its earlier name. */
+interface SetbackRow {
+  readonly table: 'setbacks';
+  readonly key: string;
+  readonly value: FailedChange | null;
+}
+
+type OldRow = OwnNoteRow | SetbackRow;
+
+const isOld = (row: Write | OldRow): row is OldRow =>
+  row.table === 'ownNotes' || row.table === 'setbacks';
 
 interface OldStorage {
   load(): Promise<{ revision: number; rows: (Write | OldRow)[] }>;
@@ -47,10 +58,10 @@ function watchedNote({ key: recordId, value: note }: OwnNoteRow): Write[] {
   return [{ table: 'ownTexts', key: placeKey(value), value }];
 }
 
-function openConflicts({ setbacks }: ReplicaState): Write[] {
-  return [...setbacks.values()]
-    .filter(({ reason }) => reason === 'note_overwritten')
-    .map((setback) => setbackWrite({ ...setback, reason: 'overwritten', field: 'notes' }));
+function failedChange({ value }: SetbackRow): Write[] {
+  if (!value) return [];
+  const isNote = value.reason === 'note_overwritten';
+  return [failedChangeWrite(isNote ? { ...value, reason: 'overwritten', field: 'notes' } : value)];
 }
 
 /** A store that was cleared under the open app could be left with a cursor and no journey. */
@@ -64,13 +75,13 @@ function lostRecords(state: ReplicaState): Write[] {
 /** Converts a replica of 0.2.0 or earlier in one commit. It leaves a converted one as it is. */
 export async function migrateReplica(storage: OldStorage): Promise<void> {
   const { revision, rows } = await storage.load();
-  const oldRows = rows.filter((row) => row.table === 'ownNotes');
-  const others = rows.filter((row) => row.table !== 'ownNotes');
+  const oldRows = rows.filter(isOld);
+  const others = rows.flatMap((row) => (isOld(row) ? [] : [row]));
   const state = applyWrites(emptyState, others);
   const writes = [
     ...oldRows.map((row) => ({ ...row, value: null })),
-    ...oldRows.flatMap(watchedNote),
-    ...[basedNotes, openConflicts, lostRecords].flatMap((step) => step(state)),
+    ...oldRows.flatMap((row) => (row.table === 'ownNotes' ? watchedNote(row) : failedChange(row))),
+    ...[basedNotes, lostRecords].flatMap((step) => step(state)),
   ];
   if (writes.length > 0 && !(await storage.commit(revision, writes))) await migrateReplica(storage);
 }

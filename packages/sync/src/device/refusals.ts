@@ -1,7 +1,7 @@
 import { parentIdOf } from '@tidy/domain';
 import type { Refusal } from '../protocol.ts';
 import { project } from './projection.ts';
-import { setbackWrite, type QueuedChange, type ReplicaState, type Write } from './state.ts';
+import { failedChangeWrite, type QueuedChange, type ReplicaState, type Write } from './state.ts';
 import { textsIn, type PlacedText } from './texts.ts';
 
 const isTypedOver = (
@@ -32,8 +32,8 @@ export function refusalWrites(
   const about = { type, recordId, parentId: record && parentIdOf(record), reason, message };
   // A refusal without text has nothing to give back, so one notice for each record and reason is enough.
   if (texts.length === 0)
-    return [setbackWrite({ ...about, id: `${reason} ${recordId}`, text: null })];
+    return [failedChangeWrite({ ...about, id: `${reason} ${recordId}`, text: null })];
   return texts
     .filter((placed) => !isTypedOver(state, queued, placed))
-    .map(({ field, text }) => setbackWrite({ ...about, id: `${key} ${field}`, field, text }));
+    .map(({ field, text }) => failedChangeWrite({ ...about, id: `${key} ${field}`, field, text }));
 }

@@ -99,12 +99,12 @@ describe('a refused change', () => {
 
     expect(phone.replica().snapshot()).toMatchObject({
       waiting: 0,
-      setbacks: [{ reason: 'erased', text: 'Keep the blue one' }],
+      failedChanges: [{ reason: 'erased', text: 'Keep the blue one' }],
     });
     expect(phone.journey()).toEqual(server.journey());
     expect(itemOf(server.journey(), items[1].id).done).toBe(true);
 
-    await phone.replica().dismissSetback(phone.replica().snapshot().setbacks[0].id);
+    await phone.replica().dismissFailedChange(phone.replica().snapshot().failedChanges[0].id);
     expect(lostTexts(phone)).toEqual([]);
   });
 });

@@ -4,10 +4,10 @@ import { queueEdits, type Surroundings } from './editing.ts';
 import { project } from './projection.ts';
 import {
   progressOf,
-  setbackWrite,
+  failedChangeWrite,
   type ReplicaState,
   type ReplicaStorage,
-  type Setback,
+  type FailedChange,
 } from './state.ts';
 import { openStore } from './store.ts';
 import { syncFully, type Send } from './syncing.ts';
@@ -22,7 +22,7 @@ export interface Snapshot {
   readonly journey: Journey | null;
   /** How many things the user has changed that the server has not confirmed. */
   readonly waiting: number;
-  readonly setbacks: readonly Setback[];
+  readonly failedChanges: readonly FailedChange[];
 }
 
 /** One journey as a device holds it. */
@@ -40,9 +40,9 @@ export interface Replica {
   readonly refresh: () => Promise<void>;
   /** Whether the owner can no longer make a record with this id. */
   readonly isErased: (id: string) => boolean;
-  readonly dismissSetback: (...ids: string[]) => Promise<void>;
+  readonly dismissFailedChange: (...ids: string[]) => Promise<void>;
   /** Stores failed changes from outside sync: from a journey that this one replaces, or from a text field. */
-  readonly keepSetbacks: (setbacks: readonly Setback[]) => Promise<void>;
+  readonly keepFailedChanges: (failedChanges: readonly FailedChange[]) => Promise<void>;
   /** Photos that a restored server turned out to lack. Only an upload can bring one back. */
   readonly lostPhotos: () => PhotoRecord[];
   readonly forgetLostPhoto: (id: string) => Promise<void>;
@@ -78,16 +78,16 @@ export async function openReplica({ storage, send, ...device }: ReplicaOptions):
     const state = store.state();
     if (last?.state === state) return last.snapshot;
     const journey = progressOf(state).loaded ? project(state).journey : null;
-    const setbacks =
-      last?.state.setbacks === state.setbacks
-        ? last.snapshot.setbacks
-        : [...state.setbacks.values()];
-    last = { state, snapshot: { journey, waiting: countWaiting(state), setbacks } };
+    const failedChanges =
+      last?.state.failedChanges === state.failedChanges
+        ? last.snapshot.failedChanges
+        : [...state.failedChanges.values()];
+    last = { state, snapshot: { journey, waiting: countWaiting(state), failedChanges } };
     return last.snapshot;
   }
 
   const dropFrom =
-    (table: 'setbacks' | 'lostPhotos') =>
+    (table: 'failedChanges' | 'lostPhotos') =>
     (...keys: string[]) =>
       store.transact((transaction) =>
         transaction.write(keys.map((key) => ({ table, key, value: null }))),
@@ -107,9 +107,9 @@ export async function openReplica({ storage, send, ...device }: ReplicaOptions):
     },
     refresh: store.reload,
     isErased: (id) => store.state().erased.has(id),
-    dismissSetback: dropFrom('setbacks'),
-    keepSetbacks: (setbacks) =>
-      store.transact((transaction) => transaction.write(setbacks.map(setbackWrite))),
+    dismissFailedChange: dropFrom('failedChanges'),
+    keepFailedChanges: (failedChanges) =>
+      store.transact((transaction) => transaction.write(failedChanges.map(failedChangeWrite))),
     lostPhotos: () => [...store.state().lostPhotos.values()],
     forgetLostPhoto: dropFrom('lostPhotos'),
   };

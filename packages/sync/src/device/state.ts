@@ -32,7 +32,7 @@ export interface OwnText extends PlacedText {
 }
 
 /** Something the user did that did not hold, with their text intact. */
-export interface Setback {
+export interface FailedChange {
   readonly id: string;
   readonly type: RecordType;
   readonly recordId: string;
@@ -55,7 +55,7 @@ interface Values {
   erased: true;
   queue: QueuedChange;
   ownTexts: OwnText;
-  setbacks: Setback;
+  failedChanges: FailedChange;
   /** Entries that a restored server lacked, kept until the app has queued their files again. */
   lostPhotos: PhotoRecord;
 }
@@ -85,7 +85,7 @@ export const emptyState: ReplicaState = {
   erased: new Map(),
   queue: new Map(),
   ownTexts: new Map(),
-  setbacks: new Map(),
+  failedChanges: new Map(),
   lostPhotos: new Map(),
 };
 
@@ -130,8 +130,8 @@ export function queueWrite(queued: QueuedChange): Write {
   return { table: 'queue', key: queued.key, value: queued };
 }
 
-export function setbackWrite(setback: Setback): Write {
-  return { table: 'setbacks', key: setback.id, value: setback };
+export function failedChangeWrite(failedChange: FailedChange): Write {
+  return { table: 'failedChanges', key: failedChange.id, value: failedChange };
 }
 
 export function queueOf({ queue }: ReplicaState): QueuedChange[] {

@@ -51,7 +51,7 @@ describe.each(['phone', 'tablet'])('when the %s syncs first', (first) => {
       const [earlier, later] = ['z', 'a'].map((letter) => letter.repeat(length));
       const { phone, tablet, place, stored } = await writeApart(type, field, earlier, later);
       expect(stored).toBe(later);
-      expect(phone.replica().snapshot().setbacks).toMatchObject([
+      expect(phone.replica().snapshot().failedChanges).toMatchObject([
         { ...place, reason: 'overwritten', text: earlier },
       ]);
       expect(lostTexts(tablet)).toEqual([]);

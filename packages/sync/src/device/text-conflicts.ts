@@ -6,7 +6,7 @@ import { project } from './projection.ts';
 import {
   queueOf,
   queueWrite,
-  setbackWrite,
+  failedChangeWrite,
   type OwnText,
   type QueuedChange,
   type ReplicaState,
@@ -44,7 +44,7 @@ function offerBack(
   const isKept = field === 'notes' ? shown.includes(text.trim()) : shown === text.trim();
   if (isKept || text === '') return [];
   const reason = record ? 'overwritten' : 'deleted';
-  return [setbackWrite({ id, type, recordId, field, reason, message: null, text })];
+  return [failedChangeWrite({ id, type, recordId, field, reason, message: null, text })];
 }
 
 /**

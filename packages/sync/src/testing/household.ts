@@ -69,7 +69,7 @@ export const lostTexts = (device) =>
   device
     .replica()
     .snapshot()
-    .setbacks.map(({ text }) => text);
+    .failedChanges.map(({ text }) => text);
 
 export async function twoDevices() {
   const home = household();

@@ -1,6 +1,6 @@
-import { deviceStore } from '@/platform/device-store';
-import { attemptKey, formDraftKey, type StoredDraft } from '../form-drafts';
-import { parseStored } from '../stored-json';
+import { deviceStore } from '@/platform/storage/device-store';
+import { attemptKey, formDraftKey, type StoredDraft } from '../forms/form-drafts';
+import { parseStored } from '../storage/stored-json';
 
 type Conversion = [name: RegExp, form: string, fields: (text: string) => object | null];
 

@@ -1,8 +1,8 @@
 import type { User } from '@tidy/api';
-import { erasePhotoFiles, movePhotoFiles } from '@/platform/photo-files';
-import { eraseReplicaStorage } from '@/platform/replica-storage';
-import { accountStore } from '../account-store';
-import { copyReplica, isPersonalDraft, journeyStorage, noteHeld } from '../journey-storage';
+import { erasePhotoFiles, movePhotoFiles } from '@/platform/storage/photo-files';
+import { eraseReplicaStorage } from '@/platform/storage/replica-storage';
+import { accountStore } from '../storage/account-store';
+import { copyReplica, isPersonalDraft, journeyStorage, noteHeld } from '../storage/journey-storage';
 import { listOwnJourney } from './list-own-journey';
 import { moveKey } from './move-key';
 

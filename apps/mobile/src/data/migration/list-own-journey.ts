@@ -1,5 +1,5 @@
 import type { User } from '@tidy/api';
-import { NO_LIST, storedJourneyList, summaryIn } from '../journey-list';
+import { NO_LIST, storedJourneyList, summaryIn } from '../storage/journey-list';
 
 /**
  * Release 0.1.0 kept no list of journeys. Should the server have lost this one in a restore, only

@@ -1,19 +1,19 @@
 import { join } from 'node:path';
 import { screen, waitFor } from '@testing-library/react-native';
 import { writeNotes } from '@tidy/domain';
-import { deviceStore } from '@/platform/device-store';
-import { openPhotoFiles } from '@/platform/photo-files';
-import * as replicas from '@/platform/replica-storage';
+import { deviceStore } from '@/platform/storage/device-store';
+import { openPhotoFiles } from '@/platform/storage/photo-files';
+import * as replicas from '@/platform/storage/replica-storage';
 import { accountOf, addMember, pass, press, renderApp, setDiskFull, setOnline } from '@/testing';
 import { openSession } from '@/testing/backend';
 import { disk, File } from '@/testing/native/files';
 import { preferences } from '@/testing/native/stores';
 import { asBeforeMigration, resetPhone } from '@/testing/phone';
 import { heldJourneys, loadPhoneStore } from '@/testing/phone-store';
-import { accountStore } from '../account-store';
 import { firstItem, WORK } from '../restore/testing/tidying';
 import { awaitedCode, currentSession } from '../session';
 import { saveSession } from '../session/session-state';
+import { accountStore } from '../storage/account-store';
 import { isMigrated, migrate } from './migrate';
 
 jest.mock('@tidy/api/live', () => ({ openLive: () => () => {} }));

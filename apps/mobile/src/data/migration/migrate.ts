@@ -1,9 +1,9 @@
 import { migrateReplica } from '@tidy/sync/device';
-import { deviceStore } from '@/platform/device-store';
-import { openReplicaStorage } from '@/platform/replica-storage';
-import { accountStore, SIGNED_OUT } from '../account-store';
-import { heldJourneyIds, journeyStorage } from '../journey-storage';
+import { deviceStore } from '@/platform/storage/device-store';
+import { openReplicaStorage } from '@/platform/storage/replica-storage';
 import { rememberedUsers } from '../session/session-state';
+import { accountStore, SIGNED_OUT } from '../storage/account-store';
+import { heldJourneyIds, journeyStorage } from '../storage/journey-storage';
 import { convertDrafts } from './drafts';
 import { moveFirstJourney } from './first-journey';
 import { moveKey } from './move-key';

@@ -1,4 +1,4 @@
-import type { TextStore } from '@/platform/text-store';
+import type { TextStore } from '@/platform/storage/text-store';
 
 export function moveKey(from: TextStore, key: string, to: TextStore, newKey = key): void {
   const text = from.get(key);

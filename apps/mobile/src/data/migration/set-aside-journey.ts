@@ -2,16 +2,16 @@ import type { User } from '@tidy/api';
 import { addedFields, type Journey } from '@tidy/domain';
 import { startingRecords } from '@tidy/domain/default-checklist';
 import type { Write } from '@tidy/sync/device';
-import { newId } from '@/platform/ids';
-import { movePhotoFiles, openPhotoFiles } from '@/platform/photo-files';
-import { openReplicaStorage } from '@/platform/replica-storage';
-import { journeyStorage, noteHeld } from '../journey-storage';
-import { openOfflineReplica } from '../offline-replica';
+import { newId } from '@/platform/runtime/ids';
+import { movePhotoFiles, openPhotoFiles } from '@/platform/storage/photo-files';
+import { openReplicaStorage } from '@/platform/storage/replica-storage';
 import { uploadedPhotos } from '../photos/places';
 import { openPhotoQueue, type QueuedPhoto } from '../photos/queue';
 import { carryWork } from '../restore/carry-work';
 import { answersFrom, storedOnboardingAnswers } from '../restore/onboarding-answers';
-import { parseStored } from '../stored-json';
+import { journeyStorage, noteHeld } from '../storage/journey-storage';
+import { openOfflineReplica } from '../storage/offline-replica';
+import { parseStored } from '../storage/stored-json';
 import { listOwnJourney } from './list-own-journey';
 
 /** Of a journey that a restore had lost, release 0.1.0 kept what the screens showed, and no records. */

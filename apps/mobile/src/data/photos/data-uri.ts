@@ -1,4 +1,4 @@
-import type { Bytes } from '@/platform/file-store';
+import type { Bytes } from '@/platform/storage/file-store';
 
 /**
  * Lets a full device show a photo that it cannot store. Given the server's URL instead, Android's

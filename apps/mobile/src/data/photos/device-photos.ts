@@ -1,10 +1,10 @@
 import type { Api } from '@tidy/api';
-import type { FileStore } from '@/platform/file-store';
-import { openPhotoFiles } from '@/platform/photo-files';
-import type { TextStore } from '@/platform/text-store';
-import type { Connection } from '../journey';
+import type { FileStore } from '@/platform/storage/file-store';
+import { openPhotoFiles } from '@/platform/storage/photo-files';
+import type { TextStore } from '@/platform/storage/text-store';
+import type { Connection } from '../journeys';
 import { sessionApi, type Session } from '../session';
-import { openAlbum, type Album } from './album';
+import { openPhotoUris, type PhotoUris } from './image-files';
 import { openPhotoQueue, type PhotoQueue } from './queue';
 
 /** All that a device holds of one journey's photos. */
@@ -13,7 +13,7 @@ export interface DevicePhotos {
   readonly store: TextStore;
   readonly files: FileStore;
   readonly queue: PhotoQueue;
-  readonly album: Album;
+  readonly photoUris: PhotoUris;
 }
 
 const opened = new WeakMap<Connection, DevicePhotos>();
@@ -30,7 +30,7 @@ export function devicePhotos({ token }: Session, connection: Connection): Device
     store,
     files,
     queue: openPhotoQueue(store),
-    album: openAlbum(api, files),
+    photoUris: openPhotoUris(api, files),
   };
   opened.set(connection, photos);
   return photos;

@@ -1,7 +1,7 @@
 import type { Item } from '@tidy/domain';
 import { useMemo } from 'react';
 import { createStore, useStore } from 'zustand';
-import { NO_JOURNEY, useConnection } from '../journey';
+import { NO_JOURNEY, useConnection } from '../journeys';
 import { useSession } from '../session';
 import { devicePhotos, type DevicePhotos } from './device-photos';
 import { itemPhotos, type ItemPhoto } from './item-photos';

@@ -1,4 +1,4 @@
-export { fileName, keepImage, readImage, type PhotoVariant } from './album';
+export { fileName, keepImage, readImage, type PhotoVariant } from './image-files';
 
 export type { DevicePhotos } from './device-photos';
 

@@ -1,7 +1,7 @@
 import { MAX_PHOTOS_PER_PHASE, type Item, type Photo } from '@tidy/domain';
 import { byTimeTaken, type QueuedPhoto } from './queue';
 
-/** An `extra` found its four places taken by photos from another device. */
+/** A photo is `extra` when photos from another device have taken all four of its item's slots. */
 export type PhotoState = 'uploaded' | 'pending' | 'failed' | 'extra';
 
 export interface ItemPhoto extends Photo {

@@ -1,7 +1,7 @@
 import type { ErrorCode } from '@tidy/api';
 import { createStore, type StoreApi } from 'zustand';
-import type { TextStore } from '@/platform/text-store';
-import { storedJson } from '../stored-json';
+import type { TextStore } from '@/platform/storage/text-store';
+import { storedJson } from '../storage/stored-json';
 import type { PlacedPhoto } from './places';
 
 /** A photo whose files are on this device, and whose entry has not come from the server yet. */

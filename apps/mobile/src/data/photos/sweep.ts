@@ -1,9 +1,12 @@
 import { daysLeftToRestore, isPhotoRecord, type JourneyRecord } from '@tidy/domain';
-import { formDraftKey, formDraftNames } from '../form-drafts';
-import { storedJson } from '../stored-json';
+import { formDraftKey, formDraftNames } from '../forms/form-drafts';
+import { storedJson } from '../storage/stored-json';
 import type { DevicePhotos } from './device-photos';
 
-/** Far longer than another tab takes between a file and its entry. */
+/**
+ * Another tab may have written a file and not yet queued its photo, so unclaimed files are kept
+ * this long.
+ */
 export const GRACE_MS = 24 * 3_600_000;
 
 /**

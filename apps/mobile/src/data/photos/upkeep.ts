@@ -1,11 +1,11 @@
 import { sendImage } from '@tidy/api';
-import { onConnectivityChange } from '@/platform/connectivity';
-import { isVisible, onVisibilityChange } from '@/platform/visibility';
-import type { Connection } from '../journey';
+import { onConnectivityChange } from '@/device/connectivity';
+import { isVisible, onVisibilityChange } from '@/device/visibility';
+import type { Connection } from '../journeys';
 import { notingReach } from '../reach';
 import { resendLostPhotos } from '../restore/resend-lost-photos';
-import { readImage } from './album';
 import type { DevicePhotos } from './device-photos';
+import { readImage } from './image-files';
 import type { QueuedPhoto } from './queue';
 import { sweepFiles } from './sweep';
 import { markOrphans, runUploads } from './uploader';
@@ -21,7 +21,10 @@ async function upload({ api, files }: DevicePhotos, photo: QueuedPhoto): Promise
   await notingReach(sendImage(url, jpeg));
 }
 
-/** Uploads and tidies whenever something changes or falls due. Gives the function that stops it. */
+/**
+ * Uploads photos and removes unused files whenever something changes or falls due. Returns the
+ * function that stops it.
+ */
 export function startPhotoUpkeep(photos: DevicePhotos, { state }: Connection): () => void {
   const { queue } = photos;
   const { replica } = state.getState();
@@ -78,7 +81,7 @@ export function startPhotoUpkeep(photos: DevicePhotos, { state }: Connection): (
     onVisibilityChange(wakeAndSweep),
     state.subscribe(({ journey, obstacle, waiting }, before) => {
       if (journey && before.journey && journey !== before.journey) {
-        // A pull leaves nothing waiting, while an edit made here does.
+        // Waiting changes mean that the edit was made on this device, since a pull leaves none.
         markOrphans(queue, before.journey, journey, waiting > 0, Date.now());
       }
       if (journey !== before.journey || obstacle !== before.obstacle) wake();

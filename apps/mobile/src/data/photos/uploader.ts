@@ -4,7 +4,7 @@ import { itemPhotos, nextAttemptAt } from './item-photos';
 import { photosAt } from './places';
 import type { PhotoQueue, QueuedPhoto } from './queue';
 
-/** Catches a connection that came back without anything saying so. */
+/** Retrying this often notices a connection that came back without any event. */
 export const OFFLINE_PAUSE_MS = 15_000;
 
 export interface UploaderNeeds {
@@ -33,10 +33,10 @@ function dueAt({ queue, journey }: UploaderNeeds, photo: QueuedPhoto): number | 
 }
 
 /**
- * Hands photos over to their entries, so that each is shown once and without a gap.
- * Says whether that made a deletion, which the server does not have yet.
+ * Takes photos off the queue once their records have synced, so that each is shown once and without
+ * a gap. Returns whether that queued a deletion, which still has to be sent.
  */
-async function settleArrivals({ queue, journey, edit }: UploaderNeeds): Promise<boolean> {
+async function dropSyncedPhotos({ queue, journey, edit }: UploaderNeeds): Promise<boolean> {
   const arrived = queue.state.getState().filter((photo) => hasArrived(journey(), photo));
   for (const photo of arrived) {
     if (photo.deletedAt && photo.farewellId === undefined) await edit(deletePhoto(photo));
@@ -54,7 +54,7 @@ async function attempt(needs: UploaderNeeds, photo: QueuedPhoto): Promise<void> 
     if (error instanceof UnreachableError || hasErrorCode(error, 'unauthenticated', 'app_too_old'))
       throw error;
     if (hasErrorCode(error, 'no_room')) await sync();
-    // An extra has not failed: it goes as soon as there is room.
+    // A photo that waits for a free slot has not failed. It is sent as soon as there is one.
     if (dueAt(needs, photo) === null) return;
     const code = error instanceof ApiError ? error.code : 'unreadable';
     // Counted from what this attempt saw, so that two tabs failing together count once.
@@ -73,14 +73,14 @@ export async function runUploads(needs: UploaderNeeds): Promise<number | null> {
   const sent = () => queue.state.getState().filter((each) => each.sent && !each.deletedAt);
 
   try {
-    await settleArrivals(needs);
+    await dropSyncedPhotos(needs);
     while (due() ?? sent().length > 0) {
       const awaited = sent();
       // The server needs the item first, and the deletions that make room.
       await sync();
-      // Each of these has its entry by now, or has been deleted since.
+      // After that sync, each uploaded photo either has its record or has been deleted.
       for (const { id } of sent()) if (awaited.some((each) => each.id === id)) queue.drop(id);
-      const hasDeleted = await settleArrivals(needs);
+      const hasDeleted = await dropSyncedPhotos(needs);
 
       const photo = due();
       if (photo && !hasDeleted) await attempt(needs, photo);
@@ -104,7 +104,7 @@ export function markOrphans(
   for (const photo of queue.state.getState()) {
     const orphaned = !photosAt(after, photo);
     const changed = orphaned ? local && photosAt(before, photo) : photo.orphaned;
-    // Whoever deletes a farewell means its photo, so that goes and comes back without a question.
+    // Deleting a farewell is meant to delete its photo too, so the photo follows it without asking.
     const along = photo.farewellId !== undefined && { deletedAt: orphaned ? now : undefined };
     if (changed) queue.update(photo.id, () => ({ orphaned, ...along }));
   }

@@ -1,4 +1,5 @@
-// The same post or member stands in many replies. These change it in all of them, by its id.
+// The same post or member appears in many cached replies. These functions change every copy, by its
+// id.
 
 export const isRecord = (value: unknown): value is Record<string, unknown> =>
   typeof value === 'object' && value !== null;

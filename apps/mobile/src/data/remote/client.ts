@@ -6,10 +6,10 @@ import {
   replaceEqualDeep,
 } from '@tanstack/react-query';
 import { ApiError, hasErrorCode, type Api, type RouteName } from '@tidy/api';
-import { isVisible, onVisibilityChange } from '@/platform/visibility';
-import { accountStore } from '../account-store';
+import { isVisible, onVisibilityChange } from '@/device/visibility';
 import { reach } from '../reach';
 import { currentSession, refreshUser, sessionApi, type Session } from '../session';
+import { accountStore } from '../storage/account-store';
 import { changeThing, isRecord, withFields } from './cached-things';
 import { keepCacheStored } from './stored-cache';
 
@@ -60,7 +60,8 @@ function openClient({ token, user }: Session): RemoteClient {
     queryCache,
     defaultOptions: {
       queries: {
-        // Asking is how we learn that we are offline, and the client has already tried twice.
+        // Requests are tried even when offline, since that is how the app finds out. The API client
+        // does its own retry.
         networkMode: 'always',
         retry: false,
         refetchOnReconnect: true,

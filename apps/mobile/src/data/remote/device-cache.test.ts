@@ -1,8 +1,8 @@
 import { QueryClient } from '@tanstack/react-query';
-import { deviceStore } from '@/platform/device-store';
-import { openPhotoFiles } from '@/platform/photo-files';
+import { deviceStore } from '@/platform/storage/device-store';
+import { openPhotoFiles } from '@/platform/storage/photo-files';
 import { resetPhone } from '@/testing/phone';
-import { storedJson } from '../stored-json';
+import { storedJson } from '../storage/stored-json';
 import { MAX_BYTES, MAX_PICTURES, openSeenPictures } from './seen-pictures';
 import { keepCacheStored, MAX_CHARACTERS, MAX_REPLIES } from './stored-cache';
 
@@ -49,7 +49,7 @@ test('pictures are kept up to a count and a size, and the longest unseen goes fi
   const open = () =>
     openSeenPictures(
       files,
-      storedJson(deviceStore, 'ledger'),
+      storedJson(deviceStore, 'storedSizes'),
       async (url) => new Uint8Array(Number(url)),
     );
   for (let nth = 0; nth < MAX_PICTURES; nth++) await open().find(`${nth}`, '1');
@@ -69,7 +69,7 @@ test('pictures are kept up to a count and a size, and the longest unseen goes fi
 
 test('a picture that a full device cannot keep is shown from memory, never by its URL', async () => {
   const full = { ...openPhotoFiles('bo'), write: () => Promise.reject(new Error('Full.')) };
-  const ledger = storedJson(deviceStore, 'ledger');
-  const pictures = openSeenPictures(full, ledger, async () => new Uint8Array([255, 216, 255]));
+  const storedSizes = storedJson(deviceStore, 'storedSizes');
+  const pictures = openSeenPictures(full, storedSizes, async () => new Uint8Array([255, 216, 255]));
   expect(await pictures.find('1', 'https://example.com/1')).toBe('data:image/jpeg;base64,/9j/');
 });

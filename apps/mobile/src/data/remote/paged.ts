@@ -36,10 +36,16 @@ export interface Paged<Item> {
   append(item: Item): void;
 }
 
-/** Pages further away are let go, so memory stays level however far one scrolls. */
+/**
+ * A list keeps this many pages and drops those further away, so memory stays level however far one
+ * scrolls.
+ */
 const MAX_PAGES = 10;
 
-/** The cursors that lead from the top to a page. The server's own only point onwards. */
+/**
+ * The cursors of all pages from the top down to one page. Going back needs them, since the server's
+ * cursors only point onwards.
+ */
 type Trail = string[];
 
 export function usePaged<Name extends PagedName>(
@@ -101,7 +107,8 @@ export function usePaged(name: PagedName, request: { query: object }): Paged<{ i
       void (list.hasPreviousPage && list.fetchPreviousPage({ cancelRefetch: false })),
     async refresh() {
       await queries.cancelQueries({ queryKey, exact: true });
-      // A fetch begins at the first page's trail, which is not the top's once pages were let go.
+      // A refetch begins at the first page that is kept, which is not the top once pages have been
+      // dropped.
       const query = queries
         .getQueryCache()
         .find<Page, Error, InfiniteData<Page, Trail>>({ queryKey });

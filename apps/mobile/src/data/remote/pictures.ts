@@ -1,20 +1,20 @@
 import { fetchImage } from '@tidy/api';
 import { useEffect, useState } from 'react';
-import { openPhotoFiles } from '@/platform/photo-files';
-import { accountStore } from '../account-store';
+import { openPhotoFiles } from '@/platform/storage/photo-files';
 import { fileName, type PhotoVariant } from '../photos';
 import { useOffline } from '../reach';
 import { useSession, type Session } from '../session';
-import { storedJson } from '../stored-json';
-import { openSeenPictures, type PictureLedger, type SeenPictures } from './seen-pictures';
+import { accountStore } from '../storage/account-store';
+import { storedJson } from '../storage/stored-json';
+import { openSeenPictures, type PictureSizes, type SeenPictures } from './seen-pictures';
 
 let opened: { token: string; pictures: SeenPictures } | undefined;
 
 function seenPictures({ token, user }: Session): SeenPictures {
   if (opened?.token === token) return opened.pictures;
-  const ledger = storedJson<PictureLedger>(accountStore(user.id), 'seen-pictures');
+  const storedSizes = storedJson<PictureSizes>(accountStore(user.id), 'seen-pictures');
   const files = openPhotoFiles(user.id, 'seen');
-  opened = { token, pictures: openSeenPictures(files, ledger, fetchImage) };
+  opened = { token, pictures: openSeenPictures(files, storedSizes, fetchImage) };
   return opened.pictures;
 }
 

@@ -1,12 +1,12 @@
-import type { Bytes, FileStore } from '@/platform/file-store';
+import type { Bytes, FileStore } from '@/platform/storage/file-store';
 import { dataUri } from '../photos/data-uri';
-import type { StoredJson } from '../stored-json';
+import type { StoredJson } from '../storage/stored-json';
 
 export const MAX_PICTURES = 300;
 export const MAX_BYTES = 30_000_000;
 
 /** Each kept file's name and size, the longest unseen first. */
-export type PictureLedger = [name: string, bytes: number][];
+export type PictureSizes = [name: string, bytes: number][];
 
 export interface SeenPictures {
   readonly known: (name: string) => string | undefined;
@@ -16,10 +16,10 @@ export interface SeenPictures {
 
 export function openSeenPictures(
   files: FileStore,
-  ledger: StoredJson<PictureLedger>,
+  storedSizes: StoredJson<PictureSizes>,
   fetchImage: (url: string) => Promise<Bytes>,
 ): SeenPictures {
-  const sizes = new Map(ledger.read());
+  const sizes = new Map(storedSizes.read());
   const searches = new Map<string, Promise<string>>();
 
   function markSeen(name: string, bytes = sizes.get(name) ?? 0): void {
@@ -37,7 +37,7 @@ export function openSeenPictures(
       sizes.delete(oldest);
       files.remove(oldest).catch(console.warn);
     }
-    ledger.write([...sizes]);
+    storedSizes.write([...sizes]);
     return files.uri(name);
   }
 

@@ -1,17 +1,20 @@
 import { dehydrate, hydrate, type DehydratedState, type QueryClient } from '@tanstack/react-query';
-import type { TextStore } from '@/platform/text-store';
-import { storedJson } from '../stored-json';
+import type { TextStore } from '@/platform/storage/text-store';
+import { storedJson } from '../storage/stored-json';
 import { isRecord } from './cached-things';
 
 type Entry = DehydratedState['queries'][number];
 
 export const MAX_REPLIES = 80;
-/** A browser gives an origin about 5 MB, which drafts and the photo queue need more. */
+/**
+ * A browser gives an origin about 5 MB. The cache must leave most of it to drafts and the photo
+ * queue.
+ */
 export const MAX_CHARACTERS = 600_000;
 const STORED_PAGES = 2;
 const SAVE_DELAY_MS = 250;
 
-/** A list is stored from its top only, so one that is scrolled far gives nothing. */
+/** Only a list's top pages are stored, so nothing is stored for one that has dropped them. */
 function storable(entry: Entry): Entry | undefined {
   const state = {
     ...entry.state,

@@ -1,8 +1,8 @@
 import { type Journey } from '@tidy/domain';
 import { carryOver } from '@tidy/domain/carry-over';
 import type { Replica } from '@tidy/sync/device';
-import { fileName } from '../photos/album';
 import type { DevicePhotos } from '../photos/device-photos';
+import { fileName } from '../photos/image-files';
 import { uploadedPhotos, type PlacedPhoto } from '../photos/places';
 import type { QueuedPhoto } from '../photos/queue';
 
@@ -13,7 +13,10 @@ interface LostWork {
   readonly queuedPhotos: readonly QueuedPhoto[];
 }
 
-/** A device that has only the thumbnail must not take the place of one that has the picture. */
+/**
+ * Queues a photo for upload again, if this device has the full picture. With only a thumbnail, it
+ * leaves that to another device.
+ */
 export async function sendAgain(
   { files, queue }: Photos,
   { id, itemId, phase, farewellId, takenAt, width, height }: PlacedPhoto,
@@ -36,7 +39,7 @@ export async function carryWork(
   if (!present) throw new Error('The journey that takes the work is not on this device.');
   const { edits, itemIds, lostTexts } = carryOver(journey, present);
   await replica.edit(edits);
-  await replica.keepSetbacks(
+  await replica.keepFailedChanges(
     lostTexts.map((lost) => {
       // A repeated recovery gives the same id, and so offers each text once.
       const id = `${journey.id} ${lost.recordId} ${lost.field}`;

@@ -1,4 +1,4 @@
-import { openPhotoFiles } from '@/platform/photo-files';
+import { openPhotoFiles } from '@/platform/storage/photo-files';
 
 export async function copyPhotoFiles(fromName: string, toName: string): Promise<void> {
   if (fromName === toName) return;

@@ -1,6 +1,6 @@
 import type { User } from '@tidy/api';
-import { journeyStorage } from '../journey-storage';
-import { readHeldJourney } from '../offline-replica';
+import { journeyStorage } from '../storage/journey-storage';
+import { readHeldJourney } from '../storage/offline-replica';
 import { moveAccount } from './move-account';
 import { answersFrom, storedOnboardingAnswers, type OnboardingAnswers } from './onboarding-answers';
 
@@ -11,8 +11,9 @@ async function heldAnswers(former: User): Promise<OnboardingAnswers | null> {
 }
 
 /**
- * Readies for `user` the work that a restore may have lost: their own account's, and that of lost
- * accounts which they have said are theirs. Call it before the session begins.
+ * Prepares the recovery of work that a server's restore may have lost. `formers` are the user's own
+ * account as this device knew it, and lost accounts that they have claimed. Call it before the
+ * session begins.
  */
 export async function keepLostWork(user: User, formers: readonly User[]): Promise<void> {
   for (const former of formers) {

@@ -1,15 +1,15 @@
 import type { User } from '@tidy/api';
-import type { TextStore } from '@/platform/text-store';
-import { accountStore } from '../account-store';
-import { NO_LIST, storedJourneyList, summaryIn } from '../journey-list';
+import type { TextStore } from '@/platform/storage/text-store';
+import { wipeAccount } from '../session/wipe-account';
+import { accountStore } from '../storage/account-store';
+import { NO_LIST, storedJourneyList, summaryIn } from '../storage/journey-list';
 import {
   copyReplica,
   heldJourneyIds,
   isPersonalDraft,
   journeyStorage,
   noteHeld,
-} from '../journey-storage';
-import { wipeAccount } from '../session/wipe-account';
+} from '../storage/journey-storage';
 import { copyPhotoFiles } from './copy-photo-files';
 
 function copyKeys(keys: readonly string[], from: TextStore, to: TextStore): void {
@@ -28,8 +28,8 @@ async function copyJourney(former: User, user: User, journeyId: string): Promise
 }
 
 /**
- * Hands all journeys of an account that a restore lost to the one that has its address now, other
- * people's too. Nothing is erased until all of it has been stored.
+ * Moves everything stored for an account that a restore lost to the new account with its address,
+ * including journeys in which it was a guest. Nothing is erased until all has been copied.
  */
 export async function moveAccount(former: User, user: User): Promise<void> {
   for (const journeyId of heldJourneyIds(former)) await copyJourney(former, user, journeyId);

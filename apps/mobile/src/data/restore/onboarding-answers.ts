@@ -1,7 +1,7 @@
 import type { User } from '@tidy/api';
 import type { Journey } from '@tidy/domain';
-import { accountStore } from '../account-store';
-import { storedJson, type StoredJson } from '../stored-json';
+import { accountStore } from '../storage/account-store';
+import { storedJson, type StoredJson } from '../storage/stored-json';
 
 /** What someone need not answer again, when a restored server sends them back to onboarding. */
 export interface OnboardingAnswers {

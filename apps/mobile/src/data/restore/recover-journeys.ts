@@ -1,18 +1,21 @@
 import type { JourneySummary } from '@tidy/api';
 import { type Day } from '@tidy/domain';
 import { successorOf } from '@tidy/domain/carry-over';
-import type { Connection, Journeys } from '../journey';
-import { unlisting } from '../journey-list';
-import { eraseStorage, noteGone } from '../journey-storage';
+import type { Connection, Journeys } from '../journeys';
 import { devicePhotos } from '../photos/device-photos';
 import { isQueueKey } from '../photos/queue';
+import { unlisting } from '../storage/journey-list';
+import { eraseStorage, noteGone } from '../storage/journey-storage';
 import { refreshList } from '../together/refresh-list';
 import { carryWork } from './carry-work';
 import { copyPhotoFiles } from './copy-photo-files';
 
 const UUID = /[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}/g;
 
-/** Null if the server has the journey after all. */
+/**
+ * Finds or begins the journey that takes a lost one's work. Null if the server has the lost one
+ * after all.
+ */
 async function provideSuccessor(
   { api }: Journeys,
   lost: JourneySummary,
@@ -38,7 +41,7 @@ async function moveWork(journeys: Journeys, from: Connection, to: Connection): P
   await copyPhotoFiles(from.storage.name, to.storage.name);
 
   const lost = await from.load();
-  const { journey, setbacks } = lost.snapshot();
+  const { journey, failedChanges } = lost.snapshot();
   if (!journey) return;
   const queuedPhotos = [
     ...devicePhotos(session, from).queue.state.getState(),
@@ -48,7 +51,9 @@ async function moveWork(journeys: Journeys, from: Connection, to: Connection): P
 
   const ids = new Map([...itemIds, [from.journeyId, to.journeyId]]);
   const moved = (text: string): string => text.replace(UUID, (id) => ids.get(id) ?? id);
-  await replica.keepSetbacks(setbacks.map((each) => ({ ...each, recordId: moved(each.recordId) })));
+  await replica.keepFailedChanges(
+    failedChanges.map((each) => ({ ...each, recordId: moved(each.recordId) })),
+  );
   for (const key of from.storage.store.keys()) {
     const text = from.storage.store.get(key);
     if (text !== null && !isQueueKey(key)) to.storage.store.set(moved(key), moved(text));

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { addMember, backend, fill, mockApi, press, refuse, renderApp } from '@/testing';
 import { disk } from '@/testing/native/files';
-import { storedJourneyList } from '../journey-list';
+import { storedJourneyList } from '../storage/journey-list';
 import { afterRestoreSignIn, firstItem, tidy, WORK } from './testing/tidying';
 
 test('a photo that the restored server lacks is uploaded again', async () => {

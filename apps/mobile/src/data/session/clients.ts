@@ -1,5 +1,5 @@
 import { createClient, hasErrorCode, type Api } from '@tidy/api';
-import { serverUrl } from '@/platform/server-url';
+import { serverUrl } from '@/platform/runtime/server-url';
 import { notingReach } from '../reach';
 import { currentSession, forgetSession, reloadSession } from './session-state';
 import { wipeDeletedAccount } from './wipe-account';

@@ -1,9 +1,12 @@
 import type { Api, JourneySummary } from '@tidy/api';
-import { NO_LIST, storedJourneyList, summaryIn } from '../journey-list';
+import { NO_LIST, storedJourneyList, summaryIn } from '../storage/journey-list';
 import { sessionApi } from './clients';
 import type { Session } from './session-state';
 
-/** For someone who has never used their own: the latest that goes on, helping before watching. */
+/**
+ * For someone who has never used their own journey: the latest open one that they help in, or else
+ * watch.
+ */
 function visitedJourney(items: readonly JourneySummary[]): JourneySummary | undefined {
   const open = items.filter(({ endedAt }) => endedAt === null);
   if (!open.some(({ role, dormant }) => role === 'owner' && dormant)) return undefined;

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { deviceStore } from '@/platform/device-store';
-import { openPhotoFiles } from '@/platform/photo-files';
+import { deviceStore } from '@/platform/storage/device-store';
+import { openPhotoFiles } from '@/platform/storage/photo-files';
 import {
   addMember,
   backend,

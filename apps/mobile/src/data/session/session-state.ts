@@ -1,10 +1,10 @@
 import type { User } from '@tidy/api';
 import { create } from 'zustand';
-import { secretStore } from '@/platform/device-store';
-import { endPushes } from '@/platform/push';
-import { markWiped, readmit } from '@/platform/wiped-accounts';
-import { accountStore, storedAccountIds } from '../account-store';
-import { storedJson } from '../stored-json';
+import { endPushes } from '@/platform/notifications/push';
+import { secretStore } from '@/platform/storage/device-store';
+import { markWiped, readmit } from '@/platform/storage/wiped-accounts';
+import { accountStore, storedAccountIds } from '../storage/account-store';
+import { storedJson } from '../storage/stored-json';
 
 export interface Session {
   readonly token: string;
@@ -54,7 +54,8 @@ export function saveSession(session: Session): void {
 export function forgetSession(): void {
   credentials.write(null);
   useSessionState.setState(stateOf(null));
-  // The server may not hear of this for a while, and the next person here must get none of them.
+  // Pushes are ended here, since the server may not hear of the sign-out for a while, and the next
+  // user of this device must not get them.
   endPushes().catch(console.warn);
 }
 
@@ -77,7 +78,8 @@ export function reloadSession(): void {
   const [session, former] = [readSession(), currentSession()];
   if (JSON.stringify(session) === JSON.stringify(former)) return reloadKeptUsers();
   if (session) readmit(session.user.id);
-  // The tab that ended the session may still be wiping. One that only expired stores nothing more.
+  // This tab must store nothing more for that account, since the tab that ended the session may be
+  // wiping it.
   if (former && former.user.id !== session?.user.id) markWiped(former.user.id);
   useSessionState.setState(stateOf(session));
 }

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { http, HttpResponse } from 'msw';
-import { serverUrl } from '@/platform/server-url';
+import { serverUrl } from '@/platform/runtime/server-url';
 import {
   addMember,
   backend,

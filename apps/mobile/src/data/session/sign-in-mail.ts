@@ -1,9 +1,9 @@
 import { leavesCodeToEnter, type ErrorCode } from '@tidy/api';
 import { isSignInTarget, SIGN_IN_MINUTES } from '@tidy/domain';
 import { wantedLanguage } from '@/i18n';
-import { accountStore, SIGNED_OUT } from '../account-store';
 import { rememberedTarget } from '../link-target';
-import { storedJson } from '../stored-json';
+import { accountStore, SIGNED_OUT } from '../storage/account-store';
+import { storedJson } from '../storage/stored-json';
 import { publicApi } from './clients';
 
 /** A request for a sign-in mail, after which a code may work. */

@@ -1,8 +1,8 @@
 import type { User } from '@tidy/api';
-import { deviceLabel } from '@/platform/device-label';
-import { readmit } from '@/platform/wiped-accounts';
-import { accountStore, SIGNED_OUT } from '../account-store';
+import { deviceLabel } from '@/device/device-label';
+import { readmit } from '@/platform/storage/wiped-accounts';
 import { keepLostWork } from '../restore/keep-lost-work';
+import { accountStore, SIGNED_OUT } from '../storage/account-store';
 import { checkAccounts } from './check-accounts';
 import { publicApi } from './clients';
 import { chooseFirstShown } from './first-shown';
@@ -19,7 +19,7 @@ export async function linkAddress(linkToken: string): Promise<string> {
 
 /** Whoever was signed in before is signed out only once the new session is certain. */
 async function beginSession(session: Session, broughtAlong: readonly User[]): Promise<void> {
-  // A tab shuts an account's stores when it sees another tab end its session.
+  // This tab may have closed these stores, on seeing another tab end their session.
   for (const { id } of [session.user, ...broughtAlong]) readmit(id);
   const own = rememberedUsers().filter(({ id }) => id === session.user.id);
   await keepLostWork(session.user, [...own, ...broughtAlong]);
@@ -32,7 +32,8 @@ async function beginSession(session: Session, broughtAlong: readonly User[]): Pr
   if (!previous) return;
   abandonSession(previous.token);
   void endAbandonedSessions();
-  // Only a link for another address warns of a wipe. Under the same one, the work is kept.
+  // The user was warned of a wipe only if the link was for another address, so otherwise the work
+  // is kept.
   const { id, email } = previous.user;
   if (id !== session.user.id && email !== session.user.email) await wipeAccount(id);
 }
@@ -52,7 +53,7 @@ export async function signIn(
   email: string,
   proof: { code: string } | { linkToken: string },
 ): Promise<LostWorkQuestion | null> {
-  // These come first, so that their failure spends no code.
+  // These come first, so that the code is still unused if they fail.
   await finishWipes();
   const lost = await checkAccounts(rememberedUsers().filter((user) => user.email === email));
 

@@ -1,6 +1,6 @@
 import { hasErrorCode } from '@tidy/api';
-import { secretStore } from '@/platform/device-store';
-import { storedJson } from '../stored-json';
+import { secretStore } from '@/platform/storage/device-store';
+import { storedJson } from '../storage/stored-json';
 import { sessionApi } from './clients';
 import { currentSession, forgetSession } from './session-state';
 import { wipeAccount } from './wipe-account';

@@ -1,9 +1,9 @@
 import { obstacleOf } from '@tidy/api';
 import { useEffect } from 'react';
-import { onConnectivityChange } from '@/platform/connectivity';
-import { onStoreChangedElsewhere } from '@/platform/device-store';
-import { afterFirstScreen } from '@/platform/first-screen';
-import { isVisible, onVisibilityChange } from '@/platform/visibility';
+import { onConnectivityChange } from '@/device/connectivity';
+import { afterFirstScreen } from '@/device/first-screen';
+import { isVisible, onVisibilityChange } from '@/device/visibility';
+import { onStoreChangedElsewhere } from '@/platform/storage/device-store';
 import { watchReach } from '../reach';
 import { checkAccounts } from './check-accounts';
 import { publicApi } from './clients';
@@ -27,7 +27,7 @@ export function catchUpWithServer(): void {
   refreshUser(session).catch(ignoreServerTrouble);
 }
 
-/** Keeps the session in step with other tabs and with the server. Goes once, at the root. */
+/** Keeps the session in step with other tabs and with the server. Call it once, at the root. */
 export function useSessionUpkeep(): void {
   const token = useSession()?.token;
   useEffect(() => void finishWipes().catch(console.warn), []);

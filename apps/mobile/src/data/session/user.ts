@@ -1,7 +1,7 @@
 import type { Api, RouteRequest, User } from '@tidy/api';
+import { deviceTimeZone } from '@/device/time-zone';
 import { wantedLanguage } from '@/i18n';
-import { deviceTimeZone } from '@/platform/time-zone';
-import { accountStore } from '../account-store';
+import { accountStore } from '../storage/account-store';
 import { sessionApi } from './clients';
 import { listNewJourneys } from './first-shown';
 import { currentSession, reloadSession, saveSession, type Session } from './session-state';

@@ -1,11 +1,11 @@
 import { act } from '@testing-library/react-native';
-import { openPhotoFiles } from '@/platform/photo-files';
+import { openPhotoFiles } from '@/platform/storage/photo-files';
 import { addMember, pass, renderApp, signInByLink } from '@/testing';
 import { disk } from '@/testing/native/files';
-import { accountStore, storedAccountIds } from '../account-store';
 import { remoteClient } from '../remote/client';
 import { openSeenPictures } from '../remote/seen-pictures';
-import { storedJson } from '../stored-json';
+import { accountStore, storedAccountIds } from '../storage/account-store';
+import { storedJson } from '../storage/stored-json';
 import { currentSession } from './session-state';
 import { signOut } from './sign-out';
 

@@ -1,8 +1,8 @@
-import { deviceStore } from '@/platform/device-store';
-import { clearImageCache } from '@/platform/image-cache';
-import { markWiped } from '@/platform/wiped-accounts';
-import { accountStore } from '../account-store';
-import { eraseStorage, storageNames } from '../journey-storage';
+import { clearImageCache } from '@/platform/images/image-cache';
+import { deviceStore } from '@/platform/storage/device-store';
+import { markWiped } from '@/platform/storage/wiped-accounts';
+import { accountStore } from '../storage/account-store';
+import { eraseStorage, storageNames } from '../storage/journey-storage';
 import {
   currentSession,
   forgetSession,

@@ -1,19 +1,19 @@
-import { dismissToast } from '@/platform/toasts';
-import { markWiped } from '@/platform/wiped-accounts';
-import type { Connection, Journeys } from '../journey';
-import { unlisting } from '../journey-list';
-import { eraseStorage, noteGone } from '../journey-storage';
+import { dismissToast } from '@/platform/notifications/toasts';
+import { markWiped } from '@/platform/storage/wiped-accounts';
+import type { Connection, Journeys } from '../journeys';
 import { remoteClient } from '../remote/client';
+import { unlisting } from '../storage/journey-list';
+import { eraseStorage, noteGone } from '../storage/journey-storage';
 
 /** Ends what this tab has in memory of a journey that is leaving the device. */
 export function forgetJourney({ session, list }: Journeys, connection: Connection): void {
   const { journeyId, storage } = connection;
   markWiped(storage.name);
-  // It may name one of the journey's items, and offer an Undo that can no longer work.
+  // A toast may name one of the journey's items, and offer an Undo that can no longer work.
   if (list.getState().shownId === journeyId) dismissToast();
   const { forget, queries } = remoteClient(session);
   forget(journeyId);
-  // Reminders name its items.
+  // Cached notifications must go too, since reminders name the journey's items.
   void queries.resetQueries({
     predicate: ({ queryKey }) => String(queryKey[0]).startsWith('GET /api/notifications'),
   });

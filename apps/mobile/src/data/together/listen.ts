@@ -1,9 +1,9 @@
 import { openLive, type LiveEvent } from '@tidy/api/live';
-import { onConnectivityChange } from '@/platform/connectivity';
-import { serverUrl } from '@/platform/server-url';
-import { isVisible, onVisibilityChange } from '@/platform/visibility';
-import type { Journeys } from '../journey';
-import { hasGuests, type JourneyList } from '../journey-list';
+import { onConnectivityChange } from '@/device/connectivity';
+import { isVisible, onVisibilityChange } from '@/device/visibility';
+import { serverUrl } from '@/platform/runtime/server-url';
+import type { Journeys } from '../journeys';
+import { hasGuests, type JourneyList } from '../storage/journey-list';
 
 const hasCompany = ({ items, invitedUntil }: JourneyList): boolean =>
   items.some(hasGuests) || Date.parse(invitedUntil ?? '') > Date.now();
@@ -37,7 +37,7 @@ export function listen(journeys: Journeys, onListChanged: () => void): () => voi
     close,
     journeys.list.subscribe(adjust),
     onVisibilityChange(adjust),
-    // Its own next try may be a minute away.
+    // Reconnects at once, since the socket's own next try may be a minute away.
     onConnectivityChange(() => {
       if (lost) close();
       adjust();

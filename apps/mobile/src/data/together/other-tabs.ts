@@ -1,10 +1,13 @@
-import { onStoreChangedElsewhere } from '@/platform/device-store';
-import { isWiped } from '@/platform/wiped-accounts';
-import type { Connection, Journeys } from '../journey';
-import { storedJourneyList } from '../journey-list';
+import { onStoreChangedElsewhere } from '@/platform/storage/device-store';
+import { isWiped } from '@/platform/storage/wiped-accounts';
+import type { Connection, Journeys } from '../journeys';
+import { storedJourneyList } from '../storage/journey-list';
 import { forgetJourney } from './clear-journey';
 
-/** Its storage stays shut, so the journey needs a new connection should it come back. */
+/**
+ * The connection is dropped, since its storage stays closed. If the journey comes back, it gets a
+ * new one.
+ */
 function letGo(journeys: Journeys, connection: Connection): void {
   const { journeyId } = connection;
   const { items, shownId } = journeys.list.getState();
@@ -15,8 +18,9 @@ function letGo(journeys: Journeys, connection: Connection): void {
 }
 
 /**
- * Takes in the journeys that another tab has joined, left or recovered. The server may tell this
- * one nothing, since a tab without company has no live connection. Each tab shows what it likes.
+ * Follows the journeys that another tab joins, leaves or recovers. The server may not tell this
+ * tab, since only shared journeys have a live connection. Each tab keeps its own choice of journey
+ * to show.
  */
 export function followOtherTabs(journeys: Journeys): () => void {
   const { session, list } = journeys;

@@ -1,5 +1,5 @@
 import type { JourneySummary } from '@tidy/api';
-import type { Journeys } from '../journey';
+import type { Journeys } from '../journeys';
 import { currentSession, refreshUser } from '../session';
 
 /**
@@ -17,7 +17,7 @@ export async function refreshList(journeys: Journeys): Promise<JourneySummary[]>
     .filter(({ journeyId }) => !items.some(({ id }) => id === journeyId));
   const kept = before.filter(({ id }) => unlisted.some(({ journeyId }) => journeyId === id));
   journeys.change({ items: [...items, ...kept] });
-  // The answer, if it is that they have left, reaches whoever watches the connection.
+  // If the user has left the journey, this sync finds out, and sets `left` on its connection.
   for (const { load } of unlisted) {
     load()
       .then(({ sync }) => sync())

@@ -1,4 +1,4 @@
-import type { Journeys } from '../journey';
+import type { Journeys } from '../journeys';
 import { refreshList } from './refresh-list';
 
 /** Shows the journey that a notification is about, before its screen opens. Gives whether it could. */

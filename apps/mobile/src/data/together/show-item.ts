@@ -1,5 +1,5 @@
 import { findItem } from '@tidy/domain';
-import type { Journeys } from '../journey';
+import type { Journeys } from '../journeys';
 import { refreshList } from './refresh-list';
 
 /** Shows the user's journey that has this item, if any does. It asks the server only as a last resort. */

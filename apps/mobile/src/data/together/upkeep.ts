@@ -1,10 +1,10 @@
-import { onConnectivityChange } from '@/platform/connectivity';
-import { isVisible, onVisibilityChange } from '@/platform/visibility';
-import type { Connection, Journeys } from '../journey';
-import { summaryIn } from '../journey-list';
+import { onConnectivityChange } from '@/device/connectivity';
+import { isVisible, onVisibilityChange } from '@/device/visibility';
+import type { Connection, Journeys } from '../journeys';
 import { devicePhotos } from '../photos/device-photos';
 import { startPhotoUpkeep } from '../photos/upkeep';
 import { recoverJourneys } from '../restore/recover-journeys';
+import { summaryIn } from '../storage/journey-list';
 import { clearJourney } from './clear-journey';
 import { listen } from './listen';
 import { followOtherTabs } from './other-tabs';
@@ -67,7 +67,7 @@ export function startJourneysUpkeep(journeys: Journeys, shown: Connection): () =
     for (const connection of held) {
       if (watched.has(connection)) continue;
       const stops: (() => void)[] = [];
-      // Noted first, because a removal changes the list, which leads here again.
+      // This comes first, because a removal changes the list, which calls this function again.
       watched.set(connection, stops);
       stops.push(noticeRemoval(journeys, connection));
       if (connection !== shown) stops.push(sendUnsent(journeys, connection));
@@ -92,8 +92,8 @@ export function startJourneysUpkeep(journeys: Journeys, shown: Connection): () =
     onVisibilityChange(refresh),
     onConnectivityChange(refresh),
     // A refused change may mean that the user's role is no longer the one known here.
-    shown.state.subscribe(({ setbacks }, before) => {
-      if (setbacks.length > before.setbacks.length) refresh();
+    shown.state.subscribe(({ failedChanges }, before) => {
+      if (failedChanges.length > before.failedChanges.length) refresh();
     }),
   ];
   refresh();

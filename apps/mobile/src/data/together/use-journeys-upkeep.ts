@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
-import { useConnection, useJourneys } from '../journey';
+import { useConnection, useJourneys } from '../journeys';
 import { startLater } from '../start-later';
 
 const loadUpkeep = () => import('./upkeep');
 
-/** Goes once, around all of a member's screens. */
+/** Call it once, above all of a member's screens. */
 export function useJourneysUpkeep(): void {
   const journeys = useJourneys();
   const shown = useConnection();

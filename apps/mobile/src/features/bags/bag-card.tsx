@@ -3,8 +3,9 @@ import { addDays, type Bag, type Day, type Edit } from '@tidy/domain';
 import { bagStep, changeBag, deleteBag, markBagGone, suggestedLeaveBy } from '@tidy/domain/bags';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useMay } from '@/data/journey';
-import { Button, Card, IconButton, Inline, space, spokenDay, Text } from '@/ui';
+import { useMay } from '@/data/journeys';
+import { spokenDay } from '@/formats/days';
+import { Button, Card, IconButton, Inline, space, Text } from '@/ui';
 import type { BagSheet } from './bag-sheets';
 import { bagName, destinationName, leaveByPhrase } from './bag-words';
 

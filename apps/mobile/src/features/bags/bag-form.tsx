@@ -4,8 +4,9 @@ import { suggestedLeaveBy, type BagDetails } from '@tidy/domain/bags';
 import type { ReactElement } from 'react';
 import { useToday } from '@/data/today';
 import { useEditForm } from '@/features/edit-forms';
-import { DateField, dayError, FormSheet, submitsOnEnter, TextField } from '@/ui';
-import { Chips } from '@/ui/choices';
+import { dayError } from '@/formats/input-errors';
+import { DateField, FormSheet, submitsOnEnter, TextField } from '@/ui';
+import { Chips } from '@/ui/forms/choices';
 import { bagSummary, destinationName } from './bag-words';
 
 interface BagFormProps {

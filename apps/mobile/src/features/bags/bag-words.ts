@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 import type { Day, Destination } from '@tidy/domain';
 import type { BagDetails } from '@tidy/domain/bags';
-import { spokenDay } from '@/ui';
+import { spokenDay } from '@/formats/days';
 
 export function destinationName(destination: Destination): string {
   return {

@@ -4,7 +4,7 @@ import type { Bag, Day } from '@tidy/domain';
 import { waitingBags } from '@tidy/domain/bags';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useJourneyPart } from '@/data/journey';
+import { useJourneyPart } from '@/data/journeys';
 import { useToday } from '@/data/today';
 import { OpeningRow, RowGroup } from '@/ui';
 import { leaveByPhrase } from './bag-words';

@@ -3,21 +3,12 @@ import { useLingui } from '@lingui/react/macro';
 import { localDay } from '@tidy/domain';
 import { goneBags, waitingBags } from '@tidy/domain/bags';
 import { useState, type ReactElement } from 'react';
-import { useJourney, useMay, useRole } from '@/data/journey';
+import { useJourney, useMay, useRole } from '@/data/journeys';
 import { useToday } from '@/data/today';
-import { JourneySwitch, Setbacks, SyncPill, useChange } from '@/features/journey';
-import {
-  briefDay,
-  Button,
-  EmptyState,
-  goBack,
-  Header,
-  Row,
-  RowGroup,
-  Screen,
-  Section,
-  TopBar,
-} from '@/ui';
+import { JourneySwitch, FailedChanges, SyncPill, useChange } from '@/features/journeys';
+import { briefDay } from '@/formats/days';
+import { goBack } from '@/go-back';
+import { Button, EmptyState, Header, Row, RowGroup, Screen, Section, TopBar } from '@/ui';
 import { BagCard } from './bag-card';
 import { BagSheets, type BagSheet } from './bag-sheets';
 import { bagName } from './bag-words';
@@ -78,7 +69,7 @@ export function BagsScreen(): ReactElement {
         />
       )}
       <JourneySwitch />
-      <Setbacks />
+      <FailedChanges />
       {waiting.slice(0, shown).map((bag, place) => (
         <BagCard
           key={bag.id}

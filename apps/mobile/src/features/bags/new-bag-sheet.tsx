@@ -2,10 +2,10 @@ import { useLingui } from '@lingui/react/macro';
 import { MAX_BAGS, type Item } from '@tidy/domain';
 import { addBag, suggestedLeaveBy } from '@tidy/domain/bags';
 import { useState, type ReactElement } from 'react';
-import { useJourney } from '@/data/journey';
+import { useJourney } from '@/data/journeys';
 import { useToday } from '@/data/today';
-import { itemTitle } from '@/features/journey';
-import { newId } from '@/platform/ids';
+import { itemTitle } from '@/features/journeys';
+import { newId } from '@/platform/runtime/ids';
 import { Notice, Sheet } from '@/ui';
 import { BagForm } from './bag-form';
 
@@ -36,7 +36,8 @@ export function NewBagSheet({ item, onAdded, onClose }: NewBagSheetProps): React
         destination: 'donate',
         leaveBy: suggestedLeaveBy('donate', today),
       }}
-      // What was typed for one item's bag must not turn up in another's.
+      // Each item has its own draft, so that what was typed for one item's bag does not turn up in
+      // another's.
       draftName={item ? `bag-for.${item.id}` : `new-bag.${journey.id}`}
       submitLabel={t`Add bag`}
       toEdits={(details) => addBag(journey, id, details)}

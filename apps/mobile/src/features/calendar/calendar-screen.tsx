@@ -1,17 +1,17 @@
 import { useLingui } from '@lingui/react/macro';
 import type { RouteReply } from '@tidy/api';
 import { useState, type ReactElement } from 'react';
-import { useJourneyList, useJourneyPart, useJourneySummary } from '@/data/journey';
-import { summaryIn } from '@/data/journey-list';
+import { useJourneyList, useJourneyPart, useJourneySummary } from '@/data/journeys';
 import { useRemote, useRemoteClient } from '@/data/remote';
 import { useRequest } from '@/data/request';
+import { summaryIn } from '@/data/storage/journey-list';
 import { OfflineNotice, Unloaded } from '@/features/community';
-import { JourneySwitch, journeyTitle } from '@/features/journey';
+import { JourneySwitch, journeyTitle } from '@/features/journeys';
+import { goBack } from '@/go-back';
 import {
   Button,
   ConfirmDialog,
   Failure,
-  goBack,
   Header,
   Notice,
   Row,

@@ -10,9 +10,9 @@ import {
 } from '@tidy/domain';
 import { useState, type ReactElement } from 'react';
 import { itemPhotos, useQueuedPhotos } from '@/data/photos';
-import { categoryName, itemTitle, openItem, useChange } from '@/features/journey';
+import { categoryName, itemTitle, openItem, useChange } from '@/features/journeys';
 import { PhotoSlot, SlotGrid } from '@/features/photos';
-import { newId } from '@/platform/ids';
+import { newId } from '@/platform/runtime/ids';
 import { Button, Card, Inline, Stack, Text } from '@/ui';
 import { CreptBackSheet } from './crept-back-sheet';
 

@@ -1,8 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
 import { setCheckUps, type Journey } from '@tidy/domain';
 import type { ReactElement } from 'react';
-import { useChange } from '@/features/journey';
-import { SwitchRow } from '@/ui/switch-row';
+import { useChange } from '@/features/journeys';
+import { SwitchRow } from '@/ui/forms/switch-row';
 
 export function CheckUpsSwitch({ journey }: { journey: Journey }): ReactElement {
   const { t } = useLingui();

@@ -11,9 +11,9 @@ import {
 } from '@tidy/domain';
 import { suggestDate } from '@tidy/domain/planner';
 import { useState, type ReactElement } from 'react';
-import { useJourney } from '@/data/journey';
-import { categoryName, itemTitle, useChange } from '@/features/journey';
-import { newId } from '@/platform/ids';
+import { useJourney } from '@/data/journeys';
+import { categoryName, itemTitle, useChange } from '@/features/journeys';
+import { newId } from '@/platform/runtime/ids';
 import { Button, Icon, Row, RowGroup, Sheet, Text } from '@/ui';
 
 const DAYS_FOR_ANOTHER_LOOK = 7;

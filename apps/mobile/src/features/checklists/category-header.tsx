@@ -3,7 +3,7 @@ import { awaitsKomonoAnswers, findCategory, type Category, type CategoryKind } f
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { shallow } from 'zustand/shallow';
-import { useJourneyPart } from '@/data/journey';
+import { useJourneyPart } from '@/data/journeys';
 import { useToday } from '@/data/today';
 import {
   categoryName,
@@ -13,14 +13,14 @@ import {
   JourneySwitch,
   LockedNotice,
   OverdueNotice,
-  Setbacks,
+  FailedChanges,
   usePaused,
-} from '@/features/journey';
+} from '@/features/journeys';
 import { KomonoOffer } from '@/features/komono';
 import { Column, Header, lazyPart, space, Text, useIsWide } from '@/ui';
 
 const AlbumRow = lazyPart(
-  () => import('@/features/farewell'),
+  () => import('@/features/farewells'),
   (farewell) => farewell.AlbumRow,
 );
 
@@ -55,7 +55,7 @@ export function CategoryHeader({ kind }: { kind: CategoryKind }): ReactElement |
               {categoryStatusLabel(category, today)}
             </Text>
           ) : (
-            <Count kind={kind} standing={duePhrase(dueDate, today, paused)} />
+            <Count kind={kind} due={duePhrase(dueDate, today, paused)} />
           )
         }
         trailing={<Progress kind={kind} />}
@@ -63,19 +63,19 @@ export function CategoryHeader({ kind }: { kind: CategoryKind }): ReactElement |
       {!wide && <JourneySwitch />}
       {status === 'locked' && <LockedNotice />}
       {asking && <KomonoOffer />}
-      <Setbacks />
+      <FailedChanges />
       <OverdueNotice only={kind} brief={asking} />
       {kind === 'sentimental' && status !== 'locked' && <AlbumRow />}
     </Column>
   );
 }
 
-function Count({ kind, standing }: { kind: CategoryKind; standing: string }) {
+function Count({ kind, due }: { kind: CategoryKind; due: string }) {
   const { t } = useLingui();
   const counts = useCategoryPart(kind, ({ doneCount, itemCount }) => ({ doneCount, itemCount }));
   if (!counts) return null;
   const { doneCount, itemCount } = counts;
-  return <Text variant="small" color="soft">{t`${doneCount} of ${itemCount} · ${standing}`}</Text>;
+  return <Text variant="small" color="soft">{t`${doneCount} of ${itemCount} · ${due}`}</Text>;
 }
 
 function Progress({ kind }: { kind: CategoryKind }) {

@@ -13,7 +13,7 @@ import {
   overallLabel,
   percentText,
   usePaused,
-} from '@/features/journey';
+} from '@/features/journeys';
 import {
   Header,
   Icon,
@@ -78,8 +78,8 @@ function CategoryCard({ category, outlined, onPress }: CategoryCardProps) {
   const today = useToday();
   const paused = usePaused(today);
   const stacked = useHasLargeText();
-  const standing = (
-    <View style={styles.standing}>
+  const progress = (
+    <View style={styles.progress}>
       <Text variant="strong" aria-hidden>
         {percentText(percent)}
       </Text>
@@ -90,13 +90,13 @@ function CategoryCard({ category, outlined, onPress }: CategoryCardProps) {
     // The ring says the name and the percentage, so screen readers skip them as text.
     <Touchable onPress={onPress} style={[styles.card, outlined && { borderColor: colors[kind] }]}>
       <CategoryRing category={category} size="small" inControl />
-      {stacked && standing}
+      {stacked && progress}
       <View style={[styles.words, stacked && styles.stacked]}>
         <View style={styles.top}>
           <Text variant="heading" aria-hidden>
             {categoryName(kind)}
           </Text>
-          {!stacked && standing}
+          {!stacked && progress}
         </View>
         <Text
           variant="small"
@@ -130,6 +130,6 @@ const useStyles = themedStyles((colors) => ({
     justifyContent: 'space-between',
     columnGap: space.md,
   },
-  standing: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  progress: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   stacked: { flexBasis: '100%' },
 }));

@@ -12,9 +12,9 @@ import type { Category, Journey } from '@tidy/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { DueDateSheet, NameSheet } from '@/features/edit-forms';
-import { categoryName, subCategoryName, useChange, openReorder } from '@/features/journey';
+import { categoryName, subCategoryName, useChange, openReorder } from '@/features/journeys';
 import { QuestionsSheet } from '@/features/komono';
-import { newId } from '@/platform/ids';
+import { newId } from '@/platform/runtime/ids';
 import { Menu } from '@/ui';
 import { useListLinks } from './list-links';
 

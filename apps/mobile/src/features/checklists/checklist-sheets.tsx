@@ -1,6 +1,6 @@
 import { findCategory, findItem, type CategoryKind } from '@tidy/domain';
 import type { ReactElement } from 'react';
-import { useJourney } from '@/data/journey';
+import { useJourney } from '@/data/journeys';
 import { ItemSheets, type ItemSheet } from '@/features/items';
 import { CategorySheets, type CategorySheet } from './category-sheets';
 import { SubCategorySheets, type SubCategorySheet } from './sub-category-sheets';

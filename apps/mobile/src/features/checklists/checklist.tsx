@@ -3,10 +3,11 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { Category } from '@tidy/domain';
 import { memo, useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useMay, usePeople } from '@/data/journey';
-import { subCategoryName } from '@/features/journey';
-import { ListCell } from '@/platform/list-cell';
-import { size, useWhileAwake } from '@/ui';
+import { useMay, usePeople } from '@/data/journeys';
+import { subCategoryName } from '@/features/journeys';
+import { useWhileAwake } from '@/hooks/use-while-awake';
+import { ListCell } from '@/platform/screens/list-cell';
+import { size } from '@/ui';
 import { CategoryHeader } from './category-header';
 import { checklistRows, ROWS_AT_ONCE, type ChecklistRow } from './checklist-rows';
 import type { OpenSheet } from './checklist-sheets';
@@ -25,7 +26,7 @@ export function Checklist({ category, onOpen }: ChecklistProps): ReactElement {
 }
 
 const Rows = memo(function Rows({ category, onOpen }: ChecklistProps) {
-  // Memoised rows would keep the words of the language before.
+  // Subscribes to the language, since memoised rows would otherwise keep their old words.
   useLingui();
   const { kind } = category;
   const locked = category.status === 'locked';
@@ -64,7 +65,7 @@ const Rows = memo(function Rows({ category, onOpen }: ChecklistProps) {
       data={checklistRows(category, may.arrange)}
       renderItem={renderRow}
       keyExtractor={(row) => row.key}
-      // The web's default is twice this, and every row that is drawn makes each frame dearer.
+      // The web's default is twice this, and every row that is drawn makes each frame slower.
       drawDistance={DRAW_DISTANCE}
       overrideProps={ROWS_AT_ONCE}
       getItemType={(row) => row.type}

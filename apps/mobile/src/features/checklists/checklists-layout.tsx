@@ -3,7 +3,7 @@ import { router, Stack, useGlobalSearchParams, useIsFocused } from 'expo-router'
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useJourney } from '@/data/journey';
+import { useJourney } from '@/data/journeys';
 import { size, space, stroke, themedStyles, useIsWide } from '@/ui';
 import { CategoryList } from './category-list';
 import { currentKind } from './current-category';

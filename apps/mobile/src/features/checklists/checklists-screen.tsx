@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
-import { useJourney } from '@/data/journey';
-import { openCategory, OverdueNotice, Setbacks, SyncPill } from '@/features/journey';
+import { useJourney } from '@/data/journeys';
+import { openCategory, OverdueNotice, FailedChanges, SyncPill } from '@/features/journeys';
 import { Screen, useIsWide } from '@/ui';
 import { CategoryList } from './category-list';
 import { CategoryChecklist } from './category-screen';
@@ -18,7 +18,7 @@ export function ChecklistsScreen(): ReactElement {
     <Screen title={t`Checklists`}>
       <CategoryList journey={journey} onOpen={openCategory} />
       <SyncPill explained />
-      <Setbacks />
+      <FailedChanges />
       <OverdueNotice />
     </Screen>
   );

@@ -4,10 +4,10 @@ import type { Member } from '@tidy/api';
 import { findItem, type CategoryKind, type Item } from '@tidy/domain';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useJourneyPart, type Rights } from '@/data/journey';
+import { useJourneyPart, type Rights } from '@/data/journeys';
 import { useItemPhotos } from '@/data/photos';
 import { useToday } from '@/data/today';
-import { dueLabel, isLate, itemTitle, openItem, usePaused, useSetDone } from '@/features/journey';
+import { dueLabel, isLate, itemTitle, openItem, usePaused, useSetDone } from '@/features/journeys';
 import { Avatar, Checkbox, Column, Icon, IconButton, size, space, Text, Touchable } from '@/ui';
 import { CardSlice } from './card-slice';
 import type { CardEnds } from './checklist-rows';
@@ -25,7 +25,7 @@ interface ControlsProps {
 }
 
 export const ItemRow = memo(function ItemRow({ first, last, ...props }: ControlsProps & CardEnds) {
-  // A memoised row would keep the words of the language before.
+  // Subscribes to the language, since a memoised row would otherwise keep its old words.
   useLingui();
   return (
     <Column>

@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import type { CategoryKind } from '@tidy/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useMay } from '@/data/journey';
+import { useMay } from '@/data/journeys';
 import { OpeningRow, RowGroup, type IconName } from '@/ui';
 
 interface ListLink {

@@ -13,8 +13,8 @@ import type { Category, Journey, SubCategory } from '@tidy/domain';
 import type { ReactElement } from 'react';
 import { useDeletedPhotos } from '@/data/photos';
 import { NameSheet } from '@/features/edit-forms';
-import { isDefaultItem, subCategoryName, useChange, openReorder } from '@/features/journey';
-import { newId } from '@/platform/ids';
+import { isDefaultItem, subCategoryName, useChange, openReorder } from '@/features/journeys';
+import { newId } from '@/platform/runtime/ids';
 import { Menu, showToast } from '@/ui';
 
 export type SubCategorySheet = 'menu' | 'addItem' | 'rename';

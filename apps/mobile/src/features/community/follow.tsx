@@ -9,7 +9,7 @@ import { communityFailure } from './community-failure';
 import { MemberLink } from './member';
 import { FOLLOW_REPLIES } from './stale-replies';
 
-/** Nothing for the user themself. */
+/** Renders nothing when the member is the user. */
 export function FollowButton({ person }: { person: Person }): ReactElement | null {
   const { t } = useLingui();
   const { refresh } = useRemoteClient();

@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import type { Member } from '@tidy/api';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ServerImage } from '@/platform/server-image';
+import { ServerImage } from '@/platform/images/server-image';
 import { Avatar, radius, size as sizes, space, Text, Touchable, useHasLargeText } from '@/ui';
 import { openProfile } from './community-links';
 import { EditorMark } from './editor-mark';

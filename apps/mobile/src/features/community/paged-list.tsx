@@ -10,8 +10,9 @@ import {
 import { RefreshControl, StyleSheet } from 'react-native';
 import { useOffline, type Paged } from '@/data/remote';
 import { useRequest } from '@/data/request';
-import { ListCell } from '@/platform/list-cell';
-import { Button, Column, Notice, size, space, useColors, useWhileAwake } from '@/ui';
+import { useWhileAwake } from '@/hooks/use-while-awake';
+import { ListCell } from '@/platform/screens/list-cell';
+import { Button, Column, Notice, size, space, useColors } from '@/ui';
 import { communityFailure } from './community-failure';
 import { OfflineNotice, Skeleton, Unloaded } from './remote-states';
 

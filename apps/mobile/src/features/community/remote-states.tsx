@@ -17,7 +17,7 @@ import {
 } from '@/ui';
 import { communityFailure } from './community-failure';
 
-/** Nothing while the server is in reach. */
+/** Renders nothing while the server can be reached. */
 export function OfflineNotice({ body }: { body?: string }): ReactElement | null {
   const { t } = useLingui();
   if (!useOffline()) return null;
@@ -55,7 +55,7 @@ interface UnloadedProps {
   onRetry: () => void;
 }
 
-/** Stands where a reply is missing: still loading, gone, out of reach or failed. */
+/** Shown in place of a missing reply, which may be loading, gone, out of reach or failed. */
 export function Unloaded({ error, onRetry }: UnloadedProps): ReactElement {
   const { t } = useLingui();
   const offline = useOffline();

@@ -2,11 +2,11 @@ import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { REPORT_REASONS, textRules, type ReportReason, type ReportTarget } from '@tidy/domain';
 import { useState, type ReactElement } from 'react';
+import { useForm } from '@/data/forms/use-form';
 import { useOffline, useRemoteClient } from '@/data/remote';
-import { useForm } from '@/data/use-form';
-import { newId } from '@/platform/ids';
+import { newId } from '@/platform/runtime/ids';
 import { Button, Failure, FormFields, Sheet, showToast, Text, TextField } from '@/ui';
-import { Chips } from '@/ui/choices';
+import { Chips } from '@/ui/forms/choices';
 import { communityFailure } from './community-failure';
 import { OfflineNotice } from './remote-states';
 

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import type { PhotoVariant } from '@/data/photos';
-import { ServerImage } from '@/platform/server-image';
+import { ServerImage } from '@/platform/images/server-image';
 import { Frame, type FrameProps } from '@/ui/picture-frame';
 
 interface ServerPictureProps extends FrameProps {

@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { daysBetween, localDay } from '@tidy/domain';
 import { useSyncExternalStore } from 'react';
-import { calendarDay, formatDay } from '@/ui/day-format';
+import { calendarDay, formatDay } from '@/formats/days';
 
 const MINUTE = 60_000;
 

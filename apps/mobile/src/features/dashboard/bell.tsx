@@ -3,7 +3,8 @@ import { MAX_UNREAD_COUNT } from '@tidy/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { formatCount, IconButton, radius, space, Text, themedStyles, useHasLargeText } from '@/ui';
+import { formatCount } from '@/formats/numbers';
+import { IconButton, radius, space, Text, themedStyles, useHasLargeText } from '@/ui';
 
 export function Bell({ unread }: { unread: number }): ReactElement {
   const { t } = useLingui();

@@ -11,14 +11,15 @@ import {
   type Journey,
 } from '@tidy/domain';
 import { useState, useSyncExternalStore, type ReactElement } from 'react';
-import { useJourney, useJourneyList, useMay } from '@/data/journey';
+import { useJourney, useJourneyList, useMay } from '@/data/journeys';
 import { useDeletedPhotos, useUnsentPhotoCount } from '@/data/photos';
 import { useUser } from '@/data/session';
 import { useToday } from '@/data/today';
-import { JourneySwitch, OverdueNotice, Setbacks, SyncPill } from '@/features/journey';
-import { useAfterFirstScreen } from '@/platform/first-screen';
-import { onVisibilityChange } from '@/platform/visibility';
-import { Header, lazyPart, Screen, spokenDay } from '@/ui';
+import { useAfterFirstScreen } from '@/device/first-screen';
+import { onVisibilityChange } from '@/device/visibility';
+import { JourneySwitch, OverdueNotice, FailedChanges, SyncPill } from '@/features/journeys';
+import { spokenDay } from '@/formats/days';
+import { Header, lazyPart, Screen } from '@/ui';
 import { Bell } from './bell';
 import { DailyQuote } from './daily-quote';
 import { NextStep } from './next-step';
@@ -90,7 +91,7 @@ export function DashboardScreen(): ReactElement {
       <JourneySwitch />
       {hasLeftOne && <LeftNotice />}
       <SyncPill explained />
-      <Setbacks />
+      <FailedChanges />
       {hasUnsentPhotos && <HeldPhotos />}
       {hasDeletedPhotos && <DeletedItemsOffer />}
       {paused && <PauseNotice journey={journey} today={today} />}

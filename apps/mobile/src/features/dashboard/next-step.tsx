@@ -13,7 +13,7 @@ import {
 import { router } from 'expo-router';
 import { type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useMay, useRole } from '@/data/journey';
+import { useMay, useRole } from '@/data/journeys';
 import { useUser } from '@/data/session';
 import { useStoredSitting } from '@/data/sitting';
 import {
@@ -28,7 +28,7 @@ import {
   openTab,
   useSetDone,
   usePaused,
-} from '@/features/journey';
+} from '@/features/journeys';
 import {
   Button,
   Card,

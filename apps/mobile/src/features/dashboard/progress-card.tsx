@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { plannedFinish, type Day, type Journey } from '@tidy/domain';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { useMay } from '@/data/journey';
+import { useMay } from '@/data/journeys';
 import {
   CategoryRing,
   openCategory,
@@ -11,9 +11,9 @@ import {
   percentText,
   progressLabel,
   shortCategoryName,
-} from '@/features/journey';
+} from '@/features/journeys';
+import { calendarDay } from '@/formats/days';
 import {
-  calendarDay,
   Card,
   Icon,
   Inline,

@@ -5,15 +5,18 @@ import { router, useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useFlags, useRemote, useRemoteClient } from '@/data/remote';
+import { isVisible } from '@/device/visibility';
 import { Skeleton } from '@/features/community';
 import { ContentCard } from '@/features/library';
 import { NotificationRow } from '@/features/notifications';
-import { isVisible } from '@/platform/visibility';
 import { Button, Inline, Row, RowGroup, Section, SectionTitle, space, Stack } from '@/ui';
 
 const RECOUNT_MS = 60_000;
 
-/** Draws nothing: the bell is there from the first frame, and keeps its focus when this arrives. */
+/**
+ * Renders nothing itself. The bell is drawn from the first frame, so it keeps its focus when this
+ * code loads.
+ */
 export function UnreadCounter({ onCount }: { onCount: (count: number) => void }): null {
   const { refresh } = useRemoteClient();
   const count = useRemote('GET /api/notifications/unread').data?.count ?? 0;

@@ -3,10 +3,10 @@ import type { Day } from '@tidy/domain';
 import { SOURCE_LANGUAGE, type Language } from '@tidy/domain/languages';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useMemo, useState } from 'react';
-import { accountStore } from '@/data/account-store';
 import { sessionApi, useSession, useUser } from '@/data/session';
-import { storedJson } from '@/data/stored-json';
-import { afterFirstScreen } from '@/platform/first-screen';
+import { accountStore } from '@/data/storage/account-store';
+import { storedJson } from '@/data/storage/stored-json';
+import { afterFirstScreen } from '@/device/first-screen';
 
 const keyFor = (language: Language): string =>
   language === SOURCE_LANGUAGE ? 'quotes' : `quotes-${language}`;

@@ -2,17 +2,9 @@ import { useLingui } from '@lingui/react/macro';
 import { addDays, type Day, type Edit, type Item } from '@tidy/domain';
 import type { ReactElement } from 'react';
 import { useToday } from '@/data/today';
-import {
-  Button,
-  DateField,
-  dayError,
-  Failure,
-  FormFields,
-  Inline,
-  Sheet,
-  spokenDay,
-  Stack,
-} from '@/ui';
+import { spokenDay } from '@/formats/days';
+import { dayError } from '@/formats/input-errors';
+import { Button, DateField, Failure, FormFields, Inline, Sheet, Stack } from '@/ui';
 import { useEditForm } from './use-edit-form';
 
 interface DueDateSheetProps {

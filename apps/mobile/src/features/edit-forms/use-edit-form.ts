@@ -1,7 +1,7 @@
 import type { Edit } from '@tidy/domain';
-import { mayMake, NotAllowedError, useRole } from '@/data/journey';
-import { useForm, type Form, type FormOptions, type Submission } from '@/data/use-form';
-import { editFailureMessage, useChange } from '@/features/journey';
+import { useForm, type Form, type FormOptions, type Submission } from '@/data/forms/use-form';
+import { mayMake, NotAllowedError, useRole } from '@/data/journeys';
+import { editFailureMessage, useChange } from '@/features/journeys';
 
 interface EditFormOptions<Values> extends Omit<FormOptions<Values>, 'send' | 'explain'> {
   /** With no edits, the form closes without a word. */

@@ -9,7 +9,7 @@ import { useUser } from '@/data/session';
 import { PagedList, RefreshButton } from '@/features/community';
 import { PostCard, SuspendedNotice } from '@/features/posts';
 import { Button, Column, EmptyState, Header, IconButton, Screen, space } from '@/ui';
-import { Chips, Segmented } from '@/ui/choices';
+import { Chips, Segmented } from '@/ui/forms/choices';
 import { Highlights } from './highlights';
 import { Suggestions } from './suggestions';
 

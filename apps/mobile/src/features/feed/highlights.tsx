@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { useRemote } from '@/data/remote';
 import { MemberAvatar } from '@/features/community';
-import { categoryLooks } from '@/features/journey';
+import { categoryLooks } from '@/features/journeys';
 import { notificationText, useNotificationActions } from '@/features/notifications';
 import {
   Icon,

@@ -5,8 +5,8 @@ import { bodyOf, firstWideRow, tableUnder, valuesIn, withColumnUse } from '@tidy
 import type { ColumnUse, Source, Table } from '@tidy/domain/import';
 import { useMemo, useState, type ReactElement } from 'react';
 import { OpeningRow, RowGroup, Section, Sheet, Text } from '@/ui';
-import { Chips } from '@/ui/choices';
-import { SwitchRow } from '@/ui/switch-row';
+import { Chips } from '@/ui/forms/choices';
+import { SwitchRow } from '@/ui/forms/switch-row';
 import { columnUses, excerpt } from './import-words';
 
 const SAMPLES = 3;

@@ -4,14 +4,14 @@ import type { Added, Source } from '@tidy/domain/import';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useJsonDraft } from '@/data/drafts';
-import { useJourney } from '@/data/journey';
+import { useJsonDraft } from '@/data/forms/drafts';
+import { useForm } from '@/data/forms/use-form';
+import { useJourney } from '@/data/journeys';
 import { useToday } from '@/data/today';
-import { useForm } from '@/data/use-form';
+import { goBack } from '@/go-back';
 import {
   Button,
   FormFields,
-  goBack,
   Header,
   Notice,
   Screen,

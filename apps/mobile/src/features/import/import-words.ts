@@ -2,7 +2,7 @@ import { plural, t } from '@lingui/core/macro';
 import { MAX_ITEMS, MAX_SUB_CATEGORIES, textRules } from '@tidy/domain';
 import type { ColumnUse, ImportPlan, Known, LeftOut } from '@tidy/domain/import';
 import { MAX_TABLE_BYTES } from '@tidy/table';
-import { categoryName, itemTitle, subCategoryName } from '@/features/journey';
+import { categoryName, itemTitle, subCategoryName } from '@/features/journeys';
 import type { Refusal } from './source';
 
 const SHOWN_CHARACTERS = 40;

@@ -2,12 +2,12 @@ import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { takeOut, type Added } from '@tidy/domain/import';
 import { useMemo, type ReactElement } from 'react';
-import { useJourney } from '@/data/journey';
+import { useJourney } from '@/data/journeys';
 import { useQueuedPhotos } from '@/data/photos';
-import { subCategoryName, useChange } from '@/features/journey';
+import { subCategoryName, useChange } from '@/features/journeys';
 import { Button, Notice } from '@/ui';
 
-/** A toast is gone before a long list has been looked over, so the way back stays here. */
+/** Offers to undo the last import. A toast would be gone before a long list has been checked. */
 export function LastImport({ added }: { added: Added }): ReactElement | null {
   const { t } = useLingui();
   const change = useChange();

@@ -2,8 +2,9 @@ import { useLingui } from '@lingui/react/macro';
 import type { Day } from '@tidy/domain';
 import type { Entry, Planned } from '@tidy/domain/import';
 import { useState, type ReactElement } from 'react';
-import { categoryName, subCategoryName } from '@/features/journey';
-import { Button, calendarDay, Icon, Menu, Row, RowGroup, Section } from '@/ui';
+import { categoryName, subCategoryName } from '@/features/journeys';
+import { calendarDay } from '@/formats/days';
+import { Button, Icon, Menu, Row, RowGroup, Section } from '@/ui';
 
 const FIRST_ITEMS = 30;
 const MORE_ITEMS = 200;

@@ -3,19 +3,19 @@ import { useLingui } from '@lingui/react/macro';
 import { CATEGORY_KINDS, type CategoryKind } from '@tidy/domain';
 import { listFrom, planImport, type Added, type DateOrder, type Source } from '@tidy/domain/import';
 import { useMemo, useState, type ReactElement } from 'react';
-import { useJourney, useStoredRecords } from '@/data/journey';
+import { useJourney, useStoredRecords } from '@/data/journeys';
 import { useToday } from '@/data/today';
+import { deviceTimeZone } from '@/device/time-zone';
 import {
   categoryName,
   itemTitle,
   openCategory,
   subCategoryName,
   useChange,
-} from '@/features/journey';
-import { deviceTimeZone } from '@/platform/time-zone';
+} from '@/features/journeys';
 import { Button, Header, RowGroup, Screen, Section, TopBar } from '@/ui';
-import { Chips } from '@/ui/choices';
-import { SwitchRow } from '@/ui/switch-row';
+import { Chips } from '@/ui/forms/choices';
+import { SwitchRow } from '@/ui/forms/switch-row';
 import { ColumnChoices } from './column-choices';
 import { summaryWords } from './import-words';
 import { NewItems } from './new-items';

@@ -3,8 +3,9 @@ import { useLingui } from '@lingui/react/macro';
 import { findCategory, type Journey } from '@tidy/domain';
 import type { DateOrder, DateQuestion, ImportPlan } from '@tidy/domain/import';
 import type { ReactElement } from 'react';
-import { Card, formatDay, Notice, Stack, Text } from '@/ui';
-import { Chips } from '@/ui/choices';
+import { formatDay } from '@/formats/days';
+import { Card, Notice, Stack, Text } from '@/ui';
+import { Chips } from '@/ui/forms/choices';
 import { overflowWords } from './import-words';
 
 interface DateChoiceProps {

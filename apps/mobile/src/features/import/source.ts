@@ -1,7 +1,7 @@
 import type { Day } from '@tidy/domain';
 import { guessSource, type Source, type SourceProblem } from '@tidy/domain/import';
 import { gridsOfFile, gridsOfText, MAX_TABLE_BYTES, type FileProblem } from '@tidy/table';
-import { pickFile } from '@/platform/file-picker';
+import { pickFile } from '@/platform/input/file-picker';
 
 export type Refusal = FileProblem | SourceProblem | { readonly problem: 'unreadable' };
 

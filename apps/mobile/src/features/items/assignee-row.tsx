@@ -2,8 +2,8 @@ import { useLingui } from '@lingui/react/macro';
 import type { JourneySummary } from '@tidy/api';
 import { assignItem, type Item } from '@tidy/domain';
 import { useState, type ReactElement } from 'react';
-import { useMay } from '@/data/journey';
-import { useChange } from '@/features/journey';
+import { useMay } from '@/data/journeys';
+import { useChange } from '@/features/journeys';
 import { Menu, Row } from '@/ui';
 
 interface AssigneeRowProps {

@@ -2,9 +2,9 @@ import { useLingui } from '@lingui/react/macro';
 import type { Item } from '@tidy/domain';
 import { homesInUse, suggestHomes } from '@tidy/domain/search';
 import { useState, type ReactElement } from 'react';
-import { useReadJourney } from '@/data/journey';
+import { useReadJourney } from '@/data/journeys';
 import { Stack, TextField } from '@/ui';
-import { Chips } from '@/ui/choices';
+import { Chips } from '@/ui/forms/choices';
 import type { SavedText } from './use-saved-text';
 
 const MOST_SUGGESTIONS = 4;

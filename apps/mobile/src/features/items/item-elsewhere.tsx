@@ -1,9 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
 import { useEffect, useState, type ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { useJourneyList, useJourneys } from '@/data/journey';
+import { useJourneyList, useJourneys } from '@/data/journeys';
 import { showJourneyOfItem } from '@/data/together/show-item';
-import { NoLongerAvailable } from '@/features/journey';
+import { NoLongerAvailable } from '@/features/journeys';
 import { Screen, useColors } from '@/ui';
 
 /** For a link to an item that the shown journey lacks. It may be in another of the user's. */

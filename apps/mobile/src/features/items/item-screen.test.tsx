@@ -1,6 +1,6 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { findItem, itemsOf, setHome, writeNotes } from '@tidy/domain';
-import { journeyStorage } from '@/data/journey-storage';
+import { journeyStorage } from '@/data/storage/journey-storage';
 import { addMember, pass, pickDay, press, renderApp, setDiskFull, setOnline } from '@/testing';
 
 const user = userEvent.setup();

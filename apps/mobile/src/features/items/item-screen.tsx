@@ -9,12 +9,12 @@ import {
 } from '@tidy/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useJourney, useJourneySummary, useMay, usePeople } from '@/data/journey';
-import { hasGuests } from '@/data/journey-list';
+import { useJourney, useJourneySummary, useMay, usePeople } from '@/data/journeys';
 import { useItemPhotos } from '@/data/photos';
 import { useStoredSitting } from '@/data/sitting';
+import { hasGuests } from '@/data/storage/journey-list';
 import { useToday } from '@/data/today';
-import { AlbumRow } from '@/features/farewell';
+import { AlbumRow } from '@/features/farewells';
 import {
   categoryName,
   isLate,
@@ -25,19 +25,19 @@ import {
   NoLongerAvailable,
   openShare,
   openSitting,
-  Setbacks,
+  FailedChanges,
   subCategoryName,
   SyncPill,
   useChange,
   usePaused,
   useSetDone,
-} from '@/features/journey';
+} from '@/features/journeys';
 import { SittingsRow } from '@/features/past-sittings';
 import { ItemPhotosSection } from '@/features/photos';
+import { calendarDay, spokenDay } from '@/formats/days';
+import { goBack } from '@/go-back';
 import {
   Button,
-  calendarDay,
-  goBack,
   Header,
   Icon,
   IconButton,
@@ -45,11 +45,10 @@ import {
   Row,
   RowGroup,
   Screen,
-  spokenDay,
   Text,
   TopBar,
 } from '@/ui';
-import { SwitchRow } from '@/ui/switch-row';
+import { SwitchRow } from '@/ui/forms/switch-row';
 import { AssigneeRow } from './assignee-row';
 import { HomeField } from './home-field';
 import { ItemElsewhere } from './item-elsewhere';
@@ -149,7 +148,7 @@ function ItemDetail({ placed }: { placed: PlacedItem }) {
         />
       )}
       {locked && <LockedNotice />}
-      <Setbacks about={item.id} />
+      <FailedChanges about={item.id} />
       <ItemPhotosSection item={item} readOnly={locked || !may.photograph} />
       {category.kind === 'sentimental' && !locked && <AlbumRow />}
       <RowGroup>

@@ -11,7 +11,7 @@ import type { PlacedItem } from '@tidy/domain';
 import type { ReactElement } from 'react';
 import { useDeletedPhotos } from '@/data/photos';
 import { DueDateSheet, NameSheet } from '@/features/edit-forms';
-import { isDefaultItem, itemTitle, subCategoryName, useChange } from '@/features/journey';
+import { isDefaultItem, itemTitle, subCategoryName, useChange } from '@/features/journeys';
 import { Menu } from '@/ui';
 import { SplitSheet } from './split-sheet';
 

@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
-import { usePeople } from '@/data/journey';
+import { usePeople } from '@/data/journeys';
 import { TextField } from '@/ui';
 import type { SavedText } from './use-saved-text';
 import { useSteadyCaret } from './use-steady-caret';

@@ -2,11 +2,12 @@ import { plural, t } from '@lingui/core/macro';
 import { MAX_ITEMS, roomForItems, textRules, type PlacedItem } from '@tidy/domain';
 import { MAX_PIECES, pieceTitles, splitItem } from '@tidy/domain/split';
 import type { ReactElement } from 'react';
-import { useJourneyPart } from '@/data/journey';
+import { useJourneyPart } from '@/data/journeys';
 import { useEditForm } from '@/features/edit-forms';
-import { itemTitle } from '@/features/journey';
-import { newId } from '@/platform/ids';
-import { FormSheet, textError, TextField } from '@/ui';
+import { itemTitle } from '@/features/journeys';
+import { textError } from '@/formats/input-errors';
+import { newId } from '@/platform/runtime/ids';
+import { FormSheet, TextField } from '@/ui';
 
 function splitError(titles: readonly string[], room: number): string | undefined {
   if (titles.length === 0) return t`Name at least one smaller item.`;

@@ -5,9 +5,12 @@ import { ConfirmDialog } from '@/ui';
 import type { SavedText } from './use-saved-text';
 
 interface LeavingGuard {
-  /** For a way out that closes no screen, such as a sitting's Next. Those that do are guarded anyway. */
+  /**
+   * Asks before an exit that closes no screen, such as a sitting's Next. Exits that close the
+   * screen ask by themselves.
+   */
   readonly guard: (go: () => void) => void;
-  /** Lets unsaved text go, so that the screen can close without a question. */
+  /** Discards unsaved text, so that the screen can close without a question. */
   readonly abandon: () => void;
   /** To be drawn anywhere on the screen. */
   readonly question: ReactNode;

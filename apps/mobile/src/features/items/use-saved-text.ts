@@ -1,10 +1,11 @@
 import { basedOn, cleanText, textProblem, textRules, writeText, type Item } from '@tidy/domain';
 import { useEffect, useEffectEvent, useRef, useState, type ComponentProps } from 'react';
-import { draftKey, useDraftPlaces, useDraftText } from '@/data/drafts';
-import { useEditJourney, useSetbacks } from '@/data/journey';
-import { editFailureMessage } from '@/features/journey';
-import { newId } from '@/platform/ids';
-import { characterCount, textError, type TextField } from '@/ui';
+import { draftKey, useDraftPlaces, useDraftText } from '@/data/forms/drafts';
+import { useEditJourney, useFailedChanges } from '@/data/journeys';
+import { editFailureMessage } from '@/features/journeys';
+import { characterCount, textError } from '@/formats/input-errors';
+import { newId } from '@/platform/runtime/ids';
+import { type TextField } from '@/ui';
 
 /** Another device's text shows only after this long without a key, so that it never jumps in mid-word. */
 const TYPING_PAUSE_MS = 1500;
@@ -16,7 +17,7 @@ export interface SavedText {
   };
   /** Gives whether the item now has all that was typed. */
   readonly save: () => Promise<boolean>;
-  /** Lets go of what the item does not have. */
+  /** Discards the typed text that could not be saved. */
   readonly discard: () => void;
 }
 
@@ -28,7 +29,7 @@ export function useSavedText(item: Item, field: 'notes' | 'home'): SavedText {
   const [rule, stored] = [textRules[field], item[field]];
   const place = { type: 'item', recordId: item.id, field } as const;
   const editJourney = useEditJourney();
-  const { keep } = useSetbacks();
+  const { keep } = useFailedChanges();
   const draftAt = useDraftPlaces();
   const draft = draftAt(draftKey(`${field}.${item.id}`));
   /** The text that the draft was typed over. */

@@ -2,12 +2,12 @@ import { useLingui } from '@lingui/react/macro';
 import { awaitsKomonoAnswers } from '@tidy/domain';
 import { saveKomonoAnswers } from '@tidy/domain/komono';
 import { useState, type ReactElement } from 'react';
-import { useJourneyPart, useMay, useReadJourney } from '@/data/journey';
-import { useChange } from '@/features/journey';
+import { useJourneyPart, useMay, useReadJourney } from '@/data/journeys';
+import { useChange } from '@/features/journeys';
 import { Button, Notice } from '@/ui';
 import { QuestionsSheet } from './questions-sheet';
 
-/** Stands from when komono unlocks until it is answered or declined. */
+/** Shown from when komono unlocks until it is answered or declined. */
 export function KomonoOffer(): ReactElement | null {
   const { t } = useLingui();
   const change = useChange();

@@ -9,11 +9,11 @@ import {
 } from '@tidy/domain/komono';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useJourney } from '@/data/journey';
+import { useJourney } from '@/data/journeys';
 import { useQueuedPhotos } from '@/data/photos';
 import { useEditForm } from '@/features/edit-forms';
 import { FormSheet, Inline, LiveRegion, Stack, Text } from '@/ui';
-import { Chips } from '@/ui/choices';
+import { Chips } from '@/ui/forms/choices';
 
 type KomonoAnswers = NonNullable<Journey['komonoAnswers']>;
 

@@ -5,7 +5,7 @@ import { useRequest } from '@/data/request';
 import { catchUpWithServer } from '@/data/session';
 import { chooseLanguage, chosenLanguage } from '@/i18n';
 import { Failure, Sheet, Text } from '@/ui';
-import { Chips } from '@/ui/choices';
+import { Chips } from '@/ui/forms/choices';
 
 export function LanguageSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useLingui();

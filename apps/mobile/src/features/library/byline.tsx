@@ -3,7 +3,8 @@ import type { ContentSummary } from '@tidy/api';
 import { localDay } from '@tidy/domain';
 import type { ReactElement } from 'react';
 import { useToday } from '@/data/today';
-import { calendarDay, Text } from '@/ui';
+import { calendarDay } from '@/formats/days';
+import { Text } from '@/ui';
 
 export function Byline({ content }: { content: ContentSummary }): ReactElement {
   const { t } = useLingui();

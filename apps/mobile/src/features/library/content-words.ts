@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import type { ContentSummary } from '@tidy/api';
-import { categoryName } from '@/features/journey';
+import { categoryName } from '@/features/journeys';
 import type { ColorName } from '@/ui';
 
 const kindName = ({ kind }: ContentSummary): string => (kind === 'news' ? t`News` : t`Article`);

@@ -3,8 +3,9 @@ import type { ContentSummary } from '@tidy/api';
 import { useState, type ReactElement } from 'react';
 import { useFlags, usePaged } from '@/data/remote';
 import { PagedList, RefreshButton } from '@/features/community';
-import { EmptyState, goBack, Header, Screen, TopBar } from '@/ui';
-import { Chips } from '@/ui/choices';
+import { goBack } from '@/go-back';
+import { EmptyState, Header, Screen, TopBar } from '@/ui';
+import { Chips } from '@/ui/forms/choices';
 import { ContentCard } from './content-card';
 
 const leave = (): void => goBack('/');

@@ -3,7 +3,7 @@ import { type Category } from '@tidy/domain';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useQueuedPhotos } from '@/data/photos';
-import { categoryName, itemTitle, openItem } from '@/features/journey';
+import { categoryName, itemTitle, openItem } from '@/features/journeys';
 import { photoPairs, Picture } from '@/features/photos';
 import { Button, radius, space, Stack, stroke, Text, Touchable } from '@/ui';
 

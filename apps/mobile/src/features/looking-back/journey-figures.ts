@@ -1,9 +1,9 @@
 import { plural, t } from '@lingui/core/macro';
 import type { Journey } from '@tidy/domain';
 import { totalsOf } from '@tidy/domain/looking-back';
-import { formatCount } from '@/ui';
+import { formatCount } from '@/formats/numbers';
+import { formatMinutes } from '@/formats/times';
 import type { Figure } from '@/ui/figures';
-import { formatMinutes } from '@/ui/time-format';
 
 /** From here on, the minutes only make the figure harder to read. */
 const LONG_MINUTES = 600;

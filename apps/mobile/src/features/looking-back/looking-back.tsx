@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { progressAgainstPlan } from '@tidy/domain/looking-back';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useJourney } from '@/data/journey';
+import { useJourney } from '@/data/journeys';
 import { useToday } from '@/data/today';
 import { Button, Card, Section, Text } from '@/ui';
 import { Figures } from '@/ui/figures';

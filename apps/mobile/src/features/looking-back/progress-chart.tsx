@@ -4,7 +4,8 @@ import type { ProgressAgainstPlan } from '@tidy/domain/looking-back';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
-import { calendarDay, Inline, size, space, Stack, stroke, Text, useColors, wash } from '@/ui';
+import { calendarDay } from '@/formats/days';
+import { Inline, size, space, Stack, stroke, Text, useColors, wash } from '@/ui';
 import { stepLine } from './step-line';
 
 /** The dot at the end of the line, for which the plot leaves room on every side. */
@@ -63,7 +64,7 @@ export function ProgressChart({ progress, today }: ProgressChartProps): ReactEle
           <Caption atEnd>{calendarDay(progress.to, today)}</Caption>
         </View>
       </View>
-      <Text color="soft">{standing(progress)}</Text>
+      <Text color="soft">{progressSentence(progress)}</Text>
     </Stack>
   );
 }
@@ -82,7 +83,7 @@ function describe(progress: ProgressAgainstPlan, today: Day): string {
   return t`Progress against plan, from ${from} to ${to}. Done: ${doneCount} of ${itemCount}. Planned by today: ${dueByToday}.`;
 }
 
-function standing({ doneCount, itemCount, dueByToday }: ProgressAgainstPlan): string {
+function progressSentence({ doneCount, itemCount, dueByToday }: ProgressAgainstPlan): string {
   if (doneCount === itemCount) return t`Every item is done.`;
   const lead = doneCount - dueByToday;
   if (lead === 0) return t`You are right on your plan.`;

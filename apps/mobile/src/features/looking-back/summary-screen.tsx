@@ -2,12 +2,12 @@ import { useLingui } from '@lingui/react/macro';
 import { isFinished } from '@tidy/domain';
 import { progressAgainstPlan } from '@tidy/domain/looking-back';
 import type { ReactElement } from 'react';
-import { useJourney } from '@/data/journey';
+import { useJourney } from '@/data/journeys';
 import { useToday } from '@/data/today';
-import { shortCategoryName } from '@/features/journey';
+import { shortCategoryName } from '@/features/journeys';
 import { SummaryComposer } from '@/features/share';
-import { goBack } from '@/ui';
-import { daySpan } from '@/ui/day-format';
+import { daySpan } from '@/formats/days';
+import { goBack } from '@/go-back';
 import { journeyFigures } from './journey-figures';
 
 export function SummaryScreen(): ReactElement {

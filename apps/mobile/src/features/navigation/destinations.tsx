@@ -3,7 +3,7 @@ import { useLingui } from '@lingui/react/macro';
 import { usePathname } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { openTab } from '@/features/journey';
+import { openTab } from '@/features/journeys';
 import { Icon, size, space, Text, Touchable, useHasLargeText } from '@/ui';
 
 /** `sections` are the first path segments of the screens that belong to a destination. */

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePhotoUpkeep } from '@/data/photos';
-import { CompletionMoment } from '@/features/journey';
+import { CompletionMoment } from '@/features/journeys';
 import { lazyPart, size, space, stroke, themedStyles, useIsWide } from '@/ui';
 import { Destinations } from './destinations';
 import { SkipLink } from './skip-link';

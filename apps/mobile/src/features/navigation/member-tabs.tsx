@@ -21,7 +21,7 @@ export function MemberTabs(): ReactElement {
       <View style={styles.tabs}>
         <SafeAreaInsetsContext value={aboveBar}>
           <Tabs
-            // Tabs out of view render at idle priority, so they never delay a tick.
+            // Hidden tabs render at idle priority, so they never delay a tick.
             activityEnabled
             backBehavior="fullHistory"
             tabBar={() => null}

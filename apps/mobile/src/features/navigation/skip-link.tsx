@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactElement } from 'react';
-import { skipToContent } from '@/platform/focus';
+import { skipToContent } from '@/platform/input/focus';
 import { space, stroke, Text, themedStyles, Touchable } from '@/ui';
 
 /** A keyboard's way past the rail and the list of categories. It shows only while focused. */

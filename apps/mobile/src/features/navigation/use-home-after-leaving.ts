@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
-import { useJourneys } from '@/data/journey';
-import { closeCompletion, openTab } from '@/features/journey';
+import { useJourneys } from '@/data/journeys';
+import { closeCompletion, openTab } from '@/features/journeys';
 
 /** When the shown journey is taken away, its screens close and Home says why. */
 export function useHomeAfterLeaving(): void {

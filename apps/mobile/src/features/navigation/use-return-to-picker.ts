@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { router, usePathname } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { takeInterruptedPick } from '@/platform/image-picker';
+import { takeInterruptedPick } from '@/platform/images/image-picker';
 import { showToast } from '@/ui';
 
 /** Android may close the app to give the camera its memory, and then starts it again at Home. */

@@ -3,7 +3,7 @@ import type { Notification } from '@tidy/api';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { EditorMark, MemberAvatar, openProfile, useTimeAgo } from '@/features/community';
-import { categoryLooks } from '@/features/journey';
+import { categoryLooks } from '@/features/journeys';
 import {
   Icon,
   Inline,

@@ -2,7 +2,7 @@ import { plural, t } from '@lingui/core/macro';
 import type { Notification } from '@tidy/api';
 import { isolateName, type Destination } from '@tidy/domain';
 import { bagName } from '@/features/bags';
-import { categoryName, itemTitle } from '@/features/journey';
+import { categoryName, itemTitle } from '@/features/journeys';
 
 function bagsText(count: number, first: Destination): string {
   if (count === 1 && first === 'notSure') return t`Time for another look`;

@@ -3,17 +3,8 @@ import type { ReactElement } from 'react';
 import { useOffline, usePaged, useRemote } from '@/data/remote';
 import { useRequest } from '@/data/request';
 import { communityFailure, PagedList, RefreshButton } from '@/features/community';
-import {
-  Button,
-  EmptyState,
-  Failure,
-  goBack,
-  Header,
-  Inline,
-  RowGroup,
-  Screen,
-  TopBar,
-} from '@/ui';
+import { goBack } from '@/go-back';
+import { Button, EmptyState, Failure, Header, Inline, RowGroup, Screen, TopBar } from '@/ui';
 import { NotificationRow } from './notification-row';
 import { useNotificationActions } from './use-notification-actions';
 

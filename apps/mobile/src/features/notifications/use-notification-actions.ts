@@ -2,7 +2,7 @@ import { targetOf, type Notification } from '@tidy/api';
 import { router } from 'expo-router';
 import { useRemoteClient } from '@/data/remote';
 import { NOTIFICATION_REPLIES, NOTIFIED_REPLIES } from '@/features/community';
-import { openTab } from '@/features/journey';
+import { openTab } from '@/features/journeys';
 import { notificationRoute } from './notification-route';
 import { useOpenInJourney } from './use-open-in-journey';
 

@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import { useConnection, useJourneys } from '@/data/journey';
+import { useConnection, useJourneys } from '@/data/journeys';
 import { showFirst } from '@/data/together/show-first';
 import { showToast } from '@/ui';
 

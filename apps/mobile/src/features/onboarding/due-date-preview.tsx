@@ -2,8 +2,9 @@ import { useLingui } from '@lingui/react/macro';
 import type { Category, Day, Pace } from '@tidy/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { categoryLooks, CategoryMarks, categoryName } from '@/features/journey';
-import { briefDay, Card, Icon, Ring, Section, space, Text } from '@/ui';
+import { categoryLooks, CategoryMarks, categoryName } from '@/features/journeys';
+import { briefDay } from '@/formats/days';
+import { Card, Icon, Ring, Section, space, Text } from '@/ui';
 
 interface DueDatePreviewProps {
   categories: readonly Category[];

@@ -2,18 +2,18 @@ import { useLingui } from '@lingui/react/macro';
 import { cleanText, EVERY_WEEKDAY, textRules } from '@tidy/domain';
 import { settledChoice, type PlanChoice } from '@tidy/domain/planner';
 import { useState, type ReactElement } from 'react';
+import { useForm } from '@/data/forms/use-form';
 import { offerPushesNext } from '@/data/offer-pushes-next';
 import { storedOnboardingAnswers } from '@/data/restore/onboarding-answers';
 import { beginJourney, useUser } from '@/data/session';
 import { useToday } from '@/data/today';
-import { useForm } from '@/data/use-form';
-import { DeleteAccountSheet, GoalField, NameField } from '@/features/account';
+import { DeleteAccountSheet, GoalField, NameField } from '@/features/accounts';
 import { PaceFields } from '@/features/plan';
 import { SignOutButton } from '@/features/sign-in';
+import { dayError } from '@/formats/input-errors';
 import {
   Button,
   DateField,
-  dayError,
   Failure,
   FormFields,
   Header,
@@ -24,7 +24,7 @@ import {
   Stack,
   Text,
 } from '@/ui';
-import { SwitchRow } from '@/ui/switch-row';
+import { SwitchRow } from '@/ui/forms/switch-row';
 import { DueDatePreview } from './due-date-preview';
 import { startingDates } from './starting-dates';
 
@@ -36,7 +36,7 @@ export function OnboardingScreen(): ReactElement {
   const today = useToday();
   const [earlier] = useState(() => storedOnboardingAnswers(id).read());
   const [deleting, setDeleting] = useState(false);
-  // A plan that is still on this device goes back in with the rest of the work.
+  // No plan is asked for if the lost journey had one, since recovery brings it back.
   const plansFrom = (startDate: string): boolean => !dayError(startDate) && !earlier?.hasPlan;
   const datesOf = ({ startDate, choice }: { startDate: string; choice: PlanChoice }) =>
     plansFrom(startDate) ? startingDates(startDate, choice, today) : undefined;

@@ -6,8 +6,9 @@ import { useUncachedQuery } from '@/data/request';
 import { publicApi } from '@/data/session';
 import { Unloaded } from '@/features/community';
 import { Prose } from '@/features/library';
+import { goBack } from '@/go-back';
 import { currentLanguage } from '@/i18n';
-import { goBack, Header, Screen, TopBar } from '@/ui';
+import { Header, Screen, TopBar } from '@/ui';
 
 /** A page that the server's operator writes. Reading it needs no account. */
 export function PageScreen(): ReactElement {

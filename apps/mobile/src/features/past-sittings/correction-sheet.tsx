@@ -1,18 +1,10 @@
 import { useLingui } from '@lingui/react/macro';
 import { wholeMinutes, type SittingFigures } from '@tidy/domain/sitting';
 import type { ReactElement } from 'react';
-import { useForm } from '@/data/use-form';
-import { notSavedMessage } from '@/features/journey';
-import {
-  Button,
-  Failure,
-  formatCount,
-  FormFields,
-  Sheet,
-  Stack,
-  submitsOnEnter,
-  TextField,
-} from '@/ui';
+import { useForm } from '@/data/forms/use-form';
+import { notSavedMessage } from '@/features/journeys';
+import { formatCount } from '@/formats/numbers';
+import { Button, Failure, FormFields, Sheet, Stack, submitsOnEnter, TextField } from '@/ui';
 
 const MOST_MINUTES = 24 * 60;
 const MOST_THINGS = 9999;

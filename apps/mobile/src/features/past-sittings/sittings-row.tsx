@@ -3,13 +3,15 @@ import { useLingui } from '@lingui/react/macro';
 import { localDay, type Item, type Sitting } from '@tidy/domain';
 import { copySitting, correctSitting, discardSitting, wholeMinutes } from '@tidy/domain/sitting';
 import { useState, type ReactElement } from 'react';
-import { useJourney, useMayDelete } from '@/data/journey';
+import { useJourney, useMayDelete } from '@/data/journeys';
 import { useStoredSitting } from '@/data/sitting';
 import { useToday } from '@/data/today';
-import { useChange } from '@/features/journey';
-import { newId } from '@/platform/ids';
-import { calendarDay, formatCount, OpeningRow, RowGroup, Sheet, showToast, undoAction } from '@/ui';
-import { formatMinutes } from '@/ui/time-format';
+import { useChange } from '@/features/journeys';
+import { calendarDay } from '@/formats/days';
+import { formatCount } from '@/formats/numbers';
+import { formatMinutes } from '@/formats/times';
+import { newId } from '@/platform/runtime/ids';
+import { OpeningRow, RowGroup, Sheet, showToast, undoAction } from '@/ui';
 import { CorrectionSheet } from './correction-sheet';
 
 const timeSpent = (sittings: readonly Sitting[]): string =>

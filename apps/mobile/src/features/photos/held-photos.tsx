@@ -3,7 +3,7 @@ import { useLingui } from '@lingui/react/macro';
 import { findItem, type Item, type Journey } from '@tidy/domain';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useJourney, useMay } from '@/data/journey';
+import { useJourney, useMay } from '@/data/journeys';
 import {
   itemPhotos,
   nextAttemptAt,
@@ -11,11 +11,11 @@ import {
   useQueuedPhotos,
   type QueuedPhoto,
 } from '@/data/photos';
-import { itemTitle } from '@/features/journey';
+import { itemTitle } from '@/features/journeys';
 import { Button, Notice, radius, size } from '@/ui';
+import { ReplaceSheet } from './adding/replace-sheet';
 import { explainFailure } from './photo-words';
 import { Picture } from './picture';
-import { ReplaceSheet } from './replace-sheet';
 import { usePhotoActions } from './use-photo-actions';
 
 type Hold = 'extra' | 'failed' | 'homeless';
@@ -78,7 +78,7 @@ function FailedPhotos({ photos }: { photos: readonly QueuedPhoto[] }) {
   );
 }
 
-/** An extra of its item, or a photo that has no item any more. */
+/** A photo that found no free slot in its item, or whose item is gone. */
 function UnplacedPhoto({ photo, item }: { photo: QueuedPhoto; item?: Item }) {
   const { t } = useLingui();
   const { remove, retry, save } = usePhotoActions();

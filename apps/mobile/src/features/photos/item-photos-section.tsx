@@ -3,18 +3,18 @@ import { PHOTO_PHASES, type Item, type PhotoPhase } from '@tidy/domain';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useDeletedPhotos } from '@/data/photos';
-import type { ChosenImage } from '@/platform/chosen-image';
-import { onStrayImages } from '@/platform/image-drop';
+import type { ChosenImage } from '@/platform/images/chosen-image';
+import { onStrayImages } from '@/platform/images/image-drop';
 import { Button, Menu } from '@/ui';
-import { AddSheet } from './add-sheet';
-import { Comparison } from './comparison';
+import { AddSheet } from './adding/add-sheet';
+import { useAdditions } from './adding/use-additions';
 import { HeldPhotos } from './held-photos';
 import { PhasePhotos } from './phase-photos';
 import { phaseName } from './photo-words';
 import { PostedPhotoOffer } from './posted-photo-offer';
-import { useAdditions } from './use-additions';
 import { usePlacedPhotos } from './use-placed-photos';
-import { Viewer } from './viewer';
+import { Comparison } from './viewing/comparison';
+import { Viewer } from './viewing/viewer';
 
 type Overlay =
   | { is: 'source'; phase: PhotoPhase }

@@ -3,11 +3,11 @@ import { MAX_PHOTOS_PER_PHASE, type PhotoPhase } from '@tidy/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ItemPhoto } from '@/data/photos';
-import { DropZone } from '@/platform/image-drop';
+import { DropZone } from '@/platform/images/image-drop';
 import { Button, LiveRegion, Notice, SectionTitle, Stack, Text } from '@/ui';
+import type { ItemAdditions } from './adding/use-additions';
 import { explainProblem, limitNotice, numberedName, phaseName, photoName } from './photo-words';
 import { AddSlot, BusySlot, PhotoSlot, SlotGrid } from './slots';
-import type { ItemAdditions } from './use-additions';
 
 interface PhasePhotosProps extends ItemAdditions {
   phase: PhotoPhase;

@@ -19,7 +19,7 @@ export function photoPairs(category: Category, queue: readonly QueuedPhoto[]): P
   });
 }
 
-/** That of the item which the user photographed most; among equals, the latest. */
+/** The pair of the item with the most photos. Among equals, the latest. */
 export function bestOf(pairs: readonly PhotoPair[]): PhotoPair | undefined {
   return [...pairs].sort((a, b) => b.count - a.count || byTimeTaken(b.after, a.after))[0];
 }

@@ -6,7 +6,7 @@ import {
   type PhotoPhase,
 } from '@tidy/domain';
 import { nextAttemptAt, type ItemPhoto, type QueuedPhoto } from '@/data/photos';
-import type { AdditionProblem } from './additions';
+import type { AdditionProblem } from './adding/additions';
 
 export const phaseName = (phase: PhotoPhase): string => (phase === 'before' ? t`Before` : t`After`);
 

@@ -7,7 +7,7 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { shallow } from 'zustand/shallow';
-import { useJourneyPart } from '@/data/journey';
+import { useJourneyPart } from '@/data/journeys';
 import { useDeletedPhotos } from '@/data/photos';
 import { useOffline, useRemoteClient } from '@/data/remote';
 import { useRequest } from '@/data/request';
@@ -28,7 +28,10 @@ async function postsShowing(api: Api, photoIds: readonly string[]): Promise<stri
   return [...postIds];
 }
 
-/** The offer for photos that went with their item, which has no screen left to make it on. */
+/**
+ * Offers to delete the posts of photos whose item was deleted, since that item has no screen left
+ * to ask on.
+ */
 export function DeletedItemsOffer({ pinned }: OfferProps): ReactElement | null {
   const { photos } = useDeletedPhotos();
   const gone = useJourneyPart(

@@ -27,7 +27,7 @@ export function SlotGrid({ children }: { children: ReactNode }): ReactElement {
 interface PhotoSlotProps {
   photo: Pick<ItemPhoto, 'id' | 'placeholder' | 'state'>;
   label: string;
-  /** Lies on the photo while its state has nothing to say. */
+  /** A label on the photo, shown unless its upload state needs the space. */
   word?: string;
   onPress: () => void;
 }

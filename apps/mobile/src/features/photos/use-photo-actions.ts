@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { deletePhoto, type Edit } from '@tidy/domain';
-import { useEditJourney, useMay, useMayDelete } from '@/data/journey';
+import { useEditJourney, useMay, useMayDelete } from '@/data/journeys';
 import {
   fileName,
   readImage,
@@ -8,9 +8,9 @@ import {
   type ItemPhoto,
   type QueuedPhoto,
 } from '@/data/photos';
-import { notSavedMessage } from '@/features/journey';
-import { newId } from '@/platform/ids';
-import { shareImage } from '@/platform/sharing';
+import { notSavedMessage } from '@/features/journeys';
+import { newId } from '@/platform/runtime/ids';
+import { shareImage } from '@/platform/sharing/share-image';
 import { showToast, undoAction } from '@/ui';
 
 interface Identified {
@@ -38,7 +38,7 @@ const orSaySo = (work: () => unknown): void =>
   void (async () => work())().catch(() => showToast(notSavedMessage()));
 
 export function usePhotoActions(): PhotoActions {
-  const { queue, album, files } = useDevicePhotos();
+  const { queue, photoUris, files } = useDevicePhotos();
   const editJourney = useEditJourney();
   const may = useMay();
   const mayDelete = useMayDelete();
@@ -50,7 +50,7 @@ export function usePhotoActions(): PhotoActions {
     else await editJourney(deletePhoto({ id }));
   }
 
-  // A photo that was deleted while it uploaded has left the queue by now, and is a deleted entry.
+  // A photo that was deleted during its upload has left the queue by now, and is a deleted record.
   async function restore({ id }: Identified): Promise<void> {
     if (queued(id)) queue.update(id, () => ({ deletedAt: undefined }));
     else if (may.deletePhotos) await editJourney(restorePhoto({ id }));
@@ -83,7 +83,7 @@ export function usePhotoActions(): PhotoActions {
       }),
     replace: (photo, extra) =>
       orSaySo(async () => {
-        // Ahead of the other extras, so that this one takes the free place.
+        // It goes ahead of the other waiting photos, so that it is the one to take the free slot.
         queue.update(extra.id, () => ({ chosenAt: Date.now() }));
         await remove(photo);
         offerUndo(t`Photo replaced`, () => undoReplace(photo, extra));
@@ -94,7 +94,7 @@ export function usePhotoActions(): PhotoActions {
       ),
     save: ({ id }) =>
       orSaySo(async () =>
-        shareImage({ uri: await album.find(id, 'full'), fileName: 'photo.jpg', text: '' }),
+        shareImage({ uri: await photoUris.find(id, 'full'), fileName: 'photo.jpg', text: '' }),
       ),
   };
 }

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useDevicePhotos, type PhotoVariant } from '@/data/photos';
-import { onConnectivityChange } from '@/platform/connectivity';
+import { onConnectivityChange } from '@/device/connectivity';
 
 type PhotoUri =
   | { readonly state: 'ready'; readonly uri: string }
@@ -10,18 +10,18 @@ const LOOK_AGAIN_MS = 15_000;
 
 /** A photo's file on this device, which is fetched and kept when it is missing. */
 export function usePhotoUri(id: string, variant: PhotoVariant): PhotoUri {
-  const { album } = useDevicePhotos();
+  const { photoUris } = useDevicePhotos();
   const key = `${id} ${variant}`;
   const [outcome, setOutcome] = useState<{ key: string; uri?: string }>();
   const settled = outcome?.key === key ? outcome : undefined;
-  const uri = album.known(id, variant) ?? settled?.uri;
+  const uri = photoUris.known(id, variant) ?? settled?.uri;
   const missing = uri === undefined;
 
   useEffect(() => {
     if (!missing) return undefined;
     let wanted = true;
     const look = (): void =>
-      void album.find(id, variant).then(
+      void photoUris.find(id, variant).then(
         (found) => wanted && setOutcome({ key, uri: found }),
         () => wanted && setOutcome({ key }),
       );
@@ -33,7 +33,7 @@ export function usePhotoUri(id: string, variant: PhotoVariant): PhotoUri {
       clearInterval(timer);
       stopWatching();
     };
-  }, [album, id, variant, key, missing]);
+  }, [photoUris, id, variant, key, missing]);
 
   if (uri !== undefined) return { state: 'ready', uri };
   return { state: settled ? 'unavailable' : 'loading' };

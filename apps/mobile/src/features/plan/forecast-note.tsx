@@ -3,7 +3,8 @@ import { useLingui } from '@lingui/react/macro';
 import type { Day, Journey } from '@tidy/domain';
 import { forecast } from '@tidy/domain/planner';
 import { useMemo, type ReactElement } from 'react';
-import { calendarDay, Notice } from '@/ui';
+import { calendarDay } from '@/formats/days';
+import { Notice } from '@/ui';
 
 export function ForecastNote({
   journey,

@@ -3,7 +3,7 @@ import { addDays, PACES, type Day, type Pace } from '@tidy/domain';
 import type { PlanChoice, PlanProblem } from '@tidy/domain/planner';
 import type { ReactElement } from 'react';
 import { DateField, Stack, Text } from '@/ui';
-import { Chips } from '@/ui/choices';
+import { Chips } from '@/ui/forms/choices';
 import { planProblemText } from './plan-words';
 import { WeekdaysField } from './weekdays-field';
 

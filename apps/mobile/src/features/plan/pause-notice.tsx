@@ -2,9 +2,10 @@ import { useLingui } from '@lingui/react/macro';
 import { isPaused, type Day, type Journey } from '@tidy/domain';
 import { comingPause, endPause } from '@tidy/domain/planner';
 import type { ReactElement } from 'react';
-import { useMay } from '@/data/journey';
-import { useChange } from '@/features/journey';
-import { Button, calendarDay, Notice } from '@/ui';
+import { useMay } from '@/data/journeys';
+import { useChange } from '@/features/journeys';
+import { calendarDay } from '@/formats/days';
+import { Button, Notice } from '@/ui';
 
 /** Shows a pause that is running or lies ahead. */
 export function PauseNotice({

@@ -2,9 +2,11 @@ import { useLingui } from '@lingui/react/macro';
 import { addDays, type Day } from '@tidy/domain';
 import { pauseProblem, takePause } from '@tidy/domain/planner';
 import type { ReactElement } from 'react';
-import { useJourney } from '@/data/journey';
+import { useJourney } from '@/data/journeys';
 import { useEditForm } from '@/features/edit-forms';
-import { calendarDay, DateField, dayError, FormSheet, Text } from '@/ui';
+import { calendarDay } from '@/formats/days';
+import { dayError } from '@/formats/input-errors';
+import { DateField, FormSheet, Text } from '@/ui';
 import { pauseProblemText } from './plan-words';
 
 const PROPOSED_DAYS = 7;

@@ -2,8 +2,9 @@ import { plural, t } from '@lingui/core/macro';
 import { type Category, type Day, type Journey } from '@tidy/domain';
 import { openCount, type Plan } from '@tidy/domain/planner';
 import type { ReactElement } from 'react';
-import { categoryLooks, categoryName } from '@/features/journey';
-import { calendarDay, Row, RowGroup, Section, Text } from '@/ui';
+import { categoryLooks, categoryName } from '@/features/journeys';
+import { calendarDay } from '@/formats/days';
+import { Row, RowGroup, Section, Text } from '@/ui';
 import { datesAhead } from './dates-ahead';
 
 interface PlanPreviewProps {

@@ -11,21 +11,13 @@ import {
   type PlanChoice,
 } from '@tidy/domain/planner';
 import { memo, useMemo, useState, type ReactElement } from 'react';
-import { useJourney } from '@/data/journey';
+import { useJourney } from '@/data/journeys';
 import { useToday } from '@/data/today';
 import { useEditForm } from '@/features/edit-forms';
-import { SyncPill } from '@/features/journey';
-import {
-  calendarDay,
-  FormFields,
-  goBack,
-  Header,
-  Row,
-  RowGroup,
-  Screen,
-  Stack,
-  TopBar,
-} from '@/ui';
+import { SyncPill } from '@/features/journeys';
+import { calendarDay } from '@/formats/days';
+import { goBack } from '@/go-back';
+import { FormFields, Header, Row, RowGroup, Screen, Stack, TopBar } from '@/ui';
 import { ForecastNote } from './forecast-note';
 import { PaceFields } from './pace-fields';
 import { PauseNotice } from './pause-notice';

@@ -3,8 +3,9 @@ import { useLingui } from '@lingui/react/macro';
 import type { Day } from '@tidy/domain';
 import type { OwnDates } from '@tidy/domain/planner';
 import { useState, type ReactElement } from 'react';
-import { categoryName, itemTitle } from '@/features/journey';
-import { Button, calendarDay, Row, RowGroup, Sheet, Stack, Text } from '@/ui';
+import { categoryName, itemTitle } from '@/features/journeys';
+import { calendarDay } from '@/formats/days';
+import { Button, Row, RowGroup, Sheet, Stack, Text } from '@/ui';
 
 const MOST_LISTED = 4;
 

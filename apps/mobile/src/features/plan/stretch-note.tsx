@@ -5,7 +5,7 @@ import { useMemo, type ReactElement } from 'react';
 import { Notice } from '@/ui';
 import { datesAhead } from './dates-ahead';
 
-/** How many times the user's own speed a plan may ask for without a word about it. */
+/** A plan that needs more than this many times the user's usual speed gets a warning. */
 const BELIEVABLE = 2;
 
 interface StretchNoteProps {
@@ -14,7 +14,7 @@ interface StretchNoteProps {
   today: Day;
 }
 
-/** Speaks up before the user takes on dates that would only slip again. */
+/** Warns before the user adopts dates that would only slip again. */
 export function StretchNote({ journey, plan, today }: StretchNoteProps): ReactElement | null {
   const outlook = useMemo(() => forecast(journey, today), [journey, today]);
   const days = datesAhead(journey, plan).map(({ newDate }) => daysBetween(today, newDate));

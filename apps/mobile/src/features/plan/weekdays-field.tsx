@@ -2,8 +2,9 @@ import { useLingui } from '@lingui/react/macro';
 import { addDays, weekdayOf } from '@tidy/domain';
 import type { PlanChoice } from '@tidy/domain/planner';
 import type { ReactElement } from 'react';
-import { formatDay, Stack, Text } from '@/ui';
-import { ToggleChips } from '@/ui/choices';
+import { formatDay } from '@/formats/days';
+import { Stack, Text } from '@/ui';
+import { ToggleChips } from '@/ui/forms/choices';
 
 const A_MONDAY = '2024-01-01';
 const WEEK = Array.from({ length: 7 }, (_, nth) => addDays(A_MONDAY, nth));

@@ -12,8 +12,8 @@ import {
   SlotGrid,
   storeImage,
 } from '@/features/photos';
-import type { ChosenImage } from '@/platform/chosen-image';
-import { releaseImage } from '@/platform/image-picker';
+import type { ChosenImage } from '@/platform/images/chosen-image';
+import { releaseImage } from '@/platform/images/image-picker';
 import { Failure, Menu, Section, Text } from '@/ui';
 
 export interface DraftPhoto {

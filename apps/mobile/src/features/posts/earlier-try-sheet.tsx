@@ -1,8 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
+import type { Form } from '@/data/forms/use-form';
 import { useRemoteClient } from '@/data/remote';
 import { useRequest } from '@/data/request';
-import type { Form } from '@/data/use-form';
 import { communityFailure, deleteWriting } from '@/features/community';
 import { Button, Failure, Sheet, Stack, Text } from '@/ui';
 import { EarlierTryArrived } from './earlier-try';

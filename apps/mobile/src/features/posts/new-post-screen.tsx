@@ -7,11 +7,12 @@ import {
 } from '@tidy/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { useIdleDraftName } from '@/data/forms/use-form-draft';
 import { readImage, useDevicePhotos } from '@/data/photos';
-import { useIdleDraftName } from '@/data/use-form-draft';
-import { categoryName } from '@/features/journey';
-import { FormFields, goBack, Screen, Section, Text, TextField, TopBar } from '@/ui';
-import { Chips, Segmented } from '@/ui/choices';
+import { categoryName } from '@/features/journeys';
+import { goBack } from '@/go-back';
+import { FormFields, Screen, Section, Text, TextField, TopBar } from '@/ui';
+import { Chips, Segmented } from '@/ui/forms/choices';
 import { DraftPhotos, type DraftPhoto } from './draft-photos';
 import { PostButton } from './post-button';
 import type { OutgoingPhoto } from './send-post';

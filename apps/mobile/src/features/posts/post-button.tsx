@@ -1,8 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
+import type { Form } from '@/data/forms/use-form';
 import { useOffline } from '@/data/remote';
 import { useUser } from '@/data/session';
-import type { Form } from '@/data/use-form';
 import { Button, Text } from '@/ui';
 import { EarlierTrySheet } from './earlier-try-sheet';
 import { useAfterRules } from './rules-sheet';

@@ -2,12 +2,12 @@ import { useLingui } from '@lingui/react/macro';
 import type { Post } from '@tidy/api';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { categoryName } from '@/features/journey';
+import { categoryName } from '@/features/journeys';
 import { space, Stack, Text, Touchable } from '@/ui';
 import { PostPhotos } from './post-photos';
 import { PostResponses } from './post-responses';
-import { WritingCard } from './writing-card';
 import { useOpenPost } from './use-open-post';
+import { WritingCard } from './writing-card';
 
 interface PostCardProps {
   post: Post;

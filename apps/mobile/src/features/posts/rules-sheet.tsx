@@ -1,8 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { useForm } from '@/data/forms/use-form';
 import { changeUser, useUser } from '@/data/session';
-import { useForm } from '@/data/use-form';
 import { communityFailure } from '@/features/community';
 import { Button, Failure, Row, RowGroup, Sheet, Text } from '@/ui';
 

@@ -1,8 +1,8 @@
 import { hasErrorCode, sendImage, type Api, type Post } from '@tidy/api';
 import type { CategoryKind, PhotoPhase, PostType } from '@tidy/domain';
-import type { StoredJson } from '@/data/stored-json';
-import type { Bytes } from '@/platform/file-store';
-import { newId } from '@/platform/ids';
+import type { StoredJson } from '@/data/storage/stored-json';
+import { newId } from '@/platform/runtime/ids';
+import type { Bytes } from '@/platform/storage/file-store';
 import { EarlierTryArrived } from './earlier-try';
 
 export interface OutgoingPhoto {

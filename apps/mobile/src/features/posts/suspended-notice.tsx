@@ -5,7 +5,7 @@ import { useRemoteClient } from '@/data/remote';
 import { currentSession, refreshUser, useUser } from '@/data/session';
 import { Notice } from '@/ui';
 
-/** Nothing for a member in good standing. */
+/** Renders nothing unless the member is suspended. */
 export function SuspendedNotice(): ReactElement | null {
   return useUser().suspended ? <Suspension /> : null;
 }

@@ -1,10 +1,10 @@
 import { t } from '@lingui/core/macro';
 import { isEmptyPost, textRules } from '@tidy/domain';
+import { useForm, type Form } from '@/data/forms/use-form';
 import { useRemoteClient } from '@/data/remote';
 import { currentSession, useUser } from '@/data/session';
-import { useForm, type Form } from '@/data/use-form';
 import { openPost } from '@/features/community';
-import { openTab } from '@/features/journey';
+import { openTab } from '@/features/journeys';
 import { showToast } from '@/ui';
 import { EarlierTryArrived, sendingFailure } from './earlier-try';
 import { sendPost, type OutgoingPost } from './send-post';

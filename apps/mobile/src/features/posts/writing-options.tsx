@@ -7,8 +7,8 @@ import { useOffline, useRemoteClient } from '@/data/remote';
 import { useRequest } from '@/data/request';
 import { useUser } from '@/data/session';
 import { communityFailure, deleteWriting, ReportSheet } from '@/features/community';
-import { serverUrl } from '@/platform/server-url';
-import { shareLink } from '@/platform/share-link';
+import { serverUrl } from '@/platform/runtime/server-url';
+import { shareLink } from '@/platform/sharing/share-link';
 import { ConfirmDialog, IconButton, Menu, showToast, space } from '@/ui';
 
 type Writing = Post | Comment;

@@ -10,9 +10,8 @@ import {
 } from '@tidy/domain';
 import { palettes } from '@tidy/tokens';
 import Mustache from 'mustache';
-import { categoryName, itemTitle, percentText, subCategoryName } from '@/features/journey';
-import { briefDay, calendarDay } from '@/ui';
-import { inSentence } from '@/ui/day-format';
+import { categoryName, itemTitle, percentText, subCategoryName } from '@/features/journeys';
+import { briefDay, calendarDay, inSentence } from '@/formats/days';
 import { pageStyle } from './page-style';
 import { PAGE, PARTS } from './page-template';
 import type { Paper } from './papers';

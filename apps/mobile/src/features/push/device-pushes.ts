@@ -7,12 +7,12 @@ import {
   pushAddress,
   pushPermission,
   type PushPermission,
-} from '@/platform/push';
+} from '@/platform/notifications/push';
 
 /** `unregistered`: they are allowed, but the server does not yet know where to send them. */
-type Standing = PushPermission | 'unregistered' | 'unknown';
+type PushStatus = PushPermission | 'unregistered' | 'unknown';
 
-const useStore = create<{ standing: Standing }>(() => ({ standing: 'unknown' }));
+const useStore = create<{ status: PushStatus }>(() => ({ status: 'unknown' }));
 
 /** The session and the address that the server was last told about, since the app started. */
 let told: { token: string; address: string } | undefined;
@@ -20,7 +20,7 @@ let told: { token: string; address: string } | undefined;
 const webPushKey = async () => (await publicApi('GET /config')).vapidPublicKey;
 const prepare = () => preparePushes(t`Reminders and community`);
 
-async function register(token: string): Promise<Standing> {
+async function register(token: string): Promise<PushStatus> {
   try {
     await prepare();
     const body = await pushAddress(webPushKey);
@@ -43,10 +43,10 @@ export async function refreshPushes(): Promise<void> {
   if (!token) return;
   const permission = await pushPermission();
   // Registering can take long, and a notice that asks for the permission should go at once.
-  if (permission !== 'granted' || useStore.getState().standing !== 'unregistered') {
-    useStore.setState({ standing: permission });
+  if (permission !== 'granted' || useStore.getState().status !== 'unregistered') {
+    useStore.setState({ status: permission });
   }
-  if (permission === 'granted') useStore.setState({ standing: await register(token) });
+  if (permission === 'granted') useStore.setState({ status: await register(token) });
 }
 
 /** Shows the system's prompt, and resolves when that is answered. */
@@ -56,6 +56,6 @@ export async function allowPushes(): Promise<void> {
   void refreshPushes();
 }
 
-export function usePushStanding(): Standing {
-  return useStore((state) => state.standing);
+export function usePushStatus(): PushStatus {
+  return useStore((state) => state.status);
 }

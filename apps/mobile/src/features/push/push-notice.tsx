@@ -1,14 +1,14 @@
 import { useLingui } from '@lingui/react/macro';
 import { useEffect, type ReactElement } from 'react';
 import { useRequest } from '@/data/request';
-import { openAppSettings } from '@/platform/image-picker';
+import { openAppSettings } from '@/platform/images/image-picker';
 import { Button, Notice } from '@/ui';
-import { allowPushes, refreshPushes, usePushStanding } from './device-pushes';
+import { allowPushes, refreshPushes, usePushStatus } from './device-pushes';
 
 /** What keeps pushes from this device, and the way past it. Nothing while they arrive. */
 export function PushNotice(): ReactElement | null {
   const { t } = useLingui();
-  const standing = usePushStanding();
+  const status = usePushStatus();
   const request = useRequest();
   useEffect(() => void refreshPushes(), []);
 
@@ -21,7 +21,7 @@ export function PushNotice(): ReactElement | null {
     />
   );
 
-  switch (standing) {
+  switch (status) {
     case 'unknown':
     case 'granted':
       return null;

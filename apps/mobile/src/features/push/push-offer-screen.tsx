@@ -3,16 +3,16 @@ import { useEffect, type ReactElement } from 'react';
 import { useRequest } from '@/data/request';
 import { useUser } from '@/data/session';
 import { EntryScreen } from '@/features/sign-in';
+import { formatHour } from '@/formats/times';
 import { Button, Header, Icon, Ring, Row, RowGroup, Stack, Text } from '@/ui';
-import { formatHour } from '@/ui/time-format';
-import { allowPushes, refreshPushes, usePushStanding } from './device-pushes';
+import { allowPushes, refreshPushes, usePushStatus } from './device-pushes';
 import { PushNotice } from './push-notice';
 
 /** Onboarding's last step. The system asks only once, so the reasons come first. */
 export function PushOfferScreen({ onDone }: { onDone: () => void }): ReactElement {
   const { t } = useLingui();
   const time = formatHour(useUser().reminderHour);
-  const needsInstall = usePushStanding() === 'needs-install';
+  const needsInstall = usePushStatus() === 'needs-install';
   const request = useRequest();
   useEffect(() => void refreshPushes(), []);
 

@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 import { useSession } from '@/data/session';
-import { onConnectivityChange } from '@/platform/connectivity';
-import { onPushAddressChange, onPushReceived } from '@/platform/push';
-import { isVisible, onVisibilityChange } from '@/platform/visibility';
+import { onConnectivityChange } from '@/device/connectivity';
+import { isVisible, onVisibilityChange } from '@/device/visibility';
+import { onPushAddressChange, onPushReceived } from '@/platform/notifications/push';
 import { refreshPushes } from './device-pushes';
 import { useRefreshBell } from './use-refresh-bell';
 

@@ -1,7 +1,7 @@
 import { plural, t } from '@lingui/core/macro';
 import { isRenamed, parentIdOf, type Deletion, type JourneyRecord } from '@tidy/domain';
 import { bagName } from '@/features/bags';
-import { categoryName, itemTitle, subCategoryName } from '@/features/journey';
+import { categoryName, itemTitle, subCategoryName } from '@/features/journeys';
 import type { Records } from './use-deletions';
 
 function nameOf(record: JourneyRecord | undefined): string {

@@ -3,12 +3,12 @@ import { useLingui } from '@lingui/react/macro';
 import { DAYS_UNTIL_ERASED } from '@tidy/domain';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { JourneySwitch, Setbacks, SyncPill } from '@/features/journey';
+import { JourneySwitch, FailedChanges, SyncPill } from '@/features/journeys';
 import { Picture } from '@/features/photos';
+import { goBack } from '@/go-back';
 import {
   Button,
   EmptyState,
-  goBack,
   Header,
   Icon,
   radius,
@@ -53,7 +53,7 @@ export function RecentlyDeletedScreen(): ReactElement {
         below={t`What you delete can be brought back for ${DAYS_UNTIL_ERASED} days.`}
       />
       <JourneySwitch />
-      <Setbacks />
+      <FailedChanges />
       {deletions.length === 0 ? (
         <EmptyState
           icon="trash"

@@ -6,9 +6,9 @@ import {
   type Deletion,
   type RecordOf,
 } from '@tidy/domain';
-import { useReadJourney } from '@/data/journey';
+import { useReadJourney } from '@/data/journeys';
 import { itemPhotos, useDevicePhotos } from '@/data/photos';
-import { notSavedMessage, useChange } from '@/features/journey';
+import { notSavedMessage, useChange } from '@/features/journeys';
 import { showToast } from '@/ui';
 
 export function useBringBack(): (deletion: Deletion, name: string) => void {

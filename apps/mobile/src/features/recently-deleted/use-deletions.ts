@@ -1,7 +1,7 @@
 import { daysLeftToRestore, deletionsIn, type Deletion, type JourneyRecord } from '@tidy/domain';
 import { useMemo, useState } from 'react';
 import { useStore } from 'zustand';
-import { useConnection } from '@/data/journey';
+import { useConnection } from '@/data/journeys';
 import { useQueuedPhotos, type QueuedPhoto } from '@/data/photos';
 
 export interface ListedDeletion extends Deletion {

@@ -4,7 +4,7 @@ import { moveItem, type Item } from '@tidy/domain';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useJourney } from '@/data/journey';
+import { useJourney } from '@/data/journeys';
 import { ROWS_AT_ONCE } from '@/features/checklists';
 import {
   itemTitle,
@@ -12,15 +12,14 @@ import {
   subCategoryName,
   SyncPill,
   useChange,
-} from '@/features/journey';
-import { keepFocusInView } from '@/platform/focus';
-import { ListCell } from '@/platform/list-cell';
-import { DragHandle, SortableList } from '@/platform/sortable';
+} from '@/features/journeys';
+import { formatCount } from '@/formats/numbers';
+import { goBack } from '@/go-back';
+import { keepFocusInView } from '@/platform/input/focus';
+import { ListCell } from '@/platform/screens/list-cell';
 import {
   Button,
   Column,
-  formatCount,
-  goBack,
   Header,
   Icon,
   IconButton,
@@ -34,6 +33,7 @@ import {
   TopBar,
   useHasLargeText,
 } from '@/ui';
+import { DragHandle, SortableList } from './sortable';
 
 /** Dragging draws every row at once, which a longer list cannot afford. */
 const MAX_DRAGGABLE_ROWS = 100;

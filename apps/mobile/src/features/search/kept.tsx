@@ -1,13 +1,16 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { putAway } from '@/platform/put-away';
+import { putAway } from '@/platform/screens/put-away';
 
 interface KeptProps {
   shown: boolean;
   children: ReactNode;
 }
 
-/** Hides what it last showed and keeps it, since changing words costs less than drawing anew. */
+/**
+ * Keeps its last content mounted while hidden, since updating it later is quicker than drawing it
+ * anew.
+ */
 export function Kept({ shown, children }: KeptProps): ReactElement {
   return (
     <View aria-hidden={!shown} style={!shown && styles.putAway}>

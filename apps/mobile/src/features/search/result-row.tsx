@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import type { SearchEntry } from '@tidy/domain/search';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { categoryName, openItem } from '@/features/journey';
+import { categoryName, openItem } from '@/features/journeys';
 import { Divider, size, space, Text, Touchable } from '@/ui';
 import { Kept } from './kept';
 

@@ -2,9 +2,9 @@ import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactElement } from 'react';
 import { failureMessage } from '@/data/failure-message';
 import { PushNotice } from '@/features/push';
+import { formatHour } from '@/formats/times';
 import { Button, Notice, OpeningRow, RowGroup, Section } from '@/ui';
-import { SwitchRow } from '@/ui/switch-row';
-import { formatHour } from '@/ui/time-format';
+import { SwitchRow } from '@/ui/forms/switch-row';
 import { ReminderHourSheet } from './reminder-hour-sheet';
 import { usePreferences, type Preferences } from './use-preferences';
 

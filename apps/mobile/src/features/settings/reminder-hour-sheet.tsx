@@ -1,9 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
 import { useUser } from '@/data/session';
+import { formatHour } from '@/formats/times';
 import { Sheet, Stack, Text } from '@/ui';
-import { Segmented } from '@/ui/choices';
-import { formatHour } from '@/ui/time-format';
+import { Segmented } from '@/ui/forms/choices';
 
 interface ReminderHourSheetProps {
   hour: number;

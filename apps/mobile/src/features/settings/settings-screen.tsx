@@ -3,26 +3,18 @@ import { useLingui } from '@lingui/react/macro';
 import { LANGUAGE_NAMES } from '@tidy/domain/languages';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useJourney, useMay } from '@/data/journey';
+import { useJourney, useMay } from '@/data/journeys';
 import { useUser } from '@/data/session';
 import { useUnsentWork } from '@/data/unsent-work';
-import { DeleteAccountSheet, DownloadSheet } from '@/features/account';
+import { DeleteAccountSheet, DownloadSheet } from '@/features/accounts';
 import { CheckUpsSwitch } from '@/features/check-ups';
-import { JourneySwitch, openPlan, SyncPill } from '@/features/journey';
+import { JourneySwitch, openPlan, SyncPill } from '@/features/journeys';
 import { LanguageSheet } from '@/features/language';
 import { PageLinks, SignOutButton, unfinishedWork } from '@/features/sign-in';
+import { formatDay } from '@/formats/days';
+import { goBack } from '@/go-back';
 import { currentLanguage } from '@/i18n';
-import {
-  formatDay,
-  goBack,
-  Header,
-  OpeningRow,
-  Row,
-  RowGroup,
-  Screen,
-  Section,
-  TopBar,
-} from '@/ui';
+import { Header, OpeningRow, Row, RowGroup, Screen, Section, TopBar } from '@/ui';
 import { NotificationSettings } from './notification-settings';
 import { StartDateSheet } from './start-date-sheet';
 

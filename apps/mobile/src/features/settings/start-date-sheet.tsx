@@ -2,7 +2,9 @@ import { useLingui } from '@lingui/react/macro';
 import { setStartDate, type Journey } from '@tidy/domain';
 import type { ReactElement } from 'react';
 import { useEditForm } from '@/features/edit-forms';
-import { DateField, dayError, formatDay, FormSheet } from '@/ui';
+import { formatDay } from '@/formats/days';
+import { dayError } from '@/formats/input-errors';
+import { DateField, FormSheet } from '@/ui';
 
 interface StartDateSheetProps {
   journey: Journey;

@@ -10,10 +10,10 @@ export type Preferences = User['notifyPrefs'] & Pick<User, 'reminderHour'>;
 type Change = Partial<Preferences>;
 
 interface PreferenceEditor {
-  /** What the server has, beneath the changes that are on their way to it. */
+  /** The server's values, with the changes that are still being sent laid over them. */
   preferences: Preferences;
   change: (change: Change) => void;
-  /** Every change that did not hold and has not been made again since, and the latest cause. */
+  /** The changes that failed and have not been made again, and the latest cause. */
   failure: { change: Change; error: unknown } | undefined;
 }
 

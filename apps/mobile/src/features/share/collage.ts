@@ -1,5 +1,5 @@
 import type { PhotoPhase, Size } from '@tidy/domain';
-import type { Rect } from '@/platform/combined-image-scene';
+import type { Rect } from '@/platform/images/combined-image-scene';
 
 interface Shaped extends Size {
   readonly phase: PhotoPhase;
@@ -65,7 +65,7 @@ function arrangements<Photo extends Shaped>(photos: readonly Photo[]): Arrangeme
   );
 }
 
-/** A product, so that one large photo cannot make up for a sliver. */
+/** The shorter sides are multiplied, so that one large photo cannot make up for a sliver. */
 const merit = ({ cells }: Collage<unknown>): number =>
   cells.reduce((product, { frame }) => product * Math.min(frame.width, frame.height), 1);
 

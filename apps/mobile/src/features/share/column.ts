@@ -1,5 +1,5 @@
 import type { Size } from '@tidy/domain';
-import type { Mark, Scene, TextMark } from '@/platform/combined-image-scene';
+import type { Mark, Scene, TextMark } from '@/platform/images/combined-image-scene';
 import type { Paragraph } from './line-breaks';
 
 export const MARGIN = 56;

@@ -3,9 +3,12 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { phaseName, Tag } from '@/features/photos';
 import { photoRows, type OutgoingPhoto } from '@/features/posts';
-import { capturedBytes } from '@/platform/captured-bytes';
-import { CombinedImage } from '@/platform/combined-image';
-import type { CombinedImageHandle, CombinedImageProps } from '@/platform/combined-image-scene';
+import { capturedBytes } from '@/platform/images/captured-bytes';
+import { CombinedImage } from '@/platform/images/combined-image';
+import type {
+  CombinedImageHandle,
+  CombinedImageProps,
+} from '@/platform/images/combined-image-scene';
 import { radius, size, space, Stack, stroke, Text } from '@/ui';
 import { layOutCopy } from './image-layout';
 import type { OfferedPhoto } from './use-composition';

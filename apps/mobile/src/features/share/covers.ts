@@ -1,4 +1,4 @@
-import type { Rect } from '@/platform/combined-image-scene';
+import type { Rect } from '@/platform/images/combined-image-scene';
 
 /** A box over part of a photo, in fractions of that photo, so that it follows it anywhere. */
 export type Cover = Rect;

@@ -1,8 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactElement, type RefObject } from 'react';
 import { useRequest } from '@/data/request';
-import type { CombinedImageHandle } from '@/platform/combined-image-scene';
-import { hasShareSheet, shareImage } from '@/platform/sharing';
+import type { CombinedImageHandle } from '@/platform/images/combined-image-scene';
+import { hasShareSheet, shareImage } from '@/platform/sharing/share-image';
 import { Button, Failure, Text } from '@/ui';
 
 interface DeviceDestinationProps {

@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { photoMarks } from '@/platform/combined-image-scene';
+import { photoMarks } from '@/platform/images/combined-image-scene';
 import { moveCover, newCover, resizeCover } from './covers';
 import { layOutImage } from './image-layout';
 

@@ -1,5 +1,5 @@
 import type { CategoryKind, PhotoPhase, Size } from '@tidy/domain';
-import type { Mark, PhotoMark, Rect, Scene } from '@/platform/combined-image-scene';
+import type { Mark, PhotoMark, Rect, Scene } from '@/platform/images/combined-image-scene';
 import { collage } from './collage';
 import { heightOf, layOutColumn, MARGIN, textBlock } from './column';
 import { coverOn, type Cover } from './covers';

@@ -1,8 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { CombinedImage } from '@/platform/combined-image';
-import type { CombinedImageProps } from '@/platform/combined-image-scene';
+import { CombinedImage } from '@/platform/images/combined-image';
+import type { CombinedImageProps } from '@/platform/images/combined-image-scene';
 import { Icon, radius, size, space, stroke, Text, themedStyles } from '@/ui';
 import { layOutImage, type Composition } from './image-layout';
 

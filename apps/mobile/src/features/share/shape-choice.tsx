@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
-import { Segmented } from '@/ui/choices';
+import { Segmented } from '@/ui/forms/choices';
 import type { Shape } from './image-layout';
 
 interface ShapeChoiceProps {

@@ -3,15 +3,15 @@ import { useLingui } from '@lingui/react/macro';
 import { findItem, type PlacedItem } from '@tidy/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { useRef, useState, type ReactElement } from 'react';
-import { useJourney } from '@/data/journey';
-import { NoLongerAvailable } from '@/features/journey';
+import { useJourney } from '@/data/journeys';
+import { NoLongerAvailable } from '@/features/journeys';
 import { PostButton, usePostForm } from '@/features/posts';
-import type { CombinedImageHandle } from '@/platform/combined-image-scene';
+import { goBack } from '@/go-back';
+import type { CombinedImageHandle } from '@/platform/images/combined-image-scene';
 import {
   Button,
   EmptyState,
   FormFields,
-  goBack,
   Notice,
   Row,
   RowGroup,
@@ -20,7 +20,7 @@ import {
   TextField,
   TopBar,
 } from '@/ui';
-import { Segmented } from '@/ui/choices';
+import { Segmented } from '@/ui/forms/choices';
 import { CommunityPreview, outgoingPhoto, type Copies } from './community-destination';
 import { CoverEditor } from './cover-editor';
 import { DeviceDestination } from './device-destination';

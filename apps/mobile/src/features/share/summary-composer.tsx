@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { useRef, useState, type ReactElement } from 'react';
-import type { CombinedImageHandle } from '@/platform/combined-image-scene';
+import type { CombinedImageHandle } from '@/platform/images/combined-image-scene';
 import { Screen, Text, TopBar } from '@/ui';
 import { DeviceDestination } from './device-destination';
 import type { Shape } from './image-layout';

@@ -1,5 +1,5 @@
 import type { CategoryKind } from '@tidy/domain';
-import type { Mark, Scene, TextMark } from '@/platform/combined-image-scene';
+import type { Mark, Scene, TextMark } from '@/platform/images/combined-image-scene';
 import { layOutColumn, MARGIN, textBlock, type Block } from './column';
 import { SHAPES, type Shape } from './image-layout';
 import { fitParagraph } from './line-breaks';

@@ -1,9 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
 import { PHOTO_PHASES, type PlacedItem } from '@tidy/domain';
 import { useState } from 'react';
-import { useJsonDraft } from '@/data/drafts';
+import { useJsonDraft } from '@/data/forms/drafts';
 import { type ItemPhoto } from '@/data/photos';
-import { categoryName, itemTitle } from '@/features/journey';
+import { categoryName, itemTitle } from '@/features/journeys';
 import { numberedName, phaseName, usePlacedPhotos } from '@/features/photos';
 import type { Cover } from './covers';
 import type { Composition, Shape } from './image-layout';

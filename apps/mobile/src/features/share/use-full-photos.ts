@@ -9,7 +9,7 @@ interface FullPhotos {
 
 /** The full-size files of some photos. One that another device took may have to be fetched. */
 export function useFullPhotos(photos: readonly { id: string }[]): FullPhotos {
-  const { album } = useDevicePhotos();
+  const { photoUris } = useDevicePhotos();
   const [uris, setUris] = useState<FullPhotos['uris']>({});
   const [failed, setFailed] = useState<readonly string[]>([]);
   const missing = photos.map(({ id }) => id).filter((id) => uris[id] === undefined);
@@ -17,11 +17,11 @@ export function useFullPhotos(photos: readonly { id: string }[]): FullPhotos {
 
   useEffect(() => {
     if (wanted === undefined) return;
-    album.find(wanted, 'full').then(
+    photoUris.find(wanted, 'full').then(
       (uri) => setUris((found) => ({ ...found, [wanted]: uri })),
       () => setFailed((ids) => [...ids, wanted]),
     );
-  }, [album, wanted]);
+  }, [photoUris, wanted]);
 
   const waiting = wanted === undefined ? 'unavailable' : 'loading';
   return { uris, state: missing.length === 0 ? 'ready' : waiting, retry: () => setFailed([]) };

@@ -3,14 +3,14 @@ import { DefaultTheme, Slot, SplashScreen, ThemeProvider, type Theme } from 'exp
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { JourneyProvider, useJourneyArrival } from '@/data/journey';
+import { JourneyProvider, useJourneyLoadState } from '@/data/journeys';
 import { useMigration } from '@/data/migration';
 import { useSessionUpkeep } from '@/data/session';
+import { afterFirstScreen, markFirstScreenDrawn } from '@/device/first-screen';
 import { i18n } from '@/i18n';
-import { afterFirstScreen, markFirstScreenDrawn } from '@/platform/first-screen';
-import { useCanDrawText } from '@/platform/fonts';
-import { installOfflineShell } from '@/platform/offline-shell';
-import { onPushTapped } from '@/platform/push';
+import { onPushTapped } from '@/platform/notifications/push';
+import { installOfflineShell } from '@/platform/runtime/offline-shell';
+import { useCanDrawText } from '@/platform/text/fonts';
 import { palettes, UiRoot, useScheme } from '@/ui';
 import { followPush } from './follow-push';
 import { MigrationFailedScreen } from './migration-failed-screen';
@@ -32,7 +32,7 @@ const THEMES = { light: navigationTheme('light'), dark: navigationTheme('dark') 
 
 /** The splash screen stays until the journey has been read, so nothing blank shows in between. */
 function Screens(): ReactElement {
-  const drawn = useJourneyArrival().state !== 'reading';
+  const drawn = useJourneyLoadState().state !== 'reading';
   useEffect(() => {
     if (!drawn) return;
     SplashScreen.hide();

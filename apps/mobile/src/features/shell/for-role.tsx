@@ -1,10 +1,10 @@
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import type { ComponentType, ReactElement } from 'react';
-import { JourneyScope, useConnection, useMay, useRole, type Rights } from '@/data/journey';
+import { JourneyScope, useConnection, useMay, useRole, type Rights } from '@/data/journeys';
 import { useUser } from '@/data/session';
 import { Button, EmptyScreen } from '@/ui';
-import { UntilArrived } from './journey-gate';
+import { UntilLoaded } from './journey-gate';
 
 /** No control leads a role to a screen that it may not use, but a link or a new role can. */
 export function needing(right: keyof Rights, Allowed: ComponentType): ComponentType {
@@ -20,9 +20,9 @@ export function onOwnJourney(Own: ComponentType): ComponentType {
     const ownId = useUser().journeyId;
     return (
       <JourneyScope id={useRole() === 'owner' ? shownId : ownId}>
-        <UntilArrived>
+        <UntilLoaded>
           <Own />
-        </UntilArrived>
+        </UntilLoaded>
       </JourneyScope>
     );
   };

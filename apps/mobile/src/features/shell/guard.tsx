@@ -4,15 +4,15 @@ import { cameToJoin, forgetTarget, rememberedTarget, rememberTarget } from '@/da
 import { awaitedCode, useSession, type Session } from '@/data/session';
 
 /** A newcomer has signed in, but has not begun a journey. */
-type Visitor = 'guest' | 'newcomer' | 'member';
+type Visitor = 'signedOut' | 'newcomer' | 'member';
 
 function visitorOf(session: Session | null): Visitor {
-  if (!session) return 'guest';
+  if (!session) return 'signedOut';
   return session.user.journeyId === null ? 'newcomer' : 'member';
 }
 
 function placeOf(visitor: Visitor): string {
-  if (visitor === 'guest') return awaitedCode() === null ? '/sign-in' : '/sign-in/code';
+  if (visitor === 'signedOut') return awaitedCode() === null ? '/sign-in' : '/sign-in/code';
   const now = Date.now();
   // Someone who came only to join a journey is asked there for no more than a name.
   return visitor === 'newcomer' && !cameToJoin(now) ? '/onboarding' : rememberedTarget(now);
@@ -33,14 +33,15 @@ export function Guard({
 }): ReactElement {
   const session = useSession();
   const visitor = visitorOf(session);
-  const [arrival] = useState({ visitor, path: usePathname() });
+  const [opened] = useState({ visitor, path: usePathname() });
 
-  // Only the arrival counts: the screen that someone signs out from is nobody's target.
+  // Only the path on which the guard was first opened is remembered, so signing out does not make
+  // the current screen a target.
   useEffect(() => {
     if (admits !== 'member') return;
-    if (arrival.visitor === 'member') forgetTarget();
-    else rememberTarget(arrival.path, Date.now());
-  }, [admits, arrival]);
+    if (opened.visitor === 'member') forgetTarget();
+    else rememberTarget(opened.path, Date.now());
+  }, [admits, opened]);
 
   if (visitor !== admits) return <SendOn key={visitor} visitor={visitor} />;
   // When another tab switches accounts, no screen's state carries over.

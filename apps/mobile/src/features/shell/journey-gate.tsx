@@ -4,11 +4,11 @@ import { ActivityIndicator } from 'react-native';
 import { failureMessage } from '@/data/failure-message';
 import {
   useConnection,
-  useJourneyArrival,
+  useJourneyLoadState,
   useJourneys,
   useSyncObstacle,
   type SyncObstacle,
-} from '@/data/journey';
+} from '@/data/journeys';
 import { useUser } from '@/data/session';
 import { useJourneysUpkeep } from '@/data/together/use-journeys-upkeep';
 import { Button, EmptyScreen, lazyPart, Screen, Stack, Text, useColors } from '@/ui';
@@ -18,15 +18,15 @@ const SignOutButton = lazyPart(
   (signIn) => signIn.SignOutButton,
 );
 
-/** Goes once, around all of a member's screens. */
+/** Use it once, around all of a member's screens. */
 export function JourneyGate({ children }: { children: ReactNode }): ReactElement {
   useJourneysUpkeep();
-  return <UntilArrived>{children}</UntilArrived>;
+  return <UntilLoaded>{children}</UntilLoaded>;
 }
 
 /** Holds its screens back until the journey is on this device. */
-export function UntilArrived({ children }: { children: ReactNode }): ReactNode {
-  const { state, retry } = useJourneyArrival();
+export function UntilLoaded({ children }: { children: ReactNode }): ReactNode {
+  const { state, retry } = useJourneyLoadState();
 
   if (state === 'ready') return children;
   // Reading the device's own store takes a blink, and a spinner would only flicker.

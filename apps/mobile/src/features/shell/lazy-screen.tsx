@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { useEffect, useState, type ComponentType, type ReactElement } from 'react';
-import { screenCode, type LoadCode } from '@/platform/screen-code';
+import { screenCode, type LoadCode } from '@/platform/screens/screen-code';
 import { Button, EmptyScreen } from '@/ui';
 
 /** A screen that the web leaves out of its first load, and fetches right after the first screen. */

@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { pushOffer } from '@/data/push-offer';
 import { useUser } from '@/data/session';
-import { useAfterFirstScreen } from '@/platform/first-screen';
+import { useAfterFirstScreen } from '@/device/first-screen';
 import { lazyPart } from '@/ui';
 import { lazyScreen } from './lazy-screen';
 

@@ -3,7 +3,7 @@ import { ApiError } from '@tidy/api';
 import { cleanEmail, isEmail } from '@tidy/domain';
 import type { ReactElement } from 'react';
 import { failureMessage } from '@/data/failure-message';
-import { useForm, type Form } from '@/data/use-form';
+import { useForm, type Form } from '@/data/forms/use-form';
 import { Button, Failure, Stack, TextField } from '@/ui';
 import { mailFailure } from './mail-failure';
 

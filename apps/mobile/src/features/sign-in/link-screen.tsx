@@ -15,7 +15,10 @@ import { LostWorkOffer } from './lost-work-offer';
 import { MailMark } from './mail-mark';
 import { lossWarning } from './unsent-words';
 
-/** The guard there sends each visitor on: to the form, to onboarding or to a link's target. */
+/**
+ * The sign-in screen's guard sends each visitor on: to the form, to onboarding or to a link's
+ * target.
+ */
 const moveOn = (): void => router.replace('/sign-in');
 
 interface Link {
@@ -73,7 +76,8 @@ function Question({ email, linkToken, target }: Link & { email: string }): React
 
   function accept(): void {
     request.run(async () => {
-      // The warning shows by then, and a second press goes ahead.
+      // If unsent work has just been found, its warning is now showing, and a second press goes
+      // ahead.
       if (switching && warning === null && (await unsent.counted()).total > 0) return;
       rememberTarget(target, Date.now());
       const question = await signIn(email, { linkToken });

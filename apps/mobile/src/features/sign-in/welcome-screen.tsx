@@ -5,7 +5,7 @@ import { router } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { cameToJoin } from '@/data/link-target';
 import { beginSignIn, useAccountDeleted, useKeptUsers } from '@/data/session';
-import { categoryLooks } from '@/features/journey';
+import { categoryLooks } from '@/features/journeys';
 import { Header, Icon, Inline, Notice, Ring, Stack, Text } from '@/ui';
 import { AddressForm, useAddressForm } from './address-form';
 import { EntryScreen } from './entry-screen';
@@ -24,7 +24,8 @@ export function WelcomeScreen(): ReactElement {
   const form = useAddressForm({ draft: 'sign-in', suggested: kept[0]?.email, sendCode });
   const accountDeleted = useAccountDeleted();
   const [invited] = useState(() => cameToJoin(Date.now()));
-  // They arrive while the address is typed, ahead of the other screens. The reply tries again.
+  // The reply's schemas are fetched while the address is typed. If that fails, the reply fetches
+  // them again.
   useEffect(() => void loadSchemas().catch(() => {}), []);
 
   return (

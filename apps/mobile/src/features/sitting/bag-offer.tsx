@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import type { Item } from '@tidy/domain';
 import { noteBag, type SittingUnderWay } from '@tidy/domain/sitting';
 import { useState, type ReactElement } from 'react';
-import { useJourney } from '@/data/journey';
+import { useJourney } from '@/data/journeys';
 import { useToday } from '@/data/today';
 import { bagSummary, NewBagSheet } from '@/features/bags';
 import { Button, Notice } from '@/ui';

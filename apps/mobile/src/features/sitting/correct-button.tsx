@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { countDecisions, pauseTimer } from '@tidy/domain/sitting';
 import type { SittingUnderWay } from '@tidy/domain/sitting';
 import { useState, type ReactElement } from 'react';
-import { useMayDelete } from '@/data/journey';
+import { useMayDelete } from '@/data/journeys';
 import { CorrectionSheet } from '@/features/past-sittings';
 import { IconButton } from '@/ui';
 import { useSittingActions } from './use-sitting-actions';

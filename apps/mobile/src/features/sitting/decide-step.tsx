@@ -2,12 +2,12 @@ import { useLingui } from '@lingui/react/macro';
 import { countDecisions, decide, takeBack, type Decision } from '@tidy/domain/sitting';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { useMay } from '@/data/journey';
-import { openNewFarewell } from '@/features/farewell';
-import { tapHaptic } from '@/platform/haptics';
+import { useMay } from '@/data/journeys';
+import { openNewFarewell } from '@/features/farewells';
+import { formatCount } from '@/formats/numbers';
+import { tapHaptic } from '@/platform/input/haptics';
 import {
   Button,
-  formatCount,
   Notice,
   radius,
   size,

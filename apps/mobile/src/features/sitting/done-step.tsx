@@ -2,9 +2,10 @@ import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { countDecisions, wholeMinutes } from '@tidy/domain/sitting';
 import type { ReactElement } from 'react';
-import { Button, Card, formatCount } from '@/ui';
+import { formatCount } from '@/formats/numbers';
+import { formatMinutes } from '@/formats/times';
+import { Button, Card } from '@/ui';
 import { Figures } from '@/ui/figures';
-import { formatMinutes } from '@/ui/time-format';
 import { BagOffer } from './bag-offer';
 import { StepFrame, type StepProps } from './step-frame';
 

@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
-import { itemTip } from '@/features/journey';
+import { itemTip } from '@/features/journeys';
 import { Notice } from '@/ui';
 import { DecideStep } from './decide-step';
 import { DoneStep, type DoneStepProps } from './done-step';

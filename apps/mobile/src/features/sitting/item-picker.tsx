@@ -2,9 +2,9 @@ import { useLingui } from '@lingui/react/macro';
 import type { Item } from '@tidy/domain';
 import type { Estimate } from '@tidy/domain/sitting';
 import type { ReactElement } from 'react';
-import { itemTitle } from '@/features/journey';
+import { itemTitle } from '@/features/journeys';
+import { formatMinutes } from '@/formats/times';
 import { Row, RowGroup, Sheet, Text } from '@/ui';
-import { formatMinutes } from '@/ui/time-format';
 
 const MOST_SHOWN = 30;
 

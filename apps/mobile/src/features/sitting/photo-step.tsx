@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import type { PhotoPhase } from '@tidy/domain';
 import { useState, type ReactElement } from 'react';
-import { openItem } from '@/features/journey';
+import { openItem } from '@/features/journeys';
 import { AddSheet, PhasePhotos, useAdditions, usePlacedPhotos } from '@/features/photos';
 import { Button } from '@/ui';
 import { StepFrame, type StepProps } from './step-frame';

@@ -2,13 +2,14 @@ import { useLingui } from '@lingui/react/macro';
 import type { Item } from '@tidy/domain';
 import { byFit, estimateOpenItems, lengthFor, SITTING_LENGTHS } from '@tidy/domain/sitting';
 import { useState, type ReactElement } from 'react';
-import { useJourney } from '@/data/journey';
-import { categoryName, itemTip, itemTitle, openTab } from '@/features/journey';
+import { useJourney } from '@/data/journeys';
+import { categoryName, itemTip, itemTitle, openTab } from '@/features/journeys';
+import { formatMinutes } from '@/formats/times';
+import { goBack } from '@/go-back';
 import {
   Button,
   Card,
   EmptyState,
-  goBack,
   Header,
   LiveRegion,
   Notice,
@@ -18,8 +19,7 @@ import {
   TopBar,
   useHasLargeText,
 } from '@/ui';
-import { Chips } from '@/ui/choices';
-import { formatMinutes } from '@/ui/time-format';
+import { Chips } from '@/ui/forms/choices';
 import { ItemPicker } from './item-picker';
 
 interface SetUpProps {

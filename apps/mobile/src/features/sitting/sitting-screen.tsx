@@ -1,10 +1,10 @@
 import { findItem } from '@tidy/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useJourney } from '@/data/journey';
+import { useJourney } from '@/data/journeys';
 import { useStoredSitting } from '@/data/sitting';
-import { useSetDone } from '@/features/journey';
-import { goBack } from '@/ui';
+import { useSetDone } from '@/features/journeys';
+import { goBack } from '@/go-back';
 import { Guide } from './guide';
 import { SetUp } from './set-up';
 import { useSittingActions } from './use-sitting-actions';

@@ -3,10 +3,10 @@ import type { PlacedItem } from '@tidy/domain';
 import { SITTING_STEPS, type SittingStep, type SittingUnderWay } from '@tidy/domain/sitting';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { itemTitle } from '@/features/journey';
+import { itemTitle } from '@/features/journeys';
+import { goBack } from '@/go-back';
 import {
   Button,
-  goBack,
   Icon,
   Ring,
   Screen,
@@ -42,7 +42,7 @@ interface StepFrameProps extends StepProps {
   advice: string;
   /** The step's own controls. They stand at the bottom, under the thumb. */
   controls?: ReactNode;
-  /** Whether the controls are what to press now, so that moving on is a skip. */
+  /** Whether the step still waits for its controls to be used. Moving on is then called Skip. */
   pending?: boolean;
   /** Decides whether a move to another step goes ahead. */
   guard?: (go: () => void) => void;

@@ -4,9 +4,9 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { useIsFocused } from 'expo-router';
 import { useSyncExternalStore, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { isVisible, onVisibilityChange } from '@/platform/visibility';
+import { isVisible, onVisibilityChange } from '@/device/visibility';
+import { formatMinutes, formatStopwatch } from '@/formats/times';
 import { IconButton, size, Text } from '@/ui';
-import { formatMinutes, formatStopwatch } from '@/ui/time-format';
 import { useSittingActions } from './use-sitting-actions';
 
 const SECOND_MS = 1000;
@@ -14,7 +14,7 @@ const SECOND_MS = 1000;
 const thisSecond = (): number => Math.floor(Date.now() / SECOND_MS) * SECOND_MS;
 
 function onEachSecond(listener: () => void): () => void {
-  // Looked at more often than it changes, so that a late callback skips no second.
+  // The clock is read more than once a second, so that a late callback skips no second.
   const timer = setInterval(listener, SECOND_MS / 4);
   return () => clearInterval(timer);
 }
@@ -56,7 +56,7 @@ function StayAwake() {
 }
 
 const styles = StyleSheet.create({
-  // The padding answers the button, so that the digits stand in the middle.
+  // The padding balances the button on the other side, so that the digits are centred.
   timer: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%', paddingStart: size.touch },
   words: { flexShrink: 1, alignItems: 'center' },
   digits: { fontVariant: ['tabular-nums'] },

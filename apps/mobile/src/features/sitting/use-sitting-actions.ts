@@ -10,11 +10,11 @@ import {
   type SittingStep,
   type SittingUnderWay,
 } from '@tidy/domain/sitting';
-import { useReadJourney, useRole } from '@/data/journey';
+import { useReadJourney, useRole } from '@/data/journeys';
 import { useUser } from '@/data/session';
 import { useStoredSitting } from '@/data/sitting';
-import { notSavedMessage, useChange } from '@/features/journey';
-import { newId } from '@/platform/ids';
+import { notSavedMessage, useChange } from '@/features/journeys';
+import { newId } from '@/platform/runtime/ids';
 import { showToast, undoAction } from '@/ui';
 
 interface SittingActions {

@@ -1,7 +1,7 @@
 import { pauseTimer, touch } from '@tidy/domain/sitting';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
-import { onPageClose } from '@/platform/page-close';
+import { onPageClose } from '@/platform/screens/page-close';
 import { useSittingActions } from './use-sitting-actions';
 
 /**

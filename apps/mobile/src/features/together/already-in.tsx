@@ -1,9 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
 import type { JourneySummary } from '@tidy/api';
 import type { ReactElement } from 'react';
-import type { Journeys } from '@/data/journey';
+import type { Journeys } from '@/data/journeys';
 import { useRequest } from '@/data/request';
-import { journeyTitle, standingIn } from '@/features/journey';
+import { journeyTitle, membershipLabel } from '@/features/journeys';
 import { Button, EmptyScreen, Failure } from '@/ui';
 import { togetherFailure } from './together-failure';
 
@@ -32,7 +32,7 @@ export function AlreadyIn({ journey, journeys, onDone }: AlreadyInProps): ReactE
       body={
         own
           ? t`The link is for the person whom you invite. Opening it here changed nothing.`
-          : [journeyTitle(journey), standingIn(journey)].join(' · ')
+          : [journeyTitle(journey), membershipLabel(journey)].join(' · ')
       }
     >
       <Failure reason={request.failure} />

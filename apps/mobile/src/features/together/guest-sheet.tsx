@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import type { JourneySummary } from '@tidy/api';
 import { useState, type ReactElement } from 'react';
-import { useJourneys } from '@/data/journey';
+import { useJourneys } from '@/data/journeys';
 import { useInstantChanges, useRequest } from '@/data/request';
 import { Button, Failure, Sheet, showToast, Stack, Text } from '@/ui';
 import { RoleChoice } from './role-choice';

@@ -4,14 +4,15 @@ import { cleanText, isolateName, textRules } from '@tidy/domain';
 import { router } from 'expo-router';
 import { useRef, useState, type ReactElement } from 'react';
 import type { TextInputInstance } from 'react-native';
-import { useSessionJourneys, type Journeys } from '@/data/journey';
+import { useSessionJourneys, type Journeys } from '@/data/journeys';
 import { rememberTarget } from '@/data/link-target';
 import { offerPushesNext } from '@/data/offer-pushes-next';
 import { useRequest } from '@/data/request';
 import { beginJourney, useSession } from '@/data/session';
 import { useToday } from '@/data/today';
-import { NameField } from '@/features/account';
-import { Button, Failure, Header, Screen, Text, textError } from '@/ui';
+import { NameField } from '@/features/accounts';
+import { textError } from '@/formats/input-errors';
+import { Button, Failure, Header, Screen, Text } from '@/ui';
 import { InvitationTerms } from './invitation-terms';
 import { togetherFailure } from './together-failure';
 

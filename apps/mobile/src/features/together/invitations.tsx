@@ -4,7 +4,8 @@ import { useEffect, type ReactElement } from 'react';
 import { useRemote, useRemoteClient } from '@/data/remote';
 import { useRequest } from '@/data/request';
 import { useToday } from '@/data/today';
-import { Button, calendarDay, Failure, Row, RowGroup, Section, showToast } from '@/ui';
+import { calendarDay } from '@/formats/days';
+import { Button, Failure, Row, RowGroup, Section, showToast } from '@/ui';
 import { togetherFailure } from './together-failure';
 
 const OPEN = 'GET /api/journeys/:id/invitations';
@@ -20,7 +21,7 @@ export function Invitations({ journeyId, guestCount }: InvitationsProps): ReactE
   const { api, refresh } = useRemoteClient();
   const request = useRequest(togetherFailure);
   const items = useRemote(OPEN, { params: { id: journeyId } }).data?.items ?? [];
-  // Whoever joins has spent one.
+  // The list is fetched again when someone joins, since that uses up an invitation.
   useEffect(() => {
     if (guestCount > 0) void refresh(OPEN);
   }, [refresh, guestCount]);

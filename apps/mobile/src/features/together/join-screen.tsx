@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { hasErrorCode } from '@tidy/api';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useSessionJourneys, type Journeys } from '@/data/journey';
+import { useSessionJourneys, type Journeys } from '@/data/journeys';
 import { forgetTarget } from '@/data/link-target';
 import { useUncachedQuery } from '@/data/request';
 import { publicApi } from '@/data/session';

@@ -1,8 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
 import { cleanText, textRules } from '@tidy/domain';
 import type { ReactElement } from 'react';
-import type { TextBinding } from '@/data/use-form';
-import { characterCount, textError, TextField } from '@/ui';
+import type { TextBinding } from '@/data/forms/use-form';
+import { characterCount, textError } from '@/formats/input-errors';
+import { TextField } from '@/ui';
 
 const RULE = textRules.journeyName;
 

@@ -3,13 +3,13 @@ import { isOutage } from '@tidy/api';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { useConnection, useJourneyList, useJourneys, useJourneySummary } from '@/data/journey';
+import { useConnection, useJourneyList, useJourneys, useJourneySummary } from '@/data/journeys';
 import { useRequest } from '@/data/request';
 import { MemberAvatar, Unloaded } from '@/features/community';
-import { journeyTitle, openTab, standingIn } from '@/features/journey';
+import { journeyTitle, openTab, membershipLabel } from '@/features/journeys';
+import { goBack } from '@/go-back';
 import {
   Failure,
-  goBack,
   Header,
   Icon,
   Notice,
@@ -82,7 +82,7 @@ function Choices() {
               key={each.id}
               leading={<MemberAvatar member={each.owner} />}
               label={journeyTitle(each)}
-              detail={[standingIn(each), state].filter(Boolean).join(' · ')}
+              detail={[membershipLabel(each), state].filter(Boolean).join(' · ')}
               trailing={
                 request.busy && each.id === wanted ? (
                   <ActivityIndicator aria-hidden color={accent} />

@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { hasErrorCode } from '@tidy/api';
 import { useState, type ReactElement } from 'react';
-import { useConnection, useJourneys } from '@/data/journey';
+import { useConnection, useJourneys } from '@/data/journeys';
 import { useRequest } from '@/data/request';
 import { clearJourney } from '@/data/together/clear-journey';
 import { unsentIn, type UnsentWork } from '@/data/unsent-work';

@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
-import { useJourneyList, useJourneys } from '@/data/journey';
+import { useJourneyList, useJourneys } from '@/data/journeys';
 import { Button, Notice } from '@/ui';
 
 /** Tells of journeys that were taken off this device, one at a time. */

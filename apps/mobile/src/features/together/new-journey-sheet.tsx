@@ -1,12 +1,13 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
-import { useJourneys } from '@/data/journey';
+import { useForm } from '@/data/forms/use-form';
+import { useRetryId } from '@/data/forms/use-retry-id';
+import { useJourneys } from '@/data/journeys';
 import { useToday } from '@/data/today';
 import { refreshList } from '@/data/together/refresh-list';
-import { useForm } from '@/data/use-form';
-import { useRetryId } from '@/data/use-retry-id';
-import { openTab } from '@/features/journey';
-import { DateField, dayError, FormSheet, Text } from '@/ui';
+import { openTab } from '@/features/journeys';
+import { dayError } from '@/formats/input-errors';
+import { DateField, FormSheet, Text } from '@/ui';
 import { JourneyNameField, nameError, nameFrom } from './journey-name-field';
 import { togetherFailure } from './together-failure';
 

@@ -1,8 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
 import type { JourneySummary } from '@tidy/api';
 import type { ReactElement } from 'react';
-import { useJourneys } from '@/data/journey';
-import { useForm } from '@/data/use-form';
+import { useForm } from '@/data/forms/use-form';
+import { useJourneys } from '@/data/journeys';
 import { FormSheet } from '@/ui';
 import { JourneyNameField, nameError, nameFrom } from './journey-name-field';
 import { togetherFailure } from './together-failure';

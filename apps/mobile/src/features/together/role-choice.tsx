@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { GUEST_ROLES, type GuestRole } from '@tidy/domain';
 import type { ReactElement } from 'react';
 import { Stack, Text } from '@/ui';
-import { Segmented } from '@/ui/choices';
+import { Segmented } from '@/ui/forms/choices';
 import { roleDetail, roleName } from './role-words';
 
 interface RoleChoiceProps {

@@ -1,10 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { openLive } from '@tidy/api/live';
-import { accountStore } from '@/data/account-store';
-import { openJourneys } from '@/data/journey/journeys';
+import { openJourneys } from '@/data/journeys/journeys';
 import { currentSession } from '@/data/session';
+import { accountStore } from '@/data/storage/account-store';
 import { readUnsentWork } from '@/data/unsent-work';
-import { openReplicaStorage } from '@/platform/replica-storage';
+import { openReplicaStorage } from '@/platform/storage/replica-storage';
 import {
   addInvitation,
   backend,

@@ -1,11 +1,12 @@
 import { useLingui } from '@lingui/react/macro';
 import type { JourneySummary } from '@tidy/api';
 import { useState, type ReactElement } from 'react';
-import { useJourneySummary } from '@/data/journey';
+import { useJourneySummary } from '@/data/journeys';
 import { useUser } from '@/data/session';
 import { MemberAvatar, Unloaded } from '@/features/community';
-import { JourneySwitch, SyncPill } from '@/features/journey';
-import { Button, goBack, Header, Icon, Row, RowGroup, Screen, Section, TopBar } from '@/ui';
+import { JourneySwitch, SyncPill } from '@/features/journeys';
+import { goBack } from '@/go-back';
+import { Button, Header, Icon, Row, RowGroup, Screen, Section, TopBar } from '@/ui';
 import { GuestSheet } from './guest-sheet';
 import { Invitations } from './invitations';
 import { InviteSheet } from './invite-sheet';

@@ -1,4 +1,4 @@
-import { useJourneys } from '@/data/journey';
+import { useJourneys } from '@/data/journeys';
 import { useUncachedQuery } from '@/data/request';
 import { refreshList } from '@/data/together/refresh-list';
 

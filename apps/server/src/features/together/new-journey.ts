@@ -9,20 +9,20 @@ import { createJourney, Journeys } from '../journeys/index.ts';
 export async function beginAnew(
   tx: Sql,
   ownerId: string,
-  outset: RouteInput<'POST /api/journeys'>['body'],
+  answers: RouteInput<'POST /api/journeys'>['body'],
   now: number,
 ): Promise<void> {
   const { journey, timeZone } = await lockAccount(tx, ownerId);
   if (!journey) throw new ApiError('not_onboarded', 'The first journey begins with onboarding.');
   const known = await tx.manager.findOne(Journeys, {
     select: { id: true, ownerId: true },
-    where: { id: outset.id },
+    where: { id: answers.id },
   });
   if (known?.ownerId === ownerId) return;
   if (known) throw idTaken();
   if ((await tx.manager.countBy(Journeys, { ownerId })) >= MAX_OWN_JOURNEYS) {
     throw new ApiError('quota_exceeded', `An account holds up to ${MAX_OWN_JOURNEYS} journeys.`);
   }
-  if (!outset.endedAt) await tx.manager.update(Journeys, journey.id, { endedAt: new Date(now) });
-  await createJourney(tx, { id: ownerId, timeZone }, outset, now);
+  if (!answers.endedAt) await tx.manager.update(Journeys, journey.id, { endedAt: new Date(now) });
+  await createJourney(tx, { id: ownerId, timeZone }, answers, now);
 }

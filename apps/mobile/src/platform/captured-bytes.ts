@@ -1,7 +1,0 @@
-import { File } from 'expo-file-system';
-import type { Bytes } from './file-store';
-
-/** The JPEG behind what `CombinedImage` captured. On iOS that is a bare path. */
-export function capturedBytes(uri: string): Promise<Bytes> {
-  return new File(uri.startsWith('/') ? `file://${uri}` : uri).bytes();
-}
