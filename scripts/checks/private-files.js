@@ -8,6 +8,7 @@ const DOCUMENTED = [
   '@expo-google-fonts/newsreader/\\d\\w+',
   '@formatjs/[\\w-]+/(polyfill-force|locale-data/\\w+).js',
   '@lingui/(cli/api|core/macro|message-utils/compileMessage|metro-transformer/expo|react/macro)',
+  '@lukeed/uuid/secure',
   'arktype/config',
   'core-js/es/[\\w/-]+',
   'csv-stringify/sync',
