@@ -132,3 +132,21 @@ test('under the Questions filter a new post is a question, and its draft stays o
   await renderApp('/posts/new');
   expect(await screen.findByLabelText('Your question')).toHaveDisplayValue('Keep the manuals?');
 });
+
+test('a post whose reply was lost is not taken for one written in the next journey', async () => {
+  await write('First home');
+  loseReplies('POST /api/posts');
+  await press('Post to the community');
+  await screen.findByRole('button', { name: 'Retry' });
+  await reconnect();
+  await renderApp('/journeys');
+  await press('Begin a new journey');
+  await press('Start the new journey');
+  await screen.findByText(/^Good morning/);
+
+  await renderApp('/posts/new');
+  await fill('A few words', 'Second home');
+  await press('Post to the community');
+  await screen.findByText('Posted');
+  expect(texts(backend.posts)).toEqual(['Second home', 'First home']);
+});
