@@ -19,7 +19,16 @@ interface SheetProps {
 }
 
 /** Open for as long as it is rendered: at the bottom of a phone, in the middle of a wide window. */
-export function Sheet({ title, onClose, onShow, children }: SheetProps): ReactElement {
+export function Sheet({ onShow, ...props }: SheetProps): ReactElement {
+  return (
+    <Overlay transparent title={props.title} onClose={props.onClose} onShow={onShow}>
+      <SheetContent {...props} />
+    </Overlay>
+  );
+}
+
+/** Reads the insets inside the overlay, since a screen above the tab bar has none at the bottom. */
+function SheetContent({ title, onClose, children }: SheetProps) {
   const { t } = useLingui();
   const styles = useStyles();
   const wide = useIsWide();
@@ -27,35 +36,33 @@ export function Sheet({ title, onClose, onShow, children }: SheetProps): ReactEl
   const large = useHasLargeText();
   const insets = useSafeAreaInsets();
   return (
-    <Overlay transparent title={title} onClose={onClose} onShow={onShow}>
-      <KeyboardRoom style={[styles.scrim, wide && styles.middle, { paddingTop: insets.top }]}>
-        <View
-          aria-hidden
-          style={StyleSheet.absoluteFill}
-          onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
-        />
-        <Appear style={[styles.sheet, wide && styles.dialog]} onAccessibilityEscape={onClose}>
-          <View style={styles.top}>
-            <Text
-              variant={large ? 'strong' : 'heading'}
-              level={2}
-              numberOfLines={large ? 4 : 3}
-              style={styles.title}
-            >
-              {title}
-            </Text>
-            <IconButton label={t`Close`} icon="x" color="soft" onPress={onClose} />
-          </View>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, { paddingBottom: space.xl + insets.bottom }]}
+    <KeyboardRoom style={[styles.scrim, wide && styles.middle, { paddingTop: insets.top }]}>
+      <View
+        aria-hidden
+        style={StyleSheet.absoluteFill}
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={onClose}
+      />
+      <Appear style={[styles.sheet, wide && styles.dialog]} onAccessibilityEscape={onClose}>
+        <View style={styles.top}>
+          <Text
+            variant={large ? 'strong' : 'heading'}
+            level={2}
+            numberOfLines={large ? 4 : 3}
+            style={styles.title}
           >
-            {children}
-          </ScrollView>
-        </Appear>
-      </KeyboardRoom>
-    </Overlay>
+            {title}
+          </Text>
+          <IconButton label={t`Close`} icon="x" color="soft" onPress={onClose} />
+        </View>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, { paddingBottom: space.xl + insets.bottom }]}
+        >
+          {children}
+        </ScrollView>
+      </Appear>
+    </KeyboardRoom>
   );
 }
 
