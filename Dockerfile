@@ -11,6 +11,8 @@ RUN --mount=type=bind,from=build,source=/package,target=/package \
 USER node
 WORKDIR /data
 ENV HOST=0.0.0.0 PORT=3000 DATA_DIR=/data
+# glibc otherwise keeps freed memory for each thread, which makes a burst of photos costly.
+ENV MALLOC_ARENA_MAX=2
 VOLUME /data
 EXPOSE 3000
 HEALTHCHECK --start-period=60s --timeout=10s \
