@@ -8,6 +8,7 @@ import {
 import { signIn } from '../../scripts/harness/browser.ts';
 import { createMember, type Member } from '../../scripts/harness/member.ts';
 import { startServer, type RunningServer } from '../../scripts/harness/running-server.ts';
+import { dataFolder } from './data-folder.ts';
 import { removeNewerFeatures } from './oldest-browser.ts';
 
 interface Fixtures {
@@ -34,7 +35,8 @@ function watchForFaults(page: Page, faults: string[]) {
 export const serverWith =
   (settings: Record<string, string>): TestFixture<RunningServer, { browserName: string }> =>
   async ({ browserName: _ }, provide) => {
-    const server = await startServer(settings);
+    await using data = await dataFolder();
+    const server = await startServer({ DATA_DIR: data.path, ...settings });
     await provide(server);
     await server.stop();
   };

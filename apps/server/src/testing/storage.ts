@@ -1,15 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { existsSync } from 'node:fs';
-import { cp, mkdir, rename } from 'node:fs/promises';
-import { join } from 'node:path';
 import pg from 'pg';
 import { onTestFinished } from 'vitest';
-import server from '../../package.json' with { type: 'json' };
-import { createCluster } from '../db/embedded/cluster.ts';
+import { copyEmptyDatabase } from './empty-database.ts';
 import { newFolder, removeFolder } from './temp-folder.ts';
 
 const adminUrl = process.env.TEST_DATABASE_URL;
-const templates = join(import.meta.dirname, '../../../../node_modules/.cache/test-databases');
 
 export const onPostgres = Boolean(adminUrl);
 
@@ -18,7 +13,7 @@ export async function createStorage(inPostgres = onPostgres) {
   const dataDir = newFolder();
   const name = `test_${randomUUID().replaceAll('-', '')}`;
   if (inPostgres) await asAdmin(`CREATE DATABASE ${name}`);
-  else await cp(await emptyCluster(), join(dataDir, 'database'), { recursive: true });
+  else await copyEmptyDatabase(dataDir);
 
   return {
     env: { DATA_DIR: dataDir, DATABASE_URL: inPostgres ? new URL(`/${name}`, adminUrl).href : '' },
@@ -40,16 +35,4 @@ async function asAdmin(sql: string) {
   const client = new pg.Client(adminUrl);
   await client.connect();
   await client.query(sql).finally(() => client.end());
-}
-
-/** Copying a cluster is ten times quicker than making one. */
-async function emptyCluster() {
-  const template = join(templates, server.dependencies['@electric-sql/pglite']);
-  if (existsSync(template)) return template;
-  const own = `${template}-${randomUUID()}`;
-  await mkdir(templates, { recursive: true });
-  await createCluster(own);
-  // Another test file may have finished its own first.
-  await rename(own, template).catch(() => removeFolder(own));
-  return template;
 }

@@ -19,7 +19,7 @@ it('shows every route on a page without script or outside addresses', async () =
   const { text } = await http.get('/api/docs').expect(200).expect('Content-Type', /html/);
   expect(text.match(/<details>/g)).toHaveLength(Object.keys(routes).length);
   expect(text).toContain('<b>POST</b> /api/journeys/{id}/sync');
-  expect(text).toContain('photoIds?: Array&lt;string&gt; (up to 4)');
+  expect(text).toContain('photoIds?: Array&lt;string (up to 100 long)&gt; (up to 4)');
   expect(text).not.toMatch(/<script|https?:\/\//);
 });
 
