@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { itemsOf, markAllDone } from '@tidy/domain';
+import { itemsOf, markAllDone, setItemDueDate } from '@tidy/domain';
 import {
   addContent,
   addMember,
