@@ -1,5 +1,5 @@
 import { ApiError } from '@tidy/api';
-import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import { RateLimiterMemory, RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { EntitySchema, LessThan, Like } from 'typeorm';
 import type { Database, Sql } from '../db/database.ts';
 import { HOUR, MINUTE, SECOND } from '../durations.ts';
@@ -45,7 +45,8 @@ export interface Limit {
 export type CountUse = (key: string, uses?: number) => Promise<void>;
 
 /** The count is in the database, so that a limit holds across servers. Call it outside transactions. */
-export function rateLimit(db: Database, { name, count, per, cause }: Limit): CountUse {
+export function rateLimit(db: Database, limit: Limit): CountUse {
+  const { name, count, per } = limit;
   const limiter = new RateLimiterPostgres({
     storeClient: db,
     storeType: 'pool',
@@ -59,6 +60,20 @@ export function rateLimit(db: Database, { name, count, per, cause }: Limit): Cou
     // A caller who is already refused is refused from memory, so a flood spares the database.
     inMemoryBlockOnConsumed: count + 1,
   });
+  return countWith(limiter, limit);
+}
+
+/** Each server counts for itself, for requests that a count in the database would slow too much. */
+export function rateLimitInMemory(limit: Limit): CountUse {
+  const { name, count, per } = limit;
+  const limiter = new RateLimiterMemory({ keyPrefix: name, points: count, duration: per / SECOND });
+  return countWith(limiter, limit);
+}
+
+function countWith(
+  limiter: RateLimiterMemory | RateLimiterPostgres,
+  { per, cause }: Limit,
+): CountUse {
   return async (key, uses = 1) => {
     try {
       await limiter.consume(key, uses);

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { expect, it } from 'vitest';
+import { expect, it, onTestFinished, vi } from 'vitest';
 import { itemChange, newTidier } from '../../testing/people.ts';
 import { startTestServer } from '../../testing/test-server.ts';
 import { Turns } from '../../turns.ts';
@@ -13,6 +13,9 @@ const boxes = ({ item: { subCategoryId } }, length, notes = '') =>
   );
 
 it('slows one member who syncs too often, and nobody else', async () => {
+  // The limiter reads the system's time, and its window must not end on a slow machine.
+  vi.useFakeTimers({ toFake: ['Date', 'setTimeout'] });
+  onTestFinished(() => void vi.useRealTimers());
   const [eager, other] = [await newTidier(server), await newTidier(server)];
   const { cursor } = (await eager.sync([])).body;
   for (let count = 1; count < SYNCS.count; count += 1) await eager.sync([], cursor).expect(200);
@@ -21,7 +24,7 @@ it('slows one member who syncs too often, and nobody else', async () => {
     .expect(429)
     .expect('Retry-After', /^\d\d?$/);
   await other.sync([]).expect(200);
-  server.advance(SYNCS.per);
+  vi.setSystemTime(Date.now() + SYNCS.per);
   await eager.sync([], cursor).expect(200);
 });
 
