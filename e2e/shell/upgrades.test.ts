@@ -13,10 +13,13 @@ import { field, heading, openTab, text } from '../testing/screens.ts';
 
 const BUILT = process.env.WEB_DIR ?? join(projectRoot, 'apps/mobile/dist');
 
+const copyUncompressed = (webDir: string) =>
+  cp(BUILT, webDir, { recursive: true, filter: (path) => !/\.(br|gz)$/.test(path) });
+
 /** Turns a build into the next one: its page says so, and every script has another name. */
 async function release(webDir: string) {
   await rm(webDir, { recursive: true });
-  await cp(BUILT, webDir, { recursive: true, filter: (path) => !/\.(br|gz)$/.test(path) });
+  await copyUncompressed(webDir);
   const scripts = readdirSync(join(webDir, '_expo/static/js/web'));
   const renamed = (content: string) =>
     scripts.reduce((all, name) => all.replaceAll(name, `next-${name}`), content);
@@ -43,6 +46,13 @@ const untilDownloaded = (page) =>
       ),
     )
     .toBe(true);
+
+const failToDownload = (page) =>
+  page.evaluate(async () => {
+    const { installing } = await (await navigator.serviceWorker.ready).update();
+    if (installing?.state !== 'installing') return;
+    await new Promise((resolve) => installing.addEventListener('statechange', resolve));
+  });
 
 test.describe('with a server of its own', () => {
   test.use({ baseURL: undefined });
@@ -82,6 +92,28 @@ test.describe('with a server of its own', () => {
     await page.goto(itemUrl);
     await expect(field(page, 'Notes')).toHaveValue('Half a thought');
     await expect.poll(() => firstItem(member)).toMatchObject({ notes: 'Half a thought' });
+  });
+
+  test('a page that stays open still updates after downloads have failed', async ({ page }) => {
+    await using site = await ownServer();
+    const webDir = join(site.folder, 'web');
+    await copyUncompressed(webDir);
+    const server = await site.start({ WEB_DIR: webDir });
+    await signIn(page, server, (await createMember(server)).email);
+    await untilInstalled(page);
+    const loadsWorkbox = page.waitForResponse(/workbox-window/);
+    await page.goto(server.url);
+    await (await loadsWorkbox).finished();
+
+    const failing = "addEventListener('install', (event) => event.waitUntil(Promise.reject()));";
+    await writeFile(join(webDir, 'sw.js'), failing);
+    // Workbox stops listening at the second version that it meets, or at any after a minute.
+    for (let tries = 0; tries < 4; tries += 1) await failToDownload(page);
+
+    await release(webDir);
+    await untilDownloaded(page);
+    await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+    await expect(page.locator('html')).toHaveAttribute('data-release', 'next');
   });
 });
 

@@ -37,19 +37,18 @@ export async function registerWithUpdates(workerUrl: string): Promise<void> {
   void navigator.locks.request(OPEN_TABS, { mode: 'shared' }, () => new Promise(() => {}));
   const { Workbox } = await import('workbox-window');
   const workbox = new Workbox(workerUrl);
-  let downloaded = false;
+  const registered = workbox.register();
 
   async function takeOverIfSafe(): Promise<void> {
-    if (!downloaded || !(await isOnlyTab()) || !untouched || holdsUnsavedState()) return;
+    // The browser is asked, because Workbox announces no further version once a download has failed.
+    if (!(await registered)?.waiting || !(await isOnlyTab()) || !untouched || holdsUnsavedState())
+      return;
     workbox.addEventListener('controlling', () => location.reload());
     workbox.messageSkipWaiting();
   }
 
-  workbox.addEventListener('waiting', () => {
-    downloaded = true;
-    takeOverIfSafe().catch(console.warn);
-  });
-  await workbox.register();
+  workbox.addEventListener('waiting', () => void takeOverIfSafe().catch(console.warn));
+  await registered;
 
   // Being offline is no fault, and the next look tries again.
   const look = (): void => void workbox.update().catch(() => {});
