@@ -42,5 +42,6 @@ export function Pressable({ onPress, disabled, style, ...props }: PressableProps
 }
 
 // Without `touchAction`, a browser may hold a tap back to see whether a second one follows.
-const enabled = { cursor: 'pointer', touchAction: 'manipulation' } as const;
+// Without `userSelect`, a double tap selects the label. A `selectable` text inside stays so.
+const enabled = { cursor: 'pointer', touchAction: 'manipulation', userSelect: 'none' } as const;
 const styles = StyleSheet.create({ enabled });
