@@ -1,4 +1,4 @@
-import { itemsOf } from '@tidy/domain';
+import { itemsOf, setHome } from '@tidy/domain';
 import { expect, test } from '../testing/fixtures.ts';
 import { button, checkbox, field, text } from '../testing/screens.ts';
 
@@ -24,6 +24,18 @@ test('two people who type in one note at once keep both texts', async ({
         .sort(),
     )
     .toEqual(typists.map(([, words]) => words));
+});
+
+test('a home that lost to another device is offered back in view', async ({ phone, member }) => {
+  const [item] = itemsOf(await member.category('clothing'));
+  await phone.goto(`/items/${item.id}`);
+  await field(phone, 'Notes').scrollIntoViewIfNeeded();
+  await phone.context().setOffline(true);
+  await field(phone, 'Where it lives').fill('Hall');
+  await text(phone, /1 change saved here/).waitFor();
+  await member.edit(setHome(item, 'Loft'));
+  await phone.context().setOffline(false);
+  await expect(text(phone, /^Another device changed “Where it lives”/)).toBeInViewport();
 });
 
 test('an overlong note has its error in view, and leaving asks', async ({ phone, member }) => {

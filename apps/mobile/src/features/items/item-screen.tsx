@@ -9,7 +9,13 @@ import {
 } from '@tidy/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useJourney, useJourneySummary, useMay, usePeople } from '@/data/journeys';
+import {
+  useFailedChanges,
+  useJourney,
+  useJourneySummary,
+  useMay,
+  usePeople,
+} from '@/data/journeys';
 import { useItemPhotos } from '@/data/photos';
 import { useStoredSitting } from '@/data/sitting';
 import { hasGuests } from '@/data/storage/journey-list';
@@ -90,6 +96,10 @@ function ItemDetail({ placed }: { placed: PlacedItem }) {
   const notesText = useSavedText(item, 'notes');
   const { abandon, question } = useAskBeforeLeaving([homeText, notesText]);
   const message = notesText.input.error ?? homeText.input.error;
+  // Such a text is offered back beside the fields, since whoever types there cannot see the top.
+  const hasLostText = useFailedChanges().failedChanges.some(
+    ({ recordId, text }) => recordId === item.id && text !== null,
+  );
   const leave = () => goBack(`/checklists/${category.kind}`);
 
   function leaveDeleted(): void {
@@ -148,7 +158,7 @@ function ItemDetail({ placed }: { placed: PlacedItem }) {
         />
       )}
       {locked && <LockedNotice />}
-      <FailedChanges about={item.id} />
+      {!hasLostText && <FailedChanges about={item.id} />}
       <ItemPhotosSection item={item} readOnly={locked || !may.photograph} />
       {category.kind === 'sentimental' && !locked && <AlbumRow />}
       <RowGroup>
@@ -176,6 +186,7 @@ function ItemDetail({ placed }: { placed: PlacedItem }) {
       {(notes || homeText.input.value !== '') && (
         <HomeField item={item} text={homeText} readOnly={!notes} />
       )}
+      {hasLostText && <FailedChanges about={item.id} />}
       {(notes || notesText.input.value !== '') && <NotesField text={notesText} readOnly={!notes} />}
       {!locked && may.sit && <SittingsRow item={item} />}
       {ticks && !item.done && (

@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
 import { HomeField, useAskBeforeLeaving, useSavedText } from '@/features/items';
+import { FailedChanges } from '@/features/journeys';
 import { useHasLargeText } from '@/ui';
 import { StepFrame, type StepProps } from './step-frame';
 
@@ -19,6 +20,7 @@ export function HomeStep(props: StepProps): ReactElement {
       guard={guard}
       {...props}
     >
+      <FailedChanges about={item.id} />
       {roomless && field}
       {question}
     </StepFrame>

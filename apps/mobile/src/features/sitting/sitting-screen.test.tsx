@@ -1,8 +1,8 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { itemsOf, markAllDone } from '@tidy/domain';
+import { itemsOf, markAllDone, setHome } from '@tidy/domain';
 import { impactAsync } from 'expo-haptics';
 import { router } from 'expo-router';
-import { addMember, fill, pass, press, renderApp, setDiskFull } from '@/testing';
+import { addMember, fill, pass, press, renderApp, setDiskFull, setOnline } from '@/testing';
 
 const mockScreen = { awake: false };
 jest.mock('expo-keep-awake', () => ({
@@ -62,6 +62,19 @@ test('going on from a home that is too long asks first', async () => {
   await press('Next');
   await press('Discard it');
   await waitFor(() => expect(screen.queryByLabelText('Where it lives')).toBeNull());
+});
+
+test('a home that lost to another device is offered back in its step', async () => {
+  const ada = addMember();
+  await reachCounters(ada);
+  await press('Skip');
+  await setOnline(false);
+  await fill('Where it lives', 'Hall');
+  await pass(5000);
+  ada.server.edit(setHome(clothes(ada)[1], 'Loft'));
+  await setOnline(true);
+  await press('Use mine');
+  await waitFor(() => expect(clothes(ada)[1].home).toBe('Hall'));
 });
 
 test('a whole sitting counts, notes a home, makes a bag and ticks the item', async () => {
