@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { isEmail } from './sign-in.ts';
+import { isEmail } from './email.ts';
 import { cleanText, textProblem, textRules } from './text.ts';
 
 const { itemTitle, displayName, notes } = textRules;

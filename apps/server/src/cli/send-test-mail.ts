@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { cleanEmail, isEmail } from '@tidy/domain';
+import { cleanEmail, isEmail } from '@tidy/domain/email';
 import { readSettings } from '../config/settings.ts';
 import { StartupError } from '../config/startup-error.ts';
 import { smtpRelay } from '../services/mail/smtp.ts';

@@ -1,5 +1,5 @@
 import { resolve } from 'node:path';
-import { cleanEmail, isEmail } from '@tidy/domain';
+import { cleanEmail, isEmail } from '@tidy/domain/email';
 import { email, language } from '@tidy/domain/schemas';
 import { SOURCE_LANGUAGE, type Language } from '@tidy/domain/languages';
 import { type } from 'arktype';

@@ -5,7 +5,7 @@ import { EARLIEST_DAY, isDay, LATEST_DAY } from '../days.ts';
 import { LANGUAGES } from '../languages.ts';
 import { isOrderKey } from '../order.ts';
 import { PHOTO_PHASES } from '../photos.ts';
-import { cleanEmail, isEmail } from '../sign-in.ts';
+import { cleanEmail, isEmail } from '../email.ts';
 import {
   cleanText,
   textProblem,

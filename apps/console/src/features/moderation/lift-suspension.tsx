@@ -1,5 +1,5 @@
 import { Trans, useLingui } from '@lingui/react/macro';
-import { isEmail } from '@tidy/domain';
+import { isEmail } from '@tidy/domain/email';
 import type { ReactNode } from 'react';
 import { api } from '../../data/session.ts';
 import { useForm } from '../../data/use-form.ts';

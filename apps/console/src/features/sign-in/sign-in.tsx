@@ -1,6 +1,6 @@
 import { Trans, useLingui } from '@lingui/react/macro';
 import { leavesCodeToEnter } from '@tidy/api';
-import { cleanEmail, isEmail } from '@tidy/domain';
+import { cleanEmail, isEmail } from '@tidy/domain/email';
 import { useState, type ReactNode } from 'react';
 import { failureMessage } from '../../data/messages.ts';
 import { api, useSession } from '../../data/session.ts';

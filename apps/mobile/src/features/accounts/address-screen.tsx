@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { hasErrorCode } from '@tidy/api';
 import { SIGN_IN_MINUTES } from '@tidy/domain';
+import { readableEmail } from '@tidy/domain/email';
 import { useState, type ReactElement } from 'react';
 import { failureMessage } from '@/data/failure-message';
 import { useJsonDraft } from '@/data/forms/drafts';
@@ -17,12 +18,12 @@ const leave = (): void => goBack('/settings');
 
 export function AddressScreen(): ReactElement {
   const { t } = useLingui();
-  const { email } = useUser();
+  const email = readableEmail(useUser().email);
   const { api } = useRemoteClient();
   // Stored, because a phone may close the app while its user reads the mail.
   const [sent, setSent, discardSent] = useJsonDraft('address.code', { to: '', at: 0 });
   const [openedAt] = useState(Date.now);
-  const sentTo = openedAt - sent.at < CODE_LIFETIME_MS ? sent.to : '';
+  const sentTo = openedAt - sent.at < CODE_LIFETIME_MS ? readableEmail(sent.to) : '';
 
   const explain = (error: unknown): string =>
     hasErrorCode(error, 'rate_limited')
@@ -57,7 +58,7 @@ export function AddressScreen(): ReactElement {
         <CodeForm
           action={t`Confirm`}
           submit={confirm}
-          sendAgain={() => sendCode(sentTo)}
+          sendAgain={() => sendCode(sent.to)}
           onChangeAddress={discardSent}
           explain={explain}
         />

@@ -1,4 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
+import { readableEmail } from '@tidy/domain/email';
 import { useState, type ReactElement } from 'react';
 import { useJourneyList } from '@/data/journeys';
 import { useRequest } from '@/data/request';
@@ -11,7 +12,8 @@ import { Download } from './download';
 
 export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useLingui();
-  const { email, journeyId } = useUser();
+  const { email: address, journeyId } = useUser();
+  const email = readableEmail(address);
   const hosts = useJourneyList(({ items }) =>
     items.some((each) => each.role === 'owner' && hasGuests(each)),
   );

@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { cleanText, EVERY_WEEKDAY, textRules } from '@tidy/domain';
 import { settledChoice, type PlanChoice } from '@tidy/domain/planner';
+import { readableEmail } from '@tidy/domain/email';
 import { useState, type ReactElement } from 'react';
 import { useForm } from '@/data/forms/use-form';
 import { offerPushesNext } from '@/data/offer-pushes-next';
@@ -32,7 +33,8 @@ const WEEK_EACH: PlanChoice = { pace: 'weekEach', finishDate: null, weekdays: EV
 
 export function OnboardingScreen(): ReactElement {
   const { t } = useLingui();
-  const { id, email } = useUser();
+  const { id, email: address } = useUser();
+  const email = readableEmail(address);
   const today = useToday();
   const [earlier] = useState(() => storedOnboardingAnswers(id).read());
   const [deleting, setDeleting] = useState(false);

@@ -1,6 +1,7 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { LANGUAGE_NAMES } from '@tidy/domain/languages';
+import { readableEmail } from '@tidy/domain/email';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useJourney, useMay } from '@/data/journeys';
@@ -20,7 +21,7 @@ import { StartDateSheet } from './start-date-sheet';
 
 export function SettingsScreen(): ReactElement {
   const { t } = useLingui();
-  const { email } = useUser();
+  const email = readableEmail(useUser().email);
   const journey = useJourney();
   const may = useMay();
   const unsent = useUnsentWork();

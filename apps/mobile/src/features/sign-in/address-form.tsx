@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { ApiError } from '@tidy/api';
-import { cleanEmail, isEmail } from '@tidy/domain';
+import { cleanEmail, isEmail } from '@tidy/domain/email';
 import type { ReactElement } from 'react';
 import { failureMessage } from '@/data/failure-message';
 import { useForm, type Form } from '@/data/forms/use-form';

@@ -1,4 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
+import { readableEmail } from '@tidy/domain/email';
 import { Redirect } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useUncachedQuery } from '@/data/request';
@@ -31,7 +32,8 @@ export function CodeScreen(): ReactElement {
     );
   }
 
-  const { email, heldUp } = awaited;
+  const { email: address, heldUp } = awaited;
+  const email = readableEmail(address);
   const whyHeldUp =
     heldUp === 'mail_delayed'
       ? t`The server cannot send e-mail at the moment. It keeps trying, and a code for ${email} works here once it comes.`
@@ -47,8 +49,8 @@ export function CodeScreen(): ReactElement {
       </Stack>
       <CodeForm
         action={t`Sign in`}
-        submit={(code) => signIn(email, { code }).then(setQuestion)}
-        sendAgain={() => requestSignInMail(email).then(() => setAwaited(awaitedCode()))}
+        submit={(code) => signIn(address, { code }).then(setQuestion)}
+        sendAgain={() => requestSignInMail(address).then(() => setAwaited(awaitedCode()))}
         explainRefusal={codeFailure}
         onChangeAddress={changeAddress}
       />

@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import type { User } from '@tidy/api';
+import { readableEmail } from '@tidy/domain/email';
 import { useState, type ReactElement } from 'react';
 import { wipeAccount } from '@/data/session';
 import { readKeptWork, type UnsentWork } from '@/data/unsent-work';
@@ -9,7 +10,8 @@ import { lossWarning } from './unsent-words';
 /** Says that the device still holds the work of someone whose session ended, and can remove it. */
 export function KeptWork({ user }: { user: User }): ReactElement {
   const { t } = useLingui();
-  const { id, email } = user;
+  const { id } = user;
+  const email = readableEmail(user.email);
   const [unsent, setUnsent] = useState<UnsentWork>();
 
   function remove(): void {

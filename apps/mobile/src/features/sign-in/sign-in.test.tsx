@@ -106,9 +106,10 @@ describe('by code', () => {
     expect(await screen.findByText('Good morning, Ada')).toBeOnTheScreen();
   });
 
-  test('an address with an umlaut is sent in its ASCII form', async () => {
+  test('an address with an umlaut is sent in its ASCII form, and shown with its umlaut', async () => {
     await renderApp('/sign-in');
     expect((await askForCode('ｍａｘ@müller.example')).email).toBe('max@xn--mller-kva.example');
+    expect(screen.getByText(/a link to max@müller.example/)).toBeOnTheScreen();
   });
 
   test('where sign-up is closed, it says why no e-mail may come', async () => {

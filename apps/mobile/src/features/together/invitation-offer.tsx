@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { hasErrorCode, type RouteReply } from '@tidy/api';
 import { cleanText, isolateName, textRules } from '@tidy/domain';
+import { readableEmail } from '@tidy/domain/email';
 import { router } from 'expo-router';
 import { useRef, useState, type ReactElement } from 'react';
 import type { TextInputInstance } from 'react-native';
@@ -42,7 +43,7 @@ export function InvitationOffer({
   const [tried, setTried] = useState(false);
   const newcomer = user?.journeyId === null;
   const nameError = newcomer ? textError(textRules.displayName, typed) : undefined;
-  const email = user?.email;
+  const email = user ? readableEmail(user.email) : undefined;
 
   async function accept({ api, put, show, session }: Journeys): Promise<void> {
     if (newcomer) {

@@ -1,4 +1,4 @@
-import { isEmail } from '@tidy/domain';
+import { isEmail } from '@tidy/domain/email';
 import { type } from 'arktype';
 
 export interface SmtpServer {
