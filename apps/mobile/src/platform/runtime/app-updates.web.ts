@@ -1,6 +1,7 @@
 /** Longer than choosing a photo or fetching a code takes, either of which also hides the page. */
 const LONG_AWAY_MS = 10 * 60_000;
 const LOOK_EVERY_MS = 60 * 60_000;
+const QUIET_MS = 1000;
 
 const OPEN_TABS = 'open-tabs';
 
@@ -24,6 +25,23 @@ async function isOnlyTab(): Promise<boolean> {
   return held.filter(({ name }) => name === OPEN_TABS).length <= 1;
 }
 
+/** A request wakes the old service worker, and Chromium then keeps the new one waiting a long while. */
+function untilRequestsPause(): Promise<void> {
+  return new Promise((resolve) => {
+    let timer = setTimeout(finish, QUIET_MS);
+    const requests = new PerformanceObserver(() => {
+      clearTimeout(timer);
+      timer = setTimeout(finish, QUIET_MS);
+    });
+    requests.observe({ type: 'resource' });
+
+    function finish(): void {
+      requests.disconnect();
+      resolve();
+    }
+  });
+}
+
 /**
  * Fetches a new version in the background. It takes over, with a reload, before the user has
  * touched the page: on opening it, or on coming back after a long while.
@@ -41,8 +59,9 @@ export async function registerWithUpdates(workerUrl: string): Promise<void> {
 
   async function takeOverIfSafe(): Promise<void> {
     // The browser is asked, because Workbox announces no further version once a download has failed.
-    if (!(await registered)?.waiting || !(await isOnlyTab()) || !untouched || holdsUnsavedState())
-      return;
+    if (!(await registered)?.waiting) return;
+    await untilRequestsPause();
+    if (!(await isOnlyTab()) || !untouched || holdsUnsavedState()) return;
     workbox.addEventListener('controlling', () => location.reload());
     workbox.messageSkipWaiting();
   }
