@@ -24,9 +24,12 @@ function letGo(journeys: Journeys, connection: Connection): void {
  */
 export function followOtherTabs(journeys: Journeys): () => void {
   const { session, list } = journeys;
+  const letGoOfErased = (): void => journeys.erased().forEach((each) => letGo(journeys, each));
+  // This code arrives after the first screen, and another tab may have left a journey meanwhile.
+  letGoOfErased();
   return onStoreChangedElsewhere(() => {
     if (isWiped(session.user.id)) return;
-    for (const connection of journeys.erased()) letGo(journeys, connection);
+    letGoOfErased();
     const known = list.getState();
     const next = { ...known, ...storedJourneyList(session.user.id).read(), shownId: known.shownId };
     if (JSON.stringify(next) !== JSON.stringify(known)) list.setState(next);
