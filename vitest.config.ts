@@ -8,6 +8,12 @@ const common = {
   isolate: false,
 };
 const S3_TESTS = 'apps/server/src/services/media/s3-media-store.test.ts';
+/** These start the server as a program, or make and restore whole databases. */
+const OPERATIONS_TESTS = [
+  'apps/server/src/{backup,check,cli}/*.test.ts',
+  'apps/server/src/**/{main,crash}.test.ts',
+  'scripts/demo/*.test.ts',
+];
 const server = { ...common, include: ['apps/server/src/**/*.test.ts'], exclude: [S3_TESTS] };
 
 const packages = {
@@ -19,8 +25,14 @@ const packages = {
     'apps/mobile/scripts/*.test.ts',
     'scripts/**/*.test.ts',
   ],
+  exclude: OPERATIONS_TESTS,
 };
-const serverEmbedded = { ...server, name: 'server-embedded' };
+const serverEmbedded = {
+  ...server,
+  name: 'server-embedded',
+  exclude: [S3_TESTS, ...OPERATIONS_TESTS],
+};
+const operations = { ...common, name: 'operations', include: OPERATIONS_TESTS };
 const serverPostgres = {
   ...server,
   name: 'server-postgres',
@@ -35,6 +47,8 @@ const serverS3 = {
 
 export default defineConfig({
   test: {
-    projects: [packages, serverEmbedded, serverPostgres, serverS3].map((test) => ({ test })),
+    projects: [packages, serverEmbedded, operations, serverPostgres, serverS3].map((test) => ({
+      test,
+    })),
   },
 });

@@ -3,11 +3,13 @@ import { PHONE, shellLaunchOptions } from '../scripts/harness/browser.ts';
 
 /** Many tests run in two looks, and this names the second. */
 const SECOND_LOOK = /a desktop in dark/;
+const UPGRADES = '{restore,samples,upgrades}.test.ts';
 
 export default defineConfig({
   testMatch: '*.test.ts',
   projects: [
-    { name: 'main', grepInvert: SECOND_LOOK, testIgnore: 'other-browsers/*' },
+    { name: 'main', grepInvert: SECOND_LOOK, testIgnore: [UPGRADES, 'other-browsers/*'] },
+    { name: 'upgrades', testMatch: UPGRADES },
     { name: 'desktop-dark', grep: SECOND_LOOK },
     { name: 'other-browsers', testDir: 'other-browsers' },
   ],

@@ -12,7 +12,8 @@ export function removeNewerFeatures() {
     [Uint8Array, 'fromBase64 fromHex'],
     [Uint8Array.prototype, 'toBase64 toHex'],
     [AbortSignal, 'any'],
-    [URL, 'canParse parse'],
+    // `URL.parse` has to stay, since Playwright's own stand-in for WebSockets calls it.
+    [URL, 'canParse'],
     [Blob.prototype, 'bytes'],
     [Response.prototype, 'bytes'],
     [globalThis, 'Iterator requestIdleCallback cancelIdleCallback'],

@@ -63,6 +63,7 @@ const lanes: readonly (readonly (Step & { part: Part })[])[] = [
       part: 'slow',
       check: browserTests('other-browsers', provideOtherBrowsers),
     },
+    { name: 'upgrades', part: 'slow', check: browserTests('upgrades') },
     { name: 'package', part: 'slow', check: checkPackage },
     {
       name: 'phone',
@@ -79,6 +80,7 @@ const lanes: readonly (readonly (Step & { part: Part })[])[] = [
     { name: 'unit', part: 'quick', check: command(vitest('packages', 'server-embedded')) },
     { name: 'screens', part: 'quick', check: screenTests('iOS') },
     { name: 'android', part: 'slow', check: screenTests('Android') },
+    { name: 'operations', part: 'slow', check: command(vitest('operations')) },
     { name: 'postgres', part: 'slow', check: command(vitest('server-postgres'), providePostgres) },
     { name: 's3', part: 'slow', check: command(vitest('server-s3'), provideSeaweed) },
     {

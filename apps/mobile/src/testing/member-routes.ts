@@ -87,6 +87,8 @@ export const memberRoutes = {
   'PUT /api/users/:id/follow': (request) => follow(request, true),
   'DELETE /api/users/:id/follow': (request) => follow(request, false),
   'POST /api/goals'({ account, body }) {
+    const known = backend.goals.find(({ id }) => id === body.id);
+    if (known) return known;
     backend.goals.push({ ...body, achieved: false, userId: account.user.id });
     return backend.goals.at(-1);
   },

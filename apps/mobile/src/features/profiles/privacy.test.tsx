@@ -123,5 +123,5 @@ test('a goal whose reply was lost is added once, also from a sheet opened anew',
   await press('Add a goal');
   await press('Add');
   await waitFor(() => expect(screen.queryByLabelText('Goal')).toBeNull());
-  expect(new Set(backend.goals.map(({ id }) => id)).size).toBe(1);
+  expect(backend.goals).toHaveLength(1);
 });

@@ -7,7 +7,8 @@ test('a browser keeps blob URLs only for the photos that it showed last', async 
   URL.createObjectURL = () => [...live.add(`blob:${(made += 1)}`)].at(-1);
   URL.revokeObjectURL = (uri) => live.delete(uri);
   const files = openPhotoFiles('ada');
-  const half = new Uint8Array(MAX_BLOB_BYTES / 2);
+  // It only claims that size, since the stand-in for IndexedDB copies byte by byte.
+  const half = { length: MAX_BLOB_BYTES / 2 };
 
   for (const name of ['a', 'b']) await files.write(name, half);
   files.knownUri('a');
