@@ -1,4 +1,4 @@
-import 'fake-indexeddb/auto';
+import '@/testing/browser-storage';
 import { erasePhotoFiles, MAX_BLOB_BYTES, openPhotoFiles } from './photo-files.web';
 
 test('a browser keeps blob URLs only for the photos that it showed last', async () => {

@@ -1,7 +1,8 @@
-import { deleteDB, openDB, type DBSchema, type IDBPDatabase } from 'idb';
+import { deleteDB, openDB, type DBSchema, type IDBPDatabase, type IDBPObjectStore } from 'idb';
 import type { LRUCache } from 'lru-cache';
 import { screenCode } from '../screens/screen-code.web';
 import { shelfName, SHELVES, type Bytes, type FileStore, type Shelf } from './file-store';
+import { inTransaction } from './transactions.web';
 import { unlessWiped } from './wiped-accounts';
 
 // Bytes and not blobs, which Safari's private windows refuse to store.
@@ -32,8 +33,19 @@ export function openPhotoFiles(userId: string, shelf: Shelf = 'own'): FileStore 
       terminated: () => (database = undefined),
     }));
 
+  async function withFiles<Mode extends 'readonly' | 'readwrite', Result>(
+    mode: Mode,
+    work: (files: IDBPObjectStore<Schema, ['files'], 'files', Mode>) => Promise<Result>,
+  ): Promise<Result> {
+    const db = await connect();
+    return inTransaction(
+      () => db.transaction('files', mode, { durability: 'strict' }),
+      ({ store }) => work(store),
+    );
+  }
+
   const read = async (name: string): Promise<Bytes | null> =>
-    (await (await connect()).get('files', name)) ?? null;
+    (await withFiles('readonly', (files) => files.get(name))) ?? null;
 
   async function giveUri(name: string, bytes: Bytes): Promise<void> {
     const { LRUCache } = await lruCache.fetch();
@@ -49,10 +61,7 @@ export function openPhotoFiles(userId: string, shelf: Shelf = 'own'): FileStore 
   return unlessWiped(userId, {
     read,
     async write(name, bytes) {
-      const transaction = (await connect()).transaction('files', 'readwrite', {
-        durability: 'strict',
-      });
-      await Promise.all([transaction.store.put(bytes, name), transaction.done]);
+      await withFiles('readwrite', (files) => files.put(bytes, name));
       // It is about to be shown, which then need not wait for reading it back.
       await giveUri(name, bytes).catch(console.warn);
     },
@@ -63,10 +72,10 @@ export function openPhotoFiles(userId: string, shelf: Shelf = 'own'): FileStore 
     },
     knownUri: (name) => uris?.get(name),
     async remove(name) {
-      await (await connect()).delete('files', name);
+      await withFiles('readwrite', (files) => files.delete(name));
       uris?.delete(name);
     },
-    names: async () => (await connect()).getAllKeys('files'),
+    names: () => withFiles('readonly', (files) => files.getAllKeys()),
   });
 }
 

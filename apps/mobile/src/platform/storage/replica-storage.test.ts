@@ -1,4 +1,4 @@
-import 'fake-indexeddb/auto';
+import '@/testing/browser-storage';
 import { setDiskFull } from '@/testing/native/sqlite';
 import * as sqlite from './replica-storage';
 

@@ -1,5 +1,6 @@
 import type { ReplicaStorage, Write } from '@tidy/sync/device';
 import { deleteDB, openDB, type DBSchema, type IDBPDatabase } from 'idb';
+import { inTransaction } from './transactions.web';
 import { isWiped } from './wiped-accounts';
 
 interface Schema extends DBSchema {
@@ -31,12 +32,15 @@ export async function openReplicaStorage(account: string): Promise<ReplicaStorag
 
   return {
     async load() {
-      const transaction = (await connect()).transaction(STORES);
-      const [revision = 0, rows] = await Promise.all([
-        transaction.objectStore('counters').get('revision'),
-        transaction.objectStore('rows').getAll(),
-        transaction.done,
-      ]);
+      const db = await connect();
+      const [revision = 0, rows] = await inTransaction(
+        () => db.transaction(STORES),
+        (transaction) =>
+          Promise.all([
+            transaction.objectStore('counters').get('revision'),
+            transaction.objectStore('rows').getAll(),
+          ]),
+      );
       return { revision, rows };
     },
 
@@ -45,26 +49,24 @@ export async function openReplicaStorage(account: string): Promise<ReplicaStorag
       // the whole replica again.
       if (expected === 0 && isWiped(account))
         throw new Error('This account was erased from the device.');
-      const transaction = (await connect()).transaction(STORES, 'readwrite', {
-        durability: 'strict',
-      });
-      const [rows, counters] = [
-        transaction.objectStore('rows'),
-        transaction.objectStore('counters'),
-      ];
-      async function writeIfCurrent(): Promise<boolean> {
-        if (((await counters.get('revision')) ?? 0) !== expected) return false;
-        await Promise.all([
-          counters.put(expected + 1, 'revision'),
-          ...writes.map((write) =>
-            write.value === null
-              ? rows.delete([write.table, write.key])
-              : rows.put(write, [write.table, write.key]),
-          ),
-        ]);
-        return true;
-      }
-      const [written] = await Promise.all([writeIfCurrent(), transaction.done]);
+      const db = await connect();
+      const written = await inTransaction(
+        () => db.transaction(STORES, 'readwrite', { durability: 'strict' }),
+        async (transaction) => {
+          const rows = transaction.objectStore('rows');
+          const counters = transaction.objectStore('counters');
+          if (((await counters.get('revision')) ?? 0) !== expected) return false;
+          await Promise.all([
+            counters.put(expected + 1, 'revision'),
+            ...writes.map((write) =>
+              write.value === null
+                ? rows.delete([write.table, write.key])
+                : rows.put(write, [write.table, write.key]),
+            ),
+          ]);
+          return true;
+        },
+      );
       if (written) commits.postMessage(null);
       return written;
     },
