@@ -9,8 +9,10 @@ import { eventually } from './wait.ts';
 import { WriteLoad } from './write-load.ts';
 
 const WRITERS = 3;
-const WAITS_FOR_LOCK = `SELECT FROM pg_stat_activity
-  WHERE wait_event_type = 'Lock' AND query LIKE '%jsonb_to_recordset%'`;
+/** The job of reminders locks its users' rows, and then stores their notifications. */
+const WAITING_REMINDERS = `SELECT FROM pg_stat_activity JOIN pg_locks USING (pid)
+  WHERE wait_event_type = 'Lock' AND query LIKE '%INSERT INTO notifications%'
+    AND relation = 'users'::regclass AND mode = 'RowShareLock'`;
 
 /** With a bucket the servers share no folder at all. */
 async function sharedPhotos(stage: Stage): Promise<Record<string, string>> {
@@ -55,7 +57,7 @@ export const twoServers: Scenario = async ({ stage, sizes }) => {
   await locker.query('BEGIN; LOCK notifications IN SHARE MODE');
   await eventually(async () => {
     await doomed.setClock(hour);
-    const { rows } = await watcher.query(`${WAITS_FOR_LOCK} AND query LIKE '%''reminder''%'`);
+    const { rows } = await watcher.query(WAITING_REMINDERS);
     assert(rows.length > 0, 'The reminders were not begun.');
   });
   await doomed.stop();
