@@ -1,16 +1,16 @@
 import { defineConfig } from '@playwright/test';
 import { PHONE, shellLaunchOptions } from '../scripts/harness/browser.ts';
 
-/** Many tests run in two looks, and this names the second. */
-const SECOND_LOOK = /a desktop in dark/;
+/** Many tests run a second time in a wide, dark window. Those in `ui` revisit screens for their layout. */
+const LOOKS = /a desktop in dark| ui\//;
 const UPGRADES = '{restore,samples,upgrades}.test.ts';
 
 export default defineConfig({
   testMatch: '*.test.ts',
   projects: [
-    { name: 'main', grepInvert: SECOND_LOOK, testIgnore: [UPGRADES, 'other-browsers/*'] },
+    { name: 'main', grepInvert: LOOKS, testIgnore: [UPGRADES, 'other-browsers/*'] },
     { name: 'upgrades', testMatch: UPGRADES },
-    { name: 'desktop-dark', grep: SECOND_LOOK },
+    { name: 'looks', grep: LOOKS },
     { name: 'other-browsers', testDir: 'other-browsers' },
   ],
   fullyParallel: true,

@@ -47,8 +47,18 @@ const browserTests = (project: string, provideBrowser = provideChromium): Step['
     provideBrowser,
     buildWhatIsStale,
   );
-const screenTests = (platform: string): Step['check'] =>
-  command([...workspaceScript('@tidy/mobile', 'test'), '--', `--selectProjects=${platform}`]);
+const screenTests =
+  (platform: string): Step['check'] =>
+  async ({ run }) => {
+    const jest: Command = [
+      ...workspaceScript('@tidy/mobile', 'test'),
+      '--',
+      `--selectProjects=${platform}`,
+    ];
+    // One small file fills Jest's cache. Otherwise every worker would compile all the libraries.
+    await run([...jest, '--testPathPatterns=calendar-screen']);
+    await run(jest);
+  };
 
 /** Whatever makes or uses the web build is in the first lane, so that no two steps build at once. */
 const lanes: readonly (readonly (Step & { part: Part })[])[] = [
@@ -57,7 +67,7 @@ const lanes: readonly (readonly (Step & { part: Part })[])[] = [
     { name: 'web', part: 'quick', check: buildWhatIsStale },
     { name: 'size', part: 'quick', check: checkSize },
     { name: 'browser', part: 'quick', check: browserTests('main') },
-    { name: 'desktop-dark', part: 'slow', check: browserTests('desktop-dark') },
+    { name: 'looks', part: 'slow', check: browserTests('looks') },
     {
       name: 'other-browsers',
       part: 'slow',
@@ -71,6 +81,7 @@ const lanes: readonly (readonly (Step & { part: Part })[])[] = [
       check: command(workspaceScript('@tidy/mobile', 'build:native')),
     },
   ],
+  [{ name: 'screens', part: 'quick', check: screenTests('iOS') }],
   [
     { name: 'format', part: 'quick', check: command(['prettier', '--check', '.']) },
     { name: 'lint', part: 'quick', check: command(['oxlint']) },
@@ -78,7 +89,6 @@ const lanes: readonly (readonly (Step & { part: Part })[])[] = [
     { name: 'imports', part: 'quick', check: command(['depcruise', '.']) },
     { name: 'unused', part: 'quick', check: command(['knip']) },
     { name: 'unit', part: 'quick', check: command(vitest('packages', 'server-embedded')) },
-    { name: 'screens', part: 'quick', check: screenTests('iOS') },
     { name: 'android', part: 'slow', check: screenTests('Android') },
     { name: 'operations', part: 'slow', check: command(vitest('operations')) },
     { name: 'postgres', part: 'slow', check: command(vitest('server-postgres'), providePostgres) },
