@@ -32,7 +32,8 @@ const serverEmbedded = {
   name: 'server-embedded',
   exclude: [S3_TESTS, ...OPERATIONS_TESTS],
 };
-const operations = { ...common, name: 'operations', include: OPERATIONS_TESTS };
+// Isolated, since the server bars sharp from SVG for the whole process, and the demo draws with it.
+const operations = { ...common, name: 'operations', include: OPERATIONS_TESTS, isolate: true };
 const serverPostgres = {
   ...server,
   name: 'server-postgres',
